@@ -1,0 +1,67 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+
+const src = (paths) => paths.map((path) => `./src/${path}`);
+const IMPLEMENTATIONS = readdirSync(`${__dirname}/src/services`)
+  .filter((name) => name !== 'types')
+  .map((name) => `services/${name}`);
+const FEATURES = readdirSync(`${__dirname}/src/screens`).filter(
+  (name) => name !== 'shared' && name !== 'routes.ts',
+);
+
+/** Imports run one way. Each layer is listed with the layers that it may use. */
+const MAY_IMPORT = {
+  domain: [],
+  theme: [],
+  i18n: ['domain'],
+  services: ['domain'],
+  components: ['theme', 'i18n', 'domain'],
+  application: ['services', 'domain'],
+  screens: ['application', 'services', 'components', 'theme', 'i18n', 'domain'],
+  navigation: ['screens', 'components', 'theme', 'i18n', 'domain'],
+};
+const LAYERS = [...Object.keys(MAY_IMPORT), 'startup'];
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
+    target: src([layer]),
+    from: src(LAYERS.filter((other) => other !== layer && !allowed.includes(other))),
+    message: `${layer} may import only: ${allowed.join(', ') || 'itself'}.`,
+  })),
+  {
+    target: src(['application', 'screens', 'services/types']),
+    from: src(IMPLEMENTATIONS),
+    message: 'Only startup chooses implementations. Use an interface from services/types.',
+  },
+  ...FEATURES.map((feature) => ({
+    target: src(
+      ['shared', ...FEATURES]
+        .filter((other) => other !== feature)
+        .map((other) => `screens/${other}`),
+    ),
+    from: src([`screens/${feature}`]),
+    message: 'Features do not import each other. Move what they share to screens/shared.',
+  })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['src/**', 'modules/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'max-lines': ['error', 260],
+    },
+    ignores: ['**/*.json'],
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['tests/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // These flag the documented default imports of i18next, fast-check and others.
+  { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
+]);

@@ -1,0 +1,16 @@
+const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
+
+/** Renders the whole app as iOS would, on real SQLite. Vitest runs the tests that need no screen. */
+module.exports = {
+  preset: 'jest-expo/ios',
+  testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/jestSetup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^react-native-linear-gradient$': '<rootDir>/src/components/FlatGradient.tsx',
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(gifted-charts-core|'),
+  ),
+  testTimeout: 120_000,
+};

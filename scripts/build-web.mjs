@@ -1,0 +1,5 @@
+import { buildWeb } from './lib/build.mjs';
+import { installPackages } from './lib/install.mjs';
+
+installPackages();
+buildWeb();
