@@ -1,0 +1,62 @@
+import { dayOf, moveToDay } from './days';
+import type { Item, Run } from './records';
+
+export const OUTCOMES = ['donated', 'sold', 'recycled', 'trashed', 'undecided'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** What the user can say about an item. */
+export type ItemDetails = Pick<
+  Item,
+  | 'name'
+  | 'quantity'
+  | 'categoryId'
+  | 'outcome'
+  | 'tagIds'
+  | 'note'
+  | 'day'
+  | 'beforePhoto'
+  | 'afterPhoto'
+>;
+
+/** The sprint that an item logged at this moment belongs to. */
+const sprintAt = (runs: readonly Run[], now: number) =>
+  runs.find(
+    (run) =>
+      run.type === 'sprint' &&
+      run.closedAt === null &&
+      run.startedAt <= now &&
+      now < (run.endsAt ?? 0),
+  );
+
+/** `runs` are the open runs, earliest start first. */
+export function newItem(
+  id: string,
+  now: number,
+  details: Partial<ItemDetails>,
+  runs: readonly Run[],
+): Item {
+  const day = details.day ?? dayOf(now);
+  const isToday = day === dayOf(now);
+  return {
+    id,
+    name: null,
+    quantity: 1,
+    categoryId: null,
+    outcome: 'undecided',
+    tagIds: [],
+    note: null,
+    beforePhoto: null,
+    afterPhoto: null,
+    ...details,
+    day,
+    removedAt: isToday ? now : moveToDay(now, day, now),
+    challengeRunId: (isToday && sprintAt(runs, now)?.id) || null,
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+  };
+}
+
+/** For sorting history; among equals, a stable sort keeps the order of logging. */
+export const newestFirst = (a: Item, b: Item) =>
+  a.day === b.day ? b.removedAt - a.removedAt : a.day < b.day ? 1 : -1;

@@ -1,0 +1,44 @@
+import { addRunItem, type RunFacts } from '../challenges/facts';
+import { addDays, type Day } from '../days';
+import { newestFirst } from '../items';
+import type { Goal, Item } from '../records';
+import { SHEET_SIZE } from './sheets';
+import { extendStreak, type Streak } from './streak';
+
+export type DayTotals = Partial<Record<Day, number>>;
+
+/** Every figure that a +1 moves. Its size does not depend on the length of history. */
+export interface Tally {
+  total: number;
+  /** The days of this week and last. */
+  days: DayTotals;
+  /** Newest first, and enough of them to fill a sheet. */
+  latest: Item[];
+  streak: Streak | null;
+  goal: { record: Goal; count: number } | null;
+  /** The runs that are not yet closed, earliest start first. */
+  runs: RunFacts[];
+}
+
+/** The tally as it will read once this item is stored. */
+export function addToTally(tally: Tally, item: Item): Tally {
+  const { day, quantity } = item;
+  const { goal } = tally;
+  const inGoal = goal && goal.record.startDay <= day && day <= goal.record.endDay;
+  return {
+    total: tally.total + quantity,
+    days: { ...tally.days, [day]: (tally.days[day] ?? 0) + quantity },
+    latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
+    streak: extendStreak(tally.streak, day),
+    goal: inGoal ? { ...goal, count: goal.count + quantity } : goal,
+    runs: tally.runs.map((facts) => addRunItem(facts, item)),
+  };
+}
+
+export function weekTotal(days: DayTotals, firstDay: Day): number {
+  const nextWeek = addDays(firstDay, 7);
+  return Object.entries(days).reduce(
+    (sum, [day, total = 0]) => (firstDay <= day && day < nextWeek ? sum + total : sum),
+    0,
+  );
+}

@@ -1,0 +1,12 @@
+import * as z from 'zod';
+import { isDay } from '../days';
+import { lengthOf } from '../text';
+
+export const id = z.string().regex(/^[\w-]{1,100}$/);
+export const moment = z.int().min(0).max(8.64e15);
+export const day = z.string().refine(isDay, 'not a calendar day');
+export const textUpTo = (limit: number) =>
+  z.string().refine((text) => lengthOf(text) <= limit, `longer than ${limit} characters`);
+
+/** What every stored, synced and backed-up record has. `deleted` marks a tombstone. */
+export const tracked = z.object({ id, updatedAt: moment, deleted: z.boolean() });

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { day, id, moment, tracked } from './fields';
+
+/**
+ * A run stores only what the user decided. Its live state is computed from the items and the
+ * clock and is never written, so one device's recount cannot overwrite another's decision.
+ */
+export const runSchema = tracked.extend({
+  type: z.enum(['sprint', 'minimalist30', 'categoryAttack', 'seasonal']),
+  /** Includes the year, such as `spring-2027`. */
+  eventId: id.nullable(),
+  categoryId: id.nullable(),
+  /** Kept so that a finished attack outlives its category. */
+  categoryName: z.string().nullable(),
+  target: z.int().positive().nullable(),
+  startedAt: moment,
+  startDay: day,
+  /** When a sprint ends. */
+  endsAt: moment.nullable(),
+  /** An attack's deadline, or the day of an event's last task. */
+  endDay: day.nullable(),
+  /** `active` until the run is closed. */
+  state: z.enum(['active', 'completed', 'failed', 'abandoned']),
+  /** An event's ticked days, or the days a closed game had met. */
+  completedDays: z.array(z.int().positive()),
+  /** When each event day was last ticked or unticked; the later change wins a merge. */
+  tickedAt: z.record(z.string(), moment),
+  /** The user chose to go on after a missed day. Never goes back to false. */
+  unofficial: z.boolean(),
+  /** The user has seen that the run failed. Never goes back to false. */
+  failureSeen: z.boolean(),
+  /** Set with `state` and `result` when the run becomes final. */
+  closedAt: moment.nullable(),
+  result: z.int().min(0).nullable(),
+});

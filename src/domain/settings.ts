@@ -1,0 +1,39 @@
+import type { Day, Weekday } from './days';
+import type { Outcome } from './items';
+
+export const DETAIL_LEVELS = ['simple', 'standard', 'full'] as const;
+export type DetailLevel = (typeof DETAIL_LEVELS)[number];
+
+export interface Entitlement {
+  premium: boolean;
+  verifiedAt: number;
+}
+
+/** What the chips beside +1 add to each tap. */
+export interface TapPresets {
+  categoryId: string | null;
+  outcome: Outcome | null;
+}
+
+/** Stays on the device: never synced and never in a backup. */
+export interface Settings {
+  /** Made when the database is created. */
+  deviceId: string;
+  detailLevel: DetailLevel;
+  /** Null follows the device's locale. */
+  weekStart: Weekday | null;
+  syncEnabled: boolean;
+  lastSyncAt: number | null;
+  entitlement: Entitlement;
+  /** Applies only on the day it was set. */
+  tapPresets: (TapPresets & { day: Day }) | null;
+}
+
+export const DEFAULT_SETTINGS: Omit<Settings, 'deviceId'> = {
+  detailLevel: 'standard',
+  weekStart: null,
+  syncEnabled: true,
+  lastSyncAt: null,
+  entitlement: { premium: false, verifiedAt: 0 },
+  tapPresets: null,
+};

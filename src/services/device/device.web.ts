@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import type { Weekday } from '@/domain/days';
+import type { Device } from '../types/device';
+import { systemClock } from './clock';
+
+const VIBRATIONS = { tap: 10, success: [20, 60, 40], warning: [60, 80, 60] };
+
+/** Not every browser has `getWeekInfo`. It counts from Monday as 1 to Sunday as 7. */
+const browserLocale = (): Intl.Locale & { getWeekInfo?(): { firstDay: number } } =>
+  // "en-US@posix", which some systems report, is not a valid tag.
+  new Intl.Locale(navigator.language.replace(/@.*/, ''));
+
+export const device: Device = {
+  clock: systemClock,
+  newId: () => randomUUID(),
+  lifecycle: {
+    on(event, listener) {
+      const listening = new AbortController();
+      const { signal } = listening;
+      const onVisibility = () => document.hidden === (event === 'left') && listener();
+      document.addEventListener('visibilitychange', onVisibility, { signal });
+      window.addEventListener(event === 'left' ? 'pagehide' : 'online', listener, { signal });
+      return () => listening.abort();
+    },
+  },
+  stash: {
+    get: (key) => localStorage.getItem(`declutter.${key}`),
+    set: (key, value) =>
+      value === null
+        ? localStorage.removeItem(`declutter.${key}`)
+        : localStorage.setItem(`declutter.${key}`, value),
+  },
+  haptics: {
+    play(kind) {
+      if (navigator.userActivation?.hasBeenActive) navigator.vibrate?.(VIBRATIONS[kind]);
+    },
+  },
+  region: {
+    weekStart: () => ((browserLocale().getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
+    country: () => browserLocale().region ?? null,
+  },
+};

@@ -1,0 +1,19 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Sql, SqlValue } from '../sqlite/sql';
+
+export async function openExpoSql(): Promise<Sql> {
+  const database = await openDatabaseAsync('declutter.db');
+  await database.execAsync('PRAGMA cache_size = -32000');
+  return {
+    script: (statements) => database.execAsync(statements),
+    async query<Row>(source: string, params: readonly SqlValue[] = []) {
+      const statement = await database.prepareAsync(source);
+      try {
+        return await (await statement.executeAsync<Row>([...params])).getAllAsync();
+      } finally {
+        // Finalizing a failed statement fails too, with a message that would hide the cause.
+        await statement.finalizeAsync().catch(() => {});
+      }
+    },
+  };
+}

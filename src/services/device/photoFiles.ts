@@ -1,0 +1,1 @@
+export { createMemoryPhotoFiles as createPhotoFiles } from '../memory/photoFiles';

@@ -1,0 +1,84 @@
+import type { RecordKind, RecordOf } from '@/domain/records';
+import { foldForSearch } from '@/domain/text';
+
+/** `plain` is stored as it is, `flag` as 0 or 1, and `json` as text. */
+type Encoding = 'plain' | 'flag' | 'json';
+
+export interface Layout<R> {
+  table: string;
+  columns: Record<keyof R, Encoding>;
+  /** Fills the table's `search` column. */
+  search?(record: R): string;
+}
+
+const tracked = { id: 'plain', updatedAt: 'plain', deleted: 'flag' } as const;
+
+export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
+  item: {
+    table: 'items',
+    columns: {
+      ...tracked,
+      name: 'plain',
+      quantity: 'plain',
+      categoryId: 'plain',
+      outcome: 'plain',
+      tagIds: 'json',
+      note: 'plain',
+      removedAt: 'plain',
+      day: 'plain',
+      challengeRunId: 'plain',
+      beforePhoto: 'plain',
+      afterPhoto: 'plain',
+      createdAt: 'plain',
+    },
+    search: ({ name, note }) => foldForSearch([name, note].filter(Boolean).join('\n')),
+  },
+  category: {
+    table: 'categories',
+    columns: { ...tracked, name: 'plain', color: 'plain', sortOrder: 'plain' },
+  },
+  tag: { table: 'tags', columns: { ...tracked, name: 'plain', color: 'plain' } },
+  run: {
+    table: 'runs',
+    columns: {
+      ...tracked,
+      type: 'plain',
+      eventId: 'plain',
+      categoryId: 'plain',
+      categoryName: 'plain',
+      target: 'plain',
+      startedAt: 'plain',
+      startDay: 'plain',
+      endsAt: 'plain',
+      endDay: 'plain',
+      state: 'plain',
+      completedDays: 'json',
+      tickedAt: 'json',
+      unofficial: 'flag',
+      failureSeen: 'flag',
+      closedAt: 'plain',
+      result: 'plain',
+    },
+  },
+  journal: {
+    table: 'journal',
+    columns: {
+      ...tracked,
+      day: 'plain',
+      text: 'plain',
+      mood: 'plain',
+      createdAt: 'plain',
+      textSeen: 'json',
+      otherVersionOf: 'plain',
+    },
+    search: ({ text }) => foldForSearch(text),
+  },
+  keep: {
+    table: 'keeps',
+    columns: { ...tracked, label: 'plain', answers: 'json', decidedAt: 'plain' },
+  },
+  goal: {
+    table: 'goals',
+    columns: { ...tracked, target: 'plain', startDay: 'plain', endDay: 'plain' },
+  },
+};

@@ -1,0 +1,15 @@
+import { trackedTable } from './tracked';
+
+export const journal = `
+${trackedTable(
+  'journal',
+  `day TEXT NOT NULL,
+  mood INTEGER,
+  createdAt INTEGER NOT NULL,
+  textSeen TEXT NOT NULL,
+  otherVersionOf TEXT,
+  search TEXT NOT NULL,
+  text TEXT NOT NULL`,
+)}
+CREATE INDEX journal_by_date ON journal (day, createdAt) WHERE deleted = 0;
+`;

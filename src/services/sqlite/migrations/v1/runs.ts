@@ -1,0 +1,24 @@
+import { trackedTable } from './tracked';
+
+export const runs = `
+${trackedTable(
+  'runs',
+  `type TEXT NOT NULL,
+  eventId TEXT,
+  categoryId TEXT,
+  categoryName TEXT,
+  target INTEGER,
+  startedAt INTEGER NOT NULL,
+  startDay TEXT NOT NULL,
+  endsAt INTEGER,
+  endDay TEXT,
+  state TEXT NOT NULL,
+  completedDays TEXT NOT NULL,
+  tickedAt TEXT NOT NULL,
+  unofficial INTEGER NOT NULL,
+  failureSeen INTEGER NOT NULL,
+  closedAt INTEGER,
+  result INTEGER`,
+)}
+CREATE INDEX runs_by_closing ON runs (closedAt, startedAt);
+`;

@@ -1,0 +1,55 @@
+import { NewerDatabaseError, type Store, type Tables } from '../types/store';
+import { MIGRATIONS } from './migrations';
+import { backupQueries } from './queries/backup';
+import { insightQueries } from './queries/insights';
+import { itemQueries } from './queries/items';
+import { journalQueries } from './queries/journal';
+import { photoQueries } from './queries/photos';
+import { recordQueries } from './queries/records';
+import { runQueries } from './queries/runs';
+import { settingQueries } from './queries/settings';
+import { syncQueries } from './queries/sync';
+import { totalQueries } from './queries/totals';
+import { inTransaction, type Sql } from './sql';
+
+async function migrate(sql: Sql) {
+  const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new NewerDatabaseError(`Database version ${version}; known: ${MIGRATIONS.length}`);
+  }
+  for (let next = version; next < MIGRATIONS.length; next++) {
+    await inTransaction(sql, () =>
+      sql.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
+    );
+  }
+}
+
+export async function openStore(sql: Sql): Promise<Store> {
+  await migrate(sql);
+  const tables: Tables = {
+    records: recordQueries(sql),
+    settings: settingQueries(sql),
+    totals: totalQueries(sql),
+    items: itemQueries(sql),
+    runs: runQueries(sql),
+    journal: journalQueries(sql),
+    insights: insightQueries(sql),
+    photos: photoQueries(sql),
+    backup: backupQueries(sql),
+    sync: syncQueries(sql),
+  };
+
+  // One connection cannot keep overlapping transactions apart, so all work waits in one line.
+  let line: Promise<unknown> = Promise.resolve();
+  function enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const result = line.then(work);
+    line = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    read: (job) => enqueue(() => job(tables)),
+    write: (job) => enqueue(() => inTransaction(sql, () => job(tables))),
+  };
+}

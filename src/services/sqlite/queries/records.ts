@@ -1,0 +1,63 @@
+import type { RecordKind, RecordOf } from '@/domain/records';
+import type { RecordQueries } from '../../types/store';
+import { LAYOUTS } from '../layouts';
+import { IN_LIST, type Sql, type SqlValue } from '../sql';
+
+const DECODE = {
+  plain: (column: string) => column,
+  flag: (column: string) => `json(iif(${column}, 'true', 'false'))`,
+  json: (column: string) => `json(${column})`,
+};
+
+/** An SQL expression for a row of a kind's table as the JSON text of its record. */
+export function recordJson(kind: RecordKind): string {
+  const { table, columns } = LAYOUTS[kind];
+  const pairs = Object.entries(columns).map(
+    ([name, encoding]) => `'${name}', ${DECODE[encoding](`${table}.${name}`)}`,
+  );
+  return `json_object(${pairs.join(', ')})`;
+}
+
+/** The records of a kind's table that `clauses` (JOIN, WHERE, ORDER BY, LIMIT) select. */
+export async function selectRecords<K extends RecordKind>(
+  sql: Sql,
+  kind: K,
+  clauses: string,
+  params?: readonly SqlValue[],
+): Promise<RecordOf<K>[]> {
+  const rows = await sql.query<{ record: string }>(
+    `SELECT ${recordJson(kind)} AS record FROM ${LAYOUTS[kind].table} ${clauses}`,
+    params,
+  );
+  return rows.map(({ record }) => JSON.parse(record) as RecordOf<K>);
+}
+
+export const recordQueries = (sql: Sql): RecordQueries => ({
+  get: async (kind, ids) =>
+    ids.length ? selectRecords(sql, kind, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : [],
+
+  live: (kind) => selectRecords(sql, kind, 'WHERE deleted = 0'),
+
+  async put(kind, records, mark = 'unsent') {
+    if (records.length === 0) return;
+    const { table, columns, search } = LAYOUTS[kind];
+    const fields = Object.keys(columns) as (keyof RecordOf<typeof kind> & string)[];
+    const names = [...fields, 'unsent', ...(search ? ['search'] : [])];
+    const rows = records.map((record) => [
+      ...fields.map((field) => record[field]),
+      mark === 'unsent',
+      search?.(record),
+    ]);
+    // `->>` turns booleans into 0 or 1 and lists into text. An upsert, unlike INSERT OR REPLACE,
+    // fires the update triggers that keep the totals right.
+    await sql.query(
+      `INSERT INTO ${table} (${names.join(', ')})
+       SELECT ${names.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+       ON CONFLICT (id) DO UPDATE SET ${names
+         .filter((name) => name !== 'id')
+         .map((name) => `${name} = excluded.${name}`)
+         .join(', ')}`,
+      [JSON.stringify(rows)],
+    );
+  },
+});

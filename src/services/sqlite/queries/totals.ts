@@ -1,0 +1,82 @@
+import type { Day } from '@/domain/days';
+import type { Streak } from '@/domain/progress/streak';
+import type { Position, Square, TotalQueries } from '../../types/queries/totals';
+import type { Sql } from '../sql';
+import { selectRecords } from './records';
+
+export const totalQueries = (sql: Sql): TotalQueries => ({
+  async overall(today) {
+    const [row] = await sql.query<{ total: number | null; start: Day | null; end: Day | null }>(
+      `SELECT (SELECT sum(total) FROM outcome_totals) AS total,
+              (SELECT max(day) FROM streak_starts WHERE day <= ?) AS start,
+              (SELECT max(day) FROM day_totals WHERE day <= ?) AS "end"`,
+      [today, today],
+    );
+    return {
+      total: row?.total ?? 0,
+      streak: row?.start && row.end ? { start: row.start, end: row.end } : null,
+    };
+  },
+
+  async byDay(from, to) {
+    const rows = await sql.query<{ day: Day; total: number }>(
+      'SELECT day, total FROM day_totals WHERE day BETWEEN ? AND ?',
+      [from, to],
+    );
+    return Object.fromEntries(rows.map(({ day, total }) => [day, total]));
+  },
+
+  async between(from, to) {
+    const [row] = await sql.query<{ total: number | null }>(
+      'SELECT sum(total) AS total FROM day_totals WHERE day BETWEEN ? AND ?',
+      [from, to],
+    );
+    return row?.total ?? 0;
+  },
+
+  latestItems: (count) =>
+    selectRecords(
+      sql,
+      'item',
+      'WHERE deleted = 0 ORDER BY day DESC, removedAt DESC, seq DESC LIMIT ?',
+      [count],
+    ),
+
+  async bests() {
+    const [streak] = await sql.query<Streak>(
+      `SELECT start, (SELECT max(day) FROM day_totals WHERE day < next) AS "end"
+       FROM (SELECT day AS start, lead(day, 1, 'never') OVER (ORDER BY day) AS next FROM streak_starts)
+       ORDER BY julianday("end") - julianday(start) DESC, start DESC LIMIT 1`,
+    );
+    const [day] = await sql.query<{ day: Day; total: number }>(
+      'SELECT day, total FROM day_totals ORDER BY total DESC, day LIMIT 1',
+    );
+    return { streak: streak ?? null, day: day ?? null };
+  },
+
+  // Finds the month first, so that only a few dozen sums are added up however long history is.
+  positions: (nths) =>
+    sql.query<Position>(
+      `WITH months AS MATERIALIZED (
+         SELECT substr(day, 1, 7) AS month, sum(total) AS total,
+                sum(sum(total)) OVER (ORDER BY substr(day, 1, 7)) AS through
+         FROM day_totals GROUP BY 1
+       ), days AS (
+         SELECT value AS nth, day, d.total,
+                through - m.total + sum(d.total) OVER (PARTITION BY value ORDER BY day) AS through
+         FROM json_each(?)
+         CROSS JOIN months m ON value > through - m.total AND value <= through
+         CROSS JOIN day_totals d ON day BETWEEN month || '-01' AND month || '-31'
+       )
+       SELECT nth, day, through - total AS "before" FROM days
+       WHERE nth > through - total AND nth <= through ORDER BY nth`,
+      [JSON.stringify(nths)],
+    ),
+
+  squaresFrom: (day, count) =>
+    sql.query<Square>(
+      `SELECT quantity, categoryId, day FROM items
+       WHERE deleted = 0 AND day >= ? ORDER BY day, removedAt, seq LIMIT ?`,
+      [day, count],
+    ),
+});

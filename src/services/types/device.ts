@@ -1,0 +1,39 @@
+import type { Weekday } from '@/domain/days';
+
+export interface Clock {
+  now(): number;
+  /** Calls back once after a delay. Returns a function that cancels the call. */
+  after(delayMs: number, callback: () => void): () => void;
+}
+
+export interface Lifecycle {
+  /** `left` may be the last thing the app hears, so its listeners must not wait for anything. */
+  on(event: 'resumed' | 'left', listener: () => void): () => void;
+}
+
+/** A few small values written at once, for work that the database has not taken yet. */
+export interface Stash {
+  get(key: string): string | null;
+  /** Null removes the value. Throws when storage is full. */
+  set(key: string, value: string | null): void;
+}
+
+export interface Haptics {
+  play(kind: 'tap' | 'success' | 'warning'): void;
+}
+
+export interface Region {
+  weekStart(): Weekday;
+  /** ISO 3166 code, such as `NZ`. */
+  country(): string | null;
+}
+
+/** What the app needs from the device before it can show Home. */
+export interface Device {
+  clock: Clock;
+  newId(): string;
+  lifecycle: Lifecycle;
+  stash: Stash;
+  haptics: Haptics;
+  region: Region;
+}
