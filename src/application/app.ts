@@ -1,0 +1,90 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Settings } from '@/domain/settings';
+import type { Device } from '@/services/types/device';
+import type { Job, Store } from '@/services/types/store';
+import { type BoardState, openBoard } from './board/board';
+import { createNotices, type Notices } from './notices';
+import { createTapQueue, type TapQueue } from './tapQueue';
+
+const TICK_MS = 1000;
+/** While taps keep coming, the database is read back at most this often. */
+const TAP_REFRESH_MS = 300;
+
+/** One running copy of the app. Commands take it as their first argument. */
+export interface App extends Device {
+  /** For reads, and for bookkeeping writes that no screen shows. */
+  store: Store;
+  board: StoreApi<BoardState>;
+  /** The time, updated every second and on resume. */
+  ticker: StoreApi<{ now: number }>;
+  taps: TapQueue;
+  notices: Notices;
+  /** One transaction. When it resolves, the board already shows the change. */
+  write<T>(job: Job<T>): Promise<T>;
+  /** Refreshes the board and tells listeners, after writes made through `store`. */
+  changed(): Promise<void>;
+  onChange(listener: () => void): () => void;
+  stop(): void;
+}
+
+export async function openApp(store: Store, device: Device): Promise<App> {
+  const { clock, lifecycle } = device;
+  const board = await openBoard(store, device);
+  const ticker = createStore(() => ({ now: clock.now() }));
+  const listeners = new Set<() => void>();
+
+  async function changed() {
+    const refreshed = board.refresh();
+    listeners.forEach((listener) => listener());
+    await refreshed;
+  }
+
+  let cancelTapRefresh: (() => void) | undefined;
+  const taps = createTapQueue(store, board, device, () => {
+    cancelTapRefresh ??= clock.after(TAP_REFRESH_MS, () => {
+      cancelTapRefresh = undefined;
+      void changed();
+    });
+  });
+
+  let cancelTick: (() => void) | undefined;
+  function tick() {
+    cancelTick?.();
+    cancelTick = clock.after(TICK_MS - (clock.now() % TICK_MS), tick);
+    board.tick();
+    ticker.setState({ now: clock.now() });
+  }
+  tick();
+
+  const subscriptions = [
+    lifecycle.on('left', taps.stash),
+    lifecycle.on('resumed', tick),
+    lifecycle.on('resumed', taps.retry),
+  ];
+
+  return {
+    ...device,
+    store,
+    board: board.state,
+    ticker,
+    taps,
+    notices: createNotices(clock),
+    changed,
+    async write(job) {
+      const result = await store.write(job);
+      await changed();
+      return result;
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    stop() {
+      [cancelTick, cancelTapRefresh, ...subscriptions].forEach((cancel) => cancel?.());
+      listeners.clear();
+    },
+  };
+}
+
+export const saveSettings = (app: App, changes: Partial<Settings>) =>
+  app.write(({ settings }) => settings.save(changes));
