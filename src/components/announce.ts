@@ -1,0 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader say something that changed away from its focus. */
+export const announce = (message: string) => AccessibilityInfo.announceForAccessibility(message);

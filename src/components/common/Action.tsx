@@ -1,0 +1,78 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { type ColorName, radius, space, THUMB, useColors } from '@/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+
+const LOOKS = {
+  primary: { fill: 'primary', ink: 'onPrimary' },
+  /** The main action on a hero card. */
+  accent: { fill: 'accent', ink: 'onAccent' },
+  outline: { line: 'outline', ink: 'primary' },
+  heroOutline: { line: 'heroLine', ink: 'onHero' },
+  plain: { ink: 'primary' },
+  danger: { line: 'danger', ink: 'danger' },
+  toast: { ink: 'onToast' },
+} satisfies Record<string, Look>;
+
+interface Look {
+  fill?: ColorName;
+  line?: ColorName;
+  ink: ColorName;
+}
+
+interface Props {
+  label: string;
+  onPress(): void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button. Built on Paper's ripple because Paper's Button cuts a long label off at one line. */
+export function Action({ label, onPress, look = 'primary', icon, disabled, testID, style }: Props) {
+  const colors = useColors();
+  const { fill, line, ink }: Look = LOOKS[look];
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      borderless
+      testID={testID}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        fill && [styles.tall, { backgroundColor: colors[fill] }],
+        line && [styles.tall, { borderWidth: 1, borderColor: colors[line] }],
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <View style={styles.content}>
+        {icon && <Icon name={icon} size={18} tone={ink} />}
+        <Copy kind="label" tone={ink} centered style={styles.label}>
+          {label}
+        </Copy>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: THUMB,
+    minWidth: THUMB,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  tall: { minHeight: 48, paddingHorizontal: space.lg },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space, themed } from '@/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** Fills a screen or list that has nothing else to show. */
+export function Blank({ icon, title, body, children }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.blank}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={30} />
+      </View>
+      <Copy kind="title" centered style={styles.words}>
+        {title}
+      </Copy>
+      {body && (
+        <Copy tone="muted" centered style={styles.words}>
+          {body}
+        </Copy>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  blank: { alignItems: 'center', gap: space.md, paddingVertical: space.xxl },
+  words: { maxWidth: '100%' },
+  badge: {
+    padding: 18,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { radius, space, themed, THUMB } from '@/theme';
+import { Copy } from './Copy';
+import { Dot } from './Dot';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  /** The words on the chip, when they differ from `label`. */
+  text?: string;
+  selected?: boolean;
+  color?: string;
+  icon?: IconName;
+  onHero?: boolean;
+}
+
+/** Give it the role `radio` or `checkbox` when it is a choice; it then shows a tick when chosen. */
+export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Props) {
+  const styles = useStyles();
+  const isChoice = rest.role === 'radio' || rest.role === 'checkbox';
+  const [look, ink] = onHero
+    ? ([selected ? styles.heroOn : styles.hero, selected ? 'onAccent' : 'onHero'] as const)
+    : ([selected ? styles.pageOn : styles.page, selected ? 'onPrimary' : 'text'] as const);
+  return (
+    <Tappable
+      aria-checked={isChoice ? !!selected : undefined}
+      style={[styles.chip, look, style]}
+      {...rest}
+    >
+      {isChoice && selected ? (
+        <Icon name="checkmark" size={14} tone={ink} />
+      ) : (
+        color && <Dot color={color} />
+      )}
+      {icon && <Icon name={icon} size={14} tone={ink} />}
+      <Copy kind="captionStrong" tone={ink} numberOfLines={onHero ? 1 : 0} style={styles.text}>
+        {text ?? rest.label}
+      </Copy>
+    </Tappable>
+  );
+}
+
+/** Chips that wrap onto as many lines as they need. */
+export function Chips({ style, ...rest }: ViewProps & { children: ReactNode }) {
+  return <View style={[useStyles().chips, style]} {...rest} />;
+}
+
+const useStyles = themed((colors) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chip: {
+    minHeight: THUMB,
+    minWidth: THUMB,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.hero,
+    borderWidth: 1,
+  },
+  text: { flexShrink: 1 },
+  page: { backgroundColor: colors.card, borderColor: colors.outline },
+  pageOn: { backgroundColor: colors.primary, borderColor: colors.primary },
+  hero: { borderColor: colors.heroLine },
+  heroOn: { backgroundColor: colors.onHero, borderColor: colors.onHero },
+}));

@@ -1,0 +1,22 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type ColorName, type, type TypeName, useColors } from '@/theme';
+
+interface Props extends TextProps {
+  kind?: TypeName;
+  tone?: ColorName;
+  centered?: boolean;
+}
+
+/** All text on screen. */
+export function Copy({ kind = 'body', tone = 'text', centered, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[styles[kind], centered && styles.centered, { color: colors[tone] }, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...type, centered: { textAlign: 'center' } });

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { space } from '@/theme';
+import { FieldFrame, type FrameProps, useInputStyles } from './FieldFrame';
+import { RoundAction } from './RoundAction';
+
+interface Props extends FrameProps {
+  /** As typed, so that a mistake can be shown and corrected. */
+  value: string;
+  onChange(value: string): void;
+  min: number;
+  max: number;
+  testID?: string;
+}
+
+/** A whole number, typed or stepped. */
+export function CountField({ value, onChange, min, max, testID, ...frame }: Props) {
+  const { t } = useTranslation();
+  const box = useInputStyles();
+  const step = (by: number) =>
+    onChange(String(Math.min(max, Math.max(min, (parseInt(value, 10) || 0) + by))));
+  return (
+    <FieldFrame {...frame}>
+      <View style={styles.row}>
+        <RoundAction icon="remove" label={t('common.fewer')} onPress={() => step(-1)} />
+        <TextInput
+          testID={testID}
+          aria-label={frame.label}
+          aria-invalid={!!frame.error}
+          inputMode="numeric"
+          selectTextOnFocus
+          maxFontSizeMultiplier={2}
+          value={value}
+          onChangeText={onChange}
+          style={[box.box, box.text, styles.input, !!frame.error && box.invalid]}
+        />
+        <RoundAction icon="add" label={t('common.more')} onPress={() => step(1)} />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  input: { flex: 1, textAlign: 'center' },
+});

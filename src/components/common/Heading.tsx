@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { Copy } from './Copy';
+
+interface Props {
+  title: string;
+  /** A short figure at the far end of the line. */
+  aside?: string;
+  /** Inside a card: no space above, and not a heading to a screen reader. */
+  inCard?: boolean;
+}
+
+/** Spaced capitals over a section. */
+export function Heading({ title, aside, inCard }: Props) {
+  return (
+    <View style={[styles.line, !inCard && styles.section]}>
+      <Copy
+        kind="overline"
+        tone="muted"
+        style={styles.title}
+        {...(!inCard && { role: 'heading', 'aria-level': 2 })}
+      >
+        {title}
+      </Copy>
+      {aside !== undefined && (
+        <Copy kind="caption" tone="muted" style={styles.title}>
+          {aside}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  section: { marginTop: space.sm },
+  title: { flexShrink: 1 },
+});

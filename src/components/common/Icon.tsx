@@ -1,0 +1,29 @@
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text } from 'react-native';
+import { type ColorName, useColors } from '@/theme';
+
+export type IconName = keyof typeof glyphs;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: ColorName;
+}
+
+/** An Ionicons glyph. It is decoration: the control around it carries the label. */
+export function Icon({ name, size = 22, tone = 'primary' }: Props) {
+  const color = useColors()[tone];
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: 'Ionicons', userSelect: 'none', flexShrink: 0 },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { List } from 'react-native-paper';
+import { radius, space, themed } from '@/theme';
+import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Takes the chevron's place. */
+  trailingIcon?: IconName | null;
+  onPress(): void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+/** A card-shaped row that opens or does something. */
+export function LinkRow(props: Props) {
+  const { title, detail, icon, leading, trailingIcon = 'chevron-forward', disabled } = props;
+  const styles = useStyles();
+  return (
+    <List.Item
+      role="button"
+      aria-label={detail ? `${title}. ${detail}` : title}
+      testID={props.testID}
+      borderless
+      disabled={disabled}
+      onPress={() => props.onPress()}
+      style={[styles.row, disabled && styles.disabled]}
+      containerStyle={styles.content}
+      title={() => <Copy kind="label">{title}</Copy>}
+      description={
+        detail
+          ? () => (
+              <Copy kind="caption" tone="muted">
+                {detail}
+              </Copy>
+            )
+          : undefined
+      }
+      left={() =>
+        (leading ?? icon) && (
+          <View style={styles.leading}>{leading ?? (icon && <Icon name={icon} />)}</View>
+        )
+      }
+      right={() => trailingIcon && <Icon name={trailingIcon} size={18} tone="muted" />}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    paddingRight: space.md,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  content: { alignItems: 'center' },
+  leading: { marginLeft: space.lg },
+  disabled: { opacity: 0.6 },
+}));

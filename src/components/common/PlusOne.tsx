@@ -1,0 +1,83 @@
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
+import { Flourish } from '../motion/Flourish';
+import type { FlourishHandle } from '../motion/types';
+import { Figure } from './Figure';
+
+const BOUNCE = { scale: [PRESSED_SCALE, 1.03, 1] };
+const HALO = { scale: [1, 1.45], opacity: [0.55, 0] };
+
+interface Props {
+  size: number;
+  onPress(): void;
+  onLongPress(): void;
+  testID?: string;
+}
+
+/** The round +1. Only its face moves, so the next tap always lands. */
+export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testID }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const face = useRef<FlourishHandle>(null);
+  const halo = useRef<FlourishHandle>(null);
+
+  function press() {
+    onPress();
+    face.current?.play();
+    halo.current?.play();
+  }
+
+  const picture = (
+    <Flourish ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
+      <View style={styles.innerRing} />
+      <Figure size={Math.round(size / 3)} tone="onAccent">
+        {t('logging.plusOne')}
+      </Figure>
+    </Flourish>
+  );
+
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={t('logging.logOne')}
+      accessibilityHint={t('logging.logOneHint')}
+      accessibilityActions={[{ name: 'longpress', label: t('logging.withDetails') }]}
+      onAccessibilityAction={onLongPress}
+      onPress={press}
+      onLongPress={onLongPress}
+      style={[styles.button, { width: size, height: size }]}
+    >
+      {({ pressed }) => (
+        <>
+          <Flourish ref={halo} frames={HALO} durationMs={motionMs.cheer} style={styles.face} />
+          <View style={[styles.holder, pressed && styles.held]}>{picture}</View>
+        </>
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  button: { borderRadius: radius.round, userSelect: 'none', touchAction: 'manipulation' },
+  holder: { flex: 1, pointerEvents: 'none' },
+  held: { transform: [{ scale: PRESSED_SCALE }] },
+  face: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  innerRing: {
+    ...StyleSheet.absoluteFill,
+    margin: 6,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.onAccent,
+    opacity: 0.18,
+  },
+}));

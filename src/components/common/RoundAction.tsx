@@ -1,0 +1,33 @@
+import { radius, themed, THUMB } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  icon: IconName;
+  look?: 'card' | 'primary' | 'bare';
+}
+
+const INK = { card: 'primary', primary: 'onPrimary', bare: 'muted' } as const;
+
+/** A round button with an icon and no words. */
+export function RoundAction({ icon, look = 'card', style, ...rest }: Props) {
+  const styles = useStyles();
+  return (
+    <Tappable style={[styles.round, styles[look], style]} {...rest}>
+      <Icon name={icon} size={20} tone={INK[look]} />
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  round: {
+    width: THUMB,
+    height: THUMB,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  card: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.cardBorder },
+  primary: { backgroundColor: colors.primary },
+  bare: {},
+}));

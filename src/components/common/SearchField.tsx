@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { space, themed, THUMB, useColors } from '@/theme';
+import { useInputStyles } from './FieldFrame';
+import { Icon } from './Icon';
+import { RoundAction } from './RoundAction';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  testID?: string;
+}
+
+export function SearchField({ label, value, onChange, testID }: Props) {
+  const { t } = useTranslation();
+  const box = useInputStyles();
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        testID={testID}
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={2}
+        value={value}
+        onChangeText={onChange}
+        style={[box.box, box.text, styles.input]}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" size={18} tone="muted" />
+      </View>
+      {value !== '' && (
+        <RoundAction
+          icon="close-circle"
+          look="bare"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { justifyContent: 'center' },
+  input: { paddingHorizontal: THUMB, borderColor: colors.cardBorder },
+  icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+}));

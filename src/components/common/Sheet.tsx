@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { radius, space } from '@/theme';
+import { Action } from './Action';
+import { Copy } from './Copy';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** The words on the button that closes it. */
+  closeLabel?: string;
+  /** Its button has the test id `dialog-confirm`. */
+  confirm?: { label: string; onPress(): void; danger?: boolean; disabled?: boolean };
+  children?: ReactNode;
+}
+
+/**
+ * A dialog, open for as long as it is rendered. The system's modal around Paper's dialog keeps
+ * focus inside it and closes it on Back or Escape. iOS shows one modal at a time.
+ */
+export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog visible onDismiss={onClose} style={styles.dialog}>
+            <View style={styles.frame}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <Copy kind="title" role="heading">
+                  {title}
+                </Copy>
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>
+                <Action
+                  look="plain"
+                  testID="dialog-cancel"
+                  label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                  onPress={onClose}
+                />
+                {confirm && (
+                  <Action
+                    testID="dialog-confirm"
+                    look={confirm.danger ? 'danger' : 'primary'}
+                    label={confirm.label}
+                    disabled={confirm.disabled}
+                    onPress={confirm.onPress}
+                  />
+                )}
+              </View>
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '92%',
+    marginVertical: 0,
+    borderRadius: radius.hero,
+  },
+  frame: { flexShrink: 1, marginTop: 0 },
+  content: { gap: space.lg, padding: 20 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 20,
+    paddingBottom: space.lg,
+  },
+});

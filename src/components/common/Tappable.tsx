@@ -1,0 +1,28 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped and has a look of its own. It dims while pressed. */
+export function Tappable({ label, role = 'button', style, disabled, ...rest }: TappableProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.5 } });

@@ -1,0 +1,53 @@
+import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { EASE_OUT } from '@/theme';
+import type { FlourishProps, Frames } from './types';
+
+let reduceMotion = false;
+const follow = (enabled: boolean) => (reduceMotion = enabled);
+void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+
+function animatedStyle(progress: Animated.Value, { opacity, ...moves }: Frames) {
+  const along = <T extends number[] | string[]>(outputRange: T) =>
+    progress.interpolate({
+      inputRange: outputRange.map((_, index) => index / (outputRange.length - 1)),
+      outputRange,
+    });
+  const { translateX, translateY, rotate, scale } = moves;
+  return {
+    opacity: opacity && along(opacity),
+    transform: [
+      translateX && { translateX: along(translateX) },
+      translateY && { translateY: along(translateY) },
+      rotate && { rotate: along(rotate.map((degrees) => `${degrees}deg`)) },
+      scale && { scale: along(scale) },
+    ].filter((move) => move !== undefined),
+  };
+}
+
+/** A short animation that runs off the JavaScript thread, and not at all under reduced motion. */
+export function Flourish({ frames, durationMs, playOnMount, ref, style, children }: FlourishProps) {
+  const [progress] = useState(() => new Animated.Value(playOnMount && !reduceMotion ? 0 : 1));
+  const moving = useMemo(() => animatedStyle(progress, frames), [progress, frames]);
+  const handle = useMemo(
+    () => ({
+      play() {
+        if (reduceMotion) return;
+        progress.setValue(0);
+        Animated.timing(progress, {
+          toValue: 1,
+          duration: durationMs,
+          easing: Easing.bezier(...EASE_OUT),
+          useNativeDriver: true,
+        }).start();
+      },
+    }),
+    [progress, durationMs],
+  );
+  useImperativeHandle(ref, () => handle, [handle]);
+  useEffect(() => {
+    if (playOnMount) handle.play();
+  }, [playOnMount, handle]);
+  return <Animated.View style={[style, moving]}>{children}</Animated.View>;
+}

@@ -1,0 +1,59 @@
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { EASE_OUT } from '@/theme';
+import type { FlourishProps, Frames } from './types';
+
+const reduceMotion = matchMedia('(prefers-reduced-motion: reduce)');
+
+const UNITS = { translateX: 'px', translateY: 'px', rotate: 'deg', scale: '' } as const;
+
+/** The value a share of the way through evenly spaced values. */
+function valueAt(values: number[], share: number) {
+  const position = share * (values.length - 1);
+  const [from = 0, to = from] = values.slice(Math.floor(position));
+  return from + (to - from) * (position % 1);
+}
+
+function keyframesOf(frames: Frames) {
+  const count = Math.max(...Object.values(frames).map((values) => values.length));
+  return Array.from({ length: count }, (_, index) => {
+    const share = index / (count - 1);
+    const moves = Object.entries(UNITS).flatMap(([name, unit]) => {
+      const values = frames[name as keyof Frames];
+      return values ? `${name}(${valueAt(values, share)}${unit})` : [];
+    });
+    return {
+      opacity: frames.opacity ? valueAt(frames.opacity, share) : 1,
+      transform: moves.join(' ') || 'none',
+    };
+  });
+}
+
+/** The browser's compositor runs this; React Native's Animated would render on every frame. */
+export function Flourish({ frames, durationMs, playOnMount, ref, style, children }: FlourishProps) {
+  const view = useRef<View>(null);
+  const running = useRef<Animation>(null);
+  const keyframes = useMemo(() => keyframesOf(frames), [frames]);
+  const handle = useMemo(
+    () => ({
+      play() {
+        if (reduceMotion.matches) return;
+        running.current?.cancel();
+        running.current = (view.current as unknown as HTMLElement).animate(keyframes, {
+          duration: durationMs,
+          easing: `cubic-bezier(${EASE_OUT.join()})`,
+        });
+      },
+    }),
+    [keyframes, durationMs],
+  );
+  useImperativeHandle(ref, () => handle, [handle]);
+  useEffect(() => {
+    if (playOnMount) handle.play();
+  }, [playOnMount, handle]);
+  return (
+    <View ref={view} style={[style, keyframes.at(-1)]}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** Evenly spaced values, two or more for each property. `rotate` is in degrees. */
+export type Frames = Partial<
+  Record<'opacity' | 'scale' | 'translateX' | 'translateY' | 'rotate', number[]>
+>;
+
+export interface FlourishHandle {
+  play(): void;
+}
+
+export interface FlourishProps {
+  /** Must keep its identity between renders. The view rests at the last frame. */
+  frames: Frames;
+  durationMs: number;
+  playOnMount?: boolean;
+  ref?: Ref<FlourishHandle>;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}

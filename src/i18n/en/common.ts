@@ -1,0 +1,104 @@
+export const common = {
+  appName: 'Decluttering Tracker',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  done: 'Done',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Retry',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  date: 'Date',
+  chooseDate: 'Choose a date',
+  item: 'Item',
+  category: 'Category',
+  outcome: 'Outcome',
+  uncategorised: 'Uncategorised',
+  premium: 'Premium',
+  items_one: '{{count, number}} item',
+  items_other: '{{count, number}} items',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+  xOfY: '{{x, number}} of {{y, number}}',
+  labelled: '{{label}}: {{value}}',
+  fewer: 'One fewer',
+  more: 'One more',
+  storageFull: 'This device’s storage is full. Free some space, then retry.',
+  readFailed: 'This could not be loaded',
+  discardTitle: 'Discard your changes?',
+  discardBody: 'What you changed here has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;
+
+export const tabs = {
+  Home: 'Home',
+  Items: 'Items',
+  Challenges: 'Challenges',
+  Insights: 'Insights',
+  Settings: 'Settings',
+} as const;
+
+export const outcomes = {
+  donated: 'Donated',
+  sold: 'Sold',
+  recycled: 'Recycled',
+  trashed: 'Thrown away',
+  undecided: 'Undecided',
+} as const;
+
+export const problems = {
+  wholeNumber: 'Enter a whole number from {{min, number}} to {{max, number}}.',
+  tooLong: 'This is {{length, number}} characters long. The limit is {{limit, number}}.',
+  required: 'Fill this in to go on.',
+  notADay: 'Choose a date.',
+  futureDay: 'That date is in the future. Choose today or an earlier day.',
+  pastDay: 'That date has passed. Choose today or a later day.',
+  endsBeforeStart: 'The end cannot be before the start.',
+  duplicateName: 'That name is already in use.',
+  reservedName: '“Uncategorised” is kept for items with no category.',
+  semicolon: 'A tag cannot contain a semicolon (;).',
+} as const;
+
+export const notices = {
+  logged_one: 'Logged',
+  logged_other: '{{count, number}} logged',
+  addDetails: 'Add details',
+  deleted_one: 'Item deleted',
+  deleted_other: '{{count, number}} items deleted',
+  notSaved: 'Not saved. {{cause}}',
+  tapsNotSaved_one: '{{count, number}} tap is not saved or counted yet. {{cause}}',
+  tapsNotSaved_other: '{{count, number}} taps are not saved or counted yet. {{cause}}',
+  milestone: '{{count, number}} things out the door',
+} as const;
+
+export const startup = {
+  elsewhereTitle: 'Open in another tab',
+  elsewhereBody:
+    'The app is open in another tab or window. Close it there and it will carry on here.',
+  newerTitle: 'Update the app to open your data',
+  newerBody:
+    'Your data was saved by a newer version of this app. It has not been changed. Install the latest version to open it.',
+  errorTitle: 'Something went wrong',
+  errorBody: 'Everything you saved is still on this device.',
+  tryAgain: 'Try again',
+} as const;
+
+export const logging = {
+  plusOne: '+1',
+  logOne: 'Log one item',
+  logOneHint: 'Hold to add details first',
+  withDetails: 'Log an item with details',
+  announce: '{{count, number}} today',
+  addPile: 'Add a pile',
+  nextTaps: 'For your next taps',
+  untilMidnight: 'Applies to every +1 until midnight.',
+  none: 'None',
+  deleteItem: 'Delete {{name}}',
+  quantity: '×{{count, number}}',
+} as const;

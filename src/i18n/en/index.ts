@@ -1,0 +1,31 @@
+import { catalog } from './catalog';
+import { challenges } from './challenges';
+import * as shared from './common';
+import { decide } from './decide';
+import { home } from './home';
+import { insights } from './insights';
+import { items } from './items';
+import { journal } from './journal';
+import { photos } from './photos';
+import { premium } from './premium';
+import { progress } from './progress';
+import { settings } from './settings';
+import { sync } from './sync';
+import { transfer } from './transfer';
+
+export const en = {
+  ...shared,
+  catalog,
+  challenges,
+  decide,
+  home,
+  insights,
+  items,
+  journal,
+  photos,
+  premium,
+  progress,
+  settings,
+  sync,
+  transfer,
+};

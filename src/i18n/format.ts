@@ -1,0 +1,46 @@
+import { type Day, utcDateOf } from '@/domain/days';
+
+// Dates and numbers follow the device's locale, whatever language the words are in.
+
+let numbers: Intl.NumberFormat | undefined;
+
+export const formatNumber = (value: number) =>
+  (numbers ??= new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 })).format(value);
+
+const DAY_STYLES = {
+  /** 6 Jan */
+  short: { day: 'numeric', month: 'short' },
+  /** 6 Jan 2027 */
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Wed 6 Jan */
+  weekdayShort: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Wed 6 Jan 2027 */
+  weekdayFull: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** 6 January */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Wednesday */
+  weekday: { weekday: 'long' },
+  /** Wed */
+  weekdayOnly: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function cached(key: string, options: Intl.DateTimeFormatOptions) {
+  const format = formats.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+  formats.set(key, format);
+  return format;
+}
+
+export const formatDay = (day: Day, style: DayStyle = 'full') =>
+  cached(style, { ...DAY_STYLES[style], timeZone: 'UTC' }).format(utcDateOf(day));
+
+/** Shifted by hand, because a cached format would keep the time zone that it was made in. */
+export const formatTime = (moment: number) =>
+  cached('time', { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
+    moment - new Date(moment).getTimezoneOffset() * 60_000,
+  );

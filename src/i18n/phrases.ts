@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+import { type Day, daysBetween } from '@/domain/days';
+import type { Problem } from '@/domain/forms';
+import { formatDay } from './format';
+
+/** "Today", "Yesterday", or the date, with its year when that is not this year. */
+export function dayName(day: Day, today: Day): string {
+  const ago = daysBetween(day, today);
+  if (ago === 0) return t('common.today');
+  if (ago === 1) return t('common.yesterday');
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekdayShort' : 'weekdayFull');
+}
+
+export function problemText(problem: Problem | undefined): string | undefined {
+  if (problem?.code === 'wholeNumber') return t('problems.wholeNumber', problem);
+  if (problem?.code === 'tooLong') return t('problems.tooLong', problem);
+  return problem && t(`problems.${problem.code}`);
+}
+
+/** What went wrong, in words a user can act on where the cause is known. */
+export function causeText(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  return /disk is full|quota|no space|ENOSPC/i.test(message)
+    ? t('common.storageFull')
+    : message.replace(/^(Error: )+/, '');
+}

@@ -1,0 +1,77 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import type { TabRoutes } from '@/screens/routes';
+import { COLUMN, radius, space, themed, type, useTextScale } from '@/theme';
+
+const ICONS = {
+  Home: 'home',
+  Items: 'cube',
+  Challenges: 'flag',
+  Insights: 'stats-chart',
+  Settings: 'settings',
+} as const;
+
+export function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  // Labels grow with the user's text size only as far as five of them fit side by side.
+  const fontSize = Math.min(11.5 * useTextScale(), Math.min(width, COLUMN) / 30);
+  return (
+    <View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name: routeName }, index) => {
+          const name = routeName as keyof TabRoutes;
+          const selected = index === state.index;
+          const press = () => {
+            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              testID={`tab-${name.toLowerCase()}`}
+              label={t(`tabs.${name}`)}
+              aria-selected={selected}
+              onPress={press}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, selected && styles.pillOn]}>
+                <Icon
+                  name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
+                  tone={selected ? 'primary' : 'muted'}
+                />
+              </View>
+              <Text
+                allowFontScaling={false}
+                style={[styles.label, selected && styles.labelOn, { fontSize }]}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  strip: {
+    alignItems: 'center',
+    paddingTop: space.sm,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    backgroundColor: colors.card,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN },
+  tab: { flex: 1, height: 50, alignItems: 'center', gap: 2 },
+  pill: { paddingVertical: space.xs, paddingHorizontal: space.lg, borderRadius: radius.tile },
+  pillOn: { backgroundColor: colors.page },
+  label: { fontFamily: type.label.fontFamily, color: colors.muted },
+  labelOn: { color: colors.primary },
+}));

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const CatalogScreen = () => <Screen title="Catalog">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const AttackScreen = () => <Screen title="Attack">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const GameScreen = () => <Screen title="Game">{null}</Screen>;

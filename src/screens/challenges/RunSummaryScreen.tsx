@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const RunSummaryScreen = () => <Screen title="RunSummary">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const SeasonScreen = () => <Screen title="Season">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const SprintScreen = () => <Screen title="Sprint">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const DecideScreen = () => <Screen title="Decide">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const KeptScreen = () => <Screen title="Kept">{null}</Screen>;

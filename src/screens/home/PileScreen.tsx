@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const PileScreen = () => <Screen title="Pile">{null}</Screen>;

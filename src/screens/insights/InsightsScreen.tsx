@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const InsightsScreen = () => <Screen title="Insights">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const ItemEditScreen = () => <Screen title="ItemEdit">{null}</Screen>;

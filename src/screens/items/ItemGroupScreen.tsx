@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const ItemGroupScreen = () => <Screen title="ItemGroup">{null}</Screen>;

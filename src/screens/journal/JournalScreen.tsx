@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const JournalScreen = () => <Screen title="Journal">{null}</Screen>;

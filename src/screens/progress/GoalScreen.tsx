@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const GoalScreen = () => <Screen title="Goal">{null}</Screen>;

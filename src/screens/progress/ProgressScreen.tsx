@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const ProgressScreen = () => <Screen title="Progress">{null}</Screen>;

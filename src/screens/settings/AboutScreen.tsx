@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const AboutScreen = () => <Screen title="About">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const SettingsScreen = () => <Screen title="Settings">{null}</Screen>;

@@ -1,0 +1,77 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { useColumn } from '@/components/layout/useColumn';
+import { space, themed } from '@/theme';
+import { useInView } from './hooks/useBoard';
+import { MilestoneCheer } from './notices/MilestoneCheer';
+import { NoticeArea } from './notices/NoticeArea';
+
+/** Room that content leaves at its end, so that a toast never hides the last of it. */
+export const TOAST_ROOM = 72;
+
+interface Props {
+  title: string;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** The content brings its own list or layout, and uses `useColumn` and `TOAST_ROOM` itself. */
+  unscrolled?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, column, keyboard and toasts. */
+export function Screen({ title, actions, footer, unscrolled, scrollRef, children }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const column = useColumn();
+  const insets = useSafeAreaInsets();
+  const inView = useInView();
+  const { key } = useRoute();
+  const state = navigation.getState();
+  const pushed = state?.type === 'stack' && state.routes[0]?.key !== key;
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: pushed ? insets.bottom : 0,
+  };
+  return (
+    <View role={inView ? 'main' : undefined} style={[styles.page, safe]}>
+      <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
+        <PageHeader
+          title={title}
+          actions={actions}
+          onBack={pushed ? navigation.goBack : undefined}
+        />
+        <View style={styles.fill}>
+          {unscrolled ? (
+            children
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column.style, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {inView && <NoticeArea />}
+        </View>
+        {footer && <View style={[column.style, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+      {inView && <MilestoneCheer />}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingBottom: TOAST_ROOM },
+  footer: { gap: space.sm, paddingVertical: space.md },
+}));

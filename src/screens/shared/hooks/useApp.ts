@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+import type { App } from '@/application/app';
+import type { Extras } from '@/application/extras';
+
+export const AppContext = createContext<App | null>(null);
+export const ExtrasContext = createContext<Extras | null>(null);
+
+export function useApp(): App {
+  const app = useContext(AppContext);
+  if (!app) throw new Error('The app is not open');
+  return app;
+}
+
+/** For every screen but Home, which is shown before these have loaded. */
+export function useExtras(): Extras {
+  const extras = useContext(ExtrasContext);
+  if (!extras) throw new Error('The extras have not started');
+  return extras;
+}

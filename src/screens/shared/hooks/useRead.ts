@@ -1,0 +1,18 @@
+import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
+import type { Job } from '@/services/types/store';
+import { useApp } from './useApp';
+import { useInView } from './useBoard';
+
+/**
+ * Reads from the database, and again after any change while the screen is in view. The key must
+ * hold everything that the job depends on. A job must not resolve to undefined.
+ */
+export function useRead<T>(queryKey: QueryKey, job: Job<T>) {
+  const { store } = useApp();
+  return useQuery({
+    queryKey,
+    queryFn: () => store.read(job),
+    subscribed: useInView(),
+    placeholderData: keepPreviousData,
+  });
+}

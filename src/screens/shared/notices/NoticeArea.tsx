@@ -1,0 +1,45 @@
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColumn } from '@/components/layout/useColumn';
+import { space } from '@/theme';
+import { useApp } from '../hooks/useApp';
+import { useLive } from '../hooks/useBoard';
+import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from './toasts';
+
+/**
+ * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
+ * displaced moves to the top for the rest of its time, where it cannot cover the +1.
+ */
+export const NoticeArea = memo(function NoticeArea() {
+  const { notices, taps } = useApp();
+  const column = useColumn();
+  // Deferred, so that the count paints before the toast is built.
+  const list = useDeferredValue(useLive(notices.state, (state) => state.notices));
+  const unsaved = useLive(taps.failure, (failure) => failure);
+
+  const newest = unsaved ? undefined : list.at(-1);
+  const displaced = newest?.kind !== 'undo' && list.filter(({ kind }) => kind === 'undo').at(-1);
+  if (!newest && !unsaved) return null;
+  return (
+    <>
+      {displaced && displaced.kind === 'undo' && (
+        <View style={[column.style, styles.area, styles.top]}>
+          <UndoToast notice={displaced} testID="toast-undo-earlier" />
+        </View>
+      )}
+      <View style={[column.style, styles.area, styles.bottom]}>
+        {unsaved && <UnsavedTapsToast {...unsaved} />}
+        {newest?.kind === 'logged' && <LoggedToast quantity={newest.quantity} />}
+        {newest?.kind === 'undo' && <UndoToast notice={newest} testID="toast-undo" />}
+        {newest?.kind === 'info' && <InfoToast notice={newest} />}
+        {newest?.kind === 'failed' && <FailedToast notice={newest} />}
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', pointerEvents: 'box-none' },
+  top: { top: 0 },
+  bottom: { bottom: space.sm },
+});

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { undoLog } from '@/application/logging';
+import type { Notice } from '@/application/notices';
+import { announce } from '@/components/announce';
+import { Action } from '@/components/common/Action';
+import { Toast } from '@/components/layout/Toast';
+import { causeText } from '@/i18n/phrases';
+import { useApp } from '../hooks/useApp';
+import { useAttempt } from '../hooks/useAttempt';
+
+type NoticeOf<Kind> = Extract<Notice, { kind: Kind }>;
+
+/** iOS has no live regions, so a toast that matters is announced. */
+function SpokenToast(props: Parameters<typeof Toast>[0]) {
+  useEffect(() => announce(props.text), [props.text]);
+  return <Toast {...props} />;
+}
+
+/** Looks up the newest item only when pressed, so that further taps do not render it again. */
+export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: number }) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const navigation = useNavigation();
+  const attempt = useAttempt({ overlap: true });
+
+  const withNewest = (act: (itemId: string) => void) => () => {
+    const notice = app.notices.state.getState().notices.find((one) => one.kind === 'logged');
+    if (!notice) return;
+    app.notices.dismiss((one) => one === notice);
+    act(notice.itemId);
+  };
+
+  return (
+    <Toast text={t('notices.logged', { count: quantity })}>
+      <Action
+        look="toast"
+        testID="toast-undo"
+        label={t('common.undo')}
+        onPress={withNewest((id) => attempt(() => undoLog(app, id)))}
+      />
+      <Action
+        look="toast"
+        testID="toast-details"
+        label={t('notices.addDetails')}
+        onPress={withNewest((id) => navigation.navigate('ItemEdit', { id }))}
+      />
+    </Toast>
+  );
+});
+
+export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID: string }) {
+  const { t } = useTranslation();
+  const { notices } = useApp();
+  const attempt = useAttempt({ overlap: true });
+  function undo() {
+    notices.dismiss((one) => one === notice);
+    void attempt(notice.undo);
+  }
+  return (
+    <SpokenToast text={notice.text}>
+      <Action look="toast" testID={testID} label={t('common.undo')} onPress={undo} />
+    </SpokenToast>
+  );
+}
+
+export const InfoToast = ({ notice }: { notice: NoticeOf<'info'> }) => (
+  <SpokenToast text={notice.text} />
+);
+
+export function FailedToast({ notice }: { notice: NoticeOf<'failed'> }) {
+  const { t } = useTranslation();
+  const { notices } = useApp();
+  return (
+    <SpokenToast text={t('notices.notSaved', { cause: causeText(notice.error) })}>
+      <Action
+        look="toast"
+        label={t('common.dismiss')}
+        onPress={() => notices.dismiss((one) => one === notice)}
+      />
+      {notice.retry && (
+        <Action
+          look="toast"
+          testID="toast-retry"
+          label={t('common.retry')}
+          onPress={notice.retry}
+        />
+      )}
+    </SpokenToast>
+  );
+}
+
+export function UnsavedTapsToast({ count, error }: { count: number; error: unknown }) {
+  const { t } = useTranslation();
+  const { taps } = useApp();
+  return (
+    <SpokenToast text={t('notices.tapsNotSaved', { count, cause: causeText(error) })}>
+      <Action look="toast" testID="toast-retry" label={t('common.retry')} onPress={taps.retry} />
+    </SpokenToast>
+  );
+}

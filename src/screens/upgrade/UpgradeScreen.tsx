@@ -1,0 +1,3 @@
+import { Screen } from '../shared/Screen';
+
+export const UpgradeScreen = () => <Screen title="Upgrade">{null}</Screen>;

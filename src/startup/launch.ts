@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+import { type App, openApp } from '@/application/app';
+import type { LaterLoader } from '@/navigation/later';
+import { openStore } from '@/services/sqlite/openStore';
+import type { Sql } from '@/services/sqlite/sql';
+import type { Device } from '@/services/types/device';
+import { loadFonts } from '@/theme/fonts';
+
+export interface Setup {
+  device: Device;
+  connect(onOpenElsewhere: () => void): Promise<Sql>;
+}
+
+export type Launch =
+  | { phase: 'opening' | 'openElsewhere' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'ready'; app: App; later: LaterLoader };
+
+function createLaterLoader(app: App): LaterLoader {
+  const state: LaterLoader['state'] = createStore(() => ({}));
+  let loading: Promise<void> | undefined;
+  return {
+    state,
+    load() {
+      loading ??= import('./laterPart').then(
+        ({ startLaterPart }) => state.setState({ part: startLaterPart(app) }, true),
+        (error: unknown) => {
+          loading = undefined;
+          state.setState({ error }, true);
+        },
+      );
+    },
+  };
+}
+
+/** Opens the database and the app on it. `start` can be called again after a failure. */
+export function createLauncher({ device, connect }: Setup) {
+  const state = createStore<Launch>(() => ({ phase: 'opening' }));
+  const enter = (launch: Launch) => state.setState(launch, true);
+  let sql: Sql | undefined;
+
+  async function open() {
+    sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
+    return openApp(await openStore(sql), device);
+  }
+
+  async function start() {
+    enter({ phase: 'opening' });
+    try {
+      const [app] = await Promise.all([open(), loadFonts()]);
+      enter({ phase: 'ready', app, later: createLaterLoader(app) });
+    } catch (error) {
+      enter({ phase: 'failed', error });
+    }
+  }
+
+  return { state, start };
+}

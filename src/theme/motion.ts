@@ -1,0 +1,5 @@
+export const motionMs = { press: 150, pop: 350, cheer: 500, confetti: 1600 } as const;
+
+export const EASE_OUT = [0.2, 0.8, 0.4, 1] as const;
+
+export const PRESSED_SCALE = 0.93;

@@ -1,0 +1,25 @@
+import { type TextStyle, useWindowDimensions } from 'react-native';
+import type { FontName } from './fontFiles';
+import { BROWSER_TEXT_SCALE, fontStack } from './fonts';
+
+const face = (font: FontName, size: number, lineHeight: number, rest?: TextStyle) => ({
+  fontFamily: fontStack(font),
+  fontSize: size * BROWSER_TEXT_SCALE,
+  lineHeight: lineHeight * BROWSER_TEXT_SCALE,
+  ...rest,
+});
+
+export const type = {
+  figure: face('Inter_700Bold', 32, 40, { letterSpacing: -0.6, fontVariant: ['tabular-nums'] }),
+  title: face('Inter_600SemiBold', 22, 28),
+  body: face('Inter_400Regular', 16, 24),
+  label: face('Inter_600SemiBold', 15, 20),
+  caption: face('Inter_400Regular', 13, 18),
+  captionStrong: face('Inter_600SemiBold', 13, 18),
+  overline: face('Inter_600SemiBold', 12, 18, { letterSpacing: 0.9, textTransform: 'uppercase' }),
+};
+
+export type TypeName = keyof typeof type;
+
+/** How much larger than usual the user has set text. */
+export const useTextScale = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;

@@ -1,0 +1,31 @@
+import Database from 'better-sqlite3';
+
+/**
+ * The app's SQL connection on better-sqlite3. `before` runs ahead of every statement: set it to
+ * throw for failing storage, or to wait for slow storage.
+ */
+export function nodeSql(source: string | Buffer = ':memory:') {
+  const database = new Database(source);
+  // Each of better-sqlite3's numbers is a float, where the app's driver binds whole ones as integers.
+  const bind = (value) => (Number.isInteger(value) ? BigInt(value) : value);
+  const sql = {
+    database,
+    before: undefined as undefined | ((statement: string) => unknown),
+    async script(statements) {
+      await sql.before?.(statements);
+      database.exec(statements);
+    },
+    async query(source, params = []) {
+      await sql.before?.(source);
+      const statement = database.prepare(source);
+      if (statement.reader) return statement.all(params.map(bind));
+      statement.run(params.map(bind));
+      return [];
+    },
+  };
+  return sql;
+}
+
+export const failCommits = (statement) => {
+  if (statement === 'COMMIT') throw new Error('database or disk is full');
+};

@@ -1,0 +1,29 @@
+import { jest } from '@jest/globals';
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { systemClock } from '@/services/device/clock';
+import { createRoot } from '@/startup/createRoot';
+import { fakeDevice } from './fakeDevice';
+import { nodeSql } from './nodeSql';
+import { openTestApp } from './testApp';
+
+/**
+ * Renders the whole app as on an iPhone, opened by a link to `path`, under Jest's fake timers.
+ * `seed` is given an app on the same database first.
+ */
+export async function renderPhone({ path = '', now = '2027-01-06T10:00', seed = undefined } = {}) {
+  jest.useFakeTimers({ now: new Date(now), doNotFake: ['setImmediate'] });
+  const sql = nodeSql();
+  if (seed) {
+    const app = await openTestApp({ sql, now });
+    await seed(app);
+    await app.settled();
+    app.stop();
+  }
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`declutter://${path}`);
+  const device = { ...fakeDevice(), clock: systemClock };
+  const Root = createRoot({ device, connect: async () => sql });
+  render(<Root />);
+  await screen.findAllByRole('heading', {}, { timeout: 10_000 });
+  return { sql, device };
+}
