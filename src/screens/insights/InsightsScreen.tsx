@@ -1,3 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '@/components/common/Heading';
+import { RoundAction } from '@/components/common/RoundAction';
+import { useIsPremium } from '../shared/hooks/useBoard';
+import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
+import { OutcomeTotals } from './components/OutcomeTotals';
+import { TotalCard } from './components/TotalCard';
+import { CsvExport } from './export/CsvExport';
 
-export const InsightsScreen = () => <Screen title="Insights">{null}</Screen>;
+export function InsightsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const premium = useIsPremium();
+  return (
+    <Screen
+      title={t('tabs.Insights')}
+      actions={
+        <RoundAction
+          testID="insights-journal"
+          icon="book-outline"
+          label={t('insights.journal')}
+          onPress={() => navigation.navigate('Journal')}
+        />
+      }
+    >
+      <TotalCard />
+      <Heading title={t('insights.byOutcome')} />
+      <OutcomeTotals />
+      {!premium && <PremiumOffer feature="charts" />}
+      <CsvExport />
+    </Screen>
+  );
+}

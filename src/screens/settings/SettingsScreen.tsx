@@ -1,3 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '@/components/common/Heading';
+import { LinkRow } from '@/components/common/LinkRow';
+import { useIsPremium } from '../shared/hooks/useBoard';
 import { Screen } from '../shared/Screen';
+import { BackupSection } from './backup/BackupSection';
+import { DetailLevelCard } from './components/DetailLevelCard';
+import { WeekStartRow } from './components/WeekStartRow';
+import { SyncSection } from './sync/SyncSection';
 
-export const SettingsScreen = () => <Screen title="Settings">{null}</Screen>;
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const premium = useIsPremium();
+  return (
+    <Screen title={t('tabs.Settings')}>
+      <Heading title={t('settings.logging')} />
+      <DetailLevelCard />
+      <WeekStartRow />
+      <LinkRow
+        testID="settings-catalog"
+        icon="pricetags-outline"
+        title={t('settings.catalog')}
+        onPress={() => navigation.navigate('Catalog')}
+      />
+      <LinkRow
+        testID="settings-kept"
+        icon="heart-outline"
+        title={t('settings.kept')}
+        detail={t('settings.keptDetail')}
+        onPress={() => navigation.navigate('Kept')}
+      />
+      <SyncSection />
+      <BackupSection />
+      <Heading title={t('settings.app')} />
+      <LinkRow
+        testID="settings-upgrade"
+        icon={premium ? 'sparkles' : 'sparkles-outline'}
+        title={t(premium ? 'common.premium' : 'settings.upgrade')}
+        detail={t(premium ? 'settings.premiumDetail' : 'settings.upgradeDetail')}
+        onPress={() => navigation.navigate('Upgrade')}
+      />
+      <LinkRow
+        testID="settings-about"
+        icon="information-circle-outline"
+        title={t('settings.about')}
+        onPress={() => navigation.navigate('About')}
+      />
+    </Screen>
+  );
+}

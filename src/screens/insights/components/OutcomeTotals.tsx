@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Meter } from '@/components/common/Meter';
+import { Waiting } from '@/components/common/Waiting';
+import { OUTCOMES } from '@/domain/items';
+import { formatNumber } from '@/i18n/format';
+import { space, useColors } from '@/theme';
+import { useRead } from '../../shared/hooks/useRead';
+
+export function OutcomeTotals() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { data, error, refetch } = useRead(['insights', 'outcomes'], ({ insights }) =>
+    insights.byOutcome(),
+  );
+  if (!data || error) return <Waiting error={error} onRetry={refetch} />;
+
+  const all = Object.values(data).reduce((sum, total) => sum + total, 0);
+  return (
+    <Card style={styles.card}>
+      {OUTCOMES.map((outcome) => (
+        <View key={outcome} accessible style={styles.outcome}>
+          <View style={styles.line}>
+            <Copy>{t(`outcomes.${outcome}`)}</Copy>
+            <Copy kind="label" testID={`outcome-total-${outcome}`}>
+              {formatNumber(data[outcome] ?? 0)}
+            </Copy>
+          </View>
+          <Meter fraction={(data[outcome] ?? 0) / all} color={colors[outcome]} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  outcome: { gap: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { saveSettings } from '@/application/app';
+import { Chip, Chips } from '@/components/common/Chip';
+import { LinkRow } from '@/components/common/LinkRow';
+import { Sheet } from '@/components/common/Sheet';
+import { startOfWeek, type Weekday } from '@/domain/days';
+import { formatDay } from '@/i18n/format';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useBoard, useToday } from '../../shared/hooks/useBoard';
+
+/** Null follows the device. */
+const CHOICES = [null, 1, 2, 3, 4, 5, 6, 0] as const;
+
+export function WeekStartRow() {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt({ overlap: true });
+  const today = useToday();
+  const chosen = useBoard((board) => board.settings.weekStart);
+  const [open, setOpen] = useState(false);
+
+  function nameOf(choice: Weekday | null) {
+    const day = formatDay(startOfWeek(today, choice ?? app.region.weekStart()), 'weekday');
+    return choice === null ? t('settings.deviceWeek', { day }) : day;
+  }
+
+  function choose(weekStart: Weekday | null) {
+    setOpen(false);
+    void attempt(() => saveSettings(app, { weekStart }));
+  }
+
+  const title = t('settings.weekStart');
+  return (
+    <>
+      <LinkRow
+        testID="settings-week-start"
+        icon="calendar-outline"
+        title={title}
+        detail={nameOf(chosen)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <Chips role="radiogroup" aria-label={title}>
+            {CHOICES.map((choice) => (
+              <Chip
+                key={String(choice)}
+                role="radio"
+                label={nameOf(choice)}
+                selected={choice === chosen}
+                onPress={() => choose(choice)}
+              />
+            ))}
+          </Chips>
+        </Sheet>
+      )}
+    </>
+  );
+}
