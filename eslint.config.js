@@ -46,7 +46,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
+  { ignores: ['**/dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
   expo,
   { settings: { 'import/resolver': { typescript: true } } },
   {
@@ -58,7 +58,7 @@ module.exports = defineConfig([
     },
     ignores: ['**/*.json'],
   },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['tests/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

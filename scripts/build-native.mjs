@@ -1,0 +1,5 @@
+import { buildPhones } from './lib/build.mjs';
+import { installPackages } from './lib/install.mjs';
+
+installPackages();
+buildPhones();
