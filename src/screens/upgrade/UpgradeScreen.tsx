@@ -1,3 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Action } from '@/components/common/Action';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Heading } from '@/components/common/Heading';
+import { space } from '@/theme';
+import type { PremiumFeature, ScreenProps } from '../routes';
+import { FeatureLine } from '../shared/premium/FeatureLine';
+import { FEATURE_ICONS } from '../shared/premium/features';
 import { Screen } from '../shared/Screen';
+import { usePurchase } from './hooks/usePurchase';
 
-export const UpgradeScreen = () => <Screen title="Upgrade">{null}</Screen>;
+const FEATURES = Object.keys(FEATURE_ICONS) as PremiumFeature[];
+
+export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
+  const { t } = useTranslation();
+  const { owned, busy, message, price, askPrice, buy, restore, giveBack } = usePurchase();
+  const wanted = route.params?.feature;
+  const features = [...FEATURES].sort((a, b) => Number(b === wanted) - Number(a === wanted));
+
+  return (
+    <Screen title={t('premium.title')}>
+      <Card hero style={styles.hero}>
+        <Copy kind="title" tone="onHero">
+          {t(owned ? 'premium.owned' : 'premium.headline')}
+        </Copy>
+        <Copy tone="onHeroMuted">{t(owned ? 'premium.ownedBody' : 'premium.pitch')}</Copy>
+        {!owned && price?.ok !== false && (
+          <Copy testID="upgrade-price" kind="label" tone="accent">
+            {price ? t('premium.price', { price: price.text }) : t('premium.askingPrice')}
+          </Copy>
+        )}
+        {giveBack && (
+          <Copy kind="caption" tone="onHeroMuted">
+            {t('premium.freeHere')}
+          </Copy>
+        )}
+        {message && (
+          <Copy testID="upgrade-message" kind="label" tone="onHero">
+            {message}
+          </Copy>
+        )}
+        {!owned &&
+          (price?.ok === false ? (
+            <Action look="accent" label={t('common.retry')} onPress={askPrice} />
+          ) : (
+            <Action
+              look="accent"
+              testID="upgrade-buy"
+              label={t('premium.buy')}
+              disabled={busy || !price}
+              onPress={buy}
+            />
+          ))}
+        <Action
+          look="heroOutline"
+          testID="upgrade-restore"
+          label={t('premium.restore')}
+          disabled={busy}
+          onPress={restore}
+        />
+      </Card>
+      <Heading title={t('premium.included')} />
+      <Card style={styles.features}>
+        {features.map((feature) => (
+          <FeatureLine key={feature} feature={feature} />
+        ))}
+      </Card>
+      {owned && giveBack && (
+        <Action
+          look="plain"
+          testID="upgrade-give-back"
+          label={t('premium.giveBack')}
+          onPress={giveBack}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.md, padding: 20 },
+  features: { gap: space.lg },
+});

@@ -1,9 +1,39 @@
-import { LinkRow } from '@/components/common/LinkRow';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TappableCard } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Icon } from '@/components/common/Icon';
+import { space } from '@/theme';
 import type { PremiumFeature } from '../../routes';
+import { FeatureLine } from './FeatureLine';
 import { usePremiumGate } from './usePremiumGate';
 
 /** Stands where a premium feature would be: what it offers, and the way to Upgrade. */
 export function PremiumOffer({ feature }: { feature: PremiumFeature }) {
+  const { t } = useTranslation();
   const gate = usePremiumGate();
-  return <LinkRow icon="lock-closed-outline" title={feature} onPress={() => gate(feature)} />;
+  return (
+    <TappableCard
+      testID={`offer-${feature}`}
+      label={t('premium.offer', {
+        title: t(`premium.features.${feature}.title`),
+        body: t(`premium.features.${feature}.body`),
+      })}
+      onPress={() => gate(feature)}
+    >
+      <FeatureLine feature={feature} />
+      <View style={styles.link}>
+        <Icon name="lock-closed" size={14} />
+        <Copy kind="captionStrong" tone="primary" style={styles.words}>
+          {t('premium.see')}
+        </Copy>
+        <Icon name="chevron-forward" size={14} />
+      </View>
+    </TappableCard>
+  );
 }
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  words: { flexShrink: 1 },
+});

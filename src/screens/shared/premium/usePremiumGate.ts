@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import type { PremiumFeature } from '../../routes';
 import { useApp } from '../hooks/useApp';
 
-/** The one gate: runs `proceed` now for a premium user, or else once Upgrade has unlocked it. */
+/**
+ * The one gate: runs `proceed` now for a premium user, or else on the return from Upgrade if
+ * premium was unlocked there. Backing out of Upgrade drops it.
+ */
 export function usePremiumGate() {
   const { board } = useApp();
   const navigation = useNavigation();
+  const stopWaiting = useRef<() => void>(null);
   return useCallback(
     (feature: PremiumFeature, proceed?: () => void) => {
-      if (board.getState().settings.entitlement.premium) proceed?.();
-      else navigation.navigate('Upgrade', { feature });
+      const unlocked = () => board.getState().settings.entitlement.premium;
+      stopWaiting.current?.();
+      if (unlocked()) return proceed?.();
+      stopWaiting.current = navigation.addListener('focus', () => {
+        stopWaiting.current?.();
+        if (unlocked()) proceed?.();
+      });
+      navigation.navigate('Upgrade', { feature });
     },
     [board, navigation],
   );

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '@/components/announce';
+import type { Ownership, Setback } from '@/services/types/billing';
+import { useApp, useExtras } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useIsPremium } from '../../shared/hooks/useBoard';
+
+type Answer = Ownership | Setback;
+
+/** Leaves the screen once premium arrives, however it does: bought, restored or approved later. */
+function useReturnWhenUnlocked(owned: boolean) {
+  const { t } = useTranslation();
+  const { notices, haptics } = useApp();
+  const navigation = useNavigation();
+  const wasOwned = useRef(owned);
+  useEffect(() => {
+    if (owned && !wasOwned.current) {
+      haptics.play('success');
+      notices.show({ kind: 'info', text: t('premium.unlocked') });
+      if (navigation.isFocused()) navigation.goBack();
+    }
+    wasOwned.current = owned;
+  }, [owned, haptics, navigation, notices, t]);
+}
+
+export function usePurchase() {
+  const { t } = useTranslation();
+  const { notices } = useApp();
+  const { premium } = useExtras();
+  const owned = useIsPremium();
+  const attempt = useAttempt();
+  const [busy, setBusy] = useState(false);
+  const [answer, setAnswer] = useState<Answer | null>(null);
+  const price = useQuery({
+    queryKey: ['premium', 'price'],
+    queryFn: premium.getPrice,
+    // Asked once for each visit: a change in the database says nothing about the price.
+    staleTime: 'static',
+    gcTime: 0,
+    enabled: !owned,
+  });
+  useReturnWhenUnlocked(owned);
+
+  const { giveBack } = premium;
+  const latest = answer ?? (!owned && price.data?.ok === false ? price.data.setback : null);
+  const shown = latest === 'notOwned' && giveBack ? 'notOwnedHere' : latest;
+  const message =
+    shown && shown !== 'owned' && shown !== 'cancelled' ? t(`premium.answers.${shown}`) : null;
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+
+  const ask = (call: () => Promise<Answer>) => () =>
+    attempt(async () => {
+      setBusy(true);
+      setAnswer(null);
+      const reply = await call().finally(() => setBusy(false));
+      setAnswer(reply);
+      if (owned && reply === 'owned') notices.show({ kind: 'info', text: t('premium.owned') });
+    });
+
+  return {
+    owned,
+    busy,
+    message,
+    price: price.data,
+    askPrice() {
+      setAnswer(null);
+      void price.refetch();
+    },
+    buy: ask(premium.buy),
+    restore: ask(premium.restore),
+    giveBack: giveBack && (() => attempt(giveBack)),
+  };
+}
