@@ -1,0 +1,48 @@
+import type { Run } from '../records';
+import { higher, later } from './order';
+
+type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;
+
+/** Each day follows its latest change. Of two at the same moment, the tick wins. */
+function mergeTicks(a: Run, b: Run): Ticks {
+  const changedAt = (run: Run, day: number | string) => run.tickedAt[day] ?? -1;
+  const standing = (run: Run, other: Run) =>
+    run.completedDays.filter((day) => changedAt(run, day) >= changedAt(other, day));
+  return {
+    completedDays: [...new Set([...standing(a, b), ...standing(b, a)])].sort((x, y) => x - y),
+    tickedAt: Object.fromEntries(
+      Object.keys({ ...a.tickedAt, ...b.tickedAt }).map((day) => [
+        day,
+        Math.max(changedAt(a, day), changedAt(b, day)),
+      ]),
+    ),
+  };
+}
+
+/** The run with the parts that merge on their own blanked, so that they cannot sway a tie. */
+const outline = (run: Run): Run => ({
+  ...run,
+  updatedAt: run.closedAt === null ? run.updatedAt : 0,
+  deleted: false,
+  unofficial: false,
+  failureSeen: false,
+  ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {} }),
+});
+
+/** Closing is final: a closed run beats an open one, and the first closing stands. */
+const finality = ({ closedAt, updatedAt }: Run) =>
+  closedAt === null ? [0, updatedAt] : [1, -closedAt];
+
+/** Keeps the decisions made on both sides. */
+export function mergeRuns(a: Run, b: Run): Run {
+  const run = higher(outline(a), outline(b), finality);
+  const { updatedAt, deleted } = later(a, b);
+  return {
+    ...run,
+    updatedAt,
+    deleted,
+    unofficial: a.unofficial || b.unofficial,
+    failureSeen: a.failureSeen || b.failureSeen,
+    ...(run.type === 'seasonal' && mergeTicks(a, b)),
+  };
+}

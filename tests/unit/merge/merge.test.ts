@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { mergeRecords } from '@/domain/merge/merge';
+import { recordSchemas } from '@/domain/schemas/records';
+import { entry, rewritten, run, VERSIONS } from './versions';
+
+/** Merges both ways round, and requires the same result. */
+function merge(kind, a, b) {
+  const merged = mergeRecords(kind, a, b);
+  expect(mergeRecords(kind, b, a)).toEqual(merged);
+  return merged;
+}
+
+test.each(Object.keys(VERSIONS))('order, grouping and repeats never change a merged %s', (name) => {
+  const [kind, version] = VERSIONS[name];
+  const join = (a, b) => mergeRecords(kind, a, b).record;
+  fc.assert(
+    fc.property(version, version, version, (a, b, c) => {
+      expect(join(a, b)).toEqual(join(b, a));
+      expect(join(join(a, b), c)).toEqual(join(a, join(b, c)));
+      expect(join(join(a, b), a)).toEqual(join(a, b));
+      expect(join(a, { ...a })).toEqual(a);
+    }),
+    { numRuns: 3000 },
+  );
+});
+
+describe('plain records', () => {
+  const tag = { id: 'tag', updatedAt: 5, deleted: false, name: 'Loft', color: '#000000' };
+
+  test('the later write wins, whether it is an edit, a delete or an undo', () => {
+    const gone = { ...tag, updatedAt: 6, deleted: true };
+    const back = { ...tag, updatedAt: 7 };
+    expect(merge('tag', tag, gone).record).toEqual(gone);
+    expect(merge('tag', gone, back).record).toEqual(back);
+  });
+
+  test('at the same moment a delete wins', () => {
+    expect(merge('tag', { ...tag, name: 'Z' }, { ...tag, deleted: true }).record.deleted).toBe(
+      true,
+    );
+  });
+
+  test('the order of keys does not sway a tie', () => {
+    const shed = { name: 'Shed', color: '#000000', deleted: false, updatedAt: 5, id: 'tag' };
+    expect(merge('tag', tag, shed).record).toEqual(merge('tag', tag, { ...tag, ...shed }).record);
+  });
+});
+
+describe('runs', () => {
+  const abandoned = run({ updatedAt: 2, state: 'abandoned', closedAt: 2, result: 3 });
+
+  test('a later write to the open run does not reopen it, and its decision is kept', () => {
+    expect(merge('run', abandoned, run({ updatedAt: 9, unofficial: true })).record).toEqual({
+      ...abandoned,
+      updatedAt: 9,
+      unofficial: true,
+    });
+  });
+
+  test('of two closings the first stands, with its own days', () => {
+    const failed = run({ updatedAt: 8, state: 'failed', closedAt: 8, completedDays: [1, 2] });
+    expect(merge('run', abandoned, failed).record).toEqual({ ...abandoned, updatedAt: 8 });
+  });
+
+  test('ticks from both devices survive, and so does a later untick', () => {
+    const event = (completedDays, tickedAt) => run({ type: 'seasonal', completedDays, tickedAt });
+    expect(
+      merge('run', event([1, 2], { 1: 10, 2: 20 }), event([3], { 1: 30, 3: 15 })).record,
+    ).toEqual(event([2, 3], { 1: 30, 2: 20, 3: 15 }));
+  });
+});
+
+describe('journal entries', () => {
+  const first = entry();
+  const onPhone = rewritten(first, 'phone', 5, 'From the phone');
+  const onPad = rewritten(first, 'pad', 7, 'From the pad');
+
+  test('text written over knowingly is simply replaced', () => {
+    const again = rewritten(onPhone, 'pad', 9, 'Better');
+    expect(merge('journal', onPhone, again)).toEqual({ record: again, rescued: [] });
+  });
+
+  test('text that the winner never saw becomes a valid second entry', () => {
+    const { record, rescued } = merge('journal', onPhone, onPad);
+    expect(record).toEqual(onPad);
+    expect(rescued).toEqual([{ ...onPhone, id: expect.any(String), otherVersionOf: 'entry' }]);
+    expect(recordSchemas.journal.parse(rescued[0]).id).not.toBe('entry');
+  });
+
+  test('the same text is rescued under the same id and stamp, whatever beat it', () => {
+    const [{ id, updatedAt }] = merge('journal', onPhone, onPad).rescued;
+    const withMood = { ...onPhone, mood: 2, updatedAt: 6 };
+    expect(merge('journal', withMood, rewritten(first, 'mini', 8, 'Else')).rescued).toMatchObject([
+      { id, updatedAt },
+    ]);
+  });
+
+  test('a later change of mood keeps the new text, in one entry', () => {
+    expect(merge('journal', onPhone, { ...first, mood: 4, updatedAt: 9 })).toEqual({
+      record: { ...onPhone, mood: 4, updatedAt: 9 },
+      rescued: [],
+    });
+  });
+
+  test('a later delete stands, and text that it never saw is rescued', () => {
+    const { record, rescued } = merge('journal', onPhone, {
+      ...first,
+      deleted: true,
+      updatedAt: 9,
+    });
+    expect(record.deleted).toBe(true);
+    expect(rescued).toMatchObject([{ text: 'From the phone', deleted: false }]);
+  });
+
+  test.each([
+    ['a delete that saw the text', onPhone, { ...onPhone, deleted: true, updatedAt: 9 }],
+    ['text that its writer deleted', { ...onPhone, deleted: true, updatedAt: 6 }, onPad],
+    ['the same words on both devices', onPhone, rewritten(first, 'pad', 7, onPhone.text)],
+    ['blank text', rewritten(first, 'phone', 5, ' '), onPad],
+  ])('%s rescues nothing', (_, a, b) => {
+    expect(merge('journal', a, b).rescued).toEqual([]);
+  });
+
+  test('two texts written in the same millisecond both survive', () => {
+    const { record, rescued } = merge('journal', onPhone, rewritten(first, 'pad', 5, 'Twin'));
+    expect([record.text, rescued[0].text].sort()).toEqual(['From the phone', 'Twin']);
+  });
+});
