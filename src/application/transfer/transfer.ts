@@ -1,1 +1,114 @@
-export type Transfer = object;
+import { dayOf } from '@/domain/days';
+import { backupFileName } from '@/domain/transfer/backupFormat';
+import { type Backup, openBackup } from '@/domain/transfer/backupReader';
+import type { ByteSink } from '@/domain/transfer/bytes';
+import { csvFileName } from '@/domain/transfer/csv';
+import type { FileExchange, FileType, PickedFile } from '@/services/types/fileExchange';
+import type { PhotoFiles } from '@/services/types/photoFiles';
+import type { App } from '../app';
+import { writeCsv } from './exportCsv';
+import { type Findings, inspectBackup } from './inspectBackup';
+import { restoreBackup, type Restored } from './restoreBackup';
+import { writeBackup } from './saveBackup';
+import { createTask, type Task } from './task';
+
+export interface Exported {
+  phase: 'exported';
+  fileName: string;
+  rows: number;
+}
+
+export type BackupResult =
+  | { phase: 'saved'; fileName: string; photosLeftOut: number }
+  /** The file is sound, and waits for `restore` or `decline`. */
+  | { phase: 'found'; findings: Findings }
+  | { phase: 'restored'; restored: Restored };
+
+/** CSV export, backup and restore. No command rejects: each ends in its task's status. */
+export interface Transfer {
+  csv: Omit<Task<Exported>, 'run'>;
+  backup: Omit<Task<BackupResult>, 'run'>;
+  exportCsv(): Promise<void>;
+  saveBackup(): Promise<void>;
+  /** Opens the file picker and checks the whole file, without changing anything. */
+  chooseBackup(): Promise<void>;
+  restore(options: { bringBack: boolean }): Promise<void>;
+  decline(): void;
+}
+
+export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExchange): Transfer {
+  const csv = createTask<Exported>();
+  const backup = createTask<BackupResult>();
+  const today = () => dayOf(app.clock.now());
+  let found: { file: PickedFile; contents: Backup } | undefined;
+
+  /** The user gets a whole file or none. */
+  async function handOver<T>(name: string, type: FileType, write: (sink: ByteSink) => Promise<T>) {
+    const file = await files.create(name, type);
+    try {
+      const result = await write(file.append);
+      await file.handOver();
+      return result;
+    } catch (error) {
+      await file.discard().catch(() => {});
+      throw error;
+    }
+  }
+
+  function decline() {
+    found?.file.close();
+    found = undefined;
+    backup.clear();
+  }
+
+  const check = (file: PickedFile) =>
+    backup.run('checking', async (onProgress) => {
+      const contents = await openBackup(file);
+      const findings = await inspectBackup(app, contents, onProgress);
+      found = { file, contents };
+      return { phase: 'found', findings };
+    });
+
+  return {
+    csv,
+    backup,
+    decline,
+
+    exportCsv: () =>
+      csv.run('exporting', async (onProgress) => {
+        const fileName = csvFileName(today());
+        const rows = await handOver(fileName, 'csv', (sink) => writeCsv(app, sink, onProgress));
+        return { phase: 'exported', fileName, rows };
+      }),
+
+    saveBackup: () =>
+      backup.run('saving', async (onProgress) => {
+        const fileName = backupFileName(today());
+        const photosLeftOut = await handOver(fileName, 'zip', (sink) =>
+          writeBackup(app, photoFiles, sink, onProgress),
+        );
+        return { phase: 'saved', fileName, photosLeftOut };
+      }),
+
+    async chooseBackup() {
+      const file = await files.pick().catch(async (error: unknown) => {
+        await backup.run('checking', () => Promise.reject(error));
+      });
+      if (!file) return;
+      decline();
+      await check(file);
+      if (found?.file !== file) file.close();
+    },
+
+    async restore({ bringBack }) {
+      if (!found) return;
+      const { file, contents } = found;
+      found = undefined;
+      await backup.run('restoring', async (onProgress) => ({
+        phase: 'restored',
+        restored: await restoreBackup(app, photoFiles, contents, { bringBack, onProgress }),
+      }));
+      file.close();
+    },
+  };
+}

@@ -1,5 +1,7 @@
 import type { App } from '@/application/app';
-import type { Transfer } from '@/application/transfer/transfer';
+import { createTransfer, type Transfer } from '@/application/transfer/transfer';
+import { createFileExchange } from '@/services/device/fileExchange';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 
-export const startTransfer = (_app: App, _photoFiles: PhotoFiles): Transfer => ({});
+export const startTransfer = (app: App, photoFiles: PhotoFiles): Transfer =>
+  createTransfer(app, photoFiles, createFileExchange());

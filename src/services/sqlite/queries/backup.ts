@@ -1,4 +1,56 @@
+import { RECORD_KINDS } from '@/domain/records';
 import type { BackupQueries } from '../../types/queries/backup';
-import type { Sql } from '../sql';
+import { LAYOUTS } from '../layouts';
+import { IN_LIST, type Sql, type SqlValue } from '../sql';
+import { recordJson } from './records';
 
-export const backupQueries = (_sql: Sql): BackupQueries => ({});
+const ALL_ROWS = RECORD_KINDS.map(
+  (kind) => `(SELECT coalesce(max(seq), 0) FROM ${LAYOUTS[kind].table})`,
+).join(' + ');
+
+export function backupQueries(sql: Sql): BackupQueries {
+  /** Many rows cross from SQLite much faster as one JSON value than one by one. */
+  async function selectJson<T>(value: string, clauses: string, params?: SqlValue[]): Promise<T> {
+    const [row] = await sql.query<{ json: string }>(`SELECT ${value} AS json ${clauses}`, params);
+    return JSON.parse(row?.json ?? 'null') as T;
+  }
+
+  return {
+    sizeUp: () =>
+      selectJson(
+        `json_object('records', ${ALL_ROWS}, 'photos', count(beforePhoto) + count(afterPhoto))`,
+        'FROM items WHERE deleted = 0 AND (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL)',
+      ),
+
+    page(kind, after, limit) {
+      const { table } = LAYOUTS[kind];
+      return selectJson(
+        `json_object('records', json_group_array(${recordJson(kind)}), 'last', coalesce(max(seq), 0))`,
+        `FROM (SELECT * FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ?) AS ${table}`,
+        [after, limit],
+      );
+    },
+
+    async stamps(kind, ids) {
+      const rows = await selectJson<[string, number, number][]>(
+        'json_group_array(json_array(id, updatedAt, deleted))',
+        `FROM ${LAYOUTS[kind].table} WHERE id ${IN_LIST}`,
+        [JSON.stringify(ids)],
+      );
+      return new Map(rows.map(([id, updatedAt, flag]) => [id, { updatedAt, deleted: flag === 1 }]));
+    },
+
+    itemPositions: () =>
+      selectJson(
+        'json_group_array(seq)',
+        'FROM (SELECT seq FROM items WHERE deleted = 0 ORDER BY day, removedAt, seq)',
+      ),
+
+    itemsAt: (positions) =>
+      selectJson(
+        `json_group_array(${recordJson('item')})`,
+        'FROM json_each(?) AS wanted CROSS JOIN items ON seq = wanted.value WHERE deleted = 0',
+        [JSON.stringify(positions)],
+      ),
+  };
+}

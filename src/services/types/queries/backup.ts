@@ -1,1 +1,27 @@
-export type BackupQueries = object;
+import type { Item, RecordKind, RecordOf } from '@/domain/records';
+
+export interface Stamp {
+  updatedAt: number;
+  deleted: boolean;
+}
+
+/**
+ * A row's position is its place in the order of first storing. No edit changes it, so an export
+ * that pages by position meets each record once, whatever is written between its pages.
+ */
+export interface BackupQueries {
+  /** Roughly how many records and photos a backup would hold, for its progress. */
+  sizeUp(): Promise<{ records: number; photos: number }>;
+  /** The next records after a position, tombstones included, and the position of the last. */
+  page<K extends RecordKind>(
+    kind: K,
+    after: number,
+    limit: number,
+  ): Promise<{ records: RecordOf<K>[]; last: number }>;
+  /** The stamps of those of the ids that are stored. */
+  stamps(kind: RecordKind, ids: readonly string[]): Promise<Map<string, Stamp>>;
+  /** The position of every item that is not deleted, oldest first. */
+  itemPositions(): Promise<number[]>;
+  /** The items at these positions that are not deleted, in the order given. */
+  itemsAt(positions: readonly number[]): Promise<Item[]>;
+}

@@ -1,0 +1,32 @@
+import { strToU8 } from 'fflate';
+import { buildCatalog } from '@/domain/catalog';
+import type { ByteSink } from '@/domain/transfer/bytes';
+import { CSV_START, csvRecords } from '@/domain/transfer/csv';
+import type { App } from '../app';
+import { type OnProgress, trackProgress } from './progress';
+
+const PAGE_ITEMS = 1000;
+
+/**
+ * Writes the items that exist now, and returns how many. Their order is fixed first: paging by
+ * date would lose or double an item whose date is changed meanwhile.
+ */
+export async function writeCsv({ store }: App, sink: ByteSink, onProgress: OnProgress) {
+  const positions = await store.read(({ backup }) => backup.itemPositions());
+  const advance = trackProgress(positions.length, 0, onProgress);
+  let rows = 0;
+  await sink(strToU8(CSV_START));
+  for (let at = 0; at < positions.length; at += PAGE_ITEMS) {
+    const [items, categories, tags] = await store.read(({ backup, records }) =>
+      Promise.all([
+        backup.itemsAt(positions.slice(at, at + PAGE_ITEMS)),
+        records.live('category'),
+        records.live('tag'),
+      ]),
+    );
+    await sink(strToU8(csvRecords(items, buildCatalog(categories, tags))));
+    rows += items.length;
+    advance({ records: items.length });
+  }
+  return rows;
+}

@@ -1,0 +1,102 @@
+import type { Changes, Item, RecordKind, RecordOf } from '@/domain/records';
+import { RECORD_KINDS } from '@/domain/records';
+import { countRecords, photosOf } from '@/domain/transfer/backupFormat';
+import type { Backup } from '@/domain/transfer/backupReader';
+import type { PhotoFiles } from '@/services/types/photoFiles';
+import type { Tables } from '@/services/types/store';
+import type { App } from '../app';
+import { mergeIncoming } from '../incoming';
+import { reviseRecords } from '../records';
+import { type OnProgress, trackProgress } from './progress';
+
+/** Runs come last: one that arrived before its items would show as failed in the meantime. */
+const RESTORE_ORDER: RecordKind[] = [...RECORD_KINDS.filter((kind) => kind !== 'run'), 'run'];
+/** Screens catch up this often while a restore runs. */
+const REFRESH_MS = 2000;
+
+export interface Restored {
+  /** Records added or replaced by a newer version. */
+  merged: number;
+  broughtBack: number;
+  photos: number;
+}
+
+interface Options {
+  /** Also undo the deletion of records that the backup still holds. */
+  bringBack: boolean;
+  onProgress: OnProgress;
+}
+
+/** Keeps the fields as they are here, so that an edit made before the deletion survives. */
+async function undelete<K extends RecordKind>(
+  tables: Tables,
+  kind: K,
+  records: readonly RecordOf<K>[],
+  now: number,
+) {
+  const live = records.filter(({ deleted }) => !deleted).map(({ id }) => id);
+  const stamps = await tables.backup.stamps(kind, live);
+  const ids = live.filter((id) => stamps.get(id)?.deleted);
+  const edit = () => ({ deleted: false }) as Changes<RecordOf<K>>;
+  return (await reviseRecords(tables, kind, ids, edit, now)).length;
+}
+
+/** The photos that these items will name once they are merged. */
+async function photosInUse({ store }: App, items: readonly Item[], bringBack: boolean) {
+  const pictured = items.filter((item) => !item.deleted && photosOf(item).length > 0);
+  const ids = pictured.map(({ id }) => id);
+  const stored = await store.read(({ records }) => records.get('item', ids));
+  const storedById = new Map(stored.map((item) => [item.id, item]));
+  return pictured.flatMap((item) => {
+    const here = storedById.get(item.id);
+    const kept = here && here.updatedAt > item.updatedAt ? here : item;
+    return kept.deleted && !bringBack ? [] : photosOf(kept);
+  });
+}
+
+/**
+ * Merges a backup that has been inspected. Each part is one transaction, with its photos written
+ * first, so a restore that is cut short leaves whole records and can be run again.
+ */
+export async function restoreBackup(
+  app: App,
+  photoFiles: PhotoFiles,
+  backup: Backup,
+  { bringBack, onProgress }: Options,
+): Promise<Restored> {
+  const { manifest, photoNames } = backup;
+  const advance = trackProgress(countRecords(manifest.records), photoNames.size, onProgress);
+  const restored: Restored = { merged: 0, broughtBack: 0, photos: 0 };
+  let refreshedAt = app.clock.now();
+
+  async function writePhotos(items: Item[]) {
+    for (const name of await photosInUse(app, items, bringBack)) {
+      if (photoNames.has(name) && !(await photoFiles.has(name))) {
+        await photoFiles.write(name, await backup.readPhoto(name));
+        restored.photos++;
+      }
+      advance({ photos: 1 });
+    }
+  }
+
+  async function mergePart<K extends RecordKind>(kind: K, records: RecordOf<K>[]) {
+    if (kind === 'item') await writePhotos(records as Item[]);
+    await app.store.write(async (tables) => {
+      restored.merged += await mergeIncoming(tables, kind, records, 'backup');
+      if (bringBack) restored.broughtBack += await undelete(tables, kind, records, app.clock.now());
+    });
+    advance({ records: records.length });
+    if (app.clock.now() - refreshedAt < REFRESH_MS) return;
+    await app.changed();
+    refreshedAt = app.clock.now();
+  }
+
+  try {
+    for (const kind of RESTORE_ORDER) {
+      await backup.eachPart(kind, (records) => mergePart(kind, records));
+    }
+  } finally {
+    await app.changed();
+  }
+  return restored;
+}

@@ -1,0 +1,47 @@
+import { type Item, RECORD_KINDS } from '@/domain/records';
+import { isJpeg, PART_RECORDS, photosOf } from '@/domain/transfer/backupFormat';
+import { createBackupWriter } from '@/domain/transfer/backupWriter';
+import type { ByteSink } from '@/domain/transfer/bytes';
+import type { PhotoFiles } from '@/services/types/photoFiles';
+import type { App } from '../app';
+import { type OnProgress, trackProgress } from './progress';
+
+/** Items go first, so that a category or a run made for one of them meanwhile is still caught. */
+const SAVE_ORDER = [...RECORD_KINDS].reverse();
+
+/** Writes every record and photo. Returns how many photos that items name are not on this device. */
+export async function writeBackup(
+  { store, clock }: App,
+  photoFiles: PhotoFiles,
+  sink: ByteSink,
+  onProgress: OnProgress,
+): Promise<number> {
+  const size = await store.read(({ backup }) => backup.sizeUp());
+  const advance = trackProgress(size.records, size.photos, onProgress);
+  const writer = createBackupWriter(sink, clock.now());
+  const named = new Set<string>();
+
+  async function addPhotos(items: Item[]) {
+    for (const name of items.filter(({ deleted }) => !deleted).flatMap(photosOf)) {
+      if (named.has(name)) continue;
+      named.add(name);
+      const bytes = await photoFiles.read(name);
+      // A broken file would have the whole backup refused on the day it is needed.
+      if (bytes && isJpeg(bytes)) await writer.addPhoto(name, bytes);
+      advance({ photos: 1 });
+    }
+  }
+
+  for (const kind of SAVE_ORDER) {
+    for (let after = 0, more = true; more;) {
+      const page = await store.read(({ backup }) => backup.page(kind, after, PART_RECORDS));
+      await writer.addRecords(kind, page.records);
+      if (kind === 'item') await addPhotos(page.records as Item[]);
+      advance({ records: page.records.length });
+      after = page.last;
+      more = page.records.length === PART_RECORDS;
+    }
+  }
+  const { photos } = await writer.finish();
+  return named.size - photos.length;
+}

@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OnProgress } from './progress';
+
+export type Step = 'exporting' | 'saving' | 'checking' | 'restoring';
+
+export interface Working {
+  phase: 'working';
+  step: Step;
+  percent: number;
+}
+
+export type Status<Result> =
+  | Result
+  | Working
+  | { phase: 'idle' }
+  | { phase: 'stopped'; step: Step }
+  | { phase: 'failed'; step: Step; error: unknown };
+
+/** Long work, one piece at a time, that carries on when the user leaves its screen. */
+export interface Task<Result> {
+  status: StoreApi<Status<Result>>;
+  /** Does nothing while other work is running. A failure becomes the status. */
+  run(step: Step, work: (onProgress: OnProgress) => Promise<Result>): Promise<void>;
+  /** Ends the work at its next report of progress. */
+  stop(): void;
+  clear(): void;
+}
+
+class Stopped extends Error {}
+
+export function createTask<Result>(): Task<Result> {
+  const status = createStore<Status<Result>>(() => ({ phase: 'idle' }));
+  const enter = (next: Status<Result>) => status.setState(() => next, true);
+  let running = false;
+  let stopping = false;
+
+  return {
+    status,
+    async run(step, work) {
+      if (running) return;
+      running = true;
+      stopping = false;
+      let shown = 0;
+      enter({ phase: 'working', step, percent: shown });
+      let last: Status<Result>;
+      try {
+        last = await work((fraction) => {
+          if (stopping) throw new Stopped();
+          const percent = Math.floor(fraction * 100);
+          if (percent > shown) enter({ phase: 'working', step, percent: (shown = percent) });
+        });
+      } catch (error) {
+        last =
+          error instanceof Stopped ? { phase: 'stopped', step } : { phase: 'failed', step, error };
+      }
+      running = false;
+      enter(last);
+    },
+    stop() {
+      stopping = true;
+    },
+    clear() {
+      if (!running) enter({ phase: 'idle' });
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Findings } from '@/application/transfer/inspectBackup';
+import { Chip, Chips } from '@/components/common/Chip';
+import { Copy } from '@/components/common/Copy';
+import { Sheet } from '@/components/common/Sheet';
+import { dayOf } from '@/domain/days';
+import { formatDay, formatTime } from '@/i18n/format';
+import { space } from '@/theme';
+
+const LISTED = ['item', 'photo', 'journal', 'run', 'category', 'tag', 'keep', 'goal'] as const;
+
+interface Props {
+  findings: Findings;
+  onRestore(options: { bringBack: boolean }): void;
+  onDecline(): void;
+}
+
+export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
+  const { t } = useTranslation();
+  const [bringBack, setBringBack] = useState(false);
+  const { createdAt, deletedHere, deletedThere } = findings;
+  const counts = { ...findings.holds, photo: findings.photos };
+  return (
+    <Sheet
+      title={t('transfer.found.title')}
+      onClose={onDecline}
+      confirm={{ label: t('transfer.found.confirm'), onPress: () => onRestore({ bringBack }) }}
+    >
+      <View testID="backup-contents" style={styles.group}>
+        <Copy tone="muted">
+          {t('transfer.found.made', {
+            day: formatDay(dayOf(createdAt)),
+            time: formatTime(createdAt),
+          })}
+        </Copy>
+        {LISTED.filter((kind) => kind === 'item' || counts[kind] > 0).map((kind) => (
+          <Copy key={kind} kind="label">
+            {t(`transfer.holds.${kind}`, { count: counts[kind] })}
+          </Copy>
+        ))}
+      </View>
+      <Copy tone="muted">{t('transfer.found.merge')}</Copy>
+      {deletedThere > 0 && <Copy>{t('transfer.found.deletedThere', { count: deletedThere })}</Copy>}
+      {deletedHere > 0 && (
+        <View style={styles.group}>
+          <Copy>{t('transfer.found.deletedHere', { count: deletedHere })}</Copy>
+          <Chips>
+            <Chip
+              role="checkbox"
+              testID="backup-bring-back"
+              icon={bringBack ? undefined : 'square-outline'}
+              label={t('transfer.found.bringBack', { count: deletedHere })}
+              selected={bringBack}
+              onPress={() => setBringBack(!bringBack)}
+            />
+          </Chips>
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: space.sm } });
