@@ -24,3 +24,10 @@ export function causeText(error: unknown): string {
     ? t('common.storageFull')
     : message.replace(/^(Error: )+/, '');
 }
+
+/** "Your 4th hundred". Hermes has no ordinal plural rules, so the ending is chosen here. */
+export function sheetName(nth: number): string {
+  const isTeen = Math.floor(nth / 10) % 10 === 1;
+  const ending = (!isTeen && (['th', 'st', 'nd', 'rd'] as const)[nth % 10]) || 'th';
+  return t(`progress.sheet.${ending}`, { nth });
+}

@@ -1,1 +1,17 @@
-export const home = {} as const;
+export const home = {
+  today: 'Today',
+  week: 'This week',
+  allTime: 'All time',
+  streakLabel_one: 'Streak: {{count, number}} day. Open progress',
+  streakLabel_other: 'Streak: {{count, number}} days. Open progress',
+  journal: 'Journal',
+  openProgress: 'Open progress',
+  firstItem: 'Your first item starts here',
+  nextMilestone: 'Next milestone',
+  latest: 'Latest',
+  pileTitle: 'Add a pile',
+  pileIntro: 'A bag, a box or a whole shelf: log it in one go.',
+  howMany: 'How many things?',
+  when: 'When',
+  addPile: 'Add the pile',
+} as const;

@@ -1,21 +1,29 @@
-import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
-import { useBoard } from '../shared/hooks/useBoard';
-import { LogButton } from '../shared/logging/LogButton';
-import { PresetChips } from '../shared/logging/PresetChips';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GoalCard } from '../shared/progress/GoalCard';
 import { Screen } from '../shared/Screen';
+import { HeaderLinks } from './components/HeaderLinks';
+import { Hero } from './components/Hero';
+import { LatestItems } from './components/LatestItems';
+import { SheetCard } from './components/SheetCard';
+import { Totals } from './components/Totals';
+import { useHomeLayout } from './hooks/useHomeLayout';
 
+/** Each part listens for its own figures, so that a tap renders no more than it changes. */
 export function HomeScreen() {
-  const total = useBoard((board) => board.tally.total);
-  const today = useBoard((board) => board.tally.days[board.today] ?? 0);
+  const { t } = useTranslation();
+  const { heroFirst, ringSize } = useHomeLayout();
+  // What lies below the +1 is built after the first frame.
+  const settled = useDeferredValue(true, false);
+  const hero = <Hero ringSize={ringSize} />;
   return (
-    <Screen title="Home">
-      <Copy testID="total-today">{today}</Copy>
-      <Copy testID="total-all">{total}</Copy>
-      <Card hero>
-        <LogButton size={190} fraction={total / 10} />
-        <PresetChips />
-      </Card>
+    <Screen title={t('tabs.Home')} actions={<HeaderLinks />}>
+      {heroFirst && hero}
+      <Totals />
+      <SheetCard />
+      {!heroFirst && hero}
+      {settled && <GoalCard />}
+      {settled && <LatestItems />}
     </Screen>
   );
 }

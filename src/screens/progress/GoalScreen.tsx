@@ -1,3 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { saveGoal } from '@/application/progress';
+import { Action } from '@/components/common/Action';
+import { DayField } from '@/components/common/DayField';
+import { TextField } from '@/components/common/TextField';
+import { checkForm } from '@/domain/forms';
+import { GOAL_ID } from '@/domain/progress/goal';
+import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
+import { problemText } from '@/i18n/phrases';
+import { useApp } from '../shared/hooks/useApp';
+import { useAttempt } from '../shared/hooks/useAttempt';
+import { useBoard, useToday } from '../shared/hooks/useBoard';
+import { useDelete } from '../shared/hooks/useDelete';
+import { useDraft } from '../shared/hooks/useDraft';
 import { Screen } from '../shared/Screen';
 
-export const GoalScreen = () => <Screen title="Goal">{null}</Screen>;
+export function GoalScreen() {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const remove = useDelete('goal');
+  const today = useToday();
+  const goal = useBoard(({ tally }) => tally.goal?.record);
+  const { draft, change, leave } = useDraft(() => {
+    const { target, startDay, endDay } = goal && goal.endDay >= today ? goal : suggestedGoal(today);
+    return { target: String(target), startDay, endDay };
+  });
+  const [tried, setTried] = useState(false);
+  const checked = checkForm(goalForm(today), draft);
+  const problems = tried && !checked.ok ? checked.problems : {};
+
+  function save() {
+    setTried(true);
+    if (checked.ok) void attempt(() => saveGoal(app, checked.value).then(leave));
+  }
+
+  return (
+    <Screen
+      title={t('progress.goal.heading')}
+      footer={<Action testID="goal-save" label={t('progress.goal.save')} onPress={save} />}
+    >
+      <TextField
+        testID="goal-target"
+        label={t('progress.goal.target')}
+        inputMode="numeric"
+        value={draft.target}
+        onChangeText={(target) => change({ target })}
+        error={problemText(problems.target)}
+      />
+      <DayField
+        label={t('progress.goal.from')}
+        max={today}
+        value={draft.startDay}
+        onChange={(startDay) => change({ startDay })}
+        error={problemText(problems.startDay)}
+      />
+      <DayField
+        label={t('progress.goal.until')}
+        min={today}
+        value={draft.endDay}
+        onChange={(endDay) => change({ endDay })}
+        error={problemText(problems.endDay)}
+      />
+      {goal && (
+        <Action
+          look="danger"
+          label={t('progress.goal.remove')}
+          onPress={() => remove([GOAL_ID], t('progress.goal.removed'), leave)}
+        />
+      )}
+    </Screen>
+  );
+}

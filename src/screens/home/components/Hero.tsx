@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { Copy } from '@/components/common/Copy';
+import { Icon } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { nextMilestone } from '@/domain/progress/milestones';
+import { space, THUMB, useTextScale } from '@/theme';
+import { type RingTarget, useChallengeRing } from '../../shared/challenges/useChallengeRing';
+import { useBoard } from '../../shared/hooks/useBoard';
+import { LogButton } from '../../shared/logging/LogButton';
+import { PresetChips } from '../../shared/logging/PresetChips';
+
+/** As tall whatever it says, so that the +1 under it never moves. */
+function useCaptionStyle() {
+  const scale = Math.min(useTextScale(), 2);
+  const stacked = scale > 1.15;
+  return [styles.caption, stacked && styles.stacked, { height: stacked ? 44 * scale : THUMB }];
+}
+
+interface CaptionProps {
+  title: string;
+  route: RingTarget['route'] | 'Progress';
+  children: ReactNode;
+}
+
+function Caption({ title, route, children }: CaptionProps) {
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      testID="ring-target"
+      label={title}
+      // The figures are read too, and they change without this button rendering.
+      aria-label={undefined}
+      onPress={() => navigation.navigate(route)}
+      style={useCaptionStyle()}
+    >
+      <Copy kind="label" tone="onHero" numberOfLines={1} style={styles.title}>
+        {title}
+      </Copy>
+      <Copy kind="label" tone="onHeroMuted" numberOfLines={1}>
+        {children}
+      </Copy>
+    </Tappable>
+  );
+}
+
+function FirstItemPointer() {
+  const { t } = useTranslation();
+  return (
+    <View style={[useCaptionStyle(), styles.pointer]}>
+      <Copy kind="label" tone="onHero" centered style={styles.title}>
+        {t('home.firstItem')}
+      </Copy>
+      <Icon name="arrow-down" size={18} tone="accent" />
+    </View>
+  );
+}
+
+function RingAndButton({ ringSize }: { ringSize: number }) {
+  const { t } = useTranslation();
+  const challenge = useChallengeRing();
+  const total = useBoard(({ tally }) => tally.total);
+  const milestone = nextMilestone(total);
+  return (
+    <>
+      {total === 0 && !challenge ? (
+        <FirstItemPointer />
+      ) : (
+        <Caption
+          title={challenge?.title ?? t('home.nextMilestone')}
+          route={challenge?.route ?? 'Progress'}
+        >
+          {challenge ? challenge.detail : t('common.xOfY', { x: total, y: milestone })}
+        </Caption>
+      )}
+      <LogButton size={ringSize} fraction={challenge?.fraction ?? total / milestone} />
+    </>
+  );
+}
+
+export const Hero = memo(function Hero({ ringSize }: { ringSize: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card hero style={styles.hero}>
+      <RingAndButton ringSize={ringSize} />
+      <View style={styles.chips}>
+        <PresetChips>
+          <Chip
+            onHero
+            testID="add-pile"
+            label={t('logging.addPile')}
+            onPress={() => navigation.navigate('Pile')}
+          />
+        </PresetChips>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  hero: { gap: 0, paddingTop: 0, paddingHorizontal: space.sm, paddingBottom: 10 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  stacked: { flexDirection: 'column', justifyContent: 'center' },
+  pointer: { flexDirection: 'row', justifyContent: 'center' },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  chips: { marginTop: space.sm },
+});

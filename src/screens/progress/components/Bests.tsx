@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Copy } from '@/components/common/Copy';
+import { CountTile, TILE_ROW } from '@/components/common/CountTile';
+import type { Day } from '@/domain/days';
+import { currentStreak, type Streak, streakLength } from '@/domain/progress/streak';
+import { formatDay } from '@/i18n/format';
+import { useBoard } from '../../shared/hooks/useBoard';
+
+interface Props {
+  streak: Streak | null;
+  day: { day: Day; total: number } | null;
+}
+
+export function Bests({ streak, day }: Props) {
+  const { t } = useTranslation();
+  const current = useBoard(({ tally, today }) => currentStreak(tally.streak, today));
+  const best = streak ? streakLength(streak) : 0;
+  return (
+    <>
+      <View style={TILE_ROW}>
+        <CountTile
+          testID="streak-current"
+          value={current}
+          label={t('progress.currentStreak')}
+          note={t('progress.inDays', { count: current })}
+        />
+        <CountTile
+          testID="streak-best"
+          value={best}
+          label={t('progress.bestStreak')}
+          note={t('progress.inDays', { count: best })}
+        />
+        <CountTile
+          testID="best-day"
+          value={day?.total ?? 0}
+          label={t('progress.bestDay')}
+          note={day ? formatDay(day.day) : undefined}
+        />
+      </View>
+      {current === 0 && (
+        <Copy kind="caption" tone="muted" centered>
+          {t('progress.noStreak')}
+        </Copy>
+      )}
+    </>
+  );
+}
