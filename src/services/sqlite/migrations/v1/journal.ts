@@ -12,4 +12,7 @@ ${trackedTable(
   text TEXT NOT NULL`,
 )}
 CREATE INDEX journal_by_date ON journal (day, createdAt) WHERE deleted = 0;
+CREATE INDEX journal_by_mood ON journal (mood, day, createdAt) WHERE deleted = 0;
+CREATE INDEX journal_trend ON journal (day, createdAt)
+  WHERE deleted = 0 AND mood IS NOT NULL AND otherVersionOf IS NULL;
 `;

@@ -1,0 +1,27 @@
+import { applyDraft, type Draft, newEntry } from '@/domain/journal/draft';
+import type { App } from '../app';
+
+/**
+ * Stores a draft, and any text that continues it, in one transaction. The board is not refreshed,
+ * since this runs while the user types.
+ */
+export function storeDraft(app: App, draft: Draft, continuations: readonly string[]) {
+  return app.store.write(async ({ records }) => {
+    const { deviceId } = app.board.getState().settings;
+    const author = { deviceId, now: app.clock.now(), newId: app.newId };
+    const [stored] = await records.get('journal', [draft.id]);
+    const { entry, otherVersion } = applyDraft(draft, stored, author);
+    const sequels = continuations.map((text, index) => ({
+      ...newEntry(app.newId(), { day: draft.words.day, mood: null, text }, author),
+      createdAt: author.now + index + 1,
+    }));
+    const written = [entry, otherVersion, ...sequels].flatMap((record) => record ?? []);
+    await records.put('journal', written);
+    return {
+      entry: entry ?? stored,
+      wrote: written.length > 0,
+      keptOtherVersion: otherVersion !== null,
+      lastSequelId: sequels.at(-1)?.id,
+    };
+  });
+}

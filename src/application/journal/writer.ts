@@ -1,0 +1,194 @@
+import { createStore } from 'zustand/vanilla';
+import { type Draft, followEntry } from '@/domain/journal/draft';
+import { splitText } from '@/domain/journal/split';
+import { isBlank, isTooLong, sameWords, storable, type Words } from '@/domain/journal/words';
+import type { JournalEntry } from '@/domain/records';
+import type { App } from '../app';
+import { deleteRecords } from '../records';
+import { storeDraft } from './storeDraft';
+import type { Page, SaveStatus, Writer } from './writer.types';
+
+/** Counted from the first unsaved key, so that typing without a pause is saved too. */
+const SAVE_MS = 300;
+/** The rest of the app hears of the saves only when typing has paused for this long. */
+const PAUSE_MS = 2000;
+
+interface Start {
+  draft: Draft;
+  offered?: boolean;
+  otherVersionOf?: string | null;
+}
+
+/** `setAside` puts the writer's unsaved words where they survive a closed app, if it can. */
+export function createWriter(
+  app: App,
+  { draft, offered = false, otherVersionOf = null }: Start,
+  setAside: (writer: Writer) => boolean,
+): Writer {
+  const { id } = draft;
+  let failure: { error: unknown } | null = null;
+  let removed = false;
+  let untold = false;
+  let screens = 0;
+  let line: Promise<unknown> = Promise.resolve();
+  let cancelSave: (() => void) | undefined;
+  let cancelTell: (() => void) | undefined;
+
+  const hasEdits = () =>
+    !offered && !removed && (!sameWords(draft.words, draft.base) || draft.sent !== undefined);
+
+  function status(): SaveStatus {
+    if (offered) return 'offered';
+    if (!hasEdits()) return isBlank(draft.words) ? 'blank' : 'saved';
+    if (failure) return 'failed';
+    return isTooLong(draft.words.text) ? 'tooLong' : 'saving';
+  }
+
+  const page = createStore<Page>(() => ({
+    words: draft.words,
+    opened: draft.words,
+    status: status(),
+    error: null,
+    safe: true,
+    interruption: null,
+    otherVersionOf,
+  }));
+
+  const show = (more?: Partial<Page>) =>
+    page.setState({ words: draft.words, status: status(), error: failure?.error, ...more });
+
+  function secure() {
+    show();
+    page.setState({ safe: setAside(writer) });
+  }
+
+  /** One step at a time, so that each starts from what the last one stored. */
+  function inTurn<T>(step: () => Promise<T>): Promise<T> {
+    const result = line.then(step);
+    line = result.catch(() => {});
+    return result;
+  }
+
+  async function tell() {
+    cancelTell?.();
+    if (!untold) return;
+    untold = false;
+    await app.changed();
+  }
+
+  function follow(entry: JournalEntry | undefined) {
+    if (removed) return;
+    if (entry && !entry.deleted) {
+      if (offered) [offered, draft] = [false, { ...draft, base: draft.words }];
+      const { text } = draft.words;
+      draft = followEntry(draft, entry);
+      // Revert must not undo what was written elsewhere.
+      const replaced = draft.words.text !== text;
+      show({
+        otherVersionOf: entry.otherVersionOf,
+        ...(replaced && { opened: draft.words, interruption: 'changedElsewhere' }),
+      });
+    } else if (!isBlank(draft.base) && !hasEdits()) {
+      offered = true;
+      draft = { ...draft, base: { ...draft.base, mood: null, text: '' } };
+      show({ interruption: 'deletedElsewhere' });
+    }
+  }
+
+  async function save({ splitting = false } = {}) {
+    if (!hasEdits()) return;
+    const before = draft;
+    const [text, ...continuations] = splitting ? splitText(before.words.text) : [before.words.text];
+    const words: Words = { ...before.words, text };
+    // An earlier `sent` is from a run of the app that closed before hearing how its save ended.
+    draft = { ...draft, sent: before.sent ?? words };
+    secure();
+    try {
+      const result = await storeDraft(app, { ...before, words }, continuations);
+      const typedSince = draft.words.text !== before.words.text;
+      draft = {
+        id,
+        words: typedSince ? draft.words : { ...draft.words, text },
+        base: isTooLong(text) ? { ...words, text: before.base.text } : words,
+      };
+      failure = null;
+      untold ||= result.wrote;
+      if (splitting) show({ opened: draft.words });
+      if (result.keptOtherVersion) show({ interruption: 'keptOtherVersion' });
+      follow(result.entry);
+      cancelTell?.();
+      cancelTell = app.clock.after(PAUSE_MS, () => void tell());
+      return result.lastSequelId;
+    } catch (error) {
+      draft = { ...draft, sent: before.sent };
+      failure = { error };
+      throw error;
+    } finally {
+      secure();
+    }
+  }
+
+  /** Never rejects: the page shows a failure, and the next key or flush tries again. */
+  function saveNow() {
+    cancelSave?.();
+    cancelSave = undefined;
+    secure();
+    return inTurn(save).catch(() => {});
+  }
+
+  const reread = () =>
+    inTurn(async () => {
+      const [entry] = await app.store.read(({ records }) => records.get('journal', [id]));
+      follow(entry);
+    }).catch(() => {});
+
+  const writer: Writer = {
+    id,
+    page,
+    unsaved: () => (hasEdits() ? draft : null),
+    isAttached: () => screens > 0,
+    flush: () => saveNow().then(tell),
+
+    edit(changes) {
+      if (offered) show({ interruption: null });
+      offered = false;
+      const words = { ...draft.words, ...changes };
+      draft = { ...draft, words: { ...words, text: storable(words.text) } };
+      show();
+      cancelSave ??= app.clock.after(SAVE_MS, () => void saveNow());
+    },
+
+    async split() {
+      offered = false;
+      const lastId = await inTurn(() => save({ splitting: true }));
+      await tell();
+      return lastId;
+    },
+
+    remove: () =>
+      inTurn(async () => {
+        await save();
+        const restore = await deleteRecords(app, 'journal', [id]);
+        removed = true;
+        secure();
+        return async () => {
+          await restore();
+          removed = false;
+          await writer.flush();
+        };
+      }),
+
+    attach() {
+      if (screens++ === 0) show({ opened: draft.words, interruption: null });
+      secure();
+      const stopFollowing = app.onChange(() => void reread());
+      void reread();
+      return () => {
+        screens--;
+        stopFollowing();
+        void writer.flush();
+      };
+    },
+  };
+  return writer;
+}

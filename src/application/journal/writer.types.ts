@@ -1,0 +1,49 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Draft } from '@/domain/journal/draft';
+import type { Words } from '@/domain/journal/words';
+
+export type SaveStatus =
+  /** There is nothing to keep. */
+  | 'blank'
+  /** The page shows words that the user did not write here, and stores them only when asked. */
+  | 'offered'
+  | 'saving'
+  | 'saved'
+  /** The text is over the limit, so it waits on this device. */
+  | 'tooLong'
+  | 'failed';
+
+/** What happened to the entry while it was open. */
+export type Interruption = 'changedElsewhere' | 'deletedElsewhere' | 'keptOtherVersion';
+
+export interface Page {
+  words: Words;
+  /** What Revert returns to. */
+  opened: Words;
+  status: SaveStatus;
+  /** Why the last save failed. */
+  error: unknown;
+  /** False when words that the database lacks could not be set aside either. */
+  safe: boolean;
+  interruption: Interruption | null;
+  otherVersionOf: string | null;
+}
+
+/** One entry being written. It saves as its words change, and outlives its screen if it must. */
+export interface Writer {
+  id: string;
+  page: StoreApi<Page>;
+  /** With no changes, it accepts the words on offer. */
+  edit(changes: Partial<Words>): void;
+  /** Saves now. The words are set aside before it returns; a failure shows on the page. */
+  flush(): Promise<void>;
+  /** Moves text over the limit into further entries, and resolves to the id of the last. */
+  split(): Promise<string | undefined>;
+  /** Deletes the entry, and resolves to a function that brings it back. */
+  remove(): Promise<() => Promise<void>>;
+  /** For as long as a screen shows the page. Returns a function that saves and lets go. */
+  attach(): () => void;
+  isAttached(): boolean;
+  /** Null when the database has everything. */
+  unsaved(): Draft | null;
+}

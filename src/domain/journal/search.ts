@@ -1,0 +1,58 @@
+import { foldForSearch } from '../text';
+import type { Words } from './words';
+
+export interface JournalFilter {
+  /** Folded words that the text must all contain. */
+  terms: string[];
+  mood: number | null;
+}
+
+/** The start of a text, or the part around a search's first word. */
+export interface Excerpt {
+  before: string;
+  match: string;
+  after: string;
+}
+
+const LEAD = 40;
+const LENGTH = 280;
+/** Each is a condition in a query, and a pasted page must not make hundreds. */
+const MAX_TERMS = 32;
+
+export const searchTerms = (typed: string) =>
+  foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MAX_TERMS);
+
+export function matchesFilter(words: Words, { terms, mood }: JournalFilter): boolean {
+  if (mood !== null && words.mood !== mood) return false;
+  const folded = terms.length ? foldForSearch(words.text) : '';
+  return terms.every((term) => folded.includes(term));
+}
+
+/** Moves an index off the middle of a surrogate pair. */
+const whole = (text: string, index: number) =>
+  /[\udc00-\udfff]/.test(text.charAt(index)) ? index + 1 : index;
+
+/** Folding changes lengths, so a place in folded text is found in the original by halving. */
+function unfoldedIndex(text: string, foldedIndex: number): number {
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (foldForSearch(text.slice(0, whole(text, middle))).length <= foldedIndex) low = middle;
+    else high = middle - 1;
+  }
+  return whole(text, low);
+}
+
+export function excerptOf(source: string, [term]: readonly string[]): Excerpt {
+  const text = source.replace(/\s+/g, ' ').trim();
+  const at = term ? foldForSearch(text).indexOf(term) : -1;
+  const [start, end] =
+    term && at >= 0 ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)] : [0, 0];
+  const lead = text.slice(whole(text, Math.max(0, start - LEAD)), start);
+  const stop = whole(text, end + LENGTH);
+  return {
+    before: lead.length < start ? `…${lead.slice(lead.indexOf(' ') + 1)}` : lead,
+    match: text.slice(start, end),
+    after: text.slice(end, stop) + (stop < text.length ? '…' : ''),
+  };
+}
