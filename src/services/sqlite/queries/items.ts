@@ -1,4 +1,65 @@
-import type { ItemQueries } from '../../types/queries/items';
+import type { Day } from '@/domain/days';
+import type { ItemCriteria } from '@/domain/itemFilter';
+import type { DayTotals } from '@/domain/progress/tally';
+import type { Item } from '@/domain/records';
+import type { ItemQueries, ItemRef } from '../../types/queries/items';
 import type { Sql } from '../sql';
+import { matchingSeqs, NEWEST_FIRST } from './itemMatches';
+import { recordJson } from './records';
 
-export const itemQueries = (_sql: Sql): ItemQueries => ({});
+export function itemQueries(sql: Sql): ItemQueries {
+  function select<Row>(columns: string, criteria: ItemCriteria) {
+    const { text, params } = matchingSeqs(criteria);
+    return sql.query<Row>(`SELECT ${columns} FROM items WHERE seq IN (${text})`, params);
+  }
+
+  async function sum(criteria: ItemCriteria) {
+    const [row] = await select<{ total: number | null }>('sum(quantity) AS total', criteria);
+    return row?.total ?? 0;
+  }
+
+  async function sumOfDay({ from: _from, to: _to, ...rest }: ItemCriteria, day: Day) {
+    if (Object.values(rest).some(Boolean)) return sum({ ...rest, from: day, to: day });
+    const [row] = await sql.query<{ total: number }>('SELECT total FROM day_totals WHERE day = ?', [
+      day,
+    ]);
+    return row?.total ?? 0;
+  }
+
+  return {
+    sum,
+
+    refs: (criteria) => select<ItemRef>('id, quantity', criteria),
+
+    async page(criteria, after, count) {
+      // One row more than the page shows whether the list, and its last day, go on.
+      const { text, params } = matchingSeqs(criteria, { after, count: count + 1 });
+      const found = await sql.query<{ seq: number; record: string }>(
+        `SELECT seq, ${recordJson('item')} AS record FROM items
+         WHERE seq IN (${text}) ${NEWEST_FIRST} LIMIT ?`,
+        [...params, count + 1],
+      );
+      const rows = found.map(({ seq, record }) => {
+        const item = JSON.parse(record) as Item;
+        return { item, key: { day: item.day, removedAt: item.removedAt, seq } };
+      });
+      const [next] = rows.splice(count);
+
+      const daySums: DayTotals = {};
+      for (const { item } of rows) {
+        if (item.day !== after?.day) daySums[item.day] = (daySums[item.day] ?? 0) + item.quantity;
+      }
+      if (next && next.key.day in daySums) {
+        daySums[next.key.day] = await sumOfDay(criteria, next.key.day);
+      }
+      return { rows, daySums, more: !!next };
+    },
+
+    async categorySums() {
+      const rows = await sql.query<{ categoryId: string; total: number }>(
+        'SELECT categoryId, total FROM category_totals',
+      );
+      return Object.fromEntries(rows.map(({ categoryId, total }) => [categoryId, total]));
+    },
+  };
+}

@@ -23,7 +23,7 @@ ${trackedTable(
 )}
 CREATE INDEX items_by_date ON items (day, removedAt) WHERE deleted = 0;
 CREATE INDEX items_by_category ON items (categoryId, day, removedAt) WHERE deleted = 0;
-CREATE INDEX items_by_outcome ON items (outcome, day, removedAt) WHERE deleted = 0;
+CREATE INDEX items_by_outcome ON items (outcome, categoryId, day, removedAt) WHERE deleted = 0;
 CREATE INDEX items_by_run ON items (challengeRunId) WHERE deleted = 0 AND challengeRunId IS NOT NULL;
 CREATE INDEX items_by_text ON items (day, removedAt, seq, search) WHERE deleted = 0 AND search <> '';
 CREATE INDEX items_with_photos ON items (deleted, updatedAt, beforePhoto, afterPhoto)

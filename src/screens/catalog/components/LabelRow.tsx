@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Dot } from '@/components/common/Dot';
+import { Icon } from '@/components/common/Icon';
+import { RoundAction } from '@/components/common/RoundAction';
+import { Tappable } from '@/components/common/Tappable';
+import type { Label } from '@/domain/catalog';
+import { radius, space } from '@/theme';
+
+interface Props {
+  label: Label;
+  detail?: string;
+  onEdit(): void;
+  onDelete(): void;
+  testID: string;
+}
+
+export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, testID }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.row}>
+      <Tappable
+        testID={testID}
+        label={[t('catalog.edit', { name }), detail].filter(Boolean).join(', ')}
+        onPress={onEdit}
+        style={styles.main}
+      >
+        <Dot color={color} size={18} />
+        <View style={styles.words}>
+          <Copy kind="label">{name}</Copy>
+          {detail && (
+            <Copy kind="caption" tone="muted">
+              {detail}
+            </Copy>
+          )}
+        </View>
+        <Icon name="pencil-outline" size={18} tone="muted" />
+      </Tappable>
+      <RoundAction
+        look="bare"
+        icon="trash-outline"
+        label={t('catalog.remove', { name })}
+        onPress={onDelete}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    paddingRight: space.xs,
+    borderRadius: radius.row,
+  },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    borderRadius: radius.row,
+  },
+  words: { flex: 1 },
+});

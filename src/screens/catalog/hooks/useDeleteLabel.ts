@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { deleteLabel } from '@/application/catalog/commands';
+import type { Label } from '@/domain/catalog';
+import type { LabelKind } from '@/domain/labelForm';
+import { useAsk } from '../../shared/Ask';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+
+/** Asks first, saying what the delete does to items and to a Category Attack. */
+export function useDeleteLabel(kind: LabelKind) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const ask = useAsk();
+  const attempt = useAttempt();
+
+  async function consequences({ ids }: Label) {
+    const count = await app.store.read(({ items }) =>
+      items.sum(kind === 'category' ? { category: ids } : { tagIds: ids }),
+    );
+    const items = count ? t(`catalog.${kind}.inUse`, { count }) : t('catalog.unused');
+    const attacked = app.board
+      .getState()
+      .tally.runs.some(
+        ({ run }) => run.type === 'categoryAttack' && ids.includes(run.categoryId ?? ''),
+      );
+    return attacked ? `${items}\n\n${t('catalog.endsAttack')}` : items;
+  }
+
+  return (label: Label) =>
+    attempt(async () => {
+      const { name } = label;
+      const confirmed = await ask({
+        title: t('catalog.deleteTitle', { name }),
+        body: await consequences(label),
+        confirm: t('common.delete'),
+        danger: true,
+      });
+      if (!confirmed) return;
+      await deleteLabel(app, kind, label);
+      app.notices.show({ kind: 'info', text: t('catalog.deleted', { name }) });
+    });
+}

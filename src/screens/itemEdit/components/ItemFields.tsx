@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { CountField } from '@/components/common/CountField';
+import { DayField } from '@/components/common/DayField';
+import { TextField } from '@/components/common/TextField';
+import type { Day } from '@/domain/days';
+import type { Problem } from '@/domain/forms';
+import type { ItemDraft } from '@/domain/itemForm';
+import { LIMITS } from '@/domain/limits';
+import type { DetailLevel } from '@/domain/settings';
+import { problemText } from '@/i18n/phrases';
+import { space } from '@/theme';
+import { outcomeChoices } from '../../shared/logging/choices';
+import { PhotoSlots } from '../photos/PhotoSlots';
+import { CategoryField, TagsField } from './LabelFields';
+
+interface Props {
+  level: DetailLevel;
+  /** Shows the name at the Simple level too. */
+  withName: boolean;
+  draft: ItemDraft;
+  lastDay: Day;
+  problems: Partial<Record<keyof ItemDraft, Problem>>;
+  onChange(changes: Partial<ItemDraft>): void;
+}
+
+export function ItemFields({ level, withName, draft, lastDay, problems, onChange }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.fields}>
+      {(level !== 'simple' || withName) && (
+        <TextField
+          testID="item-name"
+          label={t('items.edit.name')}
+          placeholder={t('items.edit.nameExample')}
+          enterKeyHint="done"
+          value={draft.name}
+          error={problemText(problems.name)}
+          onChangeText={(name) => onChange({ name })}
+        />
+      )}
+      <CountField
+        testID="item-quantity"
+        label={t('items.edit.quantity')}
+        min={1}
+        max={LIMITS.quantity}
+        value={draft.quantity}
+        error={problemText(problems.quantity)}
+        onChange={(quantity) => onChange({ quantity })}
+      />
+      <DayField
+        testID="item-date"
+        label={t('common.date')}
+        max={lastDay}
+        value={draft.day}
+        error={problemText(problems.day)}
+        onChange={(day) => onChange({ day })}
+      />
+      {level !== 'simple' && (
+        <>
+          <CategoryField
+            value={draft.categoryId}
+            onChange={(categoryId) => onChange({ categoryId })}
+          />
+          <ChoiceField
+            label={t('common.outcome')}
+            choices={outcomeChoices()}
+            value={draft.outcome}
+            onChange={(outcome) => onChange({ outcome })}
+          />
+        </>
+      )}
+      {level === 'full' && (
+        <>
+          <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />
+          <PhotoSlots
+            value={{ beforePhoto: draft.beforePhoto, afterPhoto: draft.afterPhoto }}
+            onChange={onChange}
+          />
+          <TextField
+            multiline
+            testID="item-note"
+            label={t('items.edit.note')}
+            value={draft.note}
+            error={problemText(problems.note)}
+            onChangeText={(note) => onChange({ note })}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.lg, marginBottom: space.xs } });

@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { editItem } from '@/application/items/commands';
+import { logItem } from '@/application/logging';
+import { Action } from '@/components/common/Action';
+import { checkItem, type ItemDraft } from '@/domain/itemForm';
+import type { Item } from '@/domain/records';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useBoard, useToday } from '../../shared/hooks/useBoard';
+import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
+import { Screen } from '../../shared/Screen';
+import { useItemDraft } from '../hooks/useItemDraft';
+import { DeleteItem } from './DeleteItem';
+import { ItemFields } from './ItemFields';
+import { ItemLinks } from './ItemLinks';
+
+interface Props {
+  /** What the fields hold until they are edited. */
+  base: ItemDraft;
+  /** The stored item. Without it, Save logs a new one. */
+  item?: Item;
+}
+
+export function ItemForm({ base, item }: Props) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const today = useToday();
+  const usualLevel = useBoard(({ settings }) => settings.detailLevel);
+  const { draft, edits, change, nameGiven } = useItemDraft(base);
+  const leave = useLeaveGuard(Object.keys(edits).length > 0);
+  const [expanded, setExpanded] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const saved = useRef(false);
+
+  const level = expanded ? 'full' : usualLevel;
+  const checked = checkItem(item ? edits : draft, today);
+  const problems = checked.ok ? {} : checked.problems;
+
+  async function write() {
+    if (saved.current) return;
+    if (!checked.ok) {
+      setRefused(true);
+      if (problems.name ?? problems.quantity ?? problems.day) scroll.current?.scrollTo({ y: 0 });
+      else scroll.current?.scrollToEnd();
+      return;
+    }
+    await (item ? editItem(app, item.id, checked.value) : logItem(app, checked.value));
+    saved.current = true;
+    leave();
+  }
+  // Retry after a failed save must write the form as it is by then.
+  const latestWrite = useRef(write);
+  useEffect(() => {
+    latestWrite.current = write;
+  });
+  const save = () => attempt(() => latestWrite.current());
+
+  return (
+    <Screen
+      title={t(item ? 'items.edit.title' : 'items.edit.newTitle')}
+      scrollRef={scroll}
+      actions={item && <DeleteItem item={item} onDeleted={leave} />}
+      footer={<Action testID="item-save" label={t('common.save')} onPress={save} />}
+    >
+      <ItemFields
+        level={level}
+        withName={nameGiven || 'name' in edits}
+        draft={draft}
+        lastDay={item && item.day > today ? item.day : today}
+        // A half-typed number or date is not a mistake until Save is pressed.
+        problems={refused ? problems : { name: problems.name, note: problems.note }}
+        onChange={change}
+      />
+      {level !== 'full' && (
+        <Action
+          look="outline"
+          icon="chevron-down"
+          testID="item-more-fields"
+          label={t('items.edit.moreFields')}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+      <ItemLinks name={draft.name.trim()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip, Chips } from '@/components/common/Chip';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { FieldFrame } from '@/components/common/FieldFrame';
+import { categoryOf } from '@/domain/catalog';
+import type { LabelKind } from '@/domain/labelForm';
+import { useNewLabel } from '../../shared/catalog/useNewLabel';
+import { useCatalog } from '../../shared/hooks/useBoard';
+import { categoryChoices } from '../../shared/logging/choices';
+
+interface FieldProps<T> {
+  value: T;
+  onChange(value: T): void;
+}
+
+function NewLabelChip({ kind, onSaved }: { kind: LabelKind; onSaved(id: string): void }) {
+  const { t } = useTranslation();
+  const { locked, start, sheet } = useNewLabel(kind, onSaved);
+  return (
+    <>
+      <Chip
+        testID={`item-new-${kind}`}
+        icon={locked ? 'lock-closed-outline' : 'add'}
+        label={t(`catalog.${kind}.new`)}
+        onPress={start}
+        style={styles.add}
+      />
+      {sheet}
+    </>
+  );
+}
+
+export function CategoryField({ value, onChange }: FieldProps<string | null>) {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const shown = categoryOf(catalog, value)?.id ?? null;
+  return (
+    <ChoiceField
+      label={t('common.category')}
+      choices={categoryChoices(catalog)}
+      value={shown}
+      // A merged or deleted category is shown under another id, and choosing that is no change.
+      onChange={(id) => id !== shown && onChange(id)}
+    >
+      <NewLabelChip kind="category" onSaved={onChange} />
+    </ChoiceField>
+  );
+}
+
+export function TagsField({ value, onChange }: FieldProps<string[]>) {
+  const { t } = useTranslation();
+  const { tags } = useCatalog();
+  return (
+    <FieldFrame label={t('items.edit.tags')}>
+      <Chips role="group" aria-label={t('items.edit.tags')}>
+        {tags.map(({ id, ids, name, color }) => {
+          const others = value.filter((one) => !ids.includes(one));
+          const selected = others.length < value.length;
+          return (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name}
+              color={color}
+              selected={selected}
+              onPress={() => onChange(selected ? others : [...value, id])}
+            />
+          );
+        })}
+        <NewLabelChip kind="tag" onSaved={(id) => onChange([...value, id])} />
+      </Chips>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { borderStyle: 'dashed', backgroundColor: 'transparent' },
+});

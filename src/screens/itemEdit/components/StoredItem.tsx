@@ -1,0 +1,40 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank } from '@/components/common/Blank';
+import { Waiting } from '@/components/common/Waiting';
+import { draftOf } from '@/domain/itemForm';
+import type { Item } from '@/domain/records';
+import { ItemsLink } from '../../shared/catalog/ItemsLink';
+import { useRead } from '../../shared/hooks/useRead';
+import { Screen } from '../../shared/Screen';
+import { ItemForm } from './ItemForm';
+
+export function StoredItem({ id }: { id: string }) {
+  const { t } = useTranslation();
+  // Keyed by this visit, so that the form never opens on a copy cached by an earlier one.
+  const { data, error, refetch } = useRead(['item', id, useRoute().key], ({ records }) =>
+    records.get('item', [id]),
+  );
+  // Once open, the form stays open, so a delete that syncs in cannot take the user's typing.
+  const [item, setItem] = useState<Item>();
+  const stored = data?.[0];
+  if (stored && !stored.deleted && stored !== item) setItem(stored);
+
+  if (item) return <ItemForm item={item} base={draftOf(item)} />;
+  return (
+    <Screen title={t('items.edit.title')}>
+      {data ? (
+        <Blank
+          icon="cube-outline"
+          title={t('items.edit.goneTitle')}
+          body={t('items.edit.goneBody')}
+        >
+          <ItemsLink />
+        </Blank>
+      ) : (
+        <Waiting error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

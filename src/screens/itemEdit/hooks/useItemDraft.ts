@@ -1,0 +1,24 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { differing, type ItemDraft } from '@/domain/itemForm';
+import type { ScreenProps } from '../../routes';
+
+/**
+ * The user's edits, laid over `base`. A field that has not been edited follows `base`, and so
+ * shows a change that syncs in while the form is open.
+ */
+export function useItemDraft(base: ItemDraft) {
+  const [edits, setEdits] = useState<Partial<ItemDraft>>({});
+  const change = (changes: Partial<ItemDraft>) =>
+    setEdits((earlier) => differing(base, { ...earlier, ...changes }));
+
+  // The Decision Helper comes back with new params, which may hold the same name as last time.
+  const { params } = useRoute<ScreenProps<'ItemEdit'>['route']>();
+  const [seenParams, setSeenParams] = useState(params);
+  if (params !== seenParams) {
+    setSeenParams(params);
+    if (typeof params?.name === 'string' && params.name) change({ name: params.name });
+  }
+
+  return { draft: { ...base, ...edits }, edits, change, nameGiven: !!params?.name };
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Dot } from '@/components/common/Dot';
+import { FieldFrame } from '@/components/common/FieldFrame';
+import { Tappable } from '@/components/common/Tappable';
+import { LABEL_COLORS } from '@/domain/catalog';
+import { radius, space, themed, THUMB } from '@/theme';
+
+const NAMES = Object.keys(LABEL_COLORS) as (keyof typeof LABEL_COLORS)[];
+const ROWS = [NAMES.slice(0, NAMES.length / 2), NAMES.slice(NAMES.length / 2)];
+
+/** The palette as swatches. The chosen one has a ring, and its name is written below. */
+export function ColorField({ value, onChange }: { value: string; onChange(color: string): void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const chosen = NAMES.find((name) => LABEL_COLORS[name] === value);
+  return (
+    <FieldFrame label={t('catalog.colour')} hint={chosen && t(`catalog.colours.${chosen}`)}>
+      <View role="radiogroup" aria-label={t('catalog.colour')} style={styles.rows}>
+        {ROWS.map((names, row) => (
+          <View key={row} style={styles.row}>
+            {names.map((name) => (
+              <Tappable
+                key={name}
+                role="radio"
+                label={t(`catalog.colours.${name}`)}
+                aria-checked={name === chosen}
+                onPress={() => onChange(LABEL_COLORS[name])}
+                style={[styles.swatch, name === chosen && styles.chosen]}
+              >
+                <Dot color={LABEL_COLORS[name]} size={32} />
+              </Tappable>
+            ))}
+          </View>
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  rows: { gap: space.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  swatch: {
+    width: THUMB,
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  chosen: { borderWidth: 2, borderColor: colors.text },
+}));
