@@ -26,3 +26,7 @@ export function categoryShares(catalog: Catalog, totals: readonly CategoryTotal[
   const named = catalog.categories.map(shareOf).sort((a, b) => b.total - a.total);
   return [...named, shareOf()].filter(({ total }) => total > 0);
 }
+
+/** Rounded, but 100 only for the whole. */
+export const percentOf = (part: number, whole: number) =>
+  part === whole ? 100 : Math.min(99, Math.round((100 * part) / whole));

@@ -5,8 +5,11 @@ import { RoundAction } from '@/components/common/RoundAction';
 import { useIsPremium } from '../shared/hooks/useBoard';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
+import { CategoryPie } from './components/CategoryPie';
+import { HeatCalendar } from './components/HeatCalendar';
 import { OutcomeTotals } from './components/OutcomeTotals';
 import { TotalCard } from './components/TotalCard';
+import { WeeklyBars } from './components/WeeklyBars';
 import { CsvExport } from './export/CsvExport';
 
 export function InsightsScreen() {
@@ -28,7 +31,18 @@ export function InsightsScreen() {
       <TotalCard />
       <Heading title={t('insights.byOutcome')} />
       <OutcomeTotals />
-      {!premium && <PremiumOffer feature="charts" />}
+      {premium ? (
+        <>
+          <Heading title={t('insights.byWeek')} />
+          <WeeklyBars />
+          <Heading title={t('insights.byCategory')} />
+          <CategoryPie />
+          <Heading title={t('insights.calendar')} />
+          <HeatCalendar />
+        </>
+      ) : (
+        <PremiumOffer feature="charts" />
+      )}
       <CsvExport />
     </Screen>
   );

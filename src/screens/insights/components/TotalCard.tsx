@@ -6,10 +6,9 @@ import { useColumn } from '@/components/layout/useColumn';
 import { formatNumber } from '@/i18n/format';
 import { space } from '@/theme';
 import { useBoard } from '../../shared/hooks/useBoard';
+import { fittedSize } from '../logic/fittedSize';
 
 const LARGEST = 56;
-/** A numeral's width, as a part of its size. */
-const NUMERAL_WIDTH = 0.66;
 
 export function TotalCard() {
   const { t } = useTranslation();
@@ -21,11 +20,7 @@ export function TotalCard() {
       <Copy kind="overline" tone="onHeroMuted">
         {t('insights.allTime')}
       </Copy>
-      <Figure
-        testID="insights-total"
-        tone="accent"
-        size={Math.min(LARGEST, room / (text.length * NUMERAL_WIDTH))}
-      >
+      <Figure testID="insights-total" tone="accent" size={fittedSize(text, room, LARGEST)}>
         {text}
       </Figure>
       <Copy tone="onHero">

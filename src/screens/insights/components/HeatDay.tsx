@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Copy } from '@/components/common/Copy';
+import { Figure } from '@/components/common/Figure';
+import { Tappable } from '@/components/common/Tappable';
+import { heatLevel } from '@/domain/insights/periods';
+import type { DayTotals } from '@/domain/progress/tally';
+import { formatDay, formatNumber } from '@/i18n/format';
+import { space, themed, useColors, useTextScale } from '@/theme';
+import { useToday } from '../../shared/hooks/useBoard';
+import { fittedSize } from '../logic/fittedSize';
+
+/** How the month's figures reach the days, which the calendar library creates. */
+export const HeatContext = createContext({ days: {} as DayTotals, busiest: 0, dayWidth: 0 });
+
+const EDGE = 2;
+
+export function HeatDay({ date }: { date?: { dateString: string; day: number } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const today = useToday();
+  const scale = useTextScale();
+  const { days, busiest, dayWidth } = useContext(HeatContext);
+  if (!date) return null;
+
+  const day = date.dateString;
+  const total = days[day] ?? 0;
+  const level = heatLevel(total, busiest);
+  const ink = level ? (`onHeat${level}` as const) : 'muted';
+  const name = formatDay(day, 'weekdayFull');
+  const figure = formatNumber(total);
+  return (
+    <Tappable
+      testID={`heat-day-${day}`}
+      label={t('common.labelled', {
+        label: day === today ? t('insights.todayIs', { day: name }) : name,
+        value: t('common.items', { count: total }),
+      })}
+      disabled={day > today && total === 0}
+      onPress={() => navigation.navigate('ItemGroup', { day })}
+      style={[
+        styles.day,
+        { minHeight: 16 + 34 * scale },
+        level && { backgroundColor: colors[`heat${level}`] },
+        day === today && styles.today,
+      ]}
+    >
+      <Copy kind="caption" tone={ink}>
+        {formatNumber(date.day)}
+      </Copy>
+      {level && (
+        <Figure tone={ink} size={fittedSize(figure, dayWidth - 2 * EDGE, 14 * scale)}>
+          {figure}
+        </Figure>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  // The edge in the card's colour parts the days without shrinking what can be tapped.
+  day: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingTop: space.xs,
+    borderRadius: 10,
+    borderWidth: EDGE,
+    borderColor: colors.card,
+  },
+  today: { borderColor: colors.text },
+}));

@@ -1,0 +1,64 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Period } from '@/application/insights/reads';
+import { announce } from '@/components/announce';
+import { Copy } from '@/components/common/Copy';
+import { RoundAction } from '@/components/common/RoundAction';
+import { useToday } from '../../shared/hooks/useBoard';
+
+interface Props {
+  unit: 'weeks' | 'month';
+  title: string;
+  period: Period;
+  onStep(direction: -1 | 1): void;
+}
+
+/** Names the period on show with its total, and steps through history. */
+export function PeriodPager({ unit, title, period, onStep }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const total = t('common.items', { count: period.total });
+  const spoken = t('common.labelled', { label: title, value: total });
+
+  const stepped = useRef(false);
+  useEffect(() => {
+    if (stepped.current) announce(spoken);
+    stepped.current = false;
+  }, [spoken]);
+
+  function step(direction: -1 | 1) {
+    stepped.current = true;
+    onStep(direction);
+  }
+
+  return (
+    <View style={styles.pager}>
+      <RoundAction
+        icon="chevron-back"
+        label={t(`insights.earlier.${unit}`)}
+        disabled={!period.hasEarlier && period.from <= today}
+        onPress={() => step(-1)}
+      />
+      <View accessible testID={`${unit}-period`} style={styles.words}>
+        <Copy kind="label" centered>
+          {title}
+        </Copy>
+        <Copy kind="caption" tone="muted" centered>
+          {total}
+        </Copy>
+      </View>
+      <RoundAction
+        icon="chevron-forward"
+        label={t(`insights.later.${unit}`)}
+        disabled={!period.hasLater && period.to >= today}
+        onPress={() => step(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+});
