@@ -10,7 +10,6 @@ export const settings = {
   weekStart: 'Week starts on',
   deviceWeek: 'Device default ({{day}})',
   catalog: 'Categories & Tags',
-  kept: 'Things you kept',
   keptDetail: 'Saved from the Decision Helper',
   app: 'The app',
   upgrade: 'Upgrade',

@@ -1,3 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { checkDecision, saveKept } from '@/application/decide/kept';
+import { Copy } from '@/components/common/Copy';
+import { TextField } from '@/components/common/TextField';
+import { advise, type Leaning, type Question, QUESTIONS } from '@/domain/decide';
+import { problemText } from '@/i18n/phrases';
+import { space } from '@/theme';
+import type { ScreenProps } from '../routes';
+import { useApp } from '../shared/hooks/useApp';
+import { useAttempt } from '../shared/hooks/useAttempt';
+import { useIsPremium } from '../shared/hooks/useBoard';
+import { useLeaveGuard } from '../shared/hooks/useLeaveGuard';
+import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
+import { AdviceCard } from './components/AdviceCard';
+import { QuestionCard } from './components/QuestionCard';
 
-export const DecideScreen = () => <Screen title="Decide">{null}</Screen>;
+export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const premium = useIsPremium();
+  const scroll = useRef<ScrollView>(null);
+  const givenName = typeof route.params?.name === 'string' ? route.params.name : '';
+  const [name, setName] = useState(givenName);
+  const [answered, setAnswered] = useState<Partial<Record<Question, boolean>>>({});
+  const [made, setMade] = useState<{ choice: Leaning; name: string }>();
+
+  const checked = checkDecision(name);
+  const answers = QUESTIONS.flatMap((question) => answered[question] ?? []);
+
+  // The screen is left one render after the choice, by when the guard has stood down.
+  useLeaveGuard(!made && name.trim() !== givenName.trim());
+  useEffect(() => {
+    if (made?.choice === 'keep') navigation.popTo('Kept');
+    else if (made) navigation.popTo('ItemEdit', { name: made.name }, { merge: true });
+  }, [made, navigation]);
+
+  function choose(choice: Leaning) {
+    if (made) return;
+    if (!checked.ok) return scroll.current?.scrollTo({ y: 0 });
+    void attempt(async () => {
+      if (choice === 'keep') await saveKept(app, checked.value.name, answers);
+      setMade({ choice, name: checked.value.name });
+    });
+  }
+
+  if (!premium) {
+    return (
+      <Screen title={t('decide.title')}>
+        <PremiumOffer feature="decide" />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('decide.title')} scrollRef={scroll}>
+      <Copy tone="muted">{t('decide.intro')}</Copy>
+      <TextField
+        testID="decide-name"
+        label={t('decide.name')}
+        value={name}
+        onChangeText={setName}
+        returnKeyType="done"
+        error={checked.ok ? undefined : problemText(checked.problems.name)}
+      />
+      {QUESTIONS.map((question) => (
+        <QuestionCard
+          key={question}
+          question={question}
+          answer={answered[question]}
+          onAnswer={(answer) => setAnswered((earlier) => ({ ...earlier, [question]: answer }))}
+        />
+      ))}
+      {answers.length === QUESTIONS.length && (
+        <AdviceCard
+          advice={advise(answers)}
+          onChoose={choose}
+          onShown={(top) => scroll.current?.scrollTo({ y: top - space.md })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -27,7 +27,7 @@ export function SettingsScreen() {
       <LinkRow
         testID="settings-kept"
         icon="heart-outline"
-        title={t('settings.kept')}
+        title={t('decide.kept')}
         detail={t('settings.keptDetail')}
         onPress={() => navigation.navigate('Kept')}
       />

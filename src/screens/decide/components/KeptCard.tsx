@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { RoundAction } from '@/components/common/RoundAction';
+import { dayOf } from '@/domain/days';
+import { advise } from '@/domain/decide';
+import type { KeepDecision } from '@/domain/records';
+import { formatDay } from '@/i18n/format';
+import { space } from '@/theme';
+import { Reasons } from './Reasons';
+
+export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDelete(): void }) {
+  const { t } = useTranslation();
+  const name = decision.label || t('decide.unnamed');
+  return (
+    <Card testID="kept-row">
+      <View style={styles.top}>
+        <View accessible style={styles.words}>
+          <Copy kind="label">{name}</Copy>
+          <Copy kind="caption" tone="muted">
+            {t('decide.keptOn', { day: formatDay(dayOf(decision.decidedAt)) })}
+          </Copy>
+        </View>
+        <RoundAction
+          look="bare"
+          icon="trash-outline"
+          label={t('logging.deleteItem', { name })}
+          onPress={onDelete}
+          style={styles.remove}
+        />
+      </View>
+      <Reasons reasons={advise(decision.answers).reasons} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row' },
+  words: { flex: 1 },
+  remove: { marginTop: -space.sm, marginRight: -space.sm },
+});
