@@ -1,1 +1,34 @@
-export const photos = {} as const;
+export const photos = {
+  title: 'Photos',
+  beforePhoto: {
+    caption: 'Before',
+    name: 'Before photo',
+    take: 'Take a before photo',
+    choose: 'Choose a before photo from your library',
+    view: 'View the before photo',
+    remove: 'Remove the before photo',
+  },
+  afterPhoto: {
+    caption: 'After',
+    name: 'After photo',
+    take: 'Take an after photo',
+    choose: 'Choose an after photo from your library',
+    view: 'View the after photo',
+    remove: 'Remove the after photo',
+  },
+  camera: 'Camera',
+  library: 'Library',
+  shutter: 'Take the photo',
+  preparing: 'Preparing your photo',
+  missing: 'Not on this device yet',
+  unshowable: 'This photo cannot be shown',
+  readOnly: 'Your photos stay here. Changing them needs Premium.',
+  unreadable: 'That file could not be read as a photo. Try another, such as a JPEG or PNG.',
+  cameraFailed: 'The camera could not take a photo. Try again, or choose one from your library.',
+  deniedTitle: 'Camera access is off',
+  deniedWhy: 'The camera is used only to take your before and after photos.',
+  deniedPhone: 'Allow it in Settings, or choose a photo from your library.',
+  deniedBrowser:
+    'If this device has one, allow it in the browser’s site settings, beside the address. Or choose a photo from your library.',
+  openSettings: 'Open Settings',
+} as const;

@@ -1,5 +1,7 @@
 import type { App } from '@/application/app';
-import type { Photos } from '@/application/photos/photos';
+import { openPhotos, type Photos } from '@/application/photos/photos';
+import { photoSource } from '@/services/device/photoSource';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 
-export const startPhotos = (_app: App, _photoFiles: PhotoFiles): Photos => ({});
+export const startPhotos = (app: App, photoFiles: PhotoFiles): Photos =>
+  openPhotos(app, photoFiles, photoSource);

@@ -1,8 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FieldFrame } from '@/components/common/FieldFrame';
 import type { Item } from '@/domain/records';
+import { space } from '@/theme';
+import { useIsPremium } from '../../shared/hooks/useBoard';
+import { PremiumOffer } from '../../shared/premium/PremiumOffer';
+import { CameraDenied, Preparing } from './IntakeNotices';
+import { SlotFrame } from './SlotFrame';
+import { type Slot, SLOTS } from './slots';
+import { usePhotoIntake } from './usePhotoIntake';
+import { Viewfinder } from './Viewfinder';
 
-export type PhotoPair = Pick<Item, 'beforePhoto' | 'afterPhoto'>;
+export type PhotoPair = Pick<Item, Slot>;
 
-export const PhotoSlots = (_props: {
+interface Props {
   value: PhotoPair;
   onChange(changes: Partial<PhotoPair>): void;
-}) => null;
+}
+
+/** An item's before and after photos. Without premium, those it already has can only be viewed. */
+export function PhotoSlots({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const premium = useIsPremium();
+  const { step, ...intake } = usePhotoIntake((slot, name) => onChange({ [slot]: name }));
+  const slots = SLOTS.filter((slot) => premium || value[slot]);
+  const problem = step.name === 'idle' ? step.problem : undefined;
+  return (
+    <>
+      {slots.length > 0 && (
+        <FieldFrame
+          label={t('photos.title')}
+          error={problem && t(`photos.${problem}`)}
+          hint={premium ? undefined : t('photos.readOnly')}
+        >
+          <View style={styles.slots}>
+            {slots.map((slot) => (
+              <SlotFrame
+                key={slot}
+                slot={slot}
+                name={value[slot]}
+                onRemove={premium ? () => onChange({ [slot]: null }) : undefined}
+                onCamera={() => intake.openCamera(slot)}
+                onLibrary={() => intake.openLibrary(slot)}
+              />
+            ))}
+          </View>
+        </FieldFrame>
+      )}
+      {!premium && <PremiumOffer feature="photos" />}
+      {step.name === 'camera' && (
+        <Viewfinder
+          title={t(`photos.${step.slot}.name`)}
+          onTaken={(address) => intake.accept(step.slot, address)}
+          onFailed={intake.cameraFailed}
+          onClose={intake.close}
+        />
+      )}
+      {step.name === 'denied' && <CameraDenied onClose={intake.close} />}
+      {step.name === 'preparing' && <Preparing />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

@@ -1,4 +1,18 @@
 import type { PhotoQueries } from '../../types/queries/photos';
 import type { Sql } from '../sql';
 
-export const photoQueries = (_sql: Sql): PhotoQueries => ({});
+export const photoQueries = (sql: Sql): PhotoQueries => ({
+  async unused(names, deletedSince) {
+    const rows = await sql.query<{ name: string }>(
+      `WITH holders AS MATERIALIZED (
+         SELECT beforePhoto, afterPhoto FROM items
+         WHERE (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL)
+           AND (deleted = 0 OR updatedAt >= ?)
+       )
+       SELECT value AS name FROM json_each(?)
+       EXCEPT SELECT beforePhoto FROM holders EXCEPT SELECT afterPhoto FROM holders`,
+      [deletedSince, JSON.stringify(names)],
+    );
+    return rows.map(({ name }) => name);
+  },
+});

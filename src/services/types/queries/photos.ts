@@ -1,1 +1,4 @@
-export type PhotoQueries = object;
+export interface PhotoQueries {
+  /** Those of these files that no item names, where an item deleted since a moment still counts. */
+  unused(names: readonly string[], deletedSince: number): Promise<string[]>;
+}

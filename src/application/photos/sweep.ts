@@ -1,0 +1,37 @@
+import type { App } from '../app';
+import type { WatchedFiles } from './watchedFiles';
+
+const STASH_KEY = 'unused-photos';
+const GRACE_MS = 24 * 60 * 60 * 1000;
+/** Keeps the stash small. Any more wait for a later sweep. */
+const MOST_REMEMBERED = 2000;
+
+/** When each file was first found unused. Forgetting is safe: it only delays a removal. */
+function recall({ stash }: App): Map<string, number> {
+  try {
+    return new Map(JSON.parse(stash.get(STASH_KEY) ?? '[]') as [string, number][]);
+  } catch {
+    return new Map();
+  }
+}
+
+/**
+ * Removes each file that no item can use now and that a sweep at least a day ago also found
+ * unused. An item deleted in the last day still holds its photos, which covers Undo.
+ */
+export async function sweepPhotos(app: App, files: WatchedFiles) {
+  const now = app.clock.now();
+  const names = await files.list();
+  const unused = await app.store.read(({ photos }) => photos.unused(names, now - GRACE_MS));
+  const earlier = recall(app);
+  const waiting: [string, number][] = [];
+  for (const name of unused) {
+    if (files.isWanted(name)) continue;
+    // A clock that was ahead must not postpone a removal for ever.
+    const since = Math.min(earlier.get(name) ?? now, now);
+    if (now - since >= GRACE_MS) await files.remove(name);
+    else waiting.push([name, since]);
+  }
+  const remembered = waiting.slice(0, MOST_REMEMBERED);
+  app.stash.set(STASH_KEY, remembered.length ? JSON.stringify(remembered) : null);
+}

@@ -1,0 +1,13 @@
+export const PHOTO_SIDE = 1600;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The size to shrink a picture to, or null when it is small enough: it is never enlarged. */
+export function shrunkSize({ width, height }: Size): Size | null {
+  const scale = PHOTO_SIDE / Math.max(width, height);
+  const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+  return scale < 1 ? { width: scaled(width), height: scaled(height) } : null;
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Copy } from '@/components/common/Copy';
+import { RoundAction } from '@/components/common/RoundAction';
+import { space, themed } from '@/theme';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Covers the form with a picture or the camera, for as long as it is rendered. */
+export function FullScreen({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.page, safe]} onAccessibilityEscape={onClose}>
+        <View style={styles.header}>
+          <RoundAction
+            testID="photo-close"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+          <Copy kind="title" role="heading" style={styles.title}>
+            {title}
+          </Copy>
+        </View>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,69 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tappable } from '@/components/common/Tappable';
+import { radius, space, themed } from '@/theme';
+import { FullScreen } from './FullScreen';
+
+interface Props {
+  title: string;
+  onTaken(address: string): void;
+  onFailed(): void;
+  onClose(): void;
+}
+
+export function Viewfinder({ title, onTaken, onFailed, onClose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const camera = useRef<CameraView>(null);
+  const [phase, setPhase] = useState<'starting' | 'ready' | 'taking'>('starting');
+
+  async function take() {
+    setPhase('taking');
+    const picture = await camera.current?.takePictureAsync().catch(() => null);
+    // Closed in the meantime: the user no longer wants it.
+    if (!camera.current) return;
+    if (picture) onTaken(picture.uri);
+    else onFailed();
+  }
+
+  return (
+    <FullScreen title={title} onClose={onClose}>
+      <CameraView
+        ref={camera}
+        facing="back"
+        style={styles.camera}
+        onCameraReady={() => setPhase('ready')}
+        onMountError={onFailed}
+      />
+      <Tappable
+        testID="photo-shutter"
+        label={t('photos.shutter')}
+        disabled={phase !== 'ready'}
+        onPress={take}
+        style={styles.shutter}
+      >
+        <View style={styles.shutterCore} />
+      </Tappable>
+    </FullScreen>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  camera: { flex: 1, backgroundColor: colors.hero },
+  shutter: {
+    alignSelf: 'center',
+    margin: space.lg,
+    padding: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: colors.primary,
+  },
+  shutterCore: {
+    width: 58,
+    height: 58,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+}));

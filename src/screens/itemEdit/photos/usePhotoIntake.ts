@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { useExtras } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import type { Slot } from './slots';
+
+type Step =
+  | { name: 'idle'; problem?: 'unreadable' | 'cameraFailed' }
+  | { name: 'camera'; slot: Slot }
+  | { name: 'denied' | 'preparing' };
+
+/** The way from the camera or the library to a stored photo, whose name goes to `onAdded`. */
+export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
+  const { source, add } = useExtras().photos;
+  const attempt = useAttempt();
+  const [step, setStep] = useState<Step>({ name: 'idle' });
+  const asking = useRef(false);
+
+  const close = () => setStep({ name: 'idle' });
+  const cameraFailed = () => setStep({ name: 'idle', problem: 'cameraFailed' });
+  const unreadable = () => setStep({ name: 'idle', problem: 'unreadable' });
+
+  /** A double tap must not open two of the system's prompts or pickers. */
+  function askOnce(ask: () => Promise<unknown>, onFailure: () => void) {
+    if (asking.current) return;
+    asking.current = true;
+    void ask()
+      .catch(onFailure)
+      .finally(() => (asking.current = false));
+  }
+
+  async function accept(slot: Slot, address: string) {
+    setStep({ name: 'preparing' });
+    const jpeg = await source.toJpeg(address).catch(() => null);
+    if (!jpeg) return unreadable();
+    await attempt(async () => onAdded(slot, await add(jpeg)));
+    close();
+  }
+
+  return {
+    step,
+    close,
+    accept,
+    cameraFailed,
+    openCamera: (slot: Slot) =>
+      askOnce(async () => {
+        setStep((await source.requestCamera()) ? { name: 'camera', slot } : { name: 'denied' });
+      }, cameraFailed),
+    openLibrary: (slot: Slot) =>
+      askOnce(async () => {
+        const address = await source.pick();
+        if (address) await accept(slot, address);
+      }, unreadable),
+  };
+}

@@ -1,0 +1,42 @@
+import { Camera } from 'expo-camera';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { shrunkSize } from '@/domain/photos';
+import type { PhotoSource } from '../types/photoSource';
+import { discardPicture, openSettings, readPicture, releaseImage } from './photoPlatform';
+
+const JPEG_QUALITY = 0.8;
+
+export const photoSource: PhotoSource = {
+  openSettings,
+
+  requestCamera: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+
+  // The system's picker hands over only the chosen photo, so it needs no permission.
+  pick: async () =>
+    (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.uri ?? null,
+
+  // Small pictures are encoded again too: that is what drops the location.
+  async toJpeg(address) {
+    const context = ImageManipulator.manipulate(address);
+    const images: ImageRef[] = [];
+    const addresses = [address];
+    try {
+      // Measured once rendered, because loading turns the pixels upright.
+      let image = await context.renderAsync();
+      images.push(image);
+      const size = shrunkSize(image);
+      if (size) {
+        image = await context.resize(size).renderAsync();
+        images.push(image);
+      }
+      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      addresses.push(uri);
+      return await readPicture(uri);
+    } finally {
+      addresses.forEach(discardPicture);
+      images.forEach(releaseImage);
+      context.release();
+    }
+  },
+};
