@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Category, Item } from '@/domain/records';
-import { radius, space, themed, useColors } from '@/theme';
+import type { Category, Item, Tag } from '@/domain/records';
+import { radius, space, themed, THUMB, useColors } from '@/theme';
 import { Copy } from './Copy';
+import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface Props extends Omit<TappableProps, 'label' | 'children' | 'style'> {
   item: Item;
   category: Category | undefined;
+  tags?: readonly Tag[];
+  /** Makes the row a checkbox. */
+  selected?: boolean;
   /** When it left, in words. */
   when: string;
   /** A control at the end of the row, beside the part that opens it. */
   trailing?: ReactNode;
 }
 
-export function ItemRow({ item, category, when, trailing, ...press }: Props) {
+export function ItemRow({ item, category, tags = [], selected, when, trailing, ...press }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -23,9 +27,16 @@ export function ItemRow({ item, category, when, trailing, ...press }: Props) {
   const title =
     item.quantity > 1 ? `${name} ${t('logging.quantity', { count: item.quantity })}` : name;
   const facts = [category?.name ?? t('common.uncategorised'), t(`outcomes.${item.outcome}`), when];
+  const tagNames = tags.map((tag) => tag.name);
   return (
-    <View style={styles.row}>
-      <Tappable label={[title, ...facts].join(', ')} style={styles.main} {...press}>
+    <View style={[styles.row, selected && styles.selected]}>
+      <Tappable
+        role={selected === undefined ? 'button' : 'checkbox'}
+        aria-checked={selected}
+        label={[title, ...facts, ...tagNames].join(', ')}
+        style={styles.main}
+        {...press}
+      >
         <View
           style={[styles.stripe, { backgroundColor: category?.color ?? colors.uncategorised }]}
         />
@@ -34,7 +45,24 @@ export function ItemRow({ item, category, when, trailing, ...press }: Props) {
           <Copy kind="caption" tone="muted">
             {facts.join(' · ')}
           </Copy>
+          {tags.length > 0 && (
+            <View style={styles.tags}>
+              <Icon name="pricetag-outline" size={12} tone="muted" />
+              <Copy kind="caption" tone="muted" style={styles.words}>
+                {tagNames.join(', ')}
+              </Copy>
+            </View>
+          )}
         </View>
+        {selected !== undefined && (
+          <View style={styles.mark}>
+            <Icon
+              name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              tone={selected ? 'primary' : 'outline'}
+            />
+          </View>
+        )}
       </Tappable>
       {trailing}
     </View>
@@ -61,4 +89,8 @@ const useStyles = themed((colors) => ({
   },
   stripe: { width: 4, marginVertical: 2, borderRadius: 2 },
   words: { flex: 1 },
+  tags: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  selected: { borderColor: colors.primary },
+  // As wide as the control whose place it takes, so that the words wrap the same way.
+  mark: { width: THUMB, marginLeft: -space.md, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Heading } from '@/components/common/Heading';
+import { RoundAction } from '@/components/common/RoundAction';
+import type { Day } from '@/domain/days';
+import { dayName } from '@/i18n/phrases';
+import { space, THUMB } from '@/theme';
+
+interface Props {
+  day: Day;
+  today: Day;
+  sum: number;
+  /** Given while the list is in its selecting mode. */
+  onSelect?(): void;
+}
+
+export function DayHeading({ day, today, sum, onSelect }: Props) {
+  const { t } = useTranslation();
+  const name = dayName(day, today);
+  return (
+    <View testID="day-heading" style={styles.line}>
+      <View style={styles.words}>
+        <Heading title={name} aside={t('common.items', { count: sum })} />
+      </View>
+      {onSelect && (
+        <RoundAction
+          testID="select-day"
+          look="bare"
+          icon="checkmark-done"
+          label={t('items.select.day', { day: name })}
+          onPress={onSelect}
+          style={styles.select}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall without the button as with it, so that no row moves when selecting starts.
+  line: { minHeight: THUMB, flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingBottom: space.sm },
+  select: { marginRight: space.xs },
+});

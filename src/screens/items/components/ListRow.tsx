@@ -1,0 +1,103 @@
+import { t } from 'i18next';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { Icon } from '@/components/common/Icon';
+import { ItemRow } from '@/components/common/ItemRow';
+import { RoundAction } from '@/components/common/RoundAction';
+import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
+import type { Item } from '@/domain/records';
+import { formatTime } from '@/i18n/format';
+import { radius, space, themed } from '@/theme';
+import type { RowActions } from '../hooks/useRowActions';
+
+/** How far a row must be dragged for letting go to delete it. */
+const SWIPE_DISTANCE = 80;
+
+interface Props {
+  item: Item;
+  catalog: Catalog;
+  /** Undefined while the list is not in its selecting mode. */
+  selected: boolean | undefined;
+  actions: RowActions;
+}
+
+function Row({ item, catalog, selected, actions }: Props) {
+  const styles = useStyles();
+  const swipeable = useRef<Swipeable>(null);
+  // A mouse reports the end of a drag as a press too.
+  const dragged = useRef(false);
+  const selecting = selected !== undefined;
+
+  const unlessDragged = (act: (item: Item) => void) => () => {
+    if (!dragged.current) act(item);
+  };
+
+  async function swiped() {
+    if (!(await actions.remove(item))) swipeable.current?.close();
+  }
+
+  return (
+    <Swipeable
+      // A delete and its undo may both come before the list is read again.
+      key={item.updatedAt}
+      ref={swipeable}
+      enabled={!selecting}
+      rightThreshold={SWIPE_DISTANCE}
+      overshootRight={false}
+      containerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableWillOpen={swiped}
+      renderRightActions={() => (
+        <View style={styles.behind}>
+          <Icon name="trash-outline" tone="card" />
+        </View>
+      )}
+    >
+      <ItemRow
+        testID="item-row"
+        item={item}
+        category={categoryOf(catalog, item.categoryId)}
+        tags={tagsOf(catalog, item.tagIds)}
+        when={formatTime(item.removedAt)}
+        selected={selected}
+        onPress={unlessDragged(selecting ? actions.toggle : actions.open)}
+        onLongPress={unlessDragged(actions.toggle)}
+        trailing={
+          !selecting && (
+            <RoundAction
+              testID="item-row-delete"
+              look="bare"
+              icon="trash-outline"
+              label={t('logging.deleteItem', { name: item.name ?? t('common.item') })}
+              onPress={unlessDragged(actions.remove)}
+            />
+          )
+        }
+      />
+    </Swipeable>
+  );
+}
+
+/** Each read brings new copies of the same items, so they are compared by content. */
+export const ListRow = memo(
+  Row,
+  (a, b) =>
+    a.catalog === b.catalog &&
+    a.selected === b.selected &&
+    a.actions === b.actions &&
+    (a.item === b.item || JSON.stringify(a.item) === JSON.stringify(b.item)),
+);
+
+const useStyles = themed((colors) => ({
+  row: { marginBottom: space.sm, borderRadius: radius.row, overflow: 'visible' },
+  behind: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xl,
+    borderRadius: radius.row,
+    backgroundColor: colors.danger,
+  },
+}));

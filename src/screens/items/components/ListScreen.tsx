@@ -1,0 +1,38 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Action } from '@/components/common/Action';
+import { Screen } from '../../shared/Screen';
+import { ItemList } from './ItemList';
+import { SelectionBar } from './SelectionBar';
+
+interface Props extends ComponentProps<typeof ItemList> {
+  title: string;
+  hasItems: boolean;
+  /** Gives way to the selection's bar. */
+  footer?: ReactNode;
+}
+
+/** A screen that is one list of items, with the controls for selecting among them. */
+export function ListScreen({ title, hasItems, footer, ...list }: Props) {
+  const { t } = useTranslation();
+  const { selected, start, stop } = list.selection;
+  return (
+    <Screen
+      unscrolled
+      title={title}
+      actions={
+        (hasItems || selected) && (
+          <Action
+            look="plain"
+            testID={selected ? 'selection-stop' : 'selection-start'}
+            label={t(selected ? 'common.cancel' : 'items.select.start')}
+            onPress={selected ? stop : () => start([])}
+          />
+        )
+      }
+      footer={selected ? <SelectionBar selected={selected} onDone={stop} /> : footer}
+    >
+      <ItemList {...list} />
+    </Screen>
+  );
+}

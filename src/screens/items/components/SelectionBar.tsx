@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { type Sorting, sortItems } from '@/application/items/commands';
+import { Action } from '@/components/common/Action';
+import { Copy } from '@/components/common/Copy';
+import { RoundAction } from '@/components/common/RoundAction';
+import { space } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useInView } from '../../shared/hooks/useBoard';
+import { useDelete } from '../../shared/hooks/useDelete';
+import type { Selected } from '../hooks/useSelection';
+import { SortSheet } from './SortSheet';
+
+/** What can be done with the selected items. Doing it ends the selection. */
+export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(): void }) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const remove = useDelete('item');
+  const inView = useInView();
+  const [sorting, setSorting] = useState(false);
+  const ids = [...selected.keys()];
+  const count = [...selected.values()].reduce((sum, quantity) => sum + quantity, 0);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !inView) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDone();
+      return true;
+    });
+    return () => back.remove();
+  }, [inView, onDone]);
+
+  function sort(choice: Sorting) {
+    setSorting(false);
+    void attempt(async () => {
+      const undo = await sortItems(app, ids, choice);
+      app.notices.show({ kind: 'undo', text: t('items.select.sorted', { count }), undo });
+      onDone();
+    });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Copy testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
+        {count ? t('items.select.count', { count }) : t('items.select.none')}
+      </Copy>
+      <RoundAction
+        testID="selection-delete"
+        icon="trash-outline"
+        label={t('items.select.delete')}
+        disabled={count === 0}
+        onPress={() => remove(ids, t('notices.deleted', { count }), onDone)}
+      />
+      <Action
+        testID="selection-sort"
+        label={t('items.select.sort')}
+        disabled={count === 0}
+        onPress={() => setSorting(true)}
+        style={styles.sort}
+      />
+      {sorting && <SortSheet count={count} onSort={sort} onClose={() => setSorting(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  count: { flex: 1 },
+  sort: { minWidth: 96 },
+});

@@ -1,0 +1,36 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank } from '@/components/common/Blank';
+import { ItemsLink } from '../../shared/catalog/ItemsLink';
+import { useRead } from '../../shared/hooks/useRead';
+import { useSelection } from '../hooks/useSelection';
+import { ListScreen } from './ListScreen';
+
+/** Opens with every item of the sprint selected, so that one step sorts them all. */
+export function SprintItems({ runId }: { runId: string }) {
+  const { t } = useTranslation();
+  const selection = useSelection();
+  // Keyed by this visit, so that the selection never starts from what an earlier one cached.
+  const all = useRead(['sprintItems', runId, useRoute().key], ({ items }) =>
+    items.refs({ runId }),
+  ).data;
+  const [opened, setOpened] = useState(false);
+  if (all && !opened) {
+    setOpened(true);
+    if (all.length) selection.start(all);
+  }
+  return (
+    <ListScreen
+      title={t('items.group.sprintTitle')}
+      hasItems={!!all?.length}
+      criteria={{ runId }}
+      selection={selection}
+      empty={
+        <Blank icon="timer-outline" title={t('items.group.emptySprint')}>
+          <ItemsLink />
+        </Blank>
+      }
+    />
+  );
+}
