@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { App } from '@/application/app';
 import type { Extras } from '@/application/extras';
+import { PaperScope } from '@/components/layout/PaperScope';
 import type { LaterPart } from '@/navigation/later';
 import { laterScreens } from '@/navigation/laterScreens';
 import { ExtrasContext } from '@/screens/shared/hooks/useApp';
@@ -33,7 +34,9 @@ export function startLaterPart(app: App): LaterPart {
 
   const Providers = ({ children }: { children: ReactNode }) => (
     <QueryClientProvider client={queries}>
-      <ExtrasContext value={extras}>{children}</ExtrasContext>
+      <ExtrasContext value={extras}>
+        <PaperScope>{children}</PaperScope>
+      </ExtrasContext>
     </QueryClientProvider>
   );
   return { screens: laterScreens, Providers };

@@ -1,18 +1,19 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, dark } from './colors';
+import { oncePerScheme } from './useColors';
 import { fontStack } from './fonts';
 
 /** Paper's theme from our tokens, so that none of its own colours show. */
-export function paperTheme(colors: Colors): MD3Theme {
-  const base = colors === dark ? MD3DarkTheme : MD3LightTheme;
+export const paperTheme = oncePerScheme((colors: Colors): MD3Theme => {
   const { card } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: colors === dark,
     fonts: configureFonts({
       config: { fontFamily: fontStack('Inter_400Regular'), fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.accent,
@@ -43,4 +44,4 @@ export function paperTheme(colors: Colors): MD3Theme {
       },
     },
   };
-}
+});

@@ -6,14 +6,18 @@ export const ColorsContext = createContext(light);
 
 export const useColors = () => useContext(ColorsContext);
 
-/** Makes a hook for a style sheet that is built once for light and once for dark. */
-export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {
-  const sheets = new Map<Colors, T>();
-  const sheetFor = (colors: Colors) => {
-    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
-    sheets.set(colors, sheet);
-    return sheet;
+/** Builds something once for light and once for dark. */
+export function oncePerScheme<T>(build: (colors: Colors) => T) {
+  const built = new Map<Colors, T>();
+  return (colors: Colors) => {
+    if (!built.has(colors)) built.set(colors, build(colors));
+    return built.get(colors) as T;
   };
+}
+
+/** Makes a hook for a style sheet that depends on the colours. */
+export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {
+  const sheetFor = oncePerScheme((colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
     return sheetFor(useColors());
   };

@@ -40,6 +40,7 @@ export function Action({ label, onPress, look = 'primary', icon, disabled, testI
       role="button"
       aria-label={label}
       borderless
+      rippleColor={colors.pressed}
       testID={testID}
       disabled={disabled}
       onPress={() => onPress()}

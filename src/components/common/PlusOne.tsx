@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, startTransition, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
@@ -23,10 +23,17 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
   const face = useRef<FlourishHandle>(null);
   const halo = useRef<FlourishHandle>(null);
 
-  function press() {
-    onPress();
+  // As a transition, so that the count paints before the celebration is set going.
+  const [taps, setTaps] = useState(0);
+  useEffect(() => {
+    if (taps === 0) return;
     face.current?.play();
     halo.current?.play();
+  }, [taps]);
+
+  function press() {
+    onPress();
+    startTransition(() => setTaps((count) => count + 1));
   }
 
   const picture = (

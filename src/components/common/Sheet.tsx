@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
+import { PaperScope } from '../layout/PaperScope';
 import { Action } from './Action';
 import { Copy } from './Copy';
 
@@ -32,36 +33,38 @@ export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) 
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog visible onDismiss={onClose} style={styles.dialog}>
-            <View style={styles.frame}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                <Copy kind="title" role="heading">
-                  {title}
-                </Copy>
-                {children}
-              </ScrollView>
-              <View style={styles.actions}>
-                <Action
-                  look="plain"
-                  testID="dialog-cancel"
-                  label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                  onPress={onClose}
-                />
-                {confirm && (
+          <PaperScope>
+            <Dialog visible onDismiss={onClose} style={styles.dialog}>
+              <View style={styles.frame}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  <Copy kind="title" role="heading">
+                    {title}
+                  </Copy>
+                  {children}
+                </ScrollView>
+                <View style={styles.actions}>
                   <Action
-                    testID="dialog-confirm"
-                    look={confirm.danger ? 'danger' : 'primary'}
-                    label={confirm.label}
-                    disabled={confirm.disabled}
-                    onPress={confirm.onPress}
+                    look="plain"
+                    testID="dialog-cancel"
+                    label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                    onPress={onClose}
                   />
-                )}
+                  {confirm && (
+                    <Action
+                      testID="dialog-confirm"
+                      look={confirm.danger ? 'danger' : 'primary'}
+                      label={confirm.label}
+                      disabled={confirm.disabled}
+                      onPress={confirm.onPress}
+                    />
+                  )}
+                </View>
               </View>
-            </View>
-          </Dialog>
+            </Dialog>
+          </PaperScope>
         </View>
       </KeyboardAvoidingView>
     </Modal>

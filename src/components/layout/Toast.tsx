@@ -3,28 +3,31 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radius, space } from '@/theme';
 import { Copy } from '../common/Copy';
+import { PaperScope } from './PaperScope';
 
 const stay = () => {};
 
 /** Shown for as long as it is rendered. Its children are its buttons. */
 export function Toast({ text, children }: { text: string; children?: ReactNode }) {
   return (
-    <Snackbar
-      visible
-      testID="toast"
-      duration={Infinity}
-      onDismiss={stay}
-      wrapperStyle={styles.wrapper}
-      style={styles.bar}
-      contentStyle={styles.content}
-    >
-      <View style={styles.row}>
-        <Copy tone="onToast" style={styles.text}>
-          {text}
-        </Copy>
-        <View style={styles.actions}>{children}</View>
-      </View>
-    </Snackbar>
+    <PaperScope>
+      <Snackbar
+        visible
+        testID="toast"
+        duration={Infinity}
+        onDismiss={stay}
+        wrapperStyle={styles.wrapper}
+        style={styles.bar}
+        contentStyle={styles.content}
+      >
+        <View style={styles.row}>
+          <Copy tone="onToast" style={styles.text}>
+            {text}
+          </Copy>
+          <View style={styles.actions}>{children}</View>
+        </View>
+      </Snackbar>
+    </PaperScope>
   );
 }
 

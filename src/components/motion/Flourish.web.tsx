@@ -5,6 +5,9 @@ import type { FlourishProps, Frames } from './types';
 
 const reduceMotion = matchMedia('(prefers-reduced-motion: reduce)');
 
+/** Kept on a layer of its own, so that starting and ending repaint nothing. */
+const OWN_LAYER: object = { willChange: 'transform, opacity' };
+
 const UNITS = { translateX: 'px', translateY: 'px', rotate: 'deg', scale: '' } as const;
 
 /** The value a share of the way through evenly spaced values. */
@@ -52,7 +55,7 @@ export function Flourish({ frames, durationMs, playOnMount, ref, style, children
     if (playOnMount) handle.play();
   }, [playOnMount, handle]);
   return (
-    <View ref={view} style={[style, keyframes.at(-1)]}>
+    <View ref={view} style={[style, OWN_LAYER, keyframes.at(-1)]}>
       {children}
     </View>
   );

@@ -5,14 +5,14 @@ import { RoundAction } from '@/components/common/RoundAction';
 import { currentStreak } from '@/domain/progress/streak';
 import { formatNumber } from '@/i18n/format';
 import { themed, useTextScale } from '@/theme';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useBoardTrailing } from '../../shared/hooks/useBoard';
 
 /** The streak, which simply is not mentioned while there is none, and the way to the journal. */
 export function HeaderLinks() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useBoard(({ tally, today }) => currentStreak(tally.streak, today));
+  const count = useBoardTrailing(({ tally, today }) => currentStreak(tally.streak, today));
   const short = useTextScale() > 1.15;
   return (
     <>

@@ -10,7 +10,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { nextMilestone } from '@/domain/progress/milestones';
 import { space, THUMB, useTextScale } from '@/theme';
 import { type RingTarget, useChallengeRing } from '../../shared/challenges/useChallengeRing';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useBoardTrailing } from '../../shared/hooks/useBoard';
 import { LogButton } from '../../shared/logging/LogButton';
 import { PresetChips } from '../../shared/logging/PresetChips';
 
@@ -63,7 +63,7 @@ function FirstItemPointer() {
 function RingAndButton({ ringSize }: { ringSize: number }) {
   const { t } = useTranslation();
   const challenge = useChallengeRing();
-  const total = useBoard(({ tally }) => tally.total);
+  const total = useBoardTrailing(({ tally }) => tally.total);
   const milestone = nextMilestone(total);
   return (
     <>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/common/Heading';
@@ -10,7 +10,7 @@ import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
-import { useBoard, useCatalog, useToday } from '../../shared/hooks/useBoard';
+import { useBoardTrailing, useCatalog, useToday } from '../../shared/hooks/useBoard';
 import { useDelete } from '../../shared/hooks/useDelete';
 
 const SHOWN = 5;
@@ -56,9 +56,6 @@ const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
   );
 });
 
-/** Deferred, so that the counts paint before a new row is built. */
-export const LatestItems = () => (
-  <Rows latest={useDeferredValue(useBoard(({ tally }) => tally.latest))} />
-);
+export const LatestItems = () => <Rows latest={useBoardTrailing(({ tally }) => tally.latest)} />;
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -10,15 +10,15 @@ import type { FlourishHandle } from '@/components/motion/types';
 import { currentSheet, SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { sheetName } from '@/i18n/phrases';
 import { motionMs, space } from '@/theme';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useBoardTrailing } from '../../shared/hooks/useBoard';
 import { useSquareColor } from '../../shared/progress/useSquareColor';
 
 const LAND = { scale: [2.6, 1], opacity: [1, 1, 1, 0] };
 
 function CurrentSheet() {
   const { t } = useTranslation();
-  const total = useBoard(({ tally }) => tally.total);
-  const latest = useBoard(({ tally }) => tally.latest);
+  const total = useBoardTrailing(({ tally }) => tally.total);
+  const latest = useBoardTrailing(({ tally }) => tally.latest);
   const { number, filled } = currentSheet(total);
   const colors = squaresOf(latest, 0, filled).map(useSquareColor()).reverse();
 

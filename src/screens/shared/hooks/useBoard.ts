@@ -1,4 +1,11 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useReducer,
+  useSyncExternalStore,
+} from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { BoardState } from '@/application/board/board';
 import { useApp } from './useApp';
@@ -20,6 +27,28 @@ export function useLive<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
     select(store.getState()),
   );
 }
+
+/**
+ * Like `useLive`, but just after the frame that shows the change. For all that a tap moves besides
+ * its count, so that the count paints first.
+ */
+export function useTrailing<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const inView = useInView();
+  const value = select(store.getState());
+  useEffect(() => {
+    if (!inView) return;
+    const check = () => {
+      if (!Object.is(select(store.getState()), value)) startTransition(renderAgain);
+    };
+    check();
+    return store.subscribe(check);
+  });
+  return value;
+}
+
+export const useBoardTrailing = <T>(select: (board: BoardState) => T) =>
+  useTrailing(useApp().board, select);
 
 export const useBoard = <T>(select: (board: BoardState) => T) => useLive(useApp().board, select);
 

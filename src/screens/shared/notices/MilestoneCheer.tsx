@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { Confetti } from '@/components/motion/Confetti';
 import { Flourish } from '@/components/motion/Flourish';
 import { motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useLive } from '../hooks/useBoard';
+import { useTrailing } from '../hooks/useBoard';
 
 const ARRIVE = { translateY: [-40, 0], opacity: [0, 1] };
 
@@ -34,7 +34,7 @@ function Cheer({ milestone }: { milestone: number }) {
 
 /** The larger celebration. Touches pass through it, so the next tap is never blocked. */
 export const MilestoneCheer = memo(function MilestoneCheer() {
-  const milestone = useDeferredValue(useLive(useApp().notices.state, (state) => state.cheer));
+  const milestone = useTrailing(useApp().notices.state, (state) => state.cheer);
   return milestone === null ? null : <Cheer key={milestone} milestone={milestone} />;
 });
 

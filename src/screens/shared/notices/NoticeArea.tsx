@@ -1,9 +1,9 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useLive } from '../hooks/useBoard';
+import { useLive, useTrailing } from '../hooks/useBoard';
 import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from './toasts';
 
 /**
@@ -13,8 +13,7 @@ import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from
 export const NoticeArea = memo(function NoticeArea() {
   const { notices, taps } = useApp();
   const column = useColumn();
-  // Deferred, so that the count paints before the toast is built.
-  const list = useDeferredValue(useLive(notices.state, (state) => state.notices));
+  const list = useTrailing(notices.state, (state) => state.notices);
   const unsaved = useLive(taps.failure, (failure) => failure);
 
   const newest = unsaved ? undefined : list.at(-1);

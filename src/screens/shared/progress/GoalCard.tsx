@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { TappableCard } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
@@ -8,7 +8,7 @@ import { Meter } from '@/components/common/Meter';
 import { type GoalStanding, goalStanding } from '@/domain/progress/goal';
 import type { Tally } from '@/domain/progress/tally';
 import { formatDay } from '@/i18n/format';
-import { useBoard, useToday } from '../hooks/useBoard';
+import { useBoardTrailing, useToday } from '../hooks/useBoard';
 
 function standingText(standing: GoalStanding) {
   if (standing.phase !== 'running') return t(`progress.goal.${standing.phase}`);
@@ -43,6 +43,6 @@ const Standing = memo(function Standing({ record, count }: NonNullable<Tally['go
 
 /** The personal goal, if one is set. */
 export function GoalCard() {
-  const goal = useDeferredValue(useBoard(({ tally }) => tally.goal));
+  const goal = useBoardTrailing(({ tally }) => tally.goal);
   return goal && <Standing {...goal} />;
 }
