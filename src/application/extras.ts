@@ -1,4 +1,5 @@
 import type { ChallengeTools } from './challenges/tools';
+import type { Journal } from './journal/journal';
 import type { Photos } from './photos/photos';
 import type { Premium } from './premium/premium';
 import type { SyncLoop } from './sync/loop';
@@ -8,6 +9,7 @@ import type { Transfer } from './transfer/transfer';
 export interface Extras {
   challenges: ChallengeTools;
   premium: Premium;
+  journal: Journal;
   photos: Photos;
   transfer: Transfer;
   sync: SyncLoop;

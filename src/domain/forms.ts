@@ -13,7 +13,6 @@ export type Problem =
         | 'notADay'
         | 'futureDay'
         | 'pastDay'
-        | 'endsBeforeStart'
         | 'duplicateName'
         | 'reservedName'
         | 'semicolon';

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { App } from '@/application/app';
 import type { Extras } from '@/application/extras';
+import { openJournal } from '@/application/journal/journal';
 import { PaperScope } from '@/components/layout/PaperScope';
 import type { LaterPart } from '@/navigation/later';
 import { laterScreens } from '@/navigation/laterScreens';
@@ -23,13 +24,14 @@ export function startLaterPart(app: App): LaterPart {
   });
   app.onChange(() => void queries.invalidateQueries());
 
-  const photoFiles = createPhotoFiles();
+  const photos = startPhotos(app, createPhotoFiles());
   const extras: Extras = {
     challenges: startChallenges(app),
     premium: startPremium(app),
-    photos: startPhotos(app, photoFiles),
-    transfer: startTransfer(app, photoFiles),
-    sync: startSync(app, photoFiles),
+    journal: openJournal(app),
+    photos,
+    transfer: startTransfer(app, photos.files),
+    sync: startSync(app, photos.files),
   };
 
   const Providers = ({ children }: { children: ReactNode }) => (

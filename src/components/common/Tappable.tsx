@@ -1,4 +1,5 @@
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -12,6 +13,15 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In a browser, Space presses only buttons unless it is handled; tabs and choices need it too. */
+const pressOnSpace = (onPress: PressableProps['onPress']): object => ({
+  onKeyDown(event: GestureResponderEvent & { key?: string }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.(event);
+  },
+});
+
 /** Anything that can be tapped and has a look of its own. It dims while pressed. */
 export function Tappable({ label, role = 'button', style, disabled, ...rest }: TappableProps) {
   return (
@@ -20,6 +30,7 @@ export function Tappable({ label, role = 'button', style, disabled, ...rest }: T
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(role !== 'button' && !disabled && pressOnSpace(rest.onPress))}
       {...rest}
     />
   );
