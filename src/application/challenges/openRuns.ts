@@ -1,5 +1,36 @@
-import type { Catalog } from '@/domain/catalog';
-import type { RunFacts } from '@/domain/challenges/facts';
+import { type Catalog, categoryOf } from '@/domain/catalog';
+import { bareFacts, type RunFacts } from '@/domain/challenges/facts';
+import { dateOfGameDay, GAME_DAY_NUMBERS, GAME_DAYS } from '@/domain/challenges/game';
+import { foldTwins } from '@/domain/challenges/standing';
+import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 
-export const readOpenRuns = async (_tables: Tables, _catalog: Catalog): Promise<RunFacts[]> => [];
+async function readFacts({ runs, totals }: Tables, catalog: Catalog, run: Run): Promise<RunFacts> {
+  const facts = bareFacts(run);
+  switch (run.type) {
+    case 'sprint':
+      return { ...facts, ...(await runs.sprintCounts(run.id)) };
+    case 'minimalist30': {
+      const days = await totals.byDay(run.startDay, dateOfGameDay(run, GAME_DAYS));
+      const dayCounts = GAME_DAY_NUMBERS.map((day) => days[dateOfGameDay(run, day)] ?? 0);
+      return { ...facts, dayCounts };
+    }
+    case 'categoryAttack': {
+      const category = categoryOf(catalog, run.categoryId);
+      return {
+        ...facts,
+        run: { ...run, categoryName: category?.name ?? run.categoryName },
+        categoryIds: category?.ids ?? [],
+        count: await runs.attackCount(run, category?.ids ?? [run.categoryId ?? '']),
+      };
+    }
+    case 'seasonal':
+      return facts;
+  }
+}
+
+/** One query for the runs, and one more for each sprint, game and attack among them. */
+export async function readOpenRuns(tables: Tables, catalog: Catalog): Promise<RunFacts[]> {
+  const open = await tables.runs.open();
+  return foldTwins(await Promise.all(open.map((run) => readFacts(tables, catalog, run))));
+}

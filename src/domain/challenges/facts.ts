@@ -1,9 +1,66 @@
+import { type Day, daysBetween } from '../days';
 import type { Item, Run } from '../records';
 
-/** A run with what the items say about it. */
+export type RunType = Run['type'];
+
+/** An open run with what the items say about it. */
 export interface RunFacts {
   run: Run;
+  /** Runs of its type that another device started while this one held the slot. */
+  twinIds: string[];
+  /** A sprint's or an attack's items, by quantity. */
+  count: number;
+  /** A game's items on each of its days. */
+  dayCounts: number[];
+  /** Every id of an attack's category; empty once the category is gone. */
+  categoryIds: string[];
+  /** The highest count of an earlier sprint. */
+  best: number;
 }
 
+/** The clock as the rules see it. Only a sprint looks at `now`. */
+export interface Moment {
+  now: number;
+  today: Day;
+}
+
+/** What every kind of run says about itself. */
+export interface Progress {
+  run: Run;
+  state: Run['state'];
+  /** It is still being played, and holds its type's slot. */
+  live: boolean;
+  /** The figure that is kept as its result. */
+  count: number;
+  /** How full its ring or bar is. */
+  fraction: number;
+}
+
+export const bareFacts = (run: Run): RunFacts => ({
+  run,
+  twinIds: [],
+  count: 0,
+  dayCounts: [],
+  categoryIds: [],
+  best: 0,
+});
+
+/** An item entered later for the attack's first day counts, whatever time of day it was given. */
+const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
+  (item.removedAt >= startedAt || (item.day >= startDay && item.createdAt >= startedAt)) &&
+  (endDay === null || item.day <= endDay);
+
 /** The facts as they will read once this item is stored. */
-export const addRunItem = (facts: RunFacts, _item: Item): RunFacts => facts;
+export function addRunItem(facts: RunFacts, item: Item): RunFacts {
+  const { run } = facts;
+  if (run.type === 'minimalist30') {
+    const index = daysBetween(run.startDay, item.day);
+    const dayCounts = facts.dayCounts.map((sum, at) => (at === index ? sum + item.quantity : sum));
+    return { ...facts, dayCounts };
+  }
+  const counts =
+    run.type === 'sprint'
+      ? [run.id, ...facts.twinIds].includes(item.challengeRunId ?? '')
+      : facts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(run, item);
+  return counts ? { ...facts, count: facts.count + item.quantity } : facts;
+}

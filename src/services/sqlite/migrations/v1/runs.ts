@@ -20,5 +20,7 @@ ${trackedTable(
   closedAt INTEGER,
   result INTEGER`,
 )}
-CREATE INDEX runs_by_closing ON runs (closedAt, startedAt);
+CREATE INDEX runs_open ON runs (closedAt, startedAt, id) WHERE deleted = 0 AND closedAt IS NULL;
+CREATE INDEX runs_by_start ON runs (startedAt, id) WHERE deleted = 0;
+CREATE INDEX runs_by_result ON runs (type, result) WHERE deleted = 0 AND result IS NOT NULL;
 `;

@@ -1,0 +1,158 @@
+import { buildCatalog, categoryOf } from '@/domain/catalog';
+import type { AttackPlan } from '@/domain/challenges/attack';
+import { nearestEdition } from '@/domain/challenges/events';
+import type { RunType } from '@/domain/challenges/facts';
+import { setTick } from '@/domain/challenges/season';
+import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
+import { isRepairable, outcomeOf, type Standing, standingOf } from '@/domain/challenges/standing';
+import { dayOf } from '@/domain/days';
+import type { Changes, Run } from '@/domain/records';
+import type { Tables } from '@/services/types/store';
+import type { App } from '../app';
+import { undoLog } from '../logging';
+import { reviseRecords } from '../records';
+import { readOpenRuns } from './openRuns';
+
+type OpenRun = Standing & { twinIds: string[] };
+
+/** The open runs as they stand. The categories in `keptIds` count even if just deleted. */
+async function readStandings(tables: Tables, now: number, keptIds: readonly string[] = []) {
+  const live = await tables.records.live('category');
+  const kept = (await tables.records.get('category', keptIds))
+    .filter(({ deleted }) => deleted)
+    .map((category) => ({ ...category, deleted: false }));
+  const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []));
+  return runs.map((facts): OpenRun => ({
+    ...standingOf(facts, { now, today: dayOf(now) }),
+    twinIds: facts.twinIds,
+  }));
+}
+
+const change = (tables: Tables, ids: string[], changes: Changes<Run>, now: number) =>
+  reviseRecords(tables, 'run', ids, () => changes, now);
+
+/** Makes a run final. Its twins get no result, since its own stands for them. */
+async function close(tables: Tables, open: OpenRun, now: number) {
+  await change(tables, [open.run.id], { ...outcomeOf(open), closedAt: now }, now);
+  await change(tables, open.twinIds, { state: 'abandoned', closedAt: now }, now);
+}
+
+/**
+ * Starts a run and closes the older ones of its type. While one of those is live, and is not the
+ * one that `replacing` names, nothing is written and that run is returned.
+ */
+function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string): Promise<Run> {
+  return app.write(async (tables) => {
+    const now = app.clock.now();
+    const older = (await readStandings(tables, now)).filter((open) => open.type === type);
+    const holder = older.find(({ live, run }) => live && run.id !== replacing);
+    if (holder) return holder.run;
+    for (const open of older) await close(tables, open, now);
+    const run: Run = {
+      id: app.newId(),
+      updatedAt: now,
+      deleted: false,
+      type,
+      eventId: null,
+      categoryId: null,
+      categoryName: null,
+      target: null,
+      startedAt: now,
+      startDay: dayOf(now),
+      endsAt: type === 'sprint' ? now + SPRINT_SECONDS * 1000 : null,
+      endDay: null,
+      state: 'active',
+      completedDays: [],
+      tickedAt: {},
+      unofficial: false,
+      failureSeen: false,
+      closedAt: null,
+      result: null,
+      ...fields,
+    };
+    await tables.records.put('run', [run]);
+    return run;
+  });
+}
+
+export const startSprint = (app: App, replacing?: string) => start(app, 'sprint', {}, replacing);
+
+export const startGame = (app: App, replacing?: string) =>
+  start(app, 'minimalist30', {}, replacing);
+
+/** The plan has been checked with `attackForm`. */
+export function startAttack(app: App, plan: AttackPlan, replacing?: string) {
+  const { categoryId, target, deadline } = plan;
+  const categoryName = categoryOf(app.board.getState().catalog, categoryId)?.name ?? null;
+  const fields = { categoryId, categoryName, target, endDay: deadline };
+  return start(app, 'categoryAttack', fields, replacing);
+}
+
+/** Joins the event that is in season. Between events it resolves to null. */
+export async function joinEvent(app: App, replacing?: string): Promise<Run | null> {
+  const today = dayOf(app.clock.now());
+  const { id, event, firstDate, lastDate } = nearestEdition(today, app.region.country());
+  if (today < firstDate) return null;
+  const fields = { eventId: id, target: event.lengthDays, endDay: lastDate };
+  return start(app, 'seasonal', fields, replacing);
+}
+
+/** Acts on a run as it stands inside the transaction. A run that is closed is left alone. */
+const decide = (
+  app: App,
+  id: string,
+  act: (tables: Tables, open: OpenRun, now: number) => Promise<unknown>,
+) =>
+  app.write(async (tables) => {
+    const now = app.clock.now();
+    const open = (await readStandings(tables, now)).find(({ run }) => run.id === id);
+    if (open) await act(tables, open, now);
+  });
+
+/** A run that finished while the question was on screen keeps its finish. */
+export const abandonRun = (app: App, id: string) =>
+  decide(app, id, async (tables, open, now) => open.live && close(tables, open, now));
+
+/** The user has seen how a run ended. That makes it final, unless late items could repair it. */
+export const dismissSummary = (app: App, id: string) =>
+  decide(app, id, async (tables, open, now) => {
+    if (open.live) return;
+    if (isRepairable(open)) await change(tables, [id], { failureSeen: true }, now);
+    else await close(tables, open, now);
+  });
+
+export const continueUnofficially = (app: App, id: string) =>
+  decide(app, id, async (tables, open, now) => {
+    if (open.type !== 'minimalist30' || open.state !== 'failed') return;
+    await change(tables, [id], { unofficial: true, failureSeen: true }, now);
+  });
+
+/** Ticks an event's task or takes the tick back, while its day is open. */
+export const tickTask = (app: App, id: string, day: number, done = true) =>
+  decide(app, id, async (tables, open, now) => {
+    if (open.type !== 'seasonal' || !open.openDays.includes(day)) return;
+    if (open.run.completedDays.includes(day) === done) return;
+    await change(tables, [id], setTick(open.run, day, done, now), now);
+  });
+
+/** Takes back the newest item of a sprint. */
+export async function undoSprintTap(app: App, id: string) {
+  const { latest, runs } = app.board.getState().tally;
+  const ids = [id, ...(runs.find(({ run }) => run.id === id)?.twinIds ?? [])];
+  const item = latest.find(({ challengeRunId }) => ids.includes(challengeRunId ?? ''));
+  if (item) await undoLog(app, item.id);
+}
+
+/**
+ * For the transaction that deletes a category, before or after its tombstones are written. A live
+ * attack on it is abandoned, and one that has ended is closed with its name and result.
+ */
+export async function abandonAttacksOn(
+  tables: Tables,
+  categoryIds: readonly string[],
+  now: number,
+) {
+  for (const open of await readStandings(tables, now, categoryIds)) {
+    if (categoryIds.includes(open.run.categoryId ?? '')) await close(tables, open, now);
+  }
+}

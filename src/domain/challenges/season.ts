@@ -1,0 +1,74 @@
+import { addDays, type Day, daysBetween } from '../days';
+import { nextStamp, type Run } from '../records';
+import type { Progress, RunFacts } from './facts';
+
+/** A task can be ticked this many days after its own. */
+export const LATE_DAYS = 2;
+
+/** `count` is the tasks ticked. */
+export interface SeasonStanding extends Progress, SeasonSpan {
+  type: 'seasonal';
+  /** Above `length` during the late days that follow the last task. */
+  day: number;
+  /** The days that can be ticked or unticked now, latest first. */
+  openDays: number[];
+}
+
+export interface SeasonSpan {
+  firstDate: Day;
+  length: number;
+  joinDay: number;
+  /** The first task that was still open on joining. Earlier ones are not misses. */
+  firstDay: number;
+  /** How many tasks are open to this user in all. */
+  taskCount: number;
+}
+
+/** An event's run holds its length in `target`, so that its rules need none of the tasks' text. */
+export function seasonSpan(run: Run): SeasonSpan {
+  const length = run.target ?? 1;
+  const firstDate = addDays(run.endDay ?? run.startDay, 1 - length);
+  const joinDay = Math.min(length, Math.max(1, daysBetween(firstDate, run.startDay) + 1));
+  const firstDay = Math.max(1, joinDay - LATE_DAYS);
+  return { firstDate, length, joinDay, firstDay, taskCount: length - firstDay + 1 };
+}
+
+export function seasonStanding({ run }: RunFacts, today: Day): SeasonStanding {
+  const span = seasonSpan(run);
+  const { firstDate, length, joinDay, firstDay, taskCount } = span;
+  const day = Math.max(joinDay, daysBetween(firstDate, today) + 1);
+  const isTask = (one: number) => firstDay <= one && one <= length;
+  const openDays = Array.from({ length: LATE_DAYS + 1 }, (_, late) => day - late).filter(isTask);
+  const count = new Set(run.completedDays.filter(isTask)).size;
+  const state = count === taskCount ? 'completed' : openDays.length ? 'active' : 'failed';
+  const live = state === 'active';
+  const fraction = count / taskCount;
+  return { type: 'seasonal', run, state, live, count, fraction, day, openDays, ...span };
+}
+
+type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;
+
+const withTick = ({ completedDays, tickedAt }: Ticks, day: number, done: boolean, at: number) => ({
+  completedDays: [...completedDays.filter((one) => one !== day), ...(done ? [day] : [])].sort(
+    (a, b) => a - b,
+  ),
+  tickedAt: { ...tickedAt, [day]: at },
+});
+
+export const setTick = (ticks: Ticks, day: number, done: boolean, now: number): Ticks =>
+  withTick(ticks, day, done, nextStamp(ticks.tickedAt[day] ?? 0, now));
+
+/** Each day as whichever run changed it last; a tie goes to the tick. */
+export function adoptTicks(own: Ticks, twin: Ticks): Ticks {
+  const days = [...twin.completedDays, ...Object.keys(twin.tickedAt).map(Number)];
+  return days.reduce(
+    (ticks, day) => {
+      const [ours, theirs] = [ticks.tickedAt[day] ?? 0, twin.tickedAt[day] ?? 0];
+      const done = twin.completedDays.includes(day);
+      return theirs > ours || (theirs === ours && done)
+        ? withTick(ticks, day, done, theirs)
+        : ticks;
+    },
+    { completedDays: own.completedDays, tickedAt: own.tickedAt },
+  );
+}
