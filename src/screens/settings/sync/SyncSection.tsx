@@ -1,1 +1,99 @@
-export const SyncSection = () => null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { saveSettings } from '@/application/app';
+import type { PauseCause } from '@/application/sync/exchange';
+import type { SyncStatus } from '@/application/sync/status';
+import { Action } from '@/components/common/Action';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Heading } from '@/components/common/Heading';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { useAsk } from '@/screens/shared/Ask';
+import { useApp, useExtras } from '@/screens/shared/hooks/useApp';
+import { useAttempt } from '@/screens/shared/hooks/useAttempt';
+import { useBoard, useLive, useToday } from '@/screens/shared/hooks/useBoard';
+import { type ColorName, space, THUMB } from '@/theme';
+import { statusText } from './statusText';
+
+const MARKS: Record<SyncStatus['kind'], [IconName, ColorName]> = {
+  unavailable: ['cloud-offline-outline', 'muted'],
+  off: ['cloud-offline-outline', 'muted'],
+  signedOut: ['cloud-offline-outline', 'muted'],
+  syncing: ['sync-outline', 'primary'],
+  pending: ['cloud-upload-outline', 'primary'],
+  synced: ['cloud-done-outline', 'success'],
+  paused: ['pause-circle-outline', 'primary'],
+  full: ['alert-circle-outline', 'danger'],
+  failed: ['alert-circle-outline', 'danger'],
+};
+
+export function SyncSection() {
+  const { t } = useTranslation();
+  const app = useApp();
+  const { sync } = useExtras();
+  const ask = useAsk();
+  const attempt = useAttempt({ overlap: true });
+  const state = useLive(sync.state, (all) => all);
+  const { syncEnabled, lastSyncAt } = useBoard((board) => board.settings);
+  const { title, lines } = statusText(state, lastSyncAt, useToday());
+  const { status } = state;
+  const [icon, tone] = MARKS[status.kind];
+
+  async function resume(cause: PauseCause) {
+    const agreed = await ask({
+      title: t(`sync.${cause}.title`),
+      body: t(`sync.${cause}.body`),
+      confirm: t('sync.resumeConfirm'),
+      cancel: t('sync.resumeCancel'),
+    });
+    if (agreed) await attempt(sync.resume);
+  }
+
+  return (
+    <>
+      <Heading title={t('sync.heading')} />
+      <Card>
+        {status.kind !== 'unavailable' && (
+          <View style={styles.toggle}>
+            <Copy kind="label" style={styles.text} aria-hidden>
+              {t('sync.toggle')}
+            </Copy>
+            <Switch
+              testID="sync-toggle"
+              aria-label={t('sync.toggle')}
+              hitSlop={space.sm}
+              value={syncEnabled}
+              onValueChange={(on) => attempt(() => saveSettings(app, { syncEnabled: on }))}
+            />
+          </View>
+        )}
+        <View style={styles.status} accessible aria-live="polite">
+          <Icon name={icon} tone={tone} />
+          <View style={styles.text}>
+            <Copy kind="label" testID="sync-status">
+              {title}
+            </Copy>
+            {lines.map((line) => (
+              <Copy key={line} kind="caption" tone="muted">
+                {line}
+              </Copy>
+            ))}
+          </View>
+        </View>
+        {status.kind === 'paused' && (
+          <Action label={t('sync.resume')} look="outline" onPress={() => resume(status.cause)} />
+        )}
+        {(status.kind === 'failed' || status.kind === 'full') && (
+          <Action label={t('sync.retry')} look="outline" onPress={sync.syncNow} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: THUMB },
+  status: { flexDirection: 'row', gap: space.md },
+  text: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import { RECORD_KINDS } from '@/domain/records';
 import type { Backlog, SetAside, SyncLink, SyncQueries } from '../../types/queries/sync';
 import { LAYOUTS } from '../layouts';
 import { IN_LIST, type Sql } from '../sql';
+import { selectRecords } from './records';
 
 const TABLES = RECORD_KINDS.map((kind) => LAYOUTS[kind].table);
 
@@ -43,6 +44,10 @@ export const syncQueries = (sql: Sql): SyncQueries => ({
       `SELECT id, seq FROM ${LAYOUTS[kind].table} WHERE unsent = 1 AND seq > ? ORDER BY seq LIMIT ?`,
       [after, limit],
     ),
+
+  // The plus keeps SQLite off the index of unsent rows, which holds them all on a first sync.
+  unsentAmong: (kind, ids) =>
+    selectRecords(sql, kind, `WHERE +unsent = 1 AND id ${IN_LIST}`, [JSON.stringify(ids)]),
 
   async mark(kind, ids, mark) {
     if (ids.length === 0) return;
@@ -91,7 +96,7 @@ export const syncQueries = (sql: Sql): SyncQueries => ({
 
   async notePhotos(names, inCloud) {
     const flag = Number(inCloud);
-    const note = `SET inCloud = ${flag}, checked = 0 WHERE inCloud <> ${flag}`;
+    const note = `SET inCloud = ${flag}, checked = 0, unusedSince = NULL WHERE inCloud <> ${flag}`;
     if (names === 'all') await sql.query(`UPDATE sync_photos ${note}`);
     else if (names.length)
       await sql.query(

@@ -1,4 +1,4 @@
-import type { RecordKind } from '@/domain/records';
+import type { RecordKind, RecordOf } from '@/domain/records';
 
 /** What this device has saved of its place in the sync store. */
 export interface SyncLink {
@@ -37,6 +37,7 @@ export interface SyncQueries {
 
   /** Unsent records, in the order they were first stored, after the position `after`. */
   unsent(kind: RecordKind, after: number, limit: number): Promise<{ id: string; seq: number }[]>;
+  unsentAmong<K extends RecordKind>(kind: K, ids: readonly string[]): Promise<RecordOf<K>[]>;
   mark(kind: RecordKind, ids: readonly string[], mark: 'sent' | 'unsent'): Promise<void>;
   /** Marks every record unsent, but for first categories that were never edited. */
   queueEverything(): Promise<void>;

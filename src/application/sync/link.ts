@@ -1,0 +1,30 @@
+import type { Tables } from '@/services/types/store';
+import { SyncError } from '@/services/types/syncStore';
+import type { Session } from './session';
+
+/** The next pull lists everything, and with it the photos that the sync store holds. */
+export async function dropCursor({ sync }: Tables) {
+  await sync.saveLink({ cursor: null });
+  await sync.notePhotos('all', false);
+}
+
+/** Records the user's consent to upload this device's records to an account. */
+export const linkAfresh = ({ sync }: Tables, account: string) =>
+  sync.saveLink({ account, copyId: null, erased: false });
+
+/** Makes sure that the sync store holds the copy that this device last synced with. */
+export async function joinCopy({ app, ask, account }: Session, knownId: string | null) {
+  const foundId = knownId === null ? null : await ask((store) => store.copyId());
+  if (foundId !== null) {
+    // Another device has made a new copy since the user deleted the one that this device knew.
+    if (foundId !== knownId) throw new SyncError('erased', 'copyReplaced');
+    return;
+  }
+  const copyId = await ask((store) => store.createCopy(app.newId()));
+  await app.store.write(async (tables) => {
+    await tables.sync.saveLink({ account, copyId });
+    await tables.sync.queueEverything();
+    await tables.sync.dropAside('all');
+    await dropCursor(tables);
+  });
+}

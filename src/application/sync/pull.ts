@@ -1,0 +1,35 @@
+import { receive, sendAgain } from './entries';
+import type { Errand, Session } from './session';
+
+const ASIDE_PAGE = 200;
+
+/** Each page commits together with its cursor, so a crash repeats a page and never skips one. */
+export async function pullChanges({ app, ask, announce }: Session) {
+  for (let more = true; more;) {
+    const { cursor } = await app.store.read(({ sync }) => sync.link());
+    const page = await ask((store) => store.pull(cursor));
+    const { changed } = await app.store.write(async (tables) => {
+      await tables.sync.saveLink({ cursor: page.cursor });
+      await tables.sync.notePhotos(page.removedPhotos, false);
+      await tables.sync.notePhotos(page.addedPhotos, true);
+      await tables.sync.dropAside(page.lostKeys);
+      await sendAgain(tables, page.lostKeys);
+      return receive(tables, page.entries);
+    });
+    if (changed > 0) await announce();
+    more = page.more;
+  }
+}
+
+/** After an update, this release may be able to read what an earlier one kept aside. */
+export async function rereadSetAside({ app, announce }: Errand) {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const from: string = after;
+    const { entries, changed } = await app.store.write(async (tables) => {
+      const kept = await tables.sync.setAside(from, ASIDE_PAGE);
+      return { entries: kept, ...(await receive(tables, kept)) };
+    });
+    if (changed > 0) await announce();
+    after = entries[ASIDE_PAGE - 1]?.key;
+  }
+}

@@ -1,0 +1,37 @@
+import type { Clock } from '@/services/types/device';
+import { failedWith } from '@/services/types/syncStore';
+import type { Outcome } from './exchange';
+
+export const AFTER_CHANGE_MS = 5000;
+const FIRST_RETRY_MS = 5000;
+/** Nothing tells the app that the network is back, so it keeps asking. */
+const LONGEST_OFFLINE_MS = 30_000;
+const LONGEST_MS = 15 * 60_000;
+
+/** How long until the next try, or null when only the user or the account can move things on. */
+export function retryDelay(outcome: Outcome, pending: number, retries: number): number | null {
+  const error = outcome.kind === 'failed' ? outcome.error : null;
+  const unfinished = outcome.kind === 'done' ? pending > 0 : outcome.kind === 'failed';
+  if (!unfinished || failedWith(error, 'accountOnHold')) return null;
+  const longest = failedWith(error, 'unreachable') ? LONGEST_OFFLINE_MS : LONGEST_MS;
+  return Math.min(FIRST_RETRY_MS * 2 ** retries, longest);
+}
+
+/** One timer. Setting it again while it runs changes nothing, so nothing can put it off for ever. */
+export function createAlarm(clock: Clock, ring: () => void) {
+  let cancel: (() => void) | undefined;
+  function clear() {
+    cancel?.();
+    cancel = undefined;
+  }
+  return {
+    clear,
+    isSet: () => cancel !== undefined,
+    set(delayMs: number) {
+      cancel ??= clock.after(delayMs, () => {
+        clear();
+        ring();
+      });
+    },
+  };
+}

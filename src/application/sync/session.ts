@@ -1,0 +1,59 @@
+import type { PhotoFiles } from '@/services/types/photoFiles';
+import { failedWith, SyncError, type SyncStore } from '@/services/types/syncStore';
+import type { App } from '../app';
+
+/** What the loop gives one exchange. */
+export interface Errand {
+  app: App;
+  store: SyncStore;
+  photoFiles: PhotoFiles;
+  /** False once sync has been turned off. */
+  isWanted(): boolean;
+  /** True when another exchange is due, so that photos can wait for it. */
+  isAwaited(): boolean;
+  /** Tells the screens that something has arrived. */
+  announce(): Promise<void>;
+}
+
+/** Sync was turned off, or the account changed, part of the way through. */
+export class Interrupted extends Error {}
+
+/** One exchange with one account. */
+export interface Session extends Omit<Errand, 'store'> {
+  account: string;
+  /** Calls the sync store. An answer that may have come from another account is never returned. */
+  ask<T>(call: (store: SyncStore) => Promise<T>): Promise<T>;
+  /** Notes an error that concerns one record or photo, and throws any other. */
+  tolerate(error: unknown): void;
+  /** The errors noted so far. */
+  setbacks: unknown[];
+}
+
+export function openSession({ store, ...errand }: Errand, account: string): Session {
+  const setbacks: unknown[] = [];
+
+  async function confirmAccount() {
+    const status = await store.status();
+    if (status.kind !== 'signedIn' || status.account !== account) throw new Interrupted();
+  }
+
+  return {
+    ...errand,
+    account,
+    setbacks,
+    async ask(call) {
+      if (!errand.isWanted()) throw new Interrupted();
+      const answer = await call(store).catch(async (error: unknown) => {
+        if (failedWith(error, 'erased')) await confirmAccount();
+        throw error;
+      });
+      await confirmAccount();
+      return answer;
+    },
+    tolerate(error) {
+      const mustWait = error instanceof SyncError && error.retryAfterMs > 0;
+      if (mustWait || !failedWith(error, 'conflict', 'full', 'photo', 'refused')) throw error;
+      setbacks.push(error);
+    },
+  };
+}

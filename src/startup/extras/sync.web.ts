@@ -1,0 +1,1 @@
+export { withoutSync as startSync } from '@/application/sync/unavailable';
