@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { addDays } from '@/domain/days';
+import { OUTCOMES } from '@/domain/items';
+
+const id = fc.uuid();
+const moment = fc.integer({ min: 0, max: 4e12 });
+const day = fc.integer({ min: 0, max: 4000 }).map((offset) => addDays('2017-01-01', offset));
+const text = (minLength = 0) => fc.string({ unit: 'binary', minLength, maxLength: 30 });
+const color = fc.constantFrom('#C0583A', '#4877bc');
+const photo = fc.option(id.map((name) => `${name}.jpg`));
+const plain = { noNullPrototype: true };
+
+const some = (fields) =>
+  fc.uniqueArray(fc.record({ id, updatedAt: moment, deleted: fc.boolean(), ...fields }, plain), {
+    selector: (record) => record.id,
+    maxLength: 5,
+  });
+
+/** A few valid records of every kind, tombstones among them. */
+export const anyRecords = fc.record({
+  category: some({ name: text(1), color, sortOrder: fc.integer() }),
+  tag: some({ name: text(1).map((name) => name.replaceAll(';', ',')), color }),
+  goal: some({ target: fc.integer({ min: 1, max: 1e6 }), startDay: day }).map((goals) =>
+    goals.map((goal) => ({ ...goal, endDay: addDays(goal.startDay, 30) })),
+  ),
+  keep: some({
+    label: text(),
+    answers: fc.array(fc.boolean(), { minLength: 4, maxLength: 4 }),
+    decidedAt: moment,
+  }),
+  journal: some({
+    day,
+    text: text(),
+    mood: fc.option(fc.integer({ min: 1, max: 5 })),
+    createdAt: moment,
+    textSeen: fc.dictionary(id, moment, plain),
+    otherVersionOf: fc.option(id),
+  }),
+  run: some({
+    type: fc.constantFrom('sprint', 'minimalist30', 'categoryAttack', 'seasonal'),
+    eventId: fc.option(id),
+    categoryId: fc.option(id),
+    categoryName: fc.option(text()),
+    target: fc.option(fc.integer({ min: 5, max: 200 })),
+    startedAt: moment,
+    startDay: day,
+    endsAt: fc.option(moment),
+    endDay: fc.option(day),
+    state: fc.constantFrom('active', 'completed', 'failed', 'abandoned'),
+    completedDays: fc.array(fc.integer({ min: 1, max: 60 })),
+    tickedAt: fc.dictionary(fc.integer({ min: 1, max: 60 }).map(String), moment, plain),
+    unofficial: fc.boolean(),
+    failureSeen: fc.boolean(),
+    closedAt: fc.option(moment),
+    result: fc.option(fc.nat()),
+  }),
+  item: some({
+    name: fc.option(text()),
+    quantity: fc.integer({ min: 1, max: 999 }),
+    categoryId: fc.option(id),
+    outcome: fc.constantFrom(...OUTCOMES),
+    tagIds: fc.array(id),
+    note: fc.option(text()),
+    removedAt: moment,
+    day,
+    challengeRunId: fc.option(id),
+    beforePhoto: photo,
+    afterPhoto: photo,
+    createdAt: moment,
+  }),
+});

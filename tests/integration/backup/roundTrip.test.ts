@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { logOne } from '@/application/logging';
+import { deleteRecords, editRecords } from '@/application/records';
+import { RECORD_KINDS } from '@/domain/records';
+import { photosOf } from '@/domain/transfer/backupFormat';
+import { failCommits } from '../../support/nodeSql';
+import { addItems, setPremium } from '../../support/testApp';
+import { jpegOf, openTransferApp } from '../../support/transferApp';
+import { anyRecords } from './anyRecords';
+
+const NOTHING = { merged: 0, broughtBack: 0, photos: 0 };
+const total = (app) => app.board.getState().tally.total;
+
+/** Every hundredth item has a photo. */
+async function appWithHistory(count) {
+  const app = await openTransferApp();
+  const items = await addItems(
+    app,
+    Array.from({ length: count }, (_, index) => ({
+      name: `Thing ${index}`,
+      beforePhoto: index % 100 ? null : `p${index}.jpg`,
+    })),
+  );
+  for (const name of items.flatMap(photosOf)) await app.photos.write(name, jpegOf(name));
+  return { app, items };
+}
+
+test('restoring into an empty app gives the same records, and twice changes nothing', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyRecords, async (records) => {
+      const [from, to] = [await openTransferApp(), await openTransferApp()];
+      for (const kind of RECORD_KINDS) {
+        await from.write((tables) => tables.records.put(kind, records[kind]));
+      }
+      for (const name of records.item.filter(({ deleted }) => !deleted).flatMap(photosOf)) {
+        await from.photos.write(name, jpegOf(name));
+      }
+      const file = await from.backUp();
+      expect(await to.restore(file)).toMatchObject({ phase: 'restored' });
+      const restored = await to.everything();
+      expect(restored).toEqual(await from.everything());
+      for (const kind of RECORD_KINDS) {
+        expect(restored[kind]).toEqual(expect.arrayContaining(records[kind]));
+      }
+      expect(total(to)).toBe(total(from));
+      expect((await to.restore(file, { bringBack: true })).restored).toEqual(NOTHING);
+      expect(await to.everything()).toEqual(restored);
+    }),
+  );
+}, 60_000);
+
+test('the file is a plain ZIP without settings or the entitlement', async () => {
+  const { app } = await appWithHistory(1001);
+  await setPremium(app);
+  const file = await app.backUp();
+  expect(app.files.handedOver[0].name).toBe('declutter-backup-2027-01-06.zip');
+  const files = unzipSync(file);
+  expect(Object.keys(files).filter((name) => !name.startsWith('photos/'))).toEqual([
+    'records/item-1.json',
+    'records/item-2.json',
+    'records/category-1.json',
+    'backup.json',
+  ]);
+  expect(JSON.parse(strFromU8(files['backup.json']))).toEqual({
+    format: 'decluttering-tracker-backup',
+    version: 1,
+    createdAt: app.clock.now(),
+    records: { category: 6, tag: 0, run: 0, goal: 0, keep: 0, journal: 0, item: 1001 },
+    photos: Array.from({ length: 11 }, (_, index) => `p${index * 100}.jpg`),
+  });
+  const to = await openTransferApp();
+  await to.restore(file);
+  expect(to.board.getState().settings.entitlement.premium).toBe(false);
+});
+
+test('a photo whose bytes look like ZIP headers comes back whole', async () => {
+  const { app } = await appWithHistory(1);
+  const photo = jpegOf('a PK\x03\x04 b PK\x07\x08 c PK\x01\x02 d PK\x05\x06'.repeat(9));
+  await app.photos.write('p0.jpg', photo);
+  const to = await openTransferApp();
+  await to.restore(await app.backUp());
+  expect([...(await to.photos.read('p0.jpg'))]).toEqual([...photo]);
+});
+
+test('a missing or broken photo is counted, and does not spoil the backup', async () => {
+  const { app } = await appWithHistory(201);
+  await app.photos.remove('p0.jpg');
+  await app.photos.write('p100.jpg', new Uint8Array());
+  const file = await app.backUp();
+  expect(app.transfer.backup.status.getState()).toMatchObject({ photosLeftOut: 2 });
+  const to = await openTransferApp();
+  expect((await to.restore(file)).restored).toEqual({ merged: 201, broughtBack: 0, photos: 1 });
+});
+
+test('choosing a file says what it holds and changes nothing until confirmed', async () => {
+  const { app, items } = await appWithHistory(3);
+  await editRecords(app, 'item', [items[1].id], () => ({ quantity: 10 }));
+  await deleteRecords(app, 'item', [items[2].id]);
+  const to = await openTransferApp();
+  const before = await to.everything();
+  expect((await to.choose(await app.backUp())).findings).toMatchObject({
+    holds: { item: 11, category: 6 },
+    photos: 1,
+    deletedHere: 0,
+    deletedThere: 0,
+  });
+  to.transfer.decline();
+  await to.transfer.restore({ bringBack: false });
+  expect(await to.everything()).toEqual(before);
+  expect(to.files.openPicks).toBe(0);
+});
+
+test('newer edits survive, and a replaced photo is not written back', async () => {
+  const { app, items } = await appWithHistory(2);
+  const file = await app.backUp();
+  await editRecords(app, 'item', [items[0].id], () => ({ name: 'Edited', beforePhoto: null }));
+  await app.photos.remove('p0.jpg');
+  const before = await app.everything();
+  expect((await app.restore(file)).restored).toEqual(NOTHING);
+  expect(await app.everything()).toEqual(before);
+});
+
+test('records deleted here since stay deleted unless they are asked for', async () => {
+  const { app, items } = await appWithHistory(3);
+  await deleteRecords(app, 'item', [items[2].id]);
+  const file = await app.backUp();
+  await editRecords(app, 'item', [items[0].id], () => ({ name: 'Edited' }));
+  await deleteRecords(app, 'item', [items[0].id]);
+  await deleteRecords(app, 'category', ['category-kids']);
+  await app.photos.remove('p0.jpg');
+  const deletedAt = (await app.everything()).item[0].updatedAt;
+
+  expect((await app.choose(file)).findings.deletedHere).toBe(2);
+  expect((await app.restore(file)).restored).toEqual(NOTHING);
+  expect(total(app)).toBe(1);
+
+  const { restored } = await app.restore(file, { bringBack: true });
+  expect(restored).toEqual({ merged: 0, broughtBack: 2, photos: 1 });
+  expect(total(app)).toBe(2);
+  expect(app.board.getState().catalog.categories).toHaveLength(6);
+  const [item] = (await app.everything()).item;
+  expect(item).toMatchObject({ name: 'Edited', deleted: false, updatedAt: deletedAt + 1 });
+  expect(app.files.openPicks).toBe(0);
+});
+
+test('a later deletion in the backup is announced, then applied', async () => {
+  const { app, items } = await appWithHistory(2);
+  const to = await openTransferApp();
+  await to.restore(await app.backUp());
+  await deleteRecords(app, 'item', [items[1].id]);
+  const file = await app.backUp();
+  expect((await to.choose(file)).findings).toMatchObject({ deletedHere: 0, deletedThere: 1 });
+  await to.restore(file);
+  expect(total(to)).toBe(1);
+});
+
+test('logging and editing during a backup neither loses nor doubles a record', async () => {
+  const { app, items } = await appWithHistory(2500);
+  let logged;
+  app.files.beforeAppend = async () => {
+    app.files.beforeAppend = undefined;
+    await editRecords(app, 'item', [items[0].id], () => ({ day: '2020-01-01' }));
+    await editRecords(app, 'item', [items[2400].id], () => ({ day: '2020-01-01' }));
+    logged = logOne(app);
+  };
+  const ids = Object.entries(unzipSync(await app.backUp()))
+    .filter(([name]) => name.startsWith('records/item'))
+    .flatMap(([, bytes]) => JSON.parse(strFromU8(bytes)).map(({ id }) => id));
+  expect(ids).toEqual([...items, logged].map(({ id }) => id));
+});
+
+test.each([0, 1, 2, 3])(
+  'a restore cut short after %i commits leaves whole data and can be run again',
+  async (commits) => {
+    const { app } = await appWithHistory(2500);
+    const file = await app.backUp();
+    const to = await openTransferApp();
+    let left = commits;
+    to.sql.before = (statement) => statement === 'COMMIT' && left-- <= 0 && failCommits(statement);
+    expect(await to.restore(file)).toMatchObject({ phase: 'failed', step: 'restoring' });
+
+    to.sql.before = undefined;
+    const again = await openTransferApp({ sql: to.sql, photos: to.photos });
+    const partial = await again.everything();
+    expect(partial.item).toHaveLength(Math.max(0, commits - 1) * 1000);
+    expect(total(again)).toBe(partial.item.length);
+    expect(partial.item.flatMap(photosOf).filter((name) => !partial.photos[name])).toEqual([]);
+    await again.restore(file);
+    expect(await again.everything()).toEqual(await app.everything());
+  },
+);
+
+test('a restore reports progress, takes taps between its parts and can be stopped', async () => {
+  const file = await (await appWithHistory(3500)).app.backUp();
+  const to = await openTransferApp();
+  const percents = [];
+  to.transfer.backup.status.subscribe(({ step, percent }) => {
+    if (step !== 'restoring' || percent === undefined) return;
+    if (percents.push(percent) === 5) logOne(to);
+    if (percent > 50) to.transfer.backup.stop();
+  });
+  expect(await to.restore(file)).toEqual({ phase: 'stopped', step: 'restoring' });
+  expect(percents).toEqual([...percents].sort((a, b) => a - b));
+  expect(total(to)).toBe(2001);
+  await to.restore(file);
+  expect(total(to)).toBe(3501);
+});

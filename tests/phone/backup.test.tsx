@@ -1,0 +1,49 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { renderPhone } from '../support/renderPhone';
+import { addItems, setPremium } from '../support/testApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const find = (id) => screen.findByTestId(id, {}, { timeout: 20_000 });
+const lastShared = () => new File(shareAsync.mock.lastCall[0]);
+
+async function seed(app) {
+  await setPremium(app);
+  await addItems(app, [{ name: 'Café', quantity: 2 }]);
+}
+
+test('the CSV goes to the share sheet', async () => {
+  await renderPhone({ path: 'insights', seed });
+  fireEvent.press(await find('export-csv'));
+  await find('export-result');
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/declutter-2027-01-06\.csv$/), {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
+  expect(Buffer.from(await lastShared().bytes()).toString()).toMatch(
+    /^\ufeffid,date,.*\r\n.*,2027-01-06,Café,2,Uncategorised,undecided,,\r\n$/,
+  );
+});
+
+test('a shared backup restores on another phone, and the picked copy is removed', async () => {
+  await renderPhone({ path: 'settings', seed });
+  fireEvent.press(await find('backup-save'));
+  await find('backup-result');
+  const picked = new File(Paths.cache, 'picked');
+  picked.write(await lastShared().bytes());
+  screen.unmount();
+
+  const { sql } = await renderPhone({ path: 'settings' });
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri }] });
+  fireEvent.press(await find('backup-restore'));
+  expect(await find('backup-contents')).toHaveTextContent(/2 items/);
+  fireEvent.press(screen.getByTestId('dialog-confirm'));
+  expect(await find('backup-result')).toHaveTextContent('Restored 1 record.');
+  expect(await sql.query('SELECT name FROM items')).toEqual([{ name: 'Café' }]);
+  expect(picked.exists).toBe(false);
+});
