@@ -117,7 +117,7 @@ test('a restore killed half way is finished by the next, while +1 answers', asyn
   await page.evaluate(() =>
     new MutationObserver(() => {
       const bar = document.querySelector('[role=progressbar][aria-label=Restoring]');
-      if (Number(bar?.getAttribute('aria-valuenow')) < 20) return;
+      if (!bar || Number(bar.getAttribute('aria-valuenow')) < 20) return;
       Worker.prototype.postMessage = () => {};
       location.reload();
     }).observe(document.body, { subtree: true, attributeFilter: ['aria-valuenow'] }),

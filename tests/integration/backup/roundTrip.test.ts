@@ -196,7 +196,7 @@ test('a restore reports progress, takes taps between its parts and can be stoppe
   const file = await (await appWithHistory(3500)).app.backUp();
   const to = await openTransferApp();
   const percents = [];
-  to.transfer.backup.status.subscribe(({ step, percent }) => {
+  const unsubscribe = to.transfer.backup.status.subscribe(({ step, percent }) => {
     if (step !== 'restoring' || percent === undefined) return;
     if (percents.push(percent) === 5) logOne(to);
     if (percent > 50) to.transfer.backup.stop();
@@ -204,6 +204,7 @@ test('a restore reports progress, takes taps between its parts and can be stoppe
   expect(await to.restore(file)).toEqual({ phase: 'stopped', step: 'restoring' });
   expect(percents).toEqual([...percents].sort((a, b) => a - b));
   expect(total(to)).toBe(2001);
+  unsubscribe();
   await to.restore(file);
   expect(total(to)).toBe(3501);
 });

@@ -6,12 +6,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { addDays, dayOf } from '@/domain/days';
 import { openTransferApp } from '../../support/transferApp';
 
-/** Runs the script as npm does when it is called from another folder. */
+/** Runs the script as if from another folder, without the step that may install packages. */
 function sample(...args) {
   const folder = mkdtempSync(join(tmpdir(), 'declutter-sample-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const env = { ...process.env, INIT_CWD: folder };
-  const command = ['scripts/sample.mjs', ...args];
+  const command = ['--import', 'tsx', 'scripts/lib/writeSample.ts', ...args];
   return { folder, ...spawnSync(process.execPath, command, { env, encoding: 'utf8' }) };
 }
 
