@@ -4,7 +4,7 @@ import type { Device } from '@/services/types/device';
 import type { Job, Store } from '@/services/types/store';
 import { type BoardState, openBoard } from './board/board';
 import { createNotices, type Notices } from './notices';
-import { createTapQueue, type TapQueue } from './tapQueue';
+import { openTapQueue, type TapQueue } from './tapQueue';
 
 const TICK_MS = 1000;
 /** While taps keep coming, the database is read back at most this often. */
@@ -40,7 +40,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
   }
 
   let cancelTapRefresh: (() => void) | undefined;
-  const taps = createTapQueue(store, board, device, () => {
+  const taps = await openTapQueue(store, board, device, () => {
     cancelTapRefresh ??= clock.after(TAP_REFRESH_MS, () => {
       cancelTapRefresh = undefined;
       void changed();

@@ -19,12 +19,12 @@ export interface TapQueue {
   stash(): void;
 }
 
-export function createTapQueue(
+export async function openTapQueue(
   store: Store,
   board: Board,
   device: Device,
   onSaved: () => void,
-): TapQueue {
+): Promise<TapQueue> {
   const failure: TapQueue['failure'] = createStore(() => null);
   let waiting = JSON.parse(device.stash.get(STASH_KEY) ?? '[]') as Item[];
   let stashed = waiting.length > 0;
@@ -89,7 +89,11 @@ export function createTapQueue(
     lastWrite = write();
   }
 
-  drain();
+  if (stashed) {
+    drain();
+    await lastWrite;
+    await board.refresh();
+  }
   return {
     failure,
     stash,

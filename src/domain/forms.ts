@@ -13,6 +13,7 @@ export type Problem =
         | 'notADay'
         | 'futureDay'
         | 'pastDay'
+        | 'endsBeforeStart'
         | 'duplicateName'
         | 'reservedName'
         | 'semicolon';

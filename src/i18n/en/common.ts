@@ -59,6 +59,7 @@ export const problems = {
   notADay: 'Choose a date.',
   futureDay: 'That date is in the future. Choose today or an earlier day.',
   pastDay: 'That date has passed. Choose today or a later day.',
+  endsBeforeStart: 'The end cannot be before the start.',
   duplicateName: 'That name is already in use.',
   reservedName: '“Uncategorised” is kept for items with no category.',
   semicolon: 'A tag cannot contain a semicolon (;).',

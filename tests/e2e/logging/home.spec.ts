@@ -1,0 +1,194 @@
+import { addItems } from '../../support/testApp';
+import { expect, test } from '../fixtures';
+
+async function expectTotals(page, today, week, all) {
+  for (const [name, total] of Object.entries({ today, week, all })) {
+    await expect(page.getByTestId(`total-${name}`)).toHaveText(String(total));
+  }
+}
+
+test('the first +1 counts, offers details and is listed as undecided', async ({ app, page }) => {
+  await app.open();
+  await expect(page.getByText('Your first item starts here')).toBeVisible();
+  await app.tap();
+  await expectTotals(page, 1, 1, 1);
+  await expect(page.getByTestId('toast-details')).toBeVisible();
+  await expect(page.locator('body > [aria-live]')).toHaveText('1 today');
+  await page.getByTestId('tab-items').click();
+  await expect(page.getByTestId('item-row')).toHaveCount(1);
+  await expect(page.getByTestId('item-row')).toContainText('Undecided');
+});
+
+test('200 taps at 20 a second never step back, and leave 200 after a reload', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const counts = await page.evaluate(async () => {
+    const find = (id) => document.querySelector(`[data-testid="${id}"]`);
+    const seen = [];
+    const note = () => seen.push(Number(find('total-all').textContent));
+    new MutationObserver(note).observe(find('total-all'), {
+      characterData: true,
+      childList: true,
+      subtree: true,
+    });
+    for (let tap = 0; tap < 200; tap++) {
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      find('log-one').click();
+    }
+    await new Promise(requestAnimationFrame);
+    return seen;
+  });
+  await page.reload();
+  expect(counts).toEqual(Array.from({ length: 200 }, (_, index) => index + 1));
+  await expectTotals(page, 200, 200, 200);
+  expect(await app.rows('SELECT count(*) AS n FROM items')).toEqual([{ n: 200 }]);
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [375, 667],
+  [390, 844],
+]) {
+  test(`at ${width}x${height} the +1 is in view, never moves and is never covered`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.open();
+    const button = page.getByTestId('log-one');
+    const box = await button.boundingBox();
+    await page.getByTestId('chip-category').click();
+    await page.getByRole('radio', { name: 'Paperwork' }).click();
+    await app.tap(10);
+    await expect(page.getByTestId('milestone')).toContainText('10 things');
+    await app.tap();
+    await expectTotals(page, 11, 11, 11);
+    expect(await button.boundingBox()).toEqual(box);
+    expect((await page.getByTestId('toast').boundingBox()).y).toBeGreaterThan(box.y + box.height);
+  });
+}
+
+test('a long press opens an empty form and creates nothing', async ({ app, page }) => {
+  await app.open();
+  await page.getByTestId('log-one').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('item-name')).toHaveValue('');
+  await page.mouse.up();
+  expect(await app.rows('SELECT id FROM items')).toEqual([]);
+});
+
+test('the toast undoes the newest tap', async ({ app, page }) => {
+  await app.open();
+  await app.tap(2);
+  await page.getByTestId('toast-undo').click();
+  await expectTotals(page, 1, 1, 1);
+});
+
+test('midnight clears today and the chips without a reload', async ({ app, page }) => {
+  await app.open('/', { now: '2027-01-06T23:50' });
+  await page.getByTestId('chip-outcome').click();
+  await page.getByRole('radio', { name: 'Donated' }).click();
+  await app.tap(3);
+  await expect(page.getByTestId('chip-outcome')).toHaveText('Donated');
+  await expect(page.getByTestId('latest-row').first()).toContainText('Donated');
+  await app.setTime('2027-01-07T00:00:01');
+  await expectTotals(page, 0, 3, 3);
+  await expect(page.getByTestId('chip-outcome')).toHaveText('Outcome');
+});
+
+for (const [locale, week] of [
+  ['en-GB', 3],
+  ['en-US', 5],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test('the week starts on the locale’s first day', async ({ app, page }) => {
+      await app.open('/', {
+        seed: (a) => addItems(a, [{ day: '2027-01-03', quantity: 2 }, { quantity: 3 }]),
+      });
+      await expectTotals(page, 3, week, 5);
+    });
+  });
+}
+
+test('a pile refuses a bad number, keeps the rest, and is logged for yesterday', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.getByTestId('add-pile').click();
+  await page.getByRole('radio', { name: 'Yesterday' }).click();
+  for (const bad of ['0', '1000', '1.5', 'abc', '']) {
+    await page.getByTestId('pile-quantity').fill(bad);
+    await page.getByTestId('pile-save').click();
+    await expect(
+      page.getByRole('main').getByText('Enter a whole number from 1 to 999.'),
+    ).toBeVisible();
+  }
+  await page.getByTestId('pile-quantity').fill('12');
+  await page.getByTestId('pile-save').dblclick();
+  await expectTotals(page, 0, 12, 12);
+});
+
+test('a delete on Home can be undone after another tap', async ({ app, page }) => {
+  await app.open('/', { seed: (a) => addItems(a, [{ name: 'Lamp', quantity: 4 }]) });
+  await page.getByRole('button', { name: 'Delete Lamp' }).click();
+  await expectTotals(page, 0, 0, 0);
+  await app.tap();
+  await page.getByTestId('toast-undo-earlier').click();
+  await expectTotals(page, 5, 5, 5);
+});
+
+test('taps on full storage are reported, not counted, and kept through a reload', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.setStorageFull(true);
+  await app.tap();
+  await expect(page.getByTestId('toast')).toContainText('1 tap is not saved');
+  await app.tap();
+  await expect(page.getByTestId('toast')).toContainText(
+    '2 taps are not saved or counted yet. This device’s storage is full.',
+  );
+  await expectTotals(page, 0, 0, 0);
+  await app.setStorageFull(false);
+  await page.getByTestId('toast-retry').click();
+  await expectTotals(page, 2, 2, 2);
+
+  await app.setStorageFull(true);
+  await app.tap();
+  await page.reload();
+  await expectTotals(page, 3, 3, 3);
+});
+
+test('the mosaic opens Progress, where a goal can be set', async ({ app, page }) => {
+  const history = [
+    { day: '2026-12-20', quantity: 30 },
+    { day: '2026-12-21', quantity: 80 },
+    { day: '2026-12-22', quantity: 1 },
+    { day: '2027-01-05', quantity: 40 },
+  ];
+  await app.open('/', { seed: (a) => addItems(a, history) });
+  await expect(page.getByTestId('mosaic')).toContainText('Your 2nd hundred49 to go');
+  await expect(page.getByTestId('ring-target')).toContainText('151 of 250');
+  await page.getByTestId('mosaic').click();
+  await expect(page.getByTestId('streak-current')).toHaveText('1');
+  await expect(page.getByTestId('streak-best')).toHaveText('3');
+  await expect(page.getByTestId('best-day')).toHaveText('80');
+  await expect(page.getByTestId('milestone-row')).toContainText([
+    /100 items21 Dec/,
+    /50 items21 Dec/,
+    /25 items20 Dec/,
+    /10 items20 Dec/,
+  ]);
+  await expect(page.getByTestId('sheet')).toHaveText(['Your 1st hundred21 Dec 2026']);
+
+  await page.getByTestId('goal-set').click();
+  await page.getByTestId('goal-save').click();
+  await expect(page.getByRole('button', { name: /2,027 items by 31 Dec 2027/ })).toContainText(
+    /40 of 2,027.*6 ahead · 6 a day/,
+  );
+});

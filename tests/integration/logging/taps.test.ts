@@ -1,0 +1,141 @@
+import { expect, test } from 'vitest';
+import { logOne, setPresets, undoLog } from '@/application/logging';
+import { deleteRecords } from '@/application/records';
+import { settle } from '../../support/fakeDevice';
+import { failCommits } from '../../support/nodeSql';
+import { openTestApp } from '../../support/testApp';
+
+const total = (app) => app.board.getState().tally.total;
+const stored = async (app) =>
+  (await app.sql.query('SELECT id FROM items WHERE deleted = 0')).length;
+const notices = (app) => app.notices.state.getState().notices;
+
+test('a tap counts before it is stored, and is stored undecided and unsent', async () => {
+  const app = await openTestApp();
+  logOne(app);
+  expect(total(app)).toBe(1);
+  await app.settled();
+  expect(await app.sql.query('SELECT quantity, outcome, day, unsent FROM items')).toEqual([
+    { quantity: 1, outcome: 'undecided', day: '2027-01-06', unsent: 1 },
+  ]);
+});
+
+test('two taps 80 ms apart make two', async () => {
+  const app = await openTestApp();
+  logOne(app);
+  await app.clock.advance(80);
+  logOne(app);
+  expect((await app.settled()).tally.total).toBe(2);
+});
+
+test('30 rapid taps on slow storage make 30, never step back, and survive a restart', async () => {
+  const app = await openTestApp();
+  app.sql.before = () => new Promise((resolve) => app.clock.after(40, resolve));
+  const shown = [];
+  app.board.subscribe(({ tally }) => shown.push(tally.total));
+  for (let tap = 1; tap <= 30; tap++) {
+    logOne(app);
+    expect(total(app)).toBe(tap);
+    await app.clock.advance(50);
+  }
+  await app.clock.advance(5000);
+  expect(shown).toEqual([...shown].sort((a, b) => a - b));
+  expect(shown.at(-1)).toBe(30);
+  app.sql.before = undefined;
+  expect(total(await app.restart())).toBe(30);
+});
+
+test('a write that fails once is retried unseen', async () => {
+  const app = await openTestApp();
+  app.sql.before = failCommits;
+  logOne(app);
+  await settle();
+  app.sql.before = undefined;
+  await app.clock.advance(1000);
+  expect([total(app), await stored(app), app.taps.failure.getState()]).toEqual([1, 1, null]);
+});
+
+test('taps that cannot be stored leave the count, are reported, and count once after a retry', async () => {
+  const app = await openTestApp();
+  app.sql.before = failCommits;
+  logOne(app);
+  await app.clock.advance(1000);
+  logOne(app);
+  await settle();
+  expect(total(app)).toBe(0);
+  expect(app.taps.failure.getState()).toMatchObject({ count: 2 });
+
+  app.sql.before = undefined;
+  app.taps.retry();
+  await app.clock.advance(1000);
+  expect([total(app), await stored(app), app.taps.failure.getState()]).toEqual([2, 2, null]);
+});
+
+test('taps that had not been stored when the app closed are stored on the next start', async () => {
+  const app = await openTestApp();
+  app.sql.before = () => new Promise(() => {});
+  logOne(app);
+  logOne(app);
+  await settle();
+  app.lifecycle.emit('left');
+  app.sql.before = undefined;
+  const restarted = await app.restart();
+  expect(total(restarted)).toBe(2);
+  expect((await restarted.settled()).tally.total).toBe(2);
+  expect(app.stash.get('taps')).toBeNull();
+});
+
+test('a stashed tap that was stored after all is not counted twice or brought back', async () => {
+  const app = await openTestApp();
+  const [kept, deleted] = [logOne(app), logOne(app)];
+  await deleteRecords(app, 'item', [deleted.id]);
+  app.stash.set('taps', JSON.stringify([kept, deleted]));
+  const restarted = await app.restart();
+  expect(total(restarted)).toBe(1);
+  expect((await restarted.settled()).tally.total).toBe(1);
+});
+
+test('undo takes back a tap at once, also one that could not be stored', async () => {
+  const app = await openTestApp();
+  logOne(app);
+  await undoLog(app, logOne(app).id);
+  expect([total(app), await stored(app)]).toEqual([1, 1]);
+
+  app.sql.before = failCommits;
+  await undoLog(app, logOne(app).id);
+  app.sql.before = undefined;
+  await app.clock.advance(1000);
+  expect([total(app), await stored(app)]).toEqual([1, 1]);
+});
+
+test('each tap restarts the toast, which is for the newest item', async () => {
+  const app = await openTestApp();
+  logOne(app);
+  await app.clock.advance(4000);
+  const { id } = logOne(app);
+  await app.clock.advance(4999);
+  expect(notices(app)).toMatchObject([{ kind: 'logged', itemId: id }]);
+  await app.clock.advance(1);
+  expect(notices(app)).toEqual([]);
+});
+
+test('the tenth tap gets the larger celebration', async () => {
+  const app = await openTestApp();
+  for (let tap = 0; tap < 9; tap++) logOne(app);
+  expect(app.notices.state.getState().cheer).toBeNull();
+  logOne(app);
+  expect(app.notices.state.getState().cheer).toBe(10);
+  expect(app.haptics.played.slice(-2)).toEqual(['tap', 'success']);
+});
+
+test('the chips apply to later taps, outlast a restart and clear at midnight', async () => {
+  const first = await openTestApp({ now: '2027-01-06T23:58' });
+  await setPresets(first, { categoryId: 'category-kitchen' });
+  await setPresets(first, { outcome: 'donated' });
+  const app = await first.restart();
+  expect(logOne(app)).toMatchObject({ categoryId: 'category-kitchen', outcome: 'donated' });
+  await deleteRecords(app, 'category', ['category-kitchen']);
+  expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'donated' });
+  app.clock.set('2027-01-07T00:00');
+  expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
+});
