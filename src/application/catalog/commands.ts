@@ -3,6 +3,7 @@ import type { Problem } from '@/domain/forms';
 import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
+import { abandonAttacksOn } from '../challenges/commands';
 import { reviseRecords } from '../records';
 
 export type LabelResult =
@@ -54,5 +55,6 @@ export const editLabel = (app: App, kind: LabelKind, { id, ids }: LabelIds, draf
 export const deleteLabel = (app: App, kind: LabelKind, { ids }: LabelIds) =>
   app.write(async (tables) => {
     const now = app.clock.now();
+    if (kind === 'category') await abandonAttacksOn(tables, ids, now);
     await reviseRecords(tables, kind, ids, () => ({ deleted: true }), now);
   });

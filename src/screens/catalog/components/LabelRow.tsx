@@ -36,7 +36,7 @@ export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, tes
             </Copy>
           )}
         </View>
-        <Icon name="pencil-outline" size={18} tone="muted" />
+        <Icon name="create-outline" size={20} tone="muted" />
       </Tappable>
       <RoundAction
         look="bare"

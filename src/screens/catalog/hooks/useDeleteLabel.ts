@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { deleteLabel } from '@/application/catalog/commands';
 import type { Label } from '@/domain/catalog';
+import { attackStanding } from '@/domain/challenges/attack';
 import type { LabelKind } from '@/domain/labelForm';
 import { useAsk } from '../../shared/Ask';
 import { useApp } from '../../shared/hooks/useApp';
@@ -18,11 +19,13 @@ export function useDeleteLabel(kind: LabelKind) {
       items.sum(kind === 'category' ? { category: ids } : { tagIds: ids }),
     );
     const items = count ? t(`catalog.${kind}.inUse`, { count }) : t('catalog.unused');
-    const attacked = app.board
-      .getState()
-      .tally.runs.some(
-        ({ run }) => run.type === 'categoryAttack' && ids.includes(run.categoryId ?? ''),
-      );
+    const { tally, today } = app.board.getState();
+    const attacked = tally.runs.some(
+      (facts) =>
+        facts.run.type === 'categoryAttack' &&
+        ids.includes(facts.run.categoryId ?? '') &&
+        attackStanding(facts, today).live,
+    );
     return attacked ? `${items}\n\n${t('catalog.endsAttack')}` : items;
   }
 

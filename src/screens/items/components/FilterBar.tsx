@@ -56,6 +56,7 @@ export function FilterBar({ filter, onChange }: Props) {
         {narrows(criteriaOf(chips, catalog)) && (
           <Action
             look="plain"
+            icon="close"
             testID="filter-clear"
             label={t('items.filters.clear')}
             onPress={() => onChange({ search })}

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { memo, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
 import { ItemRow } from '@/components/common/ItemRow';
@@ -45,6 +45,7 @@ function Row({ item, catalog, selected, actions }: Props) {
       enabled={!selecting}
       rightThreshold={SWIPE_DISTANCE}
       overshootRight={false}
+      useNativeAnimations={Platform.OS !== 'web'}
       containerStyle={styles.row}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableClose={() => (dragged.current = false)}

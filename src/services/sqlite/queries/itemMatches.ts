@@ -39,22 +39,22 @@ function categoryBranches({ category }: ItemCriteria, source: string): Clause[] 
     : [[`(categoryId IS NULL OR categoryId IN (${ids}))`]];
 }
 
+/** As for categories. A merged tag has several ids, and each is walked on its own. */
+function tagBranches({ tagIds }: ItemCriteria, source: string): Clause[] {
+  if (!tagIds) return [['true']];
+  if (source === 'tag') return tagIds.map((id) => ['tagId = ?', id]);
+  const hasTag = `EXISTS (SELECT 1 FROM json_each(tagIds) AS own WHERE own.value ${IN_LIST})`;
+  return [[hasTag, JSON.stringify(tagIds)]];
+}
+
 function conditionsOf(criteria: ItemCriteria, k: string, after: ItemKey | null): Clause[] {
-  const { runId, words, tagIds, outcome, from, to } = criteria;
+  const { runId, words, outcome, from, to } = criteria;
   const clauses: Clause[] = [['deleted = 0']];
   if (runId) clauses.push(['challengeRunId = ?', runId]);
   if (words) {
     clauses.push([`search <> ''`], ...words.map((word): Clause => ['instr(search, ?)', word]));
   }
   if (outcome) clauses.push(['outcome = ?', outcome]);
-  if (tagIds) {
-    clauses.push([
-      k === 'item_tags'
-        ? `tagId ${IN_LIST}`
-        : `EXISTS (SELECT 1 FROM json_each(tagIds) AS own WHERE own.value ${IN_LIST})`,
-      JSON.stringify(tagIds),
-    ]);
-  }
   if (from) clauses.push([`${k}.day >= ?`, from]);
   // Only the tighter upper bound is given, so that it is the one that the index seeks to.
   if (after && !(to && to < after.day)) {
@@ -74,9 +74,9 @@ export function matchingSeqs(
 ): { text: string; params: SqlValue[] } {
   const { name, from, k } = sourceOf(criteria);
   const conditions = conditionsOf(criteria, k, page?.after ?? null);
-  // An item that has two of a merged tag's ids is met once for each.
-  const limit = page && page.count * (criteria.tagIds?.length ?? 1);
-  const branches = categoryBranches(criteria, name).map((branch) => [...conditions, branch]);
+  const branches = categoryBranches(criteria, name).flatMap((category) =>
+    tagBranches(criteria, name).map((tag) => [...conditions, category, tag]),
+  );
   return {
     text: branches
       .map(
@@ -84,7 +84,7 @@ export function matchingSeqs(
           `SELECT seq FROM (
              SELECT ${k}.day AS day, ${k}.removedAt AS removedAt, ${k}.seq AS seq FROM ${from}
              WHERE ${clauses.map(([text]) => text).join(' AND ')}
-             ${limit ? `${NEWEST_FIRST} LIMIT ${limit}` : ''})`,
+             ${page ? `${NEWEST_FIRST} LIMIT ${page.count}` : ''})`,
       )
       .join(' UNION ALL '),
     params: branches.flat().flatMap(([, ...params]) => params),

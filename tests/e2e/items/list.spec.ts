@@ -1,0 +1,222 @@
+import { createLabel } from '@/application/catalog/commands';
+import { addDays } from '@/domain/days';
+import { addItems } from '../../support/testApp';
+import { expect, test } from '../fixtures';
+import { choice, expectAccessible, shown } from './helpers';
+
+async function seed(app) {
+  const { id } = await createLabel(app, 'tag', { name: 'Gift', color: '#C8506E' });
+  await addItems(app, [
+    { name: 'Atlas', day: '2026-12-20', categoryId: 'category-books', outcome: 'sold' },
+    {
+      name: 'Café jug',
+      day: '2027-01-05',
+      quantity: 3,
+      categoryId: 'category-kitchen',
+      tagIds: [id],
+    },
+    { name: 'Kite', day: '2027-01-05', categoryId: 'deleted-elsewhere', outcome: 'sold' },
+    { name: 'Scarf', quantity: 2 },
+  ]);
+}
+
+const rows = (page) => shown(page, 'item-row');
+const expectRows = (page, ...names) =>
+  expect(rows(page)).toHaveText(names.map((name) => new RegExp(name)));
+const expectDays = (page, ...texts) => expect(shown(page, 'day-heading')).toContainText(texts);
+
+async function filterBy(page, filter, name) {
+  await page.getByTestId(`filter-${filter}`).click();
+  await choice(page, name).click();
+}
+
+async function dragByMouse(page, row, distance) {
+  const { x, y } = await row.boundingBox();
+  await page.mouse.move(x + 250, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 250 - distance, y + 20, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('an empty list says so, and then shows a tap', async ({ app, page }) => {
+  await app.open('/items');
+  await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+  await app.tap();
+  await page.getByTestId('tab-items').click();
+  await expectRows(page, 'Uncategorised · Undecided');
+});
+
+test('search and each filter narrow the list, and the sums follow', async ({ app, page }) => {
+  await app.open('/items', { seed });
+  await expectDays(page, 'Today2 items', 'Yesterday4 items', '20 Dec 20261 item');
+  await expectAccessible(page);
+
+  await page.getByTestId('item-search').fill('CAFE');
+  await expectRows(page, 'Café jug');
+  await expectDays(page, 'Yesterday3 items');
+  await page.getByTestId('item-search').fill('%');
+  await page.getByRole('button', { name: 'Clear search and filters' }).click();
+
+  await filterBy(page, 'category', 'Uncategorised');
+  await expectRows(page, 'Scarf', 'Kite');
+  await filterBy(page, 'outcome', 'Sold');
+  await expectRows(page, 'Kite');
+  await filterBy(page, 'category', 'Any');
+  await expectRows(page, 'Kite', 'Atlas');
+  await page.getByTestId('filter-clear').click();
+  await filterBy(page, 'tag', 'Gift');
+  await expectRows(page, 'Café jug');
+  await page.getByTestId('filter-clear').click();
+
+  await page.getByTestId('filter-date').click();
+  await page.getByTestId('filter-from').fill('2027-01-05');
+  await page.getByTestId('filter-to').fill('2027-01-04');
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByRole('dialog')).toContainText('The end cannot be before the start.');
+  await page.getByTestId('filter-to').fill('2027-01-05');
+  await page.getByTestId('dialog-confirm').click();
+  await expectRows(page, 'Kite', 'Café jug');
+});
+
+test('a mouse swipe deletes, and Undo from another tab restores the item', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items', { seed: (seeded) => addItems(seeded, [{ id: 'mug', quantity: 2 }]) });
+  await dragByMouse(page, rows(page), 200);
+  await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  await expect(page).toHaveURL(/\/items$/);
+  await page.getByTestId('tab-home').click();
+  await expect(page.getByTestId('total-all')).toHaveText('0');
+  await page.getByTestId('toast-undo').click();
+  await expect(page.getByTestId('total-all')).toHaveText('2');
+  expect(await app.rows('SELECT id, deleted FROM items')).toEqual([{ id: 'mug', deleted: 0 }]);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe deletes, and Undo restores the item and its sum', async ({ app, page }) => {
+    await app.open('/items', { seed });
+    const { y } = await rows(page).nth(1).boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, ...xs) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: xs.map((x) => ({ x, y: y + 20 })),
+      });
+    await touch('touchStart', 280);
+    for (let x = 260; x > 60; x -= 20) await touch('touchMove', x);
+    await touch('touchEnd');
+    await expectRows(page, 'Scarf', 'Café jug', 'Atlas');
+    await page.getByTestId('toast-undo').click();
+    await expectRows(page, 'Scarf', 'Kite', 'Café jug', 'Atlas');
+    await expectDays(page, 'Yesterday4 items');
+  });
+});
+
+test('a swipe that cannot be stored puts the row back; its button deletes too', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items', { seed });
+  const row = rows(page).first();
+  const place = await row.boundingBox();
+  await app.setStorageFull(true);
+  await dragByMouse(page, row, 200);
+  await expect(page.getByTestId('toast')).toContainText('Not saved');
+  await app.setStorageFull(false);
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await page.getByRole('button', { name: 'Delete Scarf' }).press('Enter');
+  await expectRows(page, 'Kite', 'Café jug', 'Atlas');
+});
+
+test('selected items are sorted or deleted together', async ({ app, page }) => {
+  await app.open('/items', { seed });
+  await page.getByTestId('selection-start').click();
+  await page.getByRole('button', { name: 'Select all of Yesterday' }).click();
+  await page.getByRole('checkbox', { name: /Scarf/ }).click();
+  await expect(page.getByTestId('selection-count')).toHaveText('6 items selected');
+  await expectAccessible(page);
+  await page.getByTestId('selection-sort').click();
+  await choice(page, 'Donated').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expectRows(page, 'Donated', 'Donated', 'Kitchen · Donated', 'Books · Sold');
+
+  await rows(page).first().click({ delay: 900 });
+  await expect(page.getByTestId('selection-count')).toHaveText('2 items selected');
+  await filterBy(page, 'outcome', 'Sold');
+  await expectRows(page, 'Atlas');
+  await rows(page).click();
+  await page.getByTestId('selection-delete').click();
+  await page.getByTestId('filter-clear').click();
+  await expectRows(page, 'Scarf', 'Kite', 'Café jug');
+});
+
+test('a long scroll meets every item, draws few, and keeps its place', async ({ app, page }) => {
+  const all = Array.from({ length: 300 }, (_, n) => ({
+    name: `Thing ${n}.`,
+    day: addDays('2027-01-06', -Math.floor(n / 25)),
+  }));
+  await app.open('/items', { seed: (seeded) => addItems(seeded, [...all].reverse()) });
+  const list = page.getByTestId('item-list');
+  const met = new Set();
+  const sums = new Set();
+  await expect
+    .poll(
+      async () => {
+        const texts = await rows(page).allTextContents();
+        expect(texts.length).toBeLessThanOrEqual(80);
+        texts.forEach((text) => met.add(text.split('.')[0]));
+        for (const heading of await shown(page, 'day-heading').allInnerTexts()) {
+          sums.add(heading.split('\n').at(-1));
+        }
+        await list.evaluate((element) => (element.scrollTop += 700));
+        return met.size;
+      },
+      { intervals: [50], timeout: 90_000 },
+    )
+    .toBe(300);
+  expect([...met]).toEqual(all.map(({ name }) => name.slice(0, -1)));
+  expect([...sums]).toEqual(['25 items']);
+
+  await page.getByText('Thing 290.').click();
+  await page.getByTestId('item-name').fill('Renamed');
+  await page.getByTestId('item-save').click();
+  await expect(list.getByText('Renamed')).toBeInViewport();
+
+  await page.getByTestId('tab-items').click();
+  await expect(list.getByText('Thing 0.')).toBeInViewport();
+});
+
+test('a day lists its items and offers to add to them', async ({ app, page }) => {
+  await app.open('/items/group?day=2027-01-05', { seed });
+  await expectRows(page, 'Kite', 'Café jug');
+  await page.getByTestId('group-add').click();
+  await expect(page).toHaveURL(/\/pile\?day=2027-01-05$/);
+
+  await page.goto('/items/group?day=2027-02-30');
+  await page.getByRole('button', { name: 'See all items' }).click();
+  await expect(rows(page)).toHaveCount(4);
+});
+
+test('a sprint opens with all its items selected, drawn or not', async ({ app, page }) => {
+  await app.open('/items/group?runId=sprint', {
+    async seed(seeded) {
+      const items = await addItems(seeded, Array(91).fill({}));
+      const linked = items.slice(1).map((item) => ({ ...item, challengeRunId: 'sprint' }));
+      await seeded.write(({ records }) => records.put('item', linked));
+    },
+  });
+  await expect(page.getByTestId('selection-count')).toHaveText('90 items selected');
+  await page.getByTestId('selection-sort').click();
+  await choice(page, 'Recycled').click();
+  await choice(page, 'Kids').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(rows(page).first()).toContainText('Kids · Recycled');
+  expect(await app.rows('SELECT outcome, total FROM outcome_totals')).toEqual([
+    { outcome: 'recycled', total: 90 },
+    { outcome: 'undecided', total: 1 },
+  ]);
+});

@@ -1,0 +1,43 @@
+/** @jest-environment ./tests/phone/itemEditDenver.js */
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderPhone } from '../support/renderPhone';
+import { addItems } from '../support/testApp';
+
+const openMug = () =>
+  renderPhone({
+    path: 'items/edit?id=mug',
+    now: '2027-01-06T22:15-07:00',
+    seed: (app) => addItems(app, [{ id: 'mug', name: 'Mug', note: 'Chipped' }]),
+  });
+
+async function save() {
+  fireEvent.press(screen.getByTestId('item-save'));
+  await waitFor(() => expect(screen.queryByTestId('item-save')).toBeNull());
+}
+
+test('in Denver at 22:15 the picker opens on the 6th, and saves the 5th', async () => {
+  const { sql } = await openMug();
+  fireEvent.press(await screen.findByTestId('item-date'));
+  const picker = screen.UNSAFE_getByType('RNDateTimePicker');
+  expect(new Date(picker.props.date).toISOString()).toBe('2027-01-06T19:00:00.000Z');
+  fireEvent(picker, 'change', {
+    nativeEvent: { timestamp: Date.parse('2027-01-05T12:00-07:00'), utcOffset: -420 },
+  });
+  await save();
+  expect(await sql.query('SELECT day, removedAt FROM items')).toEqual([
+    { day: '2027-01-05', removedAt: Date.parse('2027-01-05T22:15-07:00') },
+  ]);
+});
+
+test('Save writes only what was edited, so a change made meanwhile survives', async () => {
+  const { sql } = await openMug();
+  fireEvent.press(await screen.findByTestId('item-more-fields'));
+  expect(screen.getByTestId('item-note')).toHaveDisplayValue('Chipped');
+  fireEvent.changeText(screen.getByTestId('item-quantity'), '2');
+  await sql.query(`UPDATE items SET name = 'Cup', outcome = 'sold'`);
+  await save();
+  expect(await sql.query('SELECT name, outcome, quantity, note FROM items')).toEqual([
+    { name: 'Cup', outcome: 'sold', quantity: 2, note: 'Chipped' },
+  ]);
+});
