@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useContext, useMemo } from 'react';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { Routes, TabRoutes } from '@/screens/routes';
+import { AppContext } from '@/screens/shared/hooks/useApp';
 import { InViewContext } from '@/screens/shared/hooks/useBoard';
 import { useColors } from '@/theme';
 import { dark } from '@/theme/colors';
@@ -28,6 +29,8 @@ function InView({ children }: { children: ReactNode }) {
 
 const screenLayout = ({ children }: { children: ReactNode }) => <InView>{children}</InView>;
 
+const HomeOnceOpen = () => useContext(AppContext) && <HomeScreen />;
+
 function Tabs() {
   return (
     <Tab.Navigator
@@ -36,7 +39,7 @@ function Tabs() {
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={HomeOnceOpen} />
       {LATER_TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
@@ -44,7 +47,7 @@ function Tabs() {
   );
 }
 
-export function Navigation({ onReady }: { onReady(): void }) {
+export const Navigation = memo(function Navigation() {
   const colors = useColors();
   const theme = useMemo(
     () => ({
@@ -59,7 +62,6 @@ export function Navigation({ onReady }: { onReady(): void }) {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={onReady}
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
@@ -70,4 +72,4 @@ export function Navigation({ onReady }: { onReady(): void }) {
       <Watcher />
     </NavigationContainer>
   );
-}
+});

@@ -1,12 +1,14 @@
+import { useDeferredValue, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useStore } from 'zustand';
+import type { App } from '@/application/app';
 import { loadWords } from '@/i18n';
-import { LaterContext } from '@/navigation/later';
+import { LaterContext, type LaterLoader } from '@/navigation/later';
 import { Navigation } from '@/navigation/Navigation';
 import { AskProvider } from '@/screens/shared/Ask';
 import { AppContext } from '@/screens/shared/hooks/useApp';
 import { Appearance } from './Appearance';
-import { createLauncher, type Launch, type Setup } from './launch';
+import { createLauncher, type Setup } from './launch';
 import { hideSplash, holdSplash } from './splash';
 import { OpenElsewhere, Trouble } from './StartupMessage';
 
@@ -17,17 +19,18 @@ const Crashed = ({ error, resetErrorBoundary }: FallbackProps) => (
   <Trouble error={error} onRetry={resetErrorBoundary} />
 );
 
-function Running({ app, later }: Extract<Launch, { phase: 'ready' }>) {
-  function onReady() {
+/** The tabs are built while the database opens, in slices that leave room for its replies. */
+function Running({ app, later }: { app: App | null; later: LaterLoader }) {
+  const begun = useDeferredValue(true, false);
+  useEffect(() => {
+    if (!app) return;
     hideSplash();
-    app.clock.after(LATER_DELAY_MS, later.load);
-  }
+    return app.clock.after(LATER_DELAY_MS, later.load);
+  }, [app, later]);
   return (
     <AppContext value={app}>
       <LaterContext value={later}>
-        <AskProvider>
-          <Navigation onReady={onReady} />
-        </AskProvider>
+        <AskProvider>{(begun || app) && <Navigation />}</AskProvider>
       </LaterContext>
     </AppContext>
   );
@@ -42,10 +45,11 @@ export function createRoot(setup: Setup) {
 
   return function Root() {
     const launch = useStore(launcher.state);
+    const app = launch.phase === 'ready' ? launch.app : null;
     return (
       <Appearance>
         <ErrorBoundary FallbackComponent={Crashed}>
-          {launch.phase === 'ready' && <Running {...launch} />}
+          {(launch.phase === 'opening' || app) && <Running app={app} later={launcher.later} />}
           {launch.phase === 'openElsewhere' && <OpenElsewhere />}
           {launch.phase === 'failed' && <Trouble error={launch.error} onRetry={launcher.start} />}
         </ErrorBoundary>

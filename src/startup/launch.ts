@@ -14,29 +14,32 @@ export interface Setup {
 export type Launch =
   | { phase: 'opening' | 'openElsewhere' }
   | { phase: 'failed'; error: unknown }
-  | { phase: 'ready'; app: App; later: LaterLoader };
+  | { phase: 'ready'; app: App };
 
-function createLaterLoader(app: App): LaterLoader {
+function createLaterLoader(opened: Promise<App>): LaterLoader {
   const state: LaterLoader['state'] = createStore(() => ({}));
-  let loading: Promise<void> | undefined;
-  return {
-    state,
-    load() {
-      loading ??= import('./laterPart').then(
-        ({ startLaterPart }) => state.setState({ part: startLaterPart(app) }, true),
-        (error: unknown) => {
-          loading = undefined;
-          state.setState({ error }, true);
-        },
-      );
-    },
-  };
+  let loading = false;
+  async function load() {
+    if (loading) return;
+    loading = true;
+    try {
+      const [{ startLaterPart }, app] = await Promise.all([import('./laterPart'), opened]);
+      state.setState({ part: startLaterPart(app) }, true);
+    } catch (error) {
+      loading = false;
+      state.setState({ error }, true);
+    }
+  }
+  return { state, load };
 }
 
 /** Opens the database and the app on it. `start` can be called again after a failure. */
 export function createLauncher({ device, connect }: Setup) {
   const state = createStore<Launch>(() => ({ phase: 'opening' }));
   const enter = (launch: Launch) => state.setState(launch, true);
+  const opened = new Promise<App>((resolve) =>
+    state.subscribe((launch) => launch.phase === 'ready' && resolve(launch.app)),
+  );
   let sql: Sql | undefined;
 
   async function open() {
@@ -48,11 +51,11 @@ export function createLauncher({ device, connect }: Setup) {
     enter({ phase: 'opening' });
     try {
       const [app] = await Promise.all([open(), loadFonts()]);
-      enter({ phase: 'ready', app, later: createLaterLoader(app) });
+      enter({ phase: 'ready', app });
     } catch (error) {
       enter({ phase: 'failed', error });
     }
   }
 
-  return { state, start };
+  return { state, start, later: createLaterLoader(opened) };
 }

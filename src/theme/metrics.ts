@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
 
 export const radius = { button: 12, row: 14, tile: 16, hero: 22, bar: 28, round: 999 } as const;
@@ -9,3 +11,6 @@ export const THUMB = 44;
 export const COLUMN = 640;
 
 export const gutterFor = (windowWidth: number) => (windowWidth < 360 ? space.md : space.xl);
+
+/** For a box of fixed size: tells a browser that a change inside it moves nothing outside. */
+export const SELF_CONTAINED: object = Platform.select({ web: { contain: 'strict' }, default: {} });

@@ -36,7 +36,7 @@ const leaveApp = (page, url) => page.goto(`${url}/metadata.json`);
 /** Makes these the bytes of the browser's database, and leaves the app closed. */
 export async function replaceDatabase(page, url, bytes) {
   await page.goto(url);
-  await page.getByTestId('tab-home').waitFor();
+  await page.getByTestId('log-one').waitFor();
   await leaveApp(page, url);
   const { server, address } = await offer(bytes);
   await page.evaluate(accessPool, address).finally(() => server.close());

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
-import { radius, space, themed, useTextScale } from '@/theme';
+import { radius, SELF_CONTAINED, space, themed, useTextScale } from '@/theme';
 import { useColumn } from '../layout/useColumn';
 import { Copy } from './Copy';
 import { Figure } from './Figure';
@@ -24,11 +24,14 @@ export const CountTile = memo(function CountTile({ value, label, note, testID }:
   const room = (useColumn().innerWidth - 2 * space.sm) / 3 - space.sm;
   const text = formatNumber(value);
   const size = Math.min(fullSize, Math.floor(room / (text.length * DIGIT_WIDTH)));
+  const lineHeight = Math.round(fullSize * 1.15);
   return (
     <View accessible style={styles.tile}>
-      <Figure testID={testID} size={size} style={{ lineHeight: Math.round(fullSize * 1.15) }}>
-        {text}
-      </Figure>
+      <View style={[styles.slot, { height: lineHeight }]}>
+        <Figure testID={testID} size={size} style={[styles.figure, { lineHeight }]}>
+          {text}
+        </Figure>
+      </View>
       <Copy kind="caption" tone="muted" centered maxFontSizeMultiplier={1.6} style={styles.words}>
         {note ? `${label}\n${note}` : label}
       </Copy>
@@ -48,5 +51,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  slot: { alignSelf: 'stretch' },
+  figure: { ...StyleSheet.absoluteFill, ...SELF_CONTAINED, textAlign: 'center' },
   words: { maxWidth: '100%' },
 }));
