@@ -1,9 +1,10 @@
 import { type Catalog, categoryOf } from '@/domain/catalog';
-import { bareFacts, type RunFacts } from '@/domain/challenges/facts';
+import { bareFacts, type RunFacts, type RunType } from '@/domain/challenges/facts';
 import { dateOfGameDay, GAME_DAY_NUMBERS, GAME_DAYS } from '@/domain/challenges/game';
-import { foldTwins } from '@/domain/challenges/standing';
+import { foldTwins, leadingStanding } from '@/domain/challenges/standing';
 import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
+import type { App } from '../app';
 
 async function readFacts({ runs, totals }: Tables, catalog: Catalog, run: Run): Promise<RunFacts> {
   const facts = bareFacts(run);
@@ -33,4 +34,11 @@ async function readFacts({ runs, totals }: Tables, catalog: Catalog, run: Run): 
 export async function readOpenRuns(tables: Tables, catalog: Catalog): Promise<RunFacts[]> {
   const open = await tables.runs.open();
   return foldTwins(await Promise.all(open.map((run) => readFacts(tables, catalog, run))));
+}
+
+/** The live run of a type, as the board has it. */
+export function slotHolder({ board, clock }: App, type: RunType) {
+  const { tally, today } = board.getState();
+  const runs = tally.runs.filter(({ run }) => run.type === type);
+  return leadingStanding(runs, { now: clock.now(), today })?.run;
 }

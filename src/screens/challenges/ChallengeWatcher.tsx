@@ -1,1 +1,71 @@
-export const ChallengeWatcher = () => null;
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useContext, useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { watchEndings } from '@/application/challenges/endings';
+import { slotHolder } from '@/application/challenges/openRuns';
+import { announce } from '@/components/announce';
+import { awaitsChoice } from '@/domain/challenges/standing';
+import type { Routes, TabRoutes } from '../routes';
+import { useApp, useExtras } from '../shared/hooks/useApp';
+
+/** Where a summary may open by itself. Elsewhere the user is in the middle of something. */
+const RESTING_PLACES: readonly string[] = [
+  'Home',
+  'Items',
+  'Challenges',
+  'Insights',
+  'Settings',
+  'Progress',
+  'Journal',
+  'Kept',
+  'About',
+  'Sprint',
+  'Game',
+  'Attack',
+  'Season',
+] satisfies (keyof Routes | keyof TabRoutes)[];
+
+/** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
+export function ChallengeWatcher() {
+  const app = useApp();
+  const { challenges } = useExtras();
+  const navigation = useContext(NavigationContainerRefContext);
+
+  useEffect(() => {
+    if (!navigation) return;
+    const endings = watchEndings(app, (standing, tapping) => {
+      const route = navigation.isReady() ? navigation.getCurrentRoute() : undefined;
+      if (!route) return false;
+      const { id } = standing.run;
+      if (route.name === 'RunSummary') return (route.params as { id?: string })?.id === id;
+      if (!RESTING_PLACES.includes(route.name)) return false;
+      if (challenges.summariesHeld() || Keyboard.isVisible()) return false;
+
+      // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
+      const timeUp = standing.type === 'sprint' && route.name === 'Sprint';
+      if (!timeUp && (tapping || slotHolder(app, 'sprint'))) return false;
+
+      if (!awaitsChoice(standing)) {
+        // Its Undo would lie under a thumb that is still tapping.
+        if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
+        navigation.dispatch(StackActions.push('RunSummary', { id }));
+      } else if (route.name !== 'Game' && route.name !== 'Challenges') {
+        app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+      }
+      return true;
+    });
+    const stops = [
+      endings.stop,
+      navigation.addListener('state', endings.look),
+      challenges.followSprint((cue) => {
+        announce(t(`challenges.sprint.${cue}`));
+        endings.look();
+      }),
+    ];
+    endings.look();
+    return () => stops.forEach((stop) => stop());
+  }, [app, challenges, navigation]);
+
+  return null;
+}

@@ -1,3 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { startSprint } from '@/application/challenges/commands';
 import { Screen } from '../shared/Screen';
+import { Pitch, Rules, StartButton } from './components/Intro';
+import { SprintArena } from './components/SprintArena';
+import { useBests } from './hooks/useRecords';
+import { useStartRun } from './hooks/useRunActions';
+import { useCurrentRun } from './hooks/useStandings';
 
-export const SprintScreen = () => <Screen title="Sprint">{null}</Screen>;
+function SprintIntro() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Pitch
+        type="sprint"
+        headline={t('challenges.sprint.headline')}
+        pitch={t('challenges.sprint.pitch')}
+        best={useBests()?.sprint}
+      />
+      <Rules
+        rules={[
+          ['eye-off-outline', t('challenges.sprint.rules.stays')],
+          ['pulse-outline', t('challenges.sprint.rules.buzz')],
+          ['albums-outline', t('challenges.sprint.rules.sort')],
+        ]}
+      />
+    </>
+  );
+}
+
+export function SprintScreen() {
+  const { t } = useTranslation();
+  const standing = useCurrentRun('sprint');
+  const start = useStartRun('sprint');
+  return (
+    <Screen
+      title={t('challenges.names.sprint')}
+      unscrolled={!!standing}
+      footer={!standing && <StartButton onPress={() => start(startSprint)} />}
+    >
+      {standing ? <SprintArena key={standing.run.id} standing={standing} /> : <SprintIntro />}
+    </Screen>
+  );
+}

@@ -1,4 +1,6 @@
 import type { App } from '@/application/app';
-import type { ChallengeTools } from '@/application/challenges/tools';
+import { type ChallengeTools, createChallengeTools } from '@/application/challenges/tools';
+import { createWakeLock } from '@/services/device/wakeLock';
 
-export const startChallenges = (_app: App): ChallengeTools => ({});
+export const startChallenges = (app: App): ChallengeTools =>
+  createChallengeTools(app, createWakeLock());

@@ -1,4 +1,12 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import type { RunType } from '@/domain/challenges/facts';
+import { sprintEnd } from '@/domain/challenges/sprint';
+import { leadingStanding, type Standing } from '@/domain/challenges/standing';
+import { useBoard } from '../hooks/useBoard';
+import { Countdown } from './Countdown';
+import { RUN_ROUTES } from './runRoutes';
+import { useMoment } from './useSprintClock';
 
 export interface RingTarget {
   /** One short line, such as "30-day game · day 12". */
@@ -6,8 +14,41 @@ export interface RingTarget {
   /** A few characters, such as "9 of 12". It is placed inside a text element. */
   detail: ReactNode;
   fraction: number;
-  route: 'Sprint' | 'Game' | 'Attack' | 'Season';
+  route: (typeof RUN_ROUTES)[RunType];
+}
+
+const outOf = (x: number, y: number) => t('common.xOfY', { x, y });
+
+function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
+  const { run, count } = standing;
+  switch (standing.type) {
+    case 'sprint':
+      return {
+        title: t('challenges.ring.sprint', { count }),
+        detail: <Countdown endsAt={sprintEnd(run)} />,
+      };
+    case 'minimalist30':
+      return {
+        title: t('challenges.ring.game', { day: standing.day }),
+        detail: outOf(standing.todayCount, standing.day),
+      };
+    case 'categoryAttack':
+      return {
+        title: t('challenges.attackName', { category: run.categoryName ?? '' }),
+        detail: outOf(count, standing.target),
+      };
+    case 'seasonal':
+      return {
+        title: t('challenges.ring.season', { day: Math.min(standing.day, standing.length) }),
+        detail: t('challenges.season.doneOf', { x: count, y: standing.taskCount }),
+      };
+  }
 }
 
 /** The challenge that Home's ring shows, or null when none is running. */
-export const useChallengeRing = (): RingTarget | null => null;
+export function useChallengeRing(): RingTarget | null {
+  const runs = useBoard((board) => board.tally.runs);
+  const standing = leadingStanding(runs, useMoment(runs));
+  if (!standing) return null;
+  return { ...ringWords(standing), fraction: standing.fraction, route: RUN_ROUTES[standing.type] };
+}

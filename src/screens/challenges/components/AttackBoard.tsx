@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/common/Card';
+import { Heading } from '@/components/common/Heading';
+import { categoryOf } from '@/domain/catalog';
+import type { Run } from '@/domain/records';
+import { useCatalog } from '../../shared/hooks/useBoard';
+import { attackSquares } from '../logic/squares';
+import { Squares } from './Squares';
+
+interface Props {
+  run: Run;
+  count: number;
+  children?: ReactNode;
+}
+
+/** The target as squares, filling in the category's colour. */
+export function AttackBoard({ run, count, children }: Props) {
+  const { t } = useTranslation();
+  const color = categoryOf(useCatalog(), run.categoryId)?.color;
+  const target = run.target ?? 0;
+  return (
+    <Card>
+      <Heading
+        inCard
+        title={t('challenges.attack.board')}
+        aside={t('common.xOfY', { x: count, y: target })}
+      />
+      <Squares squares={attackSquares(count, target)} color={color} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { startAttack } from '@/application/challenges/commands';
+import { Action } from '@/components/common/Action';
+import { Chip } from '@/components/common/Chip';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { Copy } from '@/components/common/Copy';
+import { CountField } from '@/components/common/CountField';
+import { DayField } from '@/components/common/DayField';
+import { categoryOf } from '@/domain/catalog';
+import { ATTACK_TARGET, attackPace } from '@/domain/challenges/attack';
+import { attackForm } from '@/domain/challenges/attackForm';
+import { addDays, type Day } from '@/domain/days';
+import { checkForm } from '@/domain/forms';
+import { problemText } from '@/i18n/phrases';
+import { useExtras } from '../../shared/hooks/useApp';
+import { useCatalog, useInView, useToday } from '../../shared/hooks/useBoard';
+import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
+import { categoryChoices } from '../../shared/logging/choices';
+import { Screen } from '../../shared/Screen';
+import { useStartRun } from '../hooks/useRunActions';
+import { StartButton } from './Intro';
+
+const USUAL_TARGET = '20';
+
+/** How many days each choice allows, counting today. */
+const SPANS = { noDeadline: null, inAWeek: 7, inAMonth: 30, onADate: null } as const;
+type Span = keyof typeof SPANS;
+
+interface Props {
+  /** Given while another attack is running, to go back to it. */
+  onCancel?(): void;
+  onStarted(): void;
+}
+
+export function AttackPlanner({ onCancel, onStarted }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { challenges } = useExtras();
+  const catalog = useCatalog();
+  const today = useToday();
+  const start = useStartRun('categoryAttack');
+  const scroll = useRef<ScrollView>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [target, setTarget] = useState(USUAL_TARGET);
+  const [span, setSpan] = useState<Span>('noDeadline');
+  const [date, setDate] = useState<Day>('');
+  const [tried, setTried] = useState(false);
+
+  useLeaveGuard(target !== USUAL_TARGET || date !== '');
+  const inUse =
+    useInView() && (chosenId !== null || target !== USUAL_TARGET || span !== 'noDeadline');
+  useEffect(() => (inUse ? challenges.holdSummaries() : undefined), [challenges, inUse]);
+
+  const days = SPANS[span];
+  const deadline = span === 'onADate' ? date : days && addDays(today, days - 1);
+  const categoryId = categoryOf(catalog, chosenId)?.id ?? '';
+  const checked = checkForm(attackForm(today), { categoryId, target, deadline });
+  const problems = tried && !checked.ok ? checked.problems : {};
+  const pace =
+    checked.ok && deadline ? attackPace(checked.value.target, today, deadline) : undefined;
+
+  function submit() {
+    setTried(true);
+    if (checked.ok) {
+      return start((app, replacing) => startAttack(app, checked.value, replacing), onStarted);
+    }
+    if (checked.problems.categoryId) scroll.current?.scrollTo({ y: 0 });
+    else scroll.current?.scrollToEnd();
+  }
+
+  return (
+    <Screen
+      title={t('challenges.names.categoryAttack')}
+      scrollRef={scroll}
+      footer={<StartButton onPress={submit} />}
+    >
+      <Copy tone="muted">{t('challenges.attack.pitch')}</Copy>
+      <ChoiceField
+        label={t('common.category')}
+        error={problems.categoryId && t('challenges.attack.chooseCategory')}
+        choices={categoryChoices(catalog).filter(({ value }) => value !== null)}
+        value={categoryId}
+        onChange={setChosenId}
+      >
+        <Chip
+          icon="add"
+          label={t('challenges.attack.manage')}
+          onPress={() => navigation.navigate('Catalog')}
+        />
+      </ChoiceField>
+      <CountField
+        testID="attack-target"
+        label={t('challenges.attack.target')}
+        hint={t('challenges.attack.targetHint', ATTACK_TARGET)}
+        error={problemText(problems.target)}
+        value={target}
+        onChange={setTarget}
+        {...ATTACK_TARGET}
+      />
+      <ChoiceField
+        label={t('challenges.attack.deadline')}
+        choices={(Object.keys(SPANS) as Span[]).map((value) => ({
+          value,
+          label: t(`challenges.attack.${value}`),
+        }))}
+        value={span}
+        onChange={setSpan}
+      />
+      {span === 'onADate' && (
+        <DayField
+          testID="attack-deadline"
+          label={t('challenges.attack.lastDay')}
+          error={problemText(problems.deadline)}
+          min={today}
+          value={date}
+          onChange={setDate}
+        />
+      )}
+      {pace && <Copy kind="label">{t('challenges.attack.plan', { count: pace.perDay })}</Copy>}
+      {onCancel && (
+        <Action look="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { space, useTextScale } from '@/theme';
+
+/** A line of figures, each over its label. */
+export function FigureTiles({ tiles }: { tiles: { label: string; value: string }[] }) {
+  const flexBasis = 80 * useTextScale();
+  return (
+    <View style={styles.line}>
+      {tiles.map(({ label, value }) => (
+        <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
+          <Copy kind="figure">{value}</Copy>
+          <Copy kind="caption" tone="muted" centered>
+            {label}
+          </Copy>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 0, padding: space.sm },
+});

@@ -1,0 +1,118 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Figure } from '@/components/common/Figure';
+import { Icon } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { Flourish } from '@/components/motion/Flourish';
+import { GAME_DAY_NUMBERS, type GameMark } from '@/domain/challenges/game';
+import { motionMs, radius, space, themed, useTextScale } from '@/theme';
+import { useInView } from '../../shared/hooks/useBoard';
+
+const COLUMNS = 5;
+const ROWS = GAME_DAY_NUMBERS.filter((day) => day % COLUMNS === 1).map((first) =>
+  GAME_DAY_NUMBERS.slice(first - 1, first - 1 + COLUMNS),
+);
+const STAMP = { scale: [0, 1.8, 1], rotate: [-30, 10, 0] };
+
+/** A closed game knows only which days it met; its others are `unplayed`. */
+type CellMark = GameMark | 'unplayed';
+
+interface CellProps {
+  day: number;
+  mark: CellMark;
+  count: number | undefined;
+  current: boolean;
+  onOpen?(day: number): void;
+}
+
+const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scale = Math.min(useTextScale(), 1.4);
+  const [firstMark] = useState(mark);
+  const testID = useInView() ? `game-day-${day}` : undefined;
+  const played = count !== undefined && mark !== 'ahead';
+  const words = { day, count: count ?? 0, mark: t(`challenges.game.marks.${mark}`) };
+  const label = t(played ? 'challenges.game.cellWithCount' : 'challenges.game.cell', words);
+  const style = [styles.cell, mark !== 'unplayed' && styles[mark], current && styles.current];
+  const ink = mark === 'met' ? 'onPrimary' : mark === 'today' ? 'text' : 'muted';
+
+  const face = (
+    <>
+      <Figure size={17 * scale} tone={ink}>
+        {day}
+      </Figure>
+      {mark === 'met' && (
+        <Flourish playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.cheer}>
+          <Icon name="checkmark" size={16} tone={ink} />
+        </Flourish>
+      )}
+      {(mark === 'today' || mark === 'missed') && (
+        <Figure size={Math.min(13, 11 * scale)} tone="muted" style={styles.note}>
+          {words.mark}
+        </Figure>
+      )}
+    </>
+  );
+  return played && onOpen ? (
+    <Tappable testID={testID} label={label} style={style} onPress={() => onOpen(day)}>
+      {face}
+    </Tappable>
+  ) : (
+    <View testID={testID} accessible role="img" aria-label={label} style={style}>
+      {face}
+    </View>
+  );
+});
+
+interface Props {
+  marks: readonly CellMark[];
+  dayCounts?: readonly number[];
+  today?: number;
+  /** Must keep its identity. */
+  onOpen?(day: number): void;
+}
+
+export function GameGrid({ marks, dayCounts, today, onOpen }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {ROWS.map((days) => (
+        <View key={days[0]} style={styles.row}>
+          {days.map((day) => (
+            <Cell
+              key={day}
+              day={day}
+              mark={marks[day - 1] ?? 'ahead'}
+              count={dayCounts?.[day - 1]}
+              current={day === today}
+              onOpen={onOpen}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  grid: { gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  cell: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  met: { backgroundColor: colors.primary, borderColor: colors.primary },
+  missed: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
+  today: {},
+  ahead: {},
+  current: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },
+  note: { letterSpacing: 0 },
+}));

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinkRow } from '@/components/common/LinkRow';
+import { useInView, useIsPremium } from '../../shared/hooks/useBoard';
+import { usePremiumGate } from '../../shared/premium/usePremiumGate';
+
+interface Props {
+  title: string;
+  detail: string;
+  /** The entry's first line. */
+  entry: string;
+}
+
+export function JournalRow({ title, detail, entry }: Props) {
+  const navigation = useNavigation();
+  const gate = usePremiumGate();
+  const write = () => navigation.navigate('JournalEntry', { text: `${entry}\n\n` });
+  return (
+    <LinkRow
+      testID={useInView() ? 'challenge-write' : undefined}
+      icon="create-outline"
+      trailingIcon={useIsPremium() ? undefined : 'lock-closed-outline'}
+      title={title}
+      detail={detail}
+      onPress={() => gate('journal', write)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Copy } from '@/components/common/Copy';
+import { Figure } from '@/components/common/Figure';
+import { useColumn } from '@/components/layout/useColumn';
+import { space, useTextScale } from '@/theme';
+import { LogButton } from '../../shared/logging/LogButton';
+import { PresetChips } from '../../shared/logging/PresetChips';
+
+interface Props {
+  fraction: number;
+  above: string;
+  headline: string;
+  below: string;
+  /** The headline is good news. */
+  won?: boolean;
+  categoryId?: string;
+  spokenCount?(): string;
+}
+
+/** The +1 with three lines beside it. It stays where it is however they wrap. */
+export function PlayHero({ fraction, above, headline, below, won, ...button }: Props) {
+  const { innerWidth } = useColumn();
+  const size = Math.min(168, Math.round(innerWidth * 0.42));
+  const room = innerWidth - size - 3 * space.lg;
+  const headlineSize = Math.min(28 * useTextScale(), room / 4.8);
+  return (
+    <Card hero style={styles.hero}>
+      <View style={styles.row}>
+        <View>
+          <LogButton size={size} fraction={fraction} {...button} />
+        </View>
+        <View style={styles.words}>
+          <Copy tone="onHeroMuted">{above}</Copy>
+          <Figure testID="run-headline" size={headlineSize} tone={won ? 'accent' : 'onHero'}>
+            {headline}
+          </Figure>
+          <Copy testID="run-figures" tone="onHeroMuted">
+            {below}
+          </Copy>
+        </View>
+      </View>
+      <PresetChips outcomeOnly={button.categoryId !== undefined} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.md },
+  row: { flexDirection: 'row', gap: space.lg },
+  words: { flex: 1, justifyContent: 'center' },
+});

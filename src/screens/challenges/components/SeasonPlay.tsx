@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Heading } from '@/components/common/Heading';
+import type { SeasonStanding } from '@/domain/challenges/season';
+import { useBoard } from '../../shared/hooks/useBoard';
+import { PlayHero } from './PlayHero';
+import { RunExit } from './RunExit';
+import { StartShield } from './TapShield';
+import { TaskCard } from './TaskCard';
+import { TaskRecord } from './TaskRecord';
+
+interface Props {
+  standing: SeasonStanding;
+}
+
+/** Reads today's count itself, so that a tap does not draw the tasks again. */
+function SeasonHero({ standing: { day, length, count, taskCount, fraction } }: Props) {
+  const { t } = useTranslation();
+  const items = useBoard((board) => board.tally.days[board.today] ?? 0);
+  return (
+    <PlayHero
+      fraction={fraction}
+      above={
+        day > length
+          ? t('challenges.season.lateDays')
+          : t('challenges.season.dayOf', { x: day, y: length })
+      }
+      headline={t('challenges.season.doneOf', { x: count, y: taskCount })}
+      won={count === taskCount}
+      below={t('challenges.season.itemsToday', { count: items })}
+    />
+  );
+}
+
+export function SeasonPlay({ standing }: Props) {
+  const { t } = useTranslation();
+  const { run, day, openDays, live } = standing;
+  const lateDays = openDays.filter((one) => one < day);
+  return (
+    <>
+      <SeasonHero standing={standing} />
+      <StartShield run={run}>
+        {openDays.includes(day) && (
+          <>
+            <Heading title={t('challenges.season.todays')} />
+            <TaskCard key={day} run={run} day={day} late={0} />
+          </>
+        )}
+        {lateDays.length > 0 && <Heading title={t('challenges.season.stillOpen')} />}
+        {lateDays.map((one) => (
+          <TaskCard key={one} run={run} day={one} late={day - one} />
+        ))}
+        <TaskRecord run={run} openDays={openDays} />
+        <RunExit run={run} live={live} />
+      </StartShield>
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { undoSprintTap } from '@/application/challenges/commands';
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { Copy } from '@/components/common/Copy';
+import { Figure } from '@/components/common/Figure';
+import { useColumn } from '@/components/layout/useColumn';
+import { sprintEnd, type SprintStanding } from '@/domain/challenges/sprint';
+import { formatNumber } from '@/i18n/format';
+import { space, useTextScale } from '@/theme';
+import { Countdown } from '../../shared/challenges/Countdown';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { LogButton } from '../../shared/logging/LogButton';
+import { PresetChips } from '../../shared/logging/PresetChips';
+import { TOAST_ROOM } from '../../shared/Screen';
+import { useSpokenCount } from '../hooks/useSpokenCount';
+import { RunExit } from './RunExit';
+import { StartShield } from './TapShield';
+
+const SMALLEST_BUTTON = 120;
+const LARGEST_BUTTON = 420;
+/** In a lower window the time and the count share one line. */
+const ROOMY_HEIGHT = 740;
+
+/** A running sprint. The +1 takes all the room that the figures leave. */
+export function SprintArena({ standing }: { standing: SprintStanding }) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const column = useColumn();
+  const textScale = useTextScale();
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT * Math.sqrt(textScale);
+  const [room, setRoom] = useState(SMALLEST_BUTTON);
+  const { run, count, best, live } = standing;
+  const size = Math.min(LARGEST_BUTTON, room, column.innerWidth - 2 * space.lg);
+
+  const spokenCount = useSpokenCount(
+    run.id,
+    useCallback((facts) => t('challenges.sprint.spoken', { count: facts.count }), [t]),
+  );
+  const canUndo = count > 0;
+  const undo = useMemo(
+    () => (
+      <Chip
+        onHero
+        testID="sprint-undo"
+        label={t('challenges.sprint.undo')}
+        disabled={!canUndo}
+        onPress={() => attempt(() => undoSprintTap(app, run.id))}
+      />
+    ),
+    [t, app, attempt, run.id, canUndo],
+  );
+
+  let aim: string = t('challenges.sprint.noBest');
+  if (best)
+    aim =
+      count > best ? t('challenges.sprint.newBest') : t('challenges.sprint.best', { count: best });
+  // The captions keep to their lines, so that a tap never moves the button.
+  const caption = {
+    tone: 'onHeroMuted',
+    kind: roomy ? 'body' : 'caption',
+    numberOfLines: 1,
+  } as const;
+  const captioned = roomy || textScale <= 1.3;
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[column.style, styles.page]}>
+      <Card hero style={styles.hero}>
+        <View style={roomy ? styles.stacked : styles.sideBySide}>
+          <View style={[styles.reading, !roomy && styles.half]}>
+            <Figure testID="sprint-time" role="timer" size={roomy ? 72 : 44} tone="onHero">
+              <Countdown endsAt={sprintEnd(run)} />
+            </Figure>
+            {captioned && <Copy {...caption}>{aim}</Copy>}
+          </View>
+          <View style={[styles.reading, !roomy && styles.half]}>
+            <Figure testID="sprint-count" size={44} tone="accent">
+              {formatNumber(count)}
+            </Figure>
+            <Copy {...caption}>
+              {t(captioned ? 'challenges.sprint.unit' : 'challenges.summary.items', { count })}
+            </Copy>
+          </View>
+        </View>
+        <View
+          style={styles.stage}
+          onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height))}
+        >
+          <View style={styles.centred}>
+            <LogButton size={size} fraction={standing.fraction} spokenCount={spokenCount} />
+          </View>
+        </View>
+        <PresetChips>{undo}</PresetChips>
+        <View style={styles.toastRoom}>
+          <StartShield run={run}>
+            <RunExit onHero run={run} live={live} />
+          </StartShield>
+        </View>
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.sm },
+  hero: { flexGrow: 1, paddingBottom: 0, paddingHorizontal: space.sm },
+  stacked: { gap: space.lg, paddingVertical: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  reading: { alignItems: 'center' },
+  half: { flex: 1 },
+  stage: { flexGrow: 1, minHeight: SMALLEST_BUTTON },
+  centred: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
+  toastRoom: { minHeight: TOAST_ROOM - space.sm, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,54 @@
+import { t } from 'i18next';
+import { useCallback } from 'react';
+import type { App } from '@/application/app';
+import { abandonRun } from '@/application/challenges/commands';
+import { slotHolder } from '@/application/challenges/openRuns';
+import type { RunType } from '@/domain/challenges/facts';
+import type { Run } from '@/domain/records';
+import { useAsk } from '../../shared/Ask';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { runName } from '../logic/runWords';
+
+/** Starts a run, asking first when that would abandon another of its type. */
+export function useStartRun(type: RunType) {
+  const app = useApp();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  return useCallback(
+    (start: (app: App, replacing?: string) => Promise<unknown>, then?: () => void) =>
+      attempt(async () => {
+        const holder = slotHolder(app, type);
+        const agreed =
+          !holder ||
+          (await ask({
+            title: t('challenges.giveUp.replaceTitle', { name: runName(holder) }),
+            body: t('challenges.giveUp.replaceBody'),
+            confirm: t('challenges.giveUp.replace'),
+            cancel: t('challenges.giveUp.cancel'),
+            danger: true,
+          }));
+        if (!agreed) return;
+        await start(app, holder?.id);
+        app.haptics.play('tap');
+        then?.();
+      }),
+    [app, ask, attempt, type],
+  );
+}
+
+export function useGiveUp() {
+  const app = useApp();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  return async (run: Run) => {
+    const agreed = await ask({
+      title: t('challenges.giveUp.title', { name: runName(run) }),
+      body: t('challenges.giveUp.body'),
+      confirm: t('challenges.giveUp.action'),
+      cancel: t('challenges.giveUp.cancel'),
+      danger: true,
+    });
+    if (agreed) await attempt(() => abandonRun(app, run.id));
+  };
+}

@@ -1,0 +1,16 @@
+import { seasonSpan } from '@/domain/challenges/season';
+import type { Run } from '@/domain/records';
+
+/** A board of squares is a string of these, so that an unchanged row is not drawn again. */
+export const SQUARE = { filled: 'x', open: 'o', empty: '.' } as const;
+
+export const attackSquares = (count: number, target: number) =>
+  SQUARE.filled.repeat(Math.min(count, target)).padEnd(target, SQUARE.empty);
+
+export function taskSquares(run: Run, openDays: readonly number[]) {
+  const { firstDay, taskCount } = seasonSpan(run);
+  return Array.from({ length: taskCount }, (_, index) => {
+    if (run.completedDays.includes(firstDay + index)) return SQUARE.filled;
+    return openDays.includes(firstDay + index) ? SQUARE.open : SQUARE.empty;
+  }).join('');
+}

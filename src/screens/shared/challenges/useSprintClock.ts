@@ -1,0 +1,44 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import type { Moment, RunFacts } from '@/domain/challenges/facts';
+import { sprintEnd } from '@/domain/challenges/sprint';
+import { useApp } from '../hooks/useApp';
+import { useInView, useToday } from '../hooks/useBoard';
+
+/**
+ * A number worked out from the time, looked at again on each whole second before `endsAt`. It
+ * reads the clock every time, so it cannot drift, and renders only when the number changes.
+ */
+export function useSprintClock(endsAt: number | undefined, select: (now: number) => number) {
+  const { clock, ticker } = useApp();
+  const inView = useInView();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      if (!inView || endsAt === undefined) return () => {};
+      let cancel: (() => void) | undefined;
+      const wait = () => {
+        notify();
+        const left = endsAt - clock.now();
+        if (left > 0) cancel = clock.after(left % 1000 || 1000, wait);
+      };
+      wait();
+      // The app's own tick covers a resume and a change of clock.
+      const unsubscribe = ticker.subscribe(notify);
+      return () => {
+        cancel?.();
+        unsubscribe();
+      };
+    },
+    [clock, ticker, inView, endsAt],
+  );
+  return useSyncExternalStore(subscribe, () => select(clock.now()));
+}
+
+/** The clock for these runs' standings. It changes only at midnight and when a sprint ends. */
+export function useMoment(runs: readonly RunFacts[]): Moment {
+  const today = useToday();
+  const ends = runs.filter(({ run }) => run.type === 'sprint').map(({ run }) => sprintEnd(run));
+  const now = useSprintClock(ends.at(-1), (time) =>
+    Math.max(0, ...ends.filter((end) => end <= time)),
+  );
+  return useMemo(() => ({ now, today }), [now, today]);
+}
