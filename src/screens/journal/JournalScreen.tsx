@@ -1,3 +1,108 @@
-import { Screen } from '../shared/Screen';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Action } from '@/components/common/Action';
+import { Blank } from '@/components/common/Blank';
+import { RoundAction } from '@/components/common/RoundAction';
+import { SearchField } from '@/components/common/SearchField';
+import { Waiting } from '@/components/common/Waiting';
+import { useColumn } from '@/components/layout/useColumn';
+import { searchTerms } from '@/domain/journal/search';
+import { space } from '@/theme';
+import type { ScreenProps } from '../routes';
+import { useIsPremium } from '../shared/hooks/useBoard';
+import { PremiumOffer } from '../shared/premium/PremiumOffer';
+import { usePremiumGate } from '../shared/premium/usePremiumGate';
+import { Screen, TOAST_ROOM } from '../shared/Screen';
+import { EntryRow } from './components/EntryRow';
+import { MoodCard } from './components/MoodCard';
+import { ReadOnlyNote } from './components/ReadOnlyNote';
+import { useEntries } from './hooks/useEntries';
+import type { Row } from './logic/rows';
 
-export const JournalScreen = () => <Screen title="Journal">{null}</Screen>;
+const renderRow = ({ item }: { item: Row }) => <EntryRow {...item} />;
+const keyOf = ({ card }: Row) => card.id;
+
+export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
+  const { t } = useTranslation();
+  const column = useColumn();
+  const writable = useIsPremium();
+  const gate = usePremiumGate();
+  const [search, setSearch] = useState('');
+  const [mood, setMood] = useState<number | null>(null);
+  const filter = useMemo(() => ({ terms: searchTerms(search), mood }), [search, mood]);
+  const { rows, moods, answered, error, retry, readMore } = useEntries(filter);
+
+  const narrowed = !!answered && (answered.terms.length > 0 || answered.mood !== null);
+  const hasEntries = rows.length > 0 || narrowed || search !== '' || mood !== null;
+  const write = () => gate('journal', () => navigation.navigate('JournalEntry'));
+  const showAll = () => {
+    setSearch('');
+    setMood(null);
+  };
+
+  const header = hasEntries ? (
+    <View style={styles.header}>
+      {!writable && <ReadOnlyNote />}
+      <SearchField
+        testID="journal-search"
+        label={t('journal.search')}
+        value={search}
+        onChange={setSearch}
+      />
+      {(moods.length > 0 || mood !== null) && (
+        <MoodCard moods={moods} filter={mood} onFilter={setMood} />
+      )}
+    </View>
+  ) : null;
+
+  const noRows = narrowed ? (
+    <Blank icon="search-outline" title={t('journal.noMatchTitle')} body={t('journal.noMatchBody')}>
+      <Action look="outline" label={t('journal.showAll')} onPress={showAll} />
+    </Blank>
+  ) : (
+    <>
+      <Blank icon="book-outline" title={t('journal.emptyTitle')} body={t('journal.emptyBody')}>
+        {writable && <Action label={t('journal.writeFirst')} onPress={write} />}
+      </Blank>
+      {!writable && <PremiumOffer feature="journal" />}
+    </>
+  );
+
+  return (
+    <Screen
+      unscrolled
+      title={t('journal.title')}
+      actions={
+        <RoundAction
+          testID="journal-new"
+          look="primary"
+          icon="add"
+          label={t('journal.newEntry')}
+          onPress={write}
+        />
+      }
+    >
+      <FlatList
+        testID="journal-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        initialNumToRender={6}
+        windowSize={7}
+        onEndReached={readMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
+        ListEmptyComponent={answered && !error ? <View>{noRows}</View> : null}
+        ListFooterComponent={!answered || error ? <Waiting error={error} onRetry={retry} /> : null}
+        contentContainerStyle={[column.style, styles.list]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.xs, paddingBottom: TOAST_ROOM },
+  header: { gap: space.sm },
+});

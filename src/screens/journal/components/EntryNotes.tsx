@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import type { Writer } from '@/application/journal/writer.types';
+import { editRecords } from '@/application/records';
+import { LIMITS } from '@/domain/limits';
+import { lengthOf } from '@/domain/text';
+import { causeText } from '@/i18n/phrases';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { usePage } from '../hooks/usePage';
+import { Note } from './Note';
+import { ReadOnlyNote } from './ReadOnlyNote';
+
+interface Props {
+  writer: Writer;
+  writable: boolean;
+  onSplit(): void;
+}
+
+const limit = LIMITS.journalText;
+
+/** Whatever stands between the page and a plainly saved entry. */
+export function EntryNotes({ writer, writable, onSplit }: Props) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const attempt = useAttempt();
+  const cause = usePage(writer, ({ status, error }) => status === 'failed' && causeText(error));
+  const excess = usePage(writer, ({ words }) => Math.max(0, lengthOf(words.text) - limit));
+  const keeping = usePage(writer, ({ status, safe }) =>
+    status === 'offered' ? '' : t(safe ? 'journal.keptHere' : 'journal.notKept'),
+  );
+  const interruption = usePage(writer, (page) => page.interruption);
+  const isOtherVersion = usePage(writer, (page) => page.otherVersionOf !== null);
+  const keepBoth = () =>
+    attempt(() => editRecords(app, 'journal', [writer.id], () => ({ otherVersionOf: null })));
+
+  return (
+    <>
+      {cause !== false && (
+        <Note
+          danger
+          testID="journal-failed"
+          icon="alert-circle-outline"
+          text={`${t('notices.notSaved', { cause })} ${keeping}`}
+          spoken={t('notices.notSaved', { cause })}
+          action={{ label: t('common.retry'), onPress: () => void writer.flush() }}
+        />
+      )}
+      {excess > 0 && (
+        <Note
+          testID="journal-too-long"
+          icon="documents-outline"
+          text={`${t('journal.tooLong', { count: excess, limit })} ${keeping}`}
+          spoken={t('journal.held.tooLong')}
+          action={writable ? { label: t('journal.continue'), onPress: onSplit } : undefined}
+        />
+      )}
+      {interruption && (
+        <Note
+          testID="journal-elsewhere"
+          icon="sync-outline"
+          text={t(`journal.${interruption}`)}
+          spoken={t(`journal.${interruption}`)}
+        />
+      )}
+      {isOtherVersion && (
+        <Note
+          testID="journal-other-version"
+          icon="copy-outline"
+          text={t('journal.otherVersionBody')}
+          action={writable ? { label: t('journal.keepBoth'), onPress: keepBoth } : undefined}
+        />
+      )}
+      {!writable && <ReadOnlyNote />}
+    </>
+  );
+}

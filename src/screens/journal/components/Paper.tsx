@@ -1,0 +1,122 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, TextInput, View } from 'react-native';
+import type { Writer } from '@/application/journal/writer.types';
+import { Action } from '@/components/common/Action';
+import { Copy } from '@/components/common/Copy';
+import { RoundAction } from '@/components/common/RoundAction';
+import { radius, space, themed, type, useColors } from '@/theme';
+import { usePage } from '../hooks/usePage';
+import { SaveLine } from './SaveLine';
+
+/** The words of an entry that cannot be edited. A disabled field would not scroll on Android. */
+export function ReadOnlyPaper({ writer }: { writer: Writer }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = usePage(writer, ({ words }) => words.text);
+  return (
+    <ScrollView tabIndex={0} style={styles.paper} contentContainerStyle={styles.margins}>
+      <Copy testID="journal-text" selectable tone={text ? 'text' : 'muted'}>
+        {text || t('journal.moodOnly')}
+      </Copy>
+    </ScrollView>
+  );
+}
+
+/**
+ * The page. Its field fills the room above the keyboard and scrolls by itself, so the system keeps
+ * the caret in view. A prompt is only a placeholder until it is used.
+ */
+export function Paper({ writer }: { writer: Writer }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const field = useRef<TextInput>(null);
+  const text = usePage(writer, ({ words }) => words.text);
+  const isNew = usePage(writer, ({ opened }) => opened.text === '' && opened.mood === null);
+  const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
+  const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
+  const [focused, setFocused] = useState(false);
+  const prompting = usePage(
+    writer,
+    ({ words, opened }) => words.text === '' && opened.text === '',
+  );
+  const prompt = prompts[turn % prompts.length];
+
+  function takePrompt() {
+    writer.edit({ text: `${prompt}\n\n` });
+    field.current?.focus();
+  }
+
+  return (
+    <View style={[styles.paper, focused && styles.focused]}>
+      <TextInput
+        ref={field}
+        multiline
+        testID="journal-text"
+        aria-label={t('journal.text')}
+        autoFocus={isNew}
+        maxFontSizeMultiplier={2}
+        placeholder={prompt}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.outline}
+        value={text}
+        onChangeText={(typed) => writer.edit({ text: typed })}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.margins, styles.field]}
+      />
+      {prompting && (
+        <View style={styles.prompts}>
+          <Action
+            look="plain"
+            testID="journal-prompt"
+            label={t('journal.usePrompt')}
+            onPress={takePrompt}
+            style={styles.use}
+          />
+          <RoundAction
+            look="bare"
+            icon="shuffle"
+            label={t('journal.anotherPrompt')}
+            onPress={() => setTurn(turn + 1)}
+          />
+        </View>
+      )}
+      {/* Stays mounted, so that the Undo of a Revert to an empty page is not withdrawn. */}
+      <View style={prompting && styles.hidden}>
+        <SaveLine writer={writer} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  paper: {
+    flex: 1,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.outline },
+  margins: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+  field: {
+    ...type.body,
+    flex: 1,
+    minHeight: 0,
+    color: colors.text,
+    textAlignVertical: 'top',
+    // The paper's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  prompts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xs,
+  },
+  use: { flexShrink: 1 },
+  hidden: { display: 'none' },
+}));

@@ -1,0 +1,101 @@
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SaveStatus, Writer } from '@/application/journal/writer.types';
+import { Action } from '@/components/common/Action';
+import { Copy } from '@/components/common/Copy';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { LIMITS } from '@/domain/limits';
+import { lengthOf } from '@/domain/text';
+import { type ColorName, space, THUMB } from '@/theme';
+import { usePage } from '../hooks/usePage';
+import { useRevert } from '../hooks/useRevert';
+
+const limit = LIMITS.journalText;
+const COUNT_FROM = limit - 500;
+/** Longer than the gap between two keys, so that "Saved" does not blink while the user types. */
+const SETTLE_MS = 350;
+
+const MARKS: Record<SaveStatus, [IconName, ColorName]> = {
+  blank: ['ellipse-outline', 'muted'],
+  offered: ['ellipse-outline', 'muted'],
+  saving: ['ellipsis-horizontal-circle-outline', 'muted'],
+  saved: ['checkmark-circle', 'success'],
+  tooLong: ['phone-portrait-outline', 'muted'],
+  failed: ['alert-circle', 'danger'],
+};
+
+function Status({ writer }: { writer: Writer }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState(writer.page.getState().status);
+  useEffect(() => {
+    let settling: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = writer.page.subscribe((page, before) => {
+      if (page.status === before.status) return;
+      clearTimeout(settling);
+      if (page.status === 'saved') settling = setTimeout(() => setStatus('saved'), SETTLE_MS);
+      else setStatus(page.status);
+    });
+    return () => {
+      clearTimeout(settling);
+      unsubscribe();
+    };
+  }, [writer]);
+  const [icon, tone] = MARKS[status];
+  return (
+    <View style={styles.status}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Copy testID="journal-status" kind="caption" tone={tone} style={styles.words}>
+        {t(`journal.status.${status}`)}
+      </Copy>
+    </View>
+  );
+}
+
+function Counter({ writer }: { writer: Writer }) {
+  const { t } = useTranslation();
+  const length = usePage(writer, ({ words }) => Math.max(COUNT_FROM - 1, lengthOf(words.text)));
+  if (length < COUNT_FROM) return null;
+  return (
+    <Copy
+      testID="journal-counter"
+      kind="captionStrong"
+      tone={length > limit ? 'danger' : 'muted'}
+      accessibilityLabel={t('journal.counterLabel', { length, limit })}
+      style={styles.counter}
+    >
+      {t('journal.counter', { length, limit })}
+    </Copy>
+  );
+}
+
+/** The foot of the page: whether it is saved, how near the limit it is, and Revert. */
+export const SaveLine = memo(function SaveLine({ writer }: { writer: Writer }) {
+  const { t } = useTranslation();
+  const revert = useRevert(writer);
+  const changed = usePage(writer, ({ words, opened }) => words.text !== opened.text);
+  return (
+    <View style={styles.line}>
+      <Status writer={writer} />
+      <Counter writer={writer} />
+      {changed && (
+        <Action look="plain" testID="journal-revert" label={t('journal.revert')} onPress={revert} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: THUMB,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  status: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+  counter: { paddingRight: space.md, fontVariant: ['tabular-nums'] },
+});
