@@ -16,7 +16,7 @@ export const journal = {
 
   mood: 'Mood',
   moodFilter: 'Show entries by mood',
-  moods: { 1: 'Rough', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  moods: { level1: 'Rough', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Great' },
   clearMood: 'Clear mood',
   clearMoodHint: 'Tap again to clear',
   trend_one: 'Last entry',

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { Platform, ScrollView, TextInput, View } from 'react-native';
 import type { Writer } from '@/application/journal/writer.types';
 import { Action } from '@/components/common/Action';
 import { Copy } from '@/components/common/Copy';
@@ -9,17 +9,28 @@ import { radius, space, themed, type, useColors } from '@/theme';
 import { usePage } from '../hooks/usePage';
 import { SaveLine } from './SaveLine';
 
-/** The words of an entry that cannot be edited. A disabled field would not scroll on Android. */
+/** The words of an entry that cannot be edited. */
 export function ReadOnlyPaper({ writer }: { writer: Writer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = usePage(writer, ({ words }) => words.text);
-  return (
-    <ScrollView tabIndex={0} style={styles.paper} contentContainerStyle={styles.margins}>
-      <Copy testID="journal-text" selectable tone={text ? 'text' : 'muted'}>
-        {text || t('journal.moodOnly')}
+  // Android disables a read-only field, which then neither scrolls nor lets its text be copied.
+  return Platform.OS === 'android' ? (
+    <ScrollView style={styles.paper} contentContainerStyle={styles.margins}>
+      <Copy testID="journal-text" selectable>
+        {text}
       </Copy>
     </ScrollView>
+  ) : (
+    <TextInput
+      multiline
+      readOnly
+      testID="journal-text"
+      aria-label={t('journal.text')}
+      maxFontSizeMultiplier={2}
+      value={text}
+      style={[styles.paper, styles.margins, styles.field]}
+    />
   );
 }
 
@@ -37,10 +48,7 @@ export function Paper({ writer }: { writer: Writer }) {
   const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
   const [focused, setFocused] = useState(false);
-  const prompting = usePage(
-    writer,
-    ({ words, opened }) => words.text === '' && opened.text === '',
-  );
+  const prompting = usePage(writer, ({ words, opened }) => words.text === '' && opened.text === '');
   const prompt = prompts[turn % prompts.length];
 
   function takePrompt() {
@@ -59,12 +67,11 @@ export function Paper({ writer }: { writer: Writer }) {
         maxFontSizeMultiplier={2}
         placeholder={prompt}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.outline}
         value={text}
         onChangeText={(typed) => writer.edit({ text: typed })}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.margins, styles.field]}
+        style={[styles.margins, styles.field, styles.ringless]}
       />
       {prompting && (
         <View style={styles.prompts}>
@@ -107,10 +114,9 @@ const useStyles = themed((colors) => ({
     minHeight: 0,
     color: colors.text,
     textAlignVertical: 'top',
-    // The paper's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
+  // The paper's border shows the focus.
+  ringless: { outlineStyle: 'solid', outlineWidth: 0 },
   prompts: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import type { DayHaul } from '@/services/types/queries/journal';
 
 const CATEGORIES_NAMED = 3;
 
-export const moodName = (mood: number) => t(`journal.moods.${mood as Mood}`);
+export const moodName = (mood: number) => t(`journal.moods.level${mood as Mood}`);
 
 /** "Kitchen, Books", or nothing when the day's items have no category. */
 export function categoryNames({ categoryIds }: DayHaul, { categories }: Catalog): string {

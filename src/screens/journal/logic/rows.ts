@@ -1,6 +1,11 @@
 import type { HeldDraft } from '@/application/journal/journal';
 import type { Day } from '@/domain/days';
-import { type Excerpt, excerptOf, type JournalFilter, matchesFilter } from '@/domain/journal/search';
+import {
+  type Excerpt,
+  excerptOf,
+  type JournalFilter,
+  matchesFilter,
+} from '@/domain/journal/search';
 import type { DayHaul } from '@/services/types/queries/journal';
 
 export interface EntryCard {

@@ -1,0 +1,328 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { mergeIncoming } from '@/application/incoming';
+import { openJournal } from '@/application/journal/journal';
+import { deleteRecords } from '@/application/records';
+import { storable } from '@/domain/journal/words';
+import { recordSchemas } from '@/domain/schemas/records';
+import { settle } from '../../support/fakeDevice';
+import { addEntries } from '../../support/journalEntries';
+import { failCommits, nodeSql } from '../../support/nodeSql';
+import { openTestApp } from '../../support/testApp';
+
+const LONG = `${'First part. '.repeat(400)}\n\n${'Second part. '.repeat(100)}`;
+
+/** An open page: on a stored entry with these fields, or else on a new one. */
+async function sitDown(fields = undefined) {
+  const app = await openTestApp();
+  const journal = openJournal(app);
+  const [entry] = fields ? await addEntries(app, [fields]) : [];
+  const writer = entry ? await journal.open(entry.id) : journal.begin();
+  const leave = writer.attach();
+  await settle();
+  return { app, journal, entry, writer, leave, page: writer.page.getState };
+}
+
+const live = (app) =>
+  app.sql.database.prepare('SELECT * FROM journal WHERE deleted = 0 ORDER BY seq').all();
+const texts = (app) => live(app).map(({ text }) => text);
+const stored = async (app, id) =>
+  (await app.store.read(({ records }) => records.get('journal', [id])))[0];
+
+/** The next run of an app that was killed this instant. Its open transaction is lost. */
+async function afterKill(app) {
+  if (app.sql.database.inTransaction) app.sql.database.exec('ROLLBACK');
+  const drafts = app.stash.get('journal-drafts');
+  const next = await openTestApp({ sql: nodeSql(app.sql.database.serialize()) });
+  next.stash.set('journal-drafts', drafts);
+  const journal = openJournal(next);
+  await settle();
+  return { next, journal };
+}
+
+async function changeElsewhere(app, id, changes) {
+  const entry = await stored(app, id);
+  const updatedAt = entry.updatedAt + 1;
+  const theirs = { ...entry, ...changes, updatedAt };
+  if ('text' in changes) theirs.textSeen = { ...entry.textSeen, other: updatedAt };
+  await app.write((tables) => mergeIncoming(tables, 'journal', [theirs], 'sync'));
+  await settle();
+}
+
+describe('saving', () => {
+  test('typing without a pause is stored within half a second, as a valid record', async () => {
+    const { app, writer, page } = await sitDown();
+    for (const text of ['a', 'ab', 'abc', 'abcd', 'abcde']) {
+      writer.edit({ text });
+      await app.clock.advance(100);
+    }
+    expect(texts(app)).toEqual(['abc']);
+    expect(page().status).toBe('saving');
+    await app.clock.advance(400);
+    const entry = recordSchemas.journal.parse(await stored(app, writer.id));
+    expect(entry).toMatchObject({ text: 'abcde', day: '2027-01-06', mood: null });
+    expect(entry.textSeen).toEqual({ [app.board.getState().settings.deviceId]: entry.updatedAt });
+    expect(page().status).toBe('saved');
+    expect(app.stash.get('journal-drafts')).toBeNull();
+  });
+
+  test('the rest of the app hears once, when typing pauses', async () => {
+    const { app, writer } = await sitDown();
+    let changes = 0;
+    app.onChange(() => changes++);
+    for (let key = 1; key <= 50; key++) {
+      writer.edit({ text: 'a'.repeat(key) });
+      await app.clock.advance(100);
+    }
+    expect(changes).toBe(0);
+    await app.clock.advance(3000);
+    expect(changes).toBe(1);
+  });
+
+  test('opening and closing writes nothing', async () => {
+    const { app, entry, leave } = await sitDown({ text: 'As it was' });
+    const statements = [];
+    app.sql.before = (statement) => statements.push(statement);
+    leave();
+    await app.clock.advance(5000);
+    expect(statements).not.toContain('COMMIT');
+    expect(await stored(app, entry.id)).toEqual(entry);
+  });
+
+  test('a change of mood is not a change of text', async () => {
+    const { app, entry, writer } = await sitDown({ text: 'Same' });
+    writer.edit({ mood: 4 });
+    await writer.flush();
+    expect(await stored(app, entry.id)).toMatchObject({ mood: 4, textSeen: entry.textSeen });
+  });
+
+  test('blanks and a date alone make no entry, and a mood alone does', async () => {
+    const { app, writer } = await sitDown();
+    writer.edit({ text: ' \n', day: '2027-01-02' });
+    await writer.flush();
+    expect(await stored(app, writer.id)).toBeUndefined();
+    writer.edit({ mood: 2 });
+    await writer.flush();
+    expect(live(app)).toMatchObject([{ day: '2027-01-02', mood: 2 }]);
+  });
+
+  test('an emptied entry is removed, and typing brings it back', async () => {
+    const { app, entry, writer, page } = await sitDown({ text: 'Gone soon' });
+    writer.edit({ text: '' });
+    await writer.flush();
+    await settle();
+    expect(live(app)).toEqual([]);
+    expect(page()).toMatchObject({ status: 'blank', interruption: null });
+    writer.edit({ text: 'Back' });
+    await writer.flush();
+    expect(live(app)).toMatchObject([{ id: entry.id, text: 'Back' }]);
+  });
+
+  test('offered text is written only when it is accepted', async () => {
+    const { app, journal } = await sitDown();
+    const writer = journal.begin('14 items in ten minutes.');
+    writer.attach();
+    app.lifecycle.emit('left');
+    await app.clock.advance(1000);
+    expect([live(app), app.stash.get('journal-drafts')]).toEqual([[], null]);
+    writer.edit({});
+    await writer.flush();
+    expect(texts(app)).toEqual(['14 items in ten minutes.']);
+  });
+
+  test('any text comes back exactly', async () => {
+    const { app, writer, page } = await sitDown({ text: 'x', mood: 3 });
+    const examples: [string][] = [
+      ['👨‍👩‍👧 שלום\n\n\n<b>"%_\\</b> '],
+      ['{"a":1}'],
+      ['007'],
+      ['\0\ud800'],
+    ];
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit: 'binary' }), async (text) => {
+        writer.edit({ text });
+        await writer.flush();
+        await settle();
+        expect(texts(app)).toEqual([storable(text)]);
+        expect(page().interruption).toBeNull();
+      }),
+      { examples },
+    );
+  });
+
+  test('deleting keeps the latest words for Undo', async () => {
+    const { app, entry, writer, leave } = await sitDown({ text: 'One' });
+    writer.edit({ text: 'One, two' });
+    const undo = await writer.remove();
+    leave();
+    await app.clock.advance(1000);
+    expect(live(app)).toEqual([]);
+    await undo();
+    expect(live(app)).toMatchObject([{ id: entry.id, text: 'One, two' }]);
+  });
+});
+
+describe('when things go wrong', () => {
+  test('words typed just before the app is left survive its being killed', async () => {
+    const { app, writer } = await sitDown({ text: 'One' });
+    writer.edit({ text: 'One, two' });
+    app.lifecycle.emit('left');
+    const { next } = await afterKill(app);
+    expect(texts(next)).toEqual(['One, two']);
+    expect(next.stash.get('journal-drafts')).toBeNull();
+  });
+
+  test('a save that landed unheard is not mistaken for another version', async () => {
+    const { app, writer } = await sitDown({ text: 'One' });
+    let killed;
+    app.sql.before = (statement) => {
+      if (statement !== 'COMMIT' || killed) return;
+      writer.edit({ text: 'Three' });
+      app.lifecycle.emit('left');
+      killed = app.stash.get('journal-drafts');
+      app.sql.before = failCommits;
+    };
+    writer.edit({ text: 'Two' });
+    await writer.flush();
+    await settle();
+    expect(texts(app)).toEqual(['Two']);
+    app.stash.set('journal-drafts', killed);
+    expect(texts((await afterKill(app)).next)).toEqual(['Three']);
+  });
+
+  test('a failed save is shown, listed, and stored on the next run', async () => {
+    const { app, journal, writer, leave, page } = await sitDown();
+    app.sql.before = failCommits;
+    writer.edit({ text: 'Precious' });
+    leave();
+    await settle();
+    expect(page()).toMatchObject({ status: 'failed', safe: true, words: { text: 'Precious' } });
+    expect(journal.held.getState().drafts).toMatchObject([{ text: 'Precious', reason: 'failed' }]);
+    expect(await journal.open(writer.id)).toBe(writer);
+    expect(texts((await afterKill(app)).next)).toEqual(['Precious']);
+  });
+
+  test('with no room anywhere, the page says so and saves once there is', async () => {
+    const { app, journal, writer, page } = await sitDown();
+    const { set } = app.stash;
+    app.sql.before = app.stash.set = () => failCommits('COMMIT');
+    writer.edit({ text: 'Precious' });
+    await writer.flush();
+    expect(page()).toMatchObject({ status: 'failed', safe: false });
+    [app.sql.before, app.stash.set] = [undefined, set];
+    await app.wakeAt('2027-01-06T11:00');
+    expect(page()).toMatchObject({ status: 'saved', safe: true });
+    expect([texts(app), journal.held.getState().drafts]).toEqual([['Precious'], []]);
+  });
+});
+
+describe('text over the limit', () => {
+  test('it outlives a restart whole, and continues in a second entry', async () => {
+    const { app, writer, page } = await sitDown({ text: 'Short', day: '2027-01-03' });
+    writer.edit({ text: LONG, mood: 5 });
+    await app.clock.advance(500);
+    expect(page().status).toBe('tooLong');
+    expect(live(app)).toMatchObject([{ text: 'Short', mood: 5 }]);
+
+    const { next, journal } = await afterKill(app);
+    expect(journal.held.getState().drafts).toMatchObject([{ text: LONG, reason: 'tooLong' }]);
+    const sequelId = await (await journal.open(writer.id)).split();
+    expect(live(next)).toMatchObject([
+      { id: writer.id, day: '2027-01-03', mood: 5, text: `${'First part. '.repeat(400)}\n\n` },
+      { id: sequelId, day: '2027-01-03', mood: null, text: 'Second part. '.repeat(100) },
+    ]);
+    expect([journal.held.getState().drafts, next.stash.get('journal-drafts')]).toEqual([[], null]);
+  });
+
+  test('a split that fails changes nothing', async () => {
+    const { app, writer, page } = await sitDown();
+    writer.edit({ text: LONG });
+    app.sql.before = failCommits;
+    await expect(writer.split()).rejects.toThrow('disk is full');
+    expect([page().words.text, live(app)]).toEqual([LONG, []]);
+  });
+
+  test('deleting it can be undone', async () => {
+    const { app, journal, writer, leave } = await sitDown();
+    writer.edit({ text: LONG });
+    const undo = await writer.remove();
+    leave();
+    await settle();
+    expect([journal.held.getState().drafts, app.stash.get('journal-drafts')]).toEqual([[], null]);
+    await undo();
+    expect(journal.held.getState().drafts).toMatchObject([{ text: LONG }]);
+  });
+});
+
+describe('an entry that changes while it is open', () => {
+  test('an untouched page follows it, and so does Revert', async () => {
+    const { app, entry, page } = await sitDown({ text: 'Old' });
+    await changeElsewhere(app, entry.id, { text: 'Theirs' });
+    expect(page()).toMatchObject({
+      words: { text: 'Theirs' },
+      opened: { text: 'Theirs' },
+      interruption: 'changedElsewhere',
+    });
+    expect(texts(app)).toEqual(['Theirs']);
+  });
+
+  test.each([
+    ['a short edit', 'Mine', 'Mine'],
+    ['an edit that was too long for a while', LONG, 'Mine'],
+  ])('%s keeps their text as the other version', async (_name, first, last) => {
+    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+    writer.edit({ text: first });
+    await changeElsewhere(app, entry.id, { text: 'Theirs' });
+    await writer.flush();
+    writer.edit({ text: last });
+    await writer.flush();
+    expect(live(app)).toMatchObject([
+      { id: entry.id, text: 'Mine', otherVersionOf: null },
+      { text: 'Theirs', otherVersionOf: entry.id },
+    ]);
+    expect(page().interruption).toBe('keptOtherVersion');
+  });
+
+  test('their mood and my text make one entry', async () => {
+    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+    writer.edit({ text: 'Mine' });
+    await changeElsewhere(app, entry.id, { mood: 5 });
+    await writer.flush();
+    expect(live(app)).toMatchObject([{ text: 'Mine', mood: 5 }]);
+    expect(page().words.mood).toBe(5);
+  });
+
+  test('a delete leaves the words on the page, to keep or not', async () => {
+    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+    await deleteRecords(app, 'journal', [entry.id]);
+    await writer.flush();
+    await settle();
+    expect(page()).toMatchObject({ status: 'offered', interruption: 'deletedElsewhere' });
+    expect(live(app)).toEqual([]);
+    writer.edit({});
+    await writer.flush();
+    expect(live(app)).toMatchObject([{ id: entry.id, text: 'Old' }]);
+  });
+});
+
+test('whatever the order of keys, pauses, failures and kills, the last words are the only entry', async () => {
+  const step = fc.oneof(
+    fc.record({ type: fc.constantFrom('a', 'b', 'c', '') }),
+    fc.record({ wait: fc.constantFrom(0, 100, 300, 2500) }),
+    fc.record({ storage: fc.constantFrom('fine', 'slow', 'full') }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 25 }), async (steps) => {
+      const { app, writer } = await sitDown({ text: 'a' });
+      const slow = () => new Promise((resolve) => app.clock.after(40, resolve));
+      let last = 'a';
+      for (const one of steps) {
+        if ('type' in one) writer.edit({ text: (last = one.type) });
+        else if ('wait' in one) await app.clock.advance(one.wait);
+        else app.sql.before = { fine: undefined, slow, full: failCommits }[one.storage];
+      }
+      app.lifecycle.emit('left');
+      expect(texts((await afterKill(app)).next)).toEqual(last ? [last] : []);
+    }),
+  );
+});

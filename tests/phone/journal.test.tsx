@@ -1,0 +1,49 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { addEntries } from '../support/journalEntries';
+import { renderPhone } from '../support/renderPhone';
+import { addItems, setPremium } from '../support/testApp';
+
+const seed = (premium) => async (app) => {
+  await setPremium(app, premium);
+  await addItems(app, [{ quantity: 9, categoryId: 'category-kitchen' }]);
+  await addEntries(app, [
+    { id: 'today', text: 'The cupboard closes.', mood: 5 },
+    { day: '2026-12-30', mood: 2 },
+  ]);
+};
+
+test('an entry opens from the list, and is set aside the moment the app is left', async () => {
+  const { sql, device } = await renderPhone({ path: 'journal', seed: seed(true) });
+  await screen.findByText('9 items · Kitchen');
+  expect(screen.getByLabelText('Your latest moods, oldest first: Low, Great')).toBeTruthy();
+  fireEvent.press(screen.getByText('The cupboard closes.'));
+  fireEvent.changeText(await screen.findByTestId('journal-text'), 'It closes at last.');
+  act(() => device.lifecycle.emit('left'));
+  expect(device.stash.get('journal-drafts')).toContain('It closes at last.');
+  await screen.findByText('Saved');
+  expect(await sql.query("SELECT text FROM journal WHERE id = 'today'")).toEqual([
+    { text: 'It closes at last.' },
+  ]);
+});
+
+test('the keyboard folds the details into one line, and Done puts it away', async () => {
+  await renderPhone({ path: 'journal/entry?id=today', seed: seed(true) });
+  await screen.findByRole('radio', { name: 'Great', checked: true });
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  await act(async () => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByLabelText('Mood: Great')).toBeTruthy();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent.press(screen.getByTestId('journal-done'));
+  expect(dismiss).toHaveBeenCalled();
+  expect(await screen.findByText('9 items')).toBeTruthy();
+});
+
+test('without premium an entry can be read and not changed', async () => {
+  await renderPhone({ path: 'journal/entry?id=today', seed: seed(false) });
+  const text = await screen.findByDisplayValue('The cupboard closes.');
+  expect(text.props.readOnly).toBe(true);
+  expect(screen.queryByTestId('journal-delete')).toBeNull();
+});

@@ -1,0 +1,13 @@
+import { newEntry } from '@/domain/journal/draft';
+
+/** Stores entries with these fields. Each is today's, with no mood, unless it says otherwise. */
+export async function addEntries(app, fieldsList) {
+  const { settings, today } = app.board.getState();
+  const author = { deviceId: settings.deviceId, now: app.clock.now(), newId: app.newId };
+  const entries = fieldsList.map((fields) => ({
+    ...newEntry(app.newId(), { day: today, mood: null, text: '' }, author),
+    ...fields,
+  }));
+  await app.write(({ records }) => records.put('journal', entries));
+  return entries;
+}
