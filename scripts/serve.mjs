@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from './lib/project.mjs';
 import { serve } from './lib/serve.mjs';
@@ -16,8 +17,15 @@ if (!/^\d+$/.test(port) || Number(port) > 65535) {
   fail(`PORT must be a number up to 65535, not "${port}".`);
 }
 
+const built = join(root, 'dist');
+if (!existsSync(join(built, 'index.html'))) {
+  fail(
+    'The app has not been built. Install it again with install scripts allowed, or use npm start.',
+  );
+}
+
 try {
-  const { url } = await serve(join(root, 'dist'), Number(port));
+  const { url } = await serve(built, Number(port));
   console.log(`Decluttering Tracker is at ${url}`);
 } catch (error) {
   if (error.code !== 'EADDRINUSE') throw error;
