@@ -41,7 +41,7 @@ export function Screen({ title, actions, footer, unscrolled, scrollRef, children
     paddingBottom: pushed ? insets.bottom : 0,
   };
   return (
-    <View role={inView ? 'main' : undefined} style={[styles.page, safe]}>
+    <View role="main" style={[styles.page, safe]}>
       <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
         <PageHeader
           title={title}
