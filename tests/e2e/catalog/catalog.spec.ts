@@ -27,6 +27,15 @@ test('a sixth tag leads a free user to Upgrade, and none is made', async ({ app,
   expect(await app.rows('SELECT id FROM tags')).toHaveLength(5);
 });
 
+test('buying premium at the limit goes on to the sixth tag', async ({ app, page }) => {
+  await app.open(PATH, { seed: fiveTags });
+  await page.getByTestId('new-tag').click();
+  await page.getByTestId('upgrade-buy').click();
+  await page.getByTestId('label-name').fill('f');
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('tag-row')).toHaveCount(6);
+});
+
 test('the items of a deleted category read as Uncategorised', async ({ app, page }) => {
   await app.open(PATH, {
     async seed(seeded) {
@@ -70,7 +79,6 @@ test('a refused name or a failed save is explained, and the typing is kept', asy
   const dialog = page.getByRole('dialog');
   const name = page.getByTestId('label-name');
   await choice(page, 'Iris').click();
-  await app.setStorageFull(true);
   for (const [typed, message] of [
     [' KITCHEN', 'That name is already in use.'],
     ['uncategorised', 'is kept for items with no category'],
@@ -78,6 +86,7 @@ test('a refused name or a failed save is explained, and the typing is kept', asy
     ['x'.repeat(41), 'The limit is 40.'],
     ['Library', 'storage is full'],
   ]) {
+    await app.setStorageFull(typed === 'Library');
     await name.fill(typed);
     await page.getByTestId('dialog-confirm').click();
     await expect(dialog).toContainText(message);
