@@ -1,7 +1,7 @@
 export const journal = {
   title: 'Journal',
   newEntry: 'New entry',
-  search: 'Search entries',
+  search: 'Search',
   emptyTitle: 'A place for the rest of it',
   emptyBody: 'Some things are harder to let go than others. Write a line about today.',
   writeFirst: 'Write your first entry',
@@ -15,7 +15,7 @@ export const journal = {
   held: { tooLong: 'Too long for one entry', failed: 'Not saved yet' },
 
   mood: 'Mood',
-  moodFilter: 'Show entries by mood',
+  moodFilter: 'Filter by mood',
   moods: { level1: 'Rough', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Great' },
   clearMood: 'Clear mood',
   clearMoodHint: 'Tap again to clear',
@@ -33,7 +33,7 @@ export const journal = {
     offered: 'Not kept yet',
     saving: 'Saving…',
     saved: 'Saved',
-    tooLong: 'Draft on this device',
+    tooLong: 'Draft',
     failed: 'Not saved',
   },
   counter: '{{length, number}} / {{limit, number}}',

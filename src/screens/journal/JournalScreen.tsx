@@ -51,7 +51,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
         onChange={setSearch}
       />
       {(moods.length > 0 || mood !== null) && (
-        <MoodCard moods={moods} filter={mood} onFilter={setMood} />
+        <MoodCard moods={search ? [] : moods} filter={mood} onFilter={setMood} />
       )}
     </View>
   ) : null;

@@ -97,6 +97,7 @@ test('the date, the mood and the day’s items', async ({ app, page }) => {
   await page.getByTestId('journal-day-field').fill('2027-01-04');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('journal-items')).toContainText('3 items left the house');
+  await expect(page.getByTestId('journal-status')).toHaveText('Saved');
   await page.getByTestId('journal-items').click();
   await expect(page.getByRole('main')).toContainText('Teapot');
   await expect(page).toHaveURL('/items/group?day=2027-01-04');
@@ -137,6 +138,7 @@ test('a failed save is shown, and the words stay until it works', async ({ app, 
   await expect(page.getByTestId('journal-text')).toHaveValue('Precious');
   await back(page);
   await expect(page.getByTestId('journal-row')).toContainText('Not saved yet');
+  await page.getByTestId('toast-retry').waitFor();
   await app.setStorageFull(false);
   await page.getByTestId('toast-retry').click();
   await expect(page.getByTestId('journal-row')).not.toContainText('Not saved yet');

@@ -283,6 +283,19 @@ describe('an entry that changes while it is open', () => {
     expect(page().interruption).toBe('keptOtherVersion');
   });
 
+  test('saved words that a later edit never saw are kept too', async () => {
+    const { app, entry, writer } = await sitDown({ text: 'Old' });
+    writer.edit({ text: 'Mine' });
+    await writer.flush();
+    const updatedAt = app.clock.now() + 60_000;
+    const textSeen = { ...entry.textSeen, other: updatedAt };
+    const theirs = { ...entry, text: 'Theirs', updatedAt, textSeen };
+    await app.write((tables) => mergeIncoming(tables, 'journal', [theirs], 'sync'));
+    await settle();
+    await writer.flush();
+    expect(texts(app).sort()).toEqual(['Mine', 'Theirs']);
+  });
+
   test('their mood and my text make one entry', async () => {
     const { app, entry, writer, page } = await sitDown({ text: 'Old' });
     writer.edit({ text: 'Mine' });

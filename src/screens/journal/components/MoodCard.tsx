@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { useColumn } from '@/components/layout/useColumn';
-import { space } from '@/theme';
+import { space, themed } from '@/theme';
 import { MoodPicker } from './MoodPicker';
 import { MoodTrend } from './MoodTrend';
 
@@ -13,19 +13,24 @@ interface Props {
   onFilter(mood: number | null): void;
 }
 
-/** The trend, over the faces that filter the list. */
+/** The trend, once there is one, over the faces that filter the list. */
 export function MoodCard({ moods, filter, onFilter }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const width = useColumn().innerWidth - 2 * (space.lg + 1);
-  const hasTrend = moods.length > 1;
   return (
     <Card style={styles.card}>
-      <Heading
-        inCard
-        title={t('journal.mood')}
-        aside={hasTrend ? t('journal.trend', { count: moods.length }) : undefined}
-      />
-      {hasTrend && <MoodTrend moods={moods} width={width} />}
+      {moods.length > 1 && (
+        <View style={styles.trend}>
+          <Heading
+            inCard
+            title={t('journal.mood')}
+            aside={t('journal.trend', { count: moods.length })}
+          />
+          <MoodTrend moods={moods} width={width} />
+        </View>
+      )}
+      <Heading inCard title={t('journal.moodFilter')} />
       <MoodPicker
         testID="journal-filter"
         label={t('journal.moodFilter')}
@@ -36,4 +41,13 @@ export function MoodCard({ moods, filter, onFilter }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.md, paddingBottom: space.sm } });
+const useStyles = themed((colors) => ({
+  card: { gap: space.xs, paddingTop: space.md, paddingBottom: space.sm },
+  trend: {
+    gap: space.xs,
+    marginBottom: 6,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.page,
+  },
+}));

@@ -7,6 +7,9 @@ import { radius, space, themed, THUMB, useTextScale } from '@/theme';
 import { moodName } from '../logic/phrases';
 import { MoodFace } from './MoodFace';
 
+/** Room for the longest mood word at the usual text size. */
+const WORD_WIDTH = 42;
+
 interface Props {
   label: string;
   value: number | null;
@@ -19,7 +22,7 @@ interface Props {
 export function MoodPicker({ label, value, onChange, testID }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const flexBasis = THUMB * Math.max(1, Math.min(2, useTextScale()));
+  const flexBasis = Math.max(THUMB, WORD_WIDTH * Math.min(2, useTextScale()));
   return (
     <View role="radiogroup" aria-label={label} style={styles.faces}>
       {MOODS.map((mood) => {

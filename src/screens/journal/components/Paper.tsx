@@ -5,6 +5,7 @@ import type { Writer } from '@/application/journal/writer.types';
 import { Action } from '@/components/common/Action';
 import { Copy } from '@/components/common/Copy';
 import { RoundAction } from '@/components/common/RoundAction';
+import { isBlank } from '@/domain/journal/words';
 import { radius, space, themed, type, useColors } from '@/theme';
 import { usePage } from '../hooks/usePage';
 import { SaveLine } from './SaveLine';
@@ -44,7 +45,8 @@ export function Paper({ writer }: { writer: Writer }) {
   const colors = useColors();
   const field = useRef<TextInput>(null);
   const text = usePage(writer, ({ words }) => words.text);
-  const isNew = usePage(writer, ({ opened }) => opened.text === '' && opened.mood === null);
+  const isNew = usePage(writer, ({ opened }) => isBlank(opened));
+  const hasMood = usePage(writer, ({ words }) => words.mood !== null);
   const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
   const [focused, setFocused] = useState(false);
@@ -74,7 +76,7 @@ export function Paper({ writer }: { writer: Writer }) {
         style={[styles.margins, styles.field, styles.ringless]}
       />
       {prompting && (
-        <View style={styles.prompts}>
+        <View style={[styles.foot, styles.prompts]}>
           <Action
             look="plain"
             testID="journal-prompt"
@@ -91,7 +93,7 @@ export function Paper({ writer }: { writer: Writer }) {
         </View>
       )}
       {/* Stays mounted, so that the Undo of a Revert to an empty page is not withdrawn. */}
-      <View style={prompting && styles.hidden}>
+      <View style={[styles.foot, prompting && !hasMood && styles.hidden]}>
         <SaveLine writer={writer} />
       </View>
     </View>
@@ -117,6 +119,7 @@ const useStyles = themed((colors) => ({
   },
   // The paper's border shows the focus.
   ringless: { outlineStyle: 'solid', outlineWidth: 0 },
+  foot: { borderTopWidth: 1, borderColor: colors.page },
   prompts: {
     flexDirection: 'row',
     alignItems: 'center',

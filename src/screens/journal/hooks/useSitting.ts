@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import type { Notices } from '@/application/notices';
 import type { Writer } from '@/application/journal/writer.types';
+import type { Notices } from '@/application/notices';
 import { isBlank } from '@/domain/journal/words';
 import type { ScreenProps } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
@@ -40,7 +40,7 @@ export function useSitting(writer: Writer) {
   const navigation = useNavigation<ScreenProps<'JournalEntry'>['navigation']>();
   const attempt = useAttempt();
   const inView = useInView();
-  const exists = usePage(writer, ({ status }) => status !== 'blank' && status !== 'offered');
+  const exists = usePage(writer, ({ status, words }) => status !== 'offered' && !isBlank(words));
   useUnloadWarning(usePage(writer, ({ safe }) => !safe));
 
   useEffect(() => {
