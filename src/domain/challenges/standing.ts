@@ -46,9 +46,12 @@ export function leadingStanding(runs: readonly RunFacts[], moment: Moment): Stan
 export const isRepairable = ({ type, state, run }: Standing) =>
   state === 'failed' && (type === 'categoryAttack' || (type === 'minimalist30' && !run.unofficial));
 
-/** A game with a missed day, whose player has yet to say whether to go on. */
+/** A game with a missed day and days to come, whose player has yet to say whether to go on. */
 export const awaitsChoice = (standing: Standing) =>
-  standing.type === 'minimalist30' && isRepairable(standing) && !standing.run.failureSeen;
+  standing.type === 'minimalist30' &&
+  isRepairable(standing) &&
+  !standing.run.failureSeen &&
+  !standing.over;
 
 /** Shown among the running challenges rather than the past ones. */
 export const isInPlay = (standing: Standing) => standing.live || awaitsChoice(standing);

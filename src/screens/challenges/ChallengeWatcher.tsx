@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { watchEndings } from '@/application/challenges/endings';
 import { slotHolder } from '@/application/challenges/openRuns';
 import { announce } from '@/components/announce';
-import { awaitsChoice } from '@/domain/challenges/standing';
+import { awaitsChoice, type Standing } from '@/domain/challenges/standing';
 import type { Routes, TabRoutes } from '../routes';
 import { useApp, useExtras } from '../shared/hooks/useApp';
 
@@ -25,6 +25,10 @@ const RESTING_PLACES: readonly string[] = [
   'Attack',
   'Season',
 ] satisfies (keyof Routes | keyof TabRoutes)[];
+
+/** A miss is mentioned only on the day after it. From then on the game waits quietly in its tab. */
+const isFreshMiss = (standing: Standing) =>
+  standing.type === 'minimalist30' && standing.marks.indexOf('missed') + 2 === standing.day;
 
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
 export function ChallengeWatcher() {
@@ -50,7 +54,7 @@ export function ChallengeWatcher() {
         // Its Undo would lie under a thumb that is still tapping.
         if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
         navigation.dispatch(StackActions.push('RunSummary', { id }));
-      } else if (route.name !== 'Game' && route.name !== 'Challenges') {
+      } else if (isFreshMiss(standing) && route.name !== 'Game' && route.name !== 'Challenges') {
         app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
       }
       return true;

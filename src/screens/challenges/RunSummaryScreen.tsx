@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dismissSummary } from '@/application/challenges/commands';
 import { Action } from '@/components/common/Action';
@@ -28,7 +28,7 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
   const id = String(route.params?.id);
   const standing = useStandings().find(({ run }) => run.id === id);
   const stored = useRead(['runs', 'one', id], ({ records }) => records.get('run', [id]));
-  const [fresh] = useState(() => !!standing && isSummaryDue(standing));
+  const fresh = !!standing && isSummaryDue(standing);
 
   const reopened = !!standing?.live;
   const unclosed = !!standing && !reopened;

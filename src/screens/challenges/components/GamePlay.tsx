@@ -5,7 +5,7 @@ import { Action } from '@/components/common/Action';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Meter } from '@/components/common/Meter';
-import { daysMarked, GAME_DAYS, GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
+import { GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
 import { awaitsChoice } from '@/domain/challenges/standing';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useBoard';
@@ -21,18 +21,7 @@ import { StartShield } from './TapShield';
 function GameHero({ standing }: { standing: GameStanding }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { run, day, todayCount, marks, fraction } = standing;
-  if (standing.over) {
-    const met = daysMarked(marks, 'met').length;
-    return (
-      <PlayHero
-        fraction={met / GAME_DAYS}
-        above={t('challenges.game.over')}
-        headline={t('common.xOfY', { x: met, y: GAME_DAYS })}
-        below={t('challenges.summary.daysMet')}
-      />
-    );
-  }
+  const { run, day, todayCount, fraction } = standing;
   const more = day - todayCount;
   return (
     <PlayHero

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Action } from '@/components/common/Action';
-import { Chip } from '@/components/common/Chip';
+import { Copy } from '@/components/common/Copy';
+import { Tappable } from '@/components/common/Tappable';
 import type { Run } from '@/domain/records';
+import { space, THUMB } from '@/theme';
 import { useGiveUp } from '../hooks/useRunActions';
 
 interface Props {
@@ -22,5 +25,16 @@ export const RunExit = memo(function RunExit({ run, live, onHero }: Props) {
     label: t(live ? 'challenges.giveUp.action' : 'challenges.seeSummary'),
     onPress: () => (live ? giveUp(run) : navigation.navigate('RunSummary', { id: run.id })),
   };
-  return onHero ? <Chip onHero {...button} /> : <Action look="plain" {...button} />;
+  if (!onHero) return <Action look="plain" {...button} />;
+  return (
+    <Tappable style={styles.onHero} {...button}>
+      <Copy kind="label" tone="onHeroMuted">
+        {button.label}
+      </Copy>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  onHero: { minHeight: THUMB, justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useColumn } from '@/components/layout/useColumn';
 import { themed } from '@/theme';
 import { SQUARE } from '../logic/squares';
 
@@ -30,7 +31,8 @@ const Row = memo(function Row({ squares, color, columns }: Props & { columns: nu
 /** One square for each item or task. It is decoration: put the figures beside it in words. */
 export function Squares({ squares, color }: Props) {
   const styles = useStyles();
-  const columns = squares.length > 60 ? 20 : 10;
+  const wide = useColumn().innerWidth > 420;
+  const columns = wide || squares.length > 60 ? 20 : 10;
   return (
     <View aria-hidden style={styles.board}>
       {Array.from({ length: Math.ceil(squares.length / columns) }, (_, row) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/common/LinkRow';
 import { GAME_DAY_NUMBERS, GAME_DAYS } from '@/domain/challenges/game';
 import { itemsPerMinute } from '@/domain/challenges/sprint';
-import { isRepairable, type Standing } from '@/domain/challenges/standing';
+import { awaitsChoice, isRepairable, type Standing } from '@/domain/challenges/standing';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
@@ -97,7 +97,7 @@ function GameSummary({ run, standing }: Props) {
         ]}
       />
       <Write run={run} />
-      {open && isRepairable(open) && run.failureSeen && <MissedDay standing={open} />}
+      {open && isRepairable(open) && !awaitsChoice(open) && <MissedDay standing={open} />}
       {open ? (
         <GameDays standing={open} />
       ) : (

@@ -36,7 +36,8 @@ export function slippedText({ marks }: GameStanding) {
 
 export function gameDayText({ day, state, run }: GameStanding) {
   const text = t('challenges.day', { day });
-  return state === 'failed' && run.unofficial ? pair(text, t('challenges.game.unofficial')) : text;
+  if (state !== 'failed') return text;
+  return pair(text, t(`challenges.game.${run.unofficial ? 'unofficial' : 'ended'}`));
 }
 
 /** One line on a run in play. A sprint's countdown is added by its row. */

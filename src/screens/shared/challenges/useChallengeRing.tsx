@@ -40,7 +40,7 @@ function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
     case 'seasonal':
       return {
         title: t('challenges.ring.season', { day: Math.min(standing.day, standing.length) }),
-        detail: t('challenges.season.doneOf', { x: count, y: standing.taskCount }),
+        detail: outOf(count, standing.taskCount),
       };
   }
 }

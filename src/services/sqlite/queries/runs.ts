@@ -37,12 +37,13 @@ export function runQueries(sql: Sql): RunQueries {
         [id, id],
       ),
 
-    sprintShares: ({ id, startedAt, endsAt }) =>
+    sprintShares: ({ id, startedAt, endsAt, closedAt }) =>
       sql.query(
         `SELECT id, ${linkedTo('runs.id')} AS count FROM runs
          WHERE deleted = 0 AND startedAt >= ? AND startedAt < ? AND type = 'sprint'
-         AND (id = ? OR result IS NULL) AND count > 0 ORDER BY startedAt, id`,
-        [startedAt, endsAt, id],
+         AND (id = ? OR (result IS NULL AND (closedAt IS NULL) = (? IS NULL)))
+         AND count > 0 ORDER BY startedAt, id`,
+        [startedAt, endsAt, id, closedAt],
       ),
 
     async attackCount({ startedAt, startDay, endDay }, categoryIds) {

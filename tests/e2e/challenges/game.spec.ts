@@ -1,0 +1,66 @@
+import { addDays } from '@/domain/days';
+import { playGame, upTo } from '../../support/challenges';
+import { expect, test } from '../fixtures';
+
+const expectDay = (page, day, mark) =>
+  expect(page.getByTestId(`game-day-${day}`)).toHaveAccessibleName(
+    new RegExp(`^Day ${day}, ${mark}`),
+  );
+
+test('day 3 is met, day 4 is missed, and a late entry repairs it', async ({ app, page }) => {
+  await app.open('/challenges/game', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 2]) });
+  await expectDay(page, 3, 'today');
+  await app.tap(3);
+  await expectDay(page, 3, 'met');
+
+  await app.setTime('2027-01-07T23:59:57');
+  await expectDay(page, 4, 'missed');
+  await expect(page.getByTestId('game-missed')).toContainText('Day 4 slipped by');
+
+  await page.getByTestId('game-day-4').click();
+  await page.getByTestId('game-add-items').click();
+  await page.getByTestId('pile-quantity').fill('4');
+  await page.getByTestId('pile-save').click();
+  await expectDay(page, 4, 'met');
+  await expect(page.getByTestId('game-missed')).toHaveCount(0);
+  await expect(page.getByTestId('run-headline')).toHaveText('5 more');
+});
+
+test('a whole game is 465 items', async ({ app, page }) => {
+  await app.open('/challenges/game');
+  await page.getByTestId('challenge-start').click();
+  for (const day of upTo(30)) {
+    await app.setTime(`${addDays('2027-01-05', day)}T12:00`);
+    await page.getByTestId('log-one').evaluate((button: HTMLElement, taps) => {
+      for (let tap = 0; tap < taps; tap++) button.click();
+    }, day);
+    if (day < 30) await expectDay(page, day, 'met');
+  }
+  await expect(page.getByTestId('summary-count')).toHaveText('465');
+  await expect(page.getByText('Thirty days, every one met')).toBeVisible();
+  await page.getByTestId('summary-done').click();
+  await page.getByTestId('challenge-start').waitFor();
+  expect(
+    await app.rows('SELECT state, result, (SELECT count(*) FROM items) AS items FROM runs'),
+  ).toEqual([{ state: 'completed', result: 465, items: 465 }]);
+});
+
+test('after a miss, one tap goes on unofficially to the end', async ({ app, page }) => {
+  await app.open('/challenges/game', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 1]) });
+  await page.getByTestId('game-continue').click();
+  await expect(page.getByText('Day 3 · Unofficial')).toBeVisible();
+  await app.setTime('2027-02-03T08:00');
+  await expect(page.getByTestId('summary-verdict')).toContainText('Finished unofficially');
+  await expect(page.getByTestId('summary-count')).toHaveText('2');
+});
+
+test('starting again asks before it abandons the running game', async ({ app, page }) => {
+  await app.open('/challenges/game', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 2]) });
+  await page.getByTestId('game-again').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expectDay(page, 1, 'today');
+  expect(await app.rows('SELECT state, result FROM runs ORDER BY startedAt')).toEqual([
+    { state: 'abandoned', result: 3 },
+    { state: 'active', result: null },
+  ]);
+});

@@ -1,0 +1,110 @@
+import { dismissSummary, startSprint } from '@/application/challenges/commands';
+import { logItem } from '@/application/logging';
+import { at } from '../../support/challenges';
+import { setPremium } from '../../support/testApp';
+import { expect, test } from '../fixtures';
+
+const sprintOf = async (app, quantity) => {
+  const run = await startSprint(app);
+  await logItem(app, { quantity });
+  return run;
+};
+
+test('four items, then eleven minutes away: the summary shows 4, once', async ({ app, page }) => {
+  await app.open('/challenges/sprint');
+  await page.getByTestId('challenge-start').dblclick();
+  await expect(page.getByTestId('sprint-time')).toHaveText(/^(10:00|9:\d\d)$/);
+  await app.tap(5);
+  await page.getByTestId('sprint-undo').click();
+  await expect(page.getByTestId('sprint-count')).toHaveText('4');
+
+  await app.setTime('2027-01-06T10:12');
+  await expect(page.getByTestId('summary-count')).toHaveText('4');
+  await expect(page.getByText('0.4')).toBeVisible();
+  await expect(page.getByTestId('summary-sort')).toContainText('Sort these 4 items');
+  await page.reload();
+  await expect(page.getByTestId('summary-count')).toHaveText('4');
+
+  await page.getByTestId('summary-done').click();
+  await page.getByTestId('tab-challenges').click();
+  await expect(page.getByTestId('start-sprint')).toContainText('Your best is 4 items');
+  await expect(page.getByTestId('past-run')).toContainText('4 items · Completed');
+  expect(await app.rows('SELECT state, result, endsAt - startedAt AS ms FROM runs')).toEqual([
+    { state: 'completed', result: 4, ms: 600_000 },
+  ]);
+});
+
+test('a sprint that ended while the app was closed is summed up on opening', async ({
+  app,
+  page,
+}) => {
+  await app.open('/challenges/sprint', {
+    async seed(seeded) {
+      await setPremium(seeded);
+      const first = await at(seeded, '2027-01-04T10:00', () => sprintOf(seeded, 7));
+      await dismissSummary(seeded, first.id);
+      await at(seeded, '2027-01-05T10:00', () => sprintOf(seeded, 9));
+    },
+  });
+  await expect(page.getByTestId('summary-count')).toHaveText('9');
+  await expect(page.getByText('A new personal best')).toBeVisible();
+  await page.getByTestId('challenge-write').click();
+  await expect(page.getByTestId('journal-text')).toHaveValue(
+    /^10-Minute Sprint: 9 items\. Completed\./,
+  );
+});
+
+test('the summary waits for a form to be left, and Back dismisses it', async ({ app, page }) => {
+  await app.open('/', { seed: (seeded) => sprintOf(seeded, 2) });
+  await expect(page.getByText('Sprint · 2 items')).toBeVisible();
+  await app.tap();
+  await page.getByTestId('toast-details').click();
+  await page.getByTestId('item-name').waitFor();
+  await app.setTime('2027-01-06T10:11');
+  await page.waitForTimeout(2500);
+  await expect(page.getByTestId('summary-count')).toHaveCount(0);
+
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('summary-count')).toHaveText('3');
+  await page.goBack();
+  await page.getByTestId('tab-challenges').click();
+  await expect(page.getByTestId('start-sprint')).toContainText('Your best is 3 items');
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the toast leaves the +1 alone, and late taps leave the summary', async ({ app, page }) => {
+    await app.open('/challenges/sprint', { seed: startSprint });
+    const button = page.getByTestId('log-one');
+    await expect.poll(async () => (await button.boundingBox()).width).toBeGreaterThan(170);
+    const box = await button.boundingBox();
+    await app.tap();
+    const toast = await page.getByTestId('toast').boundingBox();
+    expect(await button.boundingBox()).toEqual(box);
+    expect(toast.y).toBeGreaterThan(box.y + box.height);
+
+    await app.setTime('2027-01-06T09:00');
+    await expect(page.getByTestId('sprint-time')).toHaveText('10:00');
+
+    await app.setTime('2027-01-06T10:10:01');
+    await page.getByTestId('summary-count').waitFor();
+    for (let tap = 0; tap < 12; tap++) {
+      await page.mouse.click(box.x + box.width / 2, box.y + box.height - 10);
+    }
+    await expect(page.getByTestId('summary-count')).toHaveText('1');
+  });
+});
+
+test('giving up asks first and keeps the items', async ({ app, page }) => {
+  await app.open('/challenges/sprint', { seed: (seeded) => sprintOf(seeded, 2) });
+  await page.getByTestId('challenge-give-up').click();
+  await page.getByTestId('dialog-cancel').click();
+  await expect(page.getByTestId('sprint-count')).toHaveText('2');
+  await page.getByTestId('challenge-give-up').click();
+  await page.getByTestId('dialog-confirm').click();
+  await page.getByTestId('challenge-start').waitFor();
+  expect(
+    await app.rows('SELECT state, (SELECT sum(total) FROM day_totals) AS total FROM runs'),
+  ).toEqual([{ state: 'abandoned', total: 2 }]);
+});

@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { joinEvent, startGame, startSprint, tickTask } from '@/application/challenges/commands';
+import { logOne } from '@/application/logging';
+import { editRecords } from '@/application/records';
+import { attackKitchen, KITCHEN, standing, upTo } from '../../support/challenges';
+import { openTestApp } from '../../support/testApp';
+
+const MINUTE = 60_000;
+const ZONES = ['Europe/London', 'America/New_York', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+/** Shortly before the new year, a leap day, and clock changes in each direction. */
+const STARTS = ['2027-12-29T23:55', '2028-02-27T12:00', '2027-03-12T23:00', '2027-10-29T09:00'];
+
+// The recount keeps its own calendar, and shares no code with the engine.
+const localDay = (moment) => new Date(moment).toLocaleDateString('sv');
+function plusDays(day, count) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, date + count)).toISOString().slice(0, 10);
+}
+const sum = (items) => items.reduce((total, { quantity }) => total + quantity, 0);
+
+function recount(items, { startedAt, startDay, deadline, target }, now) {
+  const today = localDay(now);
+  const live = items.filter(({ deleted }) => !deleted);
+  const days = upTo(30).map((n) => {
+    const date = plusDays(startDay, n - 1);
+    const count = sum(live.filter(({ day }) => day === date));
+    return { counted: Math.min(n, count), met: count >= n, past: date < today };
+  });
+  const attacked = sum(
+    live.filter(
+      (item) =>
+        item.categoryId === KITCHEN &&
+        item.day <= deadline &&
+        (item.removedAt >= startedAt || (item.createdAt >= startedAt && item.day >= startDay)),
+    ),
+  );
+  return {
+    sprint: {
+      count: sum(live.filter(({ duringSprint }) => duringSprint)),
+      state: now - startedAt >= 10 * MINUTE ? 'completed' : 'active',
+    },
+    minimalist30: {
+      count: days.reduce((total, { counted }) => total + counted, 0),
+      day: Math.min(30, days.filter(({ past }) => past).length + 1),
+      state: days.some(({ met, past }) => past && !met)
+        ? 'failed'
+        : days.every(({ met }) => met)
+          ? 'completed'
+          : 'active',
+    },
+    categoryAttack: {
+      count: attacked,
+      state: attacked >= target ? 'completed' : today > deadline ? 'failed' : 'active',
+    },
+  };
+}
+
+const clockStep = fc.oneof(
+  { weight: 3, arbitrary: fc.record({ minutes: fc.oneof(fc.nat(6), fc.nat(1600)) }) },
+  fc.record({ minutes: fc.integer({ min: -2000, max: 12_000 }) }),
+  fc.record({ zone: fc.constantFrom(...ZONES) }),
+);
+const categoryId = fc.constantFrom(KITCHEN, 'category-books', null);
+const quantity = fc.integer({ min: 1, max: 12 });
+const itemStep = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.record({ quantity, categoryId, daysAgo: fc.constantFrom(0, 0, 1, 3) }),
+  },
+  fc.record({
+    which: fc.nat(),
+    edit: fc.record({ quantity, categoryId, deleted: fc.boolean() }, { requiredKeys: [] }),
+  }),
+);
+
+function moveClock(app, step) {
+  if (step.zone) process.env.TZ = step.zone;
+  else app.clock.set(app.clock.now() + step.minutes * MINUTE);
+}
+
+test('sprint, game and attack agree with a recount, before and after each tap is stored', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...ZONES),
+      fc.constantFrom(...STARTS),
+      fc.record({ target: fc.integer({ min: 5, max: 40 }), days: fc.nat(6) }),
+      fc.array(fc.oneof(clockStep, itemStep), { minLength: 10, maxLength: 40 }),
+      async (zone, start, { target, days }, steps) => {
+        process.env.TZ = zone;
+        const app = await openTestApp({ now: start });
+        const startedAt = app.clock.now();
+        const startDay = localDay(startedAt);
+        const plan = { startedAt, startDay, target, deadline: plusDays(startDay, days) };
+        await startSprint(app);
+        await startGame(app);
+        await attackKitchen(app, target, plan.deadline);
+        const items = [];
+        const compare = () => {
+          for (const [type, right] of Object.entries(recount(items, plan, app.clock.now()))) {
+            expect(standing(app, type)).toMatchObject(right);
+          }
+        };
+
+        for (const step of steps) {
+          const now = app.clock.now();
+          if ('daysAgo' in step) {
+            const { daysAgo, ...details } = step;
+            const item = logOne(app, { ...details, day: plusDays(localDay(now), -daysAgo) });
+            const inTime = now >= startedAt && now < startedAt + 10 * MINUTE;
+            items.push({ ...item, duringSprint: inTime && daysAgo === 0 });
+            compare();
+          } else if ('edit' in step) {
+            const item = items[step.which % items.length];
+            if (item) await editRecords(app, 'item', [item.id], () => step.edit);
+            if (item) Object.assign(item, step.edit);
+          } else moveClock(app, step);
+          await app.settled();
+          compare();
+        }
+      },
+    ),
+  ));
+
+test('an event agrees with a recount of the ticks made while their days were open', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 31 }),
+      fc.array(
+        fc.oneof(
+          clockStep,
+          fc.record({ ago: fc.integer({ min: -1, max: 3 }), done: fc.boolean() }),
+        ),
+        {
+          minLength: 10,
+          maxLength: 50,
+        },
+      ),
+      async (joinDay, steps) => {
+        process.env.TZ = ZONES[0];
+        const app = await openTestApp({ now: `${plusDays('2027-12-31', joinDay)}T08:00` });
+        const { id } = await joinEvent(app);
+        const mine = upTo(31).filter((day) => day >= joinDay - 2);
+        const ticked = new Set();
+        for (const step of steps) {
+          if (!('ago' in step)) moveClock(app, step);
+          let today = joinDay;
+          while (plusDays('2027-12-31', today) < localDay(app.clock.now())) today++;
+          if ('ago' in step) {
+            const day = today - step.ago;
+            await tickTask(app, id, day, step.done);
+            const open = mine.includes(day) && step.ago >= 0 && step.ago <= 2;
+            if (open) ticked[step.done ? 'add' : 'delete'](day);
+          }
+          expect(standing(app, 'seasonal')).toMatchObject({
+            count: ticked.size,
+            taskCount: mine.length,
+            state: ticked.size === mine.length ? 'completed' : today > 33 ? 'failed' : 'active',
+          });
+        }
+      },
+    ),
+  ));

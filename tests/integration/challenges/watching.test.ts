@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { abandonRun, dismissSummary, startSprint } from '@/application/challenges/commands';
+import { watchEndings } from '@/application/challenges/endings';
+import { followSprint } from '@/application/challenges/followSprint';
+import { logOne, undoLog } from '@/application/logging';
+import { attackKitchen, KITCHEN, startAllFour } from '../../support/challenges';
+import { openTestApp } from '../../support/testApp';
+
+async function followedSprint() {
+  const app = await openTestApp({ now: '2027-01-06T10:00:00.400' });
+  const events = [];
+  const note = (event) => events.push(event);
+  followSprint(app, { hold: () => note('hold'), release: () => note('release') }, note);
+  return { app, events, run: await startSprint(app) };
+}
+
+test('a sprint keeps the screen awake, and buzzes at one minute and at the end', async () => {
+  const { app, events } = await followedSprint();
+  await app.clock.advance(539_000);
+  expect(events).toEqual(['hold']);
+  await app.clock.advance(60_999);
+  expect(events).toEqual(['hold', 'lastMinute']);
+  await app.clock.advance(1);
+  expect(events).toEqual(['hold', 'lastMinute', 'release', 'timeUp']);
+  expect(app.haptics.played).toEqual(['warning', 'success']);
+});
+
+test('a resume renews the lock without a late warning, and giving up is silent', async () => {
+  const { app, events, run } = await followedSprint();
+  await app.clock.advance(1000);
+  await app.wakeAt('2027-01-06T10:09:40');
+  await abandonRun(app, run.id);
+  await app.clock.advance(60_000);
+  expect(events).toEqual(['hold', 'release', 'hold', 'release']);
+});
+
+test('an ending is offered once the taps pause, and again only if it is reopened', async () => {
+  const app = await openTestApp();
+  const shown = [];
+  watchEndings(app, ({ count }, tapping) => !tapping && shown.push(count) > 0);
+  await attackKitchen(app);
+  const taps = [];
+  for (let tap = 0; tap < 6; tap++) {
+    taps.push(logOne(app, { categoryId: KITCHEN }));
+    await app.clock.advance(800);
+  }
+  await app.clock.advance(5000);
+  expect(shown).toEqual([6]);
+
+  for (const { id } of taps.slice(4)) await undoLog(app, id);
+  await app.clock.advance(1000);
+  logOne(app, { categoryId: KITCHEN });
+  await app.clock.advance(5000);
+  expect(shown).toEqual([6, 5]);
+});
+
+test('history pages by key, through runs that share a start', async () => {
+  const app = await openTestApp();
+  const ids = [];
+  for (let count = 0; count < 5; count++) {
+    if (count === 3) app.clock.set('2027-01-07T10:00');
+    ids.unshift((await startSprint(app)).id);
+    await abandonRun(app, ids[0]);
+  }
+  const page = (after) => app.store.read(({ runs }) => runs.past(after, 3));
+  const first = await page(null);
+  expect([...first, ...(await page(first[2]))].map(({ id }) => id)).toEqual(ids);
+});
+
+test('no query of the challenges reads through all items or all runs', async () => {
+  const app = await openTestApp();
+  const statements = new Set<string>();
+  app.sql.before = (statement) => statements.add(statement);
+  await startAllFour(app);
+  await app.wakeAt('2027-01-06T10:30');
+  const { run } = app.board.getState().tally.runs.at(-1);
+  await dismissSummary(app, run.id);
+  await app.store.read(({ runs }) =>
+    Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.hasCompleted('x')]),
+  );
+  const steps = [...statements]
+    .filter((statement) => /^SELECT/.test(statement) && /FROM runs|sum\(quantity\)/.test(statement))
+    .flatMap((statement) =>
+      app.sql.database
+        .prepare(`EXPLAIN QUERY PLAN ${statement}`)
+        .all(statement.match(/\?/g)?.map(() => 1) ?? []),
+    )
+    .map(({ detail }) => detail);
+  expect(steps.filter((step) => /^SCAN (items|runs)|TEMP B-TREE/.test(step))).toEqual([]);
+  expect(steps.join('\n')).toContain('(categoryId=? AND day>? AND day<?)');
+  expect(steps.join('\n')).toContain('(challengeRunId=?)');
+});
