@@ -23,7 +23,10 @@ export function PlayHero({ fraction, above, headline, below, won, ...button }: P
   const { innerWidth } = useColumn();
   const size = Math.min(168, Math.round(innerWidth * 0.42));
   const room = innerWidth - size - 3 * space.lg;
-  const headlineSize = Math.min(28 * useTextScale(), room / 4.8);
+  const textScale = useTextScale();
+  const headlineSize = Math.min(28 * textScale, room / 4.8);
+  // The headline can grow only as far as its room, and the other lines must not outgrow it.
+  const kind = 20 * textScale > headlineSize ? 'caption' : 'body';
   return (
     <Card hero style={styles.hero}>
       <View style={styles.row}>
@@ -31,11 +34,13 @@ export function PlayHero({ fraction, above, headline, below, won, ...button }: P
           <LogButton size={size} fraction={fraction} {...button} />
         </View>
         <View style={styles.words}>
-          <Copy tone="onHeroMuted">{above}</Copy>
+          <Copy kind={kind} tone="onHeroMuted">
+            {above}
+          </Copy>
           <Figure testID="run-headline" size={headlineSize} tone={won ? 'accent' : 'onHero'}>
             {headline}
           </Figure>
-          <Copy testID="run-figures" tone="onHeroMuted">
+          <Copy testID="run-figures" kind={kind} tone="onHeroMuted">
             {below}
           </Copy>
         </View>
