@@ -25,7 +25,7 @@ async function exchangeWith(session: Session, onConnected: () => void): Promise<
   if (link.erased) return { kind: 'paused', cause: 'erased', account };
 
   try {
-    await joinCopy(session, link.copyId);
+    await joinCopy(session, link);
     onConnected();
     await pullChanges(session);
     await pushChanges(session);
@@ -34,7 +34,7 @@ async function exchangeWith(session: Session, onConnected: () => void): Promise<
     if (failedWith(error, 'cursorExpired')) await app.store.write(dropCursor);
     if (!failedWith(error, 'erased')) throw error;
     // Saved, because the store may report the deletion only once.
-    await app.store.write(({ sync }) => sync.saveLink({ erased: true }));
+    await app.store.write(({ sync }) => sync.saveLink({ account, erased: true }));
     return { kind: 'paused', cause: 'erased', account };
   }
   const error = setbacks.find((one) => failedWith(one, 'full')) ?? setbacks[0];

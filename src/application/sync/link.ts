@@ -1,3 +1,4 @@
+import type { SyncLink } from '@/services/types/queries/sync';
 import type { Tables } from '@/services/types/store';
 import { SyncError } from '@/services/types/syncStore';
 import type { Session } from './session';
@@ -13,14 +14,15 @@ export const linkAfresh = ({ sync }: Tables, account: string) =>
   sync.saveLink({ account, copyId: null, erased: false });
 
 /** Makes sure that the sync store holds the copy that this device last synced with. */
-export async function joinCopy({ app, ask, account }: Session, knownId: string | null) {
-  const foundId = knownId === null ? null : await ask((store) => store.copyId());
-  if (foundId !== null) {
+export async function joinCopy({ app, ask, tell, account }: Session, link: SyncLink) {
+  const hasConsent = link.account !== null && link.copyId === null;
+  const foundId = hasConsent ? null : await ask((store) => store.copyId());
+  if (foundId !== null && link.copyId !== null) {
     // Another device has made a new copy since the user deleted the one that this device knew.
-    if (foundId !== knownId) throw new SyncError('erased', 'copyReplaced');
+    if (foundId !== link.copyId) throw new SyncError('erased', 'copyReplaced');
     return;
   }
-  const copyId = await ask((store) => store.createCopy(app.newId()));
+  const copyId = foundId ?? (await tell((store) => store.createCopy(app.newId())));
   await app.store.write(async (tables) => {
     await tables.sync.saveLink({ account, copyId });
     await tables.sync.queueEverything();

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import { SyncError, type SyncStore } from '@/services/types/syncStore';
 import type { App } from '../app';
-import { exchange, type Outcome } from './exchange';
+import { exchange, type Outcome, type PauseCause } from './exchange';
 import { linkAfresh } from './link';
 import { rereadSetAside } from './pull';
 import { AFTER_CHANGE_MS, createAlarm, retryDelay } from './schedule';
@@ -13,8 +13,8 @@ export interface SyncLoop {
   state: StoreApi<SyncState>;
   /** Resolves when the exchange has ended, however it went, or at once if it has to wait. */
   syncNow(): Promise<void>;
-  /** Ends a pause, with the user's consent to upload this device's records. */
-  resume(): Promise<void>;
+  /** Ends a pause, once the user has been told its cause and has agreed to an upload. */
+  resume(cause: PauseCause): Promise<void>;
   stop(): void;
 }
 
@@ -59,7 +59,8 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
 
   async function runExchange(): Promise<Outcome> {
     if (!standing.outcome) await countBacklog();
-    if (!hasReread && standing.backlog.newer > 0) await rereadSetAside(errand);
+    const { newer, invalid } = standing.backlog;
+    if (!hasReread && newer + invalid > 0) await rereadSetAside(errand);
     hasReread = true;
     const outcome = await exchange(errand, () => update({ exchanging: true }));
     if (outcome.kind === 'done') {
@@ -130,9 +131,9 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   return {
     state,
     syncNow,
-    async resume() {
+    async resume(cause) {
       const { outcome } = standing;
-      if (outcome?.kind !== 'paused') return;
+      if (outcome?.kind !== 'paused' || outcome.cause !== cause) return;
       await app.store.write((tables) => linkAfresh(tables, outcome.account));
       update({ outcome: null });
       await syncNow();

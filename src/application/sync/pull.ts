@@ -1,3 +1,4 @@
+import type { SetAside } from '@/services/types/queries/sync';
 import { receive, sendAgain } from './entries';
 import type { Errand, Session } from './session';
 
@@ -23,13 +24,11 @@ export async function pullChanges({ app, ask, announce }: Session) {
 
 /** After an update, this release may be able to read what an earlier one kept aside. */
 export async function rereadSetAside({ app, announce }: Errand) {
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const from: string = after;
-    const { entries, changed } = await app.store.write(async (tables) => {
-      const kept = await tables.sync.setAside(from, ASIDE_PAGE);
-      return { entries: kept, ...(await receive(tables, kept)) };
-    });
+  let kept: SetAside[] = [];
+  do {
+    const after = kept[ASIDE_PAGE - 1]?.key ?? '';
+    kept = await app.store.read(({ sync }) => sync.setAside(after, ASIDE_PAGE));
+    const { changed } = await app.store.write((tables) => receive(tables, kept));
     if (changed > 0) await announce();
-    after = entries[ASIDE_PAGE - 1]?.key;
-  }
+  } while (kept.length === ASIDE_PAGE);
 }

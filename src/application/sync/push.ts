@@ -12,7 +12,8 @@ const CONFLICT_TRIES = 3;
  * differ. Whatever a merge rescues is therefore on disk before the store's version is replaced.
  * Returns the errors by key.
  */
-async function send({ app, ask, announce }: Session, kind: RecordKind, ids: readonly string[]) {
+async function send(session: Session, kind: RecordKind, ids: readonly string[]) {
+  const { app, ask, tell, announce } = session;
   const found = await ask((store) => store.lookUp(ids.map((id) => keyOf(kind, id))));
   const errors = new Map<string, SyncError>();
   const theirs = new Map<string, VersionedEntry>();
@@ -37,7 +38,7 @@ async function send({ app, ask, announce }: Session, kind: RecordKind, ids: read
     payload: payloadOf(record),
     version: theirs.get(key)?.version ?? null,
   }));
-  const refusals = await ask((store) => store.push(changes));
+  const refusals = await tell((store) => store.push(changes));
   const saved = outgoing.filter(({ key }) => !refusals.has(key));
   // A row that was edited meanwhile differs from what was saved, and so stays unsent.
   await app.store.write(async (tables) => {

@@ -23,11 +23,18 @@ export interface Session extends Omit<Errand, 'store'> {
   account: string;
   /** Calls the sync store. An answer that may have come from another account is never returned. */
   ask<T>(call: (store: SyncStore) => Promise<T>): Promise<T>;
+  /** As `ask`, for a call that writes: the account is checked just before it too. */
+  tell: Session['ask'];
   /** Notes an error that concerns one record or photo, and throws any other. */
   tolerate(error: unknown): void;
   /** The errors noted so far. */
   setbacks: unknown[];
 }
+
+const endsExchange = (error: unknown) =>
+  error instanceof SyncError
+    ? error.retryAfterMs > 0 || !failedWith(error, 'conflict', 'full', 'photo', 'refused')
+    : error instanceof Interrupted;
 
 export function openSession({ store, ...errand }: Errand, account: string): Session {
   const setbacks: unknown[] = [];
@@ -37,22 +44,24 @@ export function openSession({ store, ...errand }: Errand, account: string): Sess
     if (status.kind !== 'signedIn' || status.account !== account) throw new Interrupted();
   }
 
+  const ask: Session['ask'] = async (call) => {
+    if (!errand.isWanted()) throw new Interrupted();
+    const answer = await call(store).catch(async (error: unknown) => {
+      if (failedWith(error, 'erased')) await confirmAccount();
+      throw error;
+    });
+    await confirmAccount();
+    return answer;
+  };
+
   return {
     ...errand,
     account,
     setbacks,
-    async ask(call) {
-      if (!errand.isWanted()) throw new Interrupted();
-      const answer = await call(store).catch(async (error: unknown) => {
-        if (failedWith(error, 'erased')) await confirmAccount();
-        throw error;
-      });
-      await confirmAccount();
-      return answer;
-    },
+    ask,
+    tell: (call) => confirmAccount().then(() => ask(call)),
     tolerate(error) {
-      const mustWait = error instanceof SyncError && error.retryAfterMs > 0;
-      if (mustWait || !failedWith(error, 'conflict', 'full', 'photo', 'refused')) throw error;
+      if (endsExchange(error)) throw error;
       setbacks.push(error);
     },
   };

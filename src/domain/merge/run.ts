@@ -26,7 +26,7 @@ const outline = (run: Run): Run => ({
   deleted: false,
   unofficial: false,
   failureSeen: false,
-  ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {} }),
+  ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {}, result: run.result && 0 }),
 });
 
 /** Closing is final: a closed run beats an open one, and the first closing stands. */
@@ -37,12 +37,15 @@ const finality = ({ closedAt, updatedAt }: Run) =>
 export function mergeRuns(a: Run, b: Run): Run {
   const run = higher(outline(a), outline(b), finality);
   const { updatedAt, deleted } = later(a, b);
-  return {
+  const merged = {
     ...run,
     updatedAt,
     deleted,
     unofficial: a.unofficial || b.unofficial,
     failureSeen: a.failureSeen || b.failureSeen,
-    ...(run.type === 'seasonal' && mergeTicks(a, b)),
   };
+  if (run.type !== 'seasonal') return merged;
+  // An event's result is its number of ticks, so it counts one that arrives after the closing.
+  const ticks = mergeTicks(a, b);
+  return { ...merged, ...ticks, result: run.result === null ? null : ticks.completedDays.length };
 }

@@ -134,6 +134,7 @@ describe('back-off', () => {
   async function triesWith(fault, seconds, meanwhile = undefined) {
     const phone = await openSyncedApp(fakeICloud().connect());
     await addItems(phone, [{}]);
+    await settle();
     const start = phone.clock.now();
     const tries = [];
     phone.client.fault = () => {

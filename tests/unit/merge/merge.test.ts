@@ -69,6 +69,12 @@ describe('runs', () => {
       merge('run', event([1, 2], { 1: 10, 2: 20 }), event([3], { 1: 30, 3: 15 })).record,
     ).toEqual(event([2, 3], { 1: 30, 2: 20, 3: 15 }));
   });
+
+  test('a tick that arrives after an event has closed counts in its result', () => {
+    const closed = { ...abandoned, type: 'seasonal', completedDays: [1], result: 1 };
+    const ticked = run({ type: 'seasonal', completedDays: [2], tickedAt: { 2: 20 } });
+    expect(merge('run', closed, ticked).record).toMatchObject({ state: 'abandoned', result: 2 });
+  });
 });
 
 describe('journal entries', () => {

@@ -61,7 +61,9 @@ const runs = (type) =>
       unofficial: fc.boolean(),
       failureSeen: fc.boolean(),
     })
-    .map((changes) => run({ type, ...changes }));
+    .map((changes) =>
+      run({ type, ...changes, result: changes.closedAt && changes.completedDays.length }),
+    );
 
 /** Each is a kind, with versions of one record of that kind. */
 export const VERSIONS = {

@@ -47,7 +47,7 @@ export function SyncSection() {
       confirm: t('sync.resumeConfirm'),
       cancel: t('sync.resumeCancel'),
     });
-    if (agreed) await attempt(sync.resume);
+    if (agreed) await attempt(() => sync.resume(cause));
   }
 
   return (

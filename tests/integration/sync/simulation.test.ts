@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { simulate } from './simulation/simulate';
+
+const FIRST = Number(process.env.SYNC_FIRST_SEED ?? 1);
+const COUNT = Number(process.env.SYNC_SEEDS ?? 200);
+const GROUP = 50;
+
+const groups = Array.from({ length: Math.ceil(COUNT / GROUP) }, (_, index) => [
+  FIRST + index * GROUP,
+  FIRST + Math.min(COUNT, (index + 1) * GROUP) - 1,
+]);
+
+test.each(groups)('three devices converge and lose nothing, seeds %i to %i', async (from, to) => {
+  for (let seed = from; seed <= to; seed++) {
+    expect((await simulate(seed)).records).toBeGreaterThan(0);
+  }
+});
+
+test('a seed plays the same way twice, and the seeds do make journal edits collide', async () => {
+  const play = async () => [await simulate(1), await simulate(2), await simulate(3)];
+  const results = await play();
+  expect(await play()).toEqual(results);
+  expect(results.some(({ otherVersions }) => otherVersions > 0)).toBe(true);
+});

@@ -1,0 +1,122 @@
+import { createLabel, deleteLabel, editLabel } from '@/application/catalog/commands';
+import * as challenges from '@/application/challenges/commands';
+import { saveKept } from '@/application/decide/kept';
+import { editItem } from '@/application/items/commands';
+import { logItem, logOne, undoLog } from '@/application/logging';
+import { saveGoal } from '@/application/progress';
+import { deleteRecords } from '@/application/records';
+import { standingOf } from '@/domain/challenges/standing';
+import { addDays } from '@/domain/days';
+import { OUTCOMES } from '@/domain/items';
+
+/** Mostly one of the first few, so that devices often work on the same record. */
+function liveId({ pick, random }, { disk }, table) {
+  const limit = random() < 0.7 ? 2 : 100;
+  const query = `SELECT id FROM ${table} WHERE NOT deleted ORDER BY id LIMIT ?`;
+  return pick(disk.database.prepare(query).pluck().all(limit));
+}
+
+const board = ({ app }) => app.board.getState();
+
+async function write(writer, words) {
+  writer?.edit(words);
+  await writer?.flush();
+}
+
+const onEntry = (act) => async (world, device) => {
+  const id = liveId(world, device, 'journal');
+  if (id) await act(world, device, await device.journal.open(id));
+};
+
+const onRun = (act) => async (world, device) => {
+  const { tally, today } = board(device);
+  const facts = world.pick(tally.runs);
+  if (facts)
+    await act(world, device.app, standingOf(facts, { now: device.app.clock.now(), today }));
+};
+
+const remove = (kind, table) => async (world, device) => {
+  const id = liveId(world, device, table);
+  if (id) device.undos.push(await deleteRecords(device.app, kind, [id]));
+};
+
+const labelDraft = ({ pick }) => ({
+  name: pick(['Loft', 'LOFT', 'Shed', 'Toys']),
+  color: '#C0583A',
+});
+
+/** What a person does, through the app's own commands, each with its weight. */
+export const USER = {
+  tap: [4, (_, { app }) => void logOne(app)],
+  tapAndUndo: [1, (_, { app }) => undoLog(app, logOne(app).id)],
+  async logPhoto({ word }, { app }) {
+    const name = `${app.newId()}.jpg`;
+    await app.photoFiles.write(name, new TextEncoder().encode(name));
+    await logItem(app, { name: word(), beforePhoto: name });
+  },
+  editItem: [
+    4,
+    async (world, device) => {
+      const id = liveId(world, device, 'items');
+      const { catalog, today } = board(device);
+      const details = {
+        quantity: world.pick([1, 2, 30]),
+        outcome: world.pick(OUTCOMES),
+        categoryId: world.pick(catalog.categories)?.id ?? null,
+        tagIds: catalog.tags.map((tag) => tag.id),
+        day: addDays(today, -world.pick([0, 1, 2])),
+      };
+      if (id) await editItem(device.app, id, details);
+    },
+  ],
+  deleteItem: [2, remove('item', 'items')],
+  deleteEntry: [2, remove('journal', 'journal')],
+  deleteKept: remove('keep', 'keeps'),
+  undo: [2, (_, device) => device.undos.pop()?.()],
+
+  newEntry: [2, ({ word }, { journal }) => write(journal.begin(), { text: word() })],
+  rewrite: [8, onEntry(({ word }, _, writer) => write(writer, { text: word() }))],
+  setMood: [2, onEntry(({ pick }, _, writer) => write(writer, { mood: pick([1, 3, 5]) }))],
+
+  newLabel: (world, { app }) =>
+    createLabel(app, world.pick(['category', 'tag']), labelDraft(world)),
+  async changeLabel(world, device) {
+    const { categories, tags } = board(device).catalog;
+    const [kind, labels] = world.pick([
+      ['category', categories.slice(-2)],
+      ['tag', tags],
+    ]);
+    const label = world.pick(labels);
+    if (label)
+      await world.pick([editLabel, deleteLabel])(device.app, kind, label, labelDraft(world));
+  },
+  keep: ({ word }, { app }) => saveKept(app, word(), [true, true, false, true]),
+  setGoal({ pick }, device) {
+    const { today } = board(device);
+    return saveGoal(device.app, { target: pick([50, 500]), startDay: today, endDay: today });
+  },
+
+  startRun: [
+    2,
+    ({ pick }, { app }) => {
+      const plan = { categoryId: 'category-storage', target: 5, deadline: null };
+      const { startSprint, startGame, joinEvent, startAttack } = challenges;
+      return pick([startSprint, startGame, joinEvent, joinEvent, () => startAttack(app, plan)])(
+        app,
+      );
+    },
+  ],
+  tick: [
+    5,
+    onRun(({ pick, random }, app, { run, openDays = [] }) =>
+      challenges.tickTask(app, run.id, pick(openDays), random() < 0.7),
+    ),
+  ],
+  decide: [
+    2,
+    onRun(({ pick }, app, { run }) => {
+      const { abandonRun, dismissSummary, continueUnofficially } = challenges;
+      return pick([abandonRun, dismissSummary, continueUnofficially])(app, run.id);
+    }),
+  ],
+};

@@ -1,0 +1,123 @@
+import { deepStrictEqual as same, ok } from 'node:assert';
+
+/** Everything that the person did, noted without the help of the merge rules. */
+export function createDiary() {
+  const writes = new Map();
+  /** For each journal text, how often the person knowingly replaced or deleted it. */
+  const removals = new Map();
+  const bump = (text, by) => removals.set(text, (removals.get(text) ?? 0) + by);
+  /** The text that each device last deleted from each entry. */
+  const deleted = new Map();
+
+  function noteEntry(place, before, after) {
+    if (before && !before.deleted && (after.deleted || after.text !== before.text)) {
+      bump(before.text, 1);
+      deleted.set(place, before.text);
+    }
+    if (after.deleted) return;
+    if (before?.deleted && deleted.get(place) === after.text) bump(after.text, -1);
+    else if (before?.text !== after.text) bump(after.text, 0);
+  }
+
+  return {
+    writes,
+    wantedTexts: () => [...removals].filter(([, count]) => count === 0).map(([text]) => text),
+    /** Takes a device's records from before and after one command. */
+    note(deviceName, before, after) {
+      for (const [key, json] of after) {
+        if (before.get(key) === json) continue;
+        const record = JSON.parse(json);
+        writes.set(key, [...(writes.get(key) ?? []), record]);
+        if (!key.startsWith('journal.')) continue;
+        noteEntry(`${deviceName} ${key}`, JSON.parse(before.get(key) ?? 'null'), record);
+      }
+    },
+  };
+}
+
+const parsed = (device) =>
+  new Map([...device.records()].map(([key, json]) => [key, JSON.parse(json)]));
+
+function checkRun(key, run, versions) {
+  const closings = versions.flatMap(({ closedAt }) => closedAt ?? []);
+  same(run.closedAt, closings.length ? Math.min(...closings) : null, `${key}: closing`);
+  for (const flag of ['unofficial', 'failureSeen']) {
+    same(
+      run[flag],
+      versions.some((one) => one[flag]),
+      `${key}: ${flag}`,
+    );
+  }
+  for (const day of Object.keys(Object.assign({}, ...versions.map((one) => one.tickedAt)))) {
+    const last = Math.max(...versions.map(({ tickedAt }) => tickedAt[day] ?? 0));
+    const isTicked = ({ completedDays, tickedAt }) =>
+      tickedAt[day] === last && completedDays.includes(Number(day));
+    same(isTicked(run), versions.some(isTicked), `${key}: day ${day}`);
+  }
+}
+
+/** Each record is the person's last write to it, so none is lost and no deleted one is back. */
+function checkWrites(records, { writes }) {
+  for (const [key, versions] of writes) {
+    const record = records.get(key);
+    const stamp = Math.max(...versions.map(({ updatedAt }) => updatedAt));
+    const last = versions.filter(({ updatedAt }) => updatedAt === stamp);
+    same(record?.updatedAt, stamp, `${key}: stamp`);
+    same(
+      record.deleted,
+      last.some((one) => one.deleted),
+      `${key}: deleted`,
+    );
+    if (key.startsWith('run.')) checkRun(key, record, versions);
+    else if (!key.startsWith('journal.')) {
+      ok(
+        last.some((one) => JSON.stringify(one) === JSON.stringify(record)),
+        `${key}: content`,
+      );
+    }
+  }
+  for (const [key, { updatedAt, otherVersionOf }] of records) {
+    ok(writes.has(key) || updatedAt === 0 || otherVersionOf, `${key}: written by nobody`);
+  }
+}
+
+async function checkDevice({ name, app, disk }, items) {
+  same(app.status(), { kind: 'synced' }, `${name}: status`);
+  same(
+    app.total(),
+    items.reduce((sum, { quantity }) => sum + quantity, 0),
+    `${name}: total`,
+  );
+  const SUMS = { day_totals: 'day', outcome_totals: 'outcome', category_totals: 'categoryId' };
+  for (const [table, field] of Object.entries(SUMS)) {
+    const recount = {};
+    for (const item of items) {
+      recount[item[field] ?? ''] = (recount[item[field] ?? ''] ?? 0) + item.quantity;
+    }
+    const kept = disk.database.prepare(`SELECT * FROM ${table}`).raw().all();
+    same(Object.fromEntries(kept), recount, `${name}: ${table}`);
+  }
+  for (const photo of items.flatMap(({ beforePhoto }) => beforePhoto ?? [])) {
+    same(await app.photoFiles.read(photo), new TextEncoder().encode(photo), `${name}: ${photo}`);
+  }
+}
+
+/** Throws unless the devices and iCloud agree with each other and with the diary. */
+export async function checkWorld({ cloud, devices }, diary) {
+  const [records, ...others] = devices.map(parsed);
+  others.forEach((other) => same(other, records));
+  for (const [key, record] of records) {
+    if (record.updatedAt > 0) same(JSON.parse(cloud.payload(key)).record, record);
+  }
+  same(cloud.account('stranger').zone, null, 'uploaded to another account without consent');
+  checkWrites(records, diary);
+
+  const live = (kind) =>
+    [...records].flatMap(([key, record]) =>
+      key.startsWith(kind) && !record.deleted ? record : [],
+    );
+  const texts = live('journal.').map(({ text }) => text);
+  for (const text of diary.wantedTexts()) ok(texts.includes(text), `journal lost “${text}”`);
+  for (const device of devices) await checkDevice(device, live('item.'));
+  return { otherVersions: live('journal.').filter((entry) => entry.otherVersionOf).length };
+}
