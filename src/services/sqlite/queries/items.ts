@@ -26,12 +26,26 @@ export function itemQueries(sql: Sql): ItemQueries {
     return row?.total ?? 0;
   }
 
+  /** Whether any item has ever held this text. Most searches begin a word, which is one seek. */
+  async function isKnown(text: string) {
+    const [part = ''] = text.split(' ');
+    const found = await sql.query(
+      `SELECT 1 FROM item_words WHERE word BETWEEN ? AND ? || char(1114111)
+       UNION ALL SELECT 1 FROM item_words WHERE instr(word, ?) LIMIT 1`,
+      [part, part, part],
+    );
+    return found.length > 0;
+  }
+
   return {
     sum,
 
     refs: (criteria) => select<ItemRef>('id, quantity', criteria),
 
     async page(criteria, after, count) {
+      const known = await Promise.all(criteria.words?.map(isKnown) ?? []);
+      if (known.includes(false)) return { rows: [], daySums: {}, more: false };
+
       // One row more than the page shows whether the list, and its last day, go on.
       const { text, params } = matchingSeqs(criteria, { after, count: count + 1 });
       const found = await sql.query<{ seq: number; record: string }>(

@@ -4,6 +4,13 @@ const linkTags = `
   INSERT INTO item_tags SELECT DISTINCT value, new.day, new.removedAt, new.seq
   FROM json_each(new.tagIds) WHERE new.deleted = 0;`;
 
+// `item_words` holds every word that has been in a name or note, so that a search for any other
+// ends without reading the items. The text is split by making a JSON list of it.
+const addWords = `
+  INSERT INTO item_words
+  SELECT value FROM json_each('[' || replace(json_quote(new.search), ' ', '","') || ']') WHERE true
+  ON CONFLICT DO NOTHING;`;
+
 export const items = `
 ${trackedTable(
   'items',
@@ -42,4 +49,9 @@ CREATE TRIGGER item_tags_update AFTER UPDATE OF tagIds, day, removedAt, deleted 
     AND day = old.day AND removedAt = old.removedAt AND seq = old.seq;
   ${linkTags}
 END;
+
+CREATE TABLE item_words (word TEXT PRIMARY KEY) WITHOUT ROWID;
+CREATE TRIGGER item_words_insert AFTER INSERT ON items WHEN new.search <> '' BEGIN ${addWords} END;
+CREATE TRIGGER item_words_update AFTER UPDATE OF search ON items WHEN new.search <> old.search
+BEGIN ${addWords} END;
 `;
