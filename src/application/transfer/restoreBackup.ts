@@ -1,5 +1,10 @@
-import type { Changes, Item, RecordKind, RecordOf } from '@/domain/records';
-import { RECORD_KINDS } from '@/domain/records';
+import {
+  type Changes,
+  type Item,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+} from '@/domain/records';
 import { countRecords, photosOf } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import type { PhotoFiles } from '@/services/types/photoFiles';
@@ -13,6 +18,12 @@ import { type OnProgress, trackProgress } from './progress';
 const RESTORE_ORDER: RecordKind[] = [...RECORD_KINDS.filter((kind) => kind !== 'run'), 'run'];
 /** Screens catch up this often while a restore runs. */
 const REFRESH_MS = 2000;
+
+/**
+ * Random ids make every transaction rewrite most of the index of ids, so a larger history takes
+ * larger transactions. The cap keeps the wait short for taps and screens.
+ */
+const partsPerTransaction = (records: number) => Math.min(5, Math.ceil(records / 20_000));
 
 export interface Restored {
   /** Records added or replaced by a newer version. */
@@ -55,8 +66,8 @@ async function photosInUse({ store }: App, items: readonly Item[], bringBack: bo
 }
 
 /**
- * Merges a backup that has been inspected. Each part is one transaction, with its photos written
- * first, so a restore that is cut short leaves whole records and can be run again.
+ * Merges a backup that has been inspected. Photos are written before the transaction that names
+ * them, so a restore that is cut short leaves whole records and can be run again.
  */
 export async function restoreBackup(
   app: App,
@@ -79,22 +90,31 @@ export async function restoreBackup(
     }
   }
 
-  async function mergePart<K extends RecordKind>(kind: K, records: RecordOf<K>[]) {
-    if (kind === 'item') await writePhotos(records as Item[]);
+  async function commit<K extends RecordKind>(kind: K, parts: RecordOf<K>[][]) {
     await app.store.write(async (tables) => {
-      restored.merged += await mergeIncoming(tables, kind, records, 'backup');
-      if (bringBack) restored.broughtBack += await undelete(tables, kind, records, app.clock.now());
+      for (const part of parts) {
+        restored.merged += await mergeIncoming(tables, kind, part, 'backup');
+        if (bringBack) restored.broughtBack += await undelete(tables, kind, part, app.clock.now());
+      }
     });
-    advance({ records: records.length });
+    advance({ records: parts.flat().length });
     if (app.clock.now() - refreshedAt < REFRESH_MS) return;
     await app.changed();
     refreshedAt = app.clock.now();
   }
 
+  async function restoreKind<K extends RecordKind>(kind: K) {
+    const batchSize = partsPerTransaction(manifest.records[kind]);
+    const batch: RecordOf<K>[][] = [];
+    await backup.eachPart(kind, async (part) => {
+      if (kind === 'item') await writePhotos(part as Item[]);
+      if (batch.push(part) === batchSize) await commit(kind, batch.splice(0));
+    });
+    if (batch.length > 0) await commit(kind, batch);
+  }
+
   try {
-    for (const kind of RESTORE_ORDER) {
-      await backup.eachPart(kind, (records) => mergePart(kind, records));
-    }
+    for (const kind of RESTORE_ORDER) await restoreKind(kind);
   } finally {
     await app.changed();
   }

@@ -208,3 +208,11 @@ test('a restore reports progress, takes taps between its parts and can be stoppe
   await to.restore(file);
   expect(total(to)).toBe(3501);
 });
+
+test('a history that takes several parts in a transaction is restored to its last item', async () => {
+  const { app } = await appWithHistory(20_500);
+  const to = await openTransferApp();
+  const { restored } = await to.restore(await app.backUp());
+  expect(restored).toEqual({ merged: 20_500, broughtBack: 0, photos: 205 });
+  expect(total(to)).toBe(20_500);
+}, 60_000);
