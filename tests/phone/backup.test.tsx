@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -45,5 +45,21 @@ test('a shared backup restores on another phone, and the picked copy is removed'
   fireEvent.press(screen.getByTestId('dialog-confirm'));
   expect(await find('backup-result')).toHaveTextContent('Restored 1 record.');
   expect(await sql.query('SELECT name FROM items')).toEqual([{ name: 'Café' }]);
+  expect(picked.exists).toBe(false);
+});
+
+test('a cancelled picker does nothing, and a foreign file is named as such', async () => {
+  await renderPhone({ path: 'settings' });
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  const button = await find('backup-restore');
+  await act(async () => fireEvent.press(button));
+  expect(screen.queryByTestId('dialog-cancel')).toBeNull();
+
+  const picked = new File(Paths.cache, 'letter.txt');
+  picked.write('Dear Sam');
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri }] });
+  fireEvent.press(screen.getByTestId('backup-restore'));
+  await find('dialog-cancel');
+  expect(screen.getByText(/not a backup from this app/)).toBeOnTheScreen();
   expect(picked.exists).toBe(false);
 });

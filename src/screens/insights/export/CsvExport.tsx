@@ -30,7 +30,6 @@ export function CsvExport() {
         <Copy kind="caption" tone="muted">
           {t(premium ? 'transfer.csv.about' : 'transfer.csv.aboutLocked')}
         </Copy>
-        <TaskReport task={transfer.csv} describe={describe} testID="export-result" />
         <Action
           testID="export-csv"
           look="outline"
@@ -44,6 +43,7 @@ export function CsvExport() {
             {t('transfer.csv.nothing')}
           </Copy>
         )}
+        <TaskReport task={transfer.csv} describe={describe} testID="export-result" />
       </Card>
     </>
   );

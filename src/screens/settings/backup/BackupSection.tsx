@@ -23,7 +23,6 @@ export function BackupSection() {
         <Copy kind="caption" tone="muted">
           {t('transfer.backup.about')}
         </Copy>
-        <TaskReport task={transfer.backup} describe={resultText} testID="backup-result" />
         <Action
           testID="backup-save"
           look="outline"
@@ -40,6 +39,7 @@ export function BackupSection() {
           disabled={working}
           onPress={transfer.chooseBackup}
         />
+        <TaskReport task={transfer.backup} describe={resultText} testID="backup-result" />
       </Card>
       {findings && inView && (
         <RestoreQuestion

@@ -44,7 +44,10 @@ function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
   );
 }
 
-/** How an export, a backup or a restore is going, and how it ended. */
+/**
+ * How an export, a backup or a restore is going, and how it ended. It goes under the buttons:
+ * above them, it would move Stop under the second half of a double tap.
+ */
 export function TaskReport<Result extends { phase: string }>(props: Props<Result>) {
   const { task, describe, testID } = props;
   const { t } = useTranslation();
