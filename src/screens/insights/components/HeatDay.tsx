@@ -31,7 +31,7 @@ export function HeatDay({ date }: { date?: { dateString: string; day: number } }
   const level = heatLevel(total, busiest);
   const ink = level ? (`onHeat${level}` as const) : 'muted';
   const name = formatDay(day, 'weekdayFull');
-  const figure = formatNumber(total);
+  const figure = t('logging.quantity', { count: total });
   return (
     <Tappable
       testID={`heat-day-${day}`}
@@ -52,7 +52,7 @@ export function HeatDay({ date }: { date?: { dateString: string; day: number } }
         {formatNumber(date.day)}
       </Copy>
       {level && (
-        <Figure tone={ink} size={fittedSize(figure, dayWidth - 2 * EDGE, 14 * scale)}>
+        <Figure tone={ink} size={fittedSize(figure, dayWidth - 2 * EDGE, 13 * scale)}>
           {figure}
         </Figure>
       )}

@@ -24,7 +24,7 @@ export function OutcomeTotals() {
         <View key={outcome} accessible style={styles.outcome}>
           <View style={styles.line}>
             <Copy>{t(`outcomes.${outcome}`)}</Copy>
-            <Copy kind="label" testID={`outcome-total-${outcome}`}>
+            <Copy kind="label" style={styles.total} testID={`outcome-total-${outcome}`}>
               {formatNumber(data[outcome] ?? 0)}
             </Copy>
           </View>
@@ -38,11 +38,11 @@ export function OutcomeTotals() {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   outcome: { gap: space.xs },
+  total: { marginLeft: 'auto' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: space.sm,
   },
 });

@@ -18,6 +18,11 @@ import { PeriodPager } from './PeriodPager';
 /** Room for "12,345" over "28 Dec" at the usual text size. */
 const WEEK_WIDTH = 50;
 const BAR_HEIGHT = 120;
+/** What the library leaves under its bars. It is taken back, so that they stand on the line. */
+const FOOT_ROOM = 5;
+
+/** Keeps a date on one line when a range wraps. */
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
 /** Decoration: the figures stand under the bars in words. */
 function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
@@ -27,7 +32,7 @@ function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
   const gap = slot * 0.36;
   const tallest = Math.max(1, ...weeks.map(({ total }) => total));
   return (
-    <View aria-hidden style={styles.bars}>
+    <View aria-hidden style={[styles.bars, { paddingLeft: gap / 2 }]}>
       <BarChart
         // A quiet week beside a huge one still shows as a sliver.
         data={weeks.map(({ total }) => ({ value: total && Math.max(total / tallest, 0.02) }))}
@@ -37,16 +42,18 @@ function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
         width={width}
         barWidth={slot - gap}
         spacing={gap}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
         frontColor={colors.primary}
         barBorderTopLeftRadius={6}
         barBorderTopRightRadius={6}
         xAxisThickness={0}
-        xAxisLabelsHeight={0}
+        xAxisLabelsHeight={-FOOT_ROOM}
         yAxisThickness={0}
         yAxisLabelWidth={0}
         hideAxesAndRules
+        // Without this the chart wraps itself in a button, which would take keyboard focus.
+        pointerConfig={{}}
         disablePress
         disableScroll
       />
@@ -71,7 +78,10 @@ export function WeeklyBars() {
     <Card testID="weekly-bars">
       <PeriodPager
         unit="weeks"
-        title={t('insights.range', { from: formatDay(data.from, 'short'), to: formatDay(data.to) })}
+        title={t('insights.range', {
+          from: unbroken(formatDay(data.from, 'short')),
+          to: unbroken(formatDay(data.to)),
+        })}
         period={data}
         // The page width can change, so a step forward stops at this week before passing it.
         onStep={(direction) => {
@@ -106,7 +116,12 @@ export function WeeklyBars() {
 }
 
 const useStyles = themed((colors) => ({
-  bars: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.outline },
+  bars: {
+    pointerEvents: 'none',
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
   figures: { flexDirection: 'row' },
   week: { flex: 1 },
 }));
