@@ -38,14 +38,17 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
     else if (made) navigation.popTo('ItemEdit', { name: made.name }, { merge: true });
   }, [made, navigation]);
 
-  function choose(choice: Leaning) {
+  async function choose(choice: Leaning) {
     if (made) return;
     if (!checked.ok) return scroll.current?.scrollTo({ y: 0 });
-    void attempt(async () => {
-      if (choice === 'keep') await saveKept(app, checked.value.name, answers);
-      setMade({ choice, name: checked.value.name });
-    });
+    if (choice === 'keep') await saveKept(app, checked.value.name, answers);
+    setMade({ choice, name: checked.value.name });
   }
+  // Retry after a failed save takes the name and the answers as they are by then.
+  const latestChoose = useRef(choose);
+  useEffect(() => {
+    latestChoose.current = choose;
+  });
 
   if (!premium) {
     return (
@@ -76,7 +79,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
       {answers.length === QUESTIONS.length && (
         <AdviceCard
           advice={advise(answers)}
-          onChoose={choose}
+          onChoose={(choice) => attempt(() => latestChoose.current(choice))}
           onShown={(top) => scroll.current?.scrollTo({ y: top - space.md })}
         />
       )}

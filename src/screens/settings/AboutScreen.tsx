@@ -5,6 +5,7 @@ import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Screen } from '../shared/Screen';
 
+/** The cards take focus, so that a keyboard can scroll a page that has no controls. */
 export function AboutScreen() {
   const { t } = useTranslation();
   return (
@@ -19,13 +20,13 @@ export function AboutScreen() {
         </Copy>
       </Card>
       <Heading title={t('settings.privacy')} />
-      <Card>
+      <Card tabIndex={0}>
         <Copy>{t('settings.privacyBody')}</Copy>
         <Copy>{t('settings.privacyStorage')}</Copy>
         <Copy>{t('settings.privacyFiles')}</Copy>
       </Card>
       <Heading title={t('settings.disclaimer')} />
-      <Card>
+      <Card tabIndex={0}>
         <Copy>{t('settings.disclaimerBody')}</Copy>
         <Copy>{t('settings.disclaimerAdvice')}</Copy>
       </Card>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '@/components/common/FieldFrame';
@@ -5,7 +6,7 @@ import type { Item } from '@/domain/records';
 import { space } from '@/theme';
 import { useIsPremium } from '../../shared/hooks/useBoard';
 import { PremiumOffer } from '../../shared/premium/PremiumOffer';
-import { CameraDenied, Preparing } from './IntakeNotices';
+import { CameraDenied } from './CameraDenied';
 import { SlotFrame } from './SlotFrame';
 import { type Slot, SLOTS } from './slots';
 import { usePhotoIntake } from './usePhotoIntake';
@@ -16,15 +17,23 @@ export type PhotoPair = Pick<Item, Slot>;
 interface Props {
   value: PhotoPair;
   onChange(changes: Partial<PhotoPair>): void;
+  /** True while a photo is on its way to `onChange`: a form saved then would miss it. */
+  onPreparing?(preparing: boolean): void;
 }
 
 /** An item's before and after photos. Without premium, those it already has can only be viewed. */
-export function PhotoSlots({ value, onChange }: Props) {
+export function PhotoSlots({ value, onChange, onPreparing }: Props) {
   const { t } = useTranslation();
   const premium = useIsPremium();
   const { step, ...intake } = usePhotoIntake((slot, name) => onChange({ [slot]: name }));
   const slots = SLOTS.filter((slot) => premium || value[slot]);
   const problem = step.name === 'idle' ? step.problem : undefined;
+  const preparing = step.name === 'preparing' ? step.slot : null;
+  useEffect(() => {
+    onPreparing?.(!!preparing);
+    return () => onPreparing?.(false);
+  }, [onPreparing, preparing]);
+
   return (
     <>
       {slots.length > 0 && (
@@ -39,6 +48,7 @@ export function PhotoSlots({ value, onChange }: Props) {
                 key={slot}
                 slot={slot}
                 name={value[slot]}
+                preparing={preparing}
                 onRemove={premium ? () => onChange({ [slot]: null }) : undefined}
                 onCamera={() => intake.openCamera(slot)}
                 onLibrary={() => intake.openLibrary(slot)}
@@ -57,7 +67,6 @@ export function PhotoSlots({ value, onChange }: Props) {
         />
       )}
       {step.name === 'denied' && <CameraDenied onClose={intake.close} />}
-      {step.name === 'preparing' && <Preparing />}
     </>
   );
 }

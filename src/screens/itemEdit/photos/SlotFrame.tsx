@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { announce } from '@/components/announce';
 import { Copy } from '@/components/common/Copy';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { RoundAction } from '@/components/common/RoundAction';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
-import { radius, space, themed, THUMB, useTextScale } from '@/theme';
+import { radius, space, themed, THUMB, useColors, useTextScale } from '@/theme';
 import type { Slot } from './slots';
 import { StoredPhoto } from './StoredPhoto';
 
@@ -14,6 +16,8 @@ const LEAST_WIDTH = 120;
 interface Props {
   slot: Slot;
   name: string | null;
+  /** The slot whose photo is being prepared, which is one at a time. */
+  preparing: Slot | null;
   /** Left out when the photo is read-only. */
   onRemove?(): void;
   onCamera(): void;
@@ -31,8 +35,22 @@ function Way({ icon, text, ...press }: TappableProps & { icon: IconName; text: s
   );
 }
 
+function Preparing() {
+  const { t } = useTranslation();
+  const text = t('photos.preparing');
+  useEffect(() => announce(text), [text]);
+  return (
+    <View style={useStyles().preparing}>
+      <ActivityIndicator aria-hidden color={useColors().primary} />
+      <Copy kind="caption" tone="muted" centered>
+        {text}
+      </Copy>
+    </View>
+  );
+}
+
 /** One photo, or the two ways to add it. */
-export function SlotFrame({ slot, name, onRemove, onCamera, onLibrary }: Props) {
+export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -40,6 +58,8 @@ export function SlotFrame({ slot, name, onRemove, onCamera, onLibrary }: Props) 
       <View style={[styles.frame, !name && styles.empty]}>
         {name ? (
           <StoredPhoto key={name} slot={slot} name={name} />
+        ) : preparing === slot ? (
+          <Preparing />
         ) : (
           <>
             <Way
@@ -47,6 +67,7 @@ export function SlotFrame({ slot, name, onRemove, onCamera, onLibrary }: Props) 
               icon="camera-outline"
               text={t('photos.camera')}
               label={t(`photos.${slot}.take`)}
+              disabled={!!preparing}
               onPress={onCamera}
             />
             <View style={styles.rule} />
@@ -55,6 +76,7 @@ export function SlotFrame({ slot, name, onRemove, onCamera, onLibrary }: Props) 
               icon="images-outline"
               text={t('photos.library')}
               label={t(`photos.${slot}.choose`)}
+              disabled={!!preparing}
               onPress={onLibrary}
             />
           </>
@@ -96,6 +118,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     gap: space.sm,
   },
+  preparing: { margin: 'auto', gap: space.xs, padding: space.md },
   rule: { height: 1, marginHorizontal: space.lg, backgroundColor: colors.cardBorder },
   remove: { position: 'absolute', top: space.xs, right: space.xs },
 }));

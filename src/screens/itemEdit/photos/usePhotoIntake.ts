@@ -5,8 +5,8 @@ import type { Slot } from './slots';
 
 type Step =
   | { name: 'idle'; problem?: 'unreadable' | 'cameraFailed' }
-  | { name: 'camera'; slot: Slot }
-  | { name: 'denied' | 'preparing' };
+  | { name: 'camera' | 'preparing'; slot: Slot }
+  | { name: 'denied' };
 
 /** The way from the camera or the library to a stored photo, whose name goes to `onAdded`. */
 export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
@@ -29,7 +29,7 @@ export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
   }
 
   async function accept(slot: Slot, address: string) {
-    setStep({ name: 'preparing' });
+    setStep({ name: 'preparing', slot });
     const jpeg = await source.toJpeg(address).catch(() => null);
     if (!jpeg) return unreadable();
     await attempt(async () => onAdded(slot, await add(jpeg)));
