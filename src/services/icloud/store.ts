@@ -6,13 +6,7 @@ import type {
   Reply,
 } from '../../../modules/icloud-records/types';
 import type { Clock } from '../types/device';
-import {
-  failedWith,
-  type Page,
-  SyncError,
-  type SyncStore,
-  type VersionedEntry,
-} from '../types/syncStore';
+import { type Page, SyncError, type SyncStore, type VersionedEntry } from '../types/syncStore';
 import { forEachRecord, valueOf, within } from './requests';
 
 const PAGE_SIZE = 200;
@@ -56,12 +50,12 @@ export function createICloudStore(cloud: ICloudRecords, clock: Clock): SyncStore
     return result as T;
   }
 
+  const find = (name: string, field: 'payload' | 'file', limitMs?: number) =>
+    one(name, cloud.fetchRecords([name], [field]), limitMs).catch(allowing('unknownItem'));
+
   async function copyId() {
-    try {
-      return (await one(COPY, cloud.fetchRecords([COPY], ['payload']))).payload ?? '';
-    } catch (error) {
-      return failedWith(error, 'noCopy') ? null : allowing('unknownItem')(error);
-    }
+    const record = await find(COPY, 'payload').catch(allowing('zoneNotFound'));
+    return record && (record.payload ?? '');
   }
 
   async function pull(since: string | null, size: number): Promise<Page> {
@@ -132,14 +126,12 @@ export function createICloudStore(cloud: ICloudRecords, clock: Clock): SyncStore
 
     async uploadPhoto(name, bytes) {
       // A name is never reused for other bytes, so a photo that is there already is this one.
-      await one(PHOTO + name, cloud.saveFile(PHOTO + name, bytes), PHOTO_LIMIT_MS).catch(
-        allowing('serverRecordChanged'),
-      );
+      if (await find(PHOTO + name, 'payload')) return;
+      await one(PHOTO + name, cloud.saveFile(PHOTO + name, bytes), PHOTO_LIMIT_MS);
     },
 
     async downloadPhoto(name) {
-      const call = cloud.fetchRecords([PHOTO + name], ['file']);
-      const record = await one(PHOTO + name, call, PHOTO_LIMIT_MS).catch(allowing('unknownItem'));
+      const record = await find(PHOTO + name, 'file', PHOTO_LIMIT_MS);
       if (record && !record.file) throw new SyncError('photo', 'assetNotAvailable');
       return record?.file ?? null;
     },

@@ -34,7 +34,7 @@ test('photos arrive byte for byte, and each is moved once', async () => {
   expect([uploads(phone), uploads(pad), pad.status()]).toEqual([121, 0, { kind: 'synced' }]);
 });
 
-test.each(['assetFileNotFound', 'assetFileModified', 'invalidArguments'])(
+test.each(['assetFileNotFound', 'assetFileModified', 'invalidArguments', 'serverRecordChanged'])(
   'a photo that fails with %s holds up no record or other photo, and follows',
   async (code) => {
     const { phone, pad } = await openPair();
@@ -49,6 +49,16 @@ test.each(['assetFileNotFound', 'assetFileModified', 'invalidArguments'])(
     expect(await photosOn(pad)).toEqual(['a.jpg', 'b.jpg']);
   },
 );
+
+test('a photo whose reply was lost is not uploaded again', async () => {
+  const { phone } = await openPair();
+  await addPhotos(phone, 'a.jpg');
+  phone.client.fault = once('saveFile', { how: 'lost' });
+  await phone.sync.syncNow();
+  await phone.clock.advance(5000);
+  expect(phone.client.calls.filter((call) => call === 'saveFile')).toHaveLength(1);
+  expect(phone.status()).toEqual({ kind: 'synced' });
+});
 
 test('a download that cannot be stored stays pending, and the next photo still comes', async () => {
   const { phone, pad } = await openPair();

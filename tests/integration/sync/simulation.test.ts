@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { simulate } from './simulation/simulate';
 
 const FIRST = Number(process.env.SYNC_FIRST_SEED ?? 1);
-const COUNT = Number(process.env.SYNC_SEEDS ?? 200);
+const COUNT = Number(process.env.SYNC_SEEDS ?? 300);
 const GROUP = 50;
 
 const groups = Array.from({ length: Math.ceil(COUNT / GROUP) }, (_, index) => [
