@@ -14,7 +14,11 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
-const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
+
+async function press(testID: string) {
+  fireEvent.press(await screen.findByTestId(testID));
+  await pass(0);
+}
 
 test('a sprint counts down without rendering its screen, and ends in a summary', async () => {
   const renders = jest.spyOn(arena, 'SprintArena');

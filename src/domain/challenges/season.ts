@@ -48,27 +48,23 @@ export function seasonStanding({ run }: RunFacts, today: Day): SeasonStanding {
 
 type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;
 
-const withTick = ({ completedDays, tickedAt }: Ticks, day: number, done: boolean, at: number) => ({
-  completedDays: [...completedDays.filter((one) => one !== day), ...(done ? [day] : [])].sort(
-    (a, b) => a - b,
-  ),
-  tickedAt: { ...tickedAt, [day]: at },
+const inOrder = (days: number[]) => [...new Set(days)].sort((a, b) => a - b);
+
+export const setTick = (ticks: Ticks, day: number, done: boolean, now: number): Ticks => ({
+  completedDays: inOrder([...ticks.completedDays, day]).filter((one) => done || one !== day),
+  tickedAt: { ...ticks.tickedAt, [day]: nextStamp(ticks.tickedAt[day] ?? 0, now) },
 });
 
-export const setTick = (ticks: Ticks, day: number, done: boolean, now: number): Ticks =>
-  withTick(ticks, day, done, nextStamp(ticks.tickedAt[day] ?? 0, now));
-
-/** Each day as whichever run changed it last; a tie goes to the tick. */
-export function adoptTicks(own: Ticks, twin: Ticks): Ticks {
-  const days = [...twin.completedDays, ...Object.keys(twin.tickedAt).map(Number)];
-  return days.reduce(
-    (ticks, day) => {
-      const [ours, theirs] = [ticks.tickedAt[day] ?? 0, twin.tickedAt[day] ?? 0];
-      const done = twin.completedDays.includes(day);
-      return theirs > ours || (theirs === ours && done)
-        ? withTick(ticks, day, done, theirs)
-        : ticks;
-    },
-    { completedDays: own.completedDays, tickedAt: own.tickedAt },
-  );
+/** Each day follows its latest change. Of two at the same moment, the tick wins. */
+export function uniteTicks(a: Ticks, b: Ticks): Ticks {
+  const changedAt = (ticks: Ticks, day: number | string) => ticks.tickedAt[day] ?? -1;
+  const kept = (ticks: Ticks, other: Ticks) =>
+    ticks.completedDays.filter((day) => changedAt(ticks, day) >= changedAt(other, day));
+  const days = Object.keys({ ...a.tickedAt, ...b.tickedAt });
+  return {
+    completedDays: inOrder([...kept(a, b), ...kept(b, a)]),
+    tickedAt: Object.fromEntries(
+      days.map((day) => [day, Math.max(changedAt(a, day), changedAt(b, day))]),
+    ),
+  };
 }

@@ -3,7 +3,7 @@ import type { Run } from '../records';
 import { type AttackStanding, attackStanding } from './attack';
 import type { Moment, RunFacts, RunType } from './facts';
 import { daysMarked, type GameStanding, gameStanding } from './game';
-import { adoptTicks, type SeasonStanding, seasonStanding } from './season';
+import { type SeasonStanding, seasonStanding, uniteTicks } from './season';
 import { type SprintStanding, sprintStanding } from './sprint';
 
 export type Standing = SprintStanding | GameStanding | AttackStanding | SeasonStanding;
@@ -103,7 +103,7 @@ export function foldTwins(earliestFirst: readonly RunFacts[]): RunFacts[] {
     const sameEvent = run.eventId !== null && run.eventId === holder.run.eventId;
     holders[at] = {
       ...holder,
-      run: sameEvent ? { ...holder.run, ...adoptTicks(holder.run, run) } : holder.run,
+      run: sameEvent ? { ...holder.run, ...uniteTicks(holder.run, run) } : holder.run,
       twinIds: [...holder.twinIds, run.id],
       count: holder.count + (run.type === 'sprint' ? facts.count : 0),
     };

@@ -46,7 +46,10 @@ test('a whole game is 465 items', async ({ app, page }) => {
 });
 
 test('after a miss, one tap goes on unofficially to the end', async ({ app, page }) => {
-  await app.open('/challenges/game', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 1]) });
+  await app.open('/', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 1]) });
+  await expect(page.getByTestId('toast')).toContainText('slipped by');
+  await page.getByTestId('tab-challenges').click();
+  await page.getByRole('button', { name: '30-Day Game. Day 2 slipped by' }).click();
   await page.getByTestId('game-continue').click();
   await expect(page.getByText('Day 3 · Unofficial')).toBeVisible();
   await app.setTime('2027-02-03T08:00');

@@ -48,6 +48,9 @@ test('a sprint that ended while the app was closed is summed up on opening', asy
   });
   await expect(page.getByTestId('summary-count')).toHaveText('9');
   await expect(page.getByText('A new personal best')).toBeVisible();
+  await page.getByTestId('summary-sort').click();
+  await expect(page.getByTestId('item-row')).toHaveText(/×9/);
+  await page.goBack();
   await page.getByTestId('challenge-write').click();
   await expect(page.getByTestId('journal-text')).toHaveValue(
     /^10-Minute Sprint: 9 items\. Completed\./,

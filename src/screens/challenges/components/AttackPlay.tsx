@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { memo, useDeferredValue } from 'react';
 import { Action } from '@/components/common/Action';
 import { Copy } from '@/components/common/Copy';
 import type { AttackStanding } from '@/domain/challenges/attack';
@@ -21,11 +22,48 @@ function stageOf(fraction: number) {
 
 interface Props {
   standing: AttackStanding;
+  /** Must keep its identity. */
   onPlanAnother(): void;
 }
 
+const Campaign = memo(function Campaign({ standing, onPlanAnother }: Props) {
+  const { run, count, pace, fraction, live } = standing;
+  return (
+    <StartShield run={run}>
+      {pace && (
+        <FigureTiles
+          tiles={[
+            {
+              label: t('challenges.attack.daysLeftTile', { count: pace.daysLeft }),
+              value: formatNumber(pace.daysLeft),
+            },
+            { label: t('challenges.attack.perDayTile'), value: formatNumber(pace.perDay) },
+          ]}
+        />
+      )}
+      <AttackBoard run={run} count={count}>
+        {live && (
+          <Copy kind="caption" tone="muted">
+            {t(`challenges.attack.stages.${stageOf(fraction)}`)}
+          </Copy>
+        )}
+      </AttackBoard>
+      {live && (
+        <Action
+          look="outline"
+          testID="attack-another"
+          label={t('challenges.attack.another')}
+          onPress={onPlanAnother}
+        />
+      )}
+      <RunExit run={run} live={live} />
+    </StartShield>
+  );
+});
+
+/** What is under the +1 follows a frame behind, so that a tap's count paints first. */
 export function AttackPlay({ standing, onPlanAnother }: Props) {
-  const { run, count, itemsLeft, pace, fraction, live } = standing;
+  const { run, itemsLeft, fraction } = standing;
   return (
     <>
       <PlayHero
@@ -45,35 +83,7 @@ export function AttackPlay({ standing, onPlanAnother }: Props) {
         won={itemsLeft === 0}
         below={figures(standing)}
       />
-      <StartShield run={run}>
-        {pace && (
-          <FigureTiles
-            tiles={[
-              {
-                label: t('challenges.attack.daysLeftTile', { count: pace.daysLeft }),
-                value: formatNumber(pace.daysLeft),
-              },
-              { label: t('challenges.attack.perDayTile'), value: formatNumber(pace.perDay) },
-            ]}
-          />
-        )}
-        <AttackBoard run={run} count={count}>
-          {live && (
-            <Copy kind="caption" tone="muted">
-              {t(`challenges.attack.stages.${stageOf(fraction)}`)}
-            </Copy>
-          )}
-        </AttackBoard>
-        {live && (
-          <Action
-            look="outline"
-            testID="attack-another"
-            label={t('challenges.attack.another')}
-            onPress={onPlanAnother}
-          />
-        )}
-        <RunExit run={run} live={live} />
-      </StartShield>
+      <Campaign standing={useDeferredValue(standing)} onPlanAnother={onPlanAnother} />
     </>
   );
 }

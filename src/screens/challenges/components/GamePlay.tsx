@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startGame } from '@/application/challenges/commands';
 import { Action } from '@/components/common/Action';
@@ -39,50 +40,57 @@ function GameHero({ standing }: { standing: GameStanding }) {
   );
 }
 
-export function GamePlay({ standing }: { standing: GameStanding }) {
+const GameBoard = memo(function GameBoard({ standing }: { standing: GameStanding }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const start = useStartRun('minimalist30');
   const { run, count, day, todayCount, live } = standing;
   const undecided = awaitsChoice(standing);
   return (
+    <StartShield run={run}>
+      {undecided && <MissedDay standing={standing} />}
+      <Card>
+        <Heading
+          inCard
+          title={t('challenges.game.towards', { count: GAME_ITEMS })}
+          aside={t('challenges.game.soFar', { count })}
+        />
+        <Meter fraction={count / GAME_ITEMS} />
+      </Card>
+      <GameDays standing={standing} />
+      <JournalRow
+        title={t('challenges.game.write')}
+        detail={t('challenges.game.writeHint')}
+        entry={t('challenges.game.entry', { day, count: todayCount })}
+      />
+      {(undecided || (live && day > 1)) && (
+        <Action
+          look="outline"
+          testID="game-again"
+          label={t('challenges.game.again')}
+          onPress={() => start(startGame)}
+        />
+      )}
+      {undecided ? (
+        <Action
+          look="plain"
+          testID="game-stop"
+          label={t('challenges.game.stop')}
+          onPress={() => navigation.navigate('RunSummary', { id: run.id })}
+        />
+      ) : (
+        <RunExit run={run} live={live} />
+      )}
+    </StartShield>
+  );
+});
+
+/** The board follows a frame behind, so that a tap's count paints first. */
+export function GamePlay({ standing }: { standing: GameStanding }) {
+  return (
     <>
       <GameHero standing={standing} />
-      <StartShield run={run}>
-        {undecided && <MissedDay standing={standing} />}
-        <Card>
-          <Heading
-            inCard
-            title={t('challenges.game.towards', { count: GAME_ITEMS })}
-            aside={t('challenges.game.soFar', { count })}
-          />
-          <Meter fraction={count / GAME_ITEMS} />
-        </Card>
-        <GameDays standing={standing} />
-        <JournalRow
-          title={t('challenges.game.write')}
-          detail={t('challenges.game.writeHint')}
-          entry={t('challenges.game.entry', { day, count: todayCount })}
-        />
-        {(undecided || (live && day > 1)) && (
-          <Action
-            look="outline"
-            testID="game-again"
-            label={t('challenges.game.again')}
-            onPress={() => start(startGame)}
-          />
-        )}
-        {undecided ? (
-          <Action
-            look="plain"
-            testID="game-stop"
-            label={t('challenges.game.stop')}
-            onPress={() => navigation.navigate('RunSummary', { id: run.id })}
-          />
-        ) : (
-          <RunExit run={run} live={live} />
-        )}
-      </StartShield>
+      <GameBoard standing={useDeferredValue(standing)} />
     </>
   );
 }

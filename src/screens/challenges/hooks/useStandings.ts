@@ -15,6 +15,8 @@ export function useStandings() {
 export function useCurrentRun<T extends RunType>(type: T): StandingOf<T> | undefined {
   const facts = useBoard((board) => board.tally.runs.filter(({ run }) => run.type === type).at(-1));
   const moment = useMoment(facts ? [facts] : []);
-  const standing = facts && (standingOf(facts, moment) as StandingOf<T>);
-  return standing && (isInPlay(standing) || isSummaryDue(standing)) ? standing : undefined;
+  return useMemo(() => {
+    const standing = facts && (standingOf(facts, moment) as StandingOf<T>);
+    return standing && (isInPlay(standing) || isSummaryDue(standing)) ? standing : undefined;
+  }, [facts, moment]);
 }
