@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { RunType } from '@/domain/challenges/facts';
 import { sprintEnd } from '@/domain/challenges/sprint';
 import { leadingStanding, type Standing } from '@/domain/challenges/standing';
-import { useBoard } from '../hooks/useBoard';
+import { useBoardTrailing } from '../hooks/useBoard';
 import { Countdown } from './Countdown';
 import { RUN_ROUTES } from './runRoutes';
 import { useMoment } from './useSprintClock';
@@ -47,7 +47,7 @@ function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
 
 /** The challenge that Home's ring shows, or null when none is running. */
 export function useChallengeRing(): RingTarget | null {
-  const runs = useBoard((board) => board.tally.runs);
+  const runs = useBoardTrailing((board) => board.tally.runs);
   const standing = leadingStanding(runs, useMoment(runs));
   if (!standing) return null;
   return { ...ringWords(standing), fraction: standing.fraction, route: RUN_ROUTES[standing.type] };

@@ -1,0 +1,105 @@
+import AxeBuilder from '@axe-core/playwright';
+import { everyPath, LIVED_IN_NOW, livedIn } from '../../support/livedIn';
+import { expect, test } from '../fixtures';
+
+test.describe.configure({ timeout: 300_000 });
+
+const NO_IDS = { sprintId: 'none', itemId: 'none', entryId: 'none' };
+
+/** Opens every screen in turn, and gathers what `inspect` finds wrong with each. */
+async function faultsOn(app, page, { full }, inspect) {
+  let ids = NO_IDS;
+  const seed = full ? async (seeded) => (ids = await livedIn(seeded)) : undefined;
+  await app.open('/', { now: LIVED_IN_NOW, seed });
+  const faults = [];
+  for (const path of everyPath(ids)) {
+    await app.open(path, { now: LIVED_IN_NOW });
+    await settled(page);
+    faults.push(...(await inspect()).map((fault) => `${path}: ${fault}`));
+  }
+  return faults;
+}
+
+/** Waits for the fonts, and for the page to have stopped growing. */
+const settled = (page) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    for (let size = 0; size !== document.querySelectorAll('*').length;) {
+      size = document.querySelectorAll('*').length;
+      await new Promise((resolve) => setTimeout(resolve, 300));
+    }
+  });
+
+async function seriousFaults(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
+}
+
+/** Runs in the page: text that is cut off by its own box or runs past the side of the window. */
+function clippedText() {
+  const texts = [...document.querySelectorAll('#root [dir="auto"]')].filter(
+    (node) =>
+      node.checkVisibility() &&
+      /\w/.test(node.textContent) &&
+      !node.closest('[aria-hidden="true"]'),
+  );
+  const isClipped = (node) => {
+    const { left, right } = node.getBoundingClientRect();
+    return left < -1 || right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 1;
+  };
+  return texts.filter(isClipped).map((node) => node.textContent);
+}
+
+for (const [colorScheme, full] of [
+  ['light', true],
+  ['dark', true],
+  ['light', false],
+]) {
+  test(`axe finds nothing serious: ${colorScheme}, ${full ? 'full' : 'empty'}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    expect(await faultsOn(app, page, { full }, () => seriousFaults(page))).toEqual([]);
+  });
+}
+
+for (const [textScale, full] of [
+  [1, true],
+  [2, true],
+  [2, false],
+]) {
+  test(`no text is clipped at 320x568: text ${textScale}x, ${full ? 'full' : 'empty'}`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const cdp = await context.newCDPSession(page);
+    await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    expect(await faultsOn(app, page, { full }, () => page.evaluate(clippedText))).toEqual([]);
+  });
+}
+
+test('an item can be logged, sorted and reached by keyboard alone', async ({ app, page }) => {
+  async function tabTo(locator, key) {
+    await locator.waitFor();
+    for (let step = 0; step < 40; step++) {
+      if (await locator.evaluate((node) => node === document.activeElement))
+        return page.keyboard.press(key);
+      await page.keyboard.press('Tab');
+    }
+    throw new Error('The keyboard never reached it');
+  }
+  await app.open();
+  await tabTo(page.getByTestId('chip-outcome'), 'Enter');
+  await tabTo(page.getByRole('radio', { name: 'Sold' }), 'Space');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tabTo(page.getByTestId('log-one'), 'Space');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('total-today')).toHaveText('2');
+  await tabTo(page.getByTestId('tab-insights'), 'Enter');
+  await expect(page.getByTestId('outcome-total-sold')).toHaveText('2');
+});

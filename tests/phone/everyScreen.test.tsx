@@ -1,0 +1,23 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { STACK_PATHS } from '@/navigation/links';
+import { everyPath, LIVED_IN_NOW, livedIn } from '../support/livedIn';
+import { renderPhone } from '../support/renderPhone';
+
+test('every screen opens by its link under the app’s scheme', async () => {
+  let paths;
+  const seed = async (app) => (paths = everyPath(await livedIn(app, { earlierItems: 250 })));
+  await renderPhone({ now: LIVED_IN_NOW, seed });
+  const routes = paths.map((path) => path.slice(1).split('?')[0]);
+  expect(routes).toEqual(expect.arrayContaining(Object.values(STACK_PATHS)));
+
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
+  const titles = [];
+  for (const path of paths) {
+    await act(async () => onLink({ url: `declutter://${path.slice(1)}` }));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    titles.push(screen.getAllByRole('heading')[0].props.children);
+  }
+  expect(titles).toEqual([]);
+});
