@@ -21,9 +21,6 @@ const BAR_HEIGHT = 120;
 /** What the library leaves under its bars. It is taken back, so that they stand on the line. */
 const FOOT_ROOM = 5;
 
-/** Keeps a date on one line when a range wraps. */
-const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
-
 /** Decoration: the figures stand under the bars in words. */
 function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
   const colors = useColors();
@@ -79,8 +76,8 @@ export function WeeklyBars() {
       <PeriodPager
         unit="weeks"
         title={t('insights.range', {
-          from: unbroken(formatDay(data.from, 'short')),
-          to: unbroken(formatDay(data.to)),
+          from: formatDay(data.from, 'short'),
+          to: formatDay(data.to),
         })}
         period={data}
         // The page width can change, so a step forward stops at this week before passing it.

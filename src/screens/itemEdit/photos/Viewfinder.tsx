@@ -6,6 +6,9 @@ import { Tappable } from '@/components/common/Tappable';
 import { radius, space, themed } from '@/theme';
 import { FullScreen } from './FullScreen';
 
+const FIRST_FRAME_TRIES = 30;
+const FIRST_FRAME_WAIT_MS = 100;
+
 interface Props {
   title: string;
   onTaken(address: string): void;
@@ -19,12 +22,23 @@ export function Viewfinder({ title, onTaken, onFailed, onClose }: Props) {
   const camera = useRef<CameraView>(null);
   const [phase, setPhase] = useState<'starting' | 'ready' | 'taking'>('starting');
 
+  /** A browser reports its camera ready before the first frame, so an early press waits for it. */
+  async function capture(triesLeft = FIRST_FRAME_TRIES): Promise<string | undefined> {
+    try {
+      return (await camera.current?.takePictureAsync())?.uri;
+    } catch (error) {
+      if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || !triesLeft) return;
+      await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_WAIT_MS));
+      return capture(triesLeft - 1);
+    }
+  }
+
   async function take() {
     setPhase('taking');
-    const picture = await camera.current?.takePictureAsync().catch(() => null);
+    const address = await capture();
     // Closed in the meantime: the user no longer wants it.
     if (!camera.current) return;
-    if (picture) onTaken(picture.uri);
+    if (address) onTaken(address);
     else onFailed();
   }
 
