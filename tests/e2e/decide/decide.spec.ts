@@ -1,0 +1,97 @@
+import AxeBuilder from '@axe-core/playwright';
+import { saveKept } from '@/application/decide/kept';
+import { setPremium } from '../../support/testApp';
+import { expect, test } from '../fixtures';
+
+async function answer(page, [used, buyAgain, duplicate, fits]) {
+  for (const [question, word] of Object.entries({ used, buyAgain, duplicate, fits })) {
+    await page.getByTestId(`decide-${question}-${word}`).click();
+  }
+}
+
+const faults = async (page) =>
+  (await new AxeBuilder({ page }).include('[role=main]').analyze()).violations;
+
+test('Let go returns to the form it came from, with the name filled', async ({ app, page }) => {
+  await app.open('/items/edit', { seed: setPremium });
+  await page.getByTestId('item-name').fill('Wok');
+  await page.getByTestId('item-quantity').fill('2');
+  await page.getByTestId('item-decide').click();
+  await expect(page.getByTestId('decide-name')).toHaveValue('Wok');
+  await page.getByTestId('decide-name').fill(' Rusty wok ');
+
+  await answer(page, ['no', 'yes', 'no', 'yes']);
+  await expect(page.getByTestId('decide-suggestion')).toHaveText('Keep');
+  await expect(page.getByTestId('decide-suggestion')).toBeInViewport();
+  await page.getByTestId('decide-duplicate-yes').click();
+  await expect(page.getByTestId('decide-suggestion')).toHaveText('Let go');
+  await expect(page.getByText('2 of your 4 answers point to letting go.')).toBeVisible();
+  await expect(page.getByText('You have another one.')).toBeVisible();
+  expect(await faults(page)).toEqual([]);
+
+  await page.getByTestId('decide-letGo').click();
+  await expect(page.getByTestId('item-name')).toHaveValue('Rusty wok');
+  await page.getByTestId('item-save').click();
+  await expect(page.getByTestId('total-all')).toHaveText('2');
+  expect(await app.rows('SELECT name FROM items UNION ALL SELECT label FROM keeps')).toEqual([
+    { name: 'Rusty wok' },
+  ]);
+});
+
+test('Let go, against the suggestion, opens a new form after a link', async ({ app, page }) => {
+  await app.open('/decide?name=Lamp', { seed: setPremium });
+  await answer(page, ['yes', 'yes', 'no', 'yes']);
+  await page.getByTestId('decide-letGo').click();
+  await expect(page.getByTestId('item-name')).toHaveValue('Lamp');
+  expect(await app.rows('SELECT id FROM items')).toEqual([]);
+});
+
+test('Keep is saved, after a long name and full storage', async ({ app, page }) => {
+  await app.open('/decide', { seed: setPremium });
+  const name = page.getByTestId('decide-name');
+  await name.fill('x'.repeat(101));
+  await answer(page, ['no', 'no', 'yes', 'no']);
+  await page.getByTestId('decide-keep').click();
+  await expect(page.getByRole('main').getByText(/The limit is 100/)).toBeInViewport();
+
+  await name.fill('Vase');
+  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await app.setStorageFull(true);
+  await page.getByTestId('decide-keep').click();
+  await expect(page.getByTestId('toast-retry')).toBeVisible();
+  await app.setStorageFull(false);
+  await name.fill('Gran’s vase');
+  await page.getByTestId('toast-retry').click();
+
+  await expect(page.getByTestId('kept-row')).toHaveText([/Gran’s vaseKept on 6 Jan 2027/]);
+  expect(await app.rows('SELECT label, answers FROM keeps')).toEqual([
+    { label: 'Gran’s vase', answers: '[false,false,true,false]' },
+  ]);
+});
+
+test('without premium the helper is closed, but decisions can be read and deleted', async ({
+  app,
+  page,
+}) => {
+  await app.open('/decide?name=Lamp', {
+    async seed(seeded) {
+      await saveKept(seeded, 'Guitar', [true, true, false, true]);
+      await seeded.clock.advance(1000);
+      await saveKept(seeded, 'Tent', [false, true, false, true]);
+    },
+  });
+  await expect(page.getByTestId('offer-decide')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+
+  await page.goto('/decide/kept');
+  const rows = page.getByTestId('kept-row');
+  await expect(rows).toHaveText([/Tent.*not used it/, /Guitar/]);
+  expect(await faults(page)).toEqual([]);
+  await page.getByRole('button', { name: 'Delete Tent' }).click();
+  await expect(rows).toHaveText([/Guitar/]);
+  await page.getByTestId('toast-undo').click();
+  await expect(rows).toHaveCount(2);
+  await page.getByRole('button', { name: 'Decide on something' }).click();
+  await expect(page.getByTestId('upgrade-buy')).toBeVisible();
+});

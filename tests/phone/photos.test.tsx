@@ -1,0 +1,142 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import { saveSettings } from '@/application/app';
+import { createPhotoFiles } from '@/services/device/photoFiles';
+import { renderPhone } from '../support/renderPhone';
+import { addItems, setPremium } from '../support/testApp';
+
+const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+
+const inCache = (name) => new File(Paths.cache, name);
+
+function mockCached(name, bytes = JPEG) {
+  inCache(name).write(bytes);
+  return inCache(name).uri;
+}
+
+/** The sizes of the pictures that were saved. Every source is 3000x4000 once upright. */
+const mockSaved = [];
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate() {
+      let size = { width: 3000, height: 4000 };
+      const saveAsync = async ({ format }) => {
+        mockSaved.push({ ...size, format });
+        return { uri: mockCached('small.jpg') };
+      };
+      const context = {
+        resize: (to) => ((size = to), context),
+        renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+        release() {},
+      };
+      return context;
+    },
+  },
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: mockCached('original.heic') }] }),
+}));
+
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  CameraView: class extends jest.requireActual('react').Component {
+    componentDidMount = () => this.props.onCameraReady();
+    takePictureAsync = async () => ({ uri: mockCached('original.heic') });
+    render = () => null;
+  },
+}));
+
+const files = createPhotoFiles();
+
+beforeEach(async () => {
+  mockSaved.length = 0;
+  for (const name of await files.list()) await files.remove(name);
+});
+
+const openForm = (details = {}) =>
+  renderPhone({
+    path: 'items/edit?id=shelf',
+    async seed(app) {
+      await setPremium(app);
+      await saveSettings(app, { detailLevel: 'full' });
+      await addItems(app, [{ id: 'shelf', ...details }]);
+    },
+  });
+
+async function takePhoto() {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  fireEvent.press(await screen.findByTestId('beforePhoto-camera'));
+  fireEvent.press(await screen.findByTestId('photo-shutter'));
+}
+
+const pickPhoto = async () => fireEvent.press(await screen.findByTestId('beforePhoto-library'));
+
+test.each([
+  ['camera', takePhoto],
+  ['library', pickPhoto],
+])('a photo from the %s is shrunk and kept by name, leaving no copy', async (_, addPhoto) => {
+  const { sql } = await openForm();
+  await addPhoto();
+  await screen.findByTestId('beforePhoto-view');
+  expect(mockSaved).toEqual([{ width: 1200, height: 1600, format: 'jpeg' }]);
+  expect([inCache('original.heic').exists, inCache('small.jpg').exists]).toEqual([false, false]);
+
+  fireEvent.press(screen.getByTestId('item-save'));
+  await screen.findByTestId('log-one');
+  const [{ beforePhoto }] = await sql.query('SELECT beforePhoto FROM items');
+  expect(await files.list()).toEqual([beforePhoto]);
+  expect(await files.read(beforePhoto)).toEqual(JPEG);
+});
+
+test('a refused camera is explained, with a link to Settings', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openForm();
+  fireEvent.press(await screen.findByTestId('afterPhoto-camera'));
+  await screen.findByText(/used only to take your before and after photos/);
+  fireEvent.press(screen.getByLabelText('Open Settings'));
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a photo that could not be stored is not lost: Retry stores it', async () => {
+  await openForm();
+  const refuse = jest.spyOn(File.prototype, 'moveSync').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  await takePhoto();
+  await screen.findByText(/storage is full/);
+  expect(await files.list()).toEqual([]);
+  refuse.mockRestore();
+  fireEvent.press(screen.getByTestId('toast-retry'));
+  await screen.findByTestId('beforePhoto-view');
+  expect(await files.list()).toHaveLength(1);
+});
+
+test('a missing photo appears when it arrives', async () => {
+  await openForm({ afterPhoto: 'late.jpg' });
+  await screen.findByText('Not on this device yet');
+  await files.write('late.jpg', JPEG);
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(await screen.findByTestId('afterPhoto-view')).toBeVisible();
+});
+
+test('photos are found after the documents folder has moved', async () => {
+  await files.write('kept.jpg', JPEG);
+  const moved = new Directory(Paths.cache, 'new-container');
+  moved.create();
+  new Directory(Paths.document, 'photos').moveSync(moved);
+  const document = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+  expect(await files.address('kept.jpg')).toBe(new File(moved, 'photos', 'kept.jpg').uri);
+  document.mockRestore();
+});
+
+test('a name that is a path is refused', async () => {
+  await expect(files.write('../kept.jpg', JPEG)).rejects.toThrow();
+  expect(new File(Paths.document, 'kept.jpg').exists).toBe(false);
+});
