@@ -23,9 +23,11 @@ interface Props {
   lastDay: Day;
   problems: Partial<Record<keyof ItemDraft, Problem>>;
   onChange(changes: Partial<ItemDraft>): void;
+  onPreparingPhoto(preparing: boolean): void;
 }
 
-export function ItemFields({ level, withName, draft, lastDay, problems, onChange }: Props) {
+export function ItemFields(props: Props) {
+  const { level, withName, draft, lastDay, problems, onChange, onPreparingPhoto } = props;
   const { t } = useTranslation();
   return (
     <View style={styles.fields}>
@@ -77,6 +79,7 @@ export function ItemFields({ level, withName, draft, lastDay, problems, onChange
           <PhotoSlots
             value={{ beforePhoto: draft.beforePhoto, afterPhoto: draft.afterPhoto }}
             onChange={onChange}
+            onPreparing={onPreparingPhoto}
           />
           <TextField
             multiline

@@ -30,7 +30,8 @@ export function ItemForm({ base, item }: Props) {
   const today = useToday();
   const usualLevel = useBoard(({ settings }) => settings.detailLevel);
   const { draft, edits, change, nameGiven } = useItemDraft(base);
-  const leave = useLeaveGuard(Object.keys(edits).length > 0);
+  const [preparingPhoto, setPreparingPhoto] = useState(false);
+  const leave = useLeaveGuard(preparingPhoto || Object.keys(edits).length > 0);
   const [expanded, setExpanded] = useState(false);
   const [refused, setRefused] = useState(false);
   const scroll = useRef<ScrollView>(null);
@@ -64,7 +65,14 @@ export function ItemForm({ base, item }: Props) {
       title={t(item ? 'items.edit.title' : 'items.edit.newTitle')}
       scrollRef={scroll}
       actions={item && <DeleteItem item={item} onDeleted={leave} />}
-      footer={<Action testID="item-save" label={t('common.save')} onPress={save} />}
+      footer={
+        <Action
+          testID="item-save"
+          label={t('common.save')}
+          disabled={preparingPhoto}
+          onPress={save}
+        />
+      }
     >
       <ItemFields
         level={level}
@@ -74,6 +82,7 @@ export function ItemForm({ base, item }: Props) {
         // A half-typed number or date is not a mistake until Save is pressed.
         problems={refused ? problems : { name: problems.name, note: problems.note }}
         onChange={change}
+        onPreparingPhoto={setPreparingPhoto}
       />
       {level !== 'full' && (
         <Action
