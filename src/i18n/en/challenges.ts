@@ -134,7 +134,7 @@ export const challenges = {
       first: 'Start with the easiest thing you can see.',
       early: 'Under way. Duplicates are quick wins.',
       half: 'Past halfway. Try the back of the shelf.',
-      last: 'Nearly there. Just a few more.',
+      last: 'Nearly there. This is the last stretch.',
     },
     another: 'Plan a different attack',
     backToCurrent: 'Back to the current attack',
@@ -170,6 +170,7 @@ export const challenges = {
   summary: {
     missing: 'This challenge is not here',
     missingBody: 'It may not have reached this device yet.',
+    began: 'began {{date}}',
     toList: 'Go to Challenges',
     items_one: 'item',
     items_other: 'items',

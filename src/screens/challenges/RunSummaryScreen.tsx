@@ -6,6 +6,7 @@ import { Blank } from '@/components/common/Blank';
 import { Waiting } from '@/components/common/Waiting';
 import { isSummaryDue, outcomeOf } from '@/domain/challenges/standing';
 import type { ScreenProps } from '../routes';
+import { RUN_ROUTES } from '../shared/challenges/runRoutes';
 import { useApp } from '../shared/hooks/useApp';
 import { useAttempt } from '../shared/hooks/useAttempt';
 import { useInView } from '../shared/hooks/useBoard';
@@ -40,6 +41,7 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
     return navigation.addListener('beforeRemove', () => attempt(() => dismissSummary(app, id)));
   }, [unclosed, navigation, attempt, app, id]);
 
+  const toList = () => navigation.popTo('Tabs', { screen: 'Challenges' });
   const closed = stored.data?.find((one) => one.id === id && one.result !== null && !one.deleted);
   const run = standing ? { ...standing.run, ...outcomeOf(standing) } : closed;
   if (!run || reopened) {
@@ -52,10 +54,7 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
             title={t('challenges.summary.missing')}
             body={t('challenges.summary.missingBody')}
           >
-            <Action
-              label={t('challenges.summary.toList')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Challenges' })}
-            />
+            <Action label={t('challenges.summary.toList')} onPress={toList} />
           </Blank>
         ) : (
           <Waiting error={stored.error} onRetry={stored.refetch} />
@@ -63,16 +62,17 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
       </Screen>
     );
   }
+
+  const done = () => {
+    if (!navigation.isFocused()) return;
+    // The run's own screen would have Start where Done was, under a double tap.
+    if (navigation.getState().routes.at(-2)?.name === RUN_ROUTES[run.type]) toList();
+    else navigation.goBack();
+  };
   return (
     <Screen
       title={runName(run)}
-      footer={
-        <Action
-          testID="summary-done"
-          label={t('common.done')}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
-        />
-      }
+      footer={<Action testID="summary-done" label={t('common.done')} onPress={done} />}
     >
       <TapShield quietMs={fresh ? STRAY_TAP_MS : 0}>
         <Summary run={run} standing={standing} fresh={fresh} />

@@ -28,7 +28,8 @@ test('a plan is checked at each field, then played to a win', async ({ app, page
   await expect(page.getByTestId('run-headline')).toHaveText('1 to go');
   await app.tap();
   await page.getByTestId('summary-done').click();
-  await page.getByTestId('challenge-start').waitFor();
+  await expect(page.getByTestId('past-run')).toContainText('5 of 5 items · Completed');
+  await page.getByText('Personal bests').waitFor();
   expect(await app.rows('SELECT state, result, categoryName FROM runs')).toEqual([
     { state: 'completed', result: 5, categoryName: 'Kitchen' },
   ]);

@@ -39,7 +39,8 @@ test('a whole game is 465 items', async ({ app, page }) => {
   await expect(page.getByTestId('summary-count')).toHaveText('465');
   await expect(page.getByText('Thirty days, every one met')).toBeVisible();
   await page.getByTestId('summary-done').click();
-  await page.getByTestId('challenge-start').waitFor();
+  await expect(page.getByTestId('past-run')).toContainText('465 of 465 items · Completed');
+  await page.getByText('Personal bests').waitFor();
   expect(
     await app.rows('SELECT state, result, (SELECT count(*) FROM items) AS items FROM runs'),
   ).toEqual([{ state: 'completed', result: 465, items: 465 }]);

@@ -25,7 +25,7 @@ test('four items, then eleven minutes away: the summary shows 4, once', async ({
   await page.reload();
   await expect(page.getByTestId('summary-count')).toHaveText('4');
 
-  await page.getByTestId('summary-done').click();
+  await page.getByTestId('summary-done').dblclick();
   await page.getByTestId('tab-challenges').click();
   await expect(page.getByTestId('start-sprint')).toContainText('Your best is 4 items');
   await expect(page.getByTestId('past-run')).toContainText('4 items · Completed');

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
@@ -25,7 +26,9 @@ interface Props {
 }
 
 export function SummaryHero({ run, cheer, fresh }: Props) {
+  const { t } = useTranslation();
   const { haptics } = useApp();
+  const date = formatDay(run.startDay);
   const celebrating = fresh && isFinish(run);
   // A sprint has already buzzed, at its last second.
   const buzzes = celebrating && run.type !== 'sprint';
@@ -52,7 +55,10 @@ export function SummaryHero({ run, cheer, fresh }: Props) {
         {cheer || ' '}
       </Copy>
       <Copy testID="summary-verdict" kind="caption" tone="onHeroMuted" centered>
-        {pair(verdictText(run), formatDay(run.startDay))}
+        {pair(
+          verdictText(run),
+          run.type === 'sprint' ? date : t('challenges.summary.began', { date }),
+        )}
       </Copy>
       {celebrating && <Confetti />}
     </Card>
