@@ -12,6 +12,8 @@ const TAP_REFRESH_MS = 300;
 
 /** One running copy of the app. Commands take it as their first argument. */
 export interface App extends Device {
+  /** Names this launch as an author. A stored id would be shared by a device cloned from this one. */
+  authorId: string;
   /** For reads, and for bookkeeping writes that no screen shows. */
   store: Store;
   board: StoreApi<BoardState>;
@@ -64,6 +66,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
 
   return {
     ...device,
+    authorId: device.newId(),
     store,
     board: board.state,
     ticker,

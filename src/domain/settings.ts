@@ -17,8 +17,6 @@ export interface TapPresets {
 
 /** Stays on the device: never synced and never in a backup. */
 export interface Settings {
-  /** Made when the database is created. */
-  deviceId: string;
   detailLevel: DetailLevel;
   /** Null follows the device's locale. */
   weekStart: Weekday | null;
@@ -29,7 +27,7 @@ export interface Settings {
   tapPresets: (TapPresets & { day: Day }) | null;
 }
 
-export const DEFAULT_SETTINGS: Omit<Settings, 'deviceId'> = {
+export const DEFAULT_SETTINGS: Settings = {
   detailLevel: 'standard',
   weekStart: null,
   syncEnabled: true,

@@ -2,8 +2,8 @@ import { newEntry } from '@/domain/journal/draft';
 
 /** Stores entries with these fields. Each is today's, with no mood, unless it says otherwise. */
 export async function addEntries(app, fieldsList) {
-  const { settings, today } = app.board.getState();
-  const author = { deviceId: settings.deviceId, now: app.clock.now(), newId: app.newId };
+  const { today } = app.board.getState();
+  const author = { authorId: app.authorId, now: app.clock.now(), newId: app.newId };
   const entries = fieldsList.map((fields) => ({
     ...newEntry(app.newId(), { day: today, mood: null, text: '' }, author),
     ...fields,

@@ -7,8 +7,7 @@ import type { App } from '../app';
  */
 export function storeDraft(app: App, draft: Draft, continuations: readonly string[]) {
   return app.store.write(async ({ records }) => {
-    const { deviceId } = app.board.getState().settings;
-    const author = { deviceId, now: app.clock.now(), newId: app.newId };
+    const author = { authorId: app.authorId, now: app.clock.now(), newId: app.newId };
     const [stored] = await records.get('journal', [draft.id]);
     const { entry, otherVersion } = applyDraft(draft, stored, author);
     const sequels = continuations.map((text, index) => ({

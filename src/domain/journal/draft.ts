@@ -12,29 +12,29 @@ export interface Draft {
 }
 
 export interface Author {
-  deviceId: string;
+  authorId: string;
   now: number;
   newId(): string;
 }
 
-export const newEntry = (id: string, words: Words, { deviceId, now }: Author): JournalEntry => ({
+export const newEntry = (id: string, words: Words, { authorId, now }: Author): JournalEntry => ({
   id,
   ...words,
   createdAt: now,
   updatedAt: now,
   deleted: false,
-  textSeen: { [deviceId]: now },
+  textSeen: { [authorId]: now },
   otherVersionOf: null,
 });
 
-function rewrite(stored: JournalEntry, words: Words, { deviceId, now }: Author) {
+function rewrite(stored: JournalEntry, words: Words, { authorId, now }: Author) {
   const entry = revise(
     stored,
     isBlank(words) ? { deleted: true } : { ...words, deleted: false },
     now,
   );
   if (!entry || entry.text === stored.text) return entry;
-  return { ...entry, textSeen: { ...entry.textSeen, [deviceId]: entry.updatedAt } };
+  return { ...entry, textSeen: { ...entry.textSeen, [authorId]: entry.updatedAt } };
 }
 
 /**

@@ -1,23 +1,6 @@
+import { uniteTicks } from '../challenges/season';
 import type { Run } from '../records';
 import { higher, later } from './order';
-
-type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;
-
-/** Each day follows its latest change. Of two at the same moment, the tick wins. */
-function mergeTicks(a: Run, b: Run): Ticks {
-  const changedAt = (run: Run, day: number | string) => run.tickedAt[day] ?? -1;
-  const standing = (run: Run, other: Run) =>
-    run.completedDays.filter((day) => changedAt(run, day) >= changedAt(other, day));
-  return {
-    completedDays: [...new Set([...standing(a, b), ...standing(b, a)])].sort((x, y) => x - y),
-    tickedAt: Object.fromEntries(
-      Object.keys({ ...a.tickedAt, ...b.tickedAt }).map((day) => [
-        day,
-        Math.max(changedAt(a, day), changedAt(b, day)),
-      ]),
-    ),
-  };
-}
 
 /** The run with the parts that merge on their own blanked, so that they cannot sway a tie. */
 const outline = (run: Run): Run => ({
@@ -46,6 +29,6 @@ export function mergeRuns(a: Run, b: Run): Run {
   };
   if (run.type !== 'seasonal') return merged;
   // An event's result is its number of ticks, so it counts one that arrives after the closing.
-  const ticks = mergeTicks(a, b);
+  const ticks = uniteTicks(a, b);
   return { ...merged, ...ticks, result: run.result === null ? null : ticks.completedDays.length };
 }

@@ -43,7 +43,7 @@ const journal = tracked.extend({
   text: textUpTo(LIMITS.journalText),
   mood: z.int().min(1).max(5).nullable(),
   createdAt: moment,
-  /** For each device, the `updatedAt` of its last change to the text that this version has seen. */
+  /** For each author (a launch of the app), the `updatedAt` of its last change to the text that this version has seen. */
   textSeen: z.record(id, moment),
   /** Set on text that lost a merge to an edit that never saw it. */
   otherVersionOf: id.nullable(),

@@ -61,7 +61,7 @@ describe('saving', () => {
     await app.clock.advance(400);
     const entry = recordSchemas.journal.parse(await stored(app, writer.id));
     expect(entry).toMatchObject({ text: 'abcde', day: '2027-01-06', mood: null });
-    expect(entry.textSeen).toEqual({ [app.board.getState().settings.deviceId]: entry.updatedAt });
+    expect(entry.textSeen).toEqual({ [app.authorId]: entry.updatedAt });
     expect(page().status).toBe('saved');
     expect(app.stash.get('journal-drafts')).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { SettingQueries } from '../../types/store';
 import type { Sql } from '../sql';
 
@@ -6,7 +6,7 @@ export const settingQueries = (sql: Sql): SettingQueries => ({
   async read() {
     const rows = await sql.query<{ key: string; value: string }>('SELECT key, value FROM settings');
     const stored = Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
-    return { ...DEFAULT_SETTINGS, ...stored } as Settings;
+    return { ...DEFAULT_SETTINGS, ...stored };
   },
 
   async save(changes) {

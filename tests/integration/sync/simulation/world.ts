@@ -20,13 +20,12 @@ const ALL_RECORDS = RECORD_KINDS.map(
 ).join(' UNION ALL ');
 
 /** A database that keeps its prepared statements, which makes a seed several times quicker. */
-async function openDisk(deviceId) {
+function openDisk() {
   const disk = nodeSql();
   const statements = new Map();
   const prepare = disk.database.prepare.bind(disk.database);
   disk.database.prepare = (source) =>
     statements.get(source) ?? statements.set(source, prepare(source)).get(source);
-  await (await openStore(disk)).write(({ settings }) => settings.save({ deviceId }));
   return disk;
 }
 
@@ -41,7 +40,7 @@ function connection(disk) {
 }
 
 async function addDevice(world, name) {
-  const disk = await openDisk(name);
+  const disk = openDisk();
   const client = world.cloud.connect();
   const photoFiles = createMemoryPhotoFiles();
   const hardware = fakeDevice({ name, now: START + world.pick(SKEWS_MS) });

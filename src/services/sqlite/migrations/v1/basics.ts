@@ -4,7 +4,6 @@ import { trackedTable } from './tracked';
 // and any rename or delete wins.
 export const basics = `
 CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
-INSERT INTO settings VALUES ('deviceId', json_quote(lower(hex(randomblob(8)))));
 
 ${trackedTable('categories', 'name TEXT NOT NULL, color TEXT NOT NULL, sortOrder INTEGER NOT NULL')}
 INSERT INTO categories (id, name, color, sortOrder, updatedAt, deleted, unsent) VALUES
