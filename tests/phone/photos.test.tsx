@@ -94,6 +94,18 @@ test.each([
   expect(await files.read(beforePhoto)).toEqual(JPEG);
 });
 
+test('Save waits for a photo that is being prepared', async () => {
+  await openForm();
+  let finish;
+  jest.spyOn(File.prototype, 'bytes').mockReturnValueOnce(new Promise((go) => (finish = go)));
+  await pickPhoto();
+  await screen.findByText('Preparing your photo');
+  expect(screen.getByTestId('item-save')).toBeDisabled();
+  finish(JPEG);
+  await screen.findByTestId('beforePhoto-view');
+  expect(screen.getByTestId('item-save')).toBeEnabled();
+});
+
 test('a refused camera is explained, with a link to Settings', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();

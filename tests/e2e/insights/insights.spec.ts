@@ -42,7 +42,10 @@ test('the free totals agree with Home, and follow a tap', async ({ app, page }) 
   await expect(page).toHaveURL(/\/journal$/);
 });
 
-test('buying premium unlocks the charts', async ({ app, page }) => {
+test('buying premium unlocks the charts, and so does Restore after a reinstall', async ({
+  app,
+  page,
+}) => {
   await app.open('/insights', { seed: addSample });
   const charts = page.getByTestId(/^(weekly-bars|category-pie|heat-calendar)$/);
   await expect(page.getByTestId('outcome-total-sold')).toHaveText('2');
@@ -51,6 +54,11 @@ test('buying premium unlocks the charts', async ({ app, page }) => {
   await page.getByTestId('upgrade-buy').click();
   await expect(charts).toHaveCount(3);
   await expect(page.getByTestId('offer-charts')).toHaveCount(0);
+
+  await app.open('/insights', { seed: addSample });
+  await page.getByTestId('offer-charts').click();
+  await page.getByTestId('upgrade-restore').click();
+  await expect(charts).toHaveCount(3);
 });
 
 test('the charts agree with Home and Items, and can be read aloud', async ({ app, page }) => {

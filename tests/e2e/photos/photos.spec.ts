@@ -67,7 +67,10 @@ test('a rotated 4000x3000 photo with GPS data is kept upright, at 1600 px, witho
   expect((await storedNames(page)).sort()).toEqual(Object.values(row).sort());
 });
 
-test('buying premium unlocks photos, and losing it leaves them to view', async ({ app, page }) => {
+test('buying or restoring premium unlocks photos; without it they can only be viewed', async ({
+  app,
+  page,
+}) => {
   await app.open(EDIT, { seed: seedWith({ premium: false }) });
   await page.getByTestId('item-name').fill('Top shelf');
   await expect(page.getByTestId('beforePhoto-library')).toHaveCount(0);
@@ -78,12 +81,14 @@ test('buying premium unlocks photos, and losing it leaves them to view', async (
   await expect(page.getByTestId('item-name')).toHaveValue('Top shelf');
   await save(page);
 
-  await page.goto('/upgrade');
-  await page.getByTestId('upgrade-give-back').click();
-  await page.getByTestId('upgrade-buy').waitFor();
-  await page.goto(EDIT);
+  // A reinstall: a new database with the same item, and the same store account.
+  const [photo] = await app.rows('SELECT beforePhoto FROM items');
+  await app.open(EDIT, { seed: seedWith({ premium: false, ...photo }) });
   expect((await readShown(page, 'beforePhoto')).width).toBe(80);
   await expect(page.getByTestId(/Photo-(remove|camera|library)$/)).toHaveCount(0);
+  await page.getByTestId('offer-photos').click();
+  await page.getByTestId('upgrade-restore').click();
+  await expect(page.getByTestId(/Photo-(remove|camera|library)$/)).toHaveCount(3);
 });
 
 test('a file that is not a picture gets a message, and the form is kept', async ({ app, page }) => {

@@ -18,7 +18,7 @@ interface Props {
   value: PhotoPair;
   onChange(changes: Partial<PhotoPair>): void;
   /** True while a photo is on its way to `onChange`: a form saved then would miss it. */
-  onPreparing?(preparing: boolean): void;
+  onPreparing(preparing: boolean): void;
 }
 
 /** An item's before and after photos. Without premium, those it already has can only be viewed. */
@@ -30,8 +30,8 @@ export function PhotoSlots({ value, onChange, onPreparing }: Props) {
   const problem = step.name === 'idle' ? step.problem : undefined;
   const preparing = step.name === 'preparing' ? step.slot : null;
   useEffect(() => {
-    onPreparing?.(!!preparing);
-    return () => onPreparing?.(false);
+    onPreparing(!!preparing);
+    return () => onPreparing(false);
   }, [onPreparing, preparing]);
 
   return (
