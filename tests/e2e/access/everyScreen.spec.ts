@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { everyPath, LIVED_IN_NOW, livedIn } from '../../support/livedIn';
+import { seriousFaults } from '../axe';
 import { expect, test } from '../fixtures';
 
 test.describe.configure({ timeout: 300_000 });
@@ -29,13 +29,6 @@ const settled = (page) =>
       await new Promise((resolve) => setTimeout(resolve, 300));
     }
   });
-
-async function seriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
-}
 
 /** Runs in the page: text that is cut off by its own box or runs past the side of the window. */
 function clippedText() {

@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { deleteRecords } from '@/application/records';
 import { addItems } from '../../support/testApp';
 import { openTransferApp } from '../../support/transferApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
 
 async function choose(page, buffer) {
@@ -47,8 +47,7 @@ test('a free user restores a backup, and saves the same records and photos', asy
   await app.open('/settings');
   await choose(page, file);
   await expect(page.getByTestId('backup-contents')).toContainText(/4 items\s*3 photos/);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('backup-result')).toHaveText(
     'Restored 2 records. Restored 3 photos.',

@@ -1,8 +1,9 @@
 import { createLabel } from '@/application/catalog/commands';
 import { startAttack } from '@/application/challenges/commands';
 import { addItems } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
-import { choice, expectAccessible, shown } from '../items/helpers';
+import { choice, shown } from '../items/helpers';
 
 const PATH = '/settings/categories';
 const create = (app, kind, name) => createLabel(app, kind, { name, color: '#827870' });

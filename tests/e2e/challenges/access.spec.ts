@@ -1,12 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { playGame, startAllFour } from '../../support/challenges';
-import { expect, test } from '../fixtures';
+import { expectAccessible } from '../axe';
+import { test } from '../fixtures';
 
-async function expectAccessible(page) {
+async function expectUsable(page) {
   await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  await expectAccessible(page);
 }
 
 test('axe finds nothing serious in the challenges', async ({ app, page }) => {
@@ -17,7 +15,7 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
     },
   });
   await page.getByTestId('past-run').waitFor();
-  await expectAccessible(page);
+  await expectUsable(page);
   for (const row of [
     'running-sprint',
     'running-minimalist30',
@@ -27,7 +25,7 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
   ]) {
     await page.getByTestId(row).press('Enter');
     await page.getByTestId('back').waitFor();
-    await expectAccessible(page);
+    await expectUsable(page);
     await page.getByTestId('back').press('Enter');
   }
 });

@@ -1,8 +1,9 @@
 import { saveSettings } from '@/application/app';
 import { setPresets } from '@/application/logging';
 import { addItems, setPremium } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
-import { choice, expectAccessible, shown } from '../items/helpers';
+import { choice, shown } from '../items/helpers';
 
 const EDIT = '/items/edit?id=mug';
 

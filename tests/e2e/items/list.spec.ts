@@ -1,8 +1,9 @@
 import { createLabel } from '@/application/catalog/commands';
 import { addDays } from '@/domain/days';
 import { addItems } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
-import { choice, expectAccessible, shown } from './helpers';
+import { choice, shown } from './helpers';
 
 async function seed(app) {
   const { id } = await createLabel(app, 'tag', { name: 'Gift', color: '#C8506E' });

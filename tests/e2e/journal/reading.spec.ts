@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addDays } from '@/domain/days';
 import { addEntries } from '../../support/journalEntries';
 import { addItems, setPremium } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
 
 async function seed(app) {
@@ -47,16 +47,12 @@ test('entries by month, with search, a mood filter and the way to the oldest', a
 });
 
 test('the list and the editor pass axe, and a link to nothing says so', async ({ app, page }) => {
-  const violations = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id }) => id);
   await app.open('/journal', { seed });
   await page.getByTestId('journal-trend').waitFor();
-  expect(await violations()).toEqual([]);
+  await expectAccessible(page);
   await page.getByTestId('journal-row').first().click();
   await page.getByTestId('journal-items').waitFor();
-  expect(await violations()).toEqual([]);
+  await expectAccessible(page);
 
   await page.goto('/journal/entry?id=nothing');
   await expect(page.getByText('This entry is no longer here')).toBeVisible();

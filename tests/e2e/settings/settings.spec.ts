@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import manifest from '../../../package.json';
 import { addItems, setPremium } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -45,13 +45,9 @@ test('the week starts on the device’s day until another is chosen', async ({ a
 });
 
 test('each row leads to its screen, and About states the terms', async ({ app, page }) => {
-  const faults = async () =>
-    (await new AxeBuilder({ page }).include('[role=main]').analyze()).violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open('/settings');
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
   for (const [row, path] of [
     ['catalog', '/settings/categories'],
     ['kept', '/decide/kept'],
@@ -65,5 +61,5 @@ test('each row leads to its screen, and About states the terms', async ({ app, p
   for (const words of [`Version ${manifest.version}`, 'collects no data', 'any branded method']) {
     await expect(page.getByText(words)).toBeVisible();
   }
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
 });

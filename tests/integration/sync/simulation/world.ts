@@ -2,7 +2,6 @@ import { openJournal } from '@/application/journal/journal';
 import { RECORD_KINDS } from '@/domain/records';
 import { createMemoryPhotoFiles } from '@/services/memory/photoFiles';
 import { LAYOUTS } from '@/services/sqlite/layouts';
-import { openStore } from '@/services/sqlite/openStore';
 import { recordJson } from '@/services/sqlite/queries/records';
 import { seededRandom } from '../../../../scripts/lib/madeUpHistory';
 import { fakeDevice } from '../../../support/fakeDevice';
