@@ -38,14 +38,21 @@ const asOtherVersion = (entry: JournalEntry): JournalEntry => ({
 
 /**
  * The text follows the later change of text, and the rest follows the later write, so a change of
- * mood never brings old words back. Text that is replaced or deleted by a write that never saw it
- * is returned in `rescued`, as an entry of its own.
+ * mood never brings old words back. A delete wins whole: a tombstone that took on newer text would
+ * claim to have seen it.
  */
-export function mergeEntries(a: JournalEntry, b: JournalEntry) {
-  const record: JournalEntry = {
+function combine(a: JournalEntry, b: JournalEntry): JournalEntry {
+  const last = later(a, b);
+  if (last.deleted) return last;
+  return {
     ...later(withoutWriting(a), withoutWriting(b)),
     ...higher(writingOf(a), writingOf(b), (writing) => [writtenAt(writing)]),
   };
+}
+
+/** Text that is replaced or deleted by a write that never saw it becomes an entry of its own. */
+export function mergeEntries(a: JournalEntry, b: JournalEntry) {
+  const record = combine(a, b);
   const rescue = (entry: JournalEntry, rival: JournalEntry) => {
     const hadText = !entry.deleted && entry.text.trim() !== '';
     const hidden = record.deleted || record.text !== entry.text;

@@ -26,7 +26,11 @@ const RULES: { [K in RecordKind]: Rule<RecordOf<K>> } = {
   journal: mergeEntries,
 };
 
-/** Merges two versions of one record. Order, grouping and repeats never change `record`. */
+/**
+ * Merges two versions of one record. Order and repeats never change `record`. Nor does grouping,
+ * except that for a journal entry deleted and brought back it can decide which text is the rescued
+ * one; those results merge to one in turn.
+ */
 export const mergeRecords = <K extends RecordKind>(
   kind: K,
   a: RecordOf<K>,
