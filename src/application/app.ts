@@ -74,6 +74,8 @@ export async function openApp(store: Store, device: Device): Promise<App> {
     notices: createNotices(clock),
     changed,
     async write(job) {
+      // Taps that storage refused earlier go in first, so that the job counts them.
+      taps.retry();
       const result = await store.write(job);
       await changed();
       return result;

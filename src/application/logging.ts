@@ -57,5 +57,5 @@ export async function logItem(app: App, details: Partial<ItemDetails>): Promise<
 /** Takes back a logged item, whether or not it has reached the database. */
 export async function undoLog(app: App, itemId: string) {
   app.notices.dismiss((notice) => notice.kind === 'logged' && notice.itemId === itemId);
-  if (!(await app.taps.cancel(itemId))) await deleteRecords(app, 'item', [itemId]);
+  return (await app.taps.cancel(itemId)) ? null : deleteRecords(app, 'item', [itemId]);
 }

@@ -26,7 +26,7 @@ export const editRecords = <K extends RecordKind>(
   edit: Edit<K>,
 ) => app.write((tables) => reviseRecords(tables, kind, ids, edit, app.clock.now()));
 
-/** Leaves tombstones, and returns a function that brings the same records back. */
+/** Leaves tombstones, and returns a function that brings the same records back, if there were any. */
 export async function deleteRecords<K extends RecordKind>(
   app: App,
   kind: K,
@@ -35,5 +35,5 @@ export async function deleteRecords<K extends RecordKind>(
   const mark = (deleted: boolean) => () => ({ deleted }) as Changes<RecordOf<K>>;
   const removed = (await editRecords(app, kind, ids, mark(true))).map(({ id }) => id);
   app.notices.dismiss((notice) => notice.kind === 'logged' && removed.includes(notice.itemId));
-  return () => editRecords(app, kind, removed, mark(false));
+  return removed.length ? () => editRecords(app, kind, removed, mark(false)) : null;
 }

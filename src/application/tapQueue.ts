@@ -3,6 +3,7 @@ import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
 import type { Store } from '@/services/types/store';
 import type { Board } from './board/board';
+import { readStashed } from './stashed';
 
 const STASH_KEY = 'taps';
 const RETRY_DELAYS_MS = [50, 250];
@@ -26,7 +27,7 @@ export async function openTapQueue(
   onSaved: () => void,
 ): Promise<TapQueue> {
   const failure: TapQueue['failure'] = createStore(() => null);
-  let waiting = JSON.parse(device.stash.get(STASH_KEY) ?? '[]') as Item[];
+  let waiting = readStashed<Item>(device.stash, STASH_KEY);
   let stashed = waiting.length > 0;
   let writeQueued = false;
   let lastWrite = Promise.resolve();

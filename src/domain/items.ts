@@ -18,15 +18,9 @@ export type ItemDetails = Pick<
   | 'afterPhoto'
 >;
 
-/** The sprint that an item logged at this moment belongs to. */
+/** The sprint that an item logged at this moment belongs to. A clock set back does not end it. */
 const sprintAt = (runs: readonly Run[], now: number) =>
-  runs.find(
-    (run) =>
-      run.type === 'sprint' &&
-      run.closedAt === null &&
-      run.startedAt <= now &&
-      now < (run.endsAt ?? 0),
-  );
+  runs.find((run) => run.type === 'sprint' && run.closedAt === null && now < (run.endsAt ?? 0));
 
 /** `runs` are the open runs, earliest start first. */
 export function newItem(

@@ -23,6 +23,8 @@ export interface Settings {
   syncEnabled: boolean;
   lastSyncAt: number | null;
   entitlement: Entitlement;
+  /** The game and day of the last miss that the user was told of. */
+  missMentioned: string | null;
   /** Applies only on the day it was set. */
   tapPresets: (TapPresets & { day: Day }) | null;
 }
@@ -33,5 +35,6 @@ export const DEFAULT_SETTINGS: Settings = {
   syncEnabled: true,
   lastSyncAt: null,
   entitlement: { premium: false, verifiedAt: 0 },
+  missMentioned: null,
   tapPresets: null,
 };

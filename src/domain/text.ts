@@ -1,16 +1,21 @@
 /** Letters whose stroke or ligature survives Unicode decomposition. */
 const PLAIN: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
 
+/** Accents, and the vowel points of Hebrew and Arabic. */
+const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
+
 /** Going through upper case makes "ß" equal "SS". */
 const withoutCase = (text: string) => text.toLowerCase().toUpperCase().toLowerCase();
 
 /** Two category or tag names are the same name when their keys are equal. */
 export const nameKey = (name: string) => withoutCase(name.trim().normalize('NFKC'));
 
-/** Text as search sees it: without case or accents. */
+/** Text as search sees it: without case, accents or the curl that a phone adds to quotes. */
 export const foldForSearch = (text: string) =>
   withoutCase(text.normalize('NFKD'))
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(MARKS, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/[łøđæœς]/g, (letter) => PLAIN[letter] ?? letter);
 
 /** Length as limits count it: an emoji outside the basic plane is one character, not two. */

@@ -3,10 +3,11 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { memo, type ReactNode, useContext, useMemo } from 'react';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { InViewContext } from '@/components/layout/inView';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { Routes, TabRoutes } from '@/screens/routes';
 import { AppContext } from '@/screens/shared/hooks/useApp';
-import { InViewContext } from '@/screens/shared/hooks/useBoard';
 import { useColors } from '@/theme';
 import { dark } from '@/theme/colors';
 import { later } from './later';
@@ -49,6 +50,7 @@ function Tabs() {
 
 export const Navigation = memo(function Navigation() {
   const colors = useColors();
+  const guard = useDoubleTapGuard();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -61,6 +63,7 @@ export const Navigation = memo(function Navigation() {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onStateChange={guard}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>

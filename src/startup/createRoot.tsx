@@ -2,6 +2,7 @@ import { useDeferredValue, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import type { App } from '@/application/app';
+import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { loadWords } from '@/i18n';
 import { LaterContext, type LaterLoader } from '@/navigation/later';
 import { Navigation } from '@/navigation/Navigation';
@@ -30,7 +31,9 @@ function Running({ app, later }: { app: App | null; later: LaterLoader }) {
   return (
     <AppContext value={app}>
       <LaterContext value={later}>
-        <AskProvider>{(begun || app) && <Navigation />}</AskProvider>
+        <DoubleTapGuard>
+          <AskProvider>{(begun || app) && <Navigation />}</AskProvider>
+        </DoubleTapGuard>
       </LaterContext>
     </AppContext>
   );

@@ -1,9 +1,10 @@
+import { authorOf } from '@/application/journal/storeDraft';
 import { newEntry } from '@/domain/journal/draft';
 
 /** Stores entries with these fields. Each is today's, with no mood, unless it says otherwise. */
 export async function addEntries(app, fieldsList) {
   const { today } = app.board.getState();
-  const author = { authorId: app.authorId, now: app.clock.now(), newId: app.newId };
+  const author = authorOf(app);
   const entries = fieldsList.map((fields) => ({
     ...newEntry(app.newId(), { day: today, mood: null, text: '' }, author),
     ...fields,

@@ -1,8 +1,8 @@
 import { createTransfer } from '@/application/transfer/transfer';
 import { RECORD_KINDS } from '@/domain/records';
-import { createMemoryPhotoFiles } from '@/services/memory/photoFiles';
 import { selectRecords } from '@/services/sqlite/queries/records';
 import { openTestApp } from './testApp';
+import { createMemoryPhotoFiles } from './memoryPhotoFiles';
 
 /** Not a picture: JPEG's first bytes, then `text`. */
 export const jpegOf = (text) => Uint8Array.from([0xff, 0xd8, ...Buffer.from(text)]);
@@ -29,7 +29,10 @@ export async function openTransferApp({ photos = createMemoryPhotoFiles(), ...op
           await files.beforeAppend?.();
           pieces.push(bytes);
         },
-        handOver: async () => void files.handedOver.push({ name, bytes: Buffer.concat(pieces) }),
+        async handOver() {
+          files.handedOver.push({ name, bytes: Buffer.concat(pieces) });
+          return 'saved';
+        },
         discard: async () => void files.discarded.push(name),
       };
     },

@@ -1,7 +1,7 @@
 import { buildCatalog, type Catalog } from '@/domain/catalog';
 import { addDays, type Day } from '@/domain/days';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
-import type { Tally } from '@/domain/progress/tally';
+import { LAST_LOGGED, type Tally } from '@/domain/progress/tally';
 import type { Settings } from '@/domain/settings';
 import type { Tables } from '@/services/types/store';
 import { readOpenRuns } from '../challenges/openRuns';
@@ -23,15 +23,16 @@ export async function readSnapshot(tables: Tables, today: Day): Promise<Snapshot
   const readingCatalog = Promise.all([records.live('category'), records.live('tag')]).then(
     ([categories, tags]) => buildCatalog(categories, tags),
   );
-  const [settings, catalog, overall, days, latest, goal, runs] = await Promise.all([
+  const [settings, catalog, overall, days, latest, lastLogged, goal, runs] = await Promise.all([
     tables.settings.read(),
     readingCatalog,
     // Tomorrow too: an item logged further east can be dated a day ahead of this device.
     totals.overall(addDays(today, 1)),
     totals.byDay(addDays(today, -7), addDays(today, 7)),
     totals.latestItems(SHEET_SIZE),
+    totals.lastLogged(LAST_LOGGED),
     readGoal(tables),
     readingCatalog.then((read) => readOpenRuns(tables, read)),
   ]);
-  return { settings, catalog, tally: { ...overall, days, latest, goal, runs } };
+  return { settings, catalog, tally: { ...overall, days, latest, lastLogged, goal, runs } };
 }

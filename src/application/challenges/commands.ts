@@ -4,7 +4,13 @@ import { nearestEdition } from '@/domain/challenges/events';
 import type { RunType } from '@/domain/challenges/facts';
 import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import { isRepairable, outcomeOf, type Standing, standingOf } from '@/domain/challenges/standing';
+import {
+  failedOn,
+  isRepairable,
+  outcomeOf,
+  type Standing,
+  standingOf,
+} from '@/domain/challenges/standing';
 import { dayOf } from '@/domain/days';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
@@ -65,7 +71,7 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
       completedDays: [],
       tickedAt: {},
       unofficial: false,
-      failureSeen: false,
+      failureSeen: null,
       closedAt: null,
       result: null,
       ...fields,
@@ -117,14 +123,14 @@ export const abandonRun = (app: App, id: string) =>
 export const dismissSummary = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => {
     if (open.live) return;
-    if (isRepairable(open)) await change(tables, [id], { failureSeen: true }, now);
+    if (isRepairable(open)) await change(tables, [id], { failureSeen: failedOn(open) }, now);
     else await close(tables, open, now);
   });
 
 export const continueUnofficially = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => {
     if (open.type !== 'minimalist30' || open.state !== 'failed') return;
-    await change(tables, [id], { unofficial: true, failureSeen: true }, now);
+    await change(tables, [id], { unofficial: true }, now);
   });
 
 /** Ticks an event's task or takes the tick back, while its day is open. */
@@ -135,12 +141,16 @@ export const tickTask = (app: App, id: string, day: number, done = true) =>
     await change(tables, [id], setTick(open.run, day, done, now), now);
   });
 
-/** Takes back the newest item of a sprint. */
+/** Takes back the newest item of a sprint. If it was more than a bare tap, returns the way back. */
 export async function undoSprintTap(app: App, id: string) {
   const { latest, runs } = app.board.getState().tally;
   const ids = [id, ...(runs.find(({ run }) => run.id === id)?.twinIds ?? [])];
   const item = latest.find(({ challengeRunId }) => ids.includes(challengeRunId ?? ''));
-  if (item) await undoLog(app, item.id);
+  if (!item) return null;
+  const restore = await undoLog(app, item.id);
+  app.haptics.play('warning');
+  const detailed = item.quantity > 1 || item.name !== null || item.updatedAt !== item.createdAt;
+  return detailed && restore ? { item, restore } : null;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { type Catalog, categoryOf } from '@/domain/catalog';
 import { bareFacts, type RunFacts, type RunType } from '@/domain/challenges/facts';
 import { dateOfGameDay, GAME_DAY_NUMBERS, GAME_DAYS } from '@/domain/challenges/game';
-import { foldTwins, leadingStanding } from '@/domain/challenges/standing';
+import { foldTwins, isInPlay, standingOf } from '@/domain/challenges/standing';
 import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -36,9 +36,16 @@ export async function readOpenRuns(tables: Tables, catalog: Catalog): Promise<Ru
   return foldTwins(await Promise.all(open.map((run) => readFacts(tables, catalog, run))));
 }
 
-/** The live run of a type, as the board has it. */
-export function slotHolder({ board, clock }: App, type: RunType) {
+function standingsOf({ board, clock }: App, type: RunType) {
   const { tally, today } = board.getState();
-  const runs = tally.runs.filter(({ run }) => run.type === type);
-  return leadingStanding(runs, { now: clock.now(), today })?.run;
+  return tally.runs
+    .filter(({ run }) => run.type === type)
+    .map((facts) => standingOf(facts, { now: clock.now(), today }));
 }
+
+/** The live run of a type, as the board has it. */
+export const slotHolder = (app: App, type: RunType) =>
+  standingsOf(app, type).find(({ live }) => live)?.run;
+
+/** The same, or a game whose player has yet to say whether to go on. */
+export const runInPlay = (app: App, type: RunType) => standingsOf(app, type).find(isInPlay)?.run;

@@ -3,6 +3,7 @@ import { dayOf } from '@/domain/days';
 import type { Draft } from '@/domain/journal/draft';
 import { storable, type Words, wordsOf } from '@/domain/journal/words';
 import type { App } from '../app';
+import { readStashed } from '../stashed';
 import { createWriter } from './writer';
 import type { Writer } from './writer.types';
 
@@ -52,7 +53,7 @@ export function openJournal(app: App): Journal {
   }
 
   const flushAll = () => [...writers.values()].forEach((writer) => void writer.flush());
-  for (const draft of JSON.parse(stashed ?? '[]') as Draft[]) {
+  for (const draft of readStashed<Draft>(app.stash, STASH_KEY)) {
     writers.set(draft.id, createWriter(app, { draft }, setAside));
   }
   flushAll();

@@ -1,5 +1,11 @@
-import { applyDraft, type Draft, newEntry } from '@/domain/journal/draft';
+import { applyDraft, type Author, type Draft, newEntry } from '@/domain/journal/draft';
 import type { App } from '../app';
+
+export const authorOf = ({ authorId, clock, newId }: App): Author => ({
+  authorId,
+  now: clock.now(),
+  newId,
+});
 
 /**
  * Stores a draft, and any text that continues it, in one transaction. The board is not refreshed,
@@ -7,13 +13,15 @@ import type { App } from '../app';
  */
 export function storeDraft(app: App, draft: Draft, continuations: readonly string[]) {
   return app.store.write(async ({ records }) => {
-    const author = { authorId: app.authorId, now: app.clock.now(), newId: app.newId };
+    const author = authorOf(app);
     const [stored] = await records.get('journal', [draft.id]);
     const { entry, otherVersion } = applyDraft(draft, stored, author);
-    const sequels = continuations.map((text, index) => ({
-      ...newEntry(app.newId(), { day: draft.words.day, mood: null, text }, author),
-      createdAt: author.now + index + 1,
-    }));
+    const sequels = continuations
+      .filter((text) => text.trim() !== '')
+      .map((text, index) => ({
+        ...newEntry(app.newId(), { day: draft.words.day, mood: null, text }, author),
+        createdAt: author.now + index + 1,
+      }));
     const written = [entry, otherVersion, ...sequels].flatMap((record) => record ?? []);
     await records.put('journal', written);
     return {

@@ -4,7 +4,6 @@ import { splitText } from '@/domain/journal/split';
 import { isBlank, isTooLong, sameWords, storable, type Words } from '@/domain/journal/words';
 import type { JournalEntry } from '@/domain/records';
 import type { App } from '../app';
-import { deleteRecords } from '../records';
 import { storeDraft } from './storeDraft';
 import type { Page, SaveStatus, Writer } from './writer.types';
 
@@ -132,7 +131,6 @@ export function createWriter(
   function saveNow() {
     cancelSave?.();
     cancelSave = undefined;
-    secure();
     return inTurn(save).catch(() => {});
   }
 
@@ -147,7 +145,10 @@ export function createWriter(
     page,
     unsaved: () => (hasEdits() ? draft : null),
     isAttached: () => screens > 0,
-    flush: () => saveNow().then(tell),
+    flush() {
+      secure();
+      return saveNow().then(tell);
+    },
 
     edit(changes) {
       if (offered) show({ interruption: null });
@@ -168,11 +169,14 @@ export function createWriter(
     remove: () =>
       inTurn(async () => {
         await save();
-        const restore = await deleteRecords(app, 'journal', [id]);
+        const words = draft.base;
+        const blank = { ...words, mood: null, text: '' };
+        const rewrite = (change: Draft) => storeDraft(app, change, []).then(app.changed);
+        await rewrite({ id, words: blank, base: words });
         removed = true;
         secure();
         return async () => {
-          await restore();
+          await rewrite({ id, words, base: blank });
           removed = false;
           await writer.flush();
         };
@@ -182,8 +186,16 @@ export function createWriter(
       if (screens++ === 0) show({ opened: draft.words, interruption: null });
       secure();
       const stopFollowing = app.onChange(() => void reread());
+      const stopDating = app.board.subscribe(({ today }, before) => {
+        // A page that nothing has been written on yet stays today's.
+        if (today === before.today || draft.words.day !== before.today) return;
+        if (!isBlank(draft.base) || hasEdits()) return;
+        draft = { id, words: { ...draft.words, day: today }, base: { ...draft.base, day: today } };
+        show();
+      });
       void reread();
       return () => {
+        stopDating();
         screens--;
         stopFollowing();
         void writer.flush();

@@ -1,16 +1,20 @@
+import { rewrite } from '@/domain/journal/draft';
+import { wordsOf } from '@/domain/journal/words';
 import {
   type Changes,
   type Item,
+  type JournalEntry,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
 } from '@/domain/records';
-import { countRecords, photosOf } from '@/domain/transfer/backupFormat';
+import { countRecords, isJpeg, photosOf } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { mergeIncoming } from '../incoming';
+import { authorOf } from '../journal/storeDraft';
 import { reviseRecords } from '../records';
 import { type OnProgress, trackProgress } from './progress';
 
@@ -38,18 +42,30 @@ interface Options {
   onProgress: OnProgress;
 }
 
-/** Keeps the fields as they are here, so that an edit made before the deletion survives. */
+/**
+ * Keeps the fields as they are here, so that an edit made before the deletion survives. A deleted
+ * journal entry has no words here, and takes them from the backup.
+ */
 async function undelete<K extends RecordKind>(
+  app: App,
   tables: Tables,
   kind: K,
   records: readonly RecordOf<K>[],
-  now: number,
 ) {
-  const live = records.filter(({ deleted }) => !deleted).map(({ id }) => id);
-  const stamps = await tables.backup.stamps(kind, live);
-  const ids = live.filter((id) => stamps.get(id)?.deleted);
-  const edit = () => ({ deleted: false }) as Changes<RecordOf<K>>;
-  return (await reviseRecords(tables, kind, ids, edit, now)).length;
+  const live = new Map(records.filter(({ deleted }) => !deleted).map((one) => [one.id, one]));
+  const stamps = await tables.backup.stamps(kind, [...live.keys()]);
+  const ids = [...live.keys()].filter((id) => stamps.get(id)?.deleted);
+  if (kind === 'journal') {
+    const entries = (await tables.records.get('journal', ids)).flatMap(
+      (stored) =>
+        rewrite(stored, wordsOf(live.get(stored.id) as JournalEntry), authorOf(app)) ?? [],
+    );
+    await tables.records.put('journal', entries);
+  } else {
+    const edit = () => ({ deleted: false }) as Changes<RecordOf<K>>;
+    await reviseRecords(tables, kind, ids, edit, app.clock.now());
+  }
+  return ids.length;
 }
 
 /** The photos that these items will name once they are merged. */
@@ -82,7 +98,8 @@ export async function restoreBackup(
 
   async function writePhotos(items: Item[]) {
     for (const name of await photosInUse(app, items, bringBack)) {
-      if (photoNames.has(name) && !(await photoFiles.has(name))) {
+      const here = await photoFiles.read(name);
+      if (photoNames.has(name) && !(here && isJpeg(here))) {
         await photoFiles.write(name, await backup.readPhoto(name));
         restored.photos++;
       }
@@ -94,7 +111,7 @@ export async function restoreBackup(
     await app.store.write(async (tables) => {
       for (const part of parts) {
         restored.merged += await mergeIncoming(tables, kind, part, 'backup');
-        if (bringBack) restored.broughtBack += await undelete(tables, kind, part, app.clock.now());
+        if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
       }
     });
     advance({ records: parts.flat().length });

@@ -26,7 +26,7 @@ export interface Task<Result> {
   clear(): void;
 }
 
-class Stopped extends Error {}
+export class Stopped extends Error {}
 
 export function createTask<Result>(): Task<Result> {
   const status = createStore<Status<Result>>(() => ({ phase: 'idle' }));

@@ -10,7 +10,10 @@ import { writeCsv } from './exportCsv';
 import { type Findings, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
-import { createTask, type Task } from './task';
+import { createTask, Stopped, type Task } from './task';
+
+/** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
+const RESTORING = 'restoring';
 
 export interface Exported {
   phase: 'exported';
@@ -19,7 +22,7 @@ export interface Exported {
 }
 
 export type BackupResult =
-  | { phase: 'saved'; fileName: string; photosLeftOut: number }
+  | { phase: 'saved'; fileName: string; photosLeftOut: number; shared: boolean }
   /** The file is sound, and waits for `restore` or `decline`. */
   | { phase: 'found'; findings: Findings }
   | { phase: 'restored'; restored: Restored };
@@ -39,16 +42,19 @@ export interface Transfer {
 export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExchange): Transfer {
   const csv = createTask<Exported>();
   const backup = createTask<BackupResult>();
+  if (app.stash.get(RESTORING))
+    backup.status.setState({ phase: 'stopped', step: 'restoring' }, true);
   const today = () => dayOf(app.clock.now());
   let found: { file: PickedFile; contents: Backup } | undefined;
 
   /** The user gets a whole file or none. */
   async function handOver<T>(name: string, type: FileType, write: (sink: ByteSink) => Promise<T>) {
     const file = await files.create(name, type);
+    if (!file) throw new Stopped();
     try {
       const result = await write(file.append);
-      await file.handOver();
-      return result;
+      const delivery = await file.handOver();
+      return [result, delivery === 'shared'] as const;
     } catch (error) {
       await file.discard().catch(() => {});
       throw error;
@@ -77,17 +83,17 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     exportCsv: () =>
       csv.run('exporting', async (onProgress) => {
         const fileName = csvFileName(today());
-        const rows = await handOver(fileName, 'csv', (sink) => writeCsv(app, sink, onProgress));
+        const [rows] = await handOver(fileName, 'csv', (sink) => writeCsv(app, sink, onProgress));
         return { phase: 'exported', fileName, rows };
       }),
 
     saveBackup: () =>
       backup.run('saving', async (onProgress) => {
         const fileName = backupFileName(today());
-        const photosLeftOut = await handOver(fileName, 'zip', (sink) =>
+        const [photosLeftOut, shared] = await handOver(fileName, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );
-        return { phase: 'saved', fileName, photosLeftOut };
+        return { phase: 'saved', fileName, photosLeftOut, shared };
       }),
 
     async chooseBackup() {
@@ -104,10 +110,12 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
       if (!found) return;
       const { file, contents } = found;
       found = undefined;
-      await backup.run('restoring', async (onProgress) => ({
-        phase: 'restored',
-        restored: await restoreBackup(app, photoFiles, contents, { bringBack, onProgress }),
-      }));
+      await backup.run('restoring', async (onProgress) => {
+        app.stash.set(RESTORING, 'true');
+        const restored = await restoreBackup(app, photoFiles, contents, { bringBack, onProgress });
+        app.stash.set(RESTORING, null);
+        return { phase: 'restored', restored };
+      });
       file.close();
     },
   };

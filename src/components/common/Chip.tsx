@@ -34,9 +34,11 @@ export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Pr
         color && <Dot color={color} />
       )}
       {icon && <Icon name={icon} size={14} tone={ink} />}
-      <Copy kind="captionStrong" tone={ink} numberOfLines={onHero ? 1 : 0} style={styles.text}>
-        {text ?? rest.label}
-      </Copy>
+      {text !== '' && (
+        <Copy kind="captionStrong" tone={ink} numberOfLines={onHero ? 1 : 0} style={styles.text}>
+          {text ?? rest.label}
+        </Copy>
+      )}
     </Tappable>
   );
 }

@@ -24,10 +24,8 @@ export function DayField({ value, onChange, min, max, testID, ...frame }: DayFie
     value: opensOn ? noonOf(opensOn) : new Date(),
     minimumDate: min ? noonOf(min) : undefined,
     maximumDate: max ? noonOf(max) : undefined,
-    onValueChange(_event: unknown, date: Date) {
-      setOpen(false);
-      onChange(dayOf(date));
-    },
+    // It stays open: iOS also reports a turn of the month or year wheel.
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date)),
   };
 
   function press() {

@@ -5,6 +5,7 @@ import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
 import { Flourish } from '../motion/Flourish';
 import type { FlourishHandle } from '../motion/types';
 import { Figure } from './Figure';
+import { useEveryFinger } from './useEveryFinger';
 
 const BOUNCE = { scale: [PRESSED_SCALE, 1.03, 1] };
 const HALO = { scale: [1, 1.45], opacity: [0.55, 0] };
@@ -12,7 +13,7 @@ const HALO = { scale: [1, 1.45], opacity: [0.55, 0] };
 interface Props {
   size: number;
   onPress(): void;
-  onLongPress(): void;
+  onLongPress?(): void;
   testID?: string;
 }
 
@@ -36,6 +37,8 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
     startTransition(() => setTaps((count) => count + 1));
   }
 
+  const fingers = useEveryFinger(press, onLongPress);
+
   const picture = (
     <Flourish ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
       <View style={styles.innerRing} />
@@ -50,11 +53,10 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
       testID={testID}
       role="button"
       aria-label={t('logging.logOne')}
-      accessibilityHint={t('logging.logOneHint')}
-      accessibilityActions={[{ name: 'longpress', label: t('logging.withDetails') }]}
+      accessibilityHint={onLongPress && t('logging.logOneHint')}
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: t('logging.withDetails') }]}
       onAccessibilityAction={onLongPress}
-      onPress={press}
-      onLongPress={onLongPress}
+      {...fingers}
       style={[styles.button, { width: size, height: size }]}
     >
       {({ pressed }) => (

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
+import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
+import { useInView } from '../layout/inView';
 import { PaperScope } from '../layout/PaperScope';
 import { Action } from './Action';
 import { Copy } from './Copy';
@@ -12,7 +14,7 @@ interface Props {
   onClose(): void;
   /** The words on the button that closes it. */
   closeLabel?: string;
-  /** Its button has the test id `dialog-confirm`. */
+  /** Its button has the test id `dialog-confirm`. With one, a tap outside does not close it. */
   confirm?: { label: string; onPress(): void; danger?: boolean; disabled?: boolean };
   children?: ReactNode;
 }
@@ -23,6 +25,13 @@ interface Props {
  */
 export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) {
   const { t } = useTranslation();
+  const guard = useDoubleTapGuard();
+  useEffect(() => guard, [guard]);
+  // A browser's Back, or a link, can take the screen away from under it.
+  const inView = useInView();
+  useEffect(() => {
+    if (!inView) onClose();
+  }, [inView, onClose]);
   return (
     <Modal
       transparent
@@ -34,7 +43,7 @@ export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) 
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <PaperScope>
-            <Dialog visible onDismiss={onClose} style={styles.dialog}>
+            <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
               <View style={styles.frame}>
                 <ScrollView
                   keyboardShouldPersistTaps="handled"

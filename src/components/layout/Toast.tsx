@@ -2,13 +2,28 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radius, space } from '@/theme';
+import { Action } from '../common/Action';
 import { Copy } from '../common/Copy';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { PaperScope } from './PaperScope';
 
 const stay = () => {};
 
+/** Longer messages are set smaller, so that the toast stays clear of the +1. */
+const SHORT_TEXT = 32;
+
+export function ToastAction(props: { label: string; onPress(): void; testID?: string }) {
+  const guard = useDoubleTapGuard();
+  function press() {
+    guard();
+    props.onPress();
+  }
+  return <Action {...props} look="toast" onPress={press} style={styles.action} />;
+}
+
 /** Shown for as long as it is rendered. Its children are its buttons. */
 export function Toast({ text, children }: { text: string; children?: ReactNode }) {
+  const isLong = text.length > SHORT_TEXT;
   return (
     <PaperScope>
       <Snackbar
@@ -21,7 +36,11 @@ export function Toast({ text, children }: { text: string; children?: ReactNode }
         contentStyle={styles.content}
       >
         <View style={styles.row}>
-          <Copy tone="onToast" style={styles.text}>
+          <Copy
+            kind={isLong ? 'caption' : 'body'}
+            tone="onToast"
+            style={[styles.text, isLong && styles.long]}
+          >
             {text}
           </Copy>
           <View style={styles.actions}>{children}</View>
@@ -34,8 +53,10 @@ export function Toast({ text, children }: { text: string; children?: ReactNode }
 const styles = StyleSheet.create({
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
   bar: { margin: 0, borderRadius: radius.row },
-  content: { marginVertical: 2, marginLeft: space.lg, marginRight: space.xs },
+  content: { marginVertical: 2, marginLeft: space.lg, marginRight: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  long: { flexBasis: 150 },
+  action: { paddingHorizontal: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -16,6 +16,8 @@ export interface GameStanding extends Progress {
   day: number;
   /** The thirtieth day has passed. */
   over: boolean;
+  /** An official run stops scoring with its first missed day. */
+  scoredDays: number;
   todayCount: number;
   dayCounts: number[];
   marks: GameMark[];
@@ -38,15 +40,19 @@ export function gameStanding({ run, dayCounts }: RunFacts, today: Day): GameStan
   const todayCount = dayCounts[day - 1] ?? 0;
   const failed = marks.includes('missed');
   const won = marks.every((mark) => mark === 'met');
+  const scoredDays = failed && !run.unofficial ? marks.indexOf('missed') + 1 : GAME_DAYS;
   return {
     type: 'minimalist30',
     run,
     state: failed ? 'failed' : won ? 'completed' : 'active',
     live: failed ? run.unofficial && !over && marks[GAME_DAYS - 1] !== 'met' : !won,
-    count: dayCounts.reduce((total, sum, index) => total + Math.min(sum, index + 1), 0),
+    count: dayCounts
+      .slice(0, scoredDays)
+      .reduce((total, sum, index) => total + Math.min(sum, index + 1), 0),
     fraction: Math.min(1, todayCount / day),
     day,
     over,
+    scoredDays,
     todayCount,
     dayCounts,
     marks,

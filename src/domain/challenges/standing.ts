@@ -1,8 +1,8 @@
-import { daysBetween } from '../days';
+import { type Day, daysBetween } from '../days';
 import type { Run } from '../records';
 import { type AttackStanding, attackStanding } from './attack';
 import type { Moment, RunFacts, RunType } from './facts';
-import { daysMarked, type GameStanding, gameStanding } from './game';
+import { dateOfGameDay, daysMarked, type GameStanding, gameStanding } from './game';
 import { type SeasonStanding, seasonStanding, uniteTicks } from './season';
 import { type SprintStanding, sprintStanding } from './sprint';
 
@@ -43,14 +43,23 @@ export function leadingStanding(runs: readonly RunFacts[], moment: Moment): Stan
 }
 
 /** A failure that late items can still repair, so seeing it does not close the run. */
-export const isRepairable = ({ type, state, run }: Standing) =>
-  state === 'failed' && (type === 'categoryAttack' || (type === 'minimalist30' && !run.unofficial));
+export const isRepairable = ({ type, state }: Standing) =>
+  state === 'failed' && (type === 'categoryAttack' || type === 'minimalist30');
+
+/** The day that a repairable run failed on. One that is repaired and fails again has a later one. */
+export const failedOn = (standing: Standing): Day =>
+  standing.type === 'minimalist30'
+    ? dateOfGameDay(standing.run, standing.scoredDays)
+    : (standing.run.endDay ?? standing.run.startDay);
+
+const failureSeen = (standing: Standing) => (standing.run.failureSeen ?? '') >= failedOn(standing);
 
 /** A game with a missed day and days to come, whose player has yet to say whether to go on. */
 export const awaitsChoice = (standing: Standing) =>
   standing.type === 'minimalist30' &&
   isRepairable(standing) &&
-  !standing.run.failureSeen &&
+  !standing.run.unofficial &&
+  !failureSeen(standing) &&
   !standing.over;
 
 /** Shown among the running challenges rather than the past ones. */
@@ -58,7 +67,7 @@ export const isInPlay = (standing: Standing) => standing.live || awaitsChoice(st
 
 export function isSummaryDue(standing: Standing): boolean {
   if (isInPlay(standing) || standing.state === 'abandoned') return false;
-  return !(isRepairable(standing) && standing.run.failureSeen);
+  return !(isRepairable(standing) && failureSeen(standing));
 }
 
 /** What a run keeps when it is closed. Closing one that is still live abandons it. */
@@ -68,7 +77,9 @@ export function outcomeOf(standing: Standing) {
     state: standing.live ? 'abandoned' : standing.state,
     result: standing.count,
     completedDays:
-      standing.type === 'minimalist30' ? daysMarked(standing.marks, 'met') : run.completedDays,
+      standing.type === 'minimalist30'
+        ? daysMarked(standing.marks.slice(0, standing.scoredDays), 'met')
+        : run.completedDays,
     tickedAt: run.tickedAt,
     categoryName: run.categoryName,
   } satisfies Partial<Run>;

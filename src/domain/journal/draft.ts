@@ -27,10 +27,11 @@ export const newEntry = (id: string, words: Words, { authorId, now }: Author): J
   otherVersionOf: null,
 });
 
-function rewrite(stored: JournalEntry, words: Words, { authorId, now }: Author) {
+/** A blank entry becomes a tombstone with no words, so that they reach no backup and leave iCloud. */
+export function rewrite(stored: JournalEntry, words: Words, { authorId, now }: Author) {
   const entry = revise(
     stored,
-    isBlank(words) ? { deleted: true } : { ...words, deleted: false },
+    isBlank(words) ? { deleted: true, mood: null, text: '' } : { ...words, deleted: false },
     now,
   );
   if (!entry || entry.text === stored.text) return entry;

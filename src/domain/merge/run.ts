@@ -8,7 +8,7 @@ const outline = (run: Run): Run => ({
   updatedAt: run.closedAt === null ? run.updatedAt : 0,
   deleted: false,
   unofficial: false,
-  failureSeen: false,
+  failureSeen: null,
   ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {}, result: run.result && 0 }),
 });
 
@@ -25,7 +25,7 @@ export function mergeRuns(a: Run, b: Run): Run {
     updatedAt,
     deleted,
     unofficial: a.unofficial || b.unofficial,
-    failureSeen: a.failureSeen || b.failureSeen,
+    failureSeen: (a.failureSeen ?? '') > (b.failureSeen ?? '') ? a.failureSeen : b.failureSeen,
   };
   if (run.type !== 'seasonal') return merged;
   // An event's result is its number of ticks, so it counts one that arrives after the closing.

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Day } from '../days';
+import { addDays, type Day } from '../days';
 import { dayFrom, dayUpTo, wholeNumberField } from '../forms';
 import { LIMITS } from '../limits';
 
@@ -10,8 +10,10 @@ export const goalForm = (today: Day) =>
     endDay: dayFrom(today),
   });
 
-/** Such as 2,027 items in 2027. */
+/** In January, such as 2,027 items in 2027. Later that would start far behind, so one a day. */
 export function suggestedGoal(today: Day) {
-  const year = today.slice(0, 4);
-  return { target: Number(year), startDay: `${year}-01-01`, endDay: `${year}-12-31` };
+  const [year, month] = today.split('-');
+  return month === '01'
+    ? { target: Number(year), startDay: `${year}-01-01`, endDay: `${year}-12-31` }
+    : { target: 365, startDay: today, endDay: addDays(today, 364) };
 }

@@ -26,14 +26,14 @@ const item = tracked.extend({
 const color = z.string().regex(/^#[0-9a-f]{6}$/i);
 
 const category = tracked.extend({
-  name: textUpTo(LIMITS.categoryName).min(1),
+  name: textUpTo(LIMITS.categoryName).regex(/\S/),
   color,
   sortOrder: z.int(),
 });
 
 const tag = tracked.extend({
   name: textUpTo(LIMITS.tagName)
-    .min(1)
+    .regex(/\S/)
     .regex(/^[^;]*$/),
   color,
 });

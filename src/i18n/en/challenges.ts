@@ -25,6 +25,7 @@ export const challenges = {
     sprint_one: 'Sprint · {{count, number}} item',
     sprint_other: 'Sprint · {{count, number}} items',
     game: '30-day game · day {{day, number}}',
+    attackElsewhere: 'Attack · {{category}} only',
     season: 'Event · day {{day, number}}',
   },
   list: {
@@ -175,6 +176,7 @@ export const challenges = {
     items_one: 'item',
     items_other: 'items',
     itemsOf: 'of {{count, number}} items',
+    itemsPast: 'items, for a target of {{count, number}}',
     tasksOf_one: 'of {{count, number}} task',
     tasksOf_other: 'of {{count, number}} tasks',
     cheers: {

@@ -23,6 +23,13 @@ export const decide = {
   signals_one: 'Only 1 of your 4 answers points to letting go.',
   signals_other: '{{count, number}} of your 4 answers point to letting go.',
   yours: 'Either way, the choice is yours.',
+  uncount: {
+    title: 'Take it off your count?',
+    body: 'You have already logged this as gone.',
+    confirm: 'Take it off',
+    cancel: 'Leave it counted',
+  },
+  uncounted: 'Taken off your count',
   kept: 'Things you kept',
   keptOn: 'Kept on {{day}}',
   unnamed: 'Something you kept',

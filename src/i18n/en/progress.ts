@@ -23,7 +23,7 @@ export const progress = {
   goal: {
     heading: 'Your goal',
     offer: 'Set a personal goal',
-    offerDetail: 'Such as {{target, number}} items in {{year}}',
+    offerDetail: 'Such as {{target, number}} items by {{day}}',
     name: '{{target, number}} items by {{day}}',
     ahead: '{{count, number}} ahead',
     behind: '{{count, number}} behind, and there is still time',

@@ -41,6 +41,11 @@ export const transfer = {
     save: 'Save a backup',
     restore: 'Restore from a backup',
     saved: 'Made {{fileName}}.',
+    keptIfShared: 'It is kept only if you saved or sent it.',
+    draftsLeftOut_one:
+      'A journal draft is not an entry yet, so a backup would leave it out. Open it in the journal first.',
+    draftsLeftOut_other:
+      '{{count, number}} journal drafts are not entries yet, so a backup would leave them out. Open them in the journal first.',
     photosLeftOut_one: '{{count, number}} photo is not on this device, so it was left out.',
     photosLeftOut_other: '{{count, number}} photos are not on this device, so they were left out.',
     restored_one: 'Restored {{count, number}} record.',
@@ -55,12 +60,10 @@ export const transfer = {
     title: 'Restore this backup?',
     made: 'Made on {{day}} at {{time}}. It holds:',
     merge: 'It is added to what you have here. Your newer edits are kept.',
-    deletedThere_one:
-      '{{count, number}} record was deleted before this backup was made, and will be deleted here too.',
-    deletedThere_other:
-      '{{count, number}} records were deleted before this backup was made, and will be deleted here too.',
-    deletedHere_one: '{{count, number}} record in it has been deleted here since.',
-    deletedHere_other: '{{count, number}} records in it have been deleted here since.',
+    rivalRun:
+      'It holds an unfinished challenge of a kind that you are playing now. The earlier one carries on in its place; your items stay.',
+    deletedThere: 'Deleted before this backup was made, and so deleted here too: {{list}}.',
+    deletedHere: 'Deleted here since: {{list}}.',
     bringBack_one: 'Bring it back',
     bringBack_other: 'Bring them back',
     confirm: 'Restore',

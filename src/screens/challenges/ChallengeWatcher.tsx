@@ -2,10 +2,11 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { t } from 'i18next';
 import { useContext, useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { type App, saveSettings } from '@/application/app';
 import { watchEndings } from '@/application/challenges/endings';
 import { slotHolder } from '@/application/challenges/openRuns';
 import { announce } from '@/components/announce';
-import { awaitsChoice, type Standing } from '@/domain/challenges/standing';
+import { awaitsChoice, failedOn, type Standing } from '@/domain/challenges/standing';
 import type { Routes, TabRoutes } from '../routes';
 import { useApp, useExtras } from '../shared/hooks/useApp';
 
@@ -26,9 +27,14 @@ const RESTING_PLACES: readonly string[] = [
   'Season',
 ] satisfies (keyof Routes | keyof TabRoutes)[];
 
-/** A miss is mentioned only on the day after it. From then on the game waits quietly in its tab. */
-const isFreshMiss = (standing: Standing) =>
-  standing.type === 'minimalist30' && standing.marks.indexOf('missed') + 2 === standing.day;
+/** Each miss is mentioned once. From then on the game waits quietly in its tab. */
+function mentionMiss(app: App, standing: Standing, alreadyInView: boolean) {
+  const missMentioned = `${standing.run.id} ${failedOn(standing)}`;
+  if (app.board.getState().settings.missMentioned === missMentioned) return;
+  if (!alreadyInView) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+  // If this cannot be saved, the miss is only mentioned again.
+  saveSettings(app, { missMentioned }).catch(() => {});
+}
 
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
 export function ChallengeWatcher() {
@@ -54,8 +60,8 @@ export function ChallengeWatcher() {
         // Its Undo would lie under a thumb that is still tapping.
         if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
         navigation.dispatch(StackActions.push('RunSummary', { id }));
-      } else if (isFreshMiss(standing) && route.name !== 'Game' && route.name !== 'Challenges') {
-        app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+      } else {
+        mentionMiss(app, standing, route.name === 'Game' || route.name === 'Challenges');
       }
       return true;
     });

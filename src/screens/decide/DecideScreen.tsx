@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -7,11 +8,13 @@ import { TextField } from '@/components/common/TextField';
 import { advise, type Leaning, type Question, QUESTIONS } from '@/domain/decide';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
-import type { ScreenProps } from '../routes';
+import type { Routes, ScreenProps } from '../routes';
+import { useAsk } from '../shared/Ask';
 import { useApp } from '../shared/hooks/useApp';
-import { useAttempt } from '../shared/hooks/useAttempt';
 import { useIsPremium } from '../shared/hooks/useBoard';
+import { useDelete } from '../shared/hooks/useDelete';
 import { useLeaveGuard } from '../shared/hooks/useLeaveGuard';
+import { useSave } from '../shared/hooks/useSave';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { AdviceCard } from './components/AdviceCard';
@@ -20,7 +23,9 @@ import { QuestionCard } from './components/QuestionCard';
 export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
   const { t } = useTranslation();
   const app = useApp();
-  const attempt = useAttempt();
+  const ask = useAsk();
+  const remove = useDelete('item');
+  const [beneath] = useState(() => navigation.getState().routes.at(-2));
   const premium = useIsPremium();
   const scroll = useRef<ScrollView>(null);
   const givenName = typeof route.params?.name === 'string' ? route.params.name : '';
@@ -34,21 +39,34 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
   // The screen is left one render after the choice, by when the guard has stood down.
   useLeaveGuard(!made && name.trim() !== givenName.trim());
   useEffect(() => {
-    if (made?.choice === 'keep') navigation.popTo('Kept');
-    else if (made) navigation.popTo('ItemEdit', { name: made.name }, { merge: true });
-  }, [made, navigation]);
+    if (!made) return;
+    // Only the screen directly beneath is returned to: a form further down is another item's.
+    const [route, params] =
+      made.choice === 'keep'
+        ? (['Kept', undefined] as const)
+        : (['ItemEdit', { name: made.name }] as const);
+    navigation.dispatch(
+      beneath?.name === route
+        ? StackActions.popTo(route, params, { merge: true })
+        : StackActions.replace(route, params),
+    );
+  }, [beneath, made, navigation]);
+
+  /** A thing that was logged and is now kept has not left after all. */
+  async function offerToUncount() {
+    const id = beneath?.name === 'ItemEdit' && (beneath.params as Routes['ItemEdit'])?.id;
+    if (id && (await ask(t('decide.uncount', { returnObjects: true })))) {
+      await remove([id], t('decide.uncounted'));
+    }
+  }
 
   async function choose(choice: Leaning) {
     if (made) return;
     if (!checked.ok) return scroll.current?.scrollTo({ y: 0 });
-    if (choice === 'keep') await saveKept(app, checked.value.name, answers);
+    if (choice === 'keep') await saveKept(app, checked.value.name, answers).then(offerToUncount);
     setMade({ choice, name: checked.value.name });
   }
-  // Retry after a failed save takes the name and the answers as they are by then.
-  const latestChoose = useRef(choose);
-  useEffect(() => {
-    latestChoose.current = choose;
-  });
+  const save = useSave(choose);
 
   if (!premium) {
     return (
@@ -79,7 +97,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
       {answers.length === QUESTIONS.length && (
         <AdviceCard
           advice={advise(answers)}
-          onChoose={(choice) => attempt(() => latestChoose.current(choice))}
+          onChoose={save}
           onShown={(top) => scroll.current?.scrollTo({ y: top - space.md })}
         />
       )}

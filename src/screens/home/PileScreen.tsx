@@ -12,9 +12,9 @@ import { LIMITS } from '@/domain/limits';
 import { dayName, problemText } from '@/i18n/phrases';
 import type { ScreenProps } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
-import { useAttempt } from '../shared/hooks/useAttempt';
 import { useCatalog, useToday } from '../shared/hooks/useBoard';
 import { useDraft } from '../shared/hooks/useDraft';
+import { useSave } from '../shared/hooks/useSave';
 import { categoryChoices, outcomeChoices } from '../shared/logging/choices';
 import { Screen } from '../shared/Screen';
 
@@ -22,7 +22,6 @@ import { Screen } from '../shared/Screen';
 export function PileScreen({ route }: ScreenProps<'Pile'>) {
   const { t } = useTranslation();
   const app = useApp();
-  const attempt = useAttempt();
   const today = useToday();
   const catalog = useCatalog();
   const { draft, change, leave } = useDraft(() => {
@@ -37,10 +36,10 @@ export function PileScreen({ route }: ScreenProps<'Pile'>) {
   const problems = tried && !checked.ok ? checked.problems : {};
   const days = [...new Set([today, addDays(today, -1), openedOn, draft.day])];
 
-  function save() {
+  const save = useSave(async () => {
     setTried(true);
-    if (checked.ok) void attempt(() => logItem(app, { ...draft, ...checked.value }).then(leave));
-  }
+    if (checked.ok) await logItem(app, { ...draft, ...checked.value }).then(leave);
+  });
 
   return (
     <Screen

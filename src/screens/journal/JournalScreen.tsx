@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Action } from '@/components/common/Action';
 import { Blank } from '@/components/common/Blank';
 import { RoundAction } from '@/components/common/RoundAction';
@@ -36,6 +36,8 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   const narrowed = !!answered && (answered.terms.length > 0 || answered.mood !== null);
   const hasEntries = rows.length > 0 || narrowed || search !== '' || mood !== null;
   const write = () => gate('journal', () => navigation.navigate('JournalEntry'));
+  // A screen that opens under the search's keyboard would not be told to make room for it.
+  useEffect(() => navigation.addListener('blur', Keyboard.dismiss), [navigation]);
   const showAll = () => {
     setSearch('');
     setMood(null);

@@ -9,16 +9,15 @@ import { GOAL_ID } from '@/domain/progress/goal';
 import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
 import { problemText } from '@/i18n/phrases';
 import { useApp } from '../shared/hooks/useApp';
-import { useAttempt } from '../shared/hooks/useAttempt';
 import { useBoard, useToday } from '../shared/hooks/useBoard';
 import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
+import { useSave } from '../shared/hooks/useSave';
 import { Screen } from '../shared/Screen';
 
 export function GoalScreen() {
   const { t } = useTranslation();
   const app = useApp();
-  const attempt = useAttempt();
   const remove = useDelete('goal');
   const today = useToday();
   const goal = useBoard(({ tally }) => tally.goal?.record);
@@ -30,10 +29,10 @@ export function GoalScreen() {
   const checked = checkForm(goalForm(today), draft);
   const problems = tried && !checked.ok ? checked.problems : {};
 
-  function save() {
+  const save = useSave(async () => {
     setTried(true);
-    if (checked.ok) void attempt(() => saveGoal(app, checked.value).then(leave));
-  }
+    if (checked.ok) await saveGoal(app, checked.value).then(leave);
+  });
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { readAchievements } from '@/application/progress';
 import { LinkRow } from '@/components/common/LinkRow';
 import { Waiting } from '@/components/common/Waiting';
 import { suggestedGoal } from '@/domain/progress/goalForm';
+import { formatDay } from '@/i18n/format';
 import type { ScreenProps } from '../routes';
 import { useBoard, useToday } from '../shared/hooks/useBoard';
 import { useRead } from '../shared/hooks/useRead';
@@ -16,7 +17,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
   const { t } = useTranslation();
   const total = useBoard(({ tally }) => tally.total);
   const hasGoal = useBoard(({ tally }) => tally.goal !== null);
-  const { target } = suggestedGoal(useToday());
+  const { target, endDay } = suggestedGoal(useToday());
   const { data, error, refetch } = useRead(['achievements', total], (tables) =>
     readAchievements(tables, total),
   );
@@ -31,7 +32,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
               testID="goal-set"
               icon="golf-outline"
               title={t('progress.goal.offer')}
-              detail={t('progress.goal.offerDetail', { target, year: String(target) })}
+              detail={t('progress.goal.offerDetail', { target, day: formatDay(endDay) })}
               onPress={() => navigation.navigate('Goal')}
             />
           )}

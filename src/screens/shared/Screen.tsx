@@ -3,9 +3,9 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageHeader } from '@/components/layout/PageHeader';
+import { useInView } from '@/components/layout/inView';
 import { useColumn } from '@/components/layout/useColumn';
 import { space, themed } from '@/theme';
-import { useInView } from './hooks/useBoard';
 import { MilestoneCheer } from './notices/MilestoneCheer';
 import { NoticeArea } from './notices/NoticeArea';
 
@@ -43,14 +43,14 @@ export function Screen({ title, actions, footer, unscrolled, scrollRef, children
   return (
     <View role="main" style={[styles.page, safe]}>
       <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
-        <PageHeader
-          title={title}
-          actions={actions}
-          onBack={pushed ? navigation.goBack : undefined}
-        />
         <View style={styles.fill}>
+          <PageHeader
+            title={title}
+            actions={actions}
+            onBack={pushed ? navigation.goBack : undefined}
+          />
           {unscrolled ? (
-            children
+            <View style={styles.fill}>{children}</View>
           ) : (
             <ScrollView
               ref={scrollRef}

@@ -1,10 +1,33 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
+import { Platform } from 'react-native';
+import { type FileExchange, type FileType, MEDIA_TYPES } from '../types/fileExchange';
 
 const UNIFORM_TYPES = { csv: 'public.comma-separated-values-text', zip: 'public.zip-archive' };
 const FRAME_MS = 16;
+const ON_ANDROID = Platform.OS === 'android';
+
+/** Null when the user cancels. The system adds a number to a name that is taken. */
+async function fileInChosenFolder(name: string, type: FileType) {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  return folder ? folder.createFile(name, MEDIA_TYPES[type]) : null;
+}
+
+/**
+ * The receiving app may still be reading when the share sheet closes, so a file stays in the cache
+ * until the next of its type is made.
+ */
+function fileToShare(name: string, type: FileType) {
+  const folder = new Directory(Paths.cache, `outgoing-${type}`);
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name);
+  file.create();
+  return file;
+}
 
 export function createFileExchange(): FileExchange {
   let picking = false;
@@ -19,13 +42,10 @@ export function createFileExchange(): FileExchange {
 
   return {
     async create(name, type) {
-      // The receiving app may still be reading when the share sheet closes, so a file stays in
-      // the cache until the next of its type is made.
-      const folder = new Directory(Paths.cache, `outgoing-${type}`);
-      if (folder.exists) folder.delete();
-      folder.create();
-      const file = new File(folder, name);
-      file.create();
+      // Android's share sheet cannot save a file, and a backup is its user's only other copy.
+      const shared = !(ON_ANDROID && type === 'zip');
+      const file = shared ? fileToShare(name, type) : await fileInChosenFolder(name, type);
+      if (!file) return null;
       const handle = file.open(FileMode.WriteOnly);
       let open = true;
       function close() {
@@ -39,7 +59,9 @@ export function createFileExchange(): FileExchange {
         },
         async handOver() {
           close();
+          if (!shared) return 'saved';
           await shareAsync(file.uri, { mimeType: MEDIA_TYPES[type], UTI: UNIFORM_TYPES[type] });
+          return 'shared';
         },
         async discard() {
           close();
@@ -51,14 +73,16 @@ export function createFileExchange(): FileExchange {
     async pick() {
       if (picking) return null;
       picking = true;
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true }).finally(
+      // Android would make the copy on its main thread, so there the file is read where it is.
+      const isCopy = !ON_ANDROID;
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: isCopy }).finally(
         () => (picking = false),
       );
       if (!assets?.[0]) return null;
-      const copy = new File(assets[0].uri);
-      const handle = copy.open(FileMode.ReadOnly);
+      const picked = new File(assets[0].uri);
+      const handle = picked.open(FileMode.ReadOnly);
       return {
-        size: copy.size,
+        size: picked.size,
         async read(offset, length) {
           await rest();
           handle.offset = offset;
@@ -66,7 +90,7 @@ export function createFileExchange(): FileExchange {
         },
         close() {
           handle.close();
-          if (copy.exists) copy.delete();
+          if (isCopy && picked.exists) picked.delete();
         },
       };
     },

@@ -1,6 +1,7 @@
 import { Camera } from 'expo-camera';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { shrunkSize } from '@/domain/photos';
 import type { PhotoSource } from '../types/photoSource';
 import { discardPicture, openSettings, readPicture, releaseImage } from './photoPlatform';
@@ -28,6 +29,12 @@ export const photoSource: PhotoSource = {
       const size = shrunkSize(image);
       if (size) {
         image = await context.resize(size).renderAsync();
+        images.push(image);
+      }
+      if (Platform.OS === 'web') {
+        // A canvas would turn what is transparent black.
+        const { width, height } = image;
+        image = await context.extent({ width, height, backgroundColor: '#FFFFFF' }).renderAsync();
         images.push(image);
       }
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });

@@ -55,7 +55,7 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
       completedDays: 'json',
       tickedAt: 'json',
       unofficial: 'flag',
-      failureSeen: 'flag',
+      failureSeen: 'plain',
       closedAt: 'plain',
       result: 'plain',
     },

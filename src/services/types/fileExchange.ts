@@ -6,8 +6,8 @@ export const MEDIA_TYPES = { csv: 'text/csv', zip: 'application/zip' } as const;
 
 export interface OutgoingFile {
   append: ByteSink;
-  /** Ends the file and hands it to the user: the share sheet on a phone, a download in a browser. */
-  handOver(): Promise<void>;
+  /** Ends the file and hands it to the user. A share sheet does not say whether it was kept. */
+  handOver(): Promise<'saved' | 'shared'>;
   discard(): Promise<void>;
 }
 
@@ -17,7 +17,8 @@ export interface PickedFile extends ByteSource {
 
 /** Files that leave the app or come into it. None is ever held in memory whole. */
 export interface FileExchange {
-  create(name: string, type: FileType): Promise<OutgoingFile>;
+  /** Null when the user is asked where to put it, and cancels. */
+  create(name: string, type: FileType): Promise<OutgoingFile | null>;
   /** Null when the user cancels. A browser opens its picker only straight after a press. */
   pick(): Promise<PickedFile | null>;
 }

@@ -3,4 +3,4 @@ import { type ChallengeTools, createChallengeTools } from '@/application/challen
 import { createWakeLock } from '@/services/device/wakeLock';
 
 export const startChallenges = (app: App): ChallengeTools =>
-  createChallengeTools(app, createWakeLock());
+  createChallengeTools(app, createWakeLock('sprint'));

@@ -75,7 +75,7 @@ test('items deleted since come back only when asked for', async ({ app, page }) 
   }
   await app.open('/settings', { seed });
   await choose(page, file);
-  await expect(page.getByText('2 records in it have been deleted here since.')).toBeVisible();
+  await expect(page.getByText('Deleted here since: 2 items.')).toBeVisible();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('backup-result')).toContainText('Nothing changed');
 

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { saveKept } from '@/application/decide/kept';
-import { setPremium } from '../../support/testApp';
+import { addItems, setPremium } from '../../support/testApp';
 import { expect, test } from '../fixtures';
 
 async function answer(page, [used, buyAgain, duplicate, fits]) {
@@ -94,4 +94,27 @@ test('without premium the helper is closed, but decisions can be read and delete
   await expect(rows).toHaveCount(2);
   await page.getByRole('button', { name: 'Decide on something' }).click();
   await expect(page.getByTestId('upgrade-buy')).toBeVisible();
+});
+
+test('Keep offers to uncount a logged item, and a later Let go does not rename it', async ({
+  app,
+  page,
+}) => {
+  const seed = (a) => setPremium(a).then(() => addItems(a, [{ name: 'Shelf', quantity: 3 }]));
+  await app.open('/', { seed });
+  await page.getByTestId('latest-row').click();
+  await page.getByTestId('item-decide').click();
+  await answer(page, ['yes', 'yes', 'no', 'yes']);
+  await page.getByTestId('decide-keep').click();
+  await page.getByTestId('dialog-confirm').click();
+  await page.getByRole('button', { name: 'Decide on something' }).click();
+  await page.getByTestId('decide-name').fill('Toaster');
+  await answer(page, ['no', 'no', 'no', 'yes']);
+  await page.getByTestId('decide-letGo').click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByTestId('toast-details').waitFor();
+  expect(await app.rows('SELECT name, deleted FROM items ORDER BY seq')).toEqual([
+    { name: 'Shelf', deleted: 1 },
+    { name: 'Toaster', deleted: 0 },
+  ]);
 });

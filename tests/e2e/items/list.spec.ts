@@ -170,8 +170,8 @@ test('a long scroll meets every item, draws few, and keeps its place', async ({ 
         const texts = await rows(page).allTextContents();
         expect(texts.length).toBeLessThanOrEqual(80);
         texts.forEach((text) => met.add(text.split('.')[0]));
-        for (const heading of await shown(page, 'day-heading').allInnerTexts()) {
-          sums.add(heading.split('\n').at(-1));
+        for (const heading of await shown(page, 'day-heading').allTextContents()) {
+          sums.add(/\d+ items/.exec(heading)[0]);
         }
         await list.evaluate((element) => (element.scrollTop += 700));
         return met.size;

@@ -60,7 +60,7 @@ for (const [width, height] of [
     const button = page.getByTestId('log-one');
     const box = await button.boundingBox();
     await page.getByTestId('chip-category').click();
-    await page.getByRole('radio', { name: 'Paperwork' }).click();
+    await page.getByRole('radio', { name: 'Paperwork' }).press('Enter');
     await app.tap(10);
     await expect(page.getByTestId('milestone')).toContainText('10 things');
     await app.tap();
@@ -191,4 +191,31 @@ test('the mosaic opens Progress, where a goal can be set', async ({ app, page })
   await expect(page.getByRole('button', { name: /2,027 items by 31 Dec 2027/ })).toContainText(
     /40 of 2,027.*6 ahead · 6 a day/,
   );
+});
+
+test('Retry saves a pile as it stands by then, and the taps that were waiting', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.setStorageFull(true);
+  await app.tap();
+  await expect(page.getByTestId('toast')).toContainText('1 tap is not saved');
+  await page.getByTestId('add-pile').click();
+  await page.getByTestId('pile-save').click();
+  await expect(page.getByTestId('toast')).toContainText('Not saved.');
+  await page.getByTestId('pile-quantity').fill('40');
+  await app.setStorageFull(false);
+  await page.getByTestId('toast-retry').click();
+  await expectTotals(page, 41, 41, 41);
+});
+
+test('a question goes away with the screen that asked it', async ({ app, page }) => {
+  await app.open('/', { seed: (a) => addItems(a, [{}]) });
+  await page.getByTestId('latest-row').click();
+  await page.getByTestId('item-delete').click();
+  await page.getByTestId('dialog-confirm').waitFor();
+  await page.goBack();
+  await expect(page.getByTestId('dialog-confirm')).toHaveCount(0);
+  await expectTotals(page, 1, 1, 1);
 });

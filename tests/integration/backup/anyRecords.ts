@@ -6,6 +6,7 @@ const id = fc.uuid();
 const moment = fc.integer({ min: 0, max: 4e12 });
 const day = fc.integer({ min: 0, max: 4000 }).map((offset) => addDays('2017-01-01', offset));
 const text = (minLength = 0) => fc.string({ unit: 'binary', minLength, maxLength: 30 });
+const labelName = text(1).filter((name) => name.trim() !== '');
 const color = fc.constantFrom('#C0583A', '#4877bc');
 const photo = fc.option(id.map((name) => `${name}.jpg`));
 const plain = { noNullPrototype: true };
@@ -18,8 +19,8 @@ const some = (fields) =>
 
 /** A few valid records of every kind, tombstones among them. */
 export const anyRecords = fc.record({
-  category: some({ name: text(1), color, sortOrder: fc.integer() }),
-  tag: some({ name: text(1).map((name) => name.replaceAll(';', ',')), color }),
+  category: some({ name: labelName, color, sortOrder: fc.integer() }),
+  tag: some({ name: labelName.map((name) => name.replaceAll(';', ',')), color }),
   goal: some({ target: fc.integer({ min: 1, max: 1e6 }), startDay: day }).map((goals) =>
     goals.map((goal) => ({ ...goal, endDay: addDays(goal.startDay, 30) })),
   ),
@@ -38,19 +39,19 @@ export const anyRecords = fc.record({
   }),
   run: some({
     type: fc.constantFrom('sprint', 'minimalist30', 'categoryAttack', 'seasonal'),
-    eventId: fc.option(id),
-    categoryId: fc.option(id),
+    eventId: id,
+    categoryId: id,
     categoryName: fc.option(text()),
-    target: fc.option(fc.integer({ min: 5, max: 200 })),
+    target: fc.integer({ min: 5, max: 200 }),
     startedAt: moment,
     startDay: day,
-    endsAt: fc.option(moment),
-    endDay: fc.option(day),
+    endsAt: moment,
+    endDay: day,
     state: fc.constantFrom('active', 'completed', 'failed', 'abandoned'),
     completedDays: fc.array(fc.integer({ min: 1, max: 60 })),
     tickedAt: fc.dictionary(fc.integer({ min: 1, max: 60 }).map(String), moment, plain),
     unofficial: fc.boolean(),
-    failureSeen: fc.boolean(),
+    failureSeen: fc.option(day),
     closedAt: fc.option(moment),
     result: fc.option(fc.nat()),
   }),

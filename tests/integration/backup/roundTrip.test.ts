@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { startGame } from '@/application/challenges/commands';
+import { openJournal } from '@/application/journal/journal';
 import { logOne } from '@/application/logging';
 import { deleteRecords, editRecords } from '@/application/records';
 import { RECORD_KINDS } from '@/domain/records';
-import { photosOf } from '@/domain/transfer/backupFormat';
+import { photosOf, zeroOfEachKind } from '@/domain/transfer/backupFormat';
+import { addEntries } from '../../support/journalEntries';
 import { failCommits } from '../../support/nodeSql';
 import { addItems, setPremium } from '../../support/testApp';
 import { jpegOf, openTransferApp } from '../../support/transferApp';
@@ -103,8 +106,9 @@ test('choosing a file says what it holds and changes nothing until confirmed', a
   expect((await to.choose(await app.backUp())).findings).toMatchObject({
     holds: { item: 11, category: 6 },
     photos: 1,
-    deletedHere: 0,
-    deletedThere: 0,
+    deletedHere: zeroOfEachKind(),
+    deletedThere: zeroOfEachKind(),
+    rivalRun: false,
   });
   to.transfer.decline();
   await to.transfer.restore({ bringBack: false });
@@ -132,7 +136,7 @@ test('records deleted here since stay deleted unless they are asked for', async 
   await app.photos.remove('p0.jpg');
   const deletedAt = (await app.everything()).item[0].updatedAt;
 
-  expect((await app.choose(file)).findings.deletedHere).toBe(2);
+  expect((await app.choose(file)).findings.deletedHere).toMatchObject({ item: 1, category: 1 });
   expect((await app.restore(file)).restored).toEqual(NOTHING);
   expect(total(app)).toBe(1);
 
@@ -151,7 +155,10 @@ test('a later deletion in the backup is announced, then applied', async () => {
   await to.restore(await app.backUp());
   await deleteRecords(app, 'item', [items[1].id]);
   const file = await app.backUp();
-  expect((await to.choose(file)).findings).toMatchObject({ deletedHere: 0, deletedThere: 1 });
+  expect((await to.choose(file)).findings).toMatchObject({
+    deletedHere: { item: 0 },
+    deletedThere: { item: 1 },
+  });
   await to.restore(file);
   expect(total(to)).toBe(1);
 });
@@ -216,3 +223,47 @@ test('a history that takes several parts in a transaction is restored to its las
   expect(restored).toEqual({ merged: 20_500, broughtBack: 0, photos: 205 });
   expect(total(to)).toBe(20_500);
 }, 60_000);
+
+test('a deleted entry’s words are in no later backup, and an earlier one brings them back', async () => {
+  const app = await openTransferApp();
+  const [{ id }] = await addEntries(app, [{ text: 'A secret', mood: 2 }]);
+  const earlier = await app.backUp();
+  await (await openJournal(app).open(id)).remove();
+  expect(strFromU8(unzipSync(await app.backUp())['records/journal-1.json'])).not.toContain(
+    'secret',
+  );
+  await app.restore(earlier);
+  expect((await app.everything()).journal).toMatchObject([{ id, deleted: true, text: '' }]);
+  await app.restore(earlier, { bringBack: true });
+  expect((await app.everything()).journal).toMatchObject([
+    { id, deleted: false, text: 'A secret', mood: 2 },
+  ]);
+});
+
+test('a restore repairs a broken photo', async () => {
+  const { app } = await appWithHistory(1);
+  const file = await app.backUp();
+  await app.photos.write('p0.jpg', new Uint8Array());
+  await app.restore(file);
+  expect([...(await app.photos.read('p0.jpg'))]).toEqual([...jpegOf('p0.jpg')]);
+});
+
+test('the question says when an earlier run would take the place of the one being played', async () => {
+  const [from, to] = [await openTransferApp({ now: '2027-01-06T08:00' }), await openTransferApp()];
+  await Promise.all([startGame(from), startGame(to)]);
+  expect((await to.choose(await from.backUp())).findings.rivalRun).toBe(true);
+  expect((await from.choose(await to.backUp())).findings.rivalRun).toBe(false);
+});
+
+test('a restore that was cut short is reported at the next start', async () => {
+  const file = await (await appWithHistory(1)).app.backUp();
+  const app = await openTransferApp();
+  const statusOnRestart = async () =>
+    (await openTransferApp({ device: app })).transfer.backup.status.getState();
+  app.sql.before = failCommits;
+  await app.restore(file);
+  expect(await statusOnRestart()).toEqual({ phase: 'stopped', step: 'restoring' });
+  app.sql.before = undefined;
+  await app.restore(file);
+  expect(await statusOnRestart()).toEqual({ phase: 'idle' });
+});

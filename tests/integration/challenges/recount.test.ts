@@ -41,7 +41,9 @@ function recount(items, { startedAt, startDay, deadline, target }, now) {
       state: now - startedAt >= 10 * MINUTE ? 'completed' : 'active',
     },
     minimalist30: {
-      count: days.reduce((total, { counted }) => total + counted, 0),
+      count: days
+        .filter((_, at) => days.slice(0, at).every(({ met, past }) => met || !past))
+        .reduce((total, { counted }) => total + counted, 0),
       day: Math.min(30, days.filter(({ past }) => past).length + 1),
       state: days.some(({ met, past }) => past && !met)
         ? 'failed'
@@ -107,7 +109,7 @@ test('sprint, game and attack agree with a recount, before and after each tap is
           if ('daysAgo' in step) {
             const { daysAgo, ...details } = step;
             const item = logOne(app, { ...details, day: plusDays(localDay(now), -daysAgo) });
-            const inTime = now >= startedAt && now < startedAt + 10 * MINUTE;
+            const inTime = now < startedAt + 10 * MINUTE;
             items.push({ ...item, duringSprint: inTime && daysAgo === 0 });
             compare();
           } else if ('edit' in step) {

@@ -26,6 +26,7 @@ import {
   storedRun,
   upTo,
 } from '../../support/challenges';
+import { failCommits } from '../../support/nodeSql';
 import { addItems, openTestApp } from '../../support/testApp';
 
 test('one tap advances a sprint, the game and an attack before it is stored', async () => {
@@ -161,11 +162,27 @@ describe('the game', () => {
     logOne(app);
     expect(isSummaryDue(game(app))).toBe(true);
     await dismissSummary(app, id);
-    expect(await storedRun(app, id)).toMatchObject({
-      state: 'failed',
-      unofficial: true,
-      result: 464,
-    });
+    expect(game(app)).toMatchObject({ state: 'failed', live: false, count: 464 });
+    expect(isSummaryDue(game(app))).toBe(false);
+    await addItems(app, [{ day: '2027-01-04' }]);
+    expect(game(app)).toMatchObject({ state: 'completed', count: 465 });
+  });
+
+  test('stops scoring with its first miss', async () => {
+    const app = await openTestApp({ now: '2027-01-20T10:00' });
+    const { id } = await playGame(app, '2027-01-04', [1, 1, 3, 4, 5]);
+    await startGame(app);
+    expect(await storedRun(app, id)).toMatchObject({ result: 2, completedDays: [1] });
+  });
+
+  test('asks again when it is repaired and then missed again', async () => {
+    const app = await openTestApp();
+    const { id } = await playGame(app, '2027-01-04', [1, 1]);
+    await dismissSummary(app, id);
+    expect(awaitsChoice(game(app))).toBe(false);
+    await addItems(app, [{ day: '2027-01-05' }]);
+    await app.wakeAt('2027-01-07T09:00');
+    expect(awaitsChoice(game(app))).toBe(true);
   });
 });
 
@@ -271,4 +288,16 @@ describe('an event', () => {
     await app.wakeAt('2027-02-03T00:00');
     expect(season(app)).toMatchObject({ live: false, count: 1, taskCount: 3 });
   });
+});
+
+test('a sprint’s result includes taps that storage had refused', async () => {
+  const app = await openTestApp();
+  const { id } = await startSprint(app);
+  app.sql.before = failCommits;
+  logOne(app);
+  await app.clock.advance(1000);
+  app.sql.before = undefined;
+  app.clock.set('2027-01-06T10:11');
+  await dismissSummary(app, id);
+  expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 1 });
 });

@@ -36,8 +36,8 @@ test('the file has a byte-order mark, the header, CRLF and tags joined by semico
   expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(bytes.subarray(3).toString()).toBe(
     'id,date,name,quantity,category,outcome,tags,note\r\n' +
-      'a-1,2027-01-06,Café,3,Kitchen,donated,,\r\n' +
-      'a-2,2027-01-06,,1,Uncategorised,undecided,a;b,\r\n',
+      'a-2,2027-01-06,Café,3,Kitchen,donated,,\r\n' +
+      'a-3,2027-01-06,,1,Uncategorised,undecided,a;b,\r\n',
   );
 });
 

@@ -339,3 +339,18 @@ test('whatever the order of keys, pauses, failures and kills, the last words are
     }),
   );
 });
+
+test('a page left blank past midnight is written on the new day', async () => {
+  const { app, writer } = await sitDown();
+  await app.wakeAt('2027-01-08T09:00');
+  writer.edit({ text: 'Now' });
+  await writer.flush();
+  expect(live(app)).toMatchObject([{ day: '2027-01-08' }]);
+});
+
+test('a split makes no entry of blank lines', async () => {
+  const { app, writer } = await sitDown();
+  writer.edit({ text: `${'Word after word. '.repeat(294)}\n\n\n` });
+  await writer.split();
+  expect(texts(app)).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { logOne, setPresets, undoLog } from '@/application/logging';
+import { logItem, logOne, setPresets, undoLog } from '@/application/logging';
 import { deleteRecords } from '@/application/records';
 import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';
@@ -138,4 +138,18 @@ test('the chips apply to later taps, outlast a restart and clear at midnight', a
   expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'donated' });
   app.clock.set('2027-01-07T00:00');
   expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
+});
+
+test('a pile for yesterday is among the last logged', async () => {
+  const app = await openTestApp();
+  for (let tap = 0; tap < 6; tap++) logOne(app);
+  const pile = await logItem(app, { day: '2027-01-05', quantity: 12 });
+  expect(app.board.getState().tally.lastLogged[0]).toEqual(pile);
+});
+
+test('a damaged stash does not keep the app from opening', async () => {
+  const app = await openTestApp();
+  await logItem(app, {});
+  app.stash.set('taps', '[{"id":');
+  expect(total(await app.restart())).toBe(1);
 });

@@ -30,9 +30,9 @@ test('a row is unsent exactly when it differs from what the sync store holds', a
 test('a run merged from both sides is sent back', async () => {
   const app = await openTestApp();
   await bring(app, 'run', [run({ unofficial: true })], 'sync');
-  await bring(app, 'run', [run({ updatedAt: 2, failureSeen: true })], 'sync');
+  await bring(app, 'run', [run({ updatedAt: 2, failureSeen: '2027-01-02' })], 'sync');
   expect(await app.sql.query('SELECT unofficial, failureSeen, unsent FROM runs')).toEqual([
-    { unofficial: 1, failureSeen: 1, unsent: 1 },
+    { unofficial: 1, failureSeen: '2027-01-02', unsent: 1 },
   ]);
 });
 

@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 import { openPhotos } from '@/application/photos/photos';
 import { deleteRecords, editRecords } from '@/application/records';
-import { createMemoryPhotoFiles } from '@/services/memory/photoFiles';
 import { settle } from '../../support/fakeDevice';
 import { addItems, openTestApp } from '../../support/testApp';
+import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
@@ -26,7 +26,7 @@ async function startAt(time, meanwhile = async (_photos): Promise<unknown> => nu
 
 test('a new photo is stored under a new id', async () => {
   const name = await openPhotos(app, disk, null).add(JPEG);
-  expect(name).toBe('id-1.jpg');
+  expect(name).toBe('id-2.jpg');
   expect(await disk.read(name)).toEqual(JPEG);
 });
 

@@ -1,9 +1,9 @@
 import { startSyncLoop } from '@/application/sync/loop';
 import { createICloudStore } from '@/services/icloud/store';
-import { createMemoryPhotoFiles } from '@/services/memory/photoFiles';
 import { settle } from '../fakeDevice';
 import { openTestApp } from '../testApp';
 import { fakeICloud } from './fakeICloud';
+import { createMemoryPhotoFiles } from '../memoryPhotoFiles';
 
 /** A whole app with the real sync loop and store, once its sync on launch has gone as far as it can. */
 export async function openSyncedApp(

@@ -17,7 +17,7 @@ export const run = (changes = {}) => ({
   completedDays: [],
   tickedAt: {},
   unofficial: false,
-  failureSeen: false,
+  failureSeen: null,
   closedAt: null,
   result: null,
   ...changes,
@@ -59,7 +59,7 @@ const runs = (type) =>
       completedDays: fc.subarray([1, 2, 3]),
       tickedAt: stampsBy('1', '2', '3'),
       unofficial: fc.boolean(),
-      failureSeen: fc.boolean(),
+      failureSeen: fc.constantFrom(null, '2027-01-02', '2027-01-09'),
     })
     .map((changes) =>
       run({ type, ...changes, result: changes.closedAt && changes.completedDays.length }),

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { checkForm } from '@/domain/forms';
 import { goalStanding } from '@/domain/progress/goal';
-import { goalForm } from '@/domain/progress/goalForm';
+import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
 import { milestoneCrossed, milestonesReached, nextMilestone } from '@/domain/progress/milestones';
 import { currentSheet, squaresOf } from '@/domain/progress/sheets';
 import { currentStreak } from '@/domain/progress/streak';
@@ -72,5 +72,13 @@ test('the goal form names each problem', () => {
     target: { code: 'wholeNumber', min: 1, max: 1_000_000 },
     startDay: { code: 'futureDay' },
     endDay: { code: 'pastDay' },
+  });
+});
+
+test('a goal suggested late in the year starts on pace', () => {
+  expect(goalStanding(suggestedGoal('2027-10-20'), 0, '2027-10-20')).toEqual({
+    phase: 'running',
+    lead: 0,
+    perDay: 1,
   });
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -9,14 +8,16 @@ import { ChoiceField } from '@/components/common/ChoiceField';
 import { Copy } from '@/components/common/Copy';
 import { CountField } from '@/components/common/CountField';
 import { DayField } from '@/components/common/DayField';
+import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
 import { ATTACK_TARGET, attackPace } from '@/domain/challenges/attack';
 import { attackForm } from '@/domain/challenges/attackForm';
 import { addDays, type Day } from '@/domain/days';
 import { checkForm } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
+import { useNewLabel } from '../../shared/catalog/useNewLabel';
 import { useExtras } from '../../shared/hooks/useApp';
-import { useCatalog, useInView, useToday } from '../../shared/hooks/useBoard';
+import { useCatalog, useToday } from '../../shared/hooks/useBoard';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
 import { categoryChoices } from '../../shared/logging/choices';
 import { Screen } from '../../shared/Screen';
@@ -37,13 +38,13 @@ interface Props {
 
 export function AttackPlanner({ onCancel, onStarted }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { challenges } = useExtras();
   const catalog = useCatalog();
   const today = useToday();
   const start = useStartRun('categoryAttack');
   const scroll = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const newCategory = useNewLabel('category', setChosenId);
   const [target, setTarget] = useState(USUAL_TARGET);
   const [span, setSpan] = useState<Span>('noDeadline');
   const [date, setDate] = useState<Day>('');
@@ -85,12 +86,9 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
         value={categoryId}
         onChange={setChosenId}
       >
-        <Chip
-          icon="add"
-          label={t('challenges.attack.manage')}
-          onPress={() => navigation.navigate('Catalog')}
-        />
+        <Chip icon="add" label={t('challenges.attack.manage')} onPress={newCategory.start} />
       </ChoiceField>
+      {newCategory.sheet}
       <CountField
         testID="attack-target"
         label={t('challenges.attack.target')}

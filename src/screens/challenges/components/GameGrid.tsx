@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Figure } from '@/components/common/Figure';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { useInView } from '@/components/layout/inView';
 import { Flourish } from '@/components/motion/Flourish';
 import { GAME_DAY_NUMBERS, type GameMark } from '@/domain/challenges/game';
 import { motionMs, radius, space, themed, useTextScale } from '@/theme';
-import { useInView } from '../../shared/hooks/useBoard';
 
 const COLUMNS = 5;
 const ROWS = GAME_DAY_NUMBERS.filter((day) => day % COLUMNS === 1).map((first) =>

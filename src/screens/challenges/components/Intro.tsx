@@ -5,9 +5,9 @@ import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { useInView } from '@/components/layout/inView';
 import type { RunType } from '@/domain/challenges/facts';
 import { space } from '@/theme';
-import { useInView } from '../../shared/hooks/useBoard';
 import { RUN_ICONS } from '../logic/runWords';
 import { Badge } from './Badge';
 

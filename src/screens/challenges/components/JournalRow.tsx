@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow } from '@/components/common/LinkRow';
-import { useInView, useIsPremium } from '../../shared/hooks/useBoard';
+import { useInView } from '@/components/layout/inView';
+import { useIsPremium } from '../../shared/hooks/useBoard';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 
 interface Props {

@@ -4,10 +4,10 @@ import { continueUnofficially } from '@/application/challenges/commands';
 import { Action } from '@/components/common/Action';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
+import { useInView } from '@/components/layout/inView';
 import { dateOfGameDay, daysMarked, type GameStanding } from '@/domain/challenges/game';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useInView } from '../../shared/hooks/useBoard';
 import { slippedText } from '../logic/runWords';
 
 /** The ways on after a miss. */
@@ -23,7 +23,7 @@ export function MissedDay({ standing }: { standing: GameStanding }) {
     <Card testID={inView ? 'game-missed' : undefined}>
       <Copy kind="title">{slippedText(standing)}</Copy>
       <Copy tone="muted">{t('challenges.game.slippedBody')}</Copy>
-      {!over && (
+      {!over && !run.unofficial && (
         <Action
           testID={inView ? 'game-continue' : undefined}
           label={t('challenges.game.carryOn')}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { undoSprintTap } from '@/application/challenges/commands';
@@ -42,14 +42,21 @@ export function SprintArena({ standing }: { standing: SprintStanding }) {
     useCallback((facts) => t('challenges.sprint.spoken', { count: facts.count }), [t]),
   );
   const canUndo = count > 0;
-  const undo = useMemo(
+  const undo = useCallback(
     () => (
       <Chip
         onHero
         testID="sprint-undo"
         label={t('challenges.sprint.undo')}
         disabled={!canUndo}
-        onPress={() => attempt(() => undoSprintTap(app, run.id))}
+        onPress={() =>
+          attempt(async () => {
+            const taken = await undoSprintTap(app, run.id);
+            if (!taken) return;
+            const text = t('notices.deleted', { count: taken.item.quantity });
+            app.notices.show({ kind: 'undo', text, undo: taken.restore });
+          })
+        }
       />
     ),
     [t, app, attempt, run.id, canUndo],
@@ -91,10 +98,15 @@ export function SprintArena({ standing }: { standing: SprintStanding }) {
           onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height))}
         >
           <View style={styles.centred}>
-            <LogButton size={size} fraction={standing.fraction} spokenCount={spokenCount} />
+            <LogButton
+              tapsOnly
+              size={size}
+              fraction={standing.fraction}
+              spokenCount={spokenCount}
+            />
           </View>
         </View>
-        <PresetChips>{undo}</PresetChips>
+        <PresetChips extra={undo} />
         <View style={styles.toastRoom}>
           <StartShield run={run}>
             <RunExit onHero run={run} live={live} />

@@ -5,13 +5,13 @@ import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { Figure } from '@/components/common/Figure';
+import { useInView } from '@/components/layout/inView';
 import { Confetti } from '@/components/motion/Confetti';
 import { Flourish } from '@/components/motion/Flourish';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { motionMs, space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
-import { useInView } from '../../shared/hooks/useBoard';
 import { isFinish, pair, resultText, RUN_ICONS, unitText, verdictText } from '../logic/runWords';
 import { Badge } from './Badge';
 

@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInView } from '@/components/layout/inView';
 import { nearestEdition } from '@/domain/challenges/events';
 import type { RunKey } from '@/services/types/queries/runs';
 import { useApp } from '../../shared/hooks/useApp';
-import { useInView, useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useBoard';
 import { useRead } from '../../shared/hooks/useRead';
 
 const PAGE_SIZE = 10;

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useCallback } from 'react';
 import type { App } from '@/application/app';
 import { abandonRun } from '@/application/challenges/commands';
-import { slotHolder } from '@/application/challenges/openRuns';
+import { runInPlay } from '@/application/challenges/openRuns';
 import type { RunType } from '@/domain/challenges/facts';
 import type { Run } from '@/domain/records';
 import { useAsk } from '../../shared/Ask';
@@ -18,7 +18,7 @@ export function useStartRun(type: RunType) {
   return useCallback(
     (start: (app: App, replacing?: string) => Promise<unknown>, then?: () => void) =>
       attempt(async () => {
-        const holder = slotHolder(app, type);
+        const holder = runInPlay(app, type);
         const agreed =
           !holder ||
           (await ask({

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { type Edition, eventOf } from '@/domain/challenges/events';
-import { daysMarked, GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
+import { daysMarked, GAME_DAYS, GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
 import { seasonSpan } from '@/domain/challenges/season';
 import { awaitsChoice, type Standing } from '@/domain/challenges/standing';
 import type { Run } from '@/domain/records';
@@ -79,6 +79,7 @@ function targetOf(run: Run): number | null {
 export function unitText(run: Run): string {
   const count = targetOf(run);
   if (count === null) return t('challenges.summary.items', { count: run.result ?? 0 });
+  if ((run.result ?? 0) > count) return t('challenges.summary.itemsPast', { count });
   return t(`challenges.summary.${run.type === 'seasonal' ? 'tasksOf' : 'itemsOf'}`, { count });
 }
 
@@ -91,9 +92,11 @@ export function verdictText({ type, state, unofficial }: Run): string {
 }
 
 /** Seen through to the end, with something to show for it. */
-export const isFinish = ({ type, state, unofficial, result }: Run) =>
-  !!result &&
-  (state === 'completed' || (state === 'failed' && (unofficial || type === 'seasonal')));
+export function isFinish(run: Run): boolean {
+  if (!run.result || run.state !== 'failed') return !!run.result && run.state === 'completed';
+  if (run.type === 'seasonal') return run.result * 2 >= seasonSpan(run).taskCount;
+  return run.unofficial && run.completedDays.includes(GAME_DAYS);
+}
 
 /** `otherBest` is the best of the other sprints. */
 export function cheerText(run: Run, otherBest: number): string {

@@ -89,14 +89,17 @@ export const Hero = memo(function Hero({ ringSize }: { ringSize: number }) {
     <Card hero style={styles.hero}>
       <RingAndButton ringSize={ringSize} />
       <View style={styles.chips}>
-        <PresetChips>
-          <Chip
-            onHero
-            testID="add-pile"
-            label={t('logging.addPile')}
-            onPress={() => navigation.navigate('Pile')}
-          />
-        </PresetChips>
+        <PresetChips
+          extra={(crowded) => (
+            <Chip
+              onHero
+              testID="add-pile"
+              label={t('logging.addPile')}
+              {...(crowded && { icon: 'layers-outline', text: '' })}
+              onPress={() => navigation.navigate('Pile')}
+            />
+          )}
+        />
       </View>
     </Card>
   );

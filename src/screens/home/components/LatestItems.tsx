@@ -13,8 +13,6 @@ import { space } from '@/theme';
 import { useBoardTrailing, useCatalog, useToday } from '../../shared/hooks/useBoard';
 import { useDelete } from '../../shared/hooks/useDelete';
 
-const SHOWN = 5;
-
 const LatestRow = memo(
   function LatestRow({ item }: { item: Item }) {
     const { t } = useTranslation();
@@ -49,13 +47,15 @@ const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
   return (
     <View style={styles.list}>
       <Heading title={t('home.latest')} />
-      {latest.slice(0, SHOWN).map((item) => (
+      {latest.map((item) => (
         <LatestRow key={item.id} item={item} />
       ))}
     </View>
   );
 });
 
-export const LatestItems = () => <Rows latest={useBoardTrailing(({ tally }) => tally.latest)} />;
+export const LatestItems = () => (
+  <Rows latest={useBoardTrailing(({ tally }) => tally.lastLogged)} />
+);
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

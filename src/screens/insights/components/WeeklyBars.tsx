@@ -76,7 +76,10 @@ export function WeeklyBars() {
       <PeriodPager
         unit="weeks"
         title={t('insights.range', {
-          from: formatDay(data.from, 'short'),
+          from: formatDay(
+            data.from,
+            data.from.slice(0, 4) === data.to.slice(0, 4) ? 'short' : 'full',
+          ),
           to: formatDay(data.to),
         })}
         period={data}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
@@ -7,9 +7,9 @@ import { Action } from '@/components/common/Action';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useBoard, useToday } from '../../shared/hooks/useBoard';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
+import { useSave } from '../../shared/hooks/useSave';
 import { Screen } from '../../shared/Screen';
 import { useItemDraft } from '../hooks/useItemDraft';
 import { DeleteItem } from './DeleteItem';
@@ -26,7 +26,6 @@ interface Props {
 export function ItemForm({ base, item }: Props) {
   const { t } = useTranslation();
   const app = useApp();
-  const attempt = useAttempt();
   const today = useToday();
   const usualLevel = useBoard(({ settings }) => settings.detailLevel);
   const { draft, edits, change, nameGiven } = useItemDraft(base);
@@ -53,12 +52,7 @@ export function ItemForm({ base, item }: Props) {
     saved.current = true;
     leave();
   }
-  // Retry after a failed save must write the form as it is by then.
-  const latestWrite = useRef(write);
-  useEffect(() => {
-    latestWrite.current = write;
-  });
-  const save = () => attempt(() => latestWrite.current());
+  const save = useSave(write);
 
   return (
     <Screen

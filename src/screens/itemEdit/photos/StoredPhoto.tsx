@@ -5,9 +5,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { useInView } from '@/components/layout/inView';
 import { space } from '@/theme';
 import { useExtras } from '../../shared/hooks/useApp';
-import { useInView } from '../../shared/hooks/useBoard';
 import { FullScreen } from './FullScreen';
 import type { Slot } from './slots';
 

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useInView } from '@/components/layout/inView';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import type { ItemKey } from '@/services/types/queries/items';
 import { useApp } from '../../shared/hooks/useApp';
-import { useInView } from '../../shared/hooks/useBoard';
 import { BLOCK_ROWS, blocksOf, type Span, spanAt } from '../logic/blocks';
 
 interface Window extends Span {

@@ -51,7 +51,7 @@ export function EntryNotes({ writer, writable, onSplit }: Props) {
           icon="documents-outline"
           text={`${t('journal.tooLong', { count: excess, limit })} ${keeping}`}
           spoken={t('journal.held.tooLong')}
-          action={writable ? { label: t('journal.continue'), onPress: onSplit } : undefined}
+          action={{ label: t('journal.continue'), onPress: onSplit }}
         />
       )}
       {interruption && (

@@ -92,10 +92,11 @@ export function Paper({ writer }: { writer: Writer }) {
           />
         </View>
       )}
-      {/* Stays mounted, so that the Undo of a Revert to an empty page is not withdrawn. */}
-      <View style={[styles.foot, prompting && !hasMood && styles.hidden]}>
-        <SaveLine writer={writer} />
-      </View>
+      {(!prompting || hasMood) && (
+        <View style={styles.foot}>
+          <SaveLine writer={writer} />
+        </View>
+      )}
     </View>
   );
 }
@@ -127,5 +128,4 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: space.xs,
   },
   use: { flexShrink: 1 },
-  hidden: { display: 'none' },
 }));

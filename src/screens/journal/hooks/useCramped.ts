@@ -10,7 +10,7 @@ const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 /** Whether the page needs all the room: the keyboard is up, the screen small or the text large. */
 export function useCramped() {
-  const [typing, setTyping] = useState(false);
+  const [typing, setTyping] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(`keyboard${WHEN}Show`, () => setTyping(true)),

@@ -1,9 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useInView } from '@/components/layout/inView';
 import type { JournalFilter } from '@/domain/journal/search';
 import type { EntryKey } from '@/services/types/queries/journal';
 import { useApp, useExtras } from '../../shared/hooks/useApp';
-import { useInView, useLive } from '../../shared/hooks/useBoard';
+import { useLive } from '../../shared/hooks/useBoard';
 import { listRows } from '../logic/rows';
 
 /** The first page fills a screen and no more, so that a long journal opens as fast as a short one. */

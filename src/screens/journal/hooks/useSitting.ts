@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import type { Writer } from '@/application/journal/writer.types';
+import type { Page, Writer } from '@/application/journal/writer.types';
 import type { Notices } from '@/application/notices';
-import { isBlank } from '@/domain/journal/words';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { useInView } from '@/components/layout/inView';
+import { isBlank, type Words } from '@/domain/journal/words';
 import type { ScreenProps } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useInView } from '../../shared/hooks/useBoard';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { usePage } from './usePage';
 
@@ -23,12 +24,12 @@ async function saveOffScreen(writer: Writer, notices: Notices) {
   notices.show({ kind: 'failed', error, retry });
 }
 
-function takeLeave(writer: Writer, notices: Notices) {
+/** `fullest` is the most that the page held in this sitting, which is what an Undo brings back. */
+function takeLeave(writer: Writer, notices: Notices, fullest: Words | undefined) {
   void saveOffScreen(writer, notices);
-  const { words, opened } = writer.page.getState();
-  if (!isBlank(words) || isBlank(opened)) return;
+  if (!fullest || !isBlank(writer.page.getState().words)) return;
   const undo = () => {
-    writer.edit(opened);
+    writer.edit(fullest);
     return saveOffScreen(writer, notices);
   };
   notices.show({ kind: 'undo', text: t('journal.emptied'), undo });
@@ -39,15 +40,24 @@ export function useSitting(writer: Writer) {
   const { notices } = useApp();
   const navigation = useNavigation<ScreenProps<'JournalEntry'>['navigation']>();
   const attempt = useAttempt();
+  const guard = useDoubleTapGuard();
   const inView = useInView();
   const exists = usePage(writer, ({ status, words }) => status !== 'offered' && !isBlank(words));
   useUnloadWarning(usePage(writer, ({ safe }) => !safe));
 
   useEffect(() => {
     const detach = writer.attach();
+    let fullest: Words | undefined;
+    function note({ words, status }: Page) {
+      const held = status !== 'offered' && !isBlank(words);
+      if (held && words.text.length >= (fullest?.text.length ?? 0)) fullest = words;
+    }
+    note(writer.page.getState());
+    const stopNoting = writer.page.subscribe(note);
     return () => {
+      stopNoting();
       detach();
-      takeLeave(writer, notices);
+      takeLeave(writer, notices, fullest);
     };
   }, [writer, notices]);
 
@@ -71,6 +81,7 @@ export function useSitting(writer: Writer) {
       }),
     split: () =>
       attempt(async () => {
+        guard();
         const id = await writer.split();
         if (!id) return;
         notices.show({ kind: 'info', text: t('journal.continued') });

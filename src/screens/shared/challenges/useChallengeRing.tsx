@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { presetsOn } from '@/application/logging';
 import type { RunType } from '@/domain/challenges/facts';
 import { sprintEnd } from '@/domain/challenges/sprint';
 import { leadingStanding, type Standing } from '@/domain/challenges/standing';
@@ -19,7 +20,11 @@ export interface RingTarget {
 
 const outOf = (x: number, y: number) => t('common.xOfY', { x, y });
 
-function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
+/** `chipCategoryId` is where Home's taps go, which need not be where an attack counts them. */
+function ringWords(
+  standing: Standing,
+  chipCategoryId: string | null,
+): Pick<RingTarget, 'title' | 'detail'> {
   const { run, count } = standing;
   switch (standing.type) {
     case 'sprint':
@@ -34,7 +39,12 @@ function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
       };
     case 'categoryAttack':
       return {
-        title: t('challenges.attackName', { category: run.categoryName ?? '' }),
+        title: t(
+          chipCategoryId === run.categoryId
+            ? 'challenges.attackName'
+            : 'challenges.ring.attackElsewhere',
+          { category: run.categoryName ?? '' },
+        ),
         detail: outOf(count, standing.target),
       };
     case 'seasonal':
@@ -48,7 +58,12 @@ function ringWords(standing: Standing): Pick<RingTarget, 'title' | 'detail'> {
 /** The challenge that Home's ring shows, or null when none is running. */
 export function useChallengeRing(): RingTarget | null {
   const runs = useBoardTrailing((board) => board.tally.runs);
+  const chipCategoryId = useBoardTrailing((board) => presetsOn(board, board.today).categoryId);
   const standing = leadingStanding(runs, useMoment(runs));
   if (!standing) return null;
-  return { ...ringWords(standing), fraction: standing.fraction, route: RUN_ROUTES[standing.type] };
+  return {
+    ...ringWords(standing, chipCategoryId),
+    fraction: standing.fraction,
+    route: RUN_ROUTES[standing.type],
+  };
 }

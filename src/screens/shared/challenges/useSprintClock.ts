@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useInView } from '@/components/layout/inView';
 import type { Moment, RunFacts } from '@/domain/challenges/facts';
 import { sprintEnd } from '@/domain/challenges/sprint';
 import { useApp } from '../hooks/useApp';
-import { useInView, useToday } from '../hooks/useBoard';
+import { useToday } from '../hooks/useBoard';
 
 /**
  * A number worked out from the time, looked at again on each whole second before `endsAt`. It

@@ -1,19 +1,8 @@
-import {
-  createContext,
-  startTransition,
-  useContext,
-  useEffect,
-  useReducer,
-  useSyncExternalStore,
-} from 'react';
+import { startTransition, useEffect, useReducer, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { BoardState } from '@/application/board/board';
+import { useInView } from '@/components/layout/inView';
 import { useApp } from './useApp';
-
-/** False inside a hidden tab or a covered screen. */
-export const InViewContext = createContext(true);
-
-export const useInView = () => useContext(InViewContext);
 
 const ignore = () => () => {};
 

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { deleteRecords } from '@/application/records';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RecordKind } from '@/domain/records';
 import { useApp } from './useApp';
 import { useAttempt } from './useAttempt';
@@ -8,12 +9,15 @@ import { useAttempt } from './useAttempt';
 export function useDelete(kind: RecordKind) {
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
+  const guard = useDoubleTapGuard();
   return useCallback(
     (ids: readonly string[], text: string, then?: () => void) =>
       attempt(async () => {
-        app.notices.show({ kind: 'undo', text, undo: await deleteRecords(app, kind, ids) });
+        guard();
+        const undo = await deleteRecords(app, kind, ids);
+        if (undo) app.notices.show({ kind: 'undo', text, undo });
         then?.();
       }),
-    [app, attempt, kind],
+    [app, attempt, guard, kind],
   );
 }

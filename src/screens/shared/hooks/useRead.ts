@@ -1,7 +1,7 @@
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
+import { useInView } from '@/components/layout/inView';
 import type { Job } from '@/services/types/store';
 import { useApp } from './useApp';
-import { useInView } from './useBoard';
 
 /**
  * Reads from the database, and again after any change while the screen is in view. The key must

@@ -6,8 +6,8 @@ import { logOne } from '@/application/logging';
 import { announce } from '@/components/announce';
 import { PlusOne } from '@/components/common/PlusOne';
 import { Ring, ringWidth } from '@/components/common/Ring';
+import { useInView } from '@/components/layout/inView';
 import { useApp } from '../hooks/useApp';
-import { useInView } from '../hooks/useBoard';
 
 interface Props {
   /** The ring's diameter. */
@@ -15,12 +15,14 @@ interface Props {
   fraction: number;
   /** Logs into this category, whatever the chips say. */
   categoryId?: string;
+  /** For use without looking: a slow press logs too, and opens nothing. */
+  tapsOnly?: boolean;
   /** What a screen reader hears after a tap, when not today's count. Must keep its identity. */
   spokenCount?(): string;
 }
 
 /** The +1 inside its progress ring, the same on every screen that has one. */
-export function LogButton({ size, fraction, categoryId, spokenCount }: Props) {
+export function LogButton({ size, fraction, categoryId, tapsOnly, spokenCount }: Props) {
   const app = useApp();
   const navigation = useNavigation();
 
@@ -44,7 +46,7 @@ export function LogButton({ size, fraction, categoryId, spokenCount }: Props) {
         testID={useInView() ? 'log-one' : undefined}
         size={size - 4 * ringWidth(size)}
         onPress={press}
-        onLongPress={longPress}
+        onLongPress={tapsOnly ? undefined : longPress}
       />
     </View>
   );

@@ -16,12 +16,12 @@ import { categoryChoices, outcomeChoices } from './choices';
 interface Props {
   /** For a screen whose +1 has a category of its own. */
   outcomeOnly?: boolean;
-  /** More chips for the same line. */
-  children?: ReactNode;
+  /** Another chip for the same line, which should be small when the line is `crowded`. */
+  extra?(crowded: boolean): ReactNode;
 }
 
 /** The chips beside a +1, on a hero card. They give the taps that follow a category and outcome. */
-export const PresetChips = memo(function PresetChips({ outcomeOnly, children }: Props) {
+export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Props) {
   const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt();
@@ -47,7 +47,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, children }: 
       selected={value !== undefined}
       color={color}
       onPress={() => setChoosing(which)}
-      style={styles.chip}
+      style={which === 'category' && styles.chip}
     />
   );
 
@@ -55,7 +55,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, children }: 
     <View style={[styles.line, wraps && styles.wrapping]}>
       {!outcomeOnly && chip('category', category?.name, category?.color)}
       {chip('outcome', outcome ? t(`outcomes.${outcome}`) : undefined)}
-      {children}
+      {extra?.(!wraps && !!category && !!outcome)}
       {choosing && (
         <Sheet title={t('logging.nextTaps')} onClose={() => setChoosing(null)}>
           {choosing === 'category' ? (

@@ -8,7 +8,7 @@ import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from
 
 /**
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
- * displaced moves to the top for the rest of its time, where it cannot cover the +1.
+ * displaced moves over the header for the rest of its time, clear of the counts and the +1.
  */
 export const NoticeArea = memo(function NoticeArea() {
   const { notices, taps } = useApp();
@@ -16,7 +16,7 @@ export const NoticeArea = memo(function NoticeArea() {
   const list = useTrailing(notices.state, (state) => state.notices);
   const unsaved = useLive(taps.failure, (failure) => failure);
 
-  const newest = unsaved ? undefined : list.at(-1);
+  const newest = (unsaved ? list.filter(({ kind }) => kind === 'failed') : list).at(-1);
   const displaced = newest?.kind !== 'undo' && list.filter(({ kind }) => kind === 'undo').at(-1);
   if (!newest && !unsaved) return null;
   return (
@@ -27,7 +27,7 @@ export const NoticeArea = memo(function NoticeArea() {
         </View>
       )}
       <View style={[column.style, styles.area, styles.bottom]}>
-        {unsaved && <UnsavedTapsToast {...unsaved} />}
+        {unsaved && !newest && <UnsavedTapsToast {...unsaved} />}
         {newest?.kind === 'logged' && <LoggedToast quantity={newest.quantity} />}
         {newest?.kind === 'undo' && <UndoToast notice={newest} testID="toast-undo" />}
         {newest?.kind === 'info' && <InfoToast notice={newest} />}
@@ -39,6 +39,6 @@ export const NoticeArea = memo(function NoticeArea() {
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', pointerEvents: 'box-none' },
-  top: { top: 0 },
+  top: { top: 6 },
   bottom: { bottom: space.sm },
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { undoLog } from '@/application/logging';
 import type { Notice } from '@/application/notices';
 import { announce } from '@/components/announce';
-import { Action } from '@/components/common/Action';
-import { Toast } from '@/components/layout/Toast';
+import { Toast, ToastAction } from '@/components/layout/Toast';
 import { causeText } from '@/i18n/phrases';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
@@ -34,14 +33,12 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
 
   return (
     <Toast text={t('notices.logged', { count: quantity })}>
-      <Action
-        look="toast"
+      <ToastAction
         testID="toast-undo"
         label={t('common.undo')}
         onPress={withNewest((id) => attempt(() => undoLog(app, id)))}
       />
-      <Action
-        look="toast"
+      <ToastAction
         testID="toast-details"
         label={t('notices.addDetails')}
         onPress={withNewest((id) => navigation.navigate('ItemEdit', { id }))}
@@ -60,7 +57,7 @@ export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID
   }
   return (
     <SpokenToast text={notice.text}>
-      <Action look="toast" testID={testID} label={t('common.undo')} onPress={undo} />
+      <ToastAction testID={testID} label={t('common.undo')} onPress={undo} />
     </SpokenToast>
   );
 }
@@ -74,18 +71,12 @@ export function FailedToast({ notice }: { notice: NoticeOf<'failed'> }) {
   const { notices } = useApp();
   return (
     <SpokenToast text={t('notices.notSaved', { cause: causeText(notice.error) })}>
-      <Action
-        look="toast"
+      <ToastAction
         label={t('common.dismiss')}
         onPress={() => notices.dismiss((one) => one === notice)}
       />
       {notice.retry && (
-        <Action
-          look="toast"
-          testID="toast-retry"
-          label={t('common.retry')}
-          onPress={notice.retry}
-        />
+        <ToastAction testID="toast-retry" label={t('common.retry')} onPress={notice.retry} />
       )}
     </SpokenToast>
   );
@@ -96,7 +87,7 @@ export function UnsavedTapsToast({ count, error }: { count: number; error: unkno
   const { taps } = useApp();
   return (
     <SpokenToast text={t('notices.tapsNotSaved', { count, cause: causeText(error) })}>
-      <Action look="toast" testID="toast-retry" label={t('common.retry')} onPress={taps.retry} />
+      <ToastAction testID="toast-retry" label={t('common.retry')} onPress={taps.retry} />
     </SpokenToast>
   );
 }

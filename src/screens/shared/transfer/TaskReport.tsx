@@ -8,9 +8,10 @@ import { Action } from '@/components/common/Action';
 import { Copy } from '@/components/common/Copy';
 import { Meter } from '@/components/common/Meter';
 import { Sheet } from '@/components/common/Sheet';
+import { useInView } from '@/components/layout/inView';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useInView, useLive } from '../hooks/useBoard';
+import { useLive } from '../hooks/useBoard';
 import { failureText } from './failureText';
 
 interface Props<Result> {

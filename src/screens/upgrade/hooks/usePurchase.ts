@@ -45,7 +45,8 @@ export function usePurchase() {
   useReturnWhenUnlocked(owned);
 
   const { giveBack } = premium;
-  const latest = answer ?? (!owned && price.data?.ok === false ? price.data.setback : null);
+  const quote = price.isFetching ? undefined : price.data;
+  const latest = answer ?? (!owned && quote?.ok === false ? quote.setback : null);
   const shown = latest === 'notOwned' && giveBack ? 'notOwnedHere' : latest;
   const message =
     shown && shown !== 'owned' && shown !== 'cancelled' ? t(`premium.answers.${shown}`) : null;
@@ -66,7 +67,7 @@ export function usePurchase() {
     owned,
     busy,
     message,
-    price: price.data,
+    price: quote,
     askPrice() {
       setAnswer(null);
       void price.refetch();

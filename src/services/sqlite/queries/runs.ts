@@ -33,7 +33,7 @@ export function runQueries(sql: Sql): RunQueries {
     sprintCounts: (id) =>
       onlyRow(
         `SELECT ${linkedTo('?')} AS count,
-                ${highest(`type = 'sprint' AND state = 'completed' AND id <> ?`)} AS best`,
+                ${highest(`type = 'sprint' AND state = 'completed' AND startedAt < (SELECT startedAt FROM runs WHERE id = ?)`)} AS best`,
         [id, id],
       ),
 

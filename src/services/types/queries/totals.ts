@@ -21,6 +21,7 @@ export interface TotalQueries {
   byDay(from: Day, to: Day): Promise<DayTotals>;
   between(from: Day, to: Day): Promise<number>;
   latestItems(count: number): Promise<Item[]>;
+  lastLogged(count: number): Promise<Item[]>;
   bests(): Promise<{ streak: Streak | null; day: { day: Day; total: number } | null }>;
   positions(nths: readonly number[]): Promise<Position[]>;
   /** Oldest first, from the start of a day. */

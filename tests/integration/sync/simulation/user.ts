@@ -70,7 +70,10 @@ export const USER = {
     },
   ],
   deleteItem: [2, remove('item', 'items')],
-  deleteEntry: [2, remove('journal', 'journal')],
+  deleteEntry: [
+    2,
+    onEntry(async (_, device, writer) => writer && device.undos.push(await writer.remove())),
+  ],
   deleteKept: remove('keep', 'keeps'),
   undo: [2, (_, device) => device.undos.pop()?.()],
 

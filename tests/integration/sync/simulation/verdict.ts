@@ -41,13 +41,13 @@ const parsed = (device) =>
 function checkRun(key, run, versions) {
   const closings = versions.flatMap(({ closedAt }) => closedAt ?? []);
   same(run.closedAt, closings.length ? Math.min(...closings) : null, `${key}: closing`);
-  for (const flag of ['unofficial', 'failureSeen']) {
-    same(
-      run[flag],
-      versions.some((one) => one[flag]),
-      `${key}: ${flag}`,
-    );
-  }
+  same(
+    run.unofficial,
+    versions.some((one) => one.unofficial),
+    `${key}: unofficial`,
+  );
+  const seen = versions.flatMap(({ failureSeen }) => failureSeen ?? []).sort();
+  same(run.failureSeen, seen.at(-1) ?? null, `${key}: failureSeen`);
   for (const day of Object.keys(Object.assign({}, ...versions.map((one) => one.tickedAt)))) {
     const last = Math.max(...versions.map(({ tickedAt }) => tickedAt[day] ?? 0));
     const isTicked = ({ completedDays, tickedAt }) =>

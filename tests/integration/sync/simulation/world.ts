@@ -1,6 +1,5 @@
 import { openJournal } from '@/application/journal/journal';
 import { RECORD_KINDS } from '@/domain/records';
-import { createMemoryPhotoFiles } from '@/services/memory/photoFiles';
 import { LAYOUTS } from '@/services/sqlite/layouts';
 import { recordJson } from '@/services/sqlite/queries/records';
 import { seededRandom } from '../../../../scripts/lib/madeUpHistory';
@@ -8,6 +7,7 @@ import { fakeDevice } from '../../../support/fakeDevice';
 import { nodeSql } from '../../../support/nodeSql';
 import { fakeICloud } from '../../../support/sync/fakeICloud';
 import { openSyncedApp } from '../../../support/sync/syncedApp';
+import { createMemoryPhotoFiles } from '../../../support/memoryPhotoFiles';
 
 const START = new Date('2027-01-08T12:00Z').getTime();
 /** Clocks that agree make ties, and the rest put writes out of their true order. */

@@ -6,6 +6,8 @@ import { Chip, Chips } from '@/components/common/Chip';
 import { Copy } from '@/components/common/Copy';
 import { Sheet } from '@/components/common/Sheet';
 import { dayOf } from '@/domain/days';
+import { RECORD_KINDS } from '@/domain/records';
+import { countRecords } from '@/domain/transfer/backupFormat';
 import { formatDay, formatTime } from '@/i18n/format';
 import { space } from '@/theme';
 
@@ -20,7 +22,13 @@ interface Props {
 export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
   const { t } = useTranslation();
   const [bringBack, setBringBack] = useState(false);
-  const { createdAt, deletedHere, deletedThere } = findings;
+  const { createdAt } = findings;
+  const listOf = (amounts: Findings['holds']) =>
+    RECORD_KINDS.filter((kind) => amounts[kind] > 0)
+      .map((kind) => t(`transfer.holds.${kind}`, { count: amounts[kind] }))
+      .join(', ');
+  const deletedHere = listOf(findings.deletedHere);
+  const deletedThere = listOf(findings.deletedThere);
   const counts = { ...findings.holds, photo: findings.photos };
   return (
     <Sheet
@@ -42,16 +50,19 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
         ))}
       </View>
       <Copy tone="muted">{t('transfer.found.merge')}</Copy>
-      {deletedThere > 0 && <Copy>{t('transfer.found.deletedThere', { count: deletedThere })}</Copy>}
-      {deletedHere > 0 && (
+      {findings.rivalRun && <Copy>{t('transfer.found.rivalRun')}</Copy>}
+      {deletedThere !== '' && (
+        <Copy>{t('transfer.found.deletedThere', { list: deletedThere })}</Copy>
+      )}
+      {deletedHere !== '' && (
         <View style={styles.group}>
-          <Copy>{t('transfer.found.deletedHere', { count: deletedHere })}</Copy>
+          <Copy>{t('transfer.found.deletedHere', { list: deletedHere })}</Copy>
           <Chips>
             <Chip
               role="checkbox"
               testID="backup-bring-back"
               icon={bringBack ? undefined : 'square-outline'}
-              label={t('transfer.found.bringBack', { count: deletedHere })}
+              label={t('transfer.found.bringBack', { count: countRecords(findings.deletedHere) })}
               selected={bringBack}
               onPress={() => setBringBack(!bringBack)}
             />

@@ -9,6 +9,7 @@ export function resultText(status: Status<BackupResult>): string | undefined {
     const { fileName, photosLeftOut: count } = status;
     return sentences([
       t('transfer.backup.saved', { fileName }),
+      status.shared && t('transfer.backup.keptIfShared'),
       count > 0 && t('transfer.backup.photosLeftOut', { count }),
     ]);
   }

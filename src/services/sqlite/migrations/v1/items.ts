@@ -29,6 +29,7 @@ ${trackedTable(
   search TEXT NOT NULL`,
 )}
 CREATE INDEX items_by_date ON items (day, removedAt) WHERE deleted = 0;
+CREATE INDEX items_by_logging ON items (createdAt) WHERE deleted = 0;
 CREATE INDEX items_by_category ON items (categoryId, day, removedAt) WHERE deleted = 0;
 CREATE INDEX items_by_outcome ON items (outcome, categoryId, day, removedAt) WHERE deleted = 0;
 CREATE INDEX items_by_run ON items (challengeRunId) WHERE deleted = 0 AND challengeRunId IS NOT NULL;

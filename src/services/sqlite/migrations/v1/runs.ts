@@ -16,7 +16,7 @@ ${trackedTable(
   completedDays TEXT NOT NULL,
   tickedAt TEXT NOT NULL,
   unofficial INTEGER NOT NULL,
-  failureSeen INTEGER NOT NULL,
+  failureSeen TEXT,
   closedAt INTEGER,
   result INTEGER`,
 )}

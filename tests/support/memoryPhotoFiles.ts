@@ -1,4 +1,4 @@
-import type { PhotoFiles } from '../types/photoFiles';
+import type { PhotoFiles } from '@/services/types/photoFiles';
 
 export function createMemoryPhotoFiles(): PhotoFiles {
   const files = new Map<string, Uint8Array>();

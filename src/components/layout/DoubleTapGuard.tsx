@@ -1,0 +1,55 @@
+import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 350;
+const REACH = 28;
+
+interface Spot {
+  pageX: number;
+  pageY: number;
+}
+
+const GuardContext = createContext(() => {});
+
+/**
+ * Call the function when a tap makes its own control go away. For a moment, that spot then takes
+ * no touches, so the second half of a double tap cannot press what lay beneath.
+ */
+export const useDoubleTapGuard = () => useContext(GuardContext);
+
+export function DoubleTapGuard({ children }: { children: ReactNode }) {
+  const lastTap = useRef<Spot>(null);
+  const [guarded, setGuarded] = useState<Spot | null>(null);
+
+  const guard = useCallback(() => {
+    const spot = lastTap.current;
+    if (!spot) return;
+    lastTap.current = null;
+    setGuarded(spot);
+    setTimeout(() => setGuarded((current) => (current === spot ? null : current)), DOUBLE_TAP_MS);
+  }, []);
+
+  function note({ nativeEvent: { pageX, pageY } }: { nativeEvent: Spot }) {
+    // A browser's touch event has no position of its own; its pointer event does.
+    if (pageX !== undefined) lastTap.current = { pageX, pageY };
+  }
+
+  return (
+    <GuardContext value={guard}>
+      <View style={styles.fill} onPointerDown={note} onTouchStart={note}>
+        {children}
+        {guarded && (
+          <View
+            collapsable={false}
+            style={[styles.spot, { left: guarded.pageX - REACH, top: guarded.pageY - REACH }]}
+          />
+        )}
+      </View>
+    </GuardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  spot: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+});
