@@ -4,6 +4,7 @@ import { splitText } from '@/domain/journal/split';
 import { isBlank, isTooLong, sameWords, storable, type Words } from '@/domain/journal/words';
 import type { JournalEntry } from '@/domain/records';
 import type { App } from '../app';
+import { editRecords } from '../records';
 import { storeDraft } from './storeDraft';
 import type { Page, SaveStatus, Writer } from './writer.types';
 
@@ -172,11 +173,16 @@ export function createWriter(
         const words = draft.base;
         const blank = { ...words, mood: null, text: '' };
         const rewrite = (change: Draft) => storeDraft(app, change, []).then(app.changed);
+        const [before] = await app.store.read(({ records }) => records.get('journal', [id]));
         await rewrite({ id, words: blank, base: words });
         removed = true;
         secure();
         return async () => {
-          await rewrite({ id, words, base: blank });
+          // Put back as it was, so that other devices do not take an Undo for new writing.
+          const back = await editRecords(app, 'journal', [id], (stored) =>
+            before && stored.deleted ? before : {},
+          );
+          if (back.length === 0) await rewrite({ id, words, base: blank });
           removed = false;
           await writer.flush();
         };

@@ -17,8 +17,8 @@ export const linkAfresh = ({ sync }: Tables, account: string) =>
 export async function joinCopy({ app, ask, tell, account }: Session, link: SyncLink) {
   const hasConsent = link.account !== null && link.copyId === null;
   const foundId = hasConsent ? null : await ask((store) => store.copyId());
-  if (foundId !== null && link.copyId !== null) {
-    // Another device has made a new copy since the user deleted the one that this device knew.
+  if (link.copyId !== null) {
+    // The copy that this device knew is gone, whether or not another device has made a new one.
     if (foundId !== link.copyId) throw new SyncError('erased', 'copyReplaced');
     return;
   }

@@ -9,8 +9,13 @@ import { AFTER_CHANGE_MS, createAlarm, retryDelay } from './schedule';
 import type { Errand } from './session';
 import { type Standing, stateOf, type SyncState } from './status';
 
+/** How long iCloud has to answer before the records here are taken as they stand. */
+const CONNECT_MS = 5000;
+
 export interface SyncLoop {
   state: StoreApi<SyncState>;
+  /** Records may be about to arrive, so what looks like a missed day may not be one. */
+  isCatchingUp(): boolean;
   /** Resolves when the exchange has ended, however it went, or at once if it has to wait. */
   syncNow(): Promise<void>;
   /** Ends a pause, once the user has been told its cause and has agreed to an upload. */
@@ -22,6 +27,7 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   const standing: Standing = {
     enabled: app.board.getState().settings.syncEnabled,
     exchanging: false,
+    held: false,
     outcome: null,
     backlog: { pending: 0, newer: 0, invalid: 0 },
   };
@@ -35,6 +41,8 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   let announcing = false;
   let hasReread = false;
   let retries = 0;
+  let away = false;
+  let begunAt = 0;
   const afterChange = createAlarm(app.clock, syncNow);
   const retry = createAlarm(app.clock, syncNow);
   /** Set while the store has asked to be left alone. It holds back every trigger. */
@@ -44,6 +52,7 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
     app,
     store,
     photoFiles,
+    stalled: { photo: '' },
     isWanted: () => standing.enabled && !stopped,
     isAwaited: () => due,
     announce() {
@@ -71,6 +80,7 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   }
 
   async function runOnce() {
+    begunAt = app.clock.now();
     afterChange.clear();
     retry.clear();
     let outcome = await runExchange().catch((error): Outcome => ({ kind: 'failed', error }));
@@ -80,6 +90,7 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
 
     const error = outcome.kind === 'failed' && outcome.error;
     if (error instanceof SyncError && error.retryAfterMs > 0) hold.set(error.retryAfterMs);
+    update({ held: hold.isSet() });
     const delay = retryDelay(outcome, standing.backlog.pending, retries);
     retries = delay === null ? 0 : retries + 1;
     if (delay !== null) retry.set(delay);
@@ -115,10 +126,18 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   }
 
   const subscriptions = [
-    app.onChange(() => announcing || void whenPending(() => afterChange.set(AFTER_CHANGE_MS))),
-    app.lifecycle.on('resumed', () => void syncNow()),
+    app.onChange(
+      () => announcing || void whenPending(away ? syncNow : () => afterChange.set(AFTER_CHANGE_MS)),
+    ),
+    app.lifecycle.on('resumed', () => {
+      away = false;
+      void syncNow();
+    }),
     // Timers stop in the background, and the last tap is often followed by leaving.
-    app.lifecycle.on('left', () => void whenPending(syncNow)),
+    app.lifecycle.on('left', () => {
+      away = true;
+      void whenPending(syncNow);
+    }),
     store.onAccountChange(() => void syncNow()),
     app.board.subscribe(({ settings: { syncEnabled: enabled } }) => {
       if (enabled === standing.enabled) return;
@@ -131,6 +150,8 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   return {
     state,
     syncNow,
+    isCatchingUp: () =>
+      !!running && (standing.exchanging || app.clock.now() - begunAt < CONNECT_MS),
     async resume(cause) {
       const { outcome } = standing;
       if (outcome?.kind !== 'paused' || outcome.cause !== cause) return;

@@ -35,14 +35,13 @@ async function removeUnused({ app, tell, tolerate }: Session) {
   }
 }
 
-/** Photos go one at a time and after the records, so that none can hold up a record. */
-export async function exchangePhotos(session: Session) {
-  const { app, setbacks, tolerate, isAwaited } = session;
-  await removeUnused(session);
+/** Levels the photos whose names follow `start`. */
+async function levelFrom(session: Session, start: string) {
+  const { app, setbacks, stalled, tolerate, isAwaited } = session;
   let failures = 0;
   let photos: SyncPhoto[] = [];
   do {
-    const after = photos[PAGE - 1]?.name ?? '';
+    const after = photos[PAGE - 1]?.name ?? start;
     photos = await app.store.read(({ sync }) => sync.photosToCheck(after, PAGE));
     for (const photo of photos) {
       if (!photo.inCloud && setbacks.some((error) => failedWith(error, 'full'))) continue;
@@ -51,10 +50,22 @@ export async function exchangePhotos(session: Session) {
         await app.store.write(({ sync }) => sync.photoChecked({ ...photo, inCloud }));
         failures = 0;
       } catch (error) {
+        stalled.photo = photo.name;
         tolerate(error);
+        stalled.photo = '';
         failures++;
       }
       if (failures === MAX_FAILURES || isAwaited()) return;
     }
   } while (photos.length === PAGE);
+}
+
+/** Photos go one at a time and after the records, so that none can hold up a record. */
+export async function exchangePhotos(session: Session) {
+  await removeUnused(session);
+  // One that keeps ending the exchange goes last, so that it cannot hold up the others.
+  const { photo } = session.stalled;
+  session.stalled.photo = '';
+  if (photo) await levelFrom(session, photo);
+  await levelFrom(session, '');
 }

@@ -7,6 +7,8 @@ export interface Errand {
   app: App;
   store: SyncStore;
   photoFiles: PhotoFiles;
+  /** The photo at which an exchange last broke off. */
+  stalled: { photo: string };
   /** False once sync has been turned off. */
   isWanted(): boolean;
   /** True when another exchange is due, so that photos can wait for it. */

@@ -3,7 +3,7 @@ import { failedWith } from '@/services/types/syncStore';
 import type { Outcome, PauseCause } from './exchange';
 
 export type SyncStatus =
-  | { kind: 'unavailable' | 'off' | 'signedOut' | 'syncing' | 'synced' }
+  | { kind: 'unavailable' | 'off' | 'signedOut' | 'syncing' | 'synced' | 'offline' }
   | { kind: 'pending'; count: number; offline: boolean }
   | { kind: 'full'; count: number }
   | { kind: 'failed'; count: number; error: unknown }
@@ -11,6 +11,8 @@ export type SyncStatus =
 
 export interface SyncState {
   status: SyncStatus;
+  /** iCloud has asked for a wait, so asking again now would do nothing. */
+  held: boolean;
   /** Records in the sync store that this release cannot read. */
   setAside: Pick<Backlog, 'newer' | 'invalid'>;
 }
@@ -19,6 +21,7 @@ export interface SyncState {
 export interface Standing {
   enabled: boolean;
   exchanging: boolean;
+  held: boolean;
   /** How the last exchange ended. Null before the first. */
   outcome: Outcome | null;
   backlog: Backlog;
@@ -33,10 +36,8 @@ function statusOf({ enabled, exchanging, outcome, backlog }: Standing): SyncStat
   if (outcome?.kind === 'failed') {
     const { error } = outcome;
     if (failedWith(error, 'full')) return { kind: 'full', count };
-    const justOffline = failedWith(error, 'unreachable') && count > 0;
-    return justOffline
-      ? { kind: 'pending', count, offline: true }
-      : { kind: 'failed', count, error };
+    if (!failedWith(error, 'unreachable')) return { kind: 'failed', count, error };
+    return count > 0 ? { kind: 'pending', count, offline: true } : { kind: 'offline' };
   }
   if (count > 0) return { kind: 'pending', count, offline: false };
   return { kind: outcome ? 'synced' : 'syncing' };
@@ -44,5 +45,6 @@ function statusOf({ enabled, exchanging, outcome, backlog }: Standing): SyncStat
 
 export const stateOf = (standing: Standing): SyncState => ({
   status: statusOf(standing),
+  held: standing.held,
   setAside: { newer: standing.backlog.newer, invalid: standing.backlog.invalid },
 });

@@ -6,8 +6,10 @@ import type { SyncState } from './status';
 export const withoutSync = (): SyncLoop => ({
   state: createStore<SyncState>(() => ({
     status: { kind: 'unavailable' },
+    held: false,
     setAside: { newer: 0, invalid: 0 },
   })),
+  isCatchingUp: () => false,
   syncNow: async () => {},
   resume: async () => {},
   stop() {},

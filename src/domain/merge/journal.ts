@@ -38,12 +38,12 @@ const asOtherVersion = (entry: JournalEntry): JournalEntry => ({
 
 /**
  * The text follows the later change of text, and the rest follows the later write, so a change of
- * mood never brings old words back. A delete wins whole: a tombstone that took on newer text would
- * claim to have seen it.
+ * mood never brings old words back. Against a delete the later side wins whole: a tombstone has no
+ * words to give, and one that took on newer text would claim to have seen it.
  */
 function combine(a: JournalEntry, b: JournalEntry): JournalEntry {
   const last = later(a, b);
-  if (last.deleted) return last;
+  if (a.deleted || b.deleted) return last;
   return {
     ...later(withoutWriting(a), withoutWriting(b)),
     ...higher(writingOf(a), writingOf(b), (writing) => [writtenAt(writing)]),

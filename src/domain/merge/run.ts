@@ -9,6 +9,7 @@ const outline = (run: Run): Run => ({
   deleted: false,
   unofficial: false,
   failureSeen: null,
+  ...(run.type === 'sprint' && { result: null }),
   ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {}, result: run.result && 0 }),
 });
 
@@ -27,6 +28,11 @@ export function mergeRuns(a: Run, b: Run): Run {
     unofficial: a.unofficial || b.unofficial,
     failureSeen: (a.failureSeen ?? '') > (b.failureSeen ?? '') ? a.failureSeen : b.failureSeen,
   };
+  if (run.type === 'sprint') {
+    // A device that closed it before all its taps had arrived counted too few.
+    const results = [a.result, b.result].filter((result) => result !== null);
+    return { ...merged, result: results.length ? Math.max(...results) : null };
+  }
   if (run.type !== 'seasonal') return merged;
   // An event's result is its number of ticks, so it counts one that arrives after the closing.
   const ticks = uniteTicks(a, b);

@@ -6,6 +6,7 @@ export const sync = {
   off: 'Sync is off',
   offDetail: 'Changes stay on this device until you turn it on.',
   signedOut: 'Sync off — sign in to iCloud in Settings',
+  offline: 'Waiting for iCloud',
   syncing: 'Syncing…',
   synced: 'Synced',
   lastSynced: 'Last synced: {{day}}, {{time}}',

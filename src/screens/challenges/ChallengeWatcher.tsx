@@ -39,7 +39,7 @@ function mentionMiss(app: App, standing: Standing, alreadyInView: boolean) {
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
 export function ChallengeWatcher() {
   const app = useApp();
-  const { challenges } = useExtras();
+  const { challenges, sync } = useExtras();
   const navigation = useContext(NavigationContainerRefContext);
 
   useEffect(() => {
@@ -55,6 +55,7 @@ export function ChallengeWatcher() {
       // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
       const timeUp = standing.type === 'sprint' && route.name === 'Sprint';
       if (!timeUp && (tapping || slotHolder(app, 'sprint'))) return false;
+      if (!timeUp && sync.isCatchingUp()) return false;
 
       if (!awaitsChoice(standing)) {
         // Its Undo would lie under a thumb that is still tapping.
@@ -75,7 +76,7 @@ export function ChallengeWatcher() {
     ];
     endings.look();
     return () => stops.forEach((stop) => stop());
-  }, [app, challenges, navigation]);
+  }, [app, challenges, navigation, sync]);
 
   return null;
 }

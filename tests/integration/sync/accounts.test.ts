@@ -122,11 +122,11 @@ describe('data deleted from iCloud', () => {
     expect([phone.status(), cloud.account().zone]).toEqual([paused('erased'), null]);
   });
 
-  test('a zone that is missing, but was not deleted by the user, is filled again', async () => {
+  test('a copy that is simply missing is not filled again without asking', async () => {
     const { cloud, phone } = await pairWithItem();
     cloud.account().zone = null;
     await phone.foreground();
-    expect([phone.status(), cloud.names('item.').length]).toEqual([{ kind: 'synced' }, 1]);
+    expect([phone.status(), cloud.names('item.').length]).toEqual([paused('erased'), 0]);
   });
 });
 

@@ -147,6 +147,7 @@ describe('records that cannot be read', () => {
     expect(pad.total()).toBe(2);
     expect(pad.sync.state.getState()).toEqual({
       status: { kind: 'synced' },
+      held: false,
       setAside: { newer: 0, invalid: 0, [reason]: 1 },
     });
     expect(await pad.sql.query('SELECT * FROM sync_aside')).toEqual([{ key, reason, payload }]);

@@ -20,6 +20,7 @@ const MARKS: Record<SyncStatus['kind'], [IconName, ColorName]> = {
   unavailable: ['cloud-offline-outline', 'muted'],
   off: ['cloud-offline-outline', 'muted'],
   signedOut: ['cloud-offline-outline', 'muted'],
+  offline: ['cloud-offline-outline', 'muted'],
   syncing: ['sync-outline', 'primary'],
   pending: ['cloud-upload-outline', 'primary'],
   synced: ['cloud-done-outline', 'success'],
@@ -84,7 +85,7 @@ export function SyncSection() {
         {status.kind === 'paused' && (
           <Action label={t('sync.resume')} look="outline" onPress={() => resume(status.cause)} />
         )}
-        {(status.kind === 'failed' || status.kind === 'full') && (
+        {(status.kind === 'failed' || status.kind === 'full') && !state.held && (
           <Action label={t('sync.retry')} look="outline" onPress={sync.syncNow} />
         )}
       </Card>

@@ -7,7 +7,6 @@ import { failedWith, SyncError } from '@/services/types/syncStore';
 
 function cause(error: unknown): string {
   if (!(error instanceof SyncError)) return causeText(error);
-  if (failedWith(error, 'unreachable')) return t('sync.causes.unreachable');
   if (failedWith(error, 'signedOut', 'accountOnHold')) return t('sync.causes.account');
   if (failedWith(error, 'photo')) return t('sync.causes.photo');
   return t('sync.causes.other', { code: error.code });
@@ -21,6 +20,8 @@ function details(status: SyncStatus): string[] {
       return [t('sync.unavailableDetail')];
     case 'off':
       return [t('sync.offDetail')];
+    case 'offline':
+      return [t('sync.causes.unreachable')];
     case 'pending':
       return status.offline ? [t('sync.causes.unreachable')] : [];
     case 'full':

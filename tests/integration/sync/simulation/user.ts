@@ -79,6 +79,9 @@ export const USER = {
 
   newEntry: [2, ({ word }, { journal }) => write(journal.begin(), { text: word() })],
   rewrite: [8, onEntry(({ word }, _, writer) => write(writer, { text: word() }))],
+  redate: onEntry(({ pick }, device, writer) =>
+    write(writer, { day: addDays(board(device).today, -pick([1, 2, 3])) }),
+  ),
   setMood: [2, onEntry(({ pick }, _, writer) => write(writer, { mood: pick([1, 3, 5]) }))],
 
   newLabel: (world, { app }) =>

@@ -116,6 +116,10 @@ export async function checkWorld({ cloud, devices }, diary) {
     [...records].flatMap(([key, record]) =>
       key.startsWith(kind) && !record.deleted ? record : [],
     );
+  ok(
+    live('journal.').every(({ text, mood }) => text !== '' || mood !== null),
+    'a blank entry',
+  );
   const texts = live('journal.').map(({ text }) => text);
   for (const text of diary.wantedTexts()) ok(texts.includes(text), `journal lost “${text}”`);
   for (const device of devices) await checkDevice(device, live('item.'));
