@@ -18,6 +18,13 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        font:
+          600 22px system-ui,
+          sans-serif;
+        color: #86705c;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #19120d;
@@ -27,6 +34,15 @@
   </head>
   <body>
     <noscript>Decluttering Tracker needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="splash">%WEB_TITLE%</p></div>
+    <script>
+      // The browser loads its locale and time zone data on first use. That is done here, while it
+      // is otherwise only waiting for the app's bundle.
+      setTimeout(() => {
+        new Intl.NumberFormat().format(new Date().getDate());
+        new Intl.PluralRules('en').select(1);
+        new Intl.Locale('en').getWeekInfo?.();
+      });
+    </script>
   </body>
 </html>

@@ -32,7 +32,7 @@ export async function readSnapshot(tables: Tables, today: Day): Promise<Snapshot
     totals.latestItems(SHEET_SIZE),
     totals.lastLogged(LAST_LOGGED),
     readGoal(tables),
-    readingCatalog.then((read) => readOpenRuns(tables, read)),
+    readOpenRuns(tables, readingCatalog),
   ]);
   return { settings, catalog, tally: { ...overall, days, latest, lastLogged, goal, runs } };
 }

@@ -31,8 +31,8 @@ async function readFacts({ runs, totals }: Tables, catalog: Catalog, run: Run): 
 }
 
 /** One query for the runs, and one more for each sprint, game and attack among them. */
-export async function readOpenRuns(tables: Tables, catalog: Catalog): Promise<RunFacts[]> {
-  const open = await tables.runs.open();
+export async function readOpenRuns(tables: Tables, reading: Catalog | Promise<Catalog>): Promise<RunFacts[]> {
+  const [open, catalog] = await Promise.all([tables.runs.open(), reading]);
   return foldTwins(await Promise.all(open.map((run) => readFacts(tables, catalog, run))));
 }
 

@@ -61,7 +61,7 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
     >
       {({ pressed }) => (
         <>
-          <Flourish ref={halo} frames={HALO} durationMs={motionMs.cheer} style={styles.face} />
+          <Flourish ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
           <View style={[styles.holder, pressed && styles.held]}>{picture}</View>
         </>
       )}

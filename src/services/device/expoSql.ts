@@ -11,8 +11,9 @@ export async function openExpoSql(): Promise<Sql> {
       try {
         return await (await statement.executeAsync<Row>([...params])).getAllAsync();
       } finally {
-        // Finalizing a failed statement fails too, with a message that would hide the cause.
-        await statement.finalizeAsync().catch(() => {});
+        // Not waited for: the statement has run to its end. Finalizing one that failed fails too,
+        // with a message that would hide the cause.
+        statement.finalizeAsync().catch(() => {});
       }
     },
   };

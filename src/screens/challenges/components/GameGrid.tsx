@@ -44,7 +44,7 @@ const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps
         {day}
       </Figure>
       {mark === 'met' && (
-        <Flourish playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.cheer}>
+        <Flourish playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.arrive}>
           <Icon name="checkmark" size={16} tone={ink} />
         </Flourish>
       )}

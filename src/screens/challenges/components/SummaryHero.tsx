@@ -42,7 +42,7 @@ export function SummaryHero({ run, cheer, fresh }: Props) {
 
   return (
     <Card hero style={styles.hero}>
-      <Flourish playOnMount={celebrating} frames={ARRIVE} durationMs={motionMs.cheer}>
+      <Flourish playOnMount={celebrating} frames={ARRIVE} durationMs={motionMs.arrive}>
         <Badge onHero icon={isFinish(run) ? 'trophy' : RUN_ICONS[run.type]} />
       </Flourish>
       <Figure testID={useInView() ? 'summary-count' : undefined} size={72} tone="accent">

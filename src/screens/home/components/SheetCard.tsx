@@ -43,7 +43,7 @@ function CurrentSheet() {
         <Flourish
           ref={newest}
           frames={LAND}
-          durationMs={motionMs.cheer}
+          durationMs={motionMs.pop}
           style={[
             styles.newest,
             squareBox(Math.max(0, filled - 1)),

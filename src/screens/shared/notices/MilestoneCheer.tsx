@@ -22,7 +22,7 @@ function Cheer({ milestone }: { milestone: number }) {
   return (
     <View testID="milestone" style={[styles.stage, { top }]}>
       <Confetti />
-      <Flourish playOnMount frames={ARRIVE} durationMs={motionMs.cheer} style={styles.banner}>
+      <Flourish playOnMount frames={ARRIVE} durationMs={motionMs.arrive} style={styles.banner}>
         <Icon name="ribbon" size={26} tone="onAccent" />
         <Copy kind="label" tone="onAccent" style={styles.text}>
           {text}
