@@ -2,13 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Settings } from '@/domain/settings';
 import type { Device } from '@/services/types/device';
 import type { Job, Store } from '@/services/types/store';
+import { createAlarm } from './alarm';
 import { type BoardState, openBoard } from './board/board';
 import { createNotices, type Notices } from './notices';
 import { openTapQueue, type TapQueue } from './tapQueue';
 
 const TICK_MS = 1000;
-/** While taps keep coming, the database is read back at most this often. */
-const TAP_REFRESH_MS = 300;
+/** Taps are read back from the database once they pause, and now and then if they do not. */
+const TAP_PAUSE_MS = 400;
+const LONGEST_UNREAD_MS = 3000;
 
 /** One running copy of the app. Commands take it as their first argument. */
 export interface App extends Device {
@@ -41,12 +43,17 @@ export async function openApp(store: Store, device: Device): Promise<App> {
     await refreshed;
   }
 
-  let cancelTapRefresh: (() => void) | undefined;
+  const afterPause = createAlarm(clock, readBack);
+  const atLatest = createAlarm(clock, readBack);
+  function readBack() {
+    afterPause.clear();
+    atLatest.clear();
+    void changed();
+  }
   const taps = await openTapQueue(store, board, device, () => {
-    cancelTapRefresh ??= clock.after(TAP_REFRESH_MS, () => {
-      cancelTapRefresh = undefined;
-      void changed();
-    });
+    afterPause.clear();
+    afterPause.set(TAP_PAUSE_MS);
+    atLatest.set(LONGEST_UNREAD_MS);
   });
 
   let cancelTick: (() => void) | undefined;
@@ -85,7 +92,9 @@ export async function openApp(store: Store, device: Device): Promise<App> {
       return () => listeners.delete(listener);
     },
     stop() {
-      [cancelTick, cancelTapRefresh, ...subscriptions].forEach((cancel) => cancel?.());
+      [cancelTick, afterPause.clear, atLatest.clear, ...subscriptions].forEach((cancel) =>
+        cancel?.(),
+      );
       listeners.clear();
     },
   };

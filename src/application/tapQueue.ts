@@ -56,10 +56,7 @@ export async function openTapQueue(
         writeQueued = false;
         batch = [...waiting];
         // A tap brought back from the stash may have been stored after all, and edited since.
-        const stored = await records.get(
-          'item',
-          batch.map(({ id }) => id),
-        );
+        const stored = await records.get('item', stashed ? batch.map(({ id }) => id) : []);
         const known = new Set(stored.map(({ id }) => id));
         await records.put(
           'item',

@@ -8,7 +8,10 @@ document.body.append(region);
 const SETTLE_MS = 150;
 let speaking: ReturnType<typeof setTimeout> | undefined;
 
-export function announce(message: string) {
+export function announce(message: string | (() => string)) {
   clearTimeout(speaking);
-  speaking = setTimeout(() => (region.textContent = message), SETTLE_MS);
+  speaking = setTimeout(
+    () => (region.textContent = typeof message === 'string' ? message : message()),
+    SETTLE_MS,
+  );
 }

@@ -1,15 +1,20 @@
 import { buildCatalog, type Catalog } from '@/domain/catalog';
 import { addDays, type Day } from '@/domain/days';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
-import { LAST_LOGGED, type Tally } from '@/domain/progress/tally';
+import type { Tally } from '@/domain/progress/tally';
+import type { Item } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { Tables } from '@/services/types/store';
 import { readOpenRuns } from '../challenges/openRuns';
+
+const LAST_LOGGED = 5;
 
 export interface Snapshot {
   settings: Settings;
   catalog: Catalog;
   tally: Tally;
+  /** The last few items stored, whatever their date; newest first. Taps join once they pause. */
+  lastLogged: Item[];
 }
 
 async function readGoal({ records, totals }: Tables): Promise<Tally['goal']> {
@@ -34,5 +39,5 @@ export async function readSnapshot(tables: Tables, today: Day): Promise<Snapshot
     readGoal(tables),
     readOpenRuns(tables, readingCatalog),
   ]);
-  return { settings, catalog, tally: { ...overall, days, latest, lastLogged, goal, runs } };
+  return { settings, catalog, lastLogged, tally: { ...overall, days, latest, goal, runs } };
 }

@@ -31,7 +31,10 @@ async function readFacts({ runs, totals }: Tables, catalog: Catalog, run: Run): 
 }
 
 /** One query for the runs, and one more for each sprint, game and attack among them. */
-export async function readOpenRuns(tables: Tables, reading: Catalog | Promise<Catalog>): Promise<RunFacts[]> {
+export async function readOpenRuns(
+  tables: Tables,
+  reading: Catalog | Promise<Catalog>,
+): Promise<RunFacts[]> {
   const [open, catalog] = await Promise.all([tables.runs.open(), reading]);
   return foldTwins(await Promise.all(open.map((run) => readFacts(tables, catalog, run))));
 }

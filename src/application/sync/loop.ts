@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import { SyncError, type SyncStore } from '@/services/types/syncStore';
+import { createAlarm } from '../alarm';
 import type { App } from '../app';
 import { exchange, type Outcome, type PauseCause } from './exchange';
 import { linkAfresh } from './link';
 import { rereadSetAside } from './pull';
-import { AFTER_CHANGE_MS, createAlarm, retryDelay } from './schedule';
+import { AFTER_CHANGE_MS, retryDelay } from './schedule';
 import type { Errand } from './session';
 import { type Standing, stateOf, type SyncState } from './status';
 

@@ -1,4 +1,3 @@
-import type { Clock } from '@/services/types/device';
 import { failedWith } from '@/services/types/syncStore';
 import type { Outcome } from './exchange';
 
@@ -15,23 +14,4 @@ export function retryDelay(outcome: Outcome, pending: number, retries: number): 
   if (!unfinished || failedWith(error, 'accountOnHold')) return null;
   const longest = failedWith(error, 'unreachable') ? LONGEST_OFFLINE_MS : LONGEST_MS;
   return Math.min(FIRST_RETRY_MS * 2 ** retries, longest);
-}
-
-/** One timer. Setting it again while it runs changes nothing, so nothing can put it off for ever. */
-export function createAlarm(clock: Clock, ring: () => void) {
-  let cancel: (() => void) | undefined;
-  function clear() {
-    cancel?.();
-    cancel = undefined;
-  }
-  return {
-    clear,
-    isSet: () => cancel !== undefined,
-    set(delayMs: number) {
-      cancel ??= clock.after(delayMs, () => {
-        clear();
-        ring();
-      });
-    },
-  };
 }

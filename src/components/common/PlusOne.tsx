@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useRef, useState } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
@@ -24,29 +24,13 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
   const face = useRef<FlourishHandle>(null);
   const halo = useRef<FlourishHandle>(null);
 
-  // As a transition, so that the count paints before the celebration is set going.
-  const [taps, setTaps] = useState(0);
-  useEffect(() => {
-    if (taps === 0) return;
-    face.current?.play();
-    halo.current?.play();
-  }, [taps]);
-
   function press() {
     onPress();
-    startTransition(() => setTaps((count) => count + 1));
+    face.current?.play();
+    halo.current?.play();
   }
 
   const fingers = useEveryFinger(press, onLongPress);
-
-  const picture = (
-    <Flourish ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
-      <View style={styles.innerRing} />
-      <Figure size={Math.round(size / 3)} tone="onAccent">
-        {t('logging.plusOne')}
-      </Figure>
-    </Flourish>
-  );
 
   return (
     <Pressable
@@ -57,22 +41,26 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('logging.withDetails') }]}
       onAccessibilityAction={onLongPress}
       {...fingers}
-      style={[styles.button, { width: size, height: size }]}
+      style={({ pressed }) => [
+        styles.button,
+        { width: size, height: size },
+        pressed && styles.held,
+      ]}
     >
-      {({ pressed }) => (
-        <>
-          <Flourish ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
-          <View style={[styles.holder, pressed && styles.held]}>{picture}</View>
-        </>
-      )}
+      <Flourish ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
+      <Flourish ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
+        <View style={styles.innerRing} />
+        <Figure size={Math.round(size / 3)} tone="onAccent">
+          {t('logging.plusOne')}
+        </Figure>
+      </Flourish>
     </Pressable>
   );
 });
 
 const useStyles = themed((colors) => ({
   button: { borderRadius: radius.round, userSelect: 'none', touchAction: 'manipulation' },
-  holder: { flex: 1, pointerEvents: 'none' },
-  held: { transform: [{ scale: PRESSED_SCALE }] },
+  held: { opacity: 0.8 },
   face: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { EASE_OUT } from '@/theme';
 import type { FlourishProps, Frames } from './types';
@@ -35,25 +35,19 @@ function keyframesOf(frames: Frames) {
 /** The browser's compositor runs this; React Native's Animated would render on every frame. */
 export function Flourish({ frames, durationMs, playOnMount, ref, style, children }: FlourishProps) {
   const view = useRef<View>(null);
-  const running = useRef<Animation>(null);
+  const running = useRef<Animation>(undefined);
   const keyframes = useMemo(() => keyframesOf(frames), [frames]);
-  const handle = useMemo(
-    () => ({
-      play() {
-        if (reduceMotion.matches) return;
-        running.current?.cancel();
-        running.current = (view.current as unknown as HTMLElement).animate(keyframes, {
-          duration: durationMs,
-          easing: `cubic-bezier(${EASE_OUT.join()})`,
-        });
-      },
-    }),
-    [keyframes, durationMs],
-  );
-  useImperativeHandle(ref, () => handle, [handle]);
+  const start = useCallback(() => {
+    if (reduceMotion.matches) return;
+    running.current?.cancel();
+    const timing = { duration: durationMs, easing: `cubic-bezier(${EASE_OUT.join()})` };
+    running.current = (view.current as HTMLElement | null)?.animate(keyframes, timing);
+  }, [keyframes, durationMs]);
+  // From a timer, so that the frame which answers a tap is painted first.
+  useImperativeHandle(ref, () => ({ play: () => void setTimeout(start) }), [start]);
   useEffect(() => {
-    if (playOnMount) handle.play();
-  }, [playOnMount, handle]);
+    if (playOnMount) start();
+  }, [playOnMount, start]);
   return (
     <View ref={view} style={[style, OWN_LAYER, keyframes.at(-1)]}>
       {children}

@@ -5,8 +5,6 @@ import type { Goal, Item } from '../records';
 import { SHEET_SIZE } from './sheets';
 import { extendStreak, type Streak } from './streak';
 
-export const LAST_LOGGED = 5;
-
 export type DayTotals = Partial<Record<Day, number>>;
 
 /** Every figure that a +1 moves. Its size does not depend on the length of history. */
@@ -16,8 +14,6 @@ export interface Tally {
   days: DayTotals;
   /** Newest first, and enough of them to fill a sheet. */
   latest: Item[];
-  /** The last few that were logged, whatever their date; newest first. */
-  lastLogged: Item[];
   streak: Streak | null;
   goal: { record: Goal; count: number } | null;
   /** The runs that are not yet closed, earliest start first. */
@@ -33,9 +29,6 @@ export function addToTally(tally: Tally, item: Item): Tally {
     total: tally.total + quantity,
     days: { ...tally.days, [day]: (tally.days[day] ?? 0) + quantity },
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
-    lastLogged: [item, ...tally.lastLogged]
-      .sort((a, b) => b.createdAt - a.createdAt)
-      .slice(0, LAST_LOGGED),
     streak: extendStreak(tally.streak, day),
     goal: inGoal ? { ...goal, count: goal.count + quantity } : goal,
     runs: tally.runs.map((facts) => addRunItem(facts, item)),

@@ -144,7 +144,7 @@ test('a pile for yesterday is among the last logged', async () => {
   const app = await openTestApp();
   for (let tap = 0; tap < 6; tap++) logOne(app);
   const pile = await logItem(app, { day: '2027-01-05', quantity: 12 });
-  expect(app.board.getState().tally.lastLogged[0]).toEqual(pile);
+  expect(app.board.getState().lastLogged[0]).toEqual(pile);
 });
 
 test('a damaged stash does not keep the app from opening', async () => {

@@ -54,8 +54,6 @@ const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
   );
 });
 
-export const LatestItems = () => (
-  <Rows latest={useBoardTrailing(({ tally }) => tally.lastLogged)} />
-);
+export const LatestItems = () => <Rows latest={useBoardTrailing((board) => board.lastLogged)} />;
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -28,8 +28,8 @@ export function LogButton({ size, fraction, categoryId, tapsOnly, spokenCount }:
 
   const press = useCallback(() => {
     const { day } = logOne(app, categoryId ? { categoryId } : {});
-    const count = app.board.getState().tally.days[day] ?? 0;
-    announce(spokenCount?.() ?? t('logging.announce', { count }));
+    const today = () => t('logging.announce', { count: app.board.getState().tally.days[day] ?? 0 });
+    announce(spokenCount ?? today);
   }, [app, categoryId, spokenCount]);
 
   const longPress = useCallback(
