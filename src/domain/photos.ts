@@ -1,4 +1,4 @@
-export const PHOTO_SIDE = 1600;
+const PHOTO_SIDE = 1600;
 
 export interface Size {
   width: number;

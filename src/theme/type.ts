@@ -21,5 +21,12 @@ export const type = {
 
 export type TypeName = keyof typeof type;
 
+/** In a browser, the size that `maxFontSizeMultiplier` gives on a phone. Null when it is not reached. */
+export function cappedAt(name: TypeName, multiplier: number) {
+  const share = multiplier / BROWSER_TEXT_SCALE;
+  const { fontSize = 0, lineHeight = 0 } = type[name];
+  return share < 1 ? { fontSize: fontSize * share, lineHeight: lineHeight * share } : null;
+}
+
 /** How much larger than usual the user has set text. */
 export const useTextScale = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;

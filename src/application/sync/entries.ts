@@ -17,7 +17,7 @@ export const payloadOf = (record: RecordOf<RecordKind>) =>
   JSON.stringify({ format: FORMAT, record });
 
 /** The ids among these keys that belong to one kind. */
-export const idsOf = (kind: RecordKind, keys: readonly string[]) =>
+const idsOf = (kind: RecordKind, keys: readonly string[]) =>
   keys.filter((key) => key.startsWith(keyOf(kind, ''))).map((key) => key.slice(kind.length + 1));
 
 function parseJson(text: string): unknown {

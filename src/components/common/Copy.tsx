@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type ColorName, type, type TypeName, useColors } from '@/theme';
+import { cappedAt, type ColorName, type, type TypeName, useColors } from '@/theme';
 
 interface Props extends TextProps {
   kind?: TypeName;
@@ -8,12 +8,25 @@ interface Props extends TextProps {
 }
 
 /** All text on screen. */
-export function Copy({ kind = 'body', tone = 'text', centered, style, ...rest }: Props) {
+export function Copy({
+  kind = 'body',
+  tone = 'text',
+  centered,
+  style,
+  maxFontSizeMultiplier = 2,
+  ...rest
+}: Props) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      style={[styles[kind], centered && styles.centered, { color: colors[tone] }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        styles[kind],
+        centered && styles.centered,
+        cappedAt(kind, maxFontSizeMultiplier),
+        { color: colors[tone] },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -32,7 +32,7 @@ export const CountTile = memo(function CountTile({ value, label, note, testID }:
           {text}
         </Figure>
       </View>
-      <Copy kind="caption" tone="muted" centered maxFontSizeMultiplier={1.6} style={styles.words}>
+      <Copy kind="caption" tone="muted" centered maxFontSizeMultiplier={1.5} style={styles.words}>
         {note ? `${label}\n${note}` : label}
       </Copy>
     </View>

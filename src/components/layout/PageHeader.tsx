@@ -19,7 +19,7 @@ export function PageHeader({ title, onBack, actions }: Props) {
       {onBack && (
         <RoundAction testID="back" icon="arrow-back" label={t('common.back')} onPress={onBack} />
       )}
-      <Copy kind="title" role="heading" style={styles.title}>
+      <Copy kind="title" role="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
         {title}
       </Copy>
       {actions}

@@ -39,6 +39,7 @@ export function Toast({ text, children }: { text: string; children?: ReactNode }
           <Copy
             kind={isLong ? 'caption' : 'body'}
             tone="onToast"
+            maxFontSizeMultiplier={isLong ? 1.3 : 2}
             style={[styles.text, isLong && styles.long]}
           >
             {text}

@@ -1,7 +1,7 @@
 const byKey = ([a]: [string, unknown], [b]: [string, unknown]) => (a < b ? -1 : 1);
 
 /** JSON with its keys sorted, so that equal values give equal text on every device. */
-export const canonical = (value: unknown) =>
+const canonical = (value: unknown) =>
   JSON.stringify(value, (_, part: unknown) =>
     part && typeof part === 'object' && !Array.isArray(part)
       ? Object.fromEntries(Object.entries(part).sort(byKey))

@@ -34,6 +34,7 @@ export const challenges = {
     startSomething: 'Start something',
     bests: 'Personal bests',
     past: 'Past challenges',
+    began: 'Began {{date}}',
     earlier: 'Show earlier',
     best_one: 'Your best is {{count, number}} item',
     best_other: 'Your best is {{count, number}} items',

@@ -11,8 +11,6 @@ export const progress = {
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
   bestDay: 'Best day',
-  inDays_one: 'day',
-  inDays_other: 'days',
   noStreak: 'One thing today starts a streak.',
   milestones: 'Milestones',
   sheets: 'Finished sheets',

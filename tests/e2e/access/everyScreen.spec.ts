@@ -76,6 +76,28 @@ for (const [textScale, full] of [
   });
 }
 
+test('with large text, Home fits a game’s caption and keeps a failure clear of the +1', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await (
+    await context.newCDPSession(page)
+  ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const seed = (seeded) => livedIn(seeded, { earlierItems: 0, sprinting: false });
+  await app.open('/', { now: LIVED_IN_NOW, seed });
+  await settled(page);
+  expect(await page.evaluate(clippedText)).toEqual([]);
+  await app.setStorageFull(true);
+  await app.tap();
+  await page.getByTestId('toast-retry').waitFor();
+  const button = await page.getByTestId('log-one').boundingBox();
+  expect((await page.getByTestId('toast').boundingBox()).y).toBeGreaterThan(
+    button.y + button.height,
+  );
+});
+
 test('an item can be logged, sorted and reached by keyboard alone', async ({ app, page }) => {
   async function tabTo(locator, key) {
     await locator.waitFor();

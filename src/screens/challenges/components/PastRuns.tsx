@@ -38,7 +38,7 @@ export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
           testID="past-run"
           icon={isFinish(run) ? 'trophy-outline' : RUN_ICONS[run.type]}
           title={runName(run)}
-          detail={`${pair(resultText(run), verdictText(run))}\n${formatDay(run.startDay)}`}
+          detail={`${pair(resultText(run), verdictText(run))}\n${t('challenges.list.began', { date: formatDay(run.startDay) })}`}
           onPress={() => navigation.navigate('RunSummary', { id: run.id })}
         />
       ))}

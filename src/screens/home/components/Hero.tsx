@@ -38,7 +38,13 @@ function Caption({ title, route, children }: CaptionProps) {
       onPress={() => navigation.navigate(route)}
       style={useCaptionStyle()}
     >
-      <Copy kind="label" tone="onHero" numberOfLines={1} style={styles.title}>
+      <Copy
+        kind="label"
+        tone="onHero"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
         {title}
       </Copy>
       <Copy kind="label" tone="onHeroMuted" numberOfLines={1}>

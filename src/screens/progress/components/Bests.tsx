@@ -19,18 +19,8 @@ export function Bests({ streak, day }: Props) {
   return (
     <>
       <View style={TILE_ROW}>
-        <CountTile
-          testID="streak-current"
-          value={current}
-          label={t('progress.currentStreak')}
-          note={t('progress.inDays', { count: current })}
-        />
-        <CountTile
-          testID="streak-best"
-          value={best}
-          label={t('progress.bestStreak')}
-          note={t('progress.inDays', { count: best })}
-        />
+        <CountTile testID="streak-current" value={current} label={t('progress.currentStreak')} />
+        <CountTile testID="streak-best" value={best} label={t('progress.bestStreak')} />
         <CountTile
           testID="best-day"
           value={day?.total ?? 0}
