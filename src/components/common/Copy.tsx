@@ -23,7 +23,7 @@ export function Copy({
       style={[
         styles[kind],
         centered && styles.centered,
-        cappedAt(kind, maxFontSizeMultiplier),
+        cappedAt(kind, maxFontSizeMultiplier ?? 2),
         { color: colors[tone] },
         style,
       ]}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
@@ -26,7 +26,7 @@ interface Props {
 export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) {
   const { t } = useTranslation();
   const guard = useDoubleTapGuard();
-  useEffect(() => guard, [guard]);
+  useLayoutEffect(() => guard, [guard]);
   // A browser's Back, or a link, can take the screen away from under it.
   const inView = useInView();
   useEffect(() => {

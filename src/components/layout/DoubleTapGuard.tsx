@@ -34,9 +34,12 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     if (pageX !== undefined) lastTap.current = { pageX, pageY };
   }
 
+  // In a browser, a guard raised under a press that is still down would swallow it.
+  const forget = () => (lastTap.current = null);
+
   return (
     <GuardContext value={guard}>
-      <View style={styles.fill} onPointerDown={note} onTouchStart={note}>
+      <View style={styles.fill} onPointerDown={forget} onPointerUp={note} onTouchStart={note}>
         {children}
         {guarded && (
           <View

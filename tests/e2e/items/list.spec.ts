@@ -171,7 +171,7 @@ test('a long scroll meets every item, draws few, and keeps its place', async ({ 
         expect(texts.length).toBeLessThanOrEqual(80);
         texts.forEach((text) => met.add(text.split('.')[0]));
         for (const heading of await shown(page, 'day-heading').allTextContents()) {
-          sums.add(/\d+ items/.exec(heading)[0]);
+          sums.add(heading.replace(/^.*(2026|Jan|day)/, ''));
         }
         await list.evaluate((element) => (element.scrollTop += 700));
         return met.size;

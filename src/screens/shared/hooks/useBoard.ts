@@ -17,25 +17,6 @@ export function useLive<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
   );
 }
 
-const followers = new WeakMap<object, Set<() => void>>();
-
-/** One subscription and one timer for each store, however many follow it. */
-function followLater<S>(store: StoreApi<S>, listener: () => void) {
-  const listeners = followers.get(store) ?? new Set();
-  if (!followers.has(store)) {
-    followers.set(store, listeners);
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    store.subscribe(() => {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        listeners.forEach((each) => each());
-      });
-    });
-  }
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 /**
  * Like `useLive`, but just after the frame that shows the change. For all that a tap moves besides
  * its count, so that the count paints first.
@@ -50,7 +31,7 @@ export function useTrailing<S, T>(store: StoreApi<S>, select: (state: S) => T): 
       if (!Object.is(select(store.getState()), value)) startTransition(renderAgain);
     };
     check();
-    return followLater(store, check);
+    return store.subscribe(check);
   });
   return value;
 }
