@@ -6,6 +6,7 @@ import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
 import {
   failedOn,
+  isFailureSeen,
   isRepairable,
   outcomeOf,
   type Standing,
@@ -123,8 +124,8 @@ export const abandonRun = (app: App, id: string) =>
 export const dismissSummary = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => {
     if (open.live) return;
-    if (isRepairable(open)) await change(tables, [id], { failureSeen: failedOn(open) }, now);
-    else await close(tables, open, now);
+    if (!isRepairable(open)) await close(tables, open, now);
+    else if (!isFailureSeen(open)) await change(tables, [id], { failureSeen: failedOn(open) }, now);
   });
 
 export const continueUnofficially = (app: App, id: string) =>

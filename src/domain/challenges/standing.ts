@@ -52,14 +52,15 @@ export const failedOn = (standing: Standing): Day =>
     ? dateOfGameDay(standing.run, standing.scoredDays)
     : (standing.run.endDay ?? standing.run.startDay);
 
-const failureSeen = (standing: Standing) => (standing.run.failureSeen ?? '') >= failedOn(standing);
+export const isFailureSeen = (standing: Standing) =>
+  (standing.run.failureSeen ?? '') >= failedOn(standing);
 
 /** A game with a missed day and days to come, whose player has yet to say whether to go on. */
 export const awaitsChoice = (standing: Standing) =>
   standing.type === 'minimalist30' &&
   isRepairable(standing) &&
   !standing.run.unofficial &&
-  !failureSeen(standing) &&
+  !isFailureSeen(standing) &&
   !standing.over;
 
 /** Shown among the running challenges rather than the past ones. */
@@ -67,7 +68,7 @@ export const isInPlay = (standing: Standing) => standing.live || awaitsChoice(st
 
 export function isSummaryDue(standing: Standing): boolean {
   if (isInPlay(standing) || standing.state === 'abandoned') return false;
-  return !(isRepairable(standing) && failureSeen(standing));
+  return !(isRepairable(standing) && isFailureSeen(standing));
 }
 
 /** What a run keeps when it is closed. Closing one that is still live abandons it. */

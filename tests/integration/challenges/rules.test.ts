@@ -301,3 +301,13 @@ test('a sprint’s result includes taps that storage had refused', async () => {
   await dismissSummary(app, id);
   expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 1 });
 });
+
+test('the latest failure that was seen never goes back to an earlier one', async () => {
+  const app = await openTestApp();
+  const { id } = await playGame(app, '2027-01-04', [1, 1]);
+  await dismissSummary(app, id);
+  const first = app.board.getState().tally.latest.find(({ day }) => day === '2027-01-04');
+  await deleteRecords(app, 'item', [first.id]);
+  await dismissSummary(app, id);
+  expect((await storedRun(app, id)).failureSeen).toBe('2027-01-05');
+});
