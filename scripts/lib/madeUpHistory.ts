@@ -1,4 +1,5 @@
-import { addDays, dayOf, daysBetween, noonOf } from '@/domain/days';
+import { createCalendar, offsetFromDate } from '@/domain/calendar';
+import { addDays, daysBetween } from '@/domain/days';
 import { newItem, OUTCOMES } from '@/domain/items';
 import type { Item } from '@/domain/records';
 
@@ -29,13 +30,14 @@ export function* madeUpItems(count: number, seed: number, now: number): Generato
   const pick = <T>(list: readonly T[]) => list[Math.floor(random() * list.length)]!;
   const hex = (digits: number) =>
     Array.from({ length: digits }, () => pick([...'0123456789abcdef'])).join('');
-  const today = dayOf(now);
+  const calendar = createCalendar(offsetFromDate);
+  const today = calendar.dayOf(now);
   const firstDay = addDays(today, -3650);
   const span = daysBetween(firstDay, today);
   const offsets = Float64Array.from({ length: count }, () => random() * span).sort();
 
   for (const offset of offsets) {
-    const noon = noonOf(addDays(firstDay, Math.floor(offset))).getTime();
+    const noon = calendar.noonOf(addDays(firstDay, Math.floor(offset)));
     const time = Math.round(noon + ((offset % 1) * 12 - 4) * HOUR_MS);
     const [categoryId, things] = pick(Object.entries(THINGS));
     const id = `${hex(8)}-${hex(4)}-4${hex(3)}-a${hex(3)}-${hex(12)}`;
@@ -45,6 +47,6 @@ export function* madeUpItems(count: number, seed: number, now: number): Generato
       name: random() < 0.5 ? `${pick(LOOKS)} ${pick(things)}` : null,
       note: random() < 0.1 ? pick(NOTES) : null,
     };
-    yield newItem(id, time, details, []);
+    yield newItem(id, time, calendar, details);
   }
 }

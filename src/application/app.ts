@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { type Calendar, createCalendar } from '@/domain/calendar';
+import type { Day } from '@/domain/days';
 import type { Settings } from '@/domain/settings';
 import type { Device } from '@/services/types/device';
 import type { Job, Store } from '@/services/types/store';
@@ -16,6 +18,8 @@ const LONGEST_UNREAD_MS = 3000;
 export interface App extends Device {
   /** Names this launch as an author. A stored id would be shared by a device cloned from this one. */
   authorId: string;
+  calendar: Calendar;
+  today(): Day;
   /** For reads, and for bookkeeping writes that no screen shows. */
   store: Store;
   board: StoreApi<BoardState>;
@@ -33,7 +37,9 @@ export interface App extends Device {
 
 export async function openApp(store: Store, device: Device): Promise<App> {
   const { clock, lifecycle } = device;
-  const board = await openBoard(store, device);
+  const calendar = createCalendar(device.region.utcOffset);
+  const today = () => calendar.dayOf(clock.now());
+  const board = await openBoard(store, device, today);
   const ticker = createStore(() => ({ now: clock.now() }));
   const listeners = new Set<() => void>();
 
@@ -74,6 +80,8 @@ export async function openApp(store: Store, device: Device): Promise<App> {
   return {
     ...device,
     authorId: device.newId(),
+    calendar,
+    today,
     store,
     board: board.state,
     ticker,

@@ -1,5 +1,5 @@
 import { categoryOf } from '@/domain/catalog';
-import { type Day, dayOf } from '@/domain/days';
+import type { Day } from '@/domain/days';
 import { type ItemDetails, newItem } from '@/domain/items';
 import { milestoneCrossed } from '@/domain/progress/milestones';
 import type { Item } from '@/domain/records';
@@ -18,14 +18,14 @@ export function presetsOn({ settings, catalog }: BoardState, day: Day): TapPrese
 }
 
 export function setPresets(app: App, changes: Partial<TapPresets>) {
-  const day = dayOf(app.clock.now());
+  const day = app.today();
   const tapPresets = { ...presetsOn(app.board.getState(), day), ...changes, day };
   return saveSettings(app, { tapPresets });
 }
 
 function draftItem(app: App, details: Partial<ItemDetails>): Item {
   const runs = app.board.getState().tally.runs.map(({ run }) => run);
-  return newItem(app.newId(), app.clock.now(), details, runs);
+  return newItem(app.newId(), app.clock.now(), app.calendar, details, runs);
 }
 
 function acknowledge(app: App, item: Item, totalBefore: number) {
@@ -38,7 +38,7 @@ function acknowledge(app: App, item: Item, totalBefore: number) {
 /** The +1. It returns with the board already counting the item. */
 export function logOne(app: App, details: Partial<ItemDetails> = {}): Item {
   const state = app.board.getState();
-  const { categoryId, outcome } = presetsOn(state, dayOf(app.clock.now()));
+  const { categoryId, outcome } = presetsOn(state, app.today());
   const item = draftItem(app, { categoryId, outcome: outcome ?? 'undecided', ...details });
   app.taps.add(item);
   if (!app.taps.failure.getState()) acknowledge(app, item, state.tally.total);

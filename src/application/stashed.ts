@@ -8,3 +8,13 @@ export function readStashed<T>(stash: Stash, key: string): T[] {
     return [];
   }
 }
+
+/** Sets a list aside. Returns false when storage is full, and the list is then only in memory. */
+export function writeStashed(stash: Stash, key: string, list: readonly unknown[]): boolean {
+  try {
+    stash.set(key, list.length ? JSON.stringify(list) : null);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -3,7 +3,7 @@ import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
 import type { Store } from '@/services/types/store';
 import type { Board } from './board/board';
-import { readStashed } from './stashed';
+import { readStashed, writeStashed } from './stashed';
 
 const STASH_KEY = 'taps';
 const RETRY_DELAYS_MS = [50, 250];
@@ -35,12 +35,7 @@ export async function openTapQueue(
 
   function stash() {
     if (waiting.length === 0 && !stashed) return;
-    try {
-      device.stash.set(STASH_KEY, waiting.length ? JSON.stringify(waiting) : null);
-      stashed = waiting.length > 0;
-    } catch {
-      // Storage is full here too. The taps stay in memory, and the failure stays on screen.
-    }
+    if (writeStashed(device.stash, STASH_KEY, waiting)) stashed = waiting.length > 0;
   }
 
   function report(error: unknown) {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { type Day, moveToDay } from './days';
+import type { Calendar } from './calendar';
+import type { Day } from './days';
 import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
 import type { ItemDetails } from './items';
 import { LIMITS } from './limits';
@@ -55,7 +56,8 @@ export const itemChanges = (
   item: Item,
   details: Partial<ItemDetails>,
   now: number,
+  calendar: Calendar,
 ): Changes<Item> =>
   details.day && details.day !== item.day
-    ? { ...details, removedAt: moveToDay(item.removedAt, details.day, now) }
+    ? { ...details, removedAt: calendar.moveToDay(item.removedAt, details.day, now) }
     : details;

@@ -1,4 +1,4 @@
-import { dayOf, moveToDay } from './days';
+import type { Calendar } from './calendar';
 import type { Item, Run } from './records';
 
 export const OUTCOMES = ['donated', 'sold', 'recycled', 'trashed', 'undecided'] as const;
@@ -26,11 +26,13 @@ const sprintAt = (runs: readonly Run[], now: number) =>
 export function newItem(
   id: string,
   now: number,
+  calendar: Calendar,
   details: Partial<ItemDetails>,
-  runs: readonly Run[],
+  runs: readonly Run[] = [],
 ): Item {
-  const day = details.day ?? dayOf(now);
-  const isToday = day === dayOf(now);
+  const today = calendar.dayOf(now);
+  const day = details.day ?? today;
+  const isToday = day === today;
   return {
     id,
     name: null,
@@ -43,7 +45,7 @@ export function newItem(
     afterPhoto: null,
     ...details,
     day,
-    removedAt: isToday ? now : moveToDay(now, day, now),
+    removedAt: isToday ? now : calendar.moveToDay(now, day, now),
     challengeRunId: (isToday && sprintAt(runs, now)?.id) || null,
     createdAt: now,
     updatedAt: now,

@@ -1,5 +1,9 @@
 const PHOTO_SIDE = 1600;
 
+/** The fields of an item that name a photo. */
+export const PHOTO_SLOTS = ['beforePhoto', 'afterPhoto'] as const;
+export type PhotoSlot = (typeof PHOTO_SLOTS)[number];
+
 export interface Size {
   width: number;
   height: number;

@@ -1,3 +1,4 @@
+import type { Calendar } from '@/domain/calendar';
 import { type Day, utcDateOf } from '@/domain/days';
 
 // Dates and numbers follow the device's locale, whatever language the words are in.
@@ -40,7 +41,7 @@ export const formatDay = (day: Day, style: DayStyle = 'full') =>
   cached(style, { ...DAY_STYLES[style], timeZone: 'UTC' }).format(utcDateOf(day));
 
 /** Shifted by hand, because a cached format would keep the time zone that it was made in. */
-export const formatTime = (moment: number) =>
+export const formatTime = (moment: number, calendar: Calendar) =>
   cached('time', { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
-    moment - new Date(moment).getTimezoneOffset() * 60_000,
+    calendar.localTime(moment),
   );

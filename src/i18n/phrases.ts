@@ -20,9 +20,10 @@ export function problemText(problem: Problem | undefined): string | undefined {
 /** What went wrong, in words a user can act on where the cause is known. */
 export function causeText(error: unknown): string {
   const message = error instanceof Error ? error.message : String(error);
-  return /disk is full|quota|no space|ENOSPC/i.test(message)
-    ? t('common.storageFull')
-    : message.replace(/^(Error: )+/, '');
+  if (/disk is full|quota|no space|ENOSPC/i.test(message)) return t('common.storageFull');
+  // In a browser, SQLite reports a full quota in these words.
+  if (/disk I\/O error|unable to open database/i.test(message)) return t('common.storageRefused');
+  return message.replace(/^(Error: )+/, '');
 }
 
 /** "Your 4th hundred". Hermes has no ordinal plural rules, so the ending is chosen here. */

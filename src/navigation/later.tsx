@@ -11,8 +11,9 @@ export interface LaterPart {
 
 export interface LaterLoader {
   state: StoreApi<{ part?: LaterPart; error?: unknown }>;
-  /** Safe to call again: it loads once, or retries after a failure. */
+  /** Safe to call again: it loads once. */
   load(): void;
+  retry?(): void;
 }
 
 export const LaterContext = createContext<LaterLoader | null>(null);
@@ -26,7 +27,7 @@ export function later(name: LaterScreenName) {
     useEffect(() => {
       if (isRoute) loader.load();
     }, [isRoute, loader]);
-    if (!part) return isRoute ? <Waiting error={error} onRetry={loader.load} /> : null;
+    if (!part) return isRoute ? <Waiting error={error} onRetry={loader.retry} /> : null;
     const Loaded = part.screens[name]() as ComponentType<object>;
     return (
       <part.Providers>

@@ -10,6 +10,7 @@ import { DecideScreen } from '@/screens/decide/DecideScreen';
 import { KeptScreen } from '@/screens/decide/KeptScreen';
 import { PileScreen } from '@/screens/home/PileScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+import { useRecoveredPick } from '@/screens/itemEdit/hooks/useRecoveredPick';
 import { ItemEditScreen } from '@/screens/itemEdit/ItemEditScreen';
 import { ItemGroupScreen } from '@/screens/items/ItemGroupScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
@@ -20,6 +21,11 @@ import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
+
+function Watcher() {
+  useRecoveredPick();
+  return ChallengeWatcher();
+}
 
 /** Every screen but Home. Each is behind a function, so its code runs when it is first shown. */
 export const laterScreens = {
@@ -45,7 +51,7 @@ export const laterScreens = {
   Kept: () => KeptScreen,
   About: () => AboutScreen,
   /** Not a route: it stays mounted, and opens a challenge's summary when one is due. */
-  Watcher: () => ChallengeWatcher,
+  Watcher: () => Watcher,
 };
 
 export type LaterScreenName = keyof typeof laterScreens;

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '@/domain/days';
+import type { ItemDraft } from '@/domain/itemForm';
 
 export type PremiumFeature = 'journal' | 'photos' | 'decide' | 'tags' | 'charts' | 'export';
 
@@ -18,8 +19,10 @@ export type Routes = {
   Progress: undefined;
   Goal: undefined;
   Pile: { day?: Day } | undefined;
-  /** With `id` it edits that item; without, the other params prefill a new one. */
-  ItemEdit: { id?: string; name?: string; day?: Day; categoryId?: string } | undefined;
+  /** With `id` it edits that item; without, the other params prefill a new one. `edits` are unsaved. */
+  ItemEdit:
+    | { id?: string; name?: string; day?: Day; categoryId?: string; edits?: Partial<ItemDraft> }
+    | undefined;
   /** The items of one day, or those of one sprint, all selected and ready to sort. */
   ItemGroup: { day: Day } | { runId: string };
   Catalog: undefined;

@@ -5,6 +5,7 @@ import { Action } from '@/components/common/Action';
 import { Blank } from '@/components/common/Blank';
 import { Copy } from '@/components/common/Copy';
 import { causeText } from '@/i18n/phrases';
+import { DownloadError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
 import { space, themed } from '@/theme';
 import { hideSplash } from './splash';
@@ -44,7 +45,7 @@ export function Trouble({ error, onRetry }: { error: unknown; onRetry(): void })
   return (
     <Page icon="alert-circle-outline" title={t('startup.errorTitle')} body={t('startup.errorBody')}>
       <Copy kind="caption" tone="muted" centered selectable>
-        {causeText(error)}
+        {error instanceof DownloadError ? t('startup.downloadFailed') : causeText(error)}
       </Copy>
       <Action label={t('startup.tryAgain')} onPress={onRetry} />
     </Page>

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { loadWords } from '@/i18n';
@@ -8,6 +8,7 @@ import { LaterContext, type LaterLoader } from '@/navigation/later';
 import { Navigation } from '@/navigation/Navigation';
 import { AskProvider } from '@/screens/shared/Ask';
 import { AppContext } from '@/screens/shared/hooks/useApp';
+import { loadFonts } from '@/theme/fonts';
 import { Appearance } from './Appearance';
 import { createLauncher, type Setup } from './launch';
 import { hideSplash, holdSplash } from './splash';
@@ -45,16 +46,20 @@ export function createRoot(setup: Setup) {
   void launcher.start();
   holdSplash();
   loadWords();
+  const fonts = createStore(() => ({ loaded: false }));
+  void loadFonts().then(() => fonts.setState({ loaded: true }));
 
   return function Root() {
     const launch = useStore(launcher.state);
     const app = launch.phase === 'ready' ? launch.app : null;
+    // iOS keeps the fallback font for any text that it measures before the real one has loaded.
+    if (!useStore(fonts).loaded) return null;
     return (
       <Appearance>
         <ErrorBoundary FallbackComponent={Crashed}>
           {(launch.phase === 'opening' || app) && <Running app={app} later={launcher.later} />}
           {launch.phase === 'openElsewhere' && <OpenElsewhere />}
-          {launch.phase === 'failed' && <Trouble error={launch.error} onRetry={launcher.start} />}
+          {launch.phase === 'failed' && <Trouble error={launch.error} onRetry={launcher.retry} />}
         </ErrorBoundary>
       </Appearance>
     );

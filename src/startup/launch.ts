@@ -1,14 +1,16 @@
+import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/application/app';
 import type { LaterLoader } from '@/navigation/later';
 import { openStore } from '@/services/sqlite/openStore';
 import type { Sql } from '@/services/sqlite/sql';
 import type { Device } from '@/services/types/device';
-import { loadFonts } from '@/theme/fonts';
 
 export interface Setup {
   device: Device;
   connect(onOpenElsewhere: () => void): Promise<Sql>;
+  /** Where a failed start cannot be tried again in place, this starts the whole program anew. */
+  restart?(): void;
 }
 
 export type Launch =
@@ -16,7 +18,7 @@ export type Launch =
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; app: App };
 
-function createLaterLoader(opened: Promise<App>): LaterLoader {
+function createLaterLoader(opened: Promise<App>, restart: Setup['restart']): LaterLoader {
   const state: LaterLoader['state'] = createStore(() => ({}));
   let loading = false;
   async function load() {
@@ -25,16 +27,15 @@ function createLaterLoader(opened: Promise<App>): LaterLoader {
     try {
       const [{ startLaterPart }, app] = await Promise.all([import('./laterPart'), opened]);
       state.setState({ part: startLaterPart(app) }, true);
-    } catch (error) {
-      loading = false;
-      state.setState({ error }, true);
+    } catch (cause) {
+      state.setState({ error: new Error(t('startup.downloadFailed'), { cause }) }, true);
     }
   }
-  return { state, load };
+  return { state, load, retry: restart };
 }
 
-/** Opens the database and the app on it. `start` can be called again after a failure. */
-export function createLauncher({ device, connect }: Setup) {
+/** Opens the database and the app on it. */
+export function createLauncher({ device, connect, restart }: Setup) {
   const state = createStore<Launch>(() => ({ phase: 'opening' }));
   const enter = (launch: Launch) => state.setState(launch, true);
   const opened = new Promise<App>((resolve) =>
@@ -50,12 +51,11 @@ export function createLauncher({ device, connect }: Setup) {
   async function start() {
     enter({ phase: 'opening' });
     try {
-      const [app] = await Promise.all([open(), loadFonts()]);
-      enter({ phase: 'ready', app });
+      enter({ phase: 'ready', app: await open() });
     } catch (error) {
       enter({ phase: 'failed', error });
     }
   }
 
-  return { state, start, later: createLaterLoader(opened) };
+  return { state, start, retry: restart ?? start, later: createLaterLoader(opened, restart) };
 }

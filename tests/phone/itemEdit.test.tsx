@@ -18,8 +18,9 @@ async function save() {
 
 test('in Denver at 22:15 the picker opens on the 6th, and saves the 5th', async () => {
   const { sql } = await openMug();
-  fireEvent.press(await screen.findByTestId('item-date'));
+  await screen.findByTestId('item-date');
   const picker = screen.UNSAFE_getByType('RNDateTimePicker');
+  expect(picker.props.displayIOS).toBe('compact');
   expect(new Date(picker.props.date).toISOString()).toBe('2027-01-06T19:00:00.000Z');
   fireEvent(picker, 'change', {
     nativeEvent: { timestamp: Date.parse('2027-01-05T12:00-07:00'), utcOffset: -420 },

@@ -21,3 +21,57 @@ test('a screen reader has an action for the long press, which creates nothing', 
   await screen.findByTestId('back');
   expect(await sql.query('SELECT id FROM items')).toEqual([]);
 });
+
+const finger = (identifier, pageY = 0) => ({
+  nativeEvent: { changedTouches: [{ identifier, pageX: 0, pageY }] },
+});
+
+// A phone reports each finger's start and end, and one press when the last finger lifts.
+test.each([
+  ['one finger', 1, [['touchStart', finger(1)], ['touchEnd', finger(1)], ['press']]],
+  [
+    'two overlapping fingers',
+    2,
+    [
+      ['touchStart', finger(1)],
+      ['touchStart', finger(2)],
+      ['touchEnd', finger(1)],
+      ['touchEnd', finger(2)],
+      ['press'],
+    ],
+  ],
+  [
+    'a tap beside a finger that slides away',
+    1,
+    [
+      ['touchStart', finger(1)],
+      ['touchStart', finger(2)],
+      ['touchEnd', finger(1, 60)],
+      ['touchEnd', finger(2)],
+      ['press'],
+    ],
+  ],
+  [
+    'a tap after a cancelled touch',
+    1,
+    [
+      ['touchStart', finger(1)],
+      ['touchCancel', finger(1)],
+      ['touchStart', finger(2)],
+      ['touchEnd', finger(2)],
+      ['press'],
+    ],
+  ],
+  [
+    'a scroll',
+    0,
+    [
+      ['touchStart', finger(1)],
+      ['touchEnd', finger(1, 60)],
+    ],
+  ],
+])('%s on +1 counts %i', async (_, count, events) => {
+  await renderPhone();
+  for (const event of events) fireEvent(screen.getByTestId('log-one'), ...event);
+  expect(screen.getByTestId('total-today')).toHaveTextContent(String(count));
+});

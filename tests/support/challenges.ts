@@ -1,6 +1,6 @@
 import { joinEvent, startAttack, startGame, startSprint } from '@/application/challenges/commands';
 import { standingOf } from '@/domain/challenges/standing';
-import { addDays, dayOf } from '@/domain/days';
+import { addDays } from '@/domain/days';
 import { addItems } from './testApp';
 
 export const KITCHEN = 'category-kitchen';
@@ -9,7 +9,7 @@ export const KITCHEN = 'category-kitchen';
 export function standing(app, type) {
   const facts = app.board.getState().tally.runs.findLast(({ run }) => run.type === type);
   const now = app.clock.now();
-  return facts && standingOf(facts, { now, today: dayOf(now) });
+  return facts && standingOf(facts, { now, today: app.today() });
 }
 
 export const storedRun = async (app, id) =>

@@ -1,3 +1,8 @@
+import { createCalendar, offsetFromDate } from '@/domain/calendar';
+
+/** Follows the process's time zone. */
+export const calendar = createCalendar(offsetFromDate);
+
 let devices = 0;
 
 /** Lets queued database jobs finish. */
@@ -41,6 +46,7 @@ export function fakeDevice({
   name = `d${++devices}`,
   weekStart = 1,
   country = 'GB',
+  utcOffset = offsetFromDate,
 } = {}) {
   const listeners = { resumed: new Set<() => void>(), left: new Set<() => void>() };
   const stashed = new Map();
@@ -61,6 +67,6 @@ export function fakeDevice({
       set: (key, value) => void stashed.set(key, value),
     },
     haptics: { played, play: (kind) => void played.push(kind) },
-    region: { weekStart: () => weekStart, country: () => country },
+    region: { utcOffset, weekStart: () => weekStart, country: () => country },
   };
 }

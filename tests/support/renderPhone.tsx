@@ -9,9 +9,14 @@ import { openTestApp } from './testApp';
 
 /**
  * Renders the whole app as on an iPhone, opened by a link to `path`, under Jest's fake timers.
- * `seed` is given an app on the same database first.
+ * `seed` is given an app on the same database first. Other options replace parts of the device.
  */
-export async function renderPhone({ path = '', now = '2027-01-06T10:00', seed = undefined } = {}) {
+export async function renderPhone({
+  path = '',
+  now = '2027-01-06T10:00',
+  seed = undefined,
+  ...overrides
+} = {}) {
   jest.useFakeTimers({ now: new Date(now), doNotFake: ['setImmediate'] });
   const sql = nodeSql();
   if (seed) {
@@ -21,7 +26,7 @@ export async function renderPhone({ path = '', now = '2027-01-06T10:00', seed = 
     app.stop();
   }
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`declutter://${path}`);
-  const device = { ...fakeDevice(), clock: systemClock };
+  const device = { ...fakeDevice(), clock: systemClock, ...overrides };
   const Root = createRoot({ device, connect: async () => sql });
   render(<Root />);
   await screen.findAllByRole('heading', {}, { timeout: 10_000 });

@@ -31,7 +31,9 @@ export async function openTestApp({ sql = nodeSql(), device = undefined, ...opti
 
 /** Stores items with these details, without the toasts and haptics of logging. */
 export async function addItems(app, detailsList) {
-  const items = detailsList.map((details) => newItem(app.newId(), app.clock.now(), details, []));
+  const items = detailsList.map((details) =>
+    newItem(app.newId(), app.clock.now(), app.calendar, details),
+  );
   await app.write(({ records }) => records.put('item', items));
   return items;
 }

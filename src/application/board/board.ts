@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Day, dayOf, type Weekday } from '@/domain/days';
+import type { Day, Weekday } from '@/domain/days';
 import { addToTally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
@@ -36,8 +36,11 @@ function keepUnchanged<T extends object>(previous: T, next: T): T {
   return kept;
 }
 
-export async function openBoard(store: Store, { clock, region }: Device): Promise<Board> {
-  const today = () => dayOf(clock.now());
+export async function openBoard(
+  store: Store,
+  { region }: Device,
+  today: () => Day,
+): Promise<Board> {
   let stored = await store.read((tables) => readSnapshot(tables, today()));
   let overlay: Item[] = [];
   let stale = false;

@@ -54,7 +54,6 @@ export const editLabel = (app: App, kind: LabelKind, { id, ids }: LabelIds, draf
 /** Items are not rewritten: they read as Uncategorised, or as without the tag. */
 export const deleteLabel = (app: App, kind: LabelKind, { ids }: LabelIds) =>
   app.write(async (tables) => {
-    const now = app.clock.now();
-    if (kind === 'category') await abandonAttacksOn(tables, ids, now);
-    await reviseRecords(tables, kind, ids, () => ({ deleted: true }), now);
+    if (kind === 'category') await abandonAttacksOn(app, tables, ids);
+    await reviseRecords(tables, kind, ids, () => ({ deleted: true }), app.clock.now());
   });

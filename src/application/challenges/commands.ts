@@ -12,7 +12,6 @@ import {
   type Standing,
   standingOf,
 } from '@/domain/challenges/standing';
-import { dayOf } from '@/domain/days';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -23,14 +22,14 @@ import { readOpenRuns } from './openRuns';
 type OpenRun = Standing & { twinIds: string[] };
 
 /** The open runs as they stand. The categories in `keptIds` count even if just deleted. */
-async function readStandings(tables: Tables, now: number, keptIds: readonly string[] = []) {
+async function readStandings(app: App, tables: Tables, keptIds: readonly string[] = []) {
   const live = await tables.records.live('category');
   const kept = (await tables.records.get('category', keptIds))
     .filter(({ deleted }) => deleted)
     .map((category) => ({ ...category, deleted: false }));
   const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []));
   return runs.map((facts): OpenRun => ({
-    ...standingOf(facts, { now, today: dayOf(now) }),
+    ...standingOf(facts, { now: app.clock.now(), today: app.today() }),
     twinIds: facts.twinIds,
   }));
 }
@@ -51,7 +50,7 @@ async function close(tables: Tables, open: OpenRun, now: number) {
 function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string): Promise<Run> {
   return app.write(async (tables) => {
     const now = app.clock.now();
-    const older = (await readStandings(tables, now)).filter((open) => open.type === type);
+    const older = (await readStandings(app, tables)).filter((open) => open.type === type);
     const holder = older.find(({ live, run }) => live && run.id !== replacing);
     if (holder) return holder.run;
     for (const open of older) await close(tables, open, now);
@@ -65,7 +64,7 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
       categoryName: null,
       target: null,
       startedAt: now,
-      startDay: dayOf(now),
+      startDay: app.calendar.dayOf(now),
       endsAt: type === 'sprint' ? now + SPRINT_SECONDS * 1000 : null,
       endDay: null,
       state: 'active',
@@ -97,7 +96,7 @@ export function startAttack(app: App, plan: AttackPlan, replacing?: string) {
 
 /** Joins the event that is in season. Between events it resolves to null. */
 export async function joinEvent(app: App, replacing?: string): Promise<Run | null> {
-  const today = dayOf(app.clock.now());
+  const today = app.today();
   const { id, event, firstDate, lastDate } = nearestEdition(today, app.region.country());
   if (today < firstDate) return null;
   const fields = { eventId: id, target: event.lengthDays, endDay: lastDate };
@@ -112,7 +111,7 @@ const decide = (
 ) =>
   app.write(async (tables) => {
     const now = app.clock.now();
-    const open = (await readStandings(tables, now)).find(({ run }) => run.id === id);
+    const open = (await readStandings(app, tables)).find(({ run }) => run.id === id);
     if (open) await act(tables, open, now);
   });
 
@@ -158,12 +157,9 @@ export async function undoSprintTap(app: App, id: string) {
  * For the transaction that deletes a category, before or after its tombstones are written. A live
  * attack on it is abandoned, and one that has ended is closed with its name and result.
  */
-export async function abandonAttacksOn(
-  tables: Tables,
-  categoryIds: readonly string[],
-  now: number,
-) {
-  for (const open of await readStandings(tables, now, categoryIds)) {
+export async function abandonAttacksOn(app: App, tables: Tables, categoryIds: readonly string[]) {
+  const now = app.clock.now();
+  for (const open of await readStandings(app, tables, categoryIds)) {
     if (categoryIds.includes(open.run.categoryId ?? '')) await close(tables, open, now);
   }
 }

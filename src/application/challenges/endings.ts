@@ -4,7 +4,6 @@ import {
   type Standing,
   standingOf,
 } from '@/domain/challenges/standing';
-import { dayOf } from '@/domain/days';
 import type { App } from '../app';
 
 /** A pause this long means that a stream of taps has ended. */
@@ -25,7 +24,7 @@ export function watchEndings(app: App, present: Present) {
     const now = app.clock.now();
     const { runs } = app.board.getState().tally;
     const endings = runs
-      .map((facts) => standingOf(facts, { now, today: dayOf(now) }))
+      .map((facts) => standingOf(facts, { now, today: app.today() }))
       .filter((standing) => isSummaryDue(standing) || awaitsChoice(standing));
     const keyOf = (standing: Standing) => `${standing.run.id} ${isSummaryDue(standing)}`;
     shown = new Set(endings.map(keyOf).filter((key) => shown.has(key)));

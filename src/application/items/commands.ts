@@ -10,7 +10,7 @@ import { editRecords, reviseRecords } from '../records';
 export async function editItem(app: App, id: string, details: Partial<ItemDetails>) {
   if (Object.keys(details).length === 0) return;
   await editRecords(app, 'item', [id], (item) => ({
-    ...itemChanges(item, details, app.clock.now()),
+    ...itemChanges(item, details, app.clock.now(), app.calendar),
     deleted: false,
   }));
 }

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { dayOf } from '@/domain/days';
 import type { Draft } from '@/domain/journal/draft';
 import { storable, type Words, wordsOf } from '@/domain/journal/words';
 import type { App } from '../app';
@@ -63,7 +62,7 @@ export function openJournal(app: App): Journal {
   return {
     held,
     begin(text = '') {
-      const base = { day: dayOf(app.clock.now()), mood: null, text: '' };
+      const base = { day: app.today(), mood: null, text: '' };
       const offered = text.trim() !== '';
       const words = offered ? { ...base, text: storable(text) } : base;
       return createWriter(app, { draft: { id: app.newId(), words, base }, offered }, setAside);

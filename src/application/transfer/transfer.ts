@@ -1,4 +1,3 @@
-import { dayOf } from '@/domain/days';
 import { backupFileName } from '@/domain/transfer/backupFormat';
 import { type Backup, openBackup } from '@/domain/transfer/backupReader';
 import type { ByteSink } from '@/domain/transfer/bytes';
@@ -44,7 +43,6 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
   const backup = createTask<BackupResult>();
   if (app.stash.get(RESTORING))
     backup.status.setState({ phase: 'stopped', step: 'restoring' }, true);
-  const today = () => dayOf(app.clock.now());
   let found: { file: PickedFile; contents: Backup } | undefined;
 
   /** The user gets a whole file or none. */
@@ -82,14 +80,14 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
 
     exportCsv: () =>
       csv.run('exporting', async (onProgress) => {
-        const fileName = csvFileName(today());
+        const fileName = csvFileName(app.today());
         const [rows] = await handOver(fileName, 'csv', (sink) => writeCsv(app, sink, onProgress));
         return { phase: 'exported', fileName, rows };
       }),
 
     saveBackup: () =>
       backup.run('saving', async (onProgress) => {
-        const fileName = backupFileName(today());
+        const fileName = backupFileName(app.today());
         const [photosLeftOut, shared] = await handOver(fileName, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );

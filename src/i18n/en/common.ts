@@ -29,6 +29,8 @@ export const common = {
   fewer: 'One fewer',
   more: 'One more',
   storageFull: 'This device’s storage is full. Free some space, then retry.',
+  storageRefused:
+    'This device’s storage could not be written. If it is full, free some space, then retry.',
   readFailed: 'This could not be loaded',
   discardTitle: 'Discard your changes?',
   discardBody: 'What you changed here has not been saved.',
@@ -86,6 +88,7 @@ export const startup = {
     'Your data was saved by a newer version of this app. It has not been changed. Install the latest version to open it.',
   errorTitle: 'Something went wrong',
   errorBody: 'Everything you saved is still on this device.',
+  downloadFailed: 'Part of the app did not download. Check your connection, then try again.',
   tryAgain: 'Try again',
 } as const;
 

@@ -23,6 +23,8 @@ export const settings = {
     'This app collects no data about you. It has no account, no analytics, no crash reports and no adverts.',
   privacyStorage:
     'What you log stays on this device, and in your own iCloud while sync is on. The app talks only to iCloud and to the app store. Photos are saved without their location.',
+  privacyPhoneBackup:
+    'Your phone’s own backup can include what you log. On Android that happens only when the backup is encrypted with your screen lock, and photos go only in a direct transfer to a new phone.',
   privacyFiles: 'A backup or CSV file goes only where you send it.',
   disclaimer: 'Disclaimer',
   disclaimerBody:

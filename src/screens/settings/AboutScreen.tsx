@@ -23,6 +23,7 @@ export function AboutScreen() {
       <Card tabIndex={0}>
         <Copy>{t('settings.privacyBody')}</Copy>
         <Copy>{t('settings.privacyStorage')}</Copy>
+        <Copy>{t('settings.privacyPhoneBackup')}</Copy>
         <Copy>{t('settings.privacyFiles')}</Copy>
       </Card>
       <Heading title={t('settings.disclaimer')} />

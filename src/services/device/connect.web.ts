@@ -1,10 +1,12 @@
 import type { Sql } from '../sqlite/sql';
+import { DownloadError } from '../types/device';
 import { openExpoSql } from './expoSql';
 
 /** A reloading tab holds the lock for a moment; only a longer wait means a second tab. */
 const HANDOVER_MS = 400;
 const RELOADS = 'declutter.reloads';
 const MAX_RELOADS = 8;
+const POOL = { folder: 'expo-sqlite', size: 6 };
 
 /** Resolves once this is the only tab, and holds that place until the tab closes. */
 const becomeOnlyTab = (onOpenElsewhere: () => void) =>
@@ -21,11 +23,42 @@ const becomeOnlyTab = (onOpenElsewhere: () => void) =>
       .catch(reject);
   });
 
+/**
+ * SQLite keeps its data in a pool of files, which it makes only when it finds none. A first start
+ * that is cut short leaves too few for ever, so empty ones are added. None is ever removed.
+ */
+async function completePool() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle(POOL.folder, { create: true });
+  const names = [];
+  for await (const name of pool.keys()) names.push(name);
+  for (let size = names.length; size > 0 && size < POOL.size; size++) {
+    await pool.getFileHandle(crypto.randomUUID(), { create: true });
+  }
+}
+
+/** expo-sqlite hides its worker, and would wait for ever for one that did not download. */
+function openWatchingWorker() {
+  const { Worker } = window;
+  return new Promise<Sql>((resolve, reject) => {
+    window.Worker = class extends Worker {
+      constructor(...args: ConstructorParameters<typeof Worker>) {
+        super(...args);
+        this.addEventListener('error', () => reject(new DownloadError()));
+      }
+    };
+    openExpoSql().then(resolve, (error: unknown) =>
+      reject(/wasm|WebAssembly/.test(String(error)) ? new DownloadError() : error),
+    );
+  }).finally(() => (window.Worker = Worker));
+}
+
 export async function connect(onOpenElsewhere: () => void): Promise<Sql> {
   if (!window.isSecureContext) throw new Error('Browser storage needs https or a local address.');
   await becomeOnlyTab(onOpenElsewhere);
+  await completePool();
   try {
-    const sql = await openExpoSql();
+    const sql = await openWatchingWorker();
     sessionStorage.removeItem(RELOADS);
     void navigator.storage.persist();
     return sql;

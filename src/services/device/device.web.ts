@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { offsetFromDate } from '@/domain/calendar';
 import type { Weekday } from '@/domain/days';
 import type { Device } from '../types/device';
 import { systemClock } from './clock';
@@ -36,6 +37,7 @@ export const device: Device = {
     },
   },
   region: {
+    utcOffset: offsetFromDate,
     weekStart: () => ((browserLocale().getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
     country: () => browserLocale().region ?? null,
   },

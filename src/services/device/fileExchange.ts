@@ -2,31 +2,56 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { type FileExchange, type FileType, MEDIA_TYPES } from '../types/fileExchange';
+import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
 
 const UNIFORM_TYPES = { csv: 'public.comma-separated-values-text', zip: 'public.zip-archive' };
 const FRAME_MS = 16;
 const ON_ANDROID = Platform.OS === 'android';
 
-/** Null when the user cancels. The system adds a number to a name that is taken. */
-async function fileInChosenFolder(name: string, type: FileType) {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+const codeOf = (error: unknown) => (error as { code?: string }).code;
+
+/** Null when the user cancels. */
+const chooseFolder = () =>
+  Directory.pickDirectoryAsync().catch((error: unknown) => {
+    if (codeOf(error) !== 'ERR_PICKER_CANCELLED') throw error;
+    return null;
   });
-  return folder ? folder.createFile(name, MEDIA_TYPES[type]) : null;
+
+/** A name that is taken gets a number: an earlier backup is never replaced. */
+async function moveInto(folder: Directory, file: File) {
+  const stem = file.name.slice(0, -file.extension.length);
+  for (let number = 2; ; number++) {
+    try {
+      await file.copy(folder);
+      return file.delete();
+    } catch (error) {
+      if (codeOf(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+      file.rename(`${stem}-${number}${file.extension}`);
+    }
+  }
 }
 
 /**
- * The receiving app may still be reading when the share sheet closes, so a file stays in the cache
- * until the next of its type is made.
+ * Handles are opened only on these: Android closes a handle on a `content://` file whenever it
+ * collects garbage. A file stays until the next of its folder is made, because the receiving app
+ * may still be reading when the share sheet closes.
  */
-function fileToShare(name: string, type: FileType) {
-  const folder = new Directory(Paths.cache, `outgoing-${type}`);
+function cacheFile(folderName: string, name: string) {
+  const folder = new Directory(Paths.cache, folderName);
   if (folder.exists) folder.delete();
   folder.create();
-  const file = new File(folder, name);
-  file.create();
-  return file;
+  return new File(folder, name);
+}
+
+/** Android's picker would make its copy on the main thread, so there it is made here. */
+async function pickIntoCache() {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: !ON_ANDROID });
+  if (!assets?.[0]) return null;
+  const picked = new File(assets[0].uri);
+  if (!ON_ANDROID) return picked;
+  const copy = cacheFile('incoming', `picked-${Date.now()}`);
+  await picked.copy(copy);
+  return copy;
 }
 
 export function createFileExchange(): FileExchange {
@@ -43,9 +68,10 @@ export function createFileExchange(): FileExchange {
   return {
     async create(name, type) {
       // Android's share sheet cannot save a file, and a backup is its user's only other copy.
-      const shared = !(ON_ANDROID && type === 'zip');
-      const file = shared ? fileToShare(name, type) : await fileInChosenFolder(name, type);
-      if (!file) return null;
+      const folder = ON_ANDROID && type === 'zip' ? await chooseFolder() : undefined;
+      if (folder === null) return null;
+      const file = cacheFile(`outgoing-${type}`, name);
+      file.create();
       const handle = file.open(FileMode.WriteOnly);
       let open = true;
       function close() {
@@ -59,7 +85,7 @@ export function createFileExchange(): FileExchange {
         },
         async handOver() {
           close();
-          if (!shared) return 'saved';
+          if (folder) return moveInto(folder, file).then(() => 'saved');
           await shareAsync(file.uri, { mimeType: MEDIA_TYPES[type], UTI: UNIFORM_TYPES[type] });
           return 'shared';
         },
@@ -73,13 +99,8 @@ export function createFileExchange(): FileExchange {
     async pick() {
       if (picking) return null;
       picking = true;
-      // Android would make the copy on its main thread, so there the file is read where it is.
-      const isCopy = !ON_ANDROID;
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: isCopy }).finally(
-        () => (picking = false),
-      );
-      if (!assets?.[0]) return null;
-      const picked = new File(assets[0].uri);
+      const picked = await pickIntoCache().finally(() => (picking = false));
+      if (!picked) return null;
       const handle = picked.open(FileMode.ReadOnly);
       return {
         size: picked.size,
@@ -90,7 +111,7 @@ export function createFileExchange(): FileExchange {
         },
         close() {
           handle.close();
-          if (isCopy && picked.exists) picked.delete();
+          if (picked.exists) picked.delete();
         },
       };
     },

@@ -1,12 +1,17 @@
 import { Camera } from 'expo-camera';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { shrunkSize } from '@/domain/photos';
 import type { PhotoSource } from '../types/photoSource';
 import { discardPicture, openSettings, readPicture, releaseImage } from './photoPlatform';
 
 const JPEG_QUALITY = 0.8;
+
+async function pendingPick() {
+  const result = await getPendingResultAsync();
+  return (result && 'assets' in result && result.assets?.[0]?.uri) || null;
+}
 
 export const photoSource: PhotoSource = {
   openSettings,
@@ -16,6 +21,8 @@ export const photoSource: PhotoSource = {
   // The system's picker hands over only the chosen photo, so it needs no permission.
   pick: async () =>
     (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.uri ?? null,
+
+  pendingPick: Platform.OS === 'android' ? pendingPick : null,
 
   // Small pictures are encoded again too: that is what drops the location.
   async toJpeg(address) {

@@ -1,3 +1,4 @@
+import type { UtcOffset } from '@/domain/calendar';
 import type { Weekday } from '@/domain/days';
 
 export interface Clock {
@@ -23,6 +24,8 @@ export interface Haptics {
 }
 
 export interface Region {
+  /** In the time zone that the device is in now. */
+  utcOffset: UtcOffset;
   weekStart(): Weekday;
   /** ISO 3166 code, such as `NZ`. */
   country(): string | null;
@@ -37,3 +40,6 @@ export interface Device {
   haptics: Haptics;
   region: Region;
 }
+
+/** A browser could not get one of the app's own files. */
+export class DownloadError extends Error {}

@@ -7,6 +7,11 @@ export interface PhotoSource {
   /** The address of a picture from the library, or null when the user backs out. */
   pick(): Promise<string | null>;
   /**
+   * Only where the system can end the app while its picker is open: at the next start, what `pick`
+   * would have resolved to.
+   */
+  pendingPick: (() => Promise<string | null>) | null;
+  /**
    * The picture as an upright JPEG within the size limit, without its metadata. Uses up the
    * address, and rejects when it is not an image that the device can read.
    */

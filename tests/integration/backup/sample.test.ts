@@ -3,7 +3,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { addDays, dayOf } from '@/domain/days';
+import { addDays } from '@/domain/days';
+import { calendar } from '../../support/fakeDevice';
 import { openTransferApp } from '../../support/transferApp';
 
 /** Runs the script as if from another folder, without the step that may install packages. */
@@ -21,7 +22,7 @@ test('the sample restores as COUNT items of the ten years before today', async (
   const app = await openTransferApp({ now: Date.now() });
   await app.restore(readFileSync(join(folder, 'my sample')));
   expect(app.board.getState().tally.total).toBe(1234);
-  const today = dayOf(Date.now());
+  const today = calendar.dayOf(Date.now());
   const { item: items } = await app.everything();
   expect(items.filter(({ day }) => day < today && day >= addDays(today, -3653))).toHaveLength(1234);
 }, 60_000);

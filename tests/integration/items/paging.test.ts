@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { editRecords } from '@/application/records';
 import { criteriaOf } from '@/domain/itemFilter';
 import { newItem, OUTCOMES } from '@/domain/items';
+import { calendar } from '../../support/fakeDevice';
 import { addItems, openTestApp } from '../../support/testApp';
 
 const DAYS = ['2026-12-31', '2027-01-01', '2027-01-05', '2027-01-06'];
@@ -77,7 +78,7 @@ test('paging gives what a naive filter gives, in order, with each day summed onc
       async (histories, filters, pageSize) => {
         const app = await openTestApp();
         const first = histories.map(([details], n) => ({
-          ...newItem(`i${n}`, 0, {}, []),
+          ...newItem(`i${n}`, 0, calendar, {}),
           ...details,
         }));
         const items = first.map((item, n) => ({ ...item, ...histories[n][1] }));

@@ -8,6 +8,7 @@ import { deleteRecords, editRecords } from '@/application/records';
 import { payloadOf } from '@/application/sync/entries';
 import { categoryOf } from '@/domain/catalog';
 import { newItem } from '@/domain/items';
+import { calendar } from '../../support/fakeDevice';
 import { fakeICloud } from '../../support/sync/fakeICloud';
 import { openPair, openSyncedApp, syncAll } from '../../support/sync/syncedApp';
 import { addItems } from '../../support/testApp';
@@ -128,7 +129,7 @@ describe('challenges', () => {
 });
 
 describe('records that cannot be read', () => {
-  const item = newItem('odd', Date.UTC(2027, 0, 5), {}, []);
+  const item = newItem('odd', Date.UTC(2027, 0, 5), calendar, {});
 
   test.each([
     ['invalid', 'item.odd', 'not JSON'],

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, dayOf, daysBetween, isDay, moveToDay, noonOf, startOfWeek } from '@/domain/days';
+import { createCalendar } from '@/domain/calendar';
+import { addDays, daysBetween, isDay, startOfWeek } from '@/domain/days';
+import { offsetInZone } from '@/services/device/timeZone';
+import { calendar } from '../../support/fakeDevice';
+
+const { dayOf, moveToDay, noonOf } = calendar;
 
 const ZONES = [
   'America/Denver',
@@ -13,8 +18,8 @@ const anyDay = fc.integer({ min: 0, max: 5000 }).map((offset) => addDays('2020-0
 
 test('days are counted by the calendar across a clock change', () => {
   process.env.TZ = 'America/New_York';
-  const started = dayOf(new Date('2027-03-13T23:30'));
-  expect(daysBetween(started, dayOf(new Date('2027-03-15T00:30'))) + 1).toBe(3);
+  const started = dayOf(Date.parse('2027-03-13T23:30'));
+  expect(daysBetween(started, dayOf(Date.parse('2027-03-15T00:30'))) + 1).toBe(3);
 });
 
 test('a day survives a date picker and redating, in any zone', () => {
@@ -22,10 +27,36 @@ test('a day survives a date picker and redating, in any zone', () => {
     fc.property(fc.constantFrom(...ZONES), anyDay, anyDay, (zone, day, other) => {
       process.env.TZ = zone;
       expect(dayOf(noonOf(day))).toBe(day);
-      expect(dayOf(moveToDay(noonOf(other).getTime(), day, Infinity))).toBe(day);
+      expect(dayOf(moveToDay(noonOf(other), day, Infinity))).toBe(day);
       expect(addDays(day, daysBetween(day, other))).toBe(other);
     }),
   );
+});
+
+test('the calendar of a named zone agrees with the engine’s own, across clock changes', () => {
+  const anyMoment = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2034, 0) });
+  fc.assert(
+    fc.property(fc.constantFrom(...ZONES), anyMoment, anyDay, (zone, moment, day) => {
+      process.env.TZ = zone;
+      const named = createCalendar(offsetInZone(() => zone));
+      const date = new Date(moment);
+      expect(named.dayOf(moment)).toBe(date.toLocaleDateString('sv'));
+      const [year, month, dayOfMonth] = day.split('-').map(Number);
+      date.setFullYear(year, month - 1, dayOfMonth);
+      expect(named.moveToDay(moment, day, Infinity)).toBe(date.getTime());
+    }),
+  );
+});
+
+test.each([
+  ['skipped', '2027-03-28', '2027-03-28T01:30Z'],
+  ['repeated', '2027-10-31', '2027-10-31T00:30Z'],
+])('redating 01:30 to the day on which it is %s stays on that day', (_, day, moment) => {
+  expect(moveToDay(Date.parse('2027-01-06T01:30'), day, Infinity)).toBe(Date.parse(moment));
+});
+
+test('a zone that the engine does not know leaves the offset to Date', () => {
+  expect(offsetInZone(() => 'GMT+1 (custom)')(Date.UTC(2027, 6))).toBe(3_600_000);
 });
 
 test('redating to today never lands later than now', () => {

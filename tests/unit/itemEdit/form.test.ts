@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { checkItem, differing, draftOf } from '@/domain/itemForm';
 import { newItem } from '@/domain/items';
+import { calendar } from '../../support/fakeDevice';
 
 const check = (fields) => checkItem(fields, '2027-01-06');
 
@@ -36,7 +37,7 @@ test.each([
 });
 
 test('an edit that is put back is no edit, whatever the order of tags', () => {
-  const base = draftOf(newItem('i', 0, { name: 'Mug', tagIds: ['a', 'b'] }, []));
+  const base = draftOf(newItem('i', 0, calendar, { name: 'Mug', tagIds: ['a', 'b'] }));
   expect(differing(base, { name: 'Mug', tagIds: ['b', 'a'], quantity: '2' })).toEqual({
     quantity: '2',
   });

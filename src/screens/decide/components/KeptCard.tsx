@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Copy } from '@/components/common/Copy';
 import { RoundAction } from '@/components/common/RoundAction';
-import { dayOf } from '@/domain/days';
 import { advise } from '@/domain/decide';
 import type { KeepDecision } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
 import { Reasons } from './Reasons';
 
 export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDelete(): void }) {
   const { t } = useTranslation();
+  const { calendar } = useApp();
   const name = decision.label || t('decide.unnamed');
   return (
     <Card testID="kept-row">
@@ -19,7 +20,7 @@ export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDel
         <View accessible style={styles.words}>
           <Copy kind="label">{name}</Copy>
           <Copy kind="caption" tone="muted">
-            {t('decide.keptOn', { day: formatDay(dayOf(decision.decidedAt)) })}
+            {t('decide.keptOn', { day: formatDay(calendar.dayOf(decision.decidedAt)) })}
           </Copy>
         </View>
         <RoundAction

@@ -10,6 +10,7 @@ import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
 import { useBoardTrailing, useCatalog, useToday } from '../../shared/hooks/useBoard';
 import { useDelete } from '../../shared/hooks/useDelete';
 
@@ -18,13 +19,14 @@ const LatestRow = memo(
     const { t } = useTranslation();
     const navigation = useNavigation();
     const remove = useDelete('item');
+    const { calendar } = useApp();
     const today = useToday();
     return (
       <ItemRow
         testID="latest-row"
         item={item}
         category={categoryOf(useCatalog(), item.categoryId)}
-        when={item.day === today ? formatTime(item.removedAt) : dayName(item.day, today)}
+        when={item.day === today ? formatTime(item.removedAt, calendar) : dayName(item.day, today)}
         onPress={() => navigation.navigate('ItemEdit', { id: item.id })}
         trailing={
           <RoundAction

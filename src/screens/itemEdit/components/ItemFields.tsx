@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
-import { DayField } from '@/components/common/DayField';
 import { TextField } from '@/components/common/TextField';
 import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
@@ -11,6 +10,7 @@ import { LIMITS } from '@/domain/limits';
 import type { DetailLevel } from '@/domain/settings';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
+import { DayField } from '../../shared/fields/DayField';
 import { outcomeChoices } from '../../shared/logging/choices';
 import { PhotoSlots } from '../photos/PhotoSlots';
 import { CategoryField, TagsField } from './LabelFields';
@@ -19,7 +19,11 @@ interface Props {
   level: DetailLevel;
   /** Shows the name at the Simple level too. */
   withName: boolean;
+  /** Left out for a new item. */
+  itemId?: string;
   draft: ItemDraft;
+  /** What Save would write. */
+  edits: Partial<ItemDraft>;
   lastDay: Day;
   problems: Partial<Record<keyof ItemDraft, Problem>>;
   onChange(changes: Partial<ItemDraft>): void;
@@ -27,7 +31,8 @@ interface Props {
 }
 
 export function ItemFields(props: Props) {
-  const { level, withName, draft, lastDay, problems, onChange, onPreparingPhoto } = props;
+  const { level, withName, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } =
+    props;
   const { t } = useTranslation();
   return (
     <View style={styles.fields}>
@@ -78,6 +83,7 @@ export function ItemFields(props: Props) {
           <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />
           <PhotoSlots
             value={{ beforePhoto: draft.beforePhoto, afterPhoto: draft.afterPhoto }}
+            form={{ itemId, edits }}
             onChange={onChange}
             onPreparing={onPreparingPhoto}
           />

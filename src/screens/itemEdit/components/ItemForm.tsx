@@ -28,16 +28,17 @@ export function ItemForm({ base, item }: Props) {
   const app = useApp();
   const today = useToday();
   const usualLevel = useBoard(({ settings }) => settings.detailLevel);
-  const { draft, edits, change, nameGiven } = useItemDraft(base);
+  const { draft, edits, change, nameGiven, resumed } = useItemDraft(base);
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leave = useLeaveGuard(preparingPhoto || Object.keys(edits).length > 0);
-  const [expanded, setExpanded] = useState(false);
+  const [expanded, setExpanded] = useState(resumed);
   const [refused, setRefused] = useState(false);
   const scroll = useRef<ScrollView>(null);
   const saved = useRef(false);
 
   const level = expanded ? 'full' : usualLevel;
-  const checked = checkItem(item ? edits : draft, today);
+  const toWrite = item ? edits : draft;
+  const checked = checkItem(toWrite, today);
   const problems = checked.ok ? {} : checked.problems;
 
   async function write() {
@@ -71,7 +72,9 @@ export function ItemForm({ base, item }: Props) {
       <ItemFields
         level={level}
         withName={nameGiven || 'name' in edits}
+        itemId={item?.id}
         draft={draft}
+        edits={toWrite}
         lastDay={item && item.day > today ? item.day : today}
         // A half-typed number or date is not a mistake until Save is pressed.
         problems={refused ? problems : { name: problems.name, note: problems.note }}

@@ -8,17 +8,25 @@ import type { ScreenProps } from '../../routes';
  * shows a change that syncs in while the form is open.
  */
 export function useItemDraft(base: ItemDraft) {
-  const [edits, setEdits] = useState<Partial<ItemDraft>>({});
+  const { params } = useRoute<ScreenProps<'ItemEdit'>['route']>();
+  // A link can give only a string here.
+  const resumed = typeof params?.edits === 'object' ? params.edits : undefined;
+  const [edits, setEdits] = useState(() => differing(base, resumed ?? {}));
   const change = (changes: Partial<ItemDraft>) =>
     setEdits((earlier) => differing(base, { ...earlier, ...changes }));
 
   // The Decision Helper comes back with new params, which may hold the same name as last time.
-  const { params } = useRoute<ScreenProps<'ItemEdit'>['route']>();
   const [seenParams, setSeenParams] = useState(params);
   if (params !== seenParams) {
     setSeenParams(params);
     if (typeof params?.name === 'string' && params.name) change({ name: params.name });
   }
 
-  return { draft: { ...base, ...edits }, edits, change, nameGiven: !!params?.name };
+  return {
+    draft: { ...base, ...edits },
+    edits,
+    change,
+    nameGiven: !!params?.name,
+    resumed: !!resumed,
+  };
 }

@@ -1,32 +1,34 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PickOrigin } from '@/application/photos/photos';
 import { FieldFrame } from '@/components/common/FieldFrame';
+import { PHOTO_SLOTS, type PhotoSlot } from '@/domain/photos';
 import type { Item } from '@/domain/records';
 import { space } from '@/theme';
 import { useIsPremium } from '../../shared/hooks/useBoard';
 import { PremiumOffer } from '../../shared/premium/PremiumOffer';
 import { CameraDenied } from './CameraDenied';
 import { SlotFrame } from './SlotFrame';
-import { type Slot, SLOTS } from './slots';
 import { usePhotoIntake } from './usePhotoIntake';
 import { Viewfinder } from './Viewfinder';
 
-export type PhotoPair = Pick<Item, Slot>;
+export type PhotoPair = Pick<Item, PhotoSlot>;
 
 interface Props {
   value: PhotoPair;
+  form: Omit<PickOrigin, 'slot'>;
   onChange(changes: Partial<PhotoPair>): void;
   /** True while a photo is on its way to `onChange`: a form saved then would miss it. */
   onPreparing(preparing: boolean): void;
 }
 
 /** An item's before and after photos. Without premium, those it already has can only be viewed. */
-export function PhotoSlots({ value, onChange, onPreparing }: Props) {
+export function PhotoSlots({ value, form, onChange, onPreparing }: Props) {
   const { t } = useTranslation();
   const premium = useIsPremium();
   const { step, ...intake } = usePhotoIntake((slot, name) => onChange({ [slot]: name }));
-  const slots = SLOTS.filter((slot) => premium || value[slot]);
+  const slots = PHOTO_SLOTS.filter((slot) => premium || value[slot]);
   const problem = step.name === 'idle' ? step.problem : undefined;
   const preparing = step.name === 'preparing' ? step.slot : null;
   useEffect(() => {
@@ -51,7 +53,7 @@ export function PhotoSlots({ value, onChange, onPreparing }: Props) {
                 preparing={preparing}
                 onRemove={premium ? () => onChange({ [slot]: null }) : undefined}
                 onCamera={() => intake.openCamera(slot)}
-                onLibrary={() => intake.openLibrary(slot)}
+                onLibrary={() => intake.openLibrary({ ...form, slot })}
               />
             ))}
           </View>

@@ -6,18 +6,18 @@ import { Copy } from '@/components/common/Copy';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { RoundAction } from '@/components/common/RoundAction';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
+import type { PhotoSlot } from '@/domain/photos';
 import { radius, space, themed, THUMB, useColors, useTextScale } from '@/theme';
-import type { Slot } from './slots';
 import { StoredPhoto } from './StoredPhoto';
 
 /** Narrower than this at the usual text size, the two slots stack. */
 const LEAST_WIDTH = 120;
 
 interface Props {
-  slot: Slot;
+  slot: PhotoSlot;
   name: string | null;
   /** The slot whose photo is being prepared, which is one at a time. */
-  preparing: Slot | null;
+  preparing: PhotoSlot | null;
   /** Left out when the photo is read-only. */
   onRemove?(): void;
   onCamera(): void;

@@ -6,16 +6,16 @@ import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { useInView } from '@/components/layout/inView';
+import type { PhotoSlot } from '@/domain/photos';
 import { space } from '@/theme';
 import { useExtras } from '../../shared/hooks/useApp';
 import { FullScreen } from './FullScreen';
-import type { Slot } from './slots';
 
 /** A photo can arrive by sync after its item, so a missing one is looked for again. */
 const LOOK_AGAIN_MS = 3000;
 
 /** Fills its frame, and opens large on a tap. */
-export function StoredPhoto({ slot, name }: { slot: Slot; name: string }) {
+export function StoredPhoto({ slot, name }: { slot: PhotoSlot; name: string }) {
   const { t } = useTranslation();
   const { files } = useExtras().photos;
   const [large, setLarge] = useState(false);

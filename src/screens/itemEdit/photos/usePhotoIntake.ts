@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
+import type { PickOrigin } from '@/application/photos/photos';
+import type { PhotoSlot } from '@/domain/photos';
 import { useExtras } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import type { Slot } from './slots';
 
 type Step =
   | { name: 'idle'; problem?: 'unreadable' | 'cameraFailed' }
-  | { name: 'camera' | 'preparing'; slot: Slot }
+  | { name: 'camera' | 'preparing'; slot: PhotoSlot }
   | { name: 'denied' };
 
 /** The way from the camera or the library to a stored photo, whose name goes to `onAdded`. */
-export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
-  const { source, add } = useExtras().photos;
+export function usePhotoIntake(onAdded: (slot: PhotoSlot, name: string) => void) {
+  const { source, add, pick } = useExtras().photos;
   const attempt = useAttempt();
   const [step, setStep] = useState<Step>({ name: 'idle' });
   const asking = useRef(false);
@@ -28,7 +29,7 @@ export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
       .finally(() => (asking.current = false));
   }
 
-  async function accept(slot: Slot, address: string) {
+  async function accept(slot: PhotoSlot, address: string) {
     setStep({ name: 'preparing', slot });
     const jpeg = await source.toJpeg(address).catch(() => null);
     if (!jpeg) return unreadable();
@@ -41,14 +42,14 @@ export function usePhotoIntake(onAdded: (slot: Slot, name: string) => void) {
     close,
     accept,
     cameraFailed,
-    openCamera: (slot: Slot) =>
+    openCamera: (slot: PhotoSlot) =>
       askOnce(async () => {
         setStep((await source.requestCamera()) ? { name: 'camera', slot } : { name: 'denied' });
       }, cameraFailed),
-    openLibrary: (slot: Slot) =>
+    openLibrary: (origin: PickOrigin) =>
       askOnce(async () => {
-        const address = await source.pick();
-        if (address) await accept(slot, address);
+        const address = await pick(origin);
+        if (address) await accept(origin.slot, address);
       }, unreadable),
   };
 }

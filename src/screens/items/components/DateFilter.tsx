@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '@/components/common/Chip';
-import { DayField } from '@/components/common/DayField';
 import { Sheet } from '@/components/common/Sheet';
 import { checkDayRange, type DayRange } from '@/domain/itemFilter';
 import { problemText } from '@/i18n/phrases';
+import { DayField } from '../../shared/fields/DayField';
 import { useBoard, useToday } from '../../shared/hooks/useBoard';
 import { quickRanges, rangeText } from '../logic/ranges';
 

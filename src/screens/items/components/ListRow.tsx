@@ -9,6 +9,7 @@ import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
 import { radius, space, themed } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
 import type { RowActions } from '../hooks/useRowActions';
 
 /** How far a row must be dragged for letting go to delete it. */
@@ -24,6 +25,7 @@ interface Props {
 
 function Row({ item, catalog, selected, actions }: Props) {
   const styles = useStyles();
+  const { calendar } = useApp();
   const swipeable = useRef<Swipeable>(null);
   // A mouse reports the end of a drag as a press too.
   const dragged = useRef(false);
@@ -61,7 +63,7 @@ function Row({ item, catalog, selected, actions }: Props) {
         item={item}
         category={categoryOf(catalog, item.categoryId)}
         tags={tagsOf(catalog, item.tagIds)}
-        when={formatTime(item.removedAt)}
+        when={formatTime(item.removedAt, calendar)}
         selected={selected}
         onPress={unlessDragged(selecting ? actions.toggle : actions.open)}
         onLongPress={unlessDragged(actions.toggle)}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { DayField } from '@/components/common/DayField';
 import { Sheet } from '@/components/common/Sheet';
 import type { Day } from '@/domain/days';
 import { checkForm, dayUpTo, type Problem } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
+import { DayField } from '../../shared/fields/DayField';
 import { useToday } from '../../shared/hooks/useBoard';
 
 interface Props {

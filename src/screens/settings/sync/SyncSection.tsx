@@ -37,7 +37,7 @@ export function SyncSection() {
   const attempt = useAttempt({ overlap: true });
   const state = useLive(sync.state, (all) => all);
   const { syncEnabled, lastSyncAt } = useBoard((board) => board.settings);
-  const { title, lines } = statusText(state, lastSyncAt, useToday());
+  const { title, lines } = statusText(state, lastSyncAt, useToday(), app.calendar);
   const { status } = state;
   const [icon, tone] = MARKS[status.kind];
 

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { SyncState, SyncStatus } from '@/application/sync/status';
-import { type Day, dayOf } from '@/domain/days';
+import type { Calendar } from '@/domain/calendar';
+import type { Day } from '@/domain/days';
 import { formatTime } from '@/i18n/format';
 import { causeText, dayName } from '@/i18n/phrases';
 import { failedWith, SyncError } from '@/services/types/syncStore';
@@ -36,11 +37,16 @@ function details(status: SyncStatus): string[] {
 }
 
 /** The status line, and the lines under it. */
-export function statusText({ status, setAside }: SyncState, lastSyncAt: number | null, today: Day) {
+export function statusText(
+  { status, setAside }: SyncState,
+  lastSyncAt: number | null,
+  today: Day,
+  calendar: Calendar,
+) {
   const lines = details(status);
   if (status.kind !== 'unavailable' && lastSyncAt !== null) {
-    const day = dayName(dayOf(lastSyncAt), today);
-    lines.push(t('sync.lastSynced', { day, time: formatTime(lastSyncAt) }));
+    const day = dayName(calendar.dayOf(lastSyncAt), today);
+    lines.push(t('sync.lastSynced', { day, time: formatTime(lastSyncAt, calendar) }));
   }
   if (setAside.newer > 0) lines.push(t('sync.newer', { count: setAside.newer }));
   if (setAside.invalid > 0) lines.push(t('sync.invalid', { count: setAside.invalid }));

@@ -5,10 +5,10 @@ import type { Findings } from '@/application/transfer/inspectBackup';
 import { Chip, Chips } from '@/components/common/Chip';
 import { Copy } from '@/components/common/Copy';
 import { Sheet } from '@/components/common/Sheet';
-import { dayOf } from '@/domain/days';
 import { RECORD_KINDS } from '@/domain/records';
 import { countRecords } from '@/domain/transfer/backupFormat';
 import { formatDay, formatTime } from '@/i18n/format';
+import { useApp } from '@/screens/shared/hooks/useApp';
 import { space } from '@/theme';
 
 const LISTED = ['item', 'photo', 'journal', 'run', 'category', 'tag', 'keep', 'goal'] as const;
@@ -21,6 +21,7 @@ interface Props {
 
 export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
   const { t } = useTranslation();
+  const { calendar } = useApp();
   const [bringBack, setBringBack] = useState(false);
   const { createdAt } = findings;
   const listOf = (amounts: Findings['holds']) =>
@@ -39,8 +40,8 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
       <View testID="backup-contents" style={styles.group}>
         <Copy tone="muted">
           {t('transfer.found.made', {
-            day: formatDay(dayOf(createdAt)),
-            time: formatTime(createdAt),
+            day: formatDay(calendar.dayOf(createdAt)),
+            time: formatTime(createdAt, calendar),
           })}
         </Copy>
         {LISTED.filter((kind) => kind === 'item' || counts[kind] > 0).map((kind) => (

@@ -1,6 +1,6 @@
+import { FieldFrame } from '@/components/common/FieldFrame';
 import { radius, space, type, useColors } from '@/theme';
 import type { DayFieldProps } from './DayField.types';
-import { FieldFrame } from './FieldFrame';
 
 /** The browser's date picker, whose value is already a calendar day. */
 export function DayField({ value, onChange, min, max, testID, ...frame }: DayFieldProps) {

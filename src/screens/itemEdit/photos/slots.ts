@@ -1,2 +1,0 @@
-export const SLOTS = ['beforePhoto', 'afterPhoto'] as const;
-export type Slot = (typeof SLOTS)[number];
