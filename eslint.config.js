@@ -58,8 +58,12 @@ module.exports = defineConfig([
     },
     ignores: ['**/*.json'],
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.config.js', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
   { files: ['scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  { files: ['tests/hermes/**'], languageOptions: { globals: { print: 'readonly' } } },
   // Playwright's fixtures call a function named `use`.
   { files: ['tests/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   // These flag the documented default imports of i18next, fast-check and others.

@@ -10,6 +10,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions,
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -2,4 +2,4 @@ import { buildPhones } from './lib/build.mjs';
 import { installPackages } from './lib/install.mjs';
 
 installPackages();
-buildPhones();
+await buildPhones();

@@ -2,4 +2,4 @@ import { buildWeb } from './lib/build.mjs';
 import { installPackages } from './lib/install.mjs';
 
 installPackages();
-buildWeb();
+await buildWeb('dist', process.env.BASE_PATH);

@@ -2,26 +2,32 @@ import { buildPhones, buildWeb, compilePhones } from './lib/build.mjs';
 import { installChromium, installNodeSqlite, installPackages } from './lib/install.mjs';
 import { runTool } from './lib/project.mjs';
 
-function step(title, work) {
-  console.log(`\n== ${title}`);
-  work();
-}
+/** Hermes ships no compiler or VM for Linux on Arm. */
+const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
 
-step('Install', () => {
-  installPackages();
-  installNodeSqlite();
-  installChromium();
-});
-step('Format', () => runTool('prettier', ['--check', '.']));
-step('Lint', () => runTool('eslint', ['--max-warnings', '0', '.']));
-step('Types', () => runTool('typescript', []));
-step('Unit and integration tests', () => runTool('vitest', ['run']));
-step('Screens as on iOS', () => runTool('jest', []));
-step('Bundles for the web, iOS and Android', () => {
-  buildWeb();
-  buildPhones();
-  // Hermes ships no compiler for Linux on Arm.
-  if (process.platform !== 'linux' || process.arch === 'x64') compilePhones();
-  runTool('vitest', ['run', '--config', 'vitest.bundle.config.mjs']);
-});
-step('Chromium', () => runTool('@playwright/test', ['test']));
+const STEPS = {
+  Install() {
+    installPackages();
+    installNodeSqlite();
+    installChromium();
+  },
+  Format: () => runTool('prettier', ['--check', '.']),
+  Lint: () => runTool('eslint', ['--max-warnings', '0', '.']),
+  Types: () => runTool('typescript', []),
+  'Unit, integration and Hermes tests': () =>
+    runTool('vitest', ['run', ...(hasHermes ? [] : ['--exclude', 'tests/hermes'])]),
+  'Screens as on iOS': () => runTool('jest', []),
+  async 'Bundles for the web, iOS and Android'() {
+    await buildWeb();
+    await buildWeb('.cache/sub-path', '/apps/declutter');
+    await buildPhones();
+    if (hasHermes) await compilePhones();
+    runTool('vitest', ['run', '--config', 'vitest.bundle.config.mjs']);
+  },
+  Chromium: () => runTool('@playwright/test', ['test']),
+};
+
+for (const [title, step] of Object.entries(STEPS)) {
+  console.log(`\n== ${title}`);
+  await step();
+}

@@ -31,7 +31,7 @@ export function runTool(packageName, args, options) {
 export const runExpo = (args, { env, ...options } = {}) =>
   runTool('expo', args, {
     ...options,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   });
 
 function filesUnder(path) {
@@ -42,15 +42,15 @@ function filesUnder(path) {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
-/** Does `work` unless `stampFile` shows that it was done for the inputs as they are now. */
-export function whenChanged(inputs, stampFile, work) {
-  const hash = createHash('sha256');
+/** Does `work` unless `stampFile` shows that it was done for these inputs and settings. */
+export async function whenChanged(inputs, stampFile, work, settings = '') {
+  const hash = createHash('sha256').update(settings);
   for (const file of inputs.flatMap((input) => filesUnder(join(root, input)))) {
     hash.update(relative(root, file)).update(readFileSync(file));
   }
   const stamp = hash.digest('hex');
   const path = join(root, stampFile);
   if (existsSync(path) && readFileSync(path, 'utf8') === stamp) return;
-  work();
+  await work();
   writeFileSync(path, stamp);
 }

@@ -23,7 +23,6 @@ test('the phone apps ask only for what their features need', () => {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].split('.').pop());
   expect(asked.sort()).toEqual(['BILLING', 'CAMERA', 'INTERNET', 'VIBRATE']);
-  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   expect(android.gradleProperties).toContainEqual(
     expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' }),
   );
@@ -32,6 +31,32 @@ test('the phone apps ask only for what their features need', () => {
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
   ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+});
+
+test('the iOS app opts in to the scene lifecycle', () => {
+  const { UISceneConfigurations } = nativeSettings().ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
+test('Android’s own backup is on, encrypted, and without photos in the cloud', () => {
+  expect(nativeSettings().android.manifest.manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'true',
+    'android:fullBackupContent': '@xml/backup_rules',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+  expect(readFileSync('plugins/androidBackup/xml/data_extraction_rules.xml', 'utf8')).toMatch(
+    /<cloud-backup disableIfNoEncryptionCapabilities="true">\s*<include domain="file" path="SQLite" \/>\s*<\/cloud-backup>/,
+  );
+});
+
+test('npm run phone leaves Expo online, so that it can name the signed-in user to Expo Go', () => {
+  const env = { ...process.env, EXPO_OFFLINE: undefined };
+  const report = `if (/expo.bin.cli/.test(process.argv[1])) {
+    console.log(process.argv[2], process.env.EXPO_OFFLINE); process.exit(); }`;
+  env.NODE_OPTIONS = `--import data:text/javascript,${encodeURIComponent(report)}`;
+  expect(execFileSync(process.execPath, ['scripts/phone.mjs'], { env, encoding: 'utf8' })).toBe(
+    'start undefined\n',
+  );
 });
 
 test.each(['ios', 'android'])('%s ships under 1.5 MB of fonts', (platform) => {

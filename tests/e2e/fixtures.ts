@@ -1,8 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
 import { copyDatabase, replaceDatabase } from '../support/browserDatabase';
+import { startHost } from '../support/staticHost';
 import { openTestApp } from '../support/testApp';
 
 /** Runs in the page: while `window.storageFull` is set, SQLite's commits fail. */
@@ -22,13 +20,20 @@ export const test = base.extend({
   site: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads fixtures' needs from this pattern
     async ({}, use) => {
-      const server = createServer(sirv('dist', { single: true }));
-      await once(server.listen(0, '127.0.0.1'), 'listening');
-      await use(`http://127.0.0.1:${server.address().port}`);
-      server.close();
+      const host = await startHost();
+      await use(host.url);
+      host.stop();
     },
     { scope: 'worker' },
   ],
+
+  /** A host of this test's own, which it may break or stop. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  host: async ({}, use) => {
+    const host = await startHost();
+    await use(host);
+    host.stop();
+  },
 
   baseURL: ({ site }, use) => use(site),
 

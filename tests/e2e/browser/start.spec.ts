@@ -1,0 +1,105 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from '../fixtures';
+
+const NOT_DOWNLOADED = /did not download/;
+
+const refuse = (pattern) => (request, response) =>
+  pattern.test(request.url) && response.writeHead(503).end();
+
+/** As a host does that has lost a file, and lets the browser keep its answer. */
+const answerWithPage = (pattern) => (request, response) =>
+  pattern.test(request.url) &&
+  response
+    .writeHead(200, { 'Content-Type': 'text/html', 'Cache-Control': 'max-age=600' })
+    .end(readFileSync('dist/index.html'));
+
+async function expectToLog(page, total = '1') {
+  await page.getByTestId('log-one').click();
+  await expect(page.getByTestId('total-all')).toHaveText(total);
+  await page.getByTestId('latest-row').first().waitFor();
+  await page.reload();
+  await expect(page.getByTestId('total-all')).toHaveText(total);
+}
+
+test('a first start that was cut off after one file of the pool does no lasting harm', async ({
+  page,
+  host,
+}) => {
+  await page.goto(`${host.url}/metadata.json`);
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first', { create: true });
+  });
+  await page.goto(host.url);
+  await expectToLog(page);
+});
+
+test('a pool that holds data and too few files keeps its data', async ({ page, host }) => {
+  await page.goto(host.url);
+  await expectToLog(page);
+  await page.goto(`${host.url}/metadata.json`);
+  const removeSpareFiles = async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for (const [name, file] of await Array.fromAsync(pool.entries())) {
+      if ((await file.getFile()).size <= 4096) await pool.removeEntry(name);
+    }
+  };
+  await expect(() => page.evaluate(removeSpareFiles)).toPass();
+  await page.goto(host.url);
+  await expectToLog(page, '2');
+});
+
+for (const quotaSize of [2_000, 20_000, 100_000]) {
+  test(`a first visit with room for ${quotaSize} bytes says so, and starts once there is space`, async ({
+    page,
+    context,
+    host,
+  }) => {
+    const cdp = await context.newCDPSession(page);
+    await cdp.send('Storage.overrideQuotaForOrigin', { origin: host.url, quotaSize });
+    await page.goto(host.url);
+    await expect(page.getByText(/free some space/i)).toBeVisible();
+    await cdp.send('Storage.overrideQuotaForOrigin', { origin: host.url });
+    await page.reload();
+    await expectToLog(page);
+  });
+}
+
+for (const [file, pattern] of [
+  ['SQLite', /\.wasm$/],
+  ['the worker', /worker-/],
+]) {
+  for (const [fault, intercept] of [
+    ['is refused', refuse],
+    ['comes as a page', answerWithPage],
+  ]) {
+    test(`when ${file} ${fault}, the app says so and Try again opens Home`, async ({
+      page,
+      host,
+    }) => {
+      host.intercept = intercept(pattern);
+      await page.goto(host.url);
+      await expect(page.getByText(NOT_DOWNLOADED)).toBeVisible();
+      host.intercept = undefined;
+      await page.getByRole('button', { name: 'Try again' }).click();
+      await expectToLog(page);
+    });
+  }
+}
+
+test('when the second bundle comes as a page, Home still logs and Retry opens Settings', async ({
+  page,
+  host,
+}) => {
+  host.intercept = answerWithPage(/laterPart-/);
+  await page.goto(host.url);
+  await page.getByTestId('log-one').click();
+  await page.getByTestId('tab-settings').click();
+  await expect(page.getByText(NOT_DOWNLOADED)).toBeVisible();
+  host.intercept = undefined;
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByTestId('backup-save')).toBeVisible();
+  await page.getByTestId('tab-home').click();
+  await expect(page.getByTestId('total-all')).toHaveText('1');
+});

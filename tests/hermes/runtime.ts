@@ -1,0 +1,22 @@
+import { TextDecoder } from 'expo/src/winter/TextDecoder';
+
+// Expo installs this on a phone.
+globalThis.TextDecoder = TextDecoder;
+
+/** What the 2022 VM lacks and the phones' engine has. `LACKING` lists those that were needed. */
+const STAND_INS = [
+  [
+    Array.prototype,
+    'at',
+    function (index) {
+      return this[index < 0 ? this.length + index : index];
+    },
+  ],
+];
+
+globalThis.LACKING = [];
+for (const [owner, name, value] of STAND_INS) {
+  if (name in owner) continue;
+  globalThis.LACKING.push(name);
+  Object.defineProperty(owner, name, { value });
+}
