@@ -5,7 +5,7 @@ import type { Settings } from '@/domain/settings';
 import type { Device } from '@/services/types/device';
 import type { Job, Store } from '@/services/types/store';
 import { createAlarm } from './alarm';
-import { type BoardState, openBoard } from './board/board';
+import { type LiveState, openLiveState } from './liveState/liveState';
 import { createNotices, type Notices } from './notices';
 import { openTapQueue, type TapQueue } from './tapQueue';
 
@@ -22,14 +22,14 @@ export interface App extends Device {
   today(): Day;
   /** For reads, and for bookkeeping writes that no screen shows. */
   store: Store;
-  board: StoreApi<BoardState>;
+  liveState: StoreApi<LiveState>;
   /** The time, updated every second and on resume. */
   ticker: StoreApi<{ now: number }>;
   taps: TapQueue;
   notices: Notices;
-  /** One transaction. When it resolves, the board already shows the change. */
+  /** One transaction. When it resolves, the live state already shows the change. */
   write<T>(job: Job<T>): Promise<T>;
-  /** Refreshes the board and tells listeners, after writes made through `store`. */
+  /** Refreshes the live state and tells listeners, after writes made through `store`. */
   changed(): Promise<void>;
   onChange(listener: () => void): () => void;
   stop(): void;
@@ -39,12 +39,12 @@ export async function openApp(store: Store, device: Device): Promise<App> {
   const { clock, lifecycle } = device;
   const calendar = createCalendar(device.region.utcOffset);
   const today = () => calendar.dayOf(clock.now());
-  const board = await openBoard(store, device, today);
+  const liveState = await openLiveState(store, device, today);
   const ticker = createStore(() => ({ now: clock.now() }));
   const listeners = new Set<() => void>();
 
   async function changed() {
-    const refreshed = board.refresh();
+    const refreshed = liveState.refresh();
     listeners.forEach((listener) => listener());
     await refreshed;
   }
@@ -56,7 +56,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
     atLatest.clear();
     void changed();
   }
-  const taps = await openTapQueue(store, board, device, () => {
+  const taps = await openTapQueue(store, liveState, device, () => {
     afterPause.clear();
     afterPause.set(TAP_PAUSE_MS);
     atLatest.set(LONGEST_UNREAD_MS);
@@ -66,7 +66,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
   function tick() {
     cancelTick?.();
     cancelTick = clock.after(TICK_MS - (clock.now() % TICK_MS), tick);
-    board.tick();
+    liveState.tick();
     ticker.setState({ now: clock.now() });
   }
   tick();
@@ -83,7 +83,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
     calendar,
     today,
     store,
-    board: board.state,
+    liveState: liveState.state,
     ticker,
     taps,
     notices: createNotices(clock),

@@ -5,11 +5,11 @@ import { milestoneCrossed } from '@/domain/progress/milestones';
 import type { Item } from '@/domain/records';
 import type { TapPresets } from '@/domain/settings';
 import { type App, saveSettings } from './app';
-import type { BoardState } from './board/board';
+import type { LiveState } from './liveState/liveState';
 import { deleteRecords } from './records';
 
 /** The chips as they stand on a day. A category that has been deleted no longer applies. */
-export function presetsOn({ settings, catalog }: BoardState, day: Day): TapPresets {
+export function presetsOn({ settings, catalog }: LiveState, day: Day): TapPresets {
   const presets = settings.tapPresets?.day === day ? settings.tapPresets : null;
   return {
     categoryId: categoryOf(catalog, presets?.categoryId)?.id ?? null,
@@ -19,12 +19,12 @@ export function presetsOn({ settings, catalog }: BoardState, day: Day): TapPrese
 
 export function setPresets(app: App, changes: Partial<TapPresets>) {
   const day = app.today();
-  const tapPresets = { ...presetsOn(app.board.getState(), day), ...changes, day };
+  const tapPresets = { ...presetsOn(app.liveState.getState(), day), ...changes, day };
   return saveSettings(app, { tapPresets });
 }
 
 function draftItem(app: App, details: Partial<ItemDetails>): Item {
-  const runs = app.board.getState().tally.runs.map(({ run }) => run);
+  const runs = app.liveState.getState().tally.runs.map(({ run }) => run);
   return newItem(app.newId(), app.clock.now(), app.calendar, details, runs);
 }
 
@@ -35,9 +35,9 @@ function acknowledge(app: App, item: Item, totalBefore: number) {
   if (milestone) app.notices.cheer(milestone);
 }
 
-/** The +1. It returns with the board already counting the item. */
+/** The +1. It returns with the live state already counting the item. */
 export function logOne(app: App, details: Partial<ItemDetails> = {}): Item {
-  const state = app.board.getState();
+  const state = app.liveState.getState();
   const { categoryId, outcome } = presetsOn(state, app.today());
   const item = draftItem(app, { categoryId, outcome: outcome ?? 'undecided', ...details });
   app.taps.add(item);
@@ -47,7 +47,7 @@ export function logOne(app: App, details: Partial<ItemDetails> = {}): Item {
 
 /** Logs an item from a form, whose details have been checked. */
 export async function logItem(app: App, details: Partial<ItemDetails>): Promise<Item> {
-  const totalBefore = app.board.getState().tally.total;
+  const totalBefore = app.liveState.getState().tally.total;
   const item = draftItem(app, details);
   await app.write(({ records }) => records.put('item', [item]));
   acknowledge(app, item, totalBefore);

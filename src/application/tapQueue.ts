@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
 import type { Store } from '@/services/types/store';
-import type { Board } from './board/board';
+import type { LiveStateStore } from './liveState/liveState';
 import { readStashed, writeStashed } from './stashed';
 
 const STASH_KEY = 'taps';
@@ -22,7 +22,7 @@ export interface TapQueue {
 
 export async function openTapQueue(
   store: Store,
-  board: Board,
+  liveState: LiveStateStore,
   device: Device,
   onSaved: () => void,
 ): Promise<TapQueue> {
@@ -39,7 +39,7 @@ export async function openTapQueue(
   }
 
   function report(error: unknown) {
-    board.withdraw(waiting);
+    liveState.withdraw(waiting);
     failure.setState(waiting.length ? { count: waiting.length, error } : null, true);
     stash();
   }
@@ -70,7 +70,7 @@ export async function openTapQueue(
     failures = 0;
     if (failure.getState()) {
       failure.setState(null, true);
-      waiting.forEach(board.show);
+      waiting.forEach(liveState.show);
     }
     if (stashed) stash();
     onSaved();
@@ -85,7 +85,7 @@ export async function openTapQueue(
   if (stashed) {
     drain();
     await lastWrite;
-    await board.refresh();
+    await liveState.refresh();
   }
   return {
     failure,
@@ -93,7 +93,7 @@ export async function openTapQueue(
     retry: drain,
     add(item) {
       waiting.push(item);
-      if (!failure.getState()) board.show(item);
+      if (!failure.getState()) liveState.show(item);
       drain();
     },
     async cancel(id) {
@@ -101,7 +101,7 @@ export async function openTapQueue(
       const unsaved = waiting.filter((item) => item.id === id);
       if (unsaved.length === 0) return false;
       waiting = waiting.filter((item) => item.id !== id);
-      board.withdraw(unsaved);
+      liveState.withdraw(unsaved);
       const failed = failure.getState();
       if (failed) report(failed.error);
       return true;

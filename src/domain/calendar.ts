@@ -1,4 +1,4 @@
-import { DAY_MS, type Day, utcDateOf, utcDayOf } from './days';
+import { type Day, DAY_MS, utcDateOf, utcDayOf } from './days';
 
 /** How many milliseconds local clocks are ahead of UTC at a moment. */
 export type UtcOffset = (moment: number) => number;

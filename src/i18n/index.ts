@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { formatNumber } from './format';
 
@@ -9,8 +8,8 @@ declare module 'i18next' {
   }
 }
 
-export function loadWords() {
-  void i18next.use(initReactI18next).init({
+export function loadTranslations() {
+  void i18next.init({
     lng: 'en',
     resources: { en: { translation: en } },
     initAsync: false,

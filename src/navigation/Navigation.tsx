@@ -12,7 +12,7 @@ import { useColors } from '@/theme';
 import { dark } from '@/theme/colors';
 import { later } from './later';
 import { linking, STACK_PATHS } from './links';
-import { TabStrip } from './TabStrip';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -36,7 +36,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
-      tabBar={(props) => <TabStrip {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >

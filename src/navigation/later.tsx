@@ -1,6 +1,6 @@
 import { type ComponentType, createContext, type ReactNode, useContext, useEffect } from 'react';
 import { type StoreApi, useStore } from 'zustand';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
 import type { LaterScreenName, laterScreens } from './laterScreens';
 
 /** The part of the app that loads after Home is on screen. */
@@ -27,7 +27,7 @@ export function later(name: LaterScreenName) {
     useEffect(() => {
       if (isRoute) loader.load();
     }, [isRoute, loader]);
-    if (!part) return isRoute ? <Waiting error={error} onRetry={loader.retry} /> : null;
+    if (!part) return isRoute ? <LoadingView error={error} onRetry={loader.retry} /> : null;
     const Loaded = part.screens[name]() as ComponentType<object>;
     return (
       <part.Providers>

@@ -1,28 +1,27 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
-import { Copy } from '@/components/common/Copy';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { Typography } from '@/components/common/Typography';
 import { causeText } from '@/i18n/phrases';
 import { DownloadError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
 import { space, themed } from '@/theme';
 import { hideSplash } from './splash';
 
-function Page(props: Parameters<typeof Blank>[0]) {
+function MessageScreen(props: Parameters<typeof EmptyMessage>[0]) {
   useEffect(hideSplash, []);
   return (
     <ScrollView role="main" contentContainerStyle={useStyles().page}>
-      <Blank {...props} />
+      <EmptyMessage {...props} />
     </ScrollView>
   );
 }
 
 export function OpenElsewhere() {
-  const { t } = useTranslation();
   return (
-    <Page
+    <MessageScreen
       icon="browsers-outline"
       title={t('startup.elsewhereTitle')}
       body={t('startup.elsewhereBody')}
@@ -31,11 +30,10 @@ export function OpenElsewhere() {
 }
 
 /** For a crash or a database that will not open. Nothing here touches stored data. */
-export function Trouble({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const { t } = useTranslation();
+export function StartupError({ error, onRetry }: { error: unknown; onRetry(): void }) {
   if (error instanceof NewerDatabaseError) {
     return (
-      <Page
+      <MessageScreen
         icon="arrow-up-circle-outline"
         title={t('startup.newerTitle')}
         body={t('startup.newerBody')}
@@ -43,12 +41,16 @@ export function Trouble({ error, onRetry }: { error: unknown; onRetry(): void })
     );
   }
   return (
-    <Page icon="alert-circle-outline" title={t('startup.errorTitle')} body={t('startup.errorBody')}>
-      <Copy kind="caption" tone="muted" centered selectable>
+    <MessageScreen
+      icon="alert-circle-outline"
+      title={t('startup.errorTitle')}
+      body={t('startup.errorBody')}
+    >
+      <Typography kind="caption" tone="muted" centered selectable>
         {error instanceof DownloadError ? t('startup.downloadFailed') : causeText(error)}
-      </Copy>
-      <Action label={t('startup.tryAgain')} onPress={onRetry} />
-    </Page>
+      </Typography>
+      <Button label={t('startup.tryAgain')} onPress={onRetry} />
+    </MessageScreen>
   );
 }
 

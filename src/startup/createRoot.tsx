@@ -3,22 +3,22 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { createStore, useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
-import { loadWords } from '@/i18n';
+import { loadTranslations } from '@/i18n';
 import { LaterContext, type LaterLoader } from '@/navigation/later';
 import { Navigation } from '@/navigation/Navigation';
-import { AskProvider } from '@/screens/shared/Ask';
+import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
 import { AppContext } from '@/screens/shared/hooks/useApp';
 import { loadFonts } from '@/theme/fonts';
 import { Appearance } from './Appearance';
 import { createLauncher, type Setup } from './launch';
 import { hideSplash, holdSplash } from './splash';
-import { OpenElsewhere, Trouble } from './StartupMessage';
+import { OpenElsewhere, StartupError } from './StartupMessage';
 
 /** Long enough for Home to paint before the rest of the app is loaded. */
 const LATER_DELAY_MS = 100;
 
 const Crashed = ({ error, resetErrorBoundary }: FallbackProps) => (
-  <Trouble error={error} onRetry={resetErrorBoundary} />
+  <StartupError error={error} onRetry={resetErrorBoundary} />
 );
 
 /** The tabs are built while the database opens, in slices that leave room for its replies. */
@@ -33,7 +33,7 @@ function Running({ app, later }: { app: App | null; later: LaterLoader }) {
     <AppContext value={app}>
       <LaterContext value={later}>
         <DoubleTapGuard>
-          <AskProvider>{(begun || app) && <Navigation />}</AskProvider>
+          <ConfirmProvider>{(begun || app) && <Navigation />}</ConfirmProvider>
         </DoubleTapGuard>
       </LaterContext>
     </AppContext>
@@ -45,7 +45,7 @@ export function createRoot(setup: Setup) {
   const launcher = createLauncher(setup);
   void launcher.start();
   holdSplash();
-  loadWords();
+  loadTranslations();
   const fonts = createStore(() => ({ loaded: false }));
   void loadFonts().then(() => fonts.setState({ loaded: true }));
 
@@ -59,7 +59,9 @@ export function createRoot(setup: Setup) {
         <ErrorBoundary FallbackComponent={Crashed}>
           {(launch.phase === 'opening' || app) && <Running app={app} later={launcher.later} />}
           {launch.phase === 'openElsewhere' && <OpenElsewhere />}
-          {launch.phase === 'failed' && <Trouble error={launch.error} onRetry={launcher.retry} />}
+          {launch.phase === 'failed' && (
+            <StartupError error={launch.error} onRetry={launcher.retry} />
+          )}
         </ErrorBoundary>
       </Appearance>
     );

@@ -1,12 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { App } from '@/application/app';
-import type { Extras } from '@/application/extras';
+import type { Features } from '@/application/features';
 import { openJournal } from '@/application/journal/journal';
 import { PaperScope } from '@/components/layout/PaperScope';
 import type { LaterPart } from '@/navigation/later';
 import { laterScreens } from '@/navigation/laterScreens';
-import { ExtrasContext } from '@/screens/shared/hooks/useApp';
+import { FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { createPhotoFiles } from '@/services/device/photoFiles';
 import { startChallenges } from './extras/challenges';
 import { startPhotos } from './extras/photos';
@@ -25,7 +25,7 @@ export function startLaterPart(app: App): LaterPart {
   app.onChange(() => void queries.invalidateQueries());
 
   const photos = startPhotos(app, createPhotoFiles());
-  const extras: Extras = {
+  const extras: Features = {
     challenges: startChallenges(app),
     premium: startPremium(app),
     journal: openJournal(app),
@@ -36,9 +36,9 @@ export function startLaterPart(app: App): LaterPart {
 
   const Providers = ({ children }: { children: ReactNode }) => (
     <QueryClientProvider client={queries}>
-      <ExtrasContext value={extras}>
+      <FeaturesContext value={extras}>
         <PaperScope>{children}</PaperScope>
-      </ExtrasContext>
+      </FeaturesContext>
     </QueryClientProvider>
   );
   return { screens: laterScreens, Providers };

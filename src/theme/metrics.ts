@@ -5,7 +5,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 } as const;
 export const radius = { button: 12, row: 14, tile: 16, hero: 22, bar: 28, round: 999 } as const;
 
 /** The smallest side of anything that can be tapped. */
-export const THUMB = 44;
+export const MIN_TOUCH_SIZE = 44;
 
 /** Content sits in a centred column no wider than this. */
 export const COLUMN = 640;

@@ -1,7 +1,7 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, dark } from './colors';
-import { oncePerScheme } from './useColors';
 import { fontStack } from './fonts';
+import { oncePerScheme } from './useColors';
 
 /** Paper's theme from our tokens, so that none of its own colours show. */
 export const paperTheme = oncePerScheme((colors: Colors): MD3Theme => {

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { copyDatabase, replaceDatabase } from '../support/browserDatabase';
 import { startHost } from '../support/staticHost';
 import { openTestApp } from '../support/testApp';

@@ -14,7 +14,7 @@ import { logItem, logOne, undoLog } from '@/application/logging';
 import { writeCsv } from '@/application/transfer/exportCsv';
 import { restoreBackup } from '@/application/transfer/restoreBackup';
 import { writeBackup } from '@/application/transfer/saveBackup';
-import { standingOf } from '@/domain/challenges/standing';
+import { statusOf } from '@/domain/challenges/status';
 import { addDays, isDay, startOfWeek } from '@/domain/days';
 import { criteriaOf } from '@/domain/itemFilter';
 import { splitText } from '@/domain/journal/split';
@@ -53,9 +53,9 @@ const everything = ({ store }) =>
     ),
   );
 
-function standings(app) {
+function statuses(app) {
   const moment = { now: app.clock.now(), today: app.today() };
-  return app.board.getState().tally.runs.map((facts) => standingOf(facts, moment));
+  return app.liveState.getState().tally.runs.map((facts) => statusOf(facts, moment));
 }
 
 /** The app's main job from start to end, with nothing but JavaScript and `connect`'s databases. */
@@ -76,18 +76,18 @@ export async function runScenario(connect) {
   await tickTask(app, event.id, 6);
   await startSprint(app);
   const taps = [1, 2, 3, 4, 5, 6].map(() => logOne(app, { categoryId: 'category-kitchen' }));
-  const shownAtOnce = app.board.getState().tally.total;
+  const shownAtOnce = app.liveState.getState().tally.total;
   await undoLog(app, taps[5].id);
-  results.taps = [shownAtOnce, app.board.getState().tally.total];
-  results.firstDay = standings(app);
+  results.taps = [shownAtOnce, app.liveState.getState().tally.total];
+  results.firstDay = statuses(app);
 
   app.clock.set('2027-01-08T01:00:00Z');
   offset = -8 * HOUR;
   logOne(app);
   logOne(app);
   await app.changed();
-  results.days = app.board.getState().tally.days;
-  results.secondDay = standings(app);
+  results.days = app.liveState.getState().tally.days;
+  results.secondDay = statuses(app);
   results.calendar = [
     ['2028-02-29', '2027-02-29', '2027-13-01', '2027-00-05', '2027-04-31', '2027-01-00'].filter(
       isDay,
@@ -102,7 +102,7 @@ export async function runScenario(connect) {
   await photos.write('shelf.jpg', Uint8Array.of(0xff, 0xd8, 1, 2));
   await editItem(app, taps[0].id, { day: '2027-01-02', beforePhoto: 'shelf.jpg' });
   results.folded = TEXTS.map((text) => [foldForSearch(text), nameKey(text)]);
-  const criteria = criteriaOf({ search: 'kuche' }, app.board.getState().catalog);
+  const criteria = criteriaOf({ search: 'kuche' }, app.liveState.getState().catalog);
   results.found = await app.store.read(({ items }) => items.page(criteria, null, 20));
   results.split = splitText('👩‍👧'.repeat(2000)).map((part) => part.length);
 

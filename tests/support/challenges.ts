@@ -1,15 +1,15 @@
 import { joinEvent, startAttack, startGame, startSprint } from '@/application/challenges/commands';
-import { standingOf } from '@/domain/challenges/standing';
+import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { addItems } from './testApp';
 
 export const KITCHEN = 'category-kitchen';
 
-/** How the newest open run of a type stands on the board. */
-export function standing(app, type) {
-  const facts = app.board.getState().tally.runs.findLast(({ run }) => run.type === type);
+/** How the newest open run of a type stands on the live state. */
+export function runStatus(app, type) {
+  const counts = app.liveState.getState().tally.runs.findLast(({ run }) => run.type === type);
   const now = app.clock.now();
-  return facts && standingOf(facts, { now, today: app.today() });
+  return counts && statusOf(counts, { now, today: app.today() });
 }
 
 export const storedRun = async (app, id) =>

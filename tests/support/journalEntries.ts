@@ -3,7 +3,7 @@ import { newEntry } from '@/domain/journal/draft';
 
 /** Stores entries with these fields. Each is today's, with no mood, unless it says otherwise. */
 export async function addEntries(app, fieldsList) {
-  const { today } = app.board.getState();
+  const { today } = app.liveState.getState();
   const author = authorOf(app);
   const entries = fieldsList.map((fields) => ({
     ...newEntry(app.newId(), { day: today, mood: null, text: '' }, author),

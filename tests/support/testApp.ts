@@ -14,7 +14,7 @@ export async function openTestApp({ sql = nodeSql(), device = undefined, ...opti
     async settled() {
       await settle();
       await app.changed();
-      return app.board.getState();
+      return app.liveState.getState();
     },
     /** Sleeps until a time, then resumes. */
     async wakeAt(time) {

@@ -1,8 +1,8 @@
 import { createTransfer } from '@/application/transfer/transfer';
 import { RECORD_KINDS } from '@/domain/records';
 import { selectRecords } from '@/services/sqlite/queries/records';
-import { openTestApp } from './testApp';
 import { createMemoryPhotoFiles } from './memoryPhotoFiles';
+import { openTestApp } from './testApp';
 
 /** Not a picture: JPEG's first bytes, then `text`. */
 export const jpegOf = (text) => Uint8Array.from([0xff, 0xd8, ...Buffer.from(text)]);

@@ -1,17 +1,17 @@
 import { buildCatalog, categoryOf } from '@/domain/catalog';
 import type { AttackPlan } from '@/domain/challenges/attack';
+import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
-import type { RunType } from '@/domain/challenges/facts';
 import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
 import {
+  closingFields,
   failedOn,
   isFailureSeen,
   isRepairable,
-  outcomeOf,
-  type Standing,
-  standingOf,
-} from '@/domain/challenges/standing';
+  type RunStatus,
+  statusOf,
+} from '@/domain/challenges/status';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -19,28 +19,28 @@ import { undoLog } from '../logging';
 import { reviseRecords } from '../records';
 import { readOpenRuns } from './openRuns';
 
-type OpenRun = Standing & { twinIds: string[] };
+type OpenRun = RunStatus & { duplicateIds: string[] };
 
 /** The open runs as they stand. The categories in `keptIds` count even if just deleted. */
-async function readStandings(app: App, tables: Tables, keptIds: readonly string[] = []) {
+async function readStatuses(app: App, tables: Tables, keptIds: readonly string[] = []) {
   const live = await tables.records.live('category');
   const kept = (await tables.records.get('category', keptIds))
     .filter(({ deleted }) => deleted)
     .map((category) => ({ ...category, deleted: false }));
   const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []));
-  return runs.map((facts): OpenRun => ({
-    ...standingOf(facts, { now: app.clock.now(), today: app.today() }),
-    twinIds: facts.twinIds,
+  return runs.map((counts): OpenRun => ({
+    ...statusOf(counts, { now: app.clock.now(), today: app.today() }),
+    duplicateIds: counts.duplicateIds,
   }));
 }
 
 const change = (tables: Tables, ids: string[], changes: Changes<Run>, now: number) =>
   reviseRecords(tables, 'run', ids, () => changes, now);
 
-/** Makes a run final. Its twins get no result, since its own stands for them. */
+/** Makes a run final. Its duplicates get no result, since its own stands for them. */
 async function close(tables: Tables, open: OpenRun, now: number) {
-  await change(tables, [open.run.id], { ...outcomeOf(open), closedAt: now }, now);
-  await change(tables, open.twinIds, { state: 'abandoned', closedAt: now }, now);
+  await change(tables, [open.run.id], { ...closingFields(open), closedAt: now }, now);
+  await change(tables, open.duplicateIds, { state: 'abandoned', closedAt: now }, now);
 }
 
 /**
@@ -50,7 +50,7 @@ async function close(tables: Tables, open: OpenRun, now: number) {
 function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string): Promise<Run> {
   return app.write(async (tables) => {
     const now = app.clock.now();
-    const older = (await readStandings(app, tables)).filter((open) => open.type === type);
+    const older = (await readStatuses(app, tables)).filter((open) => open.type === type);
     const holder = older.find(({ live, run }) => live && run.id !== replacing);
     if (holder) return holder.run;
     for (const open of older) await close(tables, open, now);
@@ -89,7 +89,7 @@ export const startGame = (app: App, replacing?: string) =>
 /** The plan has been checked with `attackForm`. */
 export function startAttack(app: App, plan: AttackPlan, replacing?: string) {
   const { categoryId, target, deadline } = plan;
-  const categoryName = categoryOf(app.board.getState().catalog, categoryId)?.name ?? null;
+  const categoryName = categoryOf(app.liveState.getState().catalog, categoryId)?.name ?? null;
   const fields = { categoryId, categoryName, target, endDay: deadline };
   return start(app, 'categoryAttack', fields, replacing);
 }
@@ -111,7 +111,7 @@ const decide = (
 ) =>
   app.write(async (tables) => {
     const now = app.clock.now();
-    const open = (await readStandings(app, tables)).find(({ run }) => run.id === id);
+    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === id);
     if (open) await act(tables, open, now);
   });
 
@@ -143,8 +143,8 @@ export const tickTask = (app: App, id: string, day: number, done = true) =>
 
 /** Takes back the newest item of a sprint. If it was more than a bare tap, returns the way back. */
 export async function undoSprintTap(app: App, id: string) {
-  const { latest, runs } = app.board.getState().tally;
-  const ids = [id, ...(runs.find(({ run }) => run.id === id)?.twinIds ?? [])];
+  const { latest, runs } = app.liveState.getState().tally;
+  const ids = [id, ...(runs.find(({ run }) => run.id === id)?.duplicateIds ?? [])];
   const item = latest.find(({ challengeRunId }) => ids.includes(challengeRunId ?? ''));
   if (!item) return null;
   const restore = await undoLog(app, item.id);
@@ -159,7 +159,7 @@ export async function undoSprintTap(app: App, id: string) {
  */
 export async function abandonAttacksOn(app: App, tables: Tables, categoryIds: readonly string[]) {
   const now = app.clock.now();
-  for (const open of await readStandings(app, tables, categoryIds)) {
+  for (const open of await readStatuses(app, tables, categoryIds)) {
     if (categoryIds.includes(open.run.categoryId ?? '')) await close(tables, open, now);
   }
 }

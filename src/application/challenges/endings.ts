@@ -1,16 +1,11 @@
-import {
-  awaitsChoice,
-  isSummaryDue,
-  type Standing,
-  standingOf,
-} from '@/domain/challenges/standing';
+import { awaitsChoice, isSummaryDue, type RunStatus, statusOf } from '@/domain/challenges/status';
 import type { App } from '../app';
 
 /** A pause this long means that a stream of taps has ended. */
 const QUIET_MS = 900;
 
 /** Shows how a run ended, and returns false when this is not the time. */
-type Present = (standing: Standing, tapping: boolean) => boolean;
+type Present = (status: RunStatus, tapping: boolean) => boolean;
 
 /**
  * Offers each ending (a summary that is due, or a game's missed day) until it has been shown once.
@@ -22,22 +17,22 @@ export function watchEndings(app: App, present: Present) {
 
   function look() {
     const now = app.clock.now();
-    const { runs } = app.board.getState().tally;
+    const { runs } = app.liveState.getState().tally;
     const endings = runs
-      .map((facts) => standingOf(facts, { now, today: app.today() }))
-      .filter((standing) => isSummaryDue(standing) || awaitsChoice(standing));
-    const keyOf = (standing: Standing) => `${standing.run.id} ${isSummaryDue(standing)}`;
+      .map((counts) => statusOf(counts, { now, today: app.today() }))
+      .filter((status) => isSummaryDue(status) || awaitsChoice(status));
+    const keyOf = (status: RunStatus) => `${status.run.id} ${isSummaryDue(status)}`;
     shown = new Set(endings.map(keyOf).filter((key) => shown.has(key)));
-    for (const standing of endings) {
-      if (shown.has(keyOf(standing)) || !present(standing, cancelQuiet !== undefined)) continue;
-      shown.add(keyOf(standing));
+    for (const status of endings) {
+      if (shown.has(keyOf(status)) || !present(status, cancelQuiet !== undefined)) continue;
+      shown.add(keyOf(status));
       return;
     }
   }
 
   const subscriptions = [
     app.ticker.subscribe(look),
-    app.board.subscribe(({ tally }, before) => {
+    app.liveState.subscribe(({ tally }, before) => {
       if (tally.runs.length === 0 || tally.total <= before.tally.total) return;
       cancelQuiet?.();
       cancelQuiet = app.clock.after(QUIET_MS, () => {

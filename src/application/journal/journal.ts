@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { contentOf, type EntryContent, storable } from '@/domain/journal/content';
 import type { Draft } from '@/domain/journal/draft';
-import { storable, type Words, wordsOf } from '@/domain/journal/words';
 import type { App } from '../app';
 import { readStashed } from '../stashed';
 import { createWriter } from './writer';
@@ -9,7 +9,7 @@ import type { Writer } from './writer.types';
 const STASH_KEY = 'journal-drafts';
 
 /** Words that the database would not take, kept on this device. */
-export interface HeldDraft extends Words {
+export interface HeldDraft extends EntryContent {
   id: string;
   reason: 'tooLong' | 'failed';
 }
@@ -29,14 +29,14 @@ export function openJournal(app: App): Journal {
   let stashed = app.stash.get(STASH_KEY);
 
   function listHeld() {
-    const drafts = [...writers.values()].flatMap(({ id, page }) => {
-      const { status, words } = page.getState();
+    const drafts = [...writers.values()].flatMap(({ id, state }) => {
+      const { status, words } = state.getState();
       return status === 'tooLong' || status === 'failed' ? { id, ...words, reason: status } : [];
     });
     if (drafts.length || held.getState().drafts.length) held.setState({ drafts });
   }
 
-  function setAside(writer: Writer): boolean {
+  function stashDraft(writer: Writer): boolean {
     if (writer.isAttached() || writer.unsaved()) writers.set(writer.id, writer);
     else if (writers.get(writer.id) === writer) writers.delete(writer.id);
     listHeld();
@@ -53,7 +53,7 @@ export function openJournal(app: App): Journal {
 
   const flushAll = () => [...writers.values()].forEach((writer) => void writer.flush());
   for (const draft of readStashed<Draft>(app.stash, STASH_KEY)) {
-    writers.set(draft.id, createWriter(app, { draft }, setAside));
+    writers.set(draft.id, createWriter(app, { draft }, stashDraft));
   }
   flushAll();
   app.lifecycle.on('left', flushAll);
@@ -65,14 +65,14 @@ export function openJournal(app: App): Journal {
       const base = { day: app.today(), mood: null, text: '' };
       const offered = text.trim() !== '';
       const words = offered ? { ...base, text: storable(text) } : base;
-      return createWriter(app, { draft: { id: app.newId(), words, base }, offered }, setAside);
+      return createWriter(app, { draft: { id: app.newId(), words, base }, offered }, stashDraft);
     },
     async open(id) {
       const [entry] = await app.store.read(({ records }) => records.get('journal', [id]));
       const writer = writers.get(id);
       if (writer || !entry || entry.deleted) return writer ?? null;
-      const draft = { id, words: wordsOf(entry), base: wordsOf(entry) };
-      return createWriter(app, { draft, otherVersionOf: entry.otherVersionOf }, setAside);
+      const draft = { id, words: contentOf(entry), base: contentOf(entry) };
+      return createWriter(app, { draft, otherVersionOf: entry.otherVersionOf }, stashDraft);
     },
   };
 }

@@ -8,7 +8,7 @@ export const authorOf = ({ authorId, clock, newId }: App): Author => ({
 });
 
 /**
- * Stores a draft, and any text that continues it, in one transaction. The board is not refreshed,
+ * Stores a draft, and any text that continues it, in one transaction. The live state is not refreshed,
  * since this runs while the user types.
  */
 export function storeDraft(app: App, draft: Draft, continuations: readonly string[]) {

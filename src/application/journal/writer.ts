@@ -1,12 +1,18 @@
 import { createStore } from 'zustand/vanilla';
+import {
+  type EntryContent,
+  isBlank,
+  isTooLong,
+  sameContent,
+  storable,
+} from '@/domain/journal/content';
 import { type Draft, followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
-import { isBlank, isTooLong, sameWords, storable, type Words } from '@/domain/journal/words';
 import type { JournalEntry } from '@/domain/records';
 import type { App } from '../app';
 import { editRecords } from '../records';
 import { storeDraft } from './storeDraft';
-import type { Page, SaveStatus, Writer } from './writer.types';
+import type { EditorState, SaveStatus, Writer } from './writer.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
 const SAVE_MS = 300;
@@ -19,23 +25,23 @@ interface Start {
   otherVersionOf?: string | null;
 }
 
-/** `setAside` puts the writer's unsaved words where they survive a closed app, if it can. */
+/** `stashDraft` puts the writer's unsaved words where they survive a closed app, if it can. */
 export function createWriter(
   app: App,
   { draft, offered = false, otherVersionOf = null }: Start,
-  setAside: (writer: Writer) => boolean,
+  stashDraft: (writer: Writer) => boolean,
 ): Writer {
   const { id } = draft;
   let failure: { error: unknown } | null = null;
   let removed = false;
-  let untold = false;
+  let hasUnnotifiedSave = false;
   let screens = 0;
   let line: Promise<unknown> = Promise.resolve();
   let cancelSave: (() => void) | undefined;
-  let cancelTell: (() => void) | undefined;
+  let cancelNotify: (() => void) | undefined;
 
   const hasEdits = () =>
-    !offered && !removed && (!sameWords(draft.words, draft.base) || draft.sent !== undefined);
+    !offered && !removed && (!sameContent(draft.words, draft.base) || draft.sent !== undefined);
 
   function status(): SaveStatus {
     if (offered) return 'offered';
@@ -44,7 +50,7 @@ export function createWriter(
     return isTooLong(draft.words.text) ? 'tooLong' : 'saving';
   }
 
-  const page = createStore<Page>(() => ({
+  const state = createStore<EditorState>(() => ({
     words: draft.words,
     opened: draft.words,
     status: status(),
@@ -54,25 +60,25 @@ export function createWriter(
     otherVersionOf,
   }));
 
-  const show = (more?: Partial<Page>) =>
-    page.setState({ words: draft.words, status: status(), error: failure?.error, ...more });
+  const show = (more?: Partial<EditorState>) =>
+    state.setState({ words: draft.words, status: status(), error: failure?.error, ...more });
 
-  function secure() {
+  function showAndStash() {
     show();
-    page.setState({ safe: setAside(writer) });
+    state.setState({ safe: stashDraft(writer) });
   }
 
   /** One step at a time, so that each starts from what the last one stored. */
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
+  function enqueue<T>(step: () => Promise<T>): Promise<T> {
     const result = line.then(step);
     line = result.catch(() => {});
     return result;
   }
 
-  async function tell() {
-    cancelTell?.();
-    if (!untold) return;
-    untold = false;
+  async function notifyApp() {
+    cancelNotify?.();
+    if (!hasUnnotifiedSave) return;
+    hasUnnotifiedSave = false;
     await app.changed();
   }
 
@@ -99,10 +105,10 @@ export function createWriter(
     if (!hasEdits()) return;
     const before = draft;
     const [text, ...continuations] = splitting ? splitText(before.words.text) : [before.words.text];
-    const words: Words = { ...before.words, text };
+    const words: EntryContent = { ...before.words, text };
     // An earlier `sent` is from a run of the app that closed before hearing how its save ended.
     draft = { ...draft, sent: before.sent ?? words };
-    secure();
+    showAndStash();
     try {
       const result = await storeDraft(app, { ...before, words }, continuations);
       const typedSince = draft.words.text !== before.words.text;
@@ -112,19 +118,19 @@ export function createWriter(
         base: isTooLong(text) ? { ...words, text: before.base.text } : words,
       };
       failure = null;
-      untold ||= result.wrote;
+      hasUnnotifiedSave ||= result.wrote;
       if (splitting) show({ opened: draft.words });
       if (result.keptOtherVersion) show({ interruption: 'keptOtherVersion' });
       follow(result.entry);
-      cancelTell?.();
-      cancelTell = app.clock.after(PAUSE_MS, () => void tell());
+      cancelNotify?.();
+      cancelNotify = app.clock.after(PAUSE_MS, () => void notifyApp());
       return result.lastSequelId;
     } catch (error) {
       draft = { ...draft, sent: before.sent };
       failure = { error };
       throw error;
     } finally {
-      secure();
+      showAndStash();
     }
   }
 
@@ -132,23 +138,23 @@ export function createWriter(
   function saveNow() {
     cancelSave?.();
     cancelSave = undefined;
-    return inTurn(save).catch(() => {});
+    return enqueue(save).catch(() => {});
   }
 
   const reread = () =>
-    inTurn(async () => {
+    enqueue(async () => {
       const [entry] = await app.store.read(({ records }) => records.get('journal', [id]));
       follow(entry);
     }).catch(() => {});
 
   const writer: Writer = {
     id,
-    page,
+    state,
     unsaved: () => (hasEdits() ? draft : null),
     isAttached: () => screens > 0,
     flush() {
-      secure();
-      return saveNow().then(tell);
+      showAndStash();
+      return saveNow().then(notifyApp);
     },
 
     edit(changes) {
@@ -162,13 +168,13 @@ export function createWriter(
 
     async split() {
       offered = false;
-      const lastId = await inTurn(() => save({ splitting: true }));
-      await tell();
+      const lastId = await enqueue(() => save({ splitting: true }));
+      await notifyApp();
       return lastId;
     },
 
     remove: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         await save();
         const words = draft.base;
         const blank = { ...words, mood: null, text: '' };
@@ -176,7 +182,7 @@ export function createWriter(
         const [before] = await app.store.read(({ records }) => records.get('journal', [id]));
         await rewrite({ id, words: blank, base: words });
         removed = true;
-        secure();
+        showAndStash();
         return async () => {
           // Put back as it was, so that other devices do not take an Undo for new writing.
           const back = await editRecords(app, 'journal', [id], (stored) =>
@@ -190,9 +196,9 @@ export function createWriter(
 
     attach() {
       if (screens++ === 0) show({ opened: draft.words, interruption: null });
-      secure();
+      showAndStash();
       const stopFollowing = app.onChange(() => void reread());
-      const stopDating = app.board.subscribe(({ today }, before) => {
+      const stopDating = app.liveState.subscribe(({ today }, before) => {
         // A page that nothing has been written on yet stays today's.
         if (today === before.today || draft.words.day !== before.today) return;
         if (!isBlank(draft.base) || hasEdits()) return;

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { EntryContent } from '@/domain/journal/content';
 import type { Draft } from '@/domain/journal/draft';
-import type { Words } from '@/domain/journal/words';
 
 export type SaveStatus =
   /** There is nothing to keep. */
@@ -16,10 +16,10 @@ export type SaveStatus =
 /** What happened to the entry while it was open. */
 export type Interruption = 'changedElsewhere' | 'deletedElsewhere' | 'keptOtherVersion';
 
-export interface Page {
-  words: Words;
+export interface EditorState {
+  words: EntryContent;
   /** What Revert returns to. */
-  opened: Words;
+  opened: EntryContent;
   status: SaveStatus;
   /** Why the last save failed. */
   error: unknown;
@@ -32,9 +32,9 @@ export interface Page {
 /** One entry being written. It saves as its words change, and outlives its screen if it must. */
 export interface Writer {
   id: string;
-  page: StoreApi<Page>;
+  state: StoreApi<EditorState>;
   /** With no changes, it accepts the words on offer. */
-  edit(changes: Partial<Words>): void;
+  edit(changes: Partial<EntryContent>): void;
   /** Saves now. The words are set aside before it returns; a failure shows on the page. */
   flush(): Promise<void>;
   /** Moves text over the limit into further entries, and resolves to the id of the last. */

@@ -1,11 +1,11 @@
-import type { Billing, Ownership, Price, Setback } from '@/services/types/billing';
+import type { Billing, BillingFailure, Ownership, Price } from '@/services/types/billing';
 import { type App, saveSettings } from '../app';
 
 /** Keeps `settings.entitlement` in step with the store. A call rejects only if it cannot be saved. */
 export interface Premium {
   getPrice(): Promise<Price>;
-  buy(): Promise<'owned' | Setback>;
-  restore(): Promise<Ownership | Setback>;
+  buy(): Promise<'owned' | BillingFailure>;
+  restore(): Promise<Ownership | BillingFailure>;
   /** Asks the store quietly. If it cannot say, the stored entitlement stands. */
   check(): Promise<void>;
   /** Present only where nothing is charged: returns to the free tier, as a refund would. */
@@ -26,7 +26,7 @@ export function createPremium(app: App, billing: Billing): Premium {
     return premium ? saved.then(finish) : saved;
   }
 
-  async function recorded<T extends Ownership | Setback>(answer: T) {
+  async function recorded<T extends Ownership | BillingFailure>(answer: T) {
     if (answer === 'owned' || answer === 'notOwned') await record(answer);
     return answer;
   }

@@ -3,7 +3,7 @@ import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
 import { recordSchemas } from '@/domain/schemas/records';
 import type { SetAside } from '@/services/types/queries/sync';
 import type { Tables } from '@/services/types/store';
-import type { Entry } from '@/services/types/syncStore';
+import type { SyncEntry } from '@/services/types/syncStore';
 import { mergeIncoming } from '../incoming';
 
 /** Raise this when a record changes in a way that earlier releases must not read. */
@@ -30,7 +30,7 @@ function parseJson(text: string): unknown {
 
 type Reading = { kind: RecordKind; record: RecordOf<RecordKind> } | SetAside['reason'];
 
-function read({ key, payload }: Entry): Reading {
+function read({ key, payload }: SyncEntry): Reading {
   const sent = envelope.safeParse(parseJson(payload)).data;
   if (!sent) return 'invalid';
   const kind = RECORD_KINDS.find((one) => key.startsWith(keyOf(one, '')));
@@ -46,7 +46,7 @@ function read({ key, payload }: Entry): Reading {
  * Merges what can be read and keeps the rest aside, inside the caller's transaction. Returns how
  * many records changed, and the keys that a newer release wrote, which must not be overwritten.
  */
-export async function receive(tables: Tables, entries: readonly Entry[]) {
+export async function receive(tables: Tables, entries: readonly SyncEntry[]) {
   const readings = entries.map((entry) => ({ entry, reading: read(entry) }));
   const aside = readings.flatMap(({ entry: { key, payload }, reading }) =>
     typeof reading === 'string' ? [{ key, payload, reason: reading }] : [],

@@ -3,21 +3,21 @@ import { dropCursor, joinCopy } from './link';
 import { exchangePhotos } from './photos';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
-import { type Errand, Interrupted, openSession, type Session } from './session';
+import { Interrupted, openSession, type Session, type SyncContext } from './session';
 
 /** How often one exchange starts over when what it knew has gone out of date. */
 const MAX_STARTS = 3;
 
 export type PauseCause = 'otherAccount' | 'erased';
 
-export type Outcome =
+export type ExchangeResult =
   | { kind: 'done' }
   | { kind: 'signedOut' }
   | { kind: 'paused'; cause: PauseCause; account: string }
   | { kind: 'failed'; error: unknown };
 
-async function exchangeWith(session: Session, onConnected: () => void): Promise<Outcome> {
-  const { app, account, setbacks } = session;
+async function exchangeWith(session: Session, onConnected: () => void): Promise<ExchangeResult> {
+  const { app, account, skippedErrors } = session;
   const link = await app.store.read(({ sync }) => sync.link());
   if ((link.account ?? account) !== account) {
     return { kind: 'paused', cause: 'otherAccount', account };
@@ -37,7 +37,7 @@ async function exchangeWith(session: Session, onConnected: () => void): Promise<
     await app.store.write(({ sync }) => sync.saveLink({ account, erased: true }));
     return { kind: 'paused', cause: 'erased', account };
   }
-  const error = setbacks.find((one) => failedWith(one, 'full')) ?? setbacks[0];
+  const error = skippedErrors.find((one) => failedWith(one, 'full')) ?? skippedErrors[0];
   return error ? { kind: 'failed', error } : { kind: 'done' };
 }
 
@@ -47,14 +47,17 @@ const callsForRestart = (error: unknown) =>
     !(error as SyncError).retryAfterMs);
 
 /** One whole sync: the account, then pull, push and photos. It never rejects. */
-export async function exchange(errand: Errand, onConnected: () => void): Promise<Outcome> {
+export async function exchange(
+  context: SyncContext,
+  onConnected: () => void,
+): Promise<ExchangeResult> {
   for (let starts = 1; ; starts++) {
     try {
-      const status = await errand.store.status();
+      const status = await context.store.status();
       if (status.kind === 'signedOut') return status;
-      return await exchangeWith(openSession(errand, status.account), onConnected);
+      return await exchangeWith(openSession(context, status.account), onConnected);
     } catch (error) {
-      if (starts < MAX_STARTS && callsForRestart(error) && errand.isWanted()) continue;
+      if (starts < MAX_STARTS && callsForRestart(error) && context.isEnabled()) continue;
       const interrupted = error instanceof Interrupted;
       return {
         kind: 'failed',

@@ -14,15 +14,15 @@ export const linkAfresh = ({ sync }: Tables, account: string) =>
   sync.saveLink({ account, copyId: null, erased: false });
 
 /** Makes sure that the sync store holds the copy that this device last synced with. */
-export async function joinCopy({ app, ask, tell, account }: Session, link: SyncLink) {
+export async function joinCopy({ app, request, requestWrite, account }: Session, link: SyncLink) {
   const hasConsent = link.account !== null && link.copyId === null;
-  const foundId = hasConsent ? null : await ask((store) => store.copyId());
+  const foundId = hasConsent ? null : await request((store) => store.copyId());
   if (link.copyId !== null) {
     // The copy that this device knew is gone, whether or not another device has made a new one.
     if (foundId !== link.copyId) throw new SyncError('erased', 'copyReplaced');
     return;
   }
-  const copyId = foundId ?? (await tell((store) => store.createCopy(app.newId())));
+  const copyId = foundId ?? (await requestWrite((store) => store.createCopy(app.newId())));
   await app.store.write(async (tables) => {
     await tables.sync.saveLink({ account, copyId });
     await tables.sync.queueEverything();

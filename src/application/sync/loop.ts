@@ -3,12 +3,12 @@ import type { PhotoFiles } from '@/services/types/photoFiles';
 import { SyncError, type SyncStore } from '@/services/types/syncStore';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
-import { exchange, type Outcome, type PauseCause } from './exchange';
+import { exchange, type ExchangeResult, type PauseCause } from './exchange';
 import { linkAfresh } from './link';
 import { rereadSetAside } from './pull';
 import { AFTER_CHANGE_MS, retryDelay } from './schedule';
-import type { Errand } from './session';
-import { type Standing, stateOf, type SyncState } from './status';
+import type { SyncContext } from './session';
+import { type LoopState, stateOf, type SyncState } from './status';
 
 /** How long iCloud has to answer before the records here are taken as they stand. */
 const CONNECT_MS = 5000;
@@ -25,21 +25,21 @@ export interface SyncLoop {
 }
 
 export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles): SyncLoop {
-  const standing: Standing = {
-    enabled: app.board.getState().settings.syncEnabled,
+  const loop: LoopState = {
+    enabled: app.liveState.getState().settings.syncEnabled,
     exchanging: false,
     held: false,
-    outcome: null,
+    result: null,
     backlog: { pending: 0, newer: 0, invalid: 0 },
   };
-  const state = createStore(() => stateOf(standing));
-  const update = (changes: Partial<Standing>) =>
-    state.setState(stateOf(Object.assign(standing, changes)));
+  const state = createStore(() => stateOf(loop));
+  const update = (changes: Partial<LoopState>) =>
+    state.setState(stateOf(Object.assign(loop, changes)));
 
   let running: Promise<void> | undefined;
   let due = false;
   let stopped = false;
-  let announcing = false;
+  let notifying = false;
   let hasReread = false;
   let retries = 0;
   let away = false;
@@ -49,55 +49,55 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   /** Set while the store has asked to be left alone. It holds back every trigger. */
   const hold = createAlarm(app.clock, syncNow);
 
-  const errand: Errand = {
+  const context: SyncContext = {
     app,
     store,
     photoFiles,
     stalled: { photo: '' },
-    isWanted: () => standing.enabled && !stopped,
-    isAwaited: () => due,
-    announce() {
-      announcing = true;
-      const announced = app.changed();
-      announcing = false;
-      return announced;
+    isEnabled: () => loop.enabled && !stopped,
+    isNextDue: () => due,
+    notifyScreens() {
+      notifying = true;
+      const notified = app.changed();
+      notifying = false;
+      return notified;
     },
   };
 
   const countBacklog = async () =>
     update({ backlog: await app.store.read(({ sync }) => sync.backlog()) });
 
-  async function runExchange(): Promise<Outcome> {
-    if (!standing.outcome) await countBacklog();
-    const { newer, invalid } = standing.backlog;
-    if (!hasReread && newer + invalid > 0) await rereadSetAside(errand);
+  async function runExchange(): Promise<ExchangeResult> {
+    if (!loop.result) await countBacklog();
+    const { newer, invalid } = loop.backlog;
+    if (!hasReread && newer + invalid > 0) await rereadSetAside(context);
     hasReread = true;
-    const outcome = await exchange(errand, () => update({ exchanging: true }));
-    if (outcome.kind === 'done') {
+    const result = await exchange(context, () => update({ exchanging: true }));
+    if (result.kind === 'done') {
       await app.store.write(({ settings }) => settings.save({ lastSyncAt: app.clock.now() }));
-      await errand.announce();
+      await context.notifyScreens();
     }
-    return outcome;
+    return result;
   }
 
   async function runOnce() {
     begunAt = app.clock.now();
     afterChange.clear();
     retry.clear();
-    let outcome = await runExchange().catch((error): Outcome => ({ kind: 'failed', error }));
-    await countBacklog().catch((error) => (outcome = { kind: 'failed', error }));
-    update({ exchanging: false, outcome: errand.isWanted() ? outcome : null });
-    if (!errand.isWanted()) return;
+    let result = await runExchange().catch((error): ExchangeResult => ({ kind: 'failed', error }));
+    await countBacklog().catch((error) => (result = { kind: 'failed', error }));
+    update({ exchanging: false, result: context.isEnabled() ? result : null });
+    if (!context.isEnabled()) return;
 
-    const error = outcome.kind === 'failed' && outcome.error;
+    const error = result.kind === 'failed' && result.error;
     if (error instanceof SyncError && error.retryAfterMs > 0) hold.set(error.retryAfterMs);
     update({ held: hold.isSet() });
-    const delay = retryDelay(outcome, standing.backlog.pending, retries);
+    const delay = retryDelay(result, loop.backlog.pending, retries);
     retries = delay === null ? 0 : retries + 1;
     if (delay !== null) retry.set(delay);
   }
 
-  const mayRun = () => errand.isWanted() && !hold.isSet();
+  const mayRun = () => context.isEnabled() && !hold.isSet();
 
   async function runWhileDue() {
     do {
@@ -114,21 +114,21 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   }
 
   async function whenPending(act: () => void) {
-    const waitsForUser = ['signedOut', 'paused'].includes(standing.outcome?.kind ?? '');
-    if (waitsForUser || !errand.isWanted()) return;
+    const waitsForUser = ['signedOut', 'paused'].includes(loop.result?.kind ?? '');
+    if (waitsForUser || !context.isEnabled()) return;
     try {
       // An exchange counts when it ends, so a long one is not counted again for every tap.
-      if (!standing.exchanging) await countBacklog();
-      if (standing.exchanging || standing.backlog.pending > 0) act();
+      if (!loop.exchanging) await countBacklog();
+      if (loop.exchanging || loop.backlog.pending > 0) act();
     } catch (error) {
-      update({ outcome: { kind: 'failed', error } });
+      update({ result: { kind: 'failed', error } });
       act();
     }
   }
 
   const subscriptions = [
     app.onChange(
-      () => announcing || void whenPending(away ? syncNow : () => afterChange.set(AFTER_CHANGE_MS)),
+      () => notifying || void whenPending(away ? syncNow : () => afterChange.set(AFTER_CHANGE_MS)),
     ),
     app.lifecycle.on('resumed', () => {
       away = false;
@@ -140,9 +140,9 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
       void whenPending(syncNow);
     }),
     store.onAccountChange(() => void syncNow()),
-    app.board.subscribe(({ settings: { syncEnabled: enabled } }) => {
-      if (enabled === standing.enabled) return;
-      update({ enabled, outcome: null });
+    app.liveState.subscribe(({ settings: { syncEnabled: enabled } }) => {
+      if (enabled === loop.enabled) return;
+      update({ enabled, result: null });
       void syncNow();
     }),
   ];
@@ -151,13 +151,12 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   return {
     state,
     syncNow,
-    isCatchingUp: () =>
-      !!running && (standing.exchanging || app.clock.now() - begunAt < CONNECT_MS),
+    isCatchingUp: () => !!running && (loop.exchanging || app.clock.now() - begunAt < CONNECT_MS),
     async resume(cause) {
-      const { outcome } = standing;
-      if (outcome?.kind !== 'paused' || outcome.cause !== cause) return;
-      await app.store.write((tables) => linkAfresh(tables, outcome.account));
-      update({ outcome: null });
+      const { result } = loop;
+      if (result?.kind !== 'paused' || result.cause !== cause) return;
+      await app.store.write((tables) => linkAfresh(tables, result.account));
+      update({ result: null });
       await syncNow();
     },
     stop() {

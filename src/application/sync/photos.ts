@@ -9,53 +9,56 @@ const UNUSED_MS = 30 * 24 * 3_600_000;
 const MAX_FAILURES = 10;
 
 /** Copies a photo to the side that lacks it. Resolves to whether the sync store now holds it. */
-async function level({ ask, tell, photoFiles, announce }: Session, { name, inCloud }: SyncPhoto) {
+async function syncPhoto(
+  { request, requestWrite, photoFiles, notifyScreens }: Session,
+  { name, inCloud }: SyncPhoto,
+) {
   if (!inCloud) {
     const bytes = await photoFiles.read(name);
-    if (bytes) await tell((store) => store.uploadPhoto(name, bytes));
+    if (bytes) await requestWrite((store) => store.uploadPhoto(name, bytes));
     return bytes !== null;
   }
   if (await photoFiles.has(name)) return true;
-  const bytes = await ask((store) => store.downloadPhoto(name));
+  const bytes = await request((store) => store.downloadPhoto(name));
   if (!bytes) return false;
   await photoFiles.write(name, bytes);
-  await announce();
+  await notifyScreens();
   return true;
 }
 
-async function removeUnused({ app, tell, tolerate }: Session) {
+async function removeUnused({ app, requestWrite, skipOrThrow }: Session) {
   const names = await app.store.write(async ({ sync }) =>
     // A record that this release cannot read may use any photo.
     (await sync.setAside('', 1)).length ? [] : sync.unusedPhotos(app.clock.now(), UNUSED_MS, PAGE),
   );
   for (const name of names) {
-    await tell((store) => store.removePhoto(name))
+    await requestWrite((store) => store.removePhoto(name))
       .then(() => app.store.write(({ sync }) => sync.notePhotos([name], false)))
-      .catch(tolerate);
+      .catch(skipOrThrow);
   }
 }
 
 /** Levels the photos whose names follow `start`. */
-async function levelFrom(session: Session, start: string) {
-  const { app, setbacks, stalled, tolerate, isAwaited } = session;
+async function syncPhotosFrom(session: Session, start: string) {
+  const { app, skippedErrors, stalled, skipOrThrow, isNextDue } = session;
   let failures = 0;
   let photos: SyncPhoto[] = [];
   do {
     const after = photos[PAGE - 1]?.name ?? start;
     photos = await app.store.read(({ sync }) => sync.photosToCheck(after, PAGE));
     for (const photo of photos) {
-      if (!photo.inCloud && setbacks.some((error) => failedWith(error, 'full'))) continue;
+      if (!photo.inCloud && skippedErrors.some((error) => failedWith(error, 'full'))) continue;
       try {
-        const inCloud = await level(session, photo);
+        const inCloud = await syncPhoto(session, photo);
         await app.store.write(({ sync }) => sync.photoChecked({ ...photo, inCloud }));
         failures = 0;
       } catch (error) {
         stalled.photo = photo.name;
-        tolerate(error);
+        skipOrThrow(error);
         stalled.photo = '';
         failures++;
       }
-      if (failures === MAX_FAILURES || isAwaited()) return;
+      if (failures === MAX_FAILURES || isNextDue()) return;
     }
   } while (photos.length === PAGE);
 }
@@ -66,6 +69,6 @@ export async function exchangePhotos(session: Session) {
   // One that keeps ending the exchange goes last, so that it cannot hold up the others.
   const { photo } = session.stalled;
   session.stalled.photo = '';
-  if (photo) await levelFrom(session, photo);
-  await levelFrom(session, '');
+  if (photo) await syncPhotosFrom(session, photo);
+  await syncPhotosFrom(session, '');
 }

@@ -13,8 +13,8 @@ const CONFLICT_TRIES = 3;
  * Returns the errors by key.
  */
 async function send(session: Session, kind: RecordKind, ids: readonly string[]) {
-  const { app, ask, tell, announce } = session;
-  const found = await ask((store) => store.lookUp(ids.map((id) => keyOf(kind, id))));
+  const { app, request, requestWrite, notifyScreens } = session;
+  const found = await request((store) => store.lookUp(ids.map((id) => keyOf(kind, id))));
   const errors = new Map<string, SyncError>();
   const theirs = new Map<string, VersionedEntry>();
   for (const [key, result] of found) {
@@ -26,7 +26,7 @@ async function send(session: Session, kind: RecordKind, ids: readonly string[]) 
     ...(await receive(tables, [...theirs.values()])),
     unsent: await tables.sync.unsentAmong(kind, ids),
   }));
-  if (changed > 0) await announce();
+  if (changed > 0) await notifyScreens();
   const outgoing = unsent
     .map((record) => ({ record, key: keyOf(kind, record.id) }))
     .filter(({ key }) => !errors.has(key) && !newerKeys.has(key));
@@ -38,7 +38,7 @@ async function send(session: Session, kind: RecordKind, ids: readonly string[]) 
     payload: payloadOf(record),
     version: theirs.get(key)?.version ?? null,
   }));
-  const refusals = await tell((store) => store.push(changes));
+  const refusals = await requestWrite((store) => store.push(changes));
   const saved = outgoing.filter(({ key }) => !refusals.has(key));
   // A row that was edited meanwhile differs from what was saved, and so stays unsent.
   await app.store.write(async (tables) => {
@@ -57,7 +57,7 @@ async function sendBatch(session: Session, kind: RecordKind, batch: readonly str
     const isRetried = (error?: SyncError) =>
       tries < CONFLICT_TRIES && failedWith(error, 'conflict') && !error?.retryAfterMs;
     const final = [...errors.values()].filter((error) => !isRetried(error));
-    final.sort((a, b) => b.retryAfterMs - a.retryAfterMs).forEach(session.tolerate);
+    final.sort((a, b) => b.retryAfterMs - a.retryAfterMs).forEach(session.skipOrThrow);
     failed += final.length;
     ids = ids.filter((id) => isRetried(errors.get(keyOf(kind, id))));
   }

@@ -3,34 +3,34 @@ import { failedWith, SyncError, type SyncStore } from '@/services/types/syncStor
 import type { App } from '../app';
 
 /** What the loop gives one exchange. */
-export interface Errand {
+export interface SyncContext {
   app: App;
   store: SyncStore;
   photoFiles: PhotoFiles;
   /** The photo at which an exchange last broke off. */
   stalled: { photo: string };
   /** False once sync has been turned off. */
-  isWanted(): boolean;
+  isEnabled(): boolean;
   /** True when another exchange is due, so that photos can wait for it. */
-  isAwaited(): boolean;
+  isNextDue(): boolean;
   /** Tells the screens that something has arrived. */
-  announce(): Promise<void>;
+  notifyScreens(): Promise<void>;
 }
 
 /** Sync was turned off, or the account changed, part of the way through. */
 export class Interrupted extends Error {}
 
 /** One exchange with one account. */
-export interface Session extends Omit<Errand, 'store'> {
+export interface Session extends Omit<SyncContext, 'store'> {
   account: string;
   /** Calls the sync store. An answer that may have come from another account is never returned. */
-  ask<T>(call: (store: SyncStore) => Promise<T>): Promise<T>;
-  /** As `ask`, for a call that writes: the account is checked just before it too. */
-  tell: Session['ask'];
+  request<T>(call: (store: SyncStore) => Promise<T>): Promise<T>;
+  /** As `request`, for a call that writes: the account is checked just before it too. */
+  requestWrite: Session['request'];
   /** Notes an error that concerns one record or photo, and throws any other. */
-  tolerate(error: unknown): void;
+  skipOrThrow(error: unknown): void;
   /** The errors noted so far. */
-  setbacks: unknown[];
+  skippedErrors: unknown[];
 }
 
 const endsExchange = (error: unknown) =>
@@ -38,16 +38,16 @@ const endsExchange = (error: unknown) =>
     ? error.retryAfterMs > 0 || !failedWith(error, 'conflict', 'full', 'photo', 'refused')
     : error instanceof Interrupted;
 
-export function openSession({ store, ...errand }: Errand, account: string): Session {
-  const setbacks: unknown[] = [];
+export function openSession({ store, ...context }: SyncContext, account: string): Session {
+  const skippedErrors: unknown[] = [];
 
   async function confirmAccount() {
     const status = await store.status();
     if (status.kind !== 'signedIn' || status.account !== account) throw new Interrupted();
   }
 
-  const ask: Session['ask'] = async (call) => {
-    if (!errand.isWanted()) throw new Interrupted();
+  const request: Session['request'] = async (call) => {
+    if (!context.isEnabled()) throw new Interrupted();
     const answer = await call(store).catch(async (error: unknown) => {
       if (failedWith(error, 'erased')) await confirmAccount();
       throw error;
@@ -57,14 +57,14 @@ export function openSession({ store, ...errand }: Errand, account: string): Sess
   };
 
   return {
-    ...errand,
+    ...context,
     account,
-    setbacks,
-    ask,
-    tell: (call) => confirmAccount().then(() => ask(call)),
-    tolerate(error) {
+    skippedErrors,
+    request,
+    requestWrite: (call) => confirmAccount().then(() => request(call)),
+    skipOrThrow(error) {
       if (endsExchange(error)) throw error;
-      setbacks.push(error);
+      skippedErrors.push(error);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Backlog } from '@/services/types/queries/sync';
 import { failedWith } from '@/services/types/syncStore';
-import type { Outcome, PauseCause } from './exchange';
+import type { ExchangeResult, PauseCause } from './exchange';
 
 export type SyncStatus =
   | { kind: 'unavailable' | 'off' | 'signedOut' | 'syncing' | 'synced' | 'offline' }
@@ -18,33 +18,33 @@ export interface SyncState {
 }
 
 /** What the loop knows. */
-export interface Standing {
+export interface LoopState {
   enabled: boolean;
   exchanging: boolean;
   held: boolean;
   /** How the last exchange ended. Null before the first. */
-  outcome: Outcome | null;
+  result: ExchangeResult | null;
   backlog: Backlog;
 }
 
-function statusOf({ enabled, exchanging, outcome, backlog }: Standing): SyncStatus {
+function statusOf({ enabled, exchanging, result, backlog }: LoopState): SyncStatus {
   const count = backlog.pending;
   if (!enabled) return { kind: 'off' };
   if (exchanging) return { kind: 'syncing' };
-  if (outcome?.kind === 'signedOut') return outcome;
-  if (outcome?.kind === 'paused') return { kind: 'paused', cause: outcome.cause };
-  if (outcome?.kind === 'failed') {
-    const { error } = outcome;
+  if (result?.kind === 'signedOut') return result;
+  if (result?.kind === 'paused') return { kind: 'paused', cause: result.cause };
+  if (result?.kind === 'failed') {
+    const { error } = result;
     if (failedWith(error, 'full')) return { kind: 'full', count };
     if (!failedWith(error, 'unreachable')) return { kind: 'failed', count, error };
     return count > 0 ? { kind: 'pending', count, offline: true } : { kind: 'offline' };
   }
   if (count > 0) return { kind: 'pending', count, offline: false };
-  return { kind: outcome ? 'synced' : 'syncing' };
+  return { kind: result ? 'synced' : 'syncing' };
 }
 
-export const stateOf = (standing: Standing): SyncState => ({
-  status: statusOf(standing),
-  held: standing.held,
-  setAside: { newer: standing.backlog.newer, invalid: standing.backlog.invalid },
+export const stateOf = (loop: LoopState): SyncState => ({
+  status: statusOf(loop),
+  held: loop.held,
+  setAside: { newer: loop.backlog.newer, invalid: loop.backlog.invalid },
 });

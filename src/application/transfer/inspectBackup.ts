@@ -6,7 +6,7 @@ import { runInPlay } from '../challenges/openRuns';
 import { type OnProgress, trackProgress } from './progress';
 
 /** What a backup holds, and how it stands to this device. */
-export interface Findings {
+export interface BackupReport {
   createdAt: number;
   /** Without tombstones. Items count by quantity, as on Home. */
   holds: Record<RecordKind, number>;
@@ -24,10 +24,10 @@ export async function inspectBackup(
   app: App,
   backup: Backup,
   onProgress: OnProgress,
-): Promise<Findings> {
+): Promise<BackupReport> {
   const { manifest, photoNames } = backup;
   const advance = trackProgress(countRecords(manifest.records), photoNames.size, onProgress);
-  const found: Findings = {
+  const found: BackupReport = {
     createdAt: manifest.createdAt,
     holds: zeroOfEachKind(),
     photos: photoNames.size,

@@ -1,5 +1,5 @@
+import { contentOf } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
-import { wordsOf } from '@/domain/journal/words';
 import {
   type Changes,
   type Item,
@@ -58,7 +58,7 @@ async function undelete<K extends RecordKind>(
   if (kind === 'journal') {
     const entries = (await tables.records.get('journal', ids)).flatMap(
       (stored) =>
-        rewrite(stored, wordsOf(live.get(stored.id) as JournalEntry), authorOf(app)) ?? [],
+        rewrite(stored, contentOf(live.get(stored.id) as JournalEntry), authorOf(app)) ?? [],
     );
     await tables.records.put('journal', entries);
   } else {

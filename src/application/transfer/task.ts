@@ -1,26 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OnProgress } from './progress';
 
-export type Step = 'exporting' | 'saving' | 'checking' | 'restoring';
+export type TaskStep = 'exporting' | 'saving' | 'checking' | 'restoring';
 
 export interface Working {
   phase: 'working';
-  step: Step;
+  step: TaskStep;
   percent: number;
 }
 
-export type Status<Result> =
+export type TaskStatus<Result> =
   | Result
   | Working
   | { phase: 'idle' }
-  | { phase: 'stopped'; step: Step }
-  | { phase: 'failed'; step: Step; error: unknown };
+  | { phase: 'stopped'; step: TaskStep }
+  | { phase: 'failed'; step: TaskStep; error: unknown };
 
 /** Long work, one piece at a time, that carries on when the user leaves its screen. */
 export interface Task<Result> {
-  status: StoreApi<Status<Result>>;
+  status: StoreApi<TaskStatus<Result>>;
   /** Does nothing while other work is running. A failure becomes the status. */
-  run(step: Step, work: (onProgress: OnProgress) => Promise<Result>): Promise<void>;
+  run(step: TaskStep, work: (onProgress: OnProgress) => Promise<Result>): Promise<void>;
   /** Ends the work at its next report of progress. */
   stop(): void;
   clear(): void;
@@ -29,8 +29,8 @@ export interface Task<Result> {
 export class Stopped extends Error {}
 
 export function createTask<Result>(): Task<Result> {
-  const status = createStore<Status<Result>>(() => ({ phase: 'idle' }));
-  const enter = (next: Status<Result>) => status.setState(() => next, true);
+  const status = createStore<TaskStatus<Result>>(() => ({ phase: 'idle' }));
+  const enter = (next: TaskStatus<Result>) => status.setState(() => next, true);
   let running = false;
   let stopping = false;
 
@@ -42,7 +42,7 @@ export function createTask<Result>(): Task<Result> {
       stopping = false;
       let shown = 0;
       enter({ phase: 'working', step, percent: shown });
-      let last: Status<Result>;
+      let last: TaskStatus<Result>;
       try {
         last = await work((fraction) => {
           if (stopping) throw new Stopped();

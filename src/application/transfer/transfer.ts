@@ -6,7 +6,7 @@ import type { FileExchange, FileType, PickedFile } from '@/services/types/fileEx
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { App } from '../app';
 import { writeCsv } from './exportCsv';
-import { type Findings, inspectBackup } from './inspectBackup';
+import { type BackupReport, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
 import { createTask, Stopped, type Task } from './task';
@@ -23,7 +23,7 @@ export interface Exported {
 export type BackupResult =
   | { phase: 'saved'; fileName: string; photosLeftOut: number; shared: boolean }
   /** The file is sound, and waits for `restore` or `decline`. */
-  | { phase: 'found'; findings: Findings }
+  | { phase: 'found'; findings: BackupReport }
   | { phase: 'restored'; restored: Restored };
 
 /** CSV export, backup and restore. No command rejects: each ends in its task's status. */

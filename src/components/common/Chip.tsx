@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { radius, space, themed, THUMB } from '@/theme';
-import { Copy } from './Copy';
+import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
+import { Typography } from './Typography';
 
 interface Props extends Omit<TappableProps, 'children'> {
   /** The words on the chip, when they differ from `label`. */
@@ -35,9 +35,14 @@ export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Pr
       )}
       {icon && <Icon name={icon} size={14} tone={ink} />}
       {text !== '' && (
-        <Copy kind="captionStrong" tone={ink} numberOfLines={onHero ? 1 : 0} style={styles.text}>
+        <Typography
+          kind="captionStrong"
+          tone={ink}
+          numberOfLines={onHero ? 1 : 0}
+          style={styles.text}
+        >
           {text ?? rest.label}
-        </Copy>
+        </Typography>
       )}
     </Tappable>
   );
@@ -51,8 +56,8 @@ export function Chips({ style, ...rest }: ViewProps & { children: ReactNode }) {
 const useStyles = themed((colors) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
-    minHeight: THUMB,
-    minWidth: THUMB,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { space } from '@/theme';
 import { FieldFrame, type FrameProps, useInputStyles } from './FieldFrame';
-import { RoundAction } from './RoundAction';
+import { IconButton } from './IconButton';
 
 interface Props extends FrameProps {
   /** As typed, so that a mistake can be shown and corrected. */
@@ -15,14 +15,13 @@ interface Props extends FrameProps {
 
 /** A whole number, typed or stepped. */
 export function CountField({ value, onChange, min, max, testID, ...frame }: Props) {
-  const { t } = useTranslation();
   const box = useInputStyles();
   const step = (by: number) =>
     onChange(String(Math.min(max, Math.max(min, (parseInt(value, 10) || 0) + by))));
   return (
     <FieldFrame {...frame}>
       <View style={styles.row}>
-        <RoundAction icon="remove" label={t('common.fewer')} onPress={() => step(-1)} />
+        <IconButton icon="remove" label={t('common.fewer')} onPress={() => step(-1)} />
         <TextInput
           testID={testID}
           aria-label={frame.label}
@@ -34,7 +33,7 @@ export function CountField({ value, onChange, min, max, testID, ...frame }: Prop
           onChangeText={onChange}
           style={[box.box, box.text, styles.input, !!frame.error && box.invalid]}
         />
-        <RoundAction icon="add" label={t('common.more')} onPress={() => step(1)} />
+        <IconButton icon="add" label={t('common.more')} onPress={() => step(1)} />
       </View>
     </FieldFrame>
   );

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { radius, SELF_CONTAINED, space, themed, useTextScale } from '@/theme';
 import { useColumn } from '../layout/useColumn';
-import { Copy } from './Copy';
 import { Figure } from './Figure';
+import { Typography } from './Typography';
 
 const FIGURE_SIZE = 28;
 /** A bold digit's width as a share of its size. */
@@ -32,9 +32,15 @@ export const CountTile = memo(function CountTile({ value, label, note, testID }:
           {text}
         </Figure>
       </View>
-      <Copy kind="caption" tone="muted" centered maxFontSizeMultiplier={1.5} style={styles.words}>
+      <Typography
+        kind="caption"
+        tone="muted"
+        centered
+        maxFontSizeMultiplier={1.5}
+        style={styles.words}
+      >
         {note ? `${label}\n${note}` : label}
-      </Copy>
+      </Typography>
     </View>
   );
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, themed, type } from '@/theme';
 import { announce } from '../announce';
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 
 export interface FrameProps {
   label: string;
@@ -18,14 +18,14 @@ export function FieldFrame({ label, error, hint, children }: FrameProps & { chil
   const note = error ?? hint;
   return (
     <View style={styles.frame}>
-      <Copy kind="captionStrong" tone="muted">
+      <Typography kind="captionStrong" tone="muted">
         {label}
-      </Copy>
+      </Typography>
       {children}
       {note ? (
-        <Copy kind={error ? 'captionStrong' : 'caption'} tone={error ? 'danger' : 'muted'}>
+        <Typography kind={error ? 'captionStrong' : 'caption'} tone={error ? 'danger' : 'muted'}>
           {note}
-        </Copy>
+        </Typography>
       ) : null}
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 
 interface Props {
   title: string;
@@ -14,18 +14,18 @@ interface Props {
 export function Heading({ title, aside, inCard }: Props) {
   return (
     <View style={[styles.line, !inCard && styles.section]}>
-      <Copy
+      <Typography
         kind="overline"
         tone="muted"
         style={styles.title}
         {...(!inCard && { role: 'heading', 'aria-level': 2 })}
       >
         {title}
-      </Copy>
+      </Typography>
       {aside !== undefined && (
-        <Copy kind="caption" tone="muted" style={styles.title}>
+        <Typography kind="caption" tone="muted" style={styles.title}>
           {aside}
-        </Copy>
+        </Typography>
       )}
     </View>
   );

@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category, Item, Tag } from '@/domain/records';
-import { radius, space, themed, THUMB, useColors } from '@/theme';
-import { Copy } from './Copy';
+import { MIN_TOUCH_SIZE, radius, space, themed, useColors } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
+import { Typography } from './Typography';
 
 interface Props extends Omit<TappableProps, 'label' | 'children' | 'style'> {
   item: Item;
@@ -20,7 +20,6 @@ interface Props extends Omit<TappableProps, 'label' | 'children' | 'style'> {
 }
 
 export function ItemRow({ item, category, tags = [], selected, when, trailing, ...press }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const name = item.name ?? t('common.item');
@@ -41,16 +40,16 @@ export function ItemRow({ item, category, tags = [], selected, when, trailing, .
           style={[styles.stripe, { backgroundColor: category?.color ?? colors.uncategorised }]}
         />
         <View style={styles.words}>
-          <Copy kind="label">{title}</Copy>
-          <Copy kind="caption" tone="muted">
+          <Typography kind="label">{title}</Typography>
+          <Typography kind="caption" tone="muted">
             {facts.join(' · ')}
-          </Copy>
+          </Typography>
           {tags.length > 0 && (
             <View style={styles.tags}>
               <Icon name="pricetag-outline" size={12} tone="muted" />
-              <Copy kind="caption" tone="muted" style={styles.words}>
+              <Typography kind="caption" tone="muted" style={styles.words}>
                 {tagNames.join(', ')}
-              </Copy>
+              </Typography>
             </View>
           )}
         </View>
@@ -92,5 +91,10 @@ const useStyles = themed((colors) => ({
   tags: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   selected: { borderColor: colors.primary },
   // As wide as the control whose place it takes, so that the words wrap the same way.
-  mark: { width: THUMB, marginLeft: -space.md, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    width: MIN_TOUCH_SIZE,
+    marginLeft: -space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

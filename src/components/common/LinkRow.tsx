@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { List } from 'react-native-paper';
 import { radius, space, themed } from '@/theme';
-import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
 
 interface Props {
   title: string;
@@ -32,13 +32,13 @@ export function LinkRow(props: Props) {
       onPress={() => props.onPress()}
       style={[styles.row, disabled && styles.disabled]}
       containerStyle={styles.content}
-      title={() => <Copy kind="label">{title}</Copy>}
+      title={() => <Typography kind="label">{title}</Typography>}
       description={
         detail
           ? () => (
-              <Copy kind="caption" tone="muted">
+              <Typography kind="caption" tone="muted">
                 {detail}
-              </Copy>
+              </Typography>
             )
           : undefined
       }

@@ -1,9 +1,9 @@
+import { t } from 'i18next';
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
-import { Flourish } from '../motion/Flourish';
-import type { FlourishHandle } from '../motion/types';
+import { KeyframeView } from '../motion/KeyframeView';
+import type { KeyframeHandle } from '../motion/types';
 import { Figure } from './Figure';
 import { useEveryFinger } from './useEveryFinger';
 
@@ -19,10 +19,9 @@ interface Props {
 
 /** The round +1. Only its face moves, so the next tap always lands. */
 export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testID }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const face = useRef<FlourishHandle>(null);
-  const halo = useRef<FlourishHandle>(null);
+  const face = useRef<KeyframeHandle>(null);
+  const halo = useRef<KeyframeHandle>(null);
 
   function press() {
     onPress();
@@ -47,13 +46,13 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
         pressed && styles.held,
       ]}
     >
-      <Flourish ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
-      <Flourish ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
+      <KeyframeView ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
+      <KeyframeView ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
         <View style={styles.innerRing} />
         <Figure size={Math.round(size / 3)} tone="onAccent">
           {t('logging.plusOne')}
         </Figure>
-      </Flourish>
+      </KeyframeView>
     </Pressable>
   );
 });

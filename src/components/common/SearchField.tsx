@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { TextInput, View } from 'react-native';
-import { space, themed, THUMB, useColors } from '@/theme';
+import { MIN_TOUCH_SIZE, space, themed, useColors } from '@/theme';
 import { useInputStyles } from './FieldFrame';
 import { Icon } from './Icon';
-import { RoundAction } from './RoundAction';
+import { IconButton } from './IconButton';
 
 interface Props {
   label: string;
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChange, testID }: Props) {
-  const { t } = useTranslation();
   const box = useInputStyles();
   const styles = useStyles();
   const colors = useColors();
@@ -36,7 +35,7 @@ export function SearchField({ label, value, onChange, testID }: Props) {
         <Icon name="search" size={18} tone="muted" />
       </View>
       {value !== '' && (
-        <RoundAction
+        <IconButton
           icon="close-circle"
           look="bare"
           label={t('common.clearSearch')}
@@ -50,7 +49,7 @@ export function SearchField({ label, value, onChange, testID }: Props) {
 
 const useStyles = themed((colors) => ({
   frame: { justifyContent: 'center' },
-  input: { paddingHorizontal: THUMB, borderColor: colors.cardBorder },
+  input: { paddingHorizontal: MIN_TOUCH_SIZE, borderColor: colors.cardBorder },
   icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radius, space } from '@/theme';
-import { Action } from '../common/Action';
-import { Copy } from '../common/Copy';
+import { Button } from '../common/Button';
+import { Typography } from '../common/Typography';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 import { PaperScope } from './PaperScope';
 
@@ -12,13 +12,13 @@ const stay = () => {};
 /** Longer messages are set smaller, so that the toast stays clear of the +1. */
 const SHORT_TEXT = 32;
 
-export function ToastAction(props: { label: string; onPress(): void; testID?: string }) {
+export function ToastButton(props: { label: string; onPress(): void; testID?: string }) {
   const guard = useDoubleTapGuard();
   function press() {
     guard();
     props.onPress();
   }
-  return <Action {...props} look="toast" onPress={press} style={styles.action} />;
+  return <Button {...props} look="toast" onPress={press} style={styles.action} />;
 }
 
 /** Shown for as long as it is rendered. Its children are its buttons. */
@@ -36,14 +36,14 @@ export function Toast({ text, children }: { text: string; children?: ReactNode }
         contentStyle={styles.content}
       >
         <View style={styles.row}>
-          <Copy
+          <Typography
             kind={isLong ? 'caption' : 'body'}
             tone="onToast"
             maxFontSizeMultiplier={isLong ? 1.3 : 2}
             style={[styles.text, isLong && styles.long]}
           >
             {text}
-          </Copy>
+          </Typography>
           <View style={styles.actions}>{children}</View>
         </View>
       </Snackbar>

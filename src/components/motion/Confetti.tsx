@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL_COLORS } from '@/domain/catalog';
 import { motionMs } from '@/theme';
-import { Flourish } from './Flourish';
+import { KeyframeView } from './KeyframeView';
 
 const COLORS = Object.values(LABEL_COLORS);
 const COUNT = 24;
@@ -27,7 +27,7 @@ export const Confetti = memo(function Confetti() {
   return (
     <View aria-hidden style={styles.stage}>
       {PIECES.map(({ style, frames }, index) => (
-        <Flourish
+        <KeyframeView
           key={index}
           playOnMount
           frames={frames}

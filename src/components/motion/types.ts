@@ -6,16 +6,16 @@ export type Frames = Partial<
   Record<'opacity' | 'scale' | 'translateX' | 'translateY' | 'rotate', number[]>
 >;
 
-export interface FlourishHandle {
+export interface KeyframeHandle {
   play(): void;
 }
 
-export interface FlourishProps {
+export interface KeyframeViewProps {
   /** Must keep its identity between renders. The view rests at the last frame. */
   frames: Frames;
   durationMs: number;
   playOnMount?: boolean;
-  ref?: Ref<FlourishHandle>;
+  ref?: Ref<KeyframeHandle>;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

@@ -1,5 +1,5 @@
 import { type Day, daysBetween } from '../days';
-import type { Progress, RunFacts } from './facts';
+import type { BaseStatus, RunCounts } from './counts';
 
 export const ATTACK_TARGET = { min: 5, max: 200 } as const;
 
@@ -10,7 +10,7 @@ export interface AttackPlan {
   deadline: Day | null;
 }
 
-export interface AttackStanding extends Progress {
+export interface AttackStatus extends BaseStatus {
   type: 'categoryAttack';
   target: number;
   itemsLeft: number;
@@ -23,12 +23,12 @@ export function attackPace(itemsLeft: number, today: Day, deadline: Day) {
   return { daysLeft, perDay: Math.ceil(itemsLeft / Math.max(1, daysLeft)) };
 }
 
-export function attackStanding({ run, count, categoryIds }: RunFacts, today: Day): AttackStanding {
+export function attackStatus({ run, count, categoryIds }: RunCounts, today: Day): AttackStatus {
   const target = run.target ?? ATTACK_TARGET.min;
   const itemsLeft = Math.max(0, target - count);
   const pace = run.endDay ? attackPace(itemsLeft, today, run.endDay) : null;
 
-  let state: Progress['state'] = 'active';
+  let state: BaseStatus['state'] = 'active';
   if (itemsLeft === 0) state = 'completed';
   else if (categoryIds.length === 0) state = 'abandoned';
   else if (pace?.daysLeft === 0) state = 'failed';

@@ -1,6 +1,6 @@
 import { addDays, type Day, daysBetween } from '../days';
 import type { Run } from '../records';
-import type { Progress, RunFacts } from './facts';
+import type { BaseStatus, RunCounts } from './counts';
 
 export const GAME_DAYS = 30;
 export const GAME_ITEMS = (GAME_DAYS * (GAME_DAYS + 1)) / 2;
@@ -10,7 +10,7 @@ export const GAME_DAY_NUMBERS = Array.from({ length: GAME_DAYS }, (_, index) => 
 export type GameMark = 'met' | 'missed' | 'today' | 'ahead';
 
 /** `count` is the way to 465: each day gives at most its own target. */
-export interface GameStanding extends Progress {
+export interface GameStatus extends BaseStatus {
   type: 'minimalist30';
   /** From 1 to 30. It is also that day's target. */
   day: number;
@@ -28,7 +28,7 @@ export const dateOfGameDay = (run: Run, day: number) => addDays(run.startDay, da
 export const daysMarked = (marks: readonly GameMark[], mark: GameMark) =>
   GAME_DAY_NUMBERS.filter((day) => marks[day - 1] === mark);
 
-export function gameStanding({ run, dayCounts }: RunFacts, today: Day): GameStanding {
+export function gameStatus({ run, dayCounts }: RunCounts, today: Day): GameStatus {
   const reached = Math.max(1, daysBetween(run.startDay, today) + 1);
   const marks = dayCounts.map((sum, index): GameMark => {
     if (sum > index) return 'met';

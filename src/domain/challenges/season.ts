@@ -1,12 +1,12 @@
 import { addDays, type Day, daysBetween } from '../days';
 import { nextStamp, type Run } from '../records';
-import type { Progress, RunFacts } from './facts';
+import type { BaseStatus, RunCounts } from './counts';
 
 /** A task can be ticked this many days after its own. */
 export const LATE_DAYS = 2;
 
 /** `count` is the tasks ticked. */
-export interface SeasonStanding extends Progress, SeasonSpan {
+export interface SeasonStatus extends BaseStatus, SeasonSpan {
   type: 'seasonal';
   /** Above `length` during the late days that follow the last task. */
   day: number;
@@ -33,7 +33,7 @@ export function seasonSpan(run: Run): SeasonSpan {
   return { firstDate, length, joinDay, firstDay, taskCount: length - firstDay + 1 };
 }
 
-export function seasonStanding({ run }: RunFacts, today: Day): SeasonStanding {
+export function seasonStatus({ run }: RunCounts, today: Day): SeasonStatus {
   const span = seasonSpan(run);
   const { firstDate, length, joinDay, firstDay, taskCount } = span;
   const day = Math.max(joinDay, daysBetween(firstDate, today) + 1);

@@ -1,12 +1,12 @@
 import type { Run } from '../records';
-import type { Progress, RunFacts } from './facts';
+import type { BaseStatus, RunCounts } from './counts';
 
 export const SPRINT_SECONDS = 600;
 
 /** What the ring aims for until there is a best to beat. */
 const FIRST_AIM = 20;
 
-export interface SprintStanding extends Progress {
+export interface SprintStatus extends BaseStatus {
   type: 'sprint';
   best: number;
 }
@@ -19,7 +19,7 @@ export const secondsLeft = (endsAt: number, now: number) =>
 
 export const itemsPerMinute = (count: number) => count / (SPRINT_SECONDS / 60);
 
-export function sprintStanding({ run, count, best }: RunFacts, now: number): SprintStanding {
+export function sprintStatus({ run, count, best }: RunCounts, now: number): SprintStatus {
   const live = now < sprintEnd(run);
   const state = live ? 'active' : 'completed';
   const fraction = Math.min(1, count / (best || FIRST_AIM));

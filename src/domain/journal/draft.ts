@@ -1,14 +1,14 @@
 import { type JournalEntry, revise } from '../records';
-import { isBlank, isTooLong, sameWords, type Words } from './words';
+import { type EntryContent, isBlank, isTooLong, sameContent } from './content';
 
 /** An entry as it stands on the page, which the database may not have yet. */
 export interface Draft {
   id: string;
-  words: Words;
+  words: EntryContent;
   /** What the page last shared with the stored entry. A difference on either side is an edit. */
-  base: Words;
+  base: EntryContent;
   /** Words on their way to the database. If the app closes, they may or may not have arrived. */
-  sent?: Words;
+  sent?: EntryContent;
 }
 
 export interface Author {
@@ -17,7 +17,11 @@ export interface Author {
   newId(): string;
 }
 
-export const newEntry = (id: string, words: Words, { authorId, now }: Author): JournalEntry => ({
+export const newEntry = (
+  id: string,
+  words: EntryContent,
+  { authorId, now }: Author,
+): JournalEntry => ({
   id,
   ...words,
   createdAt: now,
@@ -28,7 +32,7 @@ export const newEntry = (id: string, words: Words, { authorId, now }: Author): J
 });
 
 /** A blank entry becomes a tombstone with no words, so that they reach no backup and leave iCloud. */
-export function rewrite(stored: JournalEntry, words: Words, { authorId, now }: Author) {
+export function rewrite(stored: JournalEntry, words: EntryContent, { authorId, now }: Author) {
   const entry = revise(
     stored,
     isBlank(words) ? { deleted: true, mood: null, text: '' } : { ...words, deleted: false },
@@ -45,8 +49,8 @@ export function rewrite(stored: JournalEntry, words: Words, { authorId, now }: A
  */
 export function applyDraft(draft: Draft, stored: JournalEntry | undefined, author: Author) {
   const live = stored?.deleted ? undefined : stored;
-  const base = live && draft.sent && sameWords(live, draft.sent) ? draft.sent : draft.base;
-  const merged = <Field extends keyof Words>(field: Field) =>
+  const base = live && draft.sent && sameContent(live, draft.sent) ? draft.sent : draft.base;
+  const merged = <Field extends keyof EntryContent>(field: Field) =>
     live && draft.words[field] === base[field] ? live[field] : draft.words[field];
   const text = isTooLong(draft.words.text) ? (live?.text ?? '') : merged('text');
   const words = { day: merged('day'), mood: merged('mood'), text };
@@ -65,9 +69,9 @@ export function applyDraft(draft: Draft, stored: JournalEntry | undefined, autho
 }
 
 /** The draft after its entry has changed: each field that the page has not edited follows. */
-export function followEntry(draft: Draft, entry: Words): Draft {
-  const follow = (side: Words): Words => {
-    const pick = <Field extends keyof Words>(field: Field) =>
+export function followEntry(draft: Draft, entry: EntryContent): Draft {
+  const follow = (side: EntryContent): EntryContent => {
+    const pick = <Field extends keyof EntryContent>(field: Field) =>
       draft.words[field] === draft.base[field] ? entry[field] : side[field];
     return { day: pick('day'), mood: pick('mood'), text: pick('text') };
   };

@@ -1,5 +1,5 @@
 import { foldForSearch } from '../text';
-import type { Words } from './words';
+import type { EntryContent } from './content';
 
 export interface JournalFilter {
   /** Folded words that the text must all contain. */
@@ -22,7 +22,7 @@ const MAX_TERMS = 32;
 export const searchTerms = (typed: string) =>
   foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MAX_TERMS);
 
-export function matchesFilter(words: Words, { terms, mood }: JournalFilter): boolean {
+export function matchesFilter(words: EntryContent, { terms, mood }: JournalFilter): boolean {
   if (mood !== null && words.mood !== mood) return false;
   const folded = terms.length ? foldForSearch(words.text) : '';
   return terms.every((term) => folded.includes(term));

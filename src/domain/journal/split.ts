@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { isTooLong } from './words';
+import { isTooLong } from './content';
 
 /** How far back from the limit a natural break is looked for. */
 const REACH = 1000;

@@ -1,5 +1,5 @@
 import type { JournalEntry } from '../records';
-import { higher, later } from './order';
+import { higher, newerOf } from './order';
 
 type Writing = Pick<JournalEntry, 'text' | 'textSeen'>;
 
@@ -42,10 +42,10 @@ const asOtherVersion = (entry: JournalEntry): JournalEntry => ({
  * words to give, and one that took on newer text would claim to have seen it.
  */
 function combine(a: JournalEntry, b: JournalEntry): JournalEntry {
-  const last = later(a, b);
+  const last = newerOf(a, b);
   if (a.deleted || b.deleted) return last;
   return {
-    ...later(withoutWriting(a), withoutWriting(b)),
+    ...newerOf(withoutWriting(a), withoutWriting(b)),
     ...higher(writingOf(a), writingOf(b), (writing) => [writtenAt(writing)]),
   };
 }

@@ -1,6 +1,6 @@
 import type { RecordKind, RecordOf } from '../records';
 import { mergeEntries } from './journal';
-import { isSame, later } from './order';
+import { isSame, newerOf } from './order';
 import { mergeRuns } from './run';
 
 export interface Merged<R> {
@@ -12,7 +12,7 @@ export interface Merged<R> {
 type Rule<R> = (a: R, b: R) => Merged<R>;
 
 const laterWins = <R extends RecordOf<RecordKind>>(a: R, b: R) => ({
-  record: later(a, b),
+  record: newerOf(a, b),
   rescued: [],
 });
 

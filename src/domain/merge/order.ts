@@ -25,5 +25,5 @@ export function higher<T>(a: T, b: T, rank: (value: T) => number[]): T {
 }
 
 /** The later write. Of two at the same moment, a delete wins. */
-export const later = <R extends { updatedAt: number; deleted: boolean }>(a: R, b: R) =>
+export const newerOf = <R extends { updatedAt: number; deleted: boolean }>(a: R, b: R) =>
   higher(a, b, ({ updatedAt, deleted }) => [updatedAt, Number(deleted)]);

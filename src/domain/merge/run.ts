@@ -1,6 +1,6 @@
 import { uniteTicks } from '../challenges/season';
 import type { Run } from '../records';
-import { higher, later } from './order';
+import { higher, newerOf } from './order';
 
 /** The run with the parts that merge on their own blanked, so that they cannot sway a tie. */
 const outline = (run: Run): Run => ({
@@ -20,7 +20,7 @@ const finality = ({ closedAt, updatedAt }: Run) =>
 /** Keeps the decisions made on both sides. */
 export function mergeRuns(a: Run, b: Run): Run {
   const run = higher(outline(a), outline(b), finality);
-  const { updatedAt, deleted } = later(a, b);
+  const { updatedAt, deleted } = newerOf(a, b);
   const merged = {
     ...run,
     updatedAt,

@@ -4,7 +4,7 @@ import type { Goal } from '../records';
 /** There is one goal, with the same id on every device. */
 export const GOAL_ID = 'goal';
 
-export type GoalStanding =
+export type GoalStatus =
   | { phase: 'reached' | 'ended' }
   | {
       phase: 'running';
@@ -14,7 +14,7 @@ export type GoalStanding =
       perDay: number;
     };
 
-export function goalStanding(goal: Goal, count: number, today: Day): GoalStanding {
+export function goalStatus(goal: Goal, count: number, today: Day): GoalStatus {
   if (count >= goal.target) return { phase: 'reached' };
   if (today > goal.endDay) return { phase: 'ended' };
   const length = daysBetween(goal.startDay, goal.endDay) + 1;

@@ -1,4 +1,4 @@
-import { addRunItem, type RunFacts } from '../challenges/facts';
+import { addRunItem, type RunCounts } from '../challenges/counts';
 import { addDays, type Day } from '../days';
 import { newestFirst } from '../items';
 import type { Goal, Item } from '../records';
@@ -17,7 +17,7 @@ export interface Tally {
   streak: Streak | null;
   goal: { record: Goal; count: number } | null;
   /** The runs that are not yet closed, earliest start first. */
-  runs: RunFacts[];
+  runs: RunCounts[];
 }
 
 /** The tally as it will read once this item is stored. */
@@ -31,7 +31,7 @@ export function addToTally(tally: Tally, item: Item): Tally {
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
     streak: extendStreak(tally.streak, day),
     goal: inGoal ? { ...goal, count: goal.count + quantity } : goal,
-    runs: tally.runs.map((facts) => addRunItem(facts, item)),
+    runs: tally.runs.map((counts) => addRunItem(counts, item)),
   };
 }
 

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { Label } from '@/domain/catalog';
 import { LIMITS } from '@/domain/limits';
-import { useCatalog, useIsPremium } from '../shared/hooks/useBoard';
+import { useCatalog, useIsPremium } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
 import { LabelSection } from './components/LabelSection';
 
 export function CatalogScreen() {
-  const { t } = useTranslation();
   const { categories, tags } = useCatalog();
   const premium = useIsPremium();
   const sums = useRead(['categorySums'], ({ items }) => items.categorySums()).data;

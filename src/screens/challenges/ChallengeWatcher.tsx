@@ -4,11 +4,11 @@ import { useContext, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { type App, saveSettings } from '@/application/app';
 import { watchEndings } from '@/application/challenges/endings';
-import { slotHolder } from '@/application/challenges/openRuns';
+import { liveRun } from '@/application/challenges/openRuns';
 import { announce } from '@/components/announce';
-import { awaitsChoice, failedOn, type Standing } from '@/domain/challenges/standing';
+import { awaitsChoice, failedOn, type RunStatus } from '@/domain/challenges/status';
 import type { Routes, TabRoutes } from '../routes';
-import { useApp, useExtras } from '../shared/hooks/useApp';
+import { useApp, useFeatures } from '../shared/hooks/useApp';
 
 /** Where a summary may open by itself. Elsewhere the user is in the middle of something. */
 const RESTING_PLACES: readonly string[] = [
@@ -28,9 +28,9 @@ const RESTING_PLACES: readonly string[] = [
 ] satisfies (keyof Routes | keyof TabRoutes)[];
 
 /** Each miss is mentioned once. From then on the game waits quietly in its tab. */
-function mentionMiss(app: App, standing: Standing, alreadyInView: boolean) {
-  const missMentioned = `${standing.run.id} ${failedOn(standing)}`;
-  if (app.board.getState().settings.missMentioned === missMentioned) return;
+function mentionMiss(app: App, status: RunStatus, alreadyInView: boolean) {
+  const missMentioned = `${status.run.id} ${failedOn(status)}`;
+  if (app.liveState.getState().settings.missMentioned === missMentioned) return;
   if (!alreadyInView) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
   // If this cannot be saved, the miss is only mentioned again.
   saveSettings(app, { missMentioned }).catch(() => {});
@@ -39,30 +39,30 @@ function mentionMiss(app: App, standing: Standing, alreadyInView: boolean) {
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
 export function ChallengeWatcher() {
   const app = useApp();
-  const { challenges, sync } = useExtras();
+  const { challenges, sync } = useFeatures();
   const navigation = useContext(NavigationContainerRefContext);
 
   useEffect(() => {
     if (!navigation) return;
-    const endings = watchEndings(app, (standing, tapping) => {
+    const endings = watchEndings(app, (status, tapping) => {
       const route = navigation.isReady() ? navigation.getCurrentRoute() : undefined;
       if (!route) return false;
-      const { id } = standing.run;
+      const { id } = status.run;
       if (route.name === 'RunSummary') return (route.params as { id?: string })?.id === id;
       if (!RESTING_PLACES.includes(route.name)) return false;
       if (challenges.summariesHeld() || Keyboard.isVisible()) return false;
 
       // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
-      const timeUp = standing.type === 'sprint' && route.name === 'Sprint';
-      if (!timeUp && (tapping || slotHolder(app, 'sprint'))) return false;
+      const timeUp = status.type === 'sprint' && route.name === 'Sprint';
+      if (!timeUp && (tapping || liveRun(app, 'sprint'))) return false;
       if (!timeUp && sync.isCatchingUp()) return false;
 
-      if (!awaitsChoice(standing)) {
+      if (!awaitsChoice(status)) {
         // Its Undo would lie under a thumb that is still tapping.
         if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
         navigation.dispatch(StackActions.push('RunSummary', { id }));
       } else {
-        mentionMiss(app, standing, route.name === 'Game' || route.name === 'Challenges');
+        mentionMiss(app, status, route.name === 'Game' || route.name === 'Challenges');
       }
       return true;
     });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { joinEvent } from '@/application/challenges/commands';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
+import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
+import { Typography } from '@/components/common/Typography';
 import { sprintEnd } from '@/domain/challenges/sprint';
-import { isInPlay, outcomeOf, RUN_TYPES } from '@/domain/challenges/standing';
+import { closingFields, isInPlay, RUN_TYPES } from '@/domain/challenges/status';
 import { space } from '@/theme';
 import { Countdown } from '../shared/challenges/Countdown';
 import { RUN_ROUTES } from '../shared/challenges/runRoutes';
@@ -16,22 +16,21 @@ import { PastRuns } from './components/PastRuns';
 import { RunRow } from './components/RunRow';
 import { useBests, useEdition } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
-import { useStandings } from './hooks/useStandings';
+import { useRunStatuses } from './hooks/useRunStatuses';
 import { editionNote, progressText, RUN_ICONS, runName } from './logic/runWords';
 
 export function ChallengesScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const standings = useStandings();
+  const statuses = useRunStatuses();
   const bests = useBests();
   const { edition, phase } = useEdition();
   const join = useStartRun('seasonal');
 
   const running = RUN_TYPES.flatMap(
-    (type) => standings.filter((one) => one.type === type && isInPlay(one)).at(-1) ?? [],
+    (type) => statuses.filter((one) => one.type === type && isInPlay(one)).at(-1) ?? [],
   );
-  const ended = standings.filter((one) => !running.includes(one));
-  const joined = standings.some(({ run }) => run.eventId === edition.id);
+  const ended = statuses.filter((one) => !running.includes(one));
+  const joined = statuses.some(({ run }) => run.eventId === edition.id);
   const startable = RUN_TYPES.filter((type) => type !== 'seasonal').filter(
     (type) => !running.some((one) => one.type === type),
   );
@@ -39,16 +38,16 @@ export function ChallengesScreen() {
   return (
     <Screen title={t('tabs.Challenges')}>
       {running.length > 0 && <Heading title={t('challenges.list.running')} />}
-      {running.map((standing) => (
+      {running.map((status) => (
         <RunRow
-          key={standing.run.id}
-          testID={`running-${standing.type}`}
-          icon={RUN_ICONS[standing.type]}
-          title={runName(standing.run)}
-          detail={progressText(standing)}
-          ticking={standing.type === 'sprint' && <Countdown endsAt={sprintEnd(standing.run)} />}
-          fraction={standing.fraction}
-          onPress={() => navigation.navigate(RUN_ROUTES[standing.type])}
+          key={status.run.id}
+          testID={`running-${status.type}`}
+          icon={RUN_ICONS[status.type]}
+          title={runName(status.run)}
+          detail={progressText(status)}
+          ticking={status.type === 'sprint' && <Countdown endsAt={sprintEnd(status.run)} />}
+          fraction={status.fraction}
+          onPress={() => navigation.navigate(RUN_ROUTES[status.type])}
         />
       ))}
 
@@ -56,7 +55,7 @@ export function ChallengesScreen() {
         <>
           <Heading title={t('challenges.list.inSeason')} />
           <EventCard edition={edition}>
-            <Action
+            <Button
               look="accent"
               testID="season-join"
               label={t('challenges.season.join')}
@@ -83,12 +82,12 @@ export function ChallengesScreen() {
         />
       ))}
       {phase !== 'open' && (
-        <Copy kind="caption" tone="muted" centered>
+        <Typography kind="caption" tone="muted" centered>
           {editionNote(edition, phase)}
-        </Copy>
+        </Typography>
       )}
 
-      <PastRuns unclosed={ended.map((standing) => ({ ...standing.run, ...outcomeOf(standing) }))} />
+      <PastRuns unclosed={ended.map((status) => ({ ...status.run, ...closingFields(status) }))} />
     </Screen>
   );
 }

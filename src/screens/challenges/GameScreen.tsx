@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { startGame } from '@/application/challenges/commands';
 import { Screen } from '../shared/Screen';
 import { GamePlay } from './components/GamePlay';
 import { Pitch, Rules, StartButton } from './components/Intro';
 import { useBests } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
-import { useCurrentRun } from './hooks/useStandings';
+import { useCurrentRun } from './hooks/useRunStatuses';
 
 function GameIntro() {
-  const { t } = useTranslation();
   return (
     <>
       <Pitch
@@ -29,17 +28,16 @@ function GameIntro() {
 }
 
 export function GameScreen() {
-  const { t } = useTranslation();
-  const standing = useCurrentRun('minimalist30');
+  const status = useCurrentRun('minimalist30');
   const start = useStartRun('minimalist30');
   return (
     <Screen
       // A new run begins scrolled to the top.
-      key={standing?.run.id}
+      key={status?.run.id}
       title={t('challenges.names.minimalist30')}
-      footer={!standing && <StartButton onPress={() => start(startGame)} />}
+      footer={!status && <StartButton onPress={() => start(startGame)} />}
     >
-      {standing ? <GamePlay standing={standing} /> : <GameIntro />}
+      {status ? <GamePlay status={status} /> : <GameIntro />}
     </Screen>
   );
 }

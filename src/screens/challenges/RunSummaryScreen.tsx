@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dismissSummary } from '@/application/challenges/commands';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
-import { Waiting } from '@/components/common/Waiting';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { LoadingView } from '@/components/common/LoadingView';
 import { useInView } from '@/components/layout/inView';
-import { isSummaryDue, outcomeOf } from '@/domain/challenges/standing';
+import { closingFields, isSummaryDue } from '@/domain/challenges/status';
 import type { ScreenProps } from '../routes';
 import { RUN_ROUTES } from '../shared/challenges/runRoutes';
 import { useApp } from '../shared/hooks/useApp';
@@ -14,7 +14,7 @@ import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
 import { Summary } from './components/Summary';
 import { TapShield } from './components/TapShield';
-import { useStandings } from './hooks/useStandings';
+import { useRunStatuses } from './hooks/useRunStatuses';
 import { runName } from './logic/runWords';
 
 /** Longer than the gap between taps that were meant for the +1. */
@@ -22,17 +22,16 @@ const STRAY_TAP_MS = 1000;
 
 /** How a run ended. Leaving this screen, by any way, is what dismisses the summary. */
 export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'>) {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const inView = useInView();
   const id = String(route.params?.id);
-  const standing = useStandings().find(({ run }) => run.id === id);
+  const status = useRunStatuses().find(({ run }) => run.id === id);
   const stored = useRead(['runs', 'one', id], ({ records }) => records.get('run', [id]));
-  const fresh = !!standing && isSummaryDue(standing);
+  const fresh = !!status && isSummaryDue(status);
 
-  const reopened = !!standing?.live;
-  const unclosed = !!standing && !reopened;
+  const reopened = !!status?.live;
+  const unclosed = !!status && !reopened;
   useEffect(() => {
     if (reopened && inView) navigation.goBack();
   }, [reopened, inView, navigation]);
@@ -43,21 +42,21 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
 
   const toList = () => navigation.popTo('Tabs', { screen: 'Challenges' });
   const closed = stored.data?.find((one) => one.id === id && one.result !== null && !one.deleted);
-  const run = standing ? { ...standing.run, ...outcomeOf(standing) } : closed;
+  const run = status ? { ...status.run, ...closingFields(status) } : closed;
   if (!run || reopened) {
     const missing = !run && stored.isSuccess && !stored.isFetching;
     return (
       <Screen title={t('tabs.Challenges')}>
         {missing ? (
-          <Blank
+          <EmptyMessage
             icon="flag-outline"
             title={t('challenges.summary.missing')}
             body={t('challenges.summary.missingBody')}
           >
-            <Action label={t('challenges.summary.toList')} onPress={toList} />
-          </Blank>
+            <Button label={t('challenges.summary.toList')} onPress={toList} />
+          </EmptyMessage>
         ) : (
-          <Waiting error={stored.error} onRetry={stored.refetch} />
+          <LoadingView error={stored.error} onRetry={stored.refetch} />
         )}
       </Screen>
     );
@@ -72,10 +71,10 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
   return (
     <Screen
       title={runName(run)}
-      footer={<Action testID="summary-done" label={t('common.done')} onPress={done} />}
+      footer={<Button testID="summary-done" label={t('common.done')} onPress={done} />}
     >
       <TapShield quietMs={fresh ? STRAY_TAP_MS : 0}>
-        <Summary run={run} standing={standing} fresh={fresh} />
+        <Summary run={run} status={status} fresh={fresh} />
       </TapShield>
     </Screen>
   );

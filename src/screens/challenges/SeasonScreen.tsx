@@ -1,25 +1,24 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { joinEvent } from '@/application/challenges/commands';
-import { Blank } from '@/components/common/Blank';
-import { Copy } from '@/components/common/Copy';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { Typography } from '@/components/common/Typography';
 import { Screen } from '../shared/Screen';
 import { EventCard } from './components/EventCard';
 import { Rules, StartButton } from './components/Intro';
 import { SeasonPlay } from './components/SeasonPlay';
 import { useEdition } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
-import { useCurrentRun } from './hooks/useStandings';
+import { useCurrentRun } from './hooks/useRunStatuses';
 import { editionNote, runName } from './logic/runWords';
 
 function SeasonIntro() {
-  const { t } = useTranslation();
   const { edition, phase } = useEdition();
   const start = useStartRun('seasonal');
   const title = t('challenges.names.seasonal');
   if (phase !== 'open') {
     return (
       <Screen title={title}>
-        <Blank
+        <EmptyMessage
           icon={phase === 'done' ? 'trophy-outline' : 'leaf-outline'}
           title={t(
             phase === 'done' ? 'challenges.verdicts.completed' : 'challenges.season.between',
@@ -35,7 +34,7 @@ function SeasonIntro() {
       footer={<StartButton label={t('challenges.season.join')} onPress={() => start(joinEvent)} />}
     >
       <EventCard edition={edition} />
-      <Copy tone="muted">{edition.event.blurb}</Copy>
+      <Typography tone="muted">{edition.event.blurb}</Typography>
       <Rules
         rules={[
           ['time-outline', t('challenges.season.rules.daily')],
@@ -48,11 +47,11 @@ function SeasonIntro() {
 }
 
 export function SeasonScreen() {
-  const standing = useCurrentRun('seasonal');
-  if (!standing) return <SeasonIntro />;
+  const status = useCurrentRun('seasonal');
+  if (!status) return <SeasonIntro />;
   return (
-    <Screen title={runName(standing.run)}>
-      <SeasonPlay standing={standing} />
+    <Screen title={runName(status.run)}>
+      <SeasonPlay status={status} />
     </Screen>
   );
 }

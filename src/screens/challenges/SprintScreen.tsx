@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { startSprint } from '@/application/challenges/commands';
 import { Screen } from '../shared/Screen';
 import { Pitch, Rules, StartButton } from './components/Intro';
 import { SprintArena } from './components/SprintArena';
 import { useBests } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
-import { useCurrentRun } from './hooks/useStandings';
+import { useCurrentRun } from './hooks/useRunStatuses';
 
 function SprintIntro() {
-  const { t } = useTranslation();
   return (
     <>
       <Pitch
@@ -29,16 +28,15 @@ function SprintIntro() {
 }
 
 export function SprintScreen() {
-  const { t } = useTranslation();
-  const standing = useCurrentRun('sprint');
+  const status = useCurrentRun('sprint');
   const start = useStartRun('sprint');
   return (
     <Screen
       title={t('challenges.names.sprint')}
-      unscrolled={!!standing}
-      footer={!standing && <StartButton onPress={() => start(startSprint)} />}
+      unscrolled={!!status}
+      footer={!status && <StartButton onPress={() => start(startSprint)} />}
     >
-      {standing ? <SprintArena key={standing.run.id} standing={standing} /> : <SprintIntro />}
+      {status ? <SprintArena key={status.run.id} status={status} /> : <SprintIntro />}
     </Screen>
   );
 }

@@ -1,19 +1,19 @@
 import { StackActions } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { checkDecision, saveKept } from '@/application/decide/kept';
-import { Copy } from '@/components/common/Copy';
 import { TextField } from '@/components/common/TextField';
+import { Typography } from '@/components/common/Typography';
 import { advise, type Leaning, type Question, QUESTIONS } from '@/domain/decide';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
 import type { Routes, ScreenProps } from '../routes';
-import { useAsk } from '../shared/Ask';
+import { useConfirm } from '../shared/ConfirmDialog';
 import { useApp } from '../shared/hooks/useApp';
-import { useIsPremium } from '../shared/hooks/useBoard';
 import { useDelete } from '../shared/hooks/useDelete';
 import { useLeaveGuard } from '../shared/hooks/useLeaveGuard';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
@@ -21,9 +21,8 @@ import { AdviceCard } from './components/AdviceCard';
 import { QuestionCard } from './components/QuestionCard';
 
 export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
-  const { t } = useTranslation();
   const app = useApp();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const remove = useDelete('item');
   const [beneath] = useState(() => navigation.getState().routes.at(-2));
   const premium = useIsPremium();
@@ -55,7 +54,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
   /** A thing that was logged and is now kept has not left after all. */
   async function offerToUncount() {
     const id = beneath?.name === 'ItemEdit' && (beneath.params as Routes['ItemEdit'])?.id;
-    if (id && (await ask(t('decide.uncount', { returnObjects: true })))) {
+    if (id && (await confirm(t('decide.uncount', { returnObjects: true })))) {
       await remove([id], t('decide.uncounted'));
     }
   }
@@ -77,7 +76,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
   }
   return (
     <Screen title={t('decide.title')} scrollRef={scroll}>
-      <Copy tone="muted">{t('decide.intro')}</Copy>
+      <Typography tone="muted">{t('decide.intro')}</Typography>
       <TextField
         testID="decide-name"
         label={t('decide.name')}

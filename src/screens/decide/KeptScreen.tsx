@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { readKept } from '@/application/decide/kept';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
-import { RoundAction } from '@/components/common/RoundAction';
-import { Waiting } from '@/components/common/Waiting';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { IconButton } from '@/components/common/IconButton';
+import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import type { ScreenProps } from '../routes';
@@ -16,7 +16,6 @@ import { KeptCard } from './components/KeptCard';
 
 /** Open to everyone, so that decisions can be read and deleted after premium is lost. */
 export function KeptScreen({ navigation }: ScreenProps<'Kept'>) {
-  const { t } = useTranslation();
   const column = useColumn();
   const gate = usePremiumGate();
   const remove = useDelete('keep');
@@ -29,7 +28,7 @@ export function KeptScreen({ navigation }: ScreenProps<'Kept'>) {
     <Screen
       unscrolled
       title={t('decide.kept')}
-      actions={!!data?.length && <RoundAction icon="add" look="primary" {...start} />}
+      actions={!!data?.length && <IconButton icon="add" look="primary" {...start} />}
     >
       <FlatList
         data={error ? [] : data}
@@ -40,11 +39,15 @@ export function KeptScreen({ navigation }: ScreenProps<'Kept'>) {
         )}
         ListEmptyComponent={
           !data || error ? (
-            <Waiting error={error} onRetry={refetch} />
+            <LoadingView error={error} onRetry={refetch} />
           ) : (
-            <Blank icon="heart-outline" title={t('decide.emptyTitle')} body={t('decide.emptyBody')}>
-              <Action {...start} />
-            </Blank>
+            <EmptyMessage
+              icon="heart-outline"
+              title={t('decide.emptyTitle')}
+              body={t('decide.emptyBody')}
+            >
+              <Button {...start} />
+            </EmptyMessage>
           )
         }
       />

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GoalCard } from '../shared/progress/GoalCard';
 import { Screen } from '../shared/Screen';
 import { HeaderLinks } from './components/HeaderLinks';
@@ -11,7 +11,6 @@ import { useHomeLayout } from './hooks/useHomeLayout';
 
 /** Each part listens for its own figures, so that a tap renders no more than it changes. */
 export function HomeScreen() {
-  const { t } = useTranslation();
   const { heroFirst, ringSize } = useHomeLayout();
   // What lies below the +1 is built after the first frame.
   const settled = useDeferredValue(true, false);

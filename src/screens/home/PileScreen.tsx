@@ -1,31 +1,30 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { logItem, presetsOn } from '@/application/logging';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/common/ChoiceField';
-import { Copy } from '@/components/common/Copy';
 import { CountField } from '@/components/common/CountField';
+import { Typography } from '@/components/common/Typography';
 import { addDays, isDay } from '@/domain/days';
 import { checkForm, dayUpTo, quantityField } from '@/domain/forms';
 import { LIMITS } from '@/domain/limits';
 import { dayName, problemText } from '@/i18n/phrases';
 import type { ScreenProps } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
-import { useCatalog, useToday } from '../shared/hooks/useBoard';
 import { useDraft } from '../shared/hooks/useDraft';
+import { useCatalog, useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
 import { categoryChoices, outcomeChoices } from '../shared/logging/choices';
 import { Screen } from '../shared/Screen';
 
 /** Several things as one item, for today, yesterday, or the day that it was opened for. */
 export function PileScreen({ route }: ScreenProps<'Pile'>) {
-  const { t } = useTranslation();
   const app = useApp();
   const today = useToday();
   const catalog = useCatalog();
   const { draft, change, leave } = useDraft(() => {
-    const { categoryId, outcome } = presetsOn(app.board.getState(), today);
+    const { categoryId, outcome } = presetsOn(app.liveState.getState(), today);
     const day = isDay(route.params?.day) ? route.params.day : today;
     return { quantity: '5', day, categoryId, outcome: outcome ?? 'undecided' };
   });
@@ -44,9 +43,9 @@ export function PileScreen({ route }: ScreenProps<'Pile'>) {
   return (
     <Screen
       title={t('home.pileTitle')}
-      footer={<Action testID="pile-save" label={t('home.addPile')} onPress={save} />}
+      footer={<Button testID="pile-save" label={t('home.addPile')} onPress={save} />}
     >
-      <Copy tone="muted">{t('home.pileIntro')}</Copy>
+      <Typography tone="muted">{t('home.pileIntro')}</Typography>
       <CountField
         testID="pile-quantity"
         label={t('home.howMany')}

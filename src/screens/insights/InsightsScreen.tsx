@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
-import { RoundAction } from '@/components/common/RoundAction';
-import { useIsPremium } from '../shared/hooks/useBoard';
+import { IconButton } from '@/components/common/IconButton';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { CategoryPie } from './components/CategoryPie';
@@ -13,14 +13,13 @@ import { WeeklyBars } from './components/WeeklyBars';
 import { CsvExport } from './export/CsvExport';
 
 export function InsightsScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const premium = useIsPremium();
   return (
     <Screen
       title={t('tabs.Insights')}
       actions={
-        <RoundAction
+        <IconButton
           testID="insights-journal"
           icon="book-outline"
           label={t('insights.journal')}

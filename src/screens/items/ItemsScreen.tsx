@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { criteriaOf, type ItemFilter, narrows } from '@/domain/itemFilter';
-import { useBoard, useCatalog } from '../shared/hooks/useBoard';
+import { useCatalog, useLiveState } from '../shared/hooks/useLiveState';
 import { FilterBar } from './components/FilterBar';
 import { ListScreen } from './components/ListScreen';
 import { useSelection } from './hooks/useSelection';
 
 export function ItemsScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasItems = useBoard(({ tally }) => tally.total > 0);
+  const hasItems = useLiveState(({ tally }) => tally.total > 0);
   const selection = useSelection();
   const [filter, setFilter] = useState<ItemFilter>({});
   const criteria = criteriaOf(filter, useCatalog());
@@ -25,17 +24,21 @@ export function ItemsScreen() {
   }
 
   const noMatch = narrowed && (
-    <Blank icon="search-outline" title={t('items.noMatchTitle')} body={t('items.noMatchBody')}>
-      <Action look="outline" label={t('items.filters.clearAll')} onPress={() => changeFilter({})} />
-    </Blank>
+    <EmptyMessage
+      icon="search-outline"
+      title={t('items.noMatchTitle')}
+      body={t('items.noMatchBody')}
+    >
+      <Button look="outline" label={t('items.filters.clearAll')} onPress={() => changeFilter({})} />
+    </EmptyMessage>
   );
   const nothingYet = (
-    <Blank icon="cube-outline" title={t('items.emptyTitle')} body={t('items.emptyBody')}>
-      <Action
+    <EmptyMessage icon="cube-outline" title={t('items.emptyTitle')} body={t('items.emptyBody')}>
+      <Button
         label={t('items.emptyAction')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
       />
-    </Blank>
+    </EmptyMessage>
   );
 
   return (

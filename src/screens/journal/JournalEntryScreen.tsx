@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
-import { Waiting } from '@/components/common/Waiting';
+import { t } from 'i18next';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { LoadingView } from '@/components/common/LoadingView';
 import type { ScreenProps } from '../routes';
-import { useIsPremium } from '../shared/hooks/useBoard';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { Editor } from './components/Editor';
 import { useWriter } from './hooks/useWriter';
 
 export function JournalEntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>) {
-  const { t } = useTranslation();
   const writable = useIsPremium();
   const { writer, error, retry } = useWriter(route.params);
   const locked = !writable && !route.params?.id;
@@ -21,11 +20,15 @@ export function JournalEntryScreen({ route, navigation }: ScreenProps<'JournalEn
       {locked ? (
         <PremiumOffer feature="journal" />
       ) : writer === null ? (
-        <Blank icon="book-outline" title={t('journal.goneTitle')} body={t('journal.goneBody')}>
-          <Action label={t('journal.openJournal')} onPress={() => navigation.popTo('Journal')} />
-        </Blank>
+        <EmptyMessage
+          icon="book-outline"
+          title={t('journal.goneTitle')}
+          body={t('journal.goneBody')}
+        >
+          <Button label={t('journal.openJournal')} onPress={() => navigation.popTo('Journal')} />
+        </EmptyMessage>
       ) : (
-        <Waiting error={error} onRetry={retry} />
+        <LoadingView error={error} onRetry={retry} />
       )}
     </Screen>
   );

@@ -1,16 +1,16 @@
+import { t } from 'i18next';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
-import { RoundAction } from '@/components/common/RoundAction';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { IconButton } from '@/components/common/IconButton';
+import { LoadingView } from '@/components/common/LoadingView';
 import { SearchField } from '@/components/common/SearchField';
-import { Waiting } from '@/components/common/Waiting';
 import { useColumn } from '@/components/layout/useColumn';
 import { searchTerms } from '@/domain/journal/search';
 import { space } from '@/theme';
 import type { ScreenProps } from '../routes';
-import { useIsPremium } from '../shared/hooks/useBoard';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
@@ -18,13 +18,12 @@ import { EntryRow } from './components/EntryRow';
 import { MoodCard } from './components/MoodCard';
 import { ReadOnlyNote } from './components/ReadOnlyNote';
 import { useEntries } from './hooks/useEntries';
-import type { Row } from './logic/rows';
+import type { EntryListRow } from './logic/rows';
 
-const renderRow = ({ item }: { item: Row }) => <EntryRow {...item} />;
-const keyOf = ({ card }: Row) => card.id;
+const renderRow = ({ item }: { item: EntryListRow }) => <EntryRow {...item} />;
+const keyOf = ({ card }: EntryListRow) => card.id;
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
-  const { t } = useTranslation();
   const column = useColumn();
   const writable = useIsPremium();
   const gate = usePremiumGate();
@@ -59,14 +58,22 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   ) : null;
 
   const noRows = narrowed ? (
-    <Blank icon="search-outline" title={t('journal.noMatchTitle')} body={t('journal.noMatchBody')}>
-      <Action look="outline" label={t('journal.showAll')} onPress={showAll} />
-    </Blank>
+    <EmptyMessage
+      icon="search-outline"
+      title={t('journal.noMatchTitle')}
+      body={t('journal.noMatchBody')}
+    >
+      <Button look="outline" label={t('journal.showAll')} onPress={showAll} />
+    </EmptyMessage>
   ) : (
     <>
-      <Blank icon="book-outline" title={t('journal.emptyTitle')} body={t('journal.emptyBody')}>
-        {writable && <Action label={t('journal.writeFirst')} onPress={write} />}
-      </Blank>
+      <EmptyMessage
+        icon="book-outline"
+        title={t('journal.emptyTitle')}
+        body={t('journal.emptyBody')}
+      >
+        {writable && <Button label={t('journal.writeFirst')} onPress={write} />}
+      </EmptyMessage>
       {!writable && <PremiumOffer feature="journal" />}
     </>
   );
@@ -76,7 +83,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
       unscrolled
       title={t('journal.title')}
       actions={
-        <RoundAction
+        <IconButton
           testID="journal-new"
           look="primary"
           icon="add"
@@ -97,7 +104,9 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={answered && !error ? <View>{noRows}</View> : null}
-        ListFooterComponent={!answered || error ? <Waiting error={error} onRetry={retry} /> : null}
+        ListFooterComponent={
+          !answered || error ? <LoadingView error={error} onRetry={retry} /> : null
+        }
         contentContainerStyle={[column.style, styles.list]}
       />
     </Screen>

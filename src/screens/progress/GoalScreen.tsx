@@ -1,7 +1,7 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { saveGoal } from '@/application/progress';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
 import { checkForm } from '@/domain/forms';
 import { GOAL_ID } from '@/domain/progress/goal';
@@ -9,18 +9,17 @@ import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../shared/fields/DayField';
 import { useApp } from '../shared/hooks/useApp';
-import { useBoard, useToday } from '../shared/hooks/useBoard';
 import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
+import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
 import { Screen } from '../shared/Screen';
 
 export function GoalScreen() {
-  const { t } = useTranslation();
   const app = useApp();
   const remove = useDelete('goal');
   const today = useToday();
-  const goal = useBoard(({ tally }) => tally.goal?.record);
+  const goal = useLiveState(({ tally }) => tally.goal?.record);
   const { draft, change, leave } = useDraft(() => {
     const { target, startDay, endDay } = goal && goal.endDay >= today ? goal : suggestedGoal(today);
     return { target: String(target), startDay, endDay };
@@ -37,7 +36,7 @@ export function GoalScreen() {
   return (
     <Screen
       title={t('progress.goal.heading')}
-      footer={<Action testID="goal-save" label={t('progress.goal.save')} onPress={save} />}
+      footer={<Button testID="goal-save" label={t('progress.goal.save')} onPress={save} />}
     >
       <TextField
         testID="goal-target"
@@ -62,7 +61,7 @@ export function GoalScreen() {
         error={problemText(problems.endDay)}
       />
       {goal && (
-        <Action
+        <Button
           look="danger"
           label={t('progress.goal.remove')}
           onPress={() => remove([GOAL_ID], t('progress.goal.removed'), leave)}

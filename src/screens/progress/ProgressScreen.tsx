@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { readAchievements } from '@/application/progress';
 import { LinkRow } from '@/components/common/LinkRow';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
 import { suggestedGoal } from '@/domain/progress/goalForm';
 import { formatDay } from '@/i18n/format';
 import type { ScreenProps } from '../routes';
-import { useBoard, useToday } from '../shared/hooks/useBoard';
+import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { GoalCard } from '../shared/progress/GoalCard';
 import { Screen } from '../shared/Screen';
@@ -14,9 +14,8 @@ import { FinishedSheets } from './components/FinishedSheets';
 import { Milestones } from './components/Milestones';
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
-  const { t } = useTranslation();
-  const total = useBoard(({ tally }) => tally.total);
-  const hasGoal = useBoard(({ tally }) => tally.goal !== null);
+  const total = useLiveState(({ tally }) => tally.total);
+  const hasGoal = useLiveState(({ tally }) => tally.goal !== null);
   const { target, endDay } = suggestedGoal(useToday());
   const { data, error, refetch } = useRead(['achievements', total], (tables) =>
     readAchievements(tables, total),
@@ -40,7 +39,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
           <FinishedSheets total={total} />
         </>
       ) : (
-        <Waiting error={error} onRetry={refetch} />
+        <LoadingView error={error} onRetry={refetch} />
       )}
     </Screen>
   );

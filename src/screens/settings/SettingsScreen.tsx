@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
-import { useIsPremium } from '../shared/hooks/useBoard';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
 import { DetailLevelCard } from './components/DetailLevelCard';
@@ -10,7 +10,6 @@ import { WeekStartRow } from './components/WeekStartRow';
 import { SyncSection } from './sync/SyncSection';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const premium = useIsPremium();
   return (

@@ -2,8 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PageHeader } from '@/components/layout/PageHeader';
 import { useInView } from '@/components/layout/inView';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useColumn } from '@/components/layout/useColumn';
 import { space, themed } from '@/theme';
 import { MilestoneCheer } from './notices/MilestoneCheer';
@@ -44,7 +44,7 @@ export function Screen({ title, actions, footer, unscrolled, scrollRef, children
     <View role="main" style={[styles.page, safe]}>
       <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
         <View style={styles.fill}>
-          <PageHeader
+          <ScreenHeader
             title={title}
             actions={actions}
             onBack={pushed ? navigation.goBack : undefined}

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
+import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
 import type { PremiumFeature, ScreenProps } from '../routes';
 import { FeatureLine } from '../shared/premium/FeatureLine';
@@ -14,7 +14,6 @@ import { usePurchase } from './hooks/usePurchase';
 const FEATURES = Object.keys(FEATURE_ICONS) as PremiumFeature[];
 
 export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
-  const { t } = useTranslation();
   const { owned, busy, message, price, askPrice, buy, restore, giveBack } = usePurchase();
   const wanted = route.params?.feature;
   const features = [...FEATURES].sort((a, b) => Number(b === wanted) - Number(a === wanted));
@@ -22,30 +21,32 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
   return (
     <Screen title={t('premium.title')}>
       <Card hero style={styles.hero}>
-        <Copy kind="title" tone="onHero">
+        <Typography kind="title" tone="onHero">
           {t(owned ? 'premium.owned' : 'premium.headline')}
-        </Copy>
-        <Copy tone="onHeroMuted">{t(owned ? 'premium.ownedBody' : 'premium.pitch')}</Copy>
+        </Typography>
+        <Typography tone="onHeroMuted">
+          {t(owned ? 'premium.ownedBody' : 'premium.pitch')}
+        </Typography>
         {!owned && price?.ok !== false && (
-          <Copy testID="upgrade-price" kind="label" tone="accent">
+          <Typography testID="upgrade-price" kind="label" tone="accent">
             {price ? t('premium.price', { price: price.text }) : t('premium.askingPrice')}
-          </Copy>
+          </Typography>
         )}
         {giveBack && (
-          <Copy kind="caption" tone="onHeroMuted">
+          <Typography kind="caption" tone="onHeroMuted">
             {t('premium.freeHere')}
-          </Copy>
+          </Typography>
         )}
         {message && (
-          <Copy testID="upgrade-message" kind="label" tone="onHero">
+          <Typography testID="upgrade-message" kind="label" tone="onHero">
             {message}
-          </Copy>
+          </Typography>
         )}
         {!owned &&
           (price?.ok === false ? (
-            <Action look="accent" label={t('common.retry')} onPress={askPrice} />
+            <Button look="accent" label={t('common.retry')} onPress={askPrice} />
           ) : (
-            <Action
+            <Button
               look="accent"
               testID="upgrade-buy"
               label={t('premium.buy')}
@@ -53,7 +54,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
               onPress={buy}
             />
           ))}
-        <Action
+        <Button
           look="heroOutline"
           testID="upgrade-restore"
           label={t('premium.restore')}
@@ -68,7 +69,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
         ))}
       </Card>
       {owned && giveBack && (
-        <Action
+        <Button
           look="plain"
           testID="upgrade-give-back"
           label={t('premium.giveBack')}

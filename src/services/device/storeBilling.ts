@@ -1,5 +1,5 @@
 import type * as ExpoIap from 'expo-iap';
-import type { Billing, Setback } from '../types/billing';
+import type { Billing, BillingFailure } from '../types/billing';
 import type { Clock } from '../types/device';
 
 /** A non-consumable product with this id must exist in App Store Connect and the Play Console. */
@@ -21,7 +21,7 @@ export type StoreLibrary = Pick<
   | 'finishTransaction'
 >;
 
-const SETBACKS: Partial<Record<`${ExpoIap.ErrorCode}`, Setback>> = {
+const FAILURES: Partial<Record<`${ExpoIap.ErrorCode}`, BillingFailure>> = {
   'user-cancelled': 'cancelled',
   'deferred-payment': 'awaitingApproval',
   pending: 'awaitingApproval',
@@ -41,7 +41,7 @@ const SETBACKS: Partial<Record<`${ExpoIap.ErrorCode}`, Setback>> = {
 };
 
 const codeOf = (error: unknown) => (error as { code?: `${ExpoIap.ErrorCode}` } | null)?.code;
-const setbackOf = (error: unknown) => SETBACKS[codeOf(error) ?? 'unknown'];
+const failureOf = (error: unknown) => FAILURES[codeOf(error) ?? 'unknown'];
 
 const isPremium = ({ productId }: ExpoIap.Purchase) => productId === PREMIUM_PRODUCT;
 const isRefunded = (purchase: ExpoIap.Purchase) =>
@@ -105,9 +105,9 @@ export function createStoreBilling(iap: StoreLibrary, onApple: boolean, clock: C
           inTime(iap.fetchProducts({ skus: [PREMIUM_PRODUCT], type: 'in-app' })),
         );
         const text = products?.[0]?.displayPrice;
-        return text ? { ok: true, text } : { ok: false, setback: 'missingProduct' };
+        return text ? { ok: true, text } : { ok: false, failure: 'missingProduct' };
       } catch (error) {
-        return { ok: false, setback: setbackOf(error) ?? 'unreachable' };
+        return { ok: false, failure: failureOf(error) ?? 'unreachable' };
       }
     },
 
@@ -119,8 +119,8 @@ export function createStoreBilling(iap: StoreLibrary, onApple: boolean, clock: C
         if (purchases.some(grants)) return 'owned';
         if (purchases.some((one) => one.purchaseState === 'pending')) return 'awaitingApproval';
       } catch (error) {
-        const setback = setbackOf(error);
-        if (setback) return setback;
+        const failure = failureOf(error);
+        if (failure) return failure;
       }
       // Google Play refuses to sell what the account owns, and a reply can be lost.
       return (await currentEntitlement()) === 'owned' ? 'owned' : 'refused';
@@ -134,7 +134,7 @@ export function createStoreBilling(iap: StoreLibrary, onApple: boolean, clock: C
         const waiting = purchases.some((one) => one.purchaseState === 'pending');
         return waiting ? 'awaitingApproval' : 'notOwned';
       } catch (error) {
-        return setbackOf(error) ?? 'unreachable';
+        return failureOf(error) ?? 'unreachable';
       }
     },
 

@@ -6,7 +6,12 @@ import type {
   Reply,
 } from '../../../modules/icloud-records/types';
 import type { Clock } from '../types/device';
-import { type Page, SyncError, type SyncStore, type VersionedEntry } from '../types/syncStore';
+import {
+  type ChangePage,
+  SyncError,
+  type SyncStore,
+  type VersionedEntry,
+} from '../types/syncStore';
 import { forEachRecord, valueOf, within } from './requests';
 
 const PAGE_SIZE = 200;
@@ -58,7 +63,7 @@ export function createICloudStore(cloud: ICloudRecords, clock: Clock): SyncStore
     return record && (record.payload ?? '');
   }
 
-  async function pull(since: string | null, size: number): Promise<Page> {
+  async function pull(since: string | null, size: number): Promise<ChangePage> {
     const reply = await timed(cloud.fetchChanges(since, size));
     if ('error' in reply && reply.error.code === 'limitExceeded' && size > 1) {
       return pull(since, Math.floor(size / 2));

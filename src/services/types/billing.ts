@@ -1,5 +1,5 @@
 /** Why the store did not do what was asked. None of these changes the entitlement. */
-export type Setback =
+export type BillingFailure =
   | 'cancelled'
   /** Ask to Buy, or a payment that has not cleared. `onPurchase` reports it if it goes through. */
   | 'awaitingApproval'
@@ -10,14 +10,14 @@ export type Setback =
 
 export type Ownership = 'owned' | 'notOwned';
 
-export type Price = { ok: true; text: string } | { ok: false; setback: Setback };
+export type Price = { ok: true; text: string } | { ok: false; failure: BillingFailure };
 
-/** The one-time premium unlock. No call rejects: each reports its setback instead. */
+/** The one-time premium unlock. No call rejects: each reports its failure instead. */
 export interface Billing {
   getPrice(): Promise<Price>;
-  buy(): Promise<'owned' | Setback>;
+  buy(): Promise<'owned' | BillingFailure>;
   /** May ask the user to sign in, so it is only ever called for a tap. */
-  restore(): Promise<Ownership | Setback>;
+  restore(): Promise<Ownership | BillingFailure>;
   /** Never prompts. `unknown` means that the last known entitlement stands. */
   currentEntitlement(): Promise<Ownership | 'unknown'>;
   /** Hears of purchases as they arrive, which can be long after `buy` and more than once. */

@@ -31,18 +31,18 @@ export const failedWith = (error: unknown, ...reasons: SyncErrorReason[]) =>
   error instanceof SyncError && reasons.includes(error.reason);
 
 /** A record as the store holds it: text that the store does not read. */
-export interface Entry {
+export interface SyncEntry {
   key: string;
   payload: string;
 }
 
-export interface VersionedEntry extends Entry {
+export interface VersionedEntry extends SyncEntry {
   /** The stored version that was read, or that a change replaces. Null for a new entry. */
   version: string | null;
 }
 
-export interface Page {
-  entries: Entry[];
+export interface ChangePage {
+  entries: SyncEntry[];
   /** Keys that are no longer in the store. The app never removes one; it writes tombstones. */
   lostKeys: string[];
   addedPhotos: string[];
@@ -64,7 +64,7 @@ export interface SyncStore {
   createCopy(copyId: string): Promise<string>;
 
   /** `since` is the cursor of an earlier page, or null for everything. Pages are in no order. */
-  pull(since: string | null): Promise<Page>;
+  pull(since: string | null): Promise<ChangePage>;
   /** Null for a key that the store does not hold. */
   lookUp(keys: readonly string[]): Promise<Map<string, VersionedEntry | null | SyncError>>;
   /** Saves each change whose version is still current, and returns the errors of the rest. */

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
-import { loadWords } from '@/i18n';
+import { loadTranslations } from '@/i18n';
 import { failureText } from '@/screens/shared/transfer/failureText';
 import { addItems } from '../../support/testApp';
 import { jpegOf, openTransferApp } from '../../support/transferApp';
@@ -10,7 +10,7 @@ let good;
 let original;
 
 beforeAll(async () => {
-  loadWords();
+  loadTranslations();
   const app = await openTransferApp();
   await addItems(app, [{ name: 'Café' }, { beforePhoto: 'a.jpg' }, { quantity: 3 }]);
   await app.photos.write('a.jpg', jpegOf('a picture'));

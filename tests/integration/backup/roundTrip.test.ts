@@ -14,7 +14,7 @@ import { jpegOf, openTransferApp } from '../../support/transferApp';
 import { anyRecords } from './anyRecords';
 
 const NOTHING = { merged: 0, broughtBack: 0, photos: 0 };
-const total = (app) => app.board.getState().tally.total;
+const total = (app) => app.liveState.getState().tally.total;
 
 /** Every hundredth item has a photo. */
 async function appWithHistory(count) {
@@ -75,7 +75,7 @@ test('the file is a plain ZIP without settings or the entitlement', async () => 
   });
   const to = await openTransferApp();
   await to.restore(file);
-  expect(to.board.getState().settings.entitlement.premium).toBe(false);
+  expect(to.liveState.getState().settings.entitlement.premium).toBe(false);
 });
 
 test('a photo whose bytes look like ZIP headers comes back whole', async () => {
@@ -143,7 +143,7 @@ test('records deleted here since stay deleted unless they are asked for', async 
   const { restored } = await app.restore(file, { bringBack: true });
   expect(restored).toEqual({ merged: 0, broughtBack: 2, photos: 1 });
   expect(total(app)).toBe(2);
-  expect(app.board.getState().catalog.categories).toHaveLength(6);
+  expect(app.liveState.getState().catalog.categories).toHaveLength(6);
   const [item] = (await app.everything()).item;
   expect(item).toMatchObject({ name: 'Edited', deleted: false, updatedAt: deletedAt + 1 });
   expect(app.files.openPicks).toBe(0);

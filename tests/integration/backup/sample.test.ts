@@ -21,7 +21,7 @@ test('the sample restores as COUNT items of the ten years before today', async (
   expect(status).toBe(0);
   const app = await openTransferApp({ now: Date.now() });
   await app.restore(readFileSync(join(folder, 'my sample')));
-  expect(app.board.getState().tally.total).toBe(1234);
+  expect(app.liveState.getState().tally.total).toBe(1234);
   const today = calendar.dayOf(Date.now());
   const { item: items } = await app.everything();
   expect(items.filter(({ day }) => day < today && day >= addDays(today, -3653))).toHaveLength(1234);

@@ -6,7 +6,7 @@ import { failCommits } from '../../support/nodeSql';
 import { addItems, openTestApp, setPremium } from '../../support/testApp';
 
 const color = LABEL_COLORS.rose;
-const catalog = (app) => app.board.getState().catalog;
+const catalog = (app) => app.liveState.getState().catalog;
 const names = (app, kind) => labelsOf(catalog(app), kind).map(({ name }) => name);
 const named = (app, kind, name) => labelsOf(catalog(app), kind).find((one) => one.name === name);
 const create = (app, kind, name) => createLabel(app, kind, { name, color });

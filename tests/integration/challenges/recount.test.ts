@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { joinEvent, startGame, startSprint, tickTask } from '@/application/challenges/commands';
 import { logOne } from '@/application/logging';
 import { editRecords } from '@/application/records';
-import { attackKitchen, KITCHEN, standing, upTo } from '../../support/challenges';
+import { attackKitchen, KITCHEN, runStatus, upTo } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
 
 const MINUTE = 60_000;
@@ -100,7 +100,7 @@ test('sprint, game and attack agree with a recount, before and after each tap is
         const items = [];
         const compare = () => {
           for (const [type, right] of Object.entries(recount(items, plan, app.clock.now()))) {
-            expect(standing(app, type)).toMatchObject(right);
+            expect(runStatus(app, type)).toMatchObject(right);
           }
         };
 
@@ -154,7 +154,7 @@ test('an event agrees with a recount of the ticks made while their days were ope
             const open = mine.includes(day) && step.ago >= 0 && step.ago <= 2;
             if (open) ticked[step.done ? 'add' : 'delete'](day);
           }
-          expect(standing(app, 'seasonal')).toMatchObject({
+          expect(runStatus(app, 'seasonal')).toMatchObject({
             count: ticked.size,
             taskCount: mine.length,
             state: ticked.size === mine.length ? 'completed' : today > 33 ? 'failed' : 'active',

@@ -14,14 +14,14 @@ import { logItem, logOne, undoLog } from '@/application/logging';
 import { deleteRecords, editRecords, reviseRecords } from '@/application/records';
 import { attackForm } from '@/domain/challenges/attackForm';
 import { secondsLeft } from '@/domain/challenges/sprint';
-import { awaitsChoice, isSummaryDue, leadingStanding } from '@/domain/challenges/standing';
+import { awaitsChoice, isSummaryDue, leadingRun } from '@/domain/challenges/status';
 import { checkForm } from '@/domain/forms';
 import { runSchema } from '@/domain/schemas/run';
 import {
   attackKitchen,
   KITCHEN,
   playGame,
-  standing,
+  runStatus,
   startAllFour,
   storedRun,
   upTo,
@@ -34,7 +34,7 @@ test('one tap advances a sprint, the game and an attack before it is stored', as
   await startAllFour(app);
   logOne(app, { categoryId: KITCHEN });
   const counts = () =>
-    app.board.getState().tally.runs.map(({ run }) => standing(app, run.type).count);
+    app.liveState.getState().tally.runs.map(({ run }) => runStatus(app, run.type).count);
   expect(counts()).toEqual([1, 1, 0, 1]);
   const { tally } = await app.settled();
   expect(counts()).toEqual([1, 1, 0, 1]);
@@ -46,8 +46,8 @@ test('the ring passes from the sprint to the game, the attack and the event', as
   await startAllFour(app);
   const order = [];
   for (;;) {
-    const { tally, today } = app.board.getState();
-    const leading = leadingStanding(tally.runs, { now: app.clock.now(), today });
+    const { tally, today } = app.liveState.getState();
+    const leading = leadingRun(tally.runs, { now: app.clock.now(), today });
     if (!leading) break;
     order.push(leading.type);
     await abandonRun(app, leading.run.id);
@@ -76,12 +76,12 @@ describe('a sprint', () => {
     logOne(app);
     await app.settled();
     app = await app.restart();
-    expect(standing(app, 'sprint')).toMatchObject({ state: 'completed', count: 4 });
+    expect(runStatus(app, 'sprint')).toMatchObject({ state: 'completed', count: 4 });
     await abandonRun(app, id);
     await dismissSummary(app, id);
     expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 4 });
     await startSprint(app);
-    expect(standing(app, 'sprint').best).toBe(4);
+    expect(runStatus(app, 'sprint').best).toBe(4);
   });
 
   test('takes back only its own taps, and sets no best when abandoned', async () => {
@@ -104,7 +104,7 @@ describe('a sprint', () => {
 });
 
 describe('the game', () => {
-  const game = (app) => standing(app, 'minimalist30');
+  const game = (app) => runStatus(app, 'minimalist30');
 
   test('counts earlier items on day 1, and carries no surplus', async () => {
     const app = await openTestApp();
@@ -187,7 +187,7 @@ describe('the game', () => {
 });
 
 describe('an attack', () => {
-  const attack = (app) => standing(app, 'categoryAttack');
+  const attack = (app) => runStatus(app, 'categoryAttack');
 
   test('counts what is moved into its category, if dated since the start', async () => {
     const app = await openTestApp();
@@ -265,7 +265,7 @@ describe('an attack', () => {
 });
 
 describe('an event', () => {
-  const season = (app) => standing(app, 'seasonal');
+  const season = (app) => runStatus(app, 'seasonal');
 
   test('joined on day 6 opens days 4 to 6, and a tick adds no item', async () => {
     const app = await openTestApp();
@@ -275,7 +275,7 @@ describe('an event', () => {
     await app.wakeAt('2027-01-07T00:00');
     await tickTask(app, id, 4, false);
     expect(season(app)).toMatchObject({ run: { completedDays: [4, 6] }, taskCount: 28 });
-    expect(app.board.getState().tally.total).toBe(0);
+    expect(app.liveState.getState().tally.total).toBe(0);
   });
 
   test('cannot be joined outside its window, and stays for two days after it', async () => {
@@ -306,7 +306,7 @@ test('the latest failure that was seen never goes back to an earlier one', async
   const app = await openTestApp();
   const { id } = await playGame(app, '2027-01-04', [1, 1]);
   await dismissSummary(app, id);
-  const first = app.board.getState().tally.latest.find(({ day }) => day === '2027-01-04');
+  const first = app.liveState.getState().tally.latest.find(({ day }) => day === '2027-01-04');
   await deleteRecords(app, 'item', [first.id]);
   await dismissSummary(app, id);
   expect((await storedRun(app, id)).failureSeen).toBe('2027-01-05');

@@ -8,7 +8,7 @@ import {
 } from '@/application/challenges/commands';
 import { logItem, logOne } from '@/application/logging';
 import { selectRecords } from '@/services/sqlite/queries/records';
-import { playGame, standing, storedRun } from '../../support/challenges';
+import { playGame, runStatus, storedRun } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
 
 async function receive(app, other) {
@@ -27,12 +27,12 @@ test('two overlapping sprints read as the earlier one, with the items of both', 
   await logItem(pad, { quantity: 3 });
   await receive(pad, phone);
   logOne(pad);
-  expect(standing(pad, 'sprint')).toMatchObject({ run: { id: first.id }, count: 6 });
+  expect(runStatus(pad, 'sprint')).toMatchObject({ run: { id: first.id }, count: 6 });
 
   await pad.wakeAt('2027-01-06T10:10');
   await dismissSummary(pad, first.id);
   const closed = await storedRun(pad, first.id);
-  expect(pad.board.getState().tally.runs).toEqual([]);
+  expect(pad.liveState.getState().tally.runs).toEqual([]);
   expect(await pad.store.read(({ runs }) => runs.past(null, 9))).toMatchObject([{ result: 6 }]);
   expect(await pad.store.read(({ runs }) => runs.sprintShares(closed))).toEqual([
     { id: first.id, count: 3 },
@@ -58,7 +58,7 @@ test('a run that had ended does not take the slot from a later one', async () =>
   await receive(pad, phone);
   for (const { id } of ended) await dismissSummary(pad, id);
   for (const { id, type } of running) {
-    expect(standing(pad, type)).toMatchObject({ run: { id }, live: true });
+    expect(runStatus(pad, type)).toMatchObject({ run: { id }, live: true });
   }
 });
 
@@ -71,7 +71,7 @@ test('an event joined twice has the ticks of both, and the later change wins', a
   await tickTask(pad, second.id, 5, false);
   await tickTask(pad, second.id, 6);
   await receive(phone, pad);
-  expect(standing(phone, 'seasonal').run).toMatchObject({ id: first.id, completedDays: [4, 6] });
+  expect(runStatus(phone, 'seasonal').run).toMatchObject({ id: first.id, completedDays: [4, 6] });
 
   // This phone's clock is an hour behind the tick that it takes back.
   await tickTask(phone, first.id, 6, false);

@@ -73,7 +73,7 @@ test('no query of the challenges reads through all items or all runs', async () 
   app.sql.before = (statement) => statements.add(statement);
   await startAllFour(app);
   await app.wakeAt('2027-01-06T10:30');
-  const { run } = app.board.getState().tally.runs.at(-1);
+  const { run } = app.liveState.getState().tally.runs.at(-1);
   await dismissSummary(app, run.id);
   await app.store.read(({ runs }) =>
     Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.hasCompleted('x')]),

@@ -11,7 +11,7 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 async function sharesOf(app) {
   const totals = await app.store.read(({ insights }) => insights.byCategory());
-  return categoryShares(app.board.getState().catalog, totals).map(({ category, total }) => [
+  return categoryShares(app.liveState.getState().catalog, totals).map(({ category, total }) => [
     category?.name,
     total,
   ]);
@@ -96,7 +96,7 @@ test('after any edits and deletes, every figure agrees with the items', async ()
       for (const { start, total: inWeek } of weeks) {
         expect(inWeek).toBe(totalOf(({ day }) => start <= day && day <= addDays(start, 6)));
       }
-      expect(total).toBe(app.board.getState().tally.total);
+      expect(total).toBe(app.liveState.getState().tally.total);
       expect(sum((await sharesOf(app)).map(([, share]) => share))).toBe(total);
     }),
     { numRuns: 40 },

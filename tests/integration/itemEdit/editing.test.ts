@@ -40,5 +40,5 @@ test('a new date keeps the time of day and moves the day’s total', async () =>
   const { app, item, read } = await withItem({ quantity: 2 }, { now: '2027-01-06T22:15' });
   await editItem(app, item.id, { day: '2027-01-05' });
   expect((await read()).removedAt).toBe(Date.parse('2027-01-05T22:15-07:00'));
-  expect(app.board.getState().tally.days).toEqual({ '2027-01-05': 2 });
+  expect(app.liveState.getState().tally.days).toEqual({ '2027-01-05': 2 });
 });

@@ -57,7 +57,7 @@ const passes = (item, { search = '', categoryId, outcome, tagId, from, to, runId
   (!runId || item.challengeRunId === runId);
 
 async function readAll(app, filter, pageSize = 50) {
-  const criteria = criteriaOf(filter, app.board.getState().catalog);
+  const criteria = criteriaOf(filter, app.liveState.getState().catalog);
   const items = [];
   const sums = [];
   for (let after = null, more = true; more;) {

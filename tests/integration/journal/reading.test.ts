@@ -68,7 +68,7 @@ test('a day shows its total and its categories', async () => {
     { day: '2027-01-05', categoryId: 'category-books' },
   ]);
   expect(
-    await app.store.read(({ journal }) => journal.hauls(['2027-01-06', '2027-01-01'])),
+    await app.store.read(({ journal }) => journal.daySummaries(['2027-01-06', '2027-01-01'])),
   ).toEqual({ '2027-01-06': { total: 9, categoryIds: ['category-kitchen'] } });
   expect(await app.store.read(({ journal }) => journal.itemNames('2027-01-06', 3))).toEqual([
     'Teapot',
@@ -88,7 +88,7 @@ test('no read sorts the journal or scans the items', async () => {
     await journal.page(ALL, after, 10);
     await journal.page({ terms: ['a'], mood: 3 }, after, 10);
     await journal.moods(14);
-    await journal.hauls(['2027-01-01']);
+    await journal.daySummaries(['2027-01-01']);
     await journal.itemNames('2027-01-01', 3);
   });
   expect(steps.filter((step) => /TEMP B-TREE|SCAN items|SCAN journal$/.test(step))).toEqual([]);

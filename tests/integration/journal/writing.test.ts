@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { mergeIncoming } from '@/application/incoming';
 import { openJournal } from '@/application/journal/journal';
 import { deleteRecords } from '@/application/records';
-import { storable } from '@/domain/journal/words';
+import { storable } from '@/domain/journal/content';
 import { recordSchemas } from '@/domain/schemas/records';
 import { settle } from '../../support/fakeDevice';
 import { addEntries } from '../../support/journalEntries';
@@ -20,7 +20,7 @@ async function sitDown(fields = undefined) {
   const writer = entry ? await journal.open(entry.id) : journal.begin();
   const leave = writer.attach();
   await settle();
-  return { app, journal, entry, writer, leave, page: writer.page.getState };
+  return { app, journal, entry, writer, leave, page: writer.state.getState };
 }
 
 const live = (app) =>

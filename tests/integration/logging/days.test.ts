@@ -7,7 +7,7 @@ import { weekTotal } from '@/domain/progress/tally';
 import { addItems, openTestApp } from '../../support/testApp';
 
 function figures(app) {
-  const { tally, today, weekStart } = app.board.getState();
+  const { tally, today, weekStart } = app.liveState.getState();
   return {
     today: tally.days[today] ?? 0,
     week: weekTotal(tally.days, startOfWeek(today, weekStart)),
@@ -28,8 +28,8 @@ test('travel west leaves an item on the day that it was logged', async () => {
   await addItems(app, [{ day: '2027-01-05' }, {}]);
   process.env.TZ = 'America/Los_Angeles';
   await app.clock.advance(1000);
-  expect(app.board.getState().today).toBe('2027-01-05');
-  expect(app.board.getState().tally.days).toEqual({ '2027-01-05': 1, '2027-01-06': 1 });
+  expect(app.liveState.getState().today).toBe('2027-01-05');
+  expect(app.liveState.getState().tally.days).toEqual({ '2027-01-05': 1, '2027-01-06': 1 });
   expect(figures(app)).toEqual({ today: 1, week: 2, all: 2, streak: 2 });
 });
 

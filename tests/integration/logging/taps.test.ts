@@ -5,7 +5,7 @@ import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';
 import { openTestApp } from '../../support/testApp';
 
-const total = (app) => app.board.getState().tally.total;
+const total = (app) => app.liveState.getState().tally.total;
 const stored = async (app) =>
   (await app.sql.query('SELECT id FROM items WHERE deleted = 0')).length;
 const notices = (app) => app.notices.state.getState().notices;
@@ -32,7 +32,7 @@ test('30 rapid taps on slow storage make 30, never step back, and survive a rest
   const app = await openTestApp();
   app.sql.before = () => new Promise((resolve) => app.clock.after(40, resolve));
   const shown = [];
-  app.board.subscribe(({ tally }) => shown.push(tally.total));
+  app.liveState.subscribe(({ tally }) => shown.push(tally.total));
   for (let tap = 1; tap <= 30; tap++) {
     logOne(app);
     expect(total(app)).toBe(tap);
@@ -144,7 +144,7 @@ test('a pile for yesterday is among the last logged', async () => {
   const app = await openTestApp();
   for (let tap = 0; tap < 6; tap++) logOne(app);
   const pile = await logItem(app, { day: '2027-01-05', quantity: 12 });
-  expect(app.board.getState().lastLogged[0]).toEqual(pile);
+  expect(app.liveState.getState().lastLogged[0]).toEqual(pile);
 });
 
 test('a damaged stash does not keep the app from opening', async () => {

@@ -23,7 +23,7 @@ test('a row is unsent exactly when it differs from what the sync store holds', a
     { quantity: 3, unsent: 0 },
     { quantity: 4, unsent: 0 },
   ]);
-  expect(app.board.getState().tally.total).toBe(9);
+  expect(app.liveState.getState().tally.total).toBe(9);
   expect(await bring(app, 'item', incoming, 'sync')).toBe(0);
 });
 

@@ -2,8 +2,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { openPhotos } from '@/application/photos/photos';
 import { deleteRecords, editRecords } from '@/application/records';
 import { settle } from '../../support/fakeDevice';
-import { addItems, openTestApp } from '../../support/testApp';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
+import { addItems, openTestApp } from '../../support/testApp';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 

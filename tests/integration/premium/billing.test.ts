@@ -9,7 +9,7 @@ import { fakeStore } from './fakeStore';
 
 async function isPremium(app) {
   await settle();
-  return app.board.getState().settings.entitlement.premium;
+  return app.liveState.getState().settings.entitlement.premium;
 }
 
 async function launch(store, app = undefined) {
@@ -37,11 +37,14 @@ describe.each(['apple', 'google'] as const)('the store of %s', (platform) => {
     ['iap-not-available', 'restricted'],
     ['network-error', 'unreachable'],
     ['purchase-error', 'refused'],
-  ])('%s changes nothing', async (code, setback) => {
+  ])('%s changes nothing', async (code, failure) => {
     const store = Object.assign(fakeStore(platform), { sheet: code });
     const { app, premium } = await launch(store);
-    expect(await premium.buy()).toBe(setback);
-    expect(app.board.getState().settings.entitlement).toEqual({ premium: false, verifiedAt: 0 });
+    expect(await premium.buy()).toBe(failure);
+    expect(app.liveState.getState().settings.entitlement).toEqual({
+      premium: false,
+      verifiedAt: 0,
+    });
   });
 
   test('a purchase that waits for approval unlocks only when it comes', async () => {
@@ -105,12 +108,12 @@ describe.each(['apple', 'google'] as const)('the store of %s', (platform) => {
   test('a missing product and a store that never answers are each named', async () => {
     const store = Object.assign(fakeStore(platform), { listed: false });
     const { app, premium } = await launch(store);
-    expect(await premium.getPrice()).toEqual({ ok: false, setback: 'missingProduct' });
+    expect(await premium.getPrice()).toEqual({ ok: false, failure: 'missingProduct' });
     expect(await premium.buy()).toBe('missingProduct');
     store.outage = 'hang';
     const price = premium.getPrice();
     await app.clock.advance(20_000);
-    expect(await price).toEqual({ ok: false, setback: 'unreachable' });
+    expect(await price).toEqual({ ok: false, failure: 'unreachable' });
   });
 });
 

@@ -13,7 +13,7 @@ describe.each(readdirSync('tests/fixtures'))('what release %s wrote', (release) 
   test('the database opens whole, and takes a new tap', async () => {
     const app = await openTransferApp({ sql: nodeSql(read('declutter.db')), now: LIVED_IN_NOW });
     expect(await app.everything()).toMatchObject(records);
-    expect(app.board.getState()).toMatchObject({ settings, tally: { total } });
+    expect(app.liveState.getState()).toMatchObject({ settings, tally: { total } });
     logOne(app);
     expect((await app.settled()).tally.total).toBe(total + 1);
   });
@@ -22,7 +22,7 @@ describe.each(readdirSync('tests/fixtures'))('what release %s wrote', (release) 
     const app = await openTransferApp({ now: LIVED_IN_NOW });
     await app.restore(read('backup.zip'));
     expect(await app.everything()).toMatchObject(records);
-    expect(app.board.getState().tally.total).toBe(total);
+    expect(app.liveState.getState().tally.total).toBe(total);
     for (const [name, bytes] of Object.entries(photos)) {
       expect(Buffer.from(await app.photos.read(name)).toString('base64')).toBe(bytes);
     }

@@ -21,7 +21,7 @@ test('a migration that fails leaves nothing behind, and can be run again', async
   await expect(openStore(sql)).rejects.toThrow('disk is full');
   expect(await sql.query('SELECT name FROM sqlite_master')).toEqual([]);
   sql.before = undefined;
-  expect((await openTestApp({ sql })).board.getState().catalog.categories).toHaveLength(6);
+  expect((await openTestApp({ sql })).liveState.getState().catalog.categories).toHaveLength(6);
 });
 
 test('a failed write does not take the next one with it', async () => {
@@ -34,7 +34,7 @@ test('a failed write does not take the next one with it', async () => {
     addItems(app, [{}]),
     expect(failing).rejects.toThrow('stopped'),
   ]);
-  expect(app.board.getState()).toMatchObject({
+  expect(app.liveState.getState()).toMatchObject({
     settings: { detailLevel: 'standard' },
     tally: { latest: item },
   });
@@ -48,7 +48,7 @@ test('text that looks like SQL or JSON comes back as it went in', async () => {
     names.map((name) => ({ name })),
   );
   expect(
-    app.board
+    app.liveState
       .getState()
       .tally.latest.map(({ name }) => name)
       .reverse(),

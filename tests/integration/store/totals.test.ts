@@ -49,7 +49,7 @@ test('kept sums, streaks, milestones and sheets equal a recount after any mix of
       const app = await openTestApp();
       await saveGoal(app, { target: 500, startDay: '2027-01-01', endDay: '2027-12-31' });
       await play(app, script);
-      const shown = app.board.getState().tally;
+      const shown = app.liveState.getState().tally;
       const { tally } = await app.settled();
       expect(shown).toEqual(tally);
 

@@ -13,7 +13,7 @@ test('an item added on one device appears on the other when it comes to the fore
   await phone.clock.advance(5500);
   expect(pad.total()).toBe(0);
   await pad.foreground();
-  expect(pad.board.getState().tally.latest).toMatchObject([{ id: item.id }]);
+  expect(pad.liveState.getState().tally.latest).toMatchObject([{ id: item.id }]);
   expect(pad.total()).toBe(1);
   expect([phone.status(), pad.status()]).toEqual([{ kind: 'synced' }, { kind: 'synced' }]);
 });
@@ -30,7 +30,7 @@ test('offline, an item saves and is pending; it syncs by itself when the connect
   await phone.clock.advance(30_000);
   expect(phone.status()).toEqual({ kind: 'synced' });
   expect(cloud.names('item.')).toEqual([`item.${item.id}`]);
-  expect(phone.board.getState().settings.lastSyncAt).toBeGreaterThan(item.createdAt + 600_000);
+  expect(phone.liveState.getState().settings.lastSyncAt).toBeGreaterThan(item.createdAt + 600_000);
 });
 
 describe('triggers', () => {

@@ -13,8 +13,8 @@ import { fakeICloud } from '../../support/sync/fakeICloud';
 import { openPair, openSyncedApp, syncAll } from '../../support/sync/syncedApp';
 import { addItems } from '../../support/testApp';
 
-const catalog = (app) => app.board.getState().catalog;
-const runs = (app) => app.board.getState().tally.runs.map(({ run }) => run);
+const catalog = (app) => app.liveState.getState().catalog;
+const runs = (app) => app.liveState.getState().tally.runs.map(({ run }) => run);
 
 async function write(writer, text) {
   writer.edit({ text });

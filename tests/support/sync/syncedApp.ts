@@ -1,9 +1,9 @@
 import { startSyncLoop } from '@/application/sync/loop';
 import { createICloudStore } from '@/services/icloud/store';
 import { settle } from '../fakeDevice';
+import { createMemoryPhotoFiles } from '../memoryPhotoFiles';
 import { openTestApp } from '../testApp';
 import { fakeICloud } from './fakeICloud';
-import { createMemoryPhotoFiles } from '../memoryPhotoFiles';
 
 /** A whole app with the real sync loop and store, once its sync on launch has gone as far as it can. */
 export async function openSyncedApp(
@@ -18,7 +18,7 @@ export async function openSyncedApp(
     photoFiles,
     sync,
     status: () => sync.state.getState().status,
-    total: () => app.board.getState().tally.total,
+    total: () => app.liveState.getState().tally.total,
     foreground: () => app.wakeAt(app.clock.now()),
     restart() {
       sync.stop();

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { isTooLong, storable } from '@/domain/journal/content';
 import { excerptOf, searchTerms } from '@/domain/journal/search';
 import { splitText } from '@/domain/journal/split';
-import { isTooLong, storable } from '@/domain/journal/words';
 import { lengthOf } from '@/domain/text';
 
 test('the limit counts an emoji as one character', () => {

@@ -1,14 +1,14 @@
 import { beforeAll, expect, test } from 'vitest';
 import { checkForm } from '@/domain/forms';
-import { goalStanding } from '@/domain/progress/goal';
+import { goalStatus } from '@/domain/progress/goal';
 import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
 import { milestoneCrossed, milestonesReached, nextMilestone } from '@/domain/progress/milestones';
 import { currentSheet, squaresOf } from '@/domain/progress/sheets';
 import { currentStreak } from '@/domain/progress/streak';
-import { loadWords } from '@/i18n';
+import { loadTranslations } from '@/i18n';
 import { sheetName } from '@/i18n/phrases';
 
-beforeAll(loadWords);
+beforeAll(loadTranslations);
 
 test('milestones go 10, 25, 50, 100, 250, 500, 1,000 and on', () => {
   expect(milestonesReached(5000)).toEqual([10, 25, 50, 100, 250, 500, 1000, 2500, 5000]);
@@ -62,8 +62,8 @@ test.each([
   [93, '2027-01-10', { phase: 'running', lead: 0, perDay: 7 }],
   [100, '2027-01-06', { phase: 'reached' }],
   [99, '2027-01-11', { phase: 'ended' }],
-])('a goal of 100 in ten days with %i done on %s', (count, today, standing) => {
-  expect(goalStanding(goal, count, today)).toEqual(standing);
+])('a goal of 100 in ten days with %i done on %s', (count, today, runStatus) => {
+  expect(goalStatus(goal, count, today)).toEqual(runStatus);
 });
 
 test('the goal form names each problem', () => {
@@ -76,7 +76,7 @@ test('the goal form names each problem', () => {
 });
 
 test('a goal suggested late in the year starts on pace', () => {
-  expect(goalStanding(suggestedGoal('2027-10-20'), 0, '2027-10-20')).toEqual({
+  expect(goalStatus(suggestedGoal('2027-10-20'), 0, '2027-10-20')).toEqual({
     phase: 'running',
     lead: 0,
     perDay: 1,

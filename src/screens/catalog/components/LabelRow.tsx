@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Dot } from '@/components/common/Dot';
 import { Icon } from '@/components/common/Icon';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import type { Label } from '@/domain/catalog';
 import { radius, space } from '@/theme';
 
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, testID }: Props) {
-  const { t } = useTranslation();
   return (
     <Card style={styles.row}>
       <Tappable
@@ -29,16 +28,16 @@ export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, tes
       >
         <Dot color={color} size={18} />
         <View style={styles.words}>
-          <Copy kind="label">{name}</Copy>
+          <Typography kind="label">{name}</Typography>
           {detail && (
-            <Copy kind="caption" tone="muted">
+            <Typography kind="caption" tone="muted">
               {detail}
-            </Copy>
+            </Typography>
           )}
         </View>
         <Icon name="create-outline" size={20} tone="muted" />
       </Tappable>
-      <RoundAction
+      <IconButton
         look="bare"
         icon="trash-outline"
         label={t('catalog.remove', { name })}

@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
+import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
+import { Typography } from '@/components/common/Typography';
 import type { Label } from '@/domain/catalog';
 import type { LabelKind } from '@/domain/labelForm';
 import { space } from '@/theme';
-import { LabelSheet } from '../../shared/catalog/LabelSheet';
+import { LabelDialog } from '../../shared/catalog/LabelDialog';
 import { useNewLabel } from '../../shared/catalog/useNewLabel';
 import { useDeleteLabel } from '../hooks/useDeleteLabel';
 import { LabelRow } from './LabelRow';
@@ -20,14 +20,13 @@ interface Props {
 }
 
 export function LabelSection({ kind, labels, aside, detailOf }: Props) {
-  const { t } = useTranslation();
-  const { locked, start, sheet } = useNewLabel(kind);
+  const { locked, start, dialog } = useNewLabel(kind);
   const remove = useDeleteLabel(kind);
   const [editing, setEditing] = useState<Label>();
   return (
     <View style={styles.section}>
       <Heading title={t(`catalog.${kind}.heading`)} aside={aside} />
-      {labels.length === 0 && <Copy tone="muted">{t(`catalog.${kind}.none`)}</Copy>}
+      {labels.length === 0 && <Typography tone="muted">{t(`catalog.${kind}.none`)}</Typography>}
       {labels.map((label) => (
         <LabelRow
           key={label.id}
@@ -38,15 +37,15 @@ export function LabelSection({ kind, labels, aside, detailOf }: Props) {
           onDelete={() => remove(label)}
         />
       ))}
-      <Action
+      <Button
         look="outline"
         testID={`new-${kind}`}
         icon={locked ? 'lock-closed-outline' : 'add'}
         label={t(`catalog.${kind}.new`)}
         onPress={start}
       />
-      {sheet}
-      {editing && <LabelSheet kind={kind} label={editing} onClose={() => setEditing(undefined)} />}
+      {dialog}
+      {editing && <LabelDialog kind={kind} label={editing} onClose={() => setEditing(undefined)} />}
     </View>
   );
 }

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { deleteLabel } from '@/application/catalog/commands';
 import type { Label } from '@/domain/catalog';
-import { attackStanding } from '@/domain/challenges/attack';
+import { attackStatus } from '@/domain/challenges/attack';
 import type { LabelKind } from '@/domain/labelForm';
-import { useAsk } from '../../shared/Ask';
+import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 
 /** Asks first, saying what the delete does to items and to a Category Attack. */
 export function useDeleteLabel(kind: LabelKind) {
-  const { t } = useTranslation();
   const app = useApp();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const attempt = useAttempt();
 
   async function consequences({ ids }: Label) {
@@ -19,12 +18,12 @@ export function useDeleteLabel(kind: LabelKind) {
       items.sum(kind === 'category' ? { category: ids } : { tagIds: ids }),
     );
     const items = count ? t(`catalog.${kind}.inUse`, { count }) : t('catalog.unused');
-    const { tally, today } = app.board.getState();
+    const { tally, today } = app.liveState.getState();
     const attacked = tally.runs.some(
       (facts) =>
         facts.run.type === 'categoryAttack' &&
         ids.includes(facts.run.categoryId ?? '') &&
-        attackStanding(facts, today).live,
+        attackStatus(facts, today).live,
     );
     return attacked ? `${items}\n\n${t('catalog.endsAttack')}` : items;
   }
@@ -32,7 +31,7 @@ export function useDeleteLabel(kind: LabelKind) {
   return (label: Label) =>
     attempt(async () => {
       const { name } = label;
-      const confirmed = await ask({
+      const confirmed = await confirm({
         title: t('catalog.deleteTitle', { name }),
         body: await consequences(label),
         confirm: t('common.delete'),

@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { categoryOf } from '@/domain/catalog';
 import type { Run } from '@/domain/records';
-import { useCatalog } from '../../shared/hooks/useBoard';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { attackSquares } from '../logic/squares';
 import { Squares } from './Squares';
 
@@ -16,7 +16,6 @@ interface Props {
 
 /** The target as squares, filling in the category's colour. */
 export function AttackBoard({ run, count, children }: Props) {
-  const { t } = useTranslation();
   const color = categoryOf(useCatalog(), run.categoryId)?.color;
   const target = run.target ?? 0;
   return (

@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { startAttack } from '@/application/challenges/commands';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
-import { Copy } from '@/components/common/Copy';
 import { CountField } from '@/components/common/CountField';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
 import { ATTACK_TARGET, attackPace } from '@/domain/challenges/attack';
@@ -16,9 +16,9 @@ import { checkForm } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
 import { useNewLabel } from '../../shared/catalog/useNewLabel';
 import { DayField } from '../../shared/fields/DayField';
-import { useExtras } from '../../shared/hooks/useApp';
-import { useCatalog, useToday } from '../../shared/hooks/useBoard';
+import { useFeatures } from '../../shared/hooks/useApp';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
+import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { categoryChoices } from '../../shared/logging/choices';
 import { Screen } from '../../shared/Screen';
 import { useStartRun } from '../hooks/useRunActions';
@@ -37,8 +37,7 @@ interface Props {
 }
 
 export function AttackPlanner({ onCancel, onStarted }: Props) {
-  const { t } = useTranslation();
-  const { challenges } = useExtras();
+  const { challenges } = useFeatures();
   const catalog = useCatalog();
   const today = useToday();
   const start = useStartRun('categoryAttack');
@@ -78,7 +77,7 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
       scrollRef={scroll}
       footer={<StartButton onPress={submit} />}
     >
-      <Copy tone="muted">{t('challenges.attack.pitch')}</Copy>
+      <Typography tone="muted">{t('challenges.attack.pitch')}</Typography>
       <ChoiceField
         label={t('common.category')}
         error={problems.categoryId && t('challenges.attack.chooseCategory')}
@@ -88,7 +87,7 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
       >
         <Chip icon="add" label={t('challenges.attack.manage')} onPress={newCategory.start} />
       </ChoiceField>
-      {newCategory.sheet}
+      {newCategory.dialog}
       <CountField
         testID="attack-target"
         label={t('challenges.attack.target')}
@@ -117,9 +116,11 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
           onChange={setDate}
         />
       )}
-      {pace && <Copy kind="label">{t('challenges.attack.plan', { count: pace.perDay })}</Copy>}
+      {pace && (
+        <Typography kind="label">{t('challenges.attack.plan', { count: pace.perDay })}</Typography>
+      )}
       {onCancel && (
-        <Action look="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
+        <Button look="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
       )}
     </Screen>
   );

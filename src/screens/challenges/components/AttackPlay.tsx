@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { memo, useDeferredValue } from 'react';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
-import type { AttackStanding } from '@/domain/challenges/attack';
-import type { RunFacts } from '@/domain/challenges/facts';
+import { Button } from '@/components/common/Button';
+import { Typography } from '@/components/common/Typography';
+import type { AttackStatus } from '@/domain/challenges/attack';
+import type { RunCounts } from '@/domain/challenges/counts';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useSpokenCount } from '../hooks/useSpokenCount';
 import { AttackBoard } from './AttackBoard';
@@ -12,7 +12,7 @@ import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 import { StartShield } from './TapShield';
 
-const figures = ({ count, run }: Pick<RunFacts, 'count' | 'run'>) =>
+const figures = ({ count, run }: Pick<RunCounts, 'count' | 'run'>) =>
   t('common.xOfY', { x: count, y: run.target ?? 0 });
 
 function stageOf(fraction: number) {
@@ -21,13 +21,13 @@ function stageOf(fraction: number) {
 }
 
 interface Props {
-  standing: AttackStanding;
+  status: AttackStatus;
   /** Must keep its identity. */
   onPlanAnother(): void;
 }
 
-const Campaign = memo(function Campaign({ standing, onPlanAnother }: Props) {
-  const { run, count, pace, fraction, live } = standing;
+const AttackDetails = memo(function AttackDetails({ status, onPlanAnother }: Props) {
+  const { run, count, pace, fraction, live } = status;
   return (
     <StartShield run={run}>
       {pace && (
@@ -43,13 +43,13 @@ const Campaign = memo(function Campaign({ standing, onPlanAnother }: Props) {
       )}
       <AttackBoard run={run} count={count}>
         {live && (
-          <Copy kind="caption" tone="muted">
+          <Typography kind="caption" tone="muted">
             {t(`challenges.attack.stages.${stageOf(fraction)}`)}
-          </Copy>
+          </Typography>
         )}
       </AttackBoard>
       {live && (
-        <Action
+        <Button
           look="outline"
           testID="attack-another"
           label={t('challenges.attack.another')}
@@ -62,8 +62,8 @@ const Campaign = memo(function Campaign({ standing, onPlanAnother }: Props) {
 });
 
 /** What is under the +1 follows a frame behind, so that a tap's count paints first. */
-export function AttackPlay({ standing, onPlanAnother }: Props) {
-  const { run, itemsLeft, fraction } = standing;
+export function AttackPlay({ status, onPlanAnother }: Props) {
+  const { run, itemsLeft, fraction } = status;
   return (
     <>
       <PlayHero
@@ -81,9 +81,9 @@ export function AttackPlay({ standing, onPlanAnother }: Props) {
             : t('challenges.attack.reached')
         }
         won={itemsLeft === 0}
-        below={figures(standing)}
+        below={figures(status)}
       />
-      <Campaign standing={useDeferredValue(standing)} onPlanAnother={onPlanAnother} />
+      <AttackDetails status={useDeferredValue(status)} onPlanAnother={onPlanAnother} />
     </>
   );
 }

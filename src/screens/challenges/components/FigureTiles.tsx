@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
+import { Typography } from '@/components/common/Typography';
 import { space, useTextScale } from '@/theme';
 
 /** A line of figures, each over its label. */
@@ -10,10 +10,10 @@ export function FigureTiles({ tiles }: { tiles: { label: string; value: string }
     <View style={styles.line}>
       {tiles.map(({ label, value }) => (
         <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
-          <Copy kind="figure">{value}</Copy>
-          <Copy kind="caption" tone="muted" centered>
+          <Typography kind="figure">{value}</Typography>
+          <Typography kind="caption" tone="muted" centered>
             {label}
-          </Copy>
+          </Typography>
         </Card>
       ))}
     </View>

@@ -1,31 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Copy } from '@/components/common/Copy';
 import { LinkRow } from '@/components/common/LinkRow';
-import { Sheet } from '@/components/common/Sheet';
-import { dateOfGameDay, type GameStanding } from '@/domain/challenges/game';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
+import { dateOfGameDay, type GameStatus } from '@/domain/challenges/game';
 import { formatDay } from '@/i18n/format';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { pair } from '../logic/runWords';
 import { GameGrid } from './GameGrid';
 
-function DaySheet({ standing, day, onClose }: Props & { day: number; onClose(): void }) {
-  const { t } = useTranslation();
+function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): void }) {
   const navigation = useNavigation();
   const today = useToday();
-  const date = dateOfGameDay(standing.run, day);
-  const count = standing.dayCounts[day - 1] ?? 0;
+  const date = dateOfGameDay(status.run, day);
+  const count = status.dayCounts[day - 1] ?? 0;
   function open(route: 'ItemGroup' | 'Pile') {
     onClose();
     navigation.navigate(route, { day: date });
   }
   return (
-    <Sheet
+    <ModalDialog
       title={pair(t('challenges.day', { day }), formatDay(date, 'weekdayShort'))}
       onClose={onClose}
     >
-      <Copy tone="muted">{t('challenges.game.logged', { count, day })}</Copy>
+      <Typography tone="muted">{t('challenges.game.logged', { count, day })}</Typography>
       {count > 0 && (
         <LinkRow
           testID="game-see-items"
@@ -43,26 +42,26 @@ function DaySheet({ standing, day, onClose }: Props & { day: number; onClose(): 
           onPress={() => open('Pile')}
         />
       )}
-    </Sheet>
+    </ModalDialog>
   );
 }
 
 interface Props {
-  standing: GameStanding;
+  status: GameStatus;
 }
 
 /** An open game's grid. A day that has begun opens onto its items. */
-export function GameDays({ standing }: Props) {
+export function GameDays({ status }: Props) {
   const [day, setDay] = useState<number | null>(null);
   return (
     <>
       <GameGrid
-        marks={standing.marks}
-        dayCounts={standing.dayCounts}
-        today={standing.over ? undefined : standing.day}
+        marks={status.marks}
+        dayCounts={status.dayCounts}
+        today={status.over ? undefined : status.day}
         onOpen={setDay}
       />
-      {day !== null && <DaySheet standing={standing} day={day} onClose={() => setDay(null)} />}
+      {day !== null && <DayDialog status={status} day={day} onClose={() => setDay(null)} />}
     </>
   );
 }

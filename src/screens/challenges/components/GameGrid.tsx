@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from '@/components/common/Figure';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { useInView } from '@/components/layout/inView';
-import { Flourish } from '@/components/motion/Flourish';
+import { KeyframeView } from '@/components/motion/KeyframeView';
 import { GAME_DAY_NUMBERS, type GameMark } from '@/domain/challenges/game';
 import { motionMs, radius, space, themed, useTextScale } from '@/theme';
 
@@ -27,7 +27,6 @@ interface CellProps {
 }
 
 const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const scale = Math.min(useTextScale(), 1.4);
   const [firstMark] = useState(mark);
@@ -44,9 +43,9 @@ const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps
         {day}
       </Figure>
       {mark === 'met' && (
-        <Flourish playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.arrive}>
+        <KeyframeView playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.arrive}>
           <Icon name="checkmark" size={16} tone={ink} />
-        </Flourish>
+        </KeyframeView>
       )}
       {(mark === 'today' || mark === 'missed') && (
         <Figure size={Math.min(13, 11 * scale)} tone="muted" style={styles.note}>

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { startGame } from '@/application/challenges/commands';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
-import { Meter } from '@/components/common/Meter';
-import { GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
-import { awaitsChoice } from '@/domain/challenges/standing';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
+import { awaitsChoice } from '@/domain/challenges/status';
 import { formatDay } from '@/i18n/format';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { useStartRun } from '../hooks/useRunActions';
 import { gameDayText } from '../logic/runWords';
 import { GameDays } from './GameDays';
@@ -19,15 +19,14 @@ import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 import { StartShield } from './TapShield';
 
-function GameHero({ standing }: { standing: GameStanding }) {
-  const { t } = useTranslation();
+function GameHero({ status }: { status: GameStatus }) {
   const today = useToday();
-  const { run, day, todayCount, fraction } = standing;
+  const { run, day, todayCount, fraction } = status;
   const more = day - todayCount;
   return (
     <PlayHero
       fraction={fraction}
-      above={gameDayText(standing)}
+      above={gameDayText(status)}
       headline={more > 0 ? t('challenges.game.more', { count: more }) : t('challenges.game.dayMet')}
       won={more <= 0}
       below={
@@ -40,31 +39,30 @@ function GameHero({ standing }: { standing: GameStanding }) {
   );
 }
 
-const GameBoard = memo(function GameBoard({ standing }: { standing: GameStanding }) {
-  const { t } = useTranslation();
+const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
   const navigation = useNavigation();
   const start = useStartRun('minimalist30');
-  const { run, count, day, todayCount, live } = standing;
-  const undecided = awaitsChoice(standing);
+  const { run, count, day, todayCount, live } = status;
+  const undecided = awaitsChoice(status);
   return (
     <StartShield run={run}>
-      {undecided && <MissedDay standing={standing} />}
+      {undecided && <MissedDay status={status} />}
       <Card>
         <Heading
           inCard
           title={t('challenges.game.towards', { count: GAME_ITEMS })}
           aside={t('challenges.game.soFar', { count })}
         />
-        <Meter fraction={count / GAME_ITEMS} />
+        <ProgressBar fraction={count / GAME_ITEMS} />
       </Card>
-      <GameDays standing={standing} />
+      <GameDays status={status} />
       <JournalRow
         title={t('challenges.game.write')}
         detail={t('challenges.game.writeHint')}
         entry={t('challenges.game.entry', { day, count: todayCount })}
       />
       {(undecided || (live && day > 1)) && (
-        <Action
+        <Button
           look="outline"
           testID="game-again"
           label={t('challenges.game.again')}
@@ -72,7 +70,7 @@ const GameBoard = memo(function GameBoard({ standing }: { standing: GameStanding
         />
       )}
       {undecided ? (
-        <Action
+        <Button
           look="plain"
           testID="game-stop"
           label={t('challenges.game.stop')}
@@ -85,12 +83,12 @@ const GameBoard = memo(function GameBoard({ standing }: { standing: GameStanding
   );
 });
 
-/** The board follows a frame behind, so that a tap's count paints first. */
-export function GamePlay({ standing }: { standing: GameStanding }) {
+/** The live state follows a frame behind, so that a tap's count paints first. */
+export function GamePlay({ status }: { status: GameStatus }) {
   return (
     <>
-      <GameHero standing={standing} />
-      <GameBoard standing={useDeferredValue(standing)} />
+      <GameHero status={status} />
+      <GameBoard status={useDeferredValue(status)} />
     </>
   );
 }

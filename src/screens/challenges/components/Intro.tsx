@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
-import type { RunType } from '@/domain/challenges/facts';
+import type { RunType } from '@/domain/challenges/counts';
 import { space } from '@/theme';
 import { RUN_ICONS } from '../logic/runWords';
 import { Badge } from './Badge';
@@ -21,34 +21,32 @@ interface PitchProps {
 
 /** What a challenge is, before it has begun. */
 export function Pitch({ type, headline, pitch, best }: PitchProps) {
-  const { t } = useTranslation();
   return (
     <Card hero style={styles.pitch}>
       <Badge onHero icon={RUN_ICONS[type]} />
-      <Copy kind="title" tone="onHero" centered style={styles.words}>
+      <Typography kind="title" tone="onHero" centered style={styles.words}>
         {headline}
-      </Copy>
-      <Copy tone="onHeroMuted" centered style={styles.words}>
+      </Typography>
+      <Typography tone="onHeroMuted" centered style={styles.words}>
         {pitch}
-      </Copy>
+      </Typography>
       {!!best && (
-        <Copy kind="label" tone="accent" centered>
+        <Typography kind="label" tone="accent" centered>
           {t('challenges.list.best', { count: best })}
-        </Copy>
+        </Typography>
       )}
     </Card>
   );
 }
 
 export function Rules({ rules }: { rules: [IconName, string][] }) {
-  const { t } = useTranslation();
   return (
     <Card style={styles.rules}>
       <Heading inCard title={t('challenges.howItWorks')} />
       {rules.map(([icon, text]) => (
         <View key={icon} style={styles.rule}>
           <Icon name={icon} />
-          <Copy style={styles.ruleText}>{text}</Copy>
+          <Typography style={styles.ruleText}>{text}</Typography>
         </View>
       ))}
     </Card>
@@ -57,9 +55,8 @@ export function Rules({ rules }: { rules: [IconName, string][] }) {
 
 /** It goes in a screen's footer, where no +1 ever stands, so a double tap logs nothing. */
 export function StartButton({ label, onPress }: { label?: string; onPress(): void }) {
-  const { t } = useTranslation();
   const testID = useInView() ? 'challenge-start' : undefined;
-  return <Action testID={testID} label={label ?? t('challenges.start')} onPress={onPress} />;
+  return <Button testID={testID} label={label ?? t('challenges.start')} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

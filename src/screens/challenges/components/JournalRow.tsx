@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow } from '@/components/common/LinkRow';
 import { useInView } from '@/components/layout/inView';
-import { useIsPremium } from '../../shared/hooks/useBoard';
+import { useIsPremium } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 
 interface Props {

@@ -1,36 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { continueUnofficially } from '@/application/challenges/commands';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
-import { dateOfGameDay, daysMarked, type GameStanding } from '@/domain/challenges/game';
+import { dateOfGameDay, daysMarked, type GameStatus } from '@/domain/challenges/game';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { slippedText } from '../logic/runWords';
 
 /** The ways on after a miss. */
-export function MissedDay({ standing }: { standing: GameStanding }) {
-  const { t } = useTranslation();
+export function MissedDay({ status }: { status: GameStatus }) {
   const app = useApp();
   const navigation = useNavigation();
   const attempt = useAttempt();
   const inView = useInView();
-  const { run, marks, over } = standing;
+  const { run, marks, over } = status;
   const [day = 1] = daysMarked(marks, 'missed');
   return (
     <Card testID={inView ? 'game-missed' : undefined}>
-      <Copy kind="title">{slippedText(standing)}</Copy>
-      <Copy tone="muted">{t('challenges.game.slippedBody')}</Copy>
+      <Typography kind="title">{slippedText(status)}</Typography>
+      <Typography tone="muted">{t('challenges.game.slippedBody')}</Typography>
       {!over && !run.unofficial && (
-        <Action
+        <Button
           testID={inView ? 'game-continue' : undefined}
           label={t('challenges.game.carryOn')}
           onPress={() => attempt(() => continueUnofficially(app, run.id))}
         />
       )}
-      <Action
+      <Button
         look="outline"
         testID={inView ? 'game-repair' : undefined}
         label={t('challenges.game.repair', { day })}

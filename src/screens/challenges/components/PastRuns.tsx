@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
+import { t } from 'i18next';
+import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useBests, usePastRuns } from '../hooks/useRecords';
@@ -12,7 +12,6 @@ import { RunRow } from './RunRow';
 
 /** Personal bests and history. `unclosed` are runs that have ended and are not yet final. */
 export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const bests = useBests();
   const past = usePastRuns();
@@ -42,9 +41,9 @@ export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
           onPress={() => navigation.navigate('RunSummary', { id: run.id })}
         />
       ))}
-      {past.error && <Waiting error={past.error} onRetry={past.refetch} />}
+      {past.error && <LoadingView error={past.error} onRetry={past.refetch} />}
       {past.hasNextPage && (
-        <Action look="plain" label={t('challenges.list.earlier')} onPress={past.fetchNextPage} />
+        <Button look="plain" label={t('challenges.list.earlier')} onPress={past.fetchNextPage} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Figure } from '@/components/common/Figure';
+import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
 import { space, useTextScale } from '@/theme';
 import { LogButton } from '../../shared/logging/LogButton';
@@ -34,15 +34,15 @@ export function PlayHero({ fraction, above, headline, below, won, ...button }: P
           <LogButton size={size} fraction={fraction} {...button} />
         </View>
         <View style={styles.words}>
-          <Copy kind={kind} tone="onHeroMuted">
+          <Typography kind={kind} tone="onHeroMuted">
             {above}
-          </Copy>
+          </Typography>
           <Figure testID="run-headline" size={headlineSize} tone={won ? 'accent' : 'onHero'}>
             {headline}
           </Figure>
-          <Copy testID="run-figures" kind={kind} tone="onHeroMuted">
+          <Typography testID="run-figures" kind={kind} tone="onHeroMuted">
             {below}
-          </Copy>
+          </Typography>
         </View>
       </View>
       <PresetChips outcomeOnly={button.categoryId !== undefined} />

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
+import { Button } from '@/components/common/Button';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import type { Run } from '@/domain/records';
-import { space, THUMB } from '@/theme';
+import { MIN_TOUCH_SIZE, space } from '@/theme';
 import { useGiveUp } from '../hooks/useRunActions';
 
 interface Props {
@@ -17,7 +17,6 @@ interface Props {
 
 /** Gives up a live run, or opens the summary of one that has ended. */
 export const RunExit = memo(function RunExit({ run, live, onHero }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const giveUp = useGiveUp();
   const button = {
@@ -25,16 +24,16 @@ export const RunExit = memo(function RunExit({ run, live, onHero }: Props) {
     label: t(live ? 'challenges.giveUp.action' : 'challenges.seeSummary'),
     onPress: () => (live ? giveUp(run) : navigation.navigate('RunSummary', { id: run.id })),
   };
-  if (!onHero) return <Action look="plain" {...button} />;
+  if (!onHero) return <Button look="plain" {...button} />;
   return (
     <Tappable style={styles.onHero} {...button}>
-      <Copy kind="label" tone="onHeroMuted">
+      <Typography kind="label" tone="onHeroMuted">
         {button.label}
-      </Copy>
+      </Typography>
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  onHero: { minHeight: THUMB, justifyContent: 'center', paddingHorizontal: space.lg },
+  onHero: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { Meter } from '@/components/common/Meter';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
 import { Badge } from './Badge';
 
@@ -25,16 +25,16 @@ export function RunRow({ icon, title, detail, ticking, fraction, ...press }: Pro
       <View style={styles.line}>
         <Badge icon={icon} />
         <View style={styles.words}>
-          <Copy kind="label">{title}</Copy>
-          <Copy kind="caption" tone="muted">
+          <Typography kind="label">{title}</Typography>
+          <Typography kind="caption" tone="muted">
             {detail}
             {ticking && ' · '}
             {ticking}
-          </Copy>
+          </Typography>
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </View>
-      {fraction !== undefined && <Meter fraction={fraction} />}
+      {fraction !== undefined && <ProgressBar fraction={fraction} />}
     </TappableCard>
   );
 }

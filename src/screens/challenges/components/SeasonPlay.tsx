@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
-import type { SeasonStanding } from '@/domain/challenges/season';
-import { useBoard } from '../../shared/hooks/useBoard';
+import type { SeasonStatus } from '@/domain/challenges/season';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 import { StartShield } from './TapShield';
@@ -9,13 +9,12 @@ import { TaskCard } from './TaskCard';
 import { TaskRecord } from './TaskRecord';
 
 interface Props {
-  standing: SeasonStanding;
+  status: SeasonStatus;
 }
 
 /** Reads today's count itself, so that a tap does not draw the tasks again. */
-function SeasonHero({ standing: { day, length, count, taskCount, fraction } }: Props) {
-  const { t } = useTranslation();
-  const items = useBoard((board) => board.tally.days[board.today] ?? 0);
+function SeasonHero({ status: { day, length, count, taskCount, fraction } }: Props) {
+  const items = useLiveState((liveState) => liveState.tally.days[liveState.today] ?? 0);
   return (
     <PlayHero
       fraction={fraction}
@@ -31,13 +30,12 @@ function SeasonHero({ standing: { day, length, count, taskCount, fraction } }: P
   );
 }
 
-export function SeasonPlay({ standing }: Props) {
-  const { t } = useTranslation();
-  const { run, day, openDays, live } = standing;
+export function SeasonPlay({ status }: Props) {
+  const { run, day, openDays, live } = status;
   const lateDays = openDays.filter((one) => one < day);
   return (
     <>
-      <SeasonHero standing={standing} />
+      <SeasonHero status={status} />
       <StartShield run={run}>
         {openDays.includes(day) && (
           <>

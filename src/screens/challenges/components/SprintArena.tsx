@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { undoSprintTap } from '@/application/challenges/commands';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { Copy } from '@/components/common/Copy';
 import { Figure } from '@/components/common/Figure';
+import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
-import { sprintEnd, type SprintStanding } from '@/domain/challenges/sprint';
+import { sprintEnd, type SprintStatus } from '@/domain/challenges/sprint';
 import { formatNumber } from '@/i18n/format';
 import { space, useTextScale } from '@/theme';
 import { Countdown } from '../../shared/challenges/Countdown';
@@ -26,20 +26,19 @@ const LARGEST_BUTTON = 420;
 const ROOMY_HEIGHT = 740;
 
 /** A running sprint. The +1 takes all the room that the figures leave. */
-export function SprintArena({ standing }: { standing: SprintStanding }) {
-  const { t } = useTranslation();
+export function SprintArena({ status }: { status: SprintStatus }) {
   const app = useApp();
   const attempt = useAttempt();
   const column = useColumn();
   const textScale = useTextScale();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT * Math.sqrt(textScale);
   const [room, setRoom] = useState(SMALLEST_BUTTON);
-  const { run, count, best, live } = standing;
+  const { run, count, best, live } = status;
   const size = Math.min(LARGEST_BUTTON, room, column.innerWidth - 2 * space.lg);
 
   const spokenCount = useSpokenCount(
     run.id,
-    useCallback((facts) => t('challenges.sprint.spoken', { count: facts.count }), [t]),
+    useCallback((counts) => t('challenges.sprint.spoken', { count: counts.count }), []),
   );
   const canUndo = count > 0;
   const undo = useCallback(
@@ -59,7 +58,7 @@ export function SprintArena({ standing }: { standing: SprintStanding }) {
         }
       />
     ),
-    [t, app, attempt, run.id, canUndo],
+    [app, attempt, run.id, canUndo],
   );
 
   let aim: string = t('challenges.sprint.noBest');
@@ -82,15 +81,15 @@ export function SprintArena({ standing }: { standing: SprintStanding }) {
             <Figure testID="sprint-time" role="timer" size={roomy ? 72 : 44} tone="onHero">
               <Countdown endsAt={sprintEnd(run)} />
             </Figure>
-            {captioned && <Copy {...caption}>{aim}</Copy>}
+            {captioned && <Typography {...caption}>{aim}</Typography>}
           </View>
           <View style={[styles.reading, !roomy && styles.half]}>
             <Figure testID="sprint-count" size={44} tone="accent">
               {formatNumber(count)}
             </Figure>
-            <Copy {...caption}>
+            <Typography {...caption}>
               {t(captioned ? 'challenges.sprint.unit' : 'challenges.summary.items', { count })}
-            </Copy>
+            </Typography>
           </View>
         </View>
         <View
@@ -98,12 +97,7 @@ export function SprintArena({ standing }: { standing: SprintStanding }) {
           onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height))}
         >
           <View style={styles.centred}>
-            <LogButton
-              tapsOnly
-              size={size}
-              fraction={standing.fraction}
-              spokenCount={spokenCount}
-            />
+            <LogButton tapsOnly size={size} fraction={status.fraction} spokenCount={spokenCount} />
           </View>
         </View>
         <PresetChips extra={undo} />

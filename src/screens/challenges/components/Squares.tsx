@@ -34,7 +34,7 @@ export function Squares({ squares, color }: Props) {
   const wide = useColumn().innerWidth > 420;
   const columns = wide || squares.length > 60 ? 20 : 10;
   return (
-    <View aria-hidden style={styles.board}>
+    <View aria-hidden style={styles.grid}>
       {Array.from({ length: Math.ceil(squares.length / columns) }, (_, row) => (
         <Row
           key={row}
@@ -48,7 +48,7 @@ export function Squares({ squares, color }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  board: { gap: 3 },
+  grid: { gap: 3 },
   row: { flexDirection: 'row', gap: 3 },
   place: { flex: 1 },
   square: { aspectRatio: 1, borderRadius: '22%' },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { LinkRow } from '@/components/common/LinkRow';
 import { GAME_DAY_NUMBERS, GAME_DAYS } from '@/domain/challenges/game';
 import { itemsPerMinute } from '@/domain/challenges/sprint';
-import { awaitsChoice, isRepairable, type Standing } from '@/domain/challenges/standing';
+import { awaitsChoice, isRepairable, type RunStatus } from '@/domain/challenges/status';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
@@ -22,12 +22,11 @@ interface Props {
   /** With its state and result, whether or not they are stored yet. */
   run: Run;
   /** Given while the run is not closed. */
-  standing?: Standing;
+  status?: RunStatus;
   fresh: boolean;
 }
 
 function Write({ run }: Pick<Props, 'run'>) {
-  const { t } = useTranslation();
   const words = { name: runName(run), result: resultText(run), verdict: verdictText(run) };
   return (
     <JournalRow
@@ -38,14 +37,13 @@ function Write({ run }: Pick<Props, 'run'>) {
   );
 }
 
-function SprintSummary({ run, standing, fresh }: Props) {
-  const { t } = useTranslation();
+function SprintSummary({ run, status, fresh }: Props) {
   const navigation = useNavigation();
   const { data } = useRead(['runs', 'sprint', run.id], async ({ runs }) => ({
     best: (await runs.sprintCounts(run.id)).best,
     shares: await runs.sprintShares(run),
   }));
-  const otherBest = standing?.type === 'sprint' ? standing.best : data?.best;
+  const otherBest = status?.type === 'sprint' ? status.best : data?.best;
   const count = run.result ?? 0;
   return (
     <>
@@ -80,11 +78,10 @@ function SprintSummary({ run, standing, fresh }: Props) {
   );
 }
 
-function GameSummary({ run, standing }: Props) {
-  const { t } = useTranslation();
+function GameSummary({ run, status }: Props) {
   const best = Math.max(useBests()?.minimalist30 ?? 0, run.result ?? 0);
   const met = run.completedDays;
-  const open = standing?.type === 'minimalist30' ? standing : undefined;
+  const open = status?.type === 'minimalist30' ? status : undefined;
   return (
     <>
       <FigureTiles
@@ -97,9 +94,9 @@ function GameSummary({ run, standing }: Props) {
         ]}
       />
       <Write run={run} />
-      {open && isRepairable(open) && !awaitsChoice(open) && <MissedDay standing={open} />}
+      {open && isRepairable(open) && !awaitsChoice(open) && <MissedDay status={open} />}
       {open ? (
-        <GameDays standing={open} />
+        <GameDays status={open} />
       ) : (
         <GameGrid marks={GAME_DAY_NUMBERS.map((day) => (met.includes(day) ? 'met' : 'unplayed'))} />
       )}
@@ -107,14 +104,13 @@ function GameSummary({ run, standing }: Props) {
   );
 }
 
-function AttackSummary({ run, standing }: Props) {
-  const { t } = useTranslation();
+function AttackSummary({ run, status }: Props) {
   const navigation = useNavigation();
   const { endDay: day, categoryId } = run;
   return (
     <>
       <AttackBoard run={run} count={run.result ?? 0} />
-      {standing && isRepairable(standing) && day && categoryId && (
+      {status && isRepairable(status) && day && categoryId && (
         <LinkRow
           testID="attack-repair"
           icon="add-circle-outline"

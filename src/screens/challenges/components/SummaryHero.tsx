@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Figure } from '@/components/common/Figure';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { Confetti } from '@/components/motion/Confetti';
-import { Flourish } from '@/components/motion/Flourish';
+import { KeyframeView } from '@/components/motion/KeyframeView';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { motionMs, space } from '@/theme';
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export function SummaryHero({ run, cheer, fresh }: Props) {
-  const { t } = useTranslation();
   const { haptics } = useApp();
   const date = formatDay(run.startDay);
   const celebrating = fresh && isFinish(run);
@@ -42,24 +41,24 @@ export function SummaryHero({ run, cheer, fresh }: Props) {
 
   return (
     <Card hero style={styles.hero}>
-      <Flourish playOnMount={celebrating} frames={ARRIVE} durationMs={motionMs.arrive}>
+      <KeyframeView playOnMount={celebrating} frames={ARRIVE} durationMs={motionMs.arrive}>
         <Badge onHero icon={isFinish(run) ? 'trophy' : RUN_ICONS[run.type]} />
-      </Flourish>
+      </KeyframeView>
       <Figure testID={useInView() ? 'summary-count' : undefined} size={72} tone="accent">
         {formatNumber(run.result ?? 0)}
       </Figure>
-      <Copy tone="onHeroMuted" centered style={styles.unit}>
+      <Typography tone="onHeroMuted" centered style={styles.unit}>
         {unitText(run)}
-      </Copy>
-      <Copy kind="title" tone="onHero" centered style={styles.words}>
+      </Typography>
+      <Typography kind="title" tone="onHero" centered style={styles.words}>
         {cheer || ' '}
-      </Copy>
-      <Copy testID="summary-verdict" kind="caption" tone="onHeroMuted" centered>
+      </Typography>
+      <Typography testID="summary-verdict" kind="caption" tone="onHeroMuted" centered>
         {pair(
           verdictText(run),
           run.type === 'sprint' ? date : t('challenges.summary.began', { date }),
         )}
-      </Copy>
+      </Typography>
       {celebrating && <Confetti />}
     </Card>
   );

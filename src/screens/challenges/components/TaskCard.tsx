@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tickTask } from '@/application/challenges/commands';
 import { TappableCard } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
-import { Flourish } from '@/components/motion/Flourish';
-import type { FlourishHandle } from '@/components/motion/types';
+import { Typography } from '@/components/common/Typography';
+import { KeyframeView } from '@/components/motion/KeyframeView';
+import type { KeyframeHandle } from '@/components/motion/types';
 import { LATE_DAYS } from '@/domain/challenges/season';
 import type { Run } from '@/domain/records';
 import { motionMs, radius, space, themed } from '@/theme';
@@ -25,11 +25,10 @@ interface Props {
 
 /** A task whose day is open. One tap ticks it, and another takes that back. */
 export function TaskCard({ run, day, late }: Props) {
-  const { t } = useTranslation();
   const app = useApp();
   const styles = useStyles();
   const attempt = useAttempt();
-  const box = useRef<FlourishHandle>(null);
+  const box = useRef<KeyframeHandle>(null);
   const done = run.completedDays.includes(day);
   const task = taskText(run.eventId, day);
   const waiting = late === 0 ? 'tapToTick' : late < LATE_DAYS ? 'closesTomorrow' : 'closesTonight';
@@ -51,19 +50,19 @@ export function TaskCard({ run, day, late }: Props) {
       onPress={toggle}
       style={[styles.card, late === 0 && styles.today]}
     >
-      <Flourish
+      <KeyframeView
         ref={box}
         frames={POP}
         durationMs={motionMs.pop}
         style={[styles.box, done && styles.ticked]}
       >
         {done && <Icon name="checkmark" size={20} tone="onPrimary" />}
-      </Flourish>
+      </KeyframeView>
       <View style={styles.words}>
-        <Copy>{task}</Copy>
-        <Copy kind="caption" tone="muted">
+        <Typography>{task}</Typography>
+        <Typography kind="caption" tone="muted">
           {pair(dayText, t(`challenges.season.${done ? 'isDone' : waiting}`))}
-        </Copy>
+        </Typography>
       </View>
     </TappableCard>
   );

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import type { Run } from '@/domain/records';
 import { space } from '@/theme';
 import { pair, taskText } from '../logic/runWords';
@@ -12,7 +12,6 @@ import { Squares } from './Squares';
 
 /** An event's tasks as squares, then those that are done and no longer open, latest first. */
 export function TaskRecord({ run, openDays = [] }: { run: Run; openDays?: readonly number[] }) {
-  const { t } = useTranslation();
   const done = run.completedDays.filter((day) => !openDays.includes(day)).sort((a, b) => b - a);
   return (
     <Card style={styles.card}>
@@ -21,9 +20,9 @@ export function TaskRecord({ run, openDays = [] }: { run: Run; openDays?: readon
       {done.map((day) => (
         <View key={day} style={styles.task}>
           <Icon name="checkmark" size={18} />
-          <Copy kind="caption" tone="muted" style={styles.text}>
+          <Typography kind="caption" tone="muted" style={styles.text}>
             {pair(t('challenges.day', { day }), taskText(run.eventId, day))}
-          </Copy>
+          </Typography>
         </View>
       ))}
     </Card>

@@ -3,7 +3,7 @@ import { useInView } from '@/components/layout/inView';
 import { nearestEdition } from '@/domain/challenges/events';
 import type { RunKey } from '@/services/types/queries/runs';
 import { useApp } from '../../shared/hooks/useApp';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 
 const PAGE_SIZE = 10;

@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import type { App } from '@/application/app';
 import { abandonRun } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/openRuns';
-import type { RunType } from '@/domain/challenges/facts';
+import type { RunType } from '@/domain/challenges/counts';
 import type { Run } from '@/domain/records';
-import { useAsk } from '../../shared/Ask';
+import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { runName } from '../logic/runWords';
@@ -13,7 +13,7 @@ import { runName } from '../logic/runWords';
 /** Starts a run, asking first when that would abandon another of its type. */
 export function useStartRun(type: RunType) {
   const app = useApp();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const attempt = useAttempt();
   return useCallback(
     (start: (app: App, replacing?: string) => Promise<unknown>, then?: () => void) =>
@@ -21,7 +21,7 @@ export function useStartRun(type: RunType) {
         const holder = runInPlay(app, type);
         const agreed =
           !holder ||
-          (await ask({
+          (await confirm({
             title: t('challenges.giveUp.replaceTitle', { name: runName(holder) }),
             body: t('challenges.giveUp.replaceBody'),
             confirm: t('challenges.giveUp.replace'),
@@ -33,16 +33,16 @@ export function useStartRun(type: RunType) {
         app.haptics.play('tap');
         then?.();
       }),
-    [app, ask, attempt, type],
+    [app, confirm, attempt, type],
   );
 }
 
 export function useGiveUp() {
   const app = useApp();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const attempt = useAttempt();
   return async (run: Run) => {
-    const agreed = await ask({
+    const agreed = await confirm({
       title: t('challenges.giveUp.title', { name: runName(run) }),
       body: t('challenges.giveUp.body'),
       confirm: t('challenges.giveUp.action'),

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { type Edition, eventOf } from '@/domain/challenges/events';
-import { daysMarked, GAME_DAYS, GAME_ITEMS, type GameStanding } from '@/domain/challenges/game';
+import { daysMarked, GAME_DAYS, GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
 import { seasonSpan } from '@/domain/challenges/season';
-import { awaitsChoice, type Standing } from '@/domain/challenges/standing';
+import { awaitsChoice, type RunStatus } from '@/domain/challenges/status';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 
@@ -29,38 +29,38 @@ export const editionNote = ({ event: { title }, firstDate }: Edition, phase: 'ah
     ? t('challenges.season.completed', { title })
     : t('challenges.season.next', { title, date: formatDay(firstDate, 'dayMonth') });
 
-export function slippedText({ marks }: GameStanding) {
+export function slippedText({ marks }: GameStatus) {
   const missed = daysMarked(marks, 'missed');
   return t('challenges.game.slipped', { count: missed.length, day: missed[0] ?? 1 });
 }
 
-export function gameDayText({ day, state, run }: GameStanding) {
+export function gameDayText({ day, state, run }: GameStatus) {
   const text = t('challenges.day', { day });
   if (state !== 'failed') return text;
   return pair(text, t(`challenges.game.${run.unofficial ? 'unofficial' : 'ended'}`));
 }
 
 /** One line on a run in play. A sprint's countdown is added by its row. */
-export function progressText(standing: Standing): string {
-  const { count } = standing;
-  switch (standing.type) {
+export function progressText(status: RunStatus): string {
+  const { count } = status;
+  switch (status.type) {
     case 'sprint':
       return t('common.items', { count });
     case 'minimalist30': {
-      if (awaitsChoice(standing)) return slippedText(standing);
-      const more = standing.day - standing.todayCount;
+      if (awaitsChoice(status)) return slippedText(status);
+      const more = status.day - status.todayCount;
       return pair(
-        gameDayText(standing),
+        gameDayText(status),
         more > 0 ? t('challenges.game.moreToday', { count: more }) : t('challenges.game.doneToday'),
       );
     }
     case 'categoryAttack': {
-      const figures = t('common.xOfY', { x: count, y: standing.target });
-      if (!standing.pace) return figures;
-      return pair(figures, t('challenges.attack.daysLeft', { count: standing.pace.daysLeft }));
+      const figures = t('common.xOfY', { x: count, y: status.target });
+      if (!status.pace) return figures;
+      return pair(figures, t('challenges.attack.daysLeft', { count: status.pace.daysLeft }));
     }
     case 'seasonal': {
-      const { day, length, taskCount, run } = standing;
+      const { day, length, taskCount, run } = status;
       const figures = t('challenges.season.doneOf', { x: count, y: taskCount });
       if (day > length) return pair(t('challenges.season.lateDays'), figures);
       const today = run.completedDays.includes(day) ? 'ticked' : 'waiting';

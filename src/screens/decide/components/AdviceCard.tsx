@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { announce } from '@/components/announce';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
+import { Typography } from '@/components/common/Typography';
 import type { Advice, Leaning } from '@/domain/decide';
 import { space } from '@/theme';
 import { Reasons } from './Reasons';
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function AdviceCard({ advice, onChoose, onShown }: Props) {
-  const { t } = useTranslation();
   const suggestion = t(`decide.choices.${advice.suggestion}`);
   const spoken = t('common.labelled', { label: t('decide.suggestion'), value: suggestion });
   useEffect(() => announce(spoken), [spoken]);
@@ -30,19 +29,19 @@ export function AdviceCard({ advice, onChoose, onShown }: Props) {
 
   return (
     <Card hero onLayout={onLayout}>
-      <Copy kind="overline" tone="onHeroMuted" role="heading" aria-level={2}>
+      <Typography kind="overline" tone="onHeroMuted" role="heading" aria-level={2}>
         {t('decide.suggestion')}
-      </Copy>
-      <Copy kind="figure" tone="onHero" testID="decide-suggestion">
+      </Typography>
+      <Typography kind="figure" tone="onHero" testID="decide-suggestion">
         {suggestion}
-      </Copy>
-      <Copy tone="onHeroMuted">
+      </Typography>
+      <Typography tone="onHeroMuted">
         {t('decide.signals', { count: advice.signals })} {t('decide.yours')}
-      </Copy>
+      </Typography>
       <Reasons onHero reasons={advice.reasons} />
       <View style={styles.choices}>
         {(['keep', 'letGo'] as const).map((choice) => (
-          <Action
+          <Button
             key={choice}
             testID={`decide-${choice}`}
             look={choice === advice.suggestion ? 'accent' : 'heroOutline'}

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
 import { advise } from '@/domain/decide';
 import type { KeepDecision } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
@@ -11,19 +11,18 @@ import { useApp } from '../../shared/hooks/useApp';
 import { Reasons } from './Reasons';
 
 export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDelete(): void }) {
-  const { t } = useTranslation();
   const { calendar } = useApp();
   const name = decision.label || t('decide.unnamed');
   return (
     <Card testID="kept-row">
       <View style={styles.top}>
         <View accessible style={styles.words}>
-          <Copy kind="label">{name}</Copy>
-          <Copy kind="caption" tone="muted">
+          <Typography kind="label">{name}</Typography>
+          <Typography kind="caption" tone="muted">
             {t('decide.keptOn', { day: formatDay(calendar.dayOf(decision.decidedAt)) })}
-          </Copy>
+          </Typography>
         </View>
-        <RoundAction
+        <IconButton
           look="bare"
           icon="trash-outline"
           label={t('logging.deleteItem', { name })}

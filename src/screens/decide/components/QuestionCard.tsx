@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Chip, Chips } from '@/components/common/Chip';
-import { Copy } from '@/components/common/Copy';
+import { Typography } from '@/components/common/Typography';
 import type { Question } from '@/domain/decide';
 
 interface Props {
@@ -12,11 +12,10 @@ interface Props {
 }
 
 export function QuestionCard({ question, answer, onAnswer }: Props) {
-  const { t } = useTranslation();
   const text = t(`decide.questions.${question}`);
   return (
     <Card>
-      <Copy kind="label">{text}</Copy>
+      <Typography kind="label">{text}</Typography>
       <Chips role="radiogroup" aria-label={text}>
         {(['yes', 'no'] as const).map((word) => (
           <Chip

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import type { Advice } from '@/domain/decide';
 import { space } from '@/theme';
 
 export function Reasons({ reasons, onHero }: Pick<Advice, 'reasons'> & { onHero?: boolean }) {
-  const { t } = useTranslation();
   return (
     <View role="list" style={styles.list}>
       {reasons.map(({ question, leaning }) => {
@@ -27,13 +26,13 @@ export function Reasons({ reasons, onHero }: Pick<Advice, 'reasons'> & { onHero?
               size={18}
               tone={onHero ? 'accent' : 'primary'}
             />
-            <Copy
+            <Typography
               kind={onHero ? 'body' : 'caption'}
               tone={onHero ? 'onHero' : 'text'}
               style={styles.text}
             >
               {text}
-            </Copy>
+            </Typography>
           </View>
         );
       })}

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chip } from '@/components/common/Chip';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
 import { currentStreak } from '@/domain/progress/streak';
 import { formatNumber } from '@/i18n/format';
 import { themed, useTextScale } from '@/theme';
-import { useBoardTrailing } from '../../shared/hooks/useBoard';
+import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 
 /** The streak, which simply is not mentioned while there is none, and the way to the journal. */
 export function HeaderLinks() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useBoardTrailing(({ tally, today }) => currentStreak(tally.streak, today));
+  const count = useDeferredLiveState(({ tally, today }) => currentStreak(tally.streak, today));
   const short = useTextScale() > 1.15;
   return (
     <>
@@ -26,7 +25,7 @@ export function HeaderLinks() {
           style={styles.streak}
         />
       )}
-      <RoundAction
+      <IconButton
         testID="open-journal"
         icon="book-outline"
         label={t('home.journal')}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import { nextMilestone } from '@/domain/progress/milestones';
-import { space, THUMB, useTextScale } from '@/theme';
+import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
 import { type RingTarget, useChallengeRing } from '../../shared/challenges/useChallengeRing';
-import { useBoardTrailing } from '../../shared/hooks/useBoard';
+import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { LogButton } from '../../shared/logging/LogButton';
 import { PresetChips } from '../../shared/logging/PresetChips';
 
@@ -18,7 +18,11 @@ import { PresetChips } from '../../shared/logging/PresetChips';
 function useCaptionStyle() {
   const scale = Math.min(useTextScale(), 2);
   const stacked = scale > 1.15;
-  return [styles.caption, stacked && styles.stacked, { height: stacked ? 44 * scale : THUMB }];
+  return [
+    styles.caption,
+    stacked && styles.stacked,
+    { height: stacked ? 44 * scale : MIN_TOUCH_SIZE },
+  ];
 }
 
 interface CaptionProps {
@@ -38,7 +42,7 @@ function Caption({ title, route, children }: CaptionProps) {
       onPress={() => navigation.navigate(route)}
       style={useCaptionStyle()}
     >
-      <Copy
+      <Typography
         kind="label"
         tone="onHero"
         numberOfLines={1}
@@ -46,30 +50,28 @@ function Caption({ title, route, children }: CaptionProps) {
         style={styles.title}
       >
         {title}
-      </Copy>
-      <Copy kind="label" tone="onHeroMuted" numberOfLines={1}>
+      </Typography>
+      <Typography kind="label" tone="onHeroMuted" numberOfLines={1}>
         {children}
-      </Copy>
+      </Typography>
     </Tappable>
   );
 }
 
 function FirstItemPointer() {
-  const { t } = useTranslation();
   return (
     <View style={[useCaptionStyle(), styles.pointer]}>
-      <Copy kind="label" tone="onHero" centered style={styles.title}>
+      <Typography kind="label" tone="onHero" centered style={styles.title}>
         {t('home.firstItem')}
-      </Copy>
+      </Typography>
       <Icon name="arrow-down" size={18} tone="accent" />
     </View>
   );
 }
 
 function RingAndButton({ ringSize }: { ringSize: number }) {
-  const { t } = useTranslation();
   const challenge = useChallengeRing();
-  const total = useBoardTrailing(({ tally }) => tally.total);
+  const total = useDeferredLiveState(({ tally }) => tally.total);
   const milestone = nextMilestone(total);
   return (
     <>
@@ -89,7 +91,6 @@ function RingAndButton({ ringSize }: { ringSize: number }) {
 }
 
 export const Hero = memo(function Hero({ ringSize }: { ringSize: number }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card hero style={styles.hero}>

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/common/Heading';
+import { IconButton } from '@/components/common/IconButton';
 import { ItemRow } from '@/components/common/ItemRow';
-import { RoundAction } from '@/components/common/RoundAction';
 import { categoryOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
-import { useBoardTrailing, useCatalog, useToday } from '../../shared/hooks/useBoard';
 import { useDelete } from '../../shared/hooks/useDelete';
+import { useCatalog, useDeferredLiveState, useToday } from '../../shared/hooks/useLiveState';
 
 const LatestRow = memo(
   function LatestRow({ item }: { item: Item }) {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const remove = useDelete('item');
     const { calendar } = useApp();
@@ -29,7 +28,7 @@ const LatestRow = memo(
         when={item.day === today ? formatTime(item.removedAt, calendar) : dayName(item.day, today)}
         onPress={() => navigation.navigate('ItemEdit', { id: item.id })}
         trailing={
-          <RoundAction
+          <IconButton
             icon="trash-outline"
             look="bare"
             label={t('logging.deleteItem', { name: item.name ?? t('common.item') })}
@@ -44,7 +43,6 @@ const LatestRow = memo(
 );
 
 const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
-  const { t } = useTranslation();
   if (latest.length === 0) return null;
   return (
     <View style={styles.list}>
@@ -56,6 +54,8 @@ const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
   );
 });
 
-export const LatestItems = () => <Rows latest={useBoardTrailing((board) => board.lastLogged)} />;
+export const LatestItems = () => (
+  <Rows latest={useDeferredLiveState((liveState) => liveState.lastLogged)} />
+);
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -1,28 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Mosaic, squareBox } from '@/components/common/Mosaic';
-import { Flourish } from '@/components/motion/Flourish';
-import type { FlourishHandle } from '@/components/motion/types';
+import { KeyframeView } from '@/components/motion/KeyframeView';
+import type { KeyframeHandle } from '@/components/motion/types';
 import { currentSheet, SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { sheetName } from '@/i18n/phrases';
 import { motionMs, space } from '@/theme';
-import { useBoardTrailing } from '../../shared/hooks/useBoard';
+import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { useSquareColor } from '../../shared/progress/useSquareColor';
 
 const LAND = { scale: [2.6, 1], opacity: [1, 1, 1, 0] };
 
 function CurrentSheet() {
-  const { t } = useTranslation();
-  const total = useBoardTrailing(({ tally }) => tally.total);
-  const latest = useBoardTrailing(({ tally }) => tally.latest);
+  const total = useDeferredLiveState(({ tally }) => tally.total);
+  const latest = useDeferredLiveState(({ tally }) => tally.latest);
   const { number, filled } = currentSheet(total);
   const colors = squaresOf(latest, 0, filled).map(useSquareColor()).reverse();
 
-  const newest = useRef<FlourishHandle>(null);
+  const newest = useRef<KeyframeHandle>(null);
   const shownTotal = useRef(total);
   useEffect(() => {
     if (total > shownTotal.current) newest.current?.play();
@@ -40,7 +39,7 @@ function CurrentSheet() {
       />
       <View>
         <Mosaic colors={colors} />
-        <Flourish
+        <KeyframeView
           ref={newest}
           frames={LAND}
           durationMs={motionMs.pop}
@@ -57,7 +56,6 @@ function CurrentSheet() {
 
 /** The mosaic's current sheet, which opens Progress. */
 export function SheetCard() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <TappableCard

@@ -1,22 +1,21 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
-import type { BoardState } from '@/application/board/board';
+import type { LiveState } from '@/application/liveState/liveState';
 import { CountTile, TILE_ROW } from '@/components/common/CountTile';
 import { startOfWeek } from '@/domain/days';
 import { weekTotal } from '@/domain/progress/tally';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 
-const today = ({ tally, today: day }: BoardState) => tally.days[day] ?? 0;
-const week = ({ tally, today: day, weekStart }: BoardState) =>
+const today = ({ tally, today: day }: LiveState) => tally.days[day] ?? 0;
+const week = ({ tally, today: day, weekStart }: LiveState) =>
   weekTotal(tally.days, startOfWeek(day, weekStart));
-const allTime = ({ tally }: BoardState) => tally.total;
+const allTime = ({ tally }: LiveState) => tally.total;
 
 function LiveTile({ select, ...tile }: { select: typeof today; label: string; testID: string }) {
-  return <CountTile value={useBoard(select)} {...tile} />;
+  return <CountTile value={useLiveState(select)} {...tile} />;
 }
 
 export function Totals() {
-  const { t } = useTranslation();
   return (
     <View style={TILE_ROW}>
       <LiveTile testID="total-today" label={t('home.today')} select={today} />

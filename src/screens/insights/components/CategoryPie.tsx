@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Dot } from '@/components/common/Dot';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
+import { Typography } from '@/components/common/Typography';
 import { categoryShares, percentOf } from '@/domain/insights/shares';
 import { formatNumber } from '@/i18n/format';
 import { space, useColors, useTextScale } from '@/theme';
-import { useCatalog } from '../../shared/hooks/useBoard';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 
 const RADIUS = 84;
@@ -20,7 +20,6 @@ interface Slice {
 }
 
 function LegendLine({ name, color, value, whole }: Slice & { whole: number }) {
-  const { t } = useTranslation();
   const scale = useTextScale();
   const percent = percentOf(value, whole);
   const share = percent ? t('insights.percent', { value: percent }) : t('insights.underOnePercent');
@@ -34,26 +33,25 @@ function LegendLine({ name, color, value, whole }: Slice & { whole: number }) {
     >
       <View style={styles.label}>
         <Dot color={color} size={12} />
-        <Copy style={styles.name}>{name}</Copy>
+        <Typography style={styles.name}>{name}</Typography>
       </View>
       <View style={styles.figures}>
-        <Copy kind="label">{formatNumber(value)}</Copy>
-        <Copy kind="caption" tone="muted" style={[styles.share, { minWidth: 36 * scale }]}>
+        <Typography kind="label">{formatNumber(value)}</Typography>
+        <Typography kind="caption" tone="muted" style={[styles.share, { minWidth: 36 * scale }]}>
           {share}
-        </Copy>
+        </Typography>
       </View>
     </View>
   );
 }
 
 export function CategoryPie() {
-  const { t } = useTranslation();
   const colors = useColors();
   const catalog = useCatalog();
   const { data, error, refetch } = useRead(['insights', 'categories'], ({ insights }) =>
     insights.byCategory(),
   );
-  if (!data || error) return <Waiting error={error} onRetry={refetch} />;
+  if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 
   const slices = categoryShares(catalog, data).map(({ category, total }) => ({
     name: category?.name ?? t('common.uncategorised'),
@@ -64,7 +62,7 @@ export function CategoryPie() {
   if (whole === 0) {
     return (
       <Card>
-        <Copy tone="muted">{t('insights.noCategories')}</Copy>
+        <Typography tone="muted">{t('insights.noCategories')}</Typography>
       </Card>
     );
   }

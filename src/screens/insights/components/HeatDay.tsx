@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Copy } from '@/components/common/Copy';
 import { Figure } from '@/components/common/Figure';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import { heatLevel } from '@/domain/insights/periods';
 import type { DayTotals } from '@/domain/progress/tally';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { space, themed, useColors, useTextScale } from '@/theme';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { fittedSize } from '../logic/fittedSize';
 
 /** How the month's figures reach the days, which the calendar library creates. */
@@ -17,7 +17,6 @@ export const HeatContext = createContext({ days: {} as DayTotals, busiest: 0, da
 const EDGE = 2;
 
 export function HeatDay({ date }: { date?: { dateString: string; day: number } }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const navigation = useNavigation();
@@ -48,9 +47,9 @@ export function HeatDay({ date }: { date?: { dateString: string; day: number } }
         day === today && styles.today,
       ]}
     >
-      <Copy kind="caption" tone={ink}>
+      <Typography kind="caption" tone={ink}>
         {formatNumber(date.day)}
-      </Copy>
+      </Typography>
       {level && (
         <Figure tone={ink} size={fittedSize(figure, dayWidth - 2 * EDGE, 13 * scale)}>
           {figure}

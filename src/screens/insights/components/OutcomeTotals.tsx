@@ -1,21 +1,20 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
-import { Meter } from '@/components/common/Meter';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Typography } from '@/components/common/Typography';
 import { OUTCOMES } from '@/domain/items';
 import { formatNumber } from '@/i18n/format';
 import { space, useColors } from '@/theme';
 import { useRead } from '../../shared/hooks/useRead';
 
 export function OutcomeTotals() {
-  const { t } = useTranslation();
   const colors = useColors();
   const { data, error, refetch } = useRead(['insights', 'outcomes'], ({ insights }) =>
     insights.byOutcome(),
   );
-  if (!data || error) return <Waiting error={error} onRetry={refetch} />;
+  if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 
   const all = Object.values(data).reduce((sum, total) => sum + total, 0);
   return (
@@ -23,12 +22,12 @@ export function OutcomeTotals() {
       {OUTCOMES.map((outcome) => (
         <View key={outcome} accessible style={styles.outcome}>
           <View style={styles.line}>
-            <Copy>{t(`outcomes.${outcome}`)}</Copy>
-            <Copy kind="label" style={styles.total} testID={`outcome-total-${outcome}`}>
+            <Typography>{t(`outcomes.${outcome}`)}</Typography>
+            <Typography kind="label" style={styles.total} testID={`outcome-total-${outcome}`}>
               {formatNumber(data[outcome] ?? 0)}
-            </Copy>
+            </Typography>
           </View>
-          <Meter fraction={(data[outcome] ?? 0) / all} color={colors[outcome]} />
+          <ProgressBar fraction={(data[outcome] ?? 0) / all} color={colors[outcome]} />
         </View>
       ))}
     </Card>

@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Period } from '@/application/insights/reads';
 import { announce } from '@/components/announce';
-import { Copy } from '@/components/common/Copy';
-import { RoundAction } from '@/components/common/RoundAction';
-import { useToday } from '../../shared/hooks/useBoard';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
+import { useToday } from '../../shared/hooks/useLiveState';
 
 interface Props {
   unit: 'weeks' | 'month';
@@ -16,7 +16,6 @@ interface Props {
 
 /** Names the period on show with its total, and steps through history. */
 export function PeriodPager({ unit, title, period, onStep }: Props) {
-  const { t } = useTranslation();
   const today = useToday();
   const total = t('common.items', { count: period.total });
   const spoken = t('common.labelled', { label: title, value: total });
@@ -34,21 +33,21 @@ export function PeriodPager({ unit, title, period, onStep }: Props) {
 
   return (
     <View style={styles.pager}>
-      <RoundAction
+      <IconButton
         icon="chevron-back"
         label={t(`insights.earlier.${unit}`)}
         disabled={!period.hasEarlier && period.from <= today}
         onPress={() => step(-1)}
       />
       <View accessible testID={`${unit}-period`} style={styles.words}>
-        <Copy kind="label" centered>
+        <Typography kind="label" centered>
           {title}
-        </Copy>
-        <Copy kind="caption" tone="muted" centered>
+        </Typography>
+        <Typography kind="caption" tone="muted" centered>
           {total}
-        </Copy>
+        </Typography>
       </View>
-      <RoundAction
+      <IconButton
         icon="chevron-forward"
         label={t(`insights.later.${unit}`)}
         disabled={!period.hasLater && period.to >= today}

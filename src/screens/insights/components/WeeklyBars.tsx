@@ -1,17 +1,17 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { readWeeks } from '@/application/insights/reads';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
+import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
 import { addDays, startOfWeek } from '@/domain/days';
 import type { Week } from '@/domain/insights/periods';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { space, themed, useColors, useTextScale } from '@/theme';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { PeriodPager } from './PeriodPager';
 
@@ -59,17 +59,16 @@ function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
 }
 
 export function WeeklyBars() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const width = useColumn().innerWidth - 2 * (space.lg + 1);
   const count = Math.max(2, Math.floor(width / (WEEK_WIDTH * useTextScale())));
-  const thisWeek = useBoard((board) => startOfWeek(board.today, board.weekStart));
+  const thisWeek = useLiveState((liveState) => startOfWeek(liveState.today, liveState.weekStart));
   const [shift, setShift] = useState(0);
   const lastStart = addDays(thisWeek, 7 * shift);
   const { data, error, refetch } = useRead(['insights', 'weeks', lastStart, count], (tables) =>
     readWeeks(tables, lastStart, count),
   );
-  if (!data || error) return <Waiting error={error} onRetry={refetch} />;
+  if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 
   return (
     <Card testID="weekly-bars">
@@ -102,12 +101,12 @@ export function WeeklyBars() {
             })}
             style={styles.week}
           >
-            <Copy kind="captionStrong" centered testID={`week-total-${start}`}>
+            <Typography kind="captionStrong" centered testID={`week-total-${start}`}>
               {formatNumber(total)}
-            </Copy>
-            <Copy kind="caption" tone="muted" centered>
+            </Typography>
+            <Typography kind="caption" tone="muted" centered>
               {formatDay(start, 'short')}
-            </Copy>
+            </Typography>
           </View>
         ))}
       </View>

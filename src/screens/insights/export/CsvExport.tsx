@@ -1,36 +1,35 @@
+import { t } from 'i18next';
 import { t as translate } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import type { Status } from '@/application/transfer/task';
+import type { TaskStatus } from '@/application/transfer/task';
 import type { Exported } from '@/application/transfer/transfer';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
-import { useExtras } from '../../shared/hooks/useApp';
-import { useBoard, useIsPremium, useLive } from '../../shared/hooks/useBoard';
+import { Typography } from '@/components/common/Typography';
+import { useFeatures } from '../../shared/hooks/useApp';
+import { useIsPremium, useLiveState, useStoreValue } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 import { TaskReport } from '../../shared/transfer/TaskReport';
 
-const describe = (status: Status<Exported>) =>
+const describe = (status: TaskStatus<Exported>) =>
   status.phase === 'exported'
     ? translate('transfer.csv.done', { fileName: status.fileName, count: status.rows })
     : undefined;
 
 export function CsvExport() {
-  const { t } = useTranslation();
-  const { transfer } = useExtras();
+  const { transfer } = useFeatures();
   const gate = usePremiumGate();
   const premium = useIsPremium();
-  const empty = useBoard(({ tally }) => tally.total === 0);
-  const working = useLive(transfer.csv.status, ({ phase }) => phase === 'working');
+  const empty = useLiveState(({ tally }) => tally.total === 0);
+  const working = useStoreValue(transfer.csv.status, ({ phase }) => phase === 'working');
   return (
     <>
       <Heading title={t('transfer.csv.heading')} />
       <Card>
-        <Copy kind="caption" tone="muted">
+        <Typography kind="caption" tone="muted">
           {t(premium ? 'transfer.csv.about' : 'transfer.csv.aboutLocked')}
-        </Copy>
-        <Action
+        </Typography>
+        <Button
           testID="export-csv"
           look="outline"
           icon={premium ? 'share-outline' : 'lock-closed-outline'}
@@ -39,9 +38,9 @@ export function CsvExport() {
           onPress={() => gate('export', () => void transfer.exportCsv())}
         />
         {empty && (
-          <Copy kind="caption" tone="muted" centered>
+          <Typography kind="caption" tone="muted" centered>
             {t('transfer.csv.nothing')}
-          </Copy>
+          </Typography>
         )}
         <TaskReport task={transfer.csv} describe={describe} testID="export-result" />
       </Card>

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { RoundAction } from '@/components/common/RoundAction';
+import { t } from 'i18next';
+import { IconButton } from '@/components/common/IconButton';
 import type { Item } from '@/domain/records';
-import { useAsk } from '../../shared/Ask';
+import { useConfirm } from '../../shared/ConfirmDialog';
 import { useDelete } from '../../shared/hooks/useDelete';
 
 export function DeleteItem({ item, onDeleted }: { item: Item; onDeleted(): void }) {
-  const { t } = useTranslation();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const remove = useDelete('item');
 
   async function press() {
     const count = item.quantity;
-    const confirmed = await ask({
+    const confirmed = await confirm({
       title: t('items.edit.deleteTitle'),
       body: t('items.edit.deleteBody', { count }),
       confirm: t('common.delete'),
@@ -21,7 +20,7 @@ export function DeleteItem({ item, onDeleted }: { item: Item; onDeleted(): void 
   }
 
   return (
-    <RoundAction
+    <IconButton
       testID="item-delete"
       icon="trash-outline"
       label={t('items.edit.delete')}

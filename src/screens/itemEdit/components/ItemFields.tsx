@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
@@ -33,7 +33,6 @@ interface Props {
 export function ItemFields(props: Props) {
   const { level, withName, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } =
     props;
-  const { t } = useTranslation();
   return (
     <View style={styles.fields}>
       {(level !== 'simple' || withName) && (

@@ -1,14 +1,14 @@
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
 import { logItem } from '@/application/logging';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
-import { useBoard, useToday } from '../../shared/hooks/useBoard';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
+import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
 import { useSave } from '../../shared/hooks/useSave';
 import { Screen } from '../../shared/Screen';
 import { useItemDraft } from '../hooks/useItemDraft';
@@ -24,10 +24,9 @@ interface Props {
 }
 
 export function ItemForm({ base, item }: Props) {
-  const { t } = useTranslation();
   const app = useApp();
   const today = useToday();
-  const usualLevel = useBoard(({ settings }) => settings.detailLevel);
+  const usualLevel = useLiveState(({ settings }) => settings.detailLevel);
   const { draft, edits, change, nameGiven, resumed } = useItemDraft(base);
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leave = useLeaveGuard(preparingPhoto || Object.keys(edits).length > 0);
@@ -61,7 +60,7 @@ export function ItemForm({ base, item }: Props) {
       scrollRef={scroll}
       actions={item && <DeleteItem item={item} onDeleted={leave} />}
       footer={
-        <Action
+        <Button
           testID="item-save"
           label={t('common.save')}
           disabled={preparingPhoto}
@@ -82,7 +81,7 @@ export function ItemForm({ base, item }: Props) {
         onPreparingPhoto={setPreparingPhoto}
       />
       {level !== 'full' && (
-        <Action
+        <Button
           look="outline"
           icon="chevron-down"
           testID="item-more-fields"

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkRow } from '@/components/common/LinkRow';
 import { space } from '@/theme';
-import { useIsPremium } from '../../shared/hooks/useBoard';
+import { useIsPremium } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 
 /** Screens that open over the form, which keeps what has been typed. */
 export function ItemLinks({ name }: { name: string }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const gate = usePremiumGate();
   const premium = useIsPremium();

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Chips } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -6,7 +6,7 @@ import { FieldFrame } from '@/components/common/FieldFrame';
 import { categoryOf } from '@/domain/catalog';
 import type { LabelKind } from '@/domain/labelForm';
 import { useNewLabel } from '../../shared/catalog/useNewLabel';
-import { useCatalog } from '../../shared/hooks/useBoard';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { categoryChoices } from '../../shared/logging/choices';
 
 interface FieldProps<T> {
@@ -15,8 +15,7 @@ interface FieldProps<T> {
 }
 
 function NewLabelChip({ kind, onSaved }: { kind: LabelKind; onSaved(id: string): void }) {
-  const { t } = useTranslation();
-  const { locked, start, sheet } = useNewLabel(kind, onSaved);
+  const { locked, start, dialog } = useNewLabel(kind, onSaved);
   return (
     <>
       <Chip
@@ -26,13 +25,12 @@ function NewLabelChip({ kind, onSaved }: { kind: LabelKind; onSaved(id: string):
         onPress={start}
         style={styles.add}
       />
-      {sheet}
+      {dialog}
     </>
   );
 }
 
 export function CategoryField({ value, onChange }: FieldProps<string | null>) {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const shown = categoryOf(catalog, value)?.id ?? null;
   return (
@@ -49,7 +47,6 @@ export function CategoryField({ value, onChange }: FieldProps<string | null>) {
 }
 
 export function TagsField({ value, onChange }: FieldProps<string[]>) {
-  const { t } = useTranslation();
   const { tags } = useCatalog();
   return (
     <FieldFrame label={t('items.edit.tags')}>

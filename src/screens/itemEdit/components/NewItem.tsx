@@ -5,15 +5,15 @@ import { isDay } from '@/domain/days';
 import type { ItemDraft } from '@/domain/itemForm';
 import type { Routes } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { ItemForm } from './ItemForm';
 
 /** A form that starts from the link's params and the chips beside +1. Only Save writes. */
 export function NewItem({ prefill }: { prefill: NonNullable<Routes['ItemEdit']> }) {
-  const { board } = useApp();
+  const { liveState } = useApp();
   const today = useToday();
   const [start] = useState(() => {
-    const state = board.getState();
+    const state = liveState.getState();
     const chips = presetsOn(state, state.today);
     return {
       name: typeof prefill.name === 'string' ? prefill.name : '',

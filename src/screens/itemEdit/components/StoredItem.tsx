@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Blank } from '@/components/common/Blank';
-import { Waiting } from '@/components/common/Waiting';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { LoadingView } from '@/components/common/LoadingView';
 import { draftOf } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
@@ -11,7 +11,6 @@ import { Screen } from '../../shared/Screen';
 import { ItemForm } from './ItemForm';
 
 export function StoredItem({ id }: { id: string }) {
-  const { t } = useTranslation();
   // Keyed by this visit, so that the form never opens on a copy cached by an earlier one.
   const { data, error, refetch } = useRead(['item', id, useRoute().key], ({ records }) =>
     records.get('item', [id]),
@@ -25,15 +24,15 @@ export function StoredItem({ id }: { id: string }) {
   return (
     <Screen title={t('items.edit.title')}>
       {data ? (
-        <Blank
+        <EmptyMessage
           icon="cube-outline"
           title={t('items.edit.goneTitle')}
           body={t('items.edit.goneBody')}
         >
           <ItemsLink />
-        </Blank>
+        </EmptyMessage>
       ) : (
-        <Waiting error={error} onRetry={refetch} />
+        <LoadingView error={error} onRetry={refetch} />
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { useExtras } from '../../shared/hooks/useApp';
+import { useFeatures } from '../../shared/hooks/useApp';
 
 /** Opens the item form again, with its photo, after Android ended the app behind the picker. */
 export function useRecoveredPick() {
-  const { photos } = useExtras();
+  const { photos } = useFeatures();
   const navigation = useContext(NavigationContainerRefContext);
   useEffect(() => {
     void photos.recoverPick().then((recovered) => {

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { Copy } from '@/components/common/Copy';
-import { Sheet } from '@/components/common/Sheet';
-import { useExtras } from '../../shared/hooks/useApp';
+import { t } from 'i18next';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
+import { useFeatures } from '../../shared/hooks/useApp';
 
 export function CameraDenied({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
-  const { openSettings } = useExtras().photos.source;
+  const { openSettings } = useFeatures().photos.source;
   const confirm = openSettings && {
     label: t('photos.openSettings'),
     onPress() {
@@ -14,10 +13,10 @@ export function CameraDenied({ onClose }: { onClose(): void }) {
     },
   };
   return (
-    <Sheet title={t('photos.deniedTitle')} onClose={onClose} confirm={confirm ?? undefined}>
-      <Copy tone="muted">
+    <ModalDialog title={t('photos.deniedTitle')} onClose={onClose} confirm={confirm ?? undefined}>
+      <Typography tone="muted">
         {t('photos.deniedWhy')} {t(openSettings ? 'photos.deniedPhone' : 'photos.deniedBrowser')}
-      </Copy>
-    </Sheet>
+      </Typography>
+    </ModalDialog>
   );
 }

@@ -1,9 +1,9 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Copy } from '@/components/common/Copy';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
 import { space, themed } from '@/theme';
 
 interface Props {
@@ -14,7 +14,6 @@ interface Props {
 
 /** Covers the form with a picture or the camera, for as long as it is rendered. */
 export function FullScreen({ title, onClose, children }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
@@ -27,15 +26,15 @@ export function FullScreen({ title, onClose, children }: Props) {
     >
       <View style={[styles.page, safe]} onAccessibilityEscape={onClose}>
         <View style={styles.header}>
-          <RoundAction
+          <IconButton
             testID="photo-close"
             icon="close"
             label={t('common.close')}
             onPress={onClose}
           />
-          <Copy kind="title" role="heading" style={styles.title}>
+          <Typography kind="title" role="heading" style={styles.title}>
             {title}
-          </Copy>
+          </Typography>
         </View>
         {children}
       </View>

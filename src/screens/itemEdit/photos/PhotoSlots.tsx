@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PickOrigin } from '@/application/photos/photos';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { PHOTO_SLOTS, type PhotoSlot } from '@/domain/photos';
 import type { Item } from '@/domain/records';
 import { space } from '@/theme';
-import { useIsPremium } from '../../shared/hooks/useBoard';
+import { useIsPremium } from '../../shared/hooks/useLiveState';
 import { PremiumOffer } from '../../shared/premium/PremiumOffer';
 import { CameraDenied } from './CameraDenied';
 import { SlotFrame } from './SlotFrame';
@@ -25,7 +25,6 @@ interface Props {
 
 /** An item's before and after photos. Without premium, those it already has can only be viewed. */
 export function PhotoSlots({ value, form, onChange, onPreparing }: Props) {
-  const { t } = useTranslation();
   const premium = useIsPremium();
   const { step, ...intake } = usePhotoIntake((slot, name) => onChange({ [slot]: name }));
   const slots = PHOTO_SLOTS.filter((slot) => premium || value[slot]);

@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { announce } from '@/components/announce';
-import { Copy } from '@/components/common/Copy';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import type { PhotoSlot } from '@/domain/photos';
-import { radius, space, themed, THUMB, useColors, useTextScale } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, space, themed, useColors, useTextScale } from '@/theme';
 import { StoredPhoto } from './StoredPhoto';
 
 /** Narrower than this at the usual text size, the two slots stack. */
@@ -28,30 +28,28 @@ function Way({ icon, text, ...press }: TappableProps & { icon: IconName; text: s
   return (
     <Tappable style={useStyles().way} {...press}>
       <Icon name={icon} size={20} />
-      <Copy kind="label" tone="primary">
+      <Typography kind="label" tone="primary">
         {text}
-      </Copy>
+      </Typography>
     </Tappable>
   );
 }
 
 function Preparing() {
-  const { t } = useTranslation();
   const text = t('photos.preparing');
   useEffect(() => announce(text), [text]);
   return (
     <View style={useStyles().preparing}>
       <ActivityIndicator aria-hidden color={useColors().primary} />
-      <Copy kind="caption" tone="muted" centered>
+      <Typography kind="caption" tone="muted" centered>
         {text}
-      </Copy>
+      </Typography>
     </View>
   );
 }
 
 /** One photo, or the two ways to add it. */
 export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.slot, { flexBasis: LEAST_WIDTH * useTextScale() }]}>
@@ -82,7 +80,7 @@ export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary
           </>
         )}
         {name && onRemove && (
-          <RoundAction
+          <IconButton
             testID={`${slot}-remove`}
             icon="trash-outline"
             label={t(`photos.${slot}.remove`)}
@@ -91,9 +89,9 @@ export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary
           />
         )}
       </View>
-      <Copy kind="caption" tone="muted" centered>
+      <Typography kind="caption" tone="muted" centered>
         {t(`photos.${slot}.caption`)}
-      </Copy>
+      </Typography>
     </View>
   );
 }
@@ -112,7 +110,7 @@ const useStyles = themed((colors) => ({
   empty: { borderStyle: 'dashed', borderColor: colors.outline },
   way: {
     flexGrow: 1,
-    minHeight: THUMB,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import type { PhotoSlot } from '@/domain/photos';
 import { space } from '@/theme';
-import { useExtras } from '../../shared/hooks/useApp';
+import { useFeatures } from '../../shared/hooks/useApp';
 import { FullScreen } from './FullScreen';
 
 /** A photo can arrive by sync after its item, so a missing one is looked for again. */
@@ -16,8 +16,7 @@ const LOOK_AGAIN_MS = 3000;
 
 /** Fills its frame, and opens large on a tap. */
 export function StoredPhoto({ slot, name }: { slot: PhotoSlot; name: string }) {
-  const { t } = useTranslation();
-  const { files } = useExtras().photos;
+  const { files } = useFeatures().photos;
   const [large, setLarge] = useState(false);
   const [damaged, setDamaged] = useState(false);
   const { data: uri, isPending } = useQuery({
@@ -32,9 +31,9 @@ export function StoredPhoto({ slot, name }: { slot: PhotoSlot; name: string }) {
     return (
       <View style={styles.absent}>
         <Icon name={damaged ? 'image-outline' : 'cloud-outline'} tone="muted" />
-        <Copy kind="caption" tone="muted" centered>
+        <Typography kind="caption" tone="muted" centered>
           {t(damaged ? 'photos.unshowable' : 'photos.missing')}
-        </Copy>
+        </Typography>
       </View>
     );
   }

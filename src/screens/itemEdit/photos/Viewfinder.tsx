@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import { radius, space, themed } from '@/theme';
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function Viewfinder({ title, onTaken, onFailed, onClose }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const camera = useRef<CameraView>(null);
   const [phase, setPhase] = useState<'starting' | 'ready' | 'taking'>('starting');

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { PickOrigin } from '@/application/photos/photos';
 import type { PhotoSlot } from '@/domain/photos';
-import { useExtras } from '../../shared/hooks/useApp';
+import { useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 
 type Step =
@@ -11,7 +11,7 @@ type Step =
 
 /** The way from the camera or the library to a stored photo, whose name goes to `onAdded`. */
 export function usePhotoIntake(onAdded: (slot: PhotoSlot, name: string) => void) {
-  const { source, add, pick } = useExtras().photos;
+  const { source, add, pick } = useFeatures().photos;
   const attempt = useAttempt();
   const [step, setStep] = useState<Step>({ name: 'idle' });
   const asking = useRef(false);
@@ -21,10 +21,10 @@ export function usePhotoIntake(onAdded: (slot: PhotoSlot, name: string) => void)
   const unreadable = () => setStep({ name: 'idle', problem: 'unreadable' });
 
   /** A double tap must not open two of the system's prompts or pickers. */
-  function askOnce(ask: () => Promise<unknown>, onFailure: () => void) {
+  function askOnce(confirm: () => Promise<unknown>, onFailure: () => void) {
     if (asking.current) return;
     asking.current = true;
-    void ask()
+    void confirm()
       .catch(onFailure)
       .finally(() => (asking.current = false));
   }

@@ -1,9 +1,9 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '@/components/common/Chip';
 import type { Choice } from '@/components/common/ChoiceField';
-import { Copy } from '@/components/common/Copy';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
 
 interface Props<T> {
   label: string;
@@ -19,7 +19,6 @@ interface Props<T> {
 
 /** A chip that shows what is chosen, and opens the choices. */
 export function ChoiceFilter<T>({ label, choices, value, onChange, emptyText, testID }: Props<T>) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const any: Choice<undefined> = { value: undefined, label: t('items.filters.any') };
   const chosen = choices.find((choice) => choice.value === value);
@@ -33,9 +32,9 @@ export function ChoiceFilter<T>({ label, choices, value, onChange, emptyText, te
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
+        <ModalDialog title={label} onClose={() => setOpen(false)}>
           {choices.length === 0 ? (
-            <Copy tone="muted">{emptyText}</Copy>
+            <Typography tone="muted">{emptyText}</Typography>
           ) : (
             <Chips role="radiogroup" aria-label={label}>
               {[any, ...choices].map((choice) => (
@@ -54,7 +53,7 @@ export function ChoiceFilter<T>({ label, choices, value, onChange, emptyText, te
               ))}
             </Chips>
           )}
-        </Sheet>
+        </ModalDialog>
       )}
     </>
   );

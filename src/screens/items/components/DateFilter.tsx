@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '@/components/common/Chip';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import { checkDayRange, type DayRange } from '@/domain/itemFilter';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../../shared/fields/DayField';
-import { useBoard, useToday } from '../../shared/hooks/useBoard';
+import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
 import { quickRanges, rangeText } from '../logic/ranges';
 
 interface Props {
@@ -13,10 +13,9 @@ interface Props {
   onChange(range: DayRange): void;
 }
 
-function RangeSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
-  const { t } = useTranslation();
+function RangeDialog({ value, onChange, onClose }: Props & { onClose(): void }) {
   const today = useToday();
-  const weekStart = useBoard((board) => board.weekStart);
+  const weekStart = useLiveState((liveState) => liveState.weekStart);
   const [range, setRange] = useState(value);
   const [refused, setRefused] = useState(false);
   const checked = checkDayRange(range);
@@ -28,7 +27,7 @@ function RangeSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
   }
 
   return (
-    <Sheet
+    <ModalDialog
       title={t('common.date')}
       onClose={onClose}
       confirm={{
@@ -56,12 +55,11 @@ function RangeSheet({ value, onChange, onClose }: Props & { onClose(): void }) {
           onChange={(day) => setRange({ ...range, [end]: day || undefined })}
         />
       ))}
-    </Sheet>
+    </ModalDialog>
   );
 }
 
 export function DateFilter(props: Props) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const text = rangeText(props.value, useToday());
   const label = t('common.date');
@@ -74,7 +72,7 @@ export function DateFilter(props: Props) {
         selected={!!text}
         onPress={() => setOpen(true)}
       />
-      {open && <RangeSheet {...props} onClose={() => setOpen(false)} />}
+      {open && <RangeDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/common/Heading';
-import { RoundAction } from '@/components/common/RoundAction';
+import { IconButton } from '@/components/common/IconButton';
 import type { Day } from '@/domain/days';
 import { dayName } from '@/i18n/phrases';
-import { space, THUMB } from '@/theme';
+import { MIN_TOUCH_SIZE, space } from '@/theme';
 
 interface Props {
   day: Day;
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function DayHeading({ day, today, sum, onSelect }: Props) {
-  const { t } = useTranslation();
   const name = dayName(day, today);
   return (
     <View testID="day-heading" style={styles.line}>
@@ -23,7 +22,7 @@ export function DayHeading({ day, today, sum, onSelect }: Props) {
         <Heading title={name} aside={t('common.items', { count: sum })} />
       </View>
       {onSelect && (
-        <RoundAction
+        <IconButton
           testID="select-day"
           look="bare"
           icon="checkmark-done"
@@ -38,7 +37,7 @@ export function DayHeading({ day, today, sum, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   // As tall without the button as with it, so that no row moves when selecting starts.
-  line: { minHeight: THUMB, flexDirection: 'row', alignItems: 'center' },
+  line: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingBottom: space.sm },
   select: { marginRight: space.xs },
 });

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
-import { Blank } from '@/components/common/Blank';
+import { t } from 'i18next';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { useSelection } from '../hooks/useSelection';
 import { ListScreen } from './ListScreen';
 
 export function DayItems({ day }: { day: Day }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const selection = useSelection();
@@ -21,10 +20,10 @@ export function DayItems({ day }: { day: Day }) {
       hasItems={!!total}
       criteria={{ from: day, to: day }}
       selection={selection}
-      empty={<Blank icon="calendar-outline" title={t('items.group.emptyDay')} />}
+      empty={<EmptyMessage icon="calendar-outline" title={t('items.group.emptyDay')} />}
       footer={
         day <= today && (
-          <Action
+          <Button
             testID="group-add"
             icon="add"
             label={t('items.group.add')}

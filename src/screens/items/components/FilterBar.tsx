@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chip';
 import { SearchField } from '@/components/common/SearchField';
 import { categoryOf, tagsOf } from '@/domain/catalog';
 import { criteriaOf, type ItemFilter, narrows } from '@/domain/itemFilter';
 import { space } from '@/theme';
-import { useCatalog } from '../../shared/hooks/useBoard';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { categoryChoices, outcomeChoices } from '../../shared/logging/choices';
 import { ChoiceFilter } from './ChoiceFilter';
 import { DateFilter } from './DateFilter';
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function FilterBar({ filter, onChange }: Props) {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const { search = '', ...chips } = filter;
   const change = (changes: ItemFilter) => onChange({ ...filter, ...changes });
@@ -54,7 +53,7 @@ export function FilterBar({ filter, onChange }: Props) {
         />
         <DateFilter value={{ from: filter.from, to: filter.to }} onChange={change} />
         {narrows(criteriaOf(chips, catalog)) && (
-          <Action
+          <Button
             look="plain"
             icon="close"
             testID="filter-clear"

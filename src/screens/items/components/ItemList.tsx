@@ -2,13 +2,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Waiting } from '@/components/common/Waiting';
+import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useCatalog, useToday } from '../../shared/hooks/useBoard';
+import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { TOAST_ROOM } from '../../shared/Screen';
 import { useItemWindow } from '../hooks/useItemWindow';
 import { useRowActions } from '../hooks/useRowActions';
@@ -88,7 +88,7 @@ export function ItemList({ criteria, selection, header, empty }: Props) {
             ])}
           </View>
         ))}
-        {!page && <Waiting error={error} onRetry={retry} />}
+        {!page && <LoadingView error={error} onRetry={retry} />}
         {page?.first === 0 && page.rows.length === 0 && empty}
       </ScrollView>
     </GestureHandlerRootView>

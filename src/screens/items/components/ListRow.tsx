@@ -3,8 +3,8 @@ import { memo, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
 import { ItemRow } from '@/components/common/ItemRow';
-import { RoundAction } from '@/components/common/RoundAction';
 import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
@@ -69,7 +69,7 @@ function Row({ item, catalog, selected, actions }: Props) {
         onLongPress={unlessDragged(actions.toggle)}
         trailing={
           !selecting && (
-            <RoundAction
+            <IconButton
               testID="item-row-delete"
               look="bare"
               icon="trash-outline"

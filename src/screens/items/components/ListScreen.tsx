@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Screen } from '../../shared/Screen';
 import { ItemList } from './ItemList';
 import { SelectionBar } from './SelectionBar';
@@ -14,7 +14,6 @@ interface Props extends ComponentProps<typeof ItemList> {
 
 /** A screen that is one list of items, with the controls for selecting among them. */
 export function ListScreen({ title, hasItems, footer, ...list }: Props) {
-  const { t } = useTranslation();
   const { selected, start, stop } = list.selection;
   return (
     <Screen
@@ -22,7 +21,7 @@ export function ListScreen({ title, hasItems, footer, ...list }: Props) {
       title={title}
       actions={
         (hasItems || selected) && (
-          <Action
+          <Button
             look="plain"
             testID={selected ? 'selection-stop' : 'selection-start'}
             label={t(selected ? 'common.cancel' : 'items.select.start')}

@@ -1,21 +1,20 @@
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { type Sorting, sortItems } from '@/application/items/commands';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
-import { RoundAction } from '@/components/common/RoundAction';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDelete } from '../../shared/hooks/useDelete';
 import type { Selected } from '../hooks/useSelection';
-import { SortSheet } from './SortSheet';
+import { SortDialog } from './SortDialog';
 
 /** What can be done with the selected items. Doing it ends the selection. */
 export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(): void }) {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt();
   const remove = useDelete('item');
@@ -44,24 +43,24 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
 
   return (
     <View style={styles.bar}>
-      <Copy testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
+      <Typography testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
         {count ? t('items.select.count', { count }) : t('items.select.none')}
-      </Copy>
-      <RoundAction
+      </Typography>
+      <IconButton
         testID="selection-delete"
         icon="trash-outline"
         label={t('items.select.delete')}
         disabled={count === 0}
         onPress={() => remove(ids, t('notices.deleted', { count }), onDone)}
       />
-      <Action
+      <Button
         testID="selection-sort"
         label={t('items.select.sort')}
         disabled={count === 0}
         onPress={() => setSorting(true)}
         style={styles.sort}
       />
-      {sorting && <SortSheet count={count} onSort={sort} onClose={() => setSorting(false)} />}
+      {sorting && <SortDialog count={count} onSort={sort} onClose={() => setSorting(false)} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Blank } from '@/components/common/Blank';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
 import { useRead } from '../../shared/hooks/useRead';
 import { useSelection } from '../hooks/useSelection';
@@ -9,7 +9,6 @@ import { ListScreen } from './ListScreen';
 
 /** Opens with every item of the sprint selected, so that one step sorts them all. */
 export function SprintItems({ runId }: { runId: string }) {
-  const { t } = useTranslation();
   const selection = useSelection();
   // Keyed by this visit, so that the selection never starts from what an earlier one cached.
   const all = useRead(['sprintItems', runId, useRoute().key], ({ items }) =>
@@ -27,9 +26,9 @@ export function SprintItems({ runId }: { runId: string }) {
       criteria={{ runId }}
       selection={selection}
       empty={
-        <Blank icon="timer-outline" title={t('items.group.emptySprint')}>
+        <EmptyMessage icon="timer-outline" title={t('items.group.emptySprint')}>
           <ItemsLink />
-        </Blank>
+        </EmptyMessage>
       }
     />
   );

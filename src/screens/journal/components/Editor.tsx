@@ -1,31 +1,30 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Writer } from '@/application/journal/writer.types';
-import { Action } from '@/components/common/Action';
-import { RoundAction } from '@/components/common/RoundAction';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { useColumn } from '@/components/layout/useColumn';
 import { space, useTextScale } from '@/theme';
 import { Screen } from '../../shared/Screen';
-import { useCramped } from '../hooks/useCramped';
-import { usePage } from '../hooks/usePage';
-import { useSitting } from '../hooks/useSitting';
-import { DayItems } from './DayItems';
+import { useCompactLayout } from '../hooks/useCompactLayout';
+import { useEditorSession } from '../hooks/useEditorSession';
+import { useEditorState } from '../hooks/useEditorState';
+import { DayItemsLink } from './DayItemsLink';
 import { EntryDetails } from './EntryDetails';
+import { EntryInput, ReadOnlyEntry } from './EntryInput';
 import { EntryNotes } from './EntryNotes';
-import { Paper, ReadOnlyPaper } from './Paper';
 
 /** At the usual text size: three lines and the line under them. */
-const LEAST_PAPER = 124;
+const MIN_INPUT_HEIGHT = 124;
 
 export function Editor({ writer, writable }: { writer: Writer; writable: boolean }) {
-  const { t } = useTranslation();
   const column = useColumn();
-  const { typing, cramped } = useCramped();
-  const { exists, leave, remove, split } = useSitting(writer);
-  const day = usePage(writer, ({ words }) => words.day);
-  const offered = usePage(writer, ({ status }) => status === 'offered');
+  const { typing, compact } = useCompactLayout();
+  const { exists, leave, remove, split } = useEditorSession(writer);
+  const day = useEditorState(writer, ({ words }) => words.day);
+  const offered = useEditorState(writer, ({ status }) => status === 'offered');
   const textScale = Math.min(2, useTextScale());
-  const minHeight = LEAST_PAPER * (typing ? 1 : textScale);
+  const minHeight = MIN_INPUT_HEIGHT * (typing ? 1 : textScale);
 
   function keep() {
     writer.edit({});
@@ -46,14 +45,14 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
         writable && (
           <>
             {exists && (
-              <RoundAction
+              <IconButton
                 testID="journal-delete"
                 icon="trash-outline"
                 label={t('journal.delete')}
                 onPress={remove}
               />
             )}
-            <RoundAction
+            <IconButton
               testID="journal-done"
               look="primary"
               icon="checkmark"
@@ -71,14 +70,14 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
           contentContainerStyle={styles.stack}
         >
           <EntryNotes writer={writer} writable={writable} onSplit={split} />
-          <EntryDetails writer={writer} writable={writable} cramped={cramped} />
+          <EntryDetails writer={writer} writable={writable} compact={compact} />
         </ScrollView>
         <View style={[styles.page, { minHeight }]}>
-          {writable ? <Paper writer={writer} /> : <ReadOnlyPaper writer={writer} />}
+          {writable ? <EntryInput writer={writer} /> : <ReadOnlyEntry writer={writer} />}
         </View>
-        {!cramped && <DayItems day={day} />}
+        {!compact && <DayItemsLink day={day} />}
         {offered && writable && (
-          <Action testID="journal-keep" label={t('journal.keep')} onPress={keep} />
+          <Button testID="journal-keep" label={t('journal.keep')} onPress={keep} />
         )}
       </View>
     </Screen>

@@ -1,34 +1,33 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { Writer } from '@/application/journal/writer.types';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Chip, Chips } from '@/components/common/Chip';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import { formatDay } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
-import { usePage } from '../hooks/usePage';
+import { useEditorState } from '../hooks/useEditorState';
 import { moodName } from '../logic/phrases';
-import { DayItems } from './DayItems';
-import { DaySheet } from './DaySheet';
+import { DayDialog } from './DayDialog';
+import { DayItemsLink } from './DayItemsLink';
 import { MoodPicker } from './MoodPicker';
 
 interface Props {
   writer: Writer;
   writable: boolean;
   /** Folds the mood and the day's items into chips beside the date. */
-  cramped: boolean;
+  compact: boolean;
 }
 
 /** The date and the mood. */
-export function EntryDetails({ writer, writable, cramped }: Props) {
-  const { t } = useTranslation();
+export function EntryDetails({ writer, writable, compact }: Props) {
   const gate = usePremiumGate();
   const today = useToday();
-  const day = usePage(writer, ({ words }) => words.day);
-  const mood = usePage(writer, ({ words }) => words.mood);
+  const day = useEditorState(writer, ({ words }) => words.day);
+  const mood = useEditorState(writer, ({ words }) => words.mood);
   const [choosing, setChoosing] = useState<'day' | 'mood' | null>(null);
   const close = () => setChoosing(null);
   const choose = (which: 'day' | 'mood') => () => {
@@ -41,7 +40,7 @@ export function EntryDetails({ writer, writable, cramped }: Props) {
   };
 
   const fullDate = formatDay(day, 'weekdayFull');
-  const showsFaces = writable && !cramped;
+  const showsFaces = writable && !compact;
   const faces = (
     <MoodPicker testID="journal-mood" label={t('journal.mood')} value={mood} onChange={setMood} />
   );
@@ -52,7 +51,7 @@ export function EntryDetails({ writer, writable, cramped }: Props) {
           testID="journal-day"
           icon="calendar-outline"
           label={t('common.labelled', { label: t('common.date'), value: fullDate })}
-          text={cramped ? dayName(day, today) : fullDate}
+          text={compact ? dayName(day, today) : fullDate}
           onPress={choose('day')}
         />
         {!showsFaces && (writable || mood !== null) && (
@@ -67,9 +66,9 @@ export function EntryDetails({ writer, writable, cramped }: Props) {
             onPress={choose('mood')}
           />
         )}
-        {cramped && <DayItems asChip day={day} />}
+        {compact && <DayItemsLink asChip day={day} />}
         {showsFaces && mood !== null && (
-          <Action
+          <Button
             look="plain"
             label={t('journal.clearMood')}
             onPress={() => setMood(null)}
@@ -79,15 +78,15 @@ export function EntryDetails({ writer, writable, cramped }: Props) {
       </Chips>
       {showsFaces && faces}
       {choosing === 'day' && (
-        <DaySheet day={day} onChoose={(value) => writer.edit({ day: value })} onClose={close} />
+        <DayDialog day={day} onChoose={(value) => writer.edit({ day: value })} onClose={close} />
       )}
       {choosing === 'mood' && (
-        <Sheet title={t('journal.mood')} onClose={close}>
+        <ModalDialog title={t('journal.mood')} onClose={close}>
           {faces}
           {mood !== null && (
-            <Action look="outline" label={t('journal.clearMood')} onPress={() => setMood(null)} />
+            <Button look="outline" label={t('journal.clearMood')} onPress={() => setMood(null)} />
           )}
-        </Sheet>
+        </ModalDialog>
       )}
     </>
   );

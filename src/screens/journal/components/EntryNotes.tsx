@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { Writer } from '@/application/journal/writer.types';
 import { editRecords } from '@/application/records';
 import { LIMITS } from '@/domain/limits';
@@ -6,7 +6,7 @@ import { lengthOf } from '@/domain/text';
 import { causeText } from '@/i18n/phrases';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { usePage } from '../hooks/usePage';
+import { useEditorState } from '../hooks/useEditorState';
 import { Note } from './Note';
 import { ReadOnlyNote } from './ReadOnlyNote';
 
@@ -20,16 +20,18 @@ const limit = LIMITS.journalText;
 
 /** Whatever stands between the page and a plainly saved entry. */
 export function EntryNotes({ writer, writable, onSplit }: Props) {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt();
-  const cause = usePage(writer, ({ status, error }) => status === 'failed' && causeText(error));
-  const excess = usePage(writer, ({ words }) => Math.max(0, lengthOf(words.text) - limit));
-  const keeping = usePage(writer, ({ status, safe }) =>
+  const cause = useEditorState(
+    writer,
+    ({ status, error }) => status === 'failed' && causeText(error),
+  );
+  const excess = useEditorState(writer, ({ words }) => Math.max(0, lengthOf(words.text) - limit));
+  const keeping = useEditorState(writer, ({ status, safe }) =>
     status === 'offered' ? '' : t(safe ? 'journal.keptHere' : 'journal.notKept'),
   );
-  const interruption = usePage(writer, (page) => page.interruption);
-  const isOtherVersion = usePage(writer, (page) => page.otherVersionOf !== null);
+  const interruption = useEditorState(writer, (state) => state.interruption);
+  const isOtherVersion = useEditorState(writer, (state) => state.otherVersionOf !== null);
   const keepBoth = () =>
     attempt(() => editRecords(app, 'journal', [writer.id], () => ({ otherVersionOf: null })));
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { formatDay } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { radius, space, themed, type } from '@/theme';
-import { useCatalog, useToday } from '../../shared/hooks/useBoard';
-import { haulText, moodName } from '../logic/phrases';
-import type { Row } from '../logic/rows';
+import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
+import { daySummaryText, moodName } from '../logic/phrases';
+import type { EntryListRow } from '../logic/rows';
 import { MoodFace } from './MoodFace';
 
 function Fact({ icon, text, strong }: { icon: IconName; text: string; strong?: boolean }) {
@@ -20,15 +20,14 @@ function Fact({ icon, text, strong }: { icon: IconName; text: string; strong?: b
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={14} tone={tone} />
-      <Copy kind={strong ? 'captionStrong' : 'caption'} tone={tone} style={styles.shrink}>
+      <Typography kind={strong ? 'captionStrong' : 'caption'} tone={tone} style={styles.shrink}>
         {text}
-      </Copy>
+      </Typography>
     </View>
   );
 }
 
-export const EntryRow = memo(function EntryRow({ card, heading }: Row) {
-  const { t } = useTranslation();
+export const EntryRow = memo(function EntryRow({ card, heading }: EntryListRow) {
   const styles = useStyles();
   const navigation = useNavigation();
   const catalog = useCatalog();
@@ -36,7 +35,7 @@ export const EntryRow = memo(function EntryRow({ card, heading }: Row) {
   const { before, match, after } = card.excerpt;
   const text = before + match + after;
   const mood = card.mood !== null && moodName(card.mood);
-  const haul = card.haul && haulText(card.haul, catalog);
+  const summary = card.summary && daySummaryText(card.summary, catalog);
   const held = card.reason && t(`journal.held.${card.reason}`);
   const other = card.otherVersionOf && t('journal.otherVersion');
   return (
@@ -48,28 +47,28 @@ export const EntryRow = memo(function EntryRow({ card, heading }: Row) {
       )}
       <TappableCard
         testID="journal-row"
-        label={[date, held, other, mood, text, haul].filter(Boolean).join('. ')}
+        label={[date, held, other, mood, text, summary].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('JournalEntry', { id: card.id })}
       >
         <View style={styles.top}>
-          <Copy kind="label" style={styles.shrink}>
+          <Typography kind="label" style={styles.shrink}>
             {date}
-          </Copy>
+          </Typography>
           {card.mood !== null && (
             <View style={styles.mood}>
               <MoodFace mood={card.mood} size={18} />
-              <Copy kind="captionStrong">{mood}</Copy>
+              <Typography kind="captionStrong">{mood}</Typography>
             </View>
           )}
         </View>
         {held && <Fact strong icon="alert-circle-outline" text={held} />}
         {other && <Fact strong icon="copy-outline" text={other} />}
-        <Copy numberOfLines={3} tone={text ? 'text' : 'muted'}>
+        <Typography numberOfLines={3} tone={text ? 'text' : 'muted'}>
           {text ? before : t('journal.moodOnly')}
           {match ? <Text style={styles.match}>{match}</Text> : null}
           {after}
-        </Copy>
-        {haul && <Fact icon="cube-outline" text={haul} />}
+        </Typography>
+        {summary && <Fact icon="cube-outline" text={summary} />}
       </TappableCard>
     </View>
   );

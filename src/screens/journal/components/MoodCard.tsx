@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -15,7 +15,6 @@ interface Props {
 
 /** The trend, once there is one, over the faces that filter the list. */
 export function MoodCard({ moods, filter, onFilter }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const width = useColumn().innerWidth - 2 * (space.lg + 1);
   return (

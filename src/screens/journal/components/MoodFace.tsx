@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Mood } from '@/domain/journal/words';
+import type { Mood } from '@/domain/journal/content';
 import { type ColorName, useColors } from '@/theme';
 
 const EYES = 'M8.75 9.2v1M15.25 9.2v1';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
-import { Copy } from '@/components/common/Copy';
 import { Tappable } from '@/components/common/Tappable';
-import { MOODS } from '@/domain/journal/words';
-import { radius, space, themed, THUMB, useTextScale } from '@/theme';
+import { Typography } from '@/components/common/Typography';
+import { MOODS } from '@/domain/journal/content';
+import { MIN_TOUCH_SIZE, radius, space, themed, useTextScale } from '@/theme';
 import { moodName } from '../logic/phrases';
 import { MoodFace } from './MoodFace';
 
@@ -20,9 +20,8 @@ interface Props {
 
 /** Five faces with their words. Tapping the chosen one clears it. */
 export function MoodPicker({ label, value, onChange, testID }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const flexBasis = Math.max(THUMB, WORD_WIDTH * Math.min(2, useTextScale()));
+  const flexBasis = Math.max(MIN_TOUCH_SIZE, WORD_WIDTH * Math.min(2, useTextScale()));
   return (
     <View role="radiogroup" aria-label={label} style={styles.faces}>
       {MOODS.map((mood) => {
@@ -39,9 +38,12 @@ export function MoodPicker({ label, value, onChange, testID }: Props) {
             style={[styles.face, { flexBasis }, chosen && styles.chosen]}
           >
             <MoodFace mood={mood} size={28} tone={chosen ? 'onPrimary' : 'primary'} />
-            <Copy kind={chosen ? 'captionStrong' : 'caption'} tone={chosen ? 'onPrimary' : 'muted'}>
+            <Typography
+              kind={chosen ? 'captionStrong' : 'caption'}
+              tone={chosen ? 'onPrimary' : 'muted'}
+            >
               {moodName(mood)}
-            </Copy>
+            </Typography>
           </Tappable>
         );
       })}

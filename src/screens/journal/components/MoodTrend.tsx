@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { useColors } from '@/theme';
@@ -9,7 +9,6 @@ const INSET = 5;
 
 /** Two or more moods as a line, oldest first, about a dashed "Okay". */
 export function MoodTrend({ moods, width }: { moods: readonly number[]; width: number }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const points = moods.map((mood, index) => [
     INSET + (index * (width - 2 * INSET)) / (moods.length - 1),

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '@/components/announce';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
 
 interface Props {
@@ -26,11 +26,11 @@ export function Note({ icon, text, spoken, danger, action, testID }: Props) {
     <Card testID={testID} style={styles.note}>
       <View style={styles.line}>
         <Icon name={icon} size={18} tone={danger ? 'danger' : 'primary'} />
-        <Copy kind="caption" tone={danger ? 'danger' : 'text'} style={styles.text}>
+        <Typography kind="caption" tone={danger ? 'danger' : 'text'} style={styles.text}>
           {text}
-        </Copy>
+        </Typography>
       </View>
-      {action && <Action look="outline" testID={`${testID}-action`} {...action} />}
+      {action && <Button look="outline" testID={`${testID}-action`} {...action} />}
     </Card>
   );
 }

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 import { Note } from './Note';
 
 /** For someone who has entries and no longer has premium. */
 export function ReadOnlyNote() {
-  const { t } = useTranslation();
   const gate = usePremiumGate();
   return (
     <Note

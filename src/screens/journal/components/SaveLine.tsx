@@ -1,14 +1,14 @@
+import { t } from 'i18next';
 import { memo, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SaveStatus, Writer } from '@/application/journal/writer.types';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
+import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { LIMITS } from '@/domain/limits';
 import { lengthOf } from '@/domain/text';
-import { type ColorName, space, THUMB } from '@/theme';
-import { usePage } from '../hooks/usePage';
+import { type ColorName, MIN_TOUCH_SIZE, space } from '@/theme';
+import { useEditorState } from '../hooks/useEditorState';
 import { useRevert } from '../hooks/useRevert';
 
 const limit = LIMITS.journalText;
@@ -26,15 +26,14 @@ const MARKS: Record<SaveStatus, [IconName, ColorName]> = {
 };
 
 function Status({ writer }: { writer: Writer }) {
-  const { t } = useTranslation();
-  const [status, setStatus] = useState(writer.page.getState().status);
+  const [status, setStatus] = useState(writer.state.getState().status);
   useEffect(() => {
     let settling: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = writer.page.subscribe((page, before) => {
-      if (page.status === before.status) return;
+    const unsubscribe = writer.state.subscribe((state, before) => {
+      if (state.status === before.status) return;
       clearTimeout(settling);
-      if (page.status === 'saved') settling = setTimeout(() => setStatus('saved'), SETTLE_MS);
-      else setStatus(page.status);
+      if (state.status === 'saved') settling = setTimeout(() => setStatus('saved'), SETTLE_MS);
+      else setStatus(state.status);
     });
     return () => {
       clearTimeout(settling);
@@ -45,19 +44,20 @@ function Status({ writer }: { writer: Writer }) {
   return (
     <View style={styles.status}>
       <Icon name={icon} size={16} tone={tone} />
-      <Copy testID="journal-status" kind="caption" tone={tone} style={styles.words}>
+      <Typography testID="journal-status" kind="caption" tone={tone} style={styles.words}>
         {t(`journal.status.${status}`)}
-      </Copy>
+      </Typography>
     </View>
   );
 }
 
 function Counter({ writer }: { writer: Writer }) {
-  const { t } = useTranslation();
-  const length = usePage(writer, ({ words }) => Math.max(COUNT_FROM - 1, lengthOf(words.text)));
+  const length = useEditorState(writer, ({ words }) =>
+    Math.max(COUNT_FROM - 1, lengthOf(words.text)),
+  );
   if (length < COUNT_FROM) return null;
   return (
-    <Copy
+    <Typography
       testID="journal-counter"
       kind="captionStrong"
       tone={length > limit ? 'danger' : 'muted'}
@@ -65,21 +65,20 @@ function Counter({ writer }: { writer: Writer }) {
       style={styles.counter}
     >
       {t('journal.counter', { length, limit })}
-    </Copy>
+    </Typography>
   );
 }
 
 /** The foot of the page: whether it is saved, how near the limit it is, and Revert. */
 export const SaveLine = memo(function SaveLine({ writer }: { writer: Writer }) {
-  const { t } = useTranslation();
   const revert = useRevert(writer);
-  const changed = usePage(writer, ({ words, opened }) => words.text !== opened.text);
+  const changed = useEditorState(writer, ({ words, opened }) => words.text !== opened.text);
   return (
     <View style={styles.line}>
       <Status writer={writer} />
       <Counter writer={writer} />
       {changed && (
-        <Action look="plain" testID="journal-revert" label={t('journal.revert')} onPress={revert} />
+        <Button look="plain" testID="journal-revert" label={t('journal.revert')} onPress={revert} />
       )}
     </View>
   );
@@ -87,7 +86,7 @@ export const SaveLine = memo(function SaveLine({ writer }: { writer: Writer }) {
 
 const styles = StyleSheet.create({
   line: {
-    minHeight: THUMB,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useInView } from '@/components/layout/inView';
 import type { JournalFilter } from '@/domain/journal/search';
 import type { EntryKey } from '@/services/types/queries/journal';
-import { useApp, useExtras } from '../../shared/hooks/useApp';
-import { useLive } from '../../shared/hooks/useBoard';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { useStoreValue } from '../../shared/hooks/useLiveState';
 import { listRows } from '../logic/rows';
 
 /** The first page fills a screen and no more, so that a long journal opens as fast as a short one. */
@@ -15,7 +15,7 @@ const TREND_LENGTH = 14;
 /** The list's rows, with the mood trend, which is read in the same job so that they show together. */
 export function useEntries(filter: JournalFilter) {
   const { store } = useApp();
-  const drafts = useLive(useExtras().journal.held, (held) => held.drafts);
+  const drafts = useStoreValue(useFeatures().journal.held, (held) => held.drafts);
   const query = useInfiniteQuery({
     queryKey: ['journal', 'list', filter],
     initialPageParam: null as EntryKey | null,
@@ -26,8 +26,8 @@ export function useEntries(filter: JournalFilter) {
           journal.page(filter, after, size),
           after ? [] : journal.moods(TREND_LENGTH),
         ]);
-        const hauls = await journal.hauls(entries.map(({ day }) => day));
-        const cards = entries.map((entry) => ({ ...entry, haul: hauls[entry.day] }));
+        const daySummaries = await journal.daySummaries(entries.map(({ day }) => day));
+        const cards = entries.map((entry) => ({ ...entry, summary: daySummaries[entry.day] }));
         return { cards, moods, filter, next: entries[size - 1] };
       }),
     getNextPageParam: ({ next }) => next,

@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Writer } from '@/application/journal/writer.types';
 import type { Routes } from '../../routes';
-import { useExtras } from '../../shared/hooks/useApp';
+import { useFeatures } from '../../shared/hooks/useApp';
 
 /** A link can repeat a param, which makes it a list. */
 const single = (param: unknown) => (typeof param === 'string' ? param : undefined);
 
 /** The writer for the screen's params: undefined while it is read, and null if the entry is gone. */
 export function useWriter(params: Routes['JournalEntry']) {
-  const { journal } = useExtras();
+  const { journal } = useFeatures();
   const [id, text] = [single(params?.id), single(params?.text)];
   const [found, setFound] = useState<{ writer?: Writer | null; error?: unknown }>({});
   const [tries, setTries] = useState(0);

@@ -6,20 +6,20 @@ import {
   type JournalFilter,
   matchesFilter,
 } from '@/domain/journal/search';
-import type { DayHaul } from '@/services/types/queries/journal';
+import type { DaySummary } from '@/services/types/queries/journal';
 
 export interface EntryCard {
   id: string;
   day: Day;
   mood: number | null;
   excerpt: Excerpt;
-  haul?: DayHaul;
+  summary?: DaySummary;
   otherVersionOf?: string | null;
   reason?: HeldDraft['reason'];
 }
 
 /** The first card of each section carries its heading: the drafts, or a day of its month. */
-export interface Row {
+export interface EntryListRow {
   card: EntryCard;
   heading?: 'drafts' | Day;
 }
@@ -29,7 +29,7 @@ export function listRows(
   entries: readonly EntryCard[],
   drafts: readonly HeldDraft[],
   filter: JournalFilter,
-): Row[] {
+): EntryListRow[] {
   const held = drafts
     .filter((draft) => matchesFilter(draft, filter))
     .map(({ text, ...draft }, index) => ({

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
-import { Copy } from '@/components/common/Copy';
 import { CountTile, TILE_ROW } from '@/components/common/CountTile';
+import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
 import { currentStreak, type Streak, streakLength } from '@/domain/progress/streak';
 import { formatDay } from '@/i18n/format';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 
 interface Props {
   streak: Streak | null;
@@ -13,8 +13,7 @@ interface Props {
 }
 
 export function Bests({ streak, day }: Props) {
-  const { t } = useTranslation();
-  const current = useBoard(({ tally, today }) => currentStreak(tally.streak, today));
+  const current = useLiveState(({ tally, today }) => currentStreak(tally.streak, today));
   const best = streak ? streakLength(streak) : 0;
   return (
     <>
@@ -29,9 +28,9 @@ export function Bests({ streak, day }: Props) {
         />
       </View>
       {current === 0 && (
-        <Copy kind="caption" tone="muted" centered>
+        <Typography kind="caption" tone="muted" centered>
           {t('progress.noStreak')}
-        </Copy>
+        </Typography>
       )}
     </>
   );

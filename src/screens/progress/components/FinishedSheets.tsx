@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readSheets } from '@/application/progress';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
+import { LoadingView } from '@/components/common/LoadingView';
 import { Mosaic } from '@/components/common/Mosaic';
-import { Waiting } from '@/components/common/Waiting';
+import { Typography } from '@/components/common/Typography';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { sheetName } from '@/i18n/phrases';
@@ -19,7 +19,6 @@ const PAGE = 5;
 
 /** Five sheets at a time, newest first. */
 export function FinishedSheets({ total }: { total: number }) {
-  const { t } = useTranslation();
   const colorOf = useSquareColor();
   const finished = Math.floor(total / SHEET_SIZE);
   const [skipped, setSkipped] = useState(0);
@@ -31,17 +30,17 @@ export function FinishedSheets({ total }: { total: number }) {
   return (
     <>
       <Heading title={t('progress.sheets')} aside={finished ? formatNumber(finished) : undefined} />
-      {finished === 0 && <Copy tone="muted">{t('progress.noSheets')}</Copy>}
+      {finished === 0 && <Typography tone="muted">{t('progress.noSheets')}</Typography>}
       {finished > PAGE && (
         <View style={styles.pager}>
-          <Action
+          <Button
             look="outline"
             label={t('progress.laterSheets')}
             disabled={last === finished}
             onPress={() => setSkipped(Math.max(0, skipped - PAGE))}
             style={styles.turn}
           />
-          <Action
+          <Button
             look="outline"
             label={t('progress.earlierSheets')}
             disabled={first === 1}
@@ -50,9 +49,9 @@ export function FinishedSheets({ total }: { total: number }) {
           />
         </View>
       )}
-      {!data && <Waiting error={error} onRetry={refetch} />}
+      {!data && <LoadingView error={error} onRetry={refetch} />}
       {data?.map(({ number, squares }) => (
-        <Card key={number} accessible testID="sheet" style={styles.sheet}>
+        <Card key={number} accessible testID="sheet" style={styles.dialog}>
           <Heading inCard title={sheetName(number)} aside={formatDay(squares.at(-1)!.day)} />
           <Mosaic colors={squares.map(colorOf)} />
         </Card>
@@ -62,7 +61,7 @@ export function FinishedSheets({ total }: { total: number }) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { padding: space.md },
+  dialog: { padding: space.md },
   pager: { flexDirection: 'row', gap: space.sm },
   turn: { flex: 1 },
 });

@@ -1,39 +1,37 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
-import { Meter } from '@/components/common/Meter';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Typography } from '@/components/common/Typography';
 import { nextMilestone } from '@/domain/progress/milestones';
 import { formatDay } from '@/i18n/format';
 import type { Position } from '@/services/types/queries/totals';
 import { space } from '@/theme';
 
 function Line({ count, note, reached }: { count: number; note: string; reached?: boolean }) {
-  const { t } = useTranslation();
   return (
     <View accessible testID={reached ? 'milestone-row' : undefined} style={styles.line}>
       <Icon name={reached ? 'ribbon' : 'ribbon-outline'} tone={reached ? 'primary' : 'muted'} />
-      <Copy kind="label" style={styles.count}>
+      <Typography kind="label" style={styles.count}>
         {t('common.items', { count })}
-      </Copy>
-      <Copy kind="caption" tone="muted">
+      </Typography>
+      <Typography kind="caption" tone="muted">
         {note}
-      </Copy>
+      </Typography>
     </View>
   );
 }
 
 export function Milestones({ total, reached }: { total: number; reached: Position[] }) {
-  const { t } = useTranslation();
   const next = nextMilestone(total);
   return (
     <>
       <Heading title={t('progress.milestones')} />
       <Card style={styles.card}>
         <Line count={next} note={t('progress.toGo', { count: next - total })} />
-        <Meter fraction={total / next} />
+        <ProgressBar fraction={total / next} />
         {[...reached].reverse().map(({ nth, day }) => (
           <Line key={nth} reached count={nth} note={formatDay(day)} />
         ))}

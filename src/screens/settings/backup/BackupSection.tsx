@@ -1,38 +1,37 @@
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
+import { t } from 'i18next';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
-import { useExtras } from '../../shared/hooks/useApp';
-import { useLive } from '../../shared/hooks/useBoard';
+import { useFeatures } from '../../shared/hooks/useApp';
+import { useStoreValue } from '../../shared/hooks/useLiveState';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { TaskReport } from '../../shared/transfer/TaskReport';
 import { RestoreQuestion } from './components/RestoreQuestion';
-import { resultText } from './logic/resultText';
+import { backupResultText } from './logic/resultText';
 
 export function BackupSection() {
-  const { t } = useTranslation();
-  const { journal, transfer } = useExtras();
+  const { journal, transfer } = useFeatures();
   const inView = useInView();
   const { status } = transfer.backup;
-  const working = useLive(status, ({ phase }) => phase === 'working');
+  const working = useStoreValue(status, ({ phase }) => phase === 'working');
   useUnloadWarning(working);
-  const findings = useLive(status, (now) => (now.phase === 'found' ? now.findings : null));
-  const drafts = useLive(journal.held, (held) => held.drafts.length);
+  const findings = useStoreValue(status, (now) => (now.phase === 'found' ? now.findings : null));
+  const drafts = useStoreValue(journal.held, (held) => held.drafts.length);
   return (
     <>
       <Heading title={t('transfer.backup.heading')} />
       <Card>
-        <Copy kind="caption" tone="muted">
+        <Typography kind="caption" tone="muted">
           {t('transfer.backup.about')}
-        </Copy>
+        </Typography>
         {drafts > 0 && (
-          <Copy testID="backup-drafts" kind="captionStrong" tone="danger">
+          <Typography testID="backup-drafts" kind="captionStrong" tone="danger">
             {t('transfer.backup.draftsLeftOut', { count: drafts })}
-          </Copy>
+          </Typography>
         )}
-        <Action
+        <Button
           testID="backup-save"
           look="outline"
           icon="archive-outline"
@@ -40,7 +39,7 @@ export function BackupSection() {
           disabled={working}
           onPress={transfer.saveBackup}
         />
-        <Action
+        <Button
           testID="backup-restore"
           look="outline"
           icon="folder-open-outline"
@@ -48,7 +47,7 @@ export function BackupSection() {
           disabled={working}
           onPress={transfer.chooseBackup}
         />
-        <TaskReport task={transfer.backup} describe={resultText} testID="backup-result" />
+        <TaskReport task={transfer.backup} describe={backupResultText} testID="backup-result" />
       </Card>
       {findings && inView && (
         <RestoreQuestion

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { saveSettings } from '@/application/app';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { DETAIL_LEVELS } from '@/domain/settings';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useBoard } from '../../shared/hooks/useBoard';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 
 export function DetailLevelCard() {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
-  const level = useBoard((board) => board.settings.detailLevel);
+  const level = useLiveState((liveState) => liveState.settings.detailLevel);
   return (
     <Card>
       <ChoiceField

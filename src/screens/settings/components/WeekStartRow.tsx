@@ -1,24 +1,23 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { saveSettings } from '@/application/app';
 import { Chip, Chips } from '@/components/common/Chip';
 import { LinkRow } from '@/components/common/LinkRow';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import { startOfWeek, type Weekday } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useBoard, useToday } from '../../shared/hooks/useBoard';
+import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
 
 /** Null follows the device. */
 const CHOICES = [null, 1, 2, 3, 4, 5, 6, 0] as const;
 
 export function WeekStartRow() {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const today = useToday();
-  const chosen = useBoard((board) => board.settings.weekStart);
+  const chosen = useLiveState((liveState) => liveState.settings.weekStart);
   const [open, setOpen] = useState(false);
 
   function nameOf(choice: Weekday | null) {
@@ -42,7 +41,7 @@ export function WeekStartRow() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
+        <ModalDialog title={title} onClose={() => setOpen(false)}>
           <Chips role="radiogroup" aria-label={title}>
             {CHOICES.map((choice) => (
               <Chip
@@ -54,7 +53,7 @@ export function WeekStartRow() {
               />
             ))}
           </Chips>
-        </Sheet>
+        </ModalDialog>
       )}
     </>
   );

@@ -1,19 +1,19 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { saveSettings } from '@/application/app';
 import type { PauseCause } from '@/application/sync/exchange';
 import type { SyncStatus } from '@/application/sync/status';
-import { Action } from '@/components/common/Action';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { useAsk } from '@/screens/shared/Ask';
-import { useApp, useExtras } from '@/screens/shared/hooks/useApp';
+import { Typography } from '@/components/common/Typography';
+import { useConfirm } from '@/screens/shared/ConfirmDialog';
+import { useApp, useFeatures } from '@/screens/shared/hooks/useApp';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { useBoard, useLive, useToday } from '@/screens/shared/hooks/useBoard';
-import { type ColorName, space, THUMB } from '@/theme';
+import { useLiveState, useStoreValue, useToday } from '@/screens/shared/hooks/useLiveState';
+import { type ColorName, MIN_TOUCH_SIZE, space } from '@/theme';
 import { statusText } from './statusText';
 
 const MARKS: Record<SyncStatus['kind'], [IconName, ColorName]> = {
@@ -30,19 +30,18 @@ const MARKS: Record<SyncStatus['kind'], [IconName, ColorName]> = {
 };
 
 export function SyncSection() {
-  const { t } = useTranslation();
   const app = useApp();
-  const { sync } = useExtras();
-  const ask = useAsk();
+  const { sync } = useFeatures();
+  const confirm = useConfirm();
   const attempt = useAttempt({ overlap: true });
-  const state = useLive(sync.state, (all) => all);
-  const { syncEnabled, lastSyncAt } = useBoard((board) => board.settings);
+  const state = useStoreValue(sync.state, (all) => all);
+  const { syncEnabled, lastSyncAt } = useLiveState((liveState) => liveState.settings);
   const { title, lines } = statusText(state, lastSyncAt, useToday(), app.calendar);
   const { status } = state;
   const [icon, tone] = MARKS[status.kind];
 
   async function resume(cause: PauseCause) {
-    const agreed = await ask({
+    const agreed = await confirm({
       title: t(`sync.${cause}.title`),
       body: t(`sync.${cause}.body`),
       confirm: t('sync.resumeConfirm'),
@@ -57,9 +56,9 @@ export function SyncSection() {
       <Card>
         {status.kind !== 'unavailable' && (
           <View style={styles.toggle}>
-            <Copy kind="label" style={styles.text} aria-hidden>
+            <Typography kind="label" style={styles.text} aria-hidden>
               {t('sync.toggle')}
-            </Copy>
+            </Typography>
             <Switch
               testID="sync-toggle"
               aria-label={t('sync.toggle')}
@@ -72,21 +71,21 @@ export function SyncSection() {
         <View style={styles.status} accessible aria-live="polite">
           <Icon name={icon} tone={tone} />
           <View style={styles.text}>
-            <Copy kind="label" testID="sync-status">
+            <Typography kind="label" testID="sync-status">
               {title}
-            </Copy>
+            </Typography>
             {lines.map((line) => (
-              <Copy key={line} kind="caption" tone="muted">
+              <Typography key={line} kind="caption" tone="muted">
                 {line}
-              </Copy>
+              </Typography>
             ))}
           </View>
         </View>
         {status.kind === 'paused' && (
-          <Action label={t('sync.resume')} look="outline" onPress={() => resume(status.cause)} />
+          <Button label={t('sync.resume')} look="outline" onPress={() => resume(status.cause)} />
         )}
         {(status.kind === 'failed' || status.kind === 'full') && !state.held && (
-          <Action label={t('sync.retry')} look="outline" onPress={sync.syncNow} />
+          <Button label={t('sync.retry')} look="outline" onPress={sync.syncNow} />
         )}
       </Card>
     </>
@@ -94,7 +93,7 @@ export function SyncSection() {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: THUMB },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TOUCH_SIZE },
   status: { flexDirection: 'row', gap: space.md },
   text: { flex: 1 },
 });

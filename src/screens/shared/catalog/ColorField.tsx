@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { View } from 'react-native';
 import { Dot } from '@/components/common/Dot';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { Tappable } from '@/components/common/Tappable';
 import { LABEL_COLORS } from '@/domain/catalog';
-import { radius, space, themed, THUMB } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
 
 const NAMES = Object.keys(LABEL_COLORS) as (keyof typeof LABEL_COLORS)[];
 const ROWS = [NAMES.slice(0, NAMES.length / 2), NAMES.slice(NAMES.length / 2)];
 
 /** The palette as swatches. The chosen one has a ring, and its name is written below. */
 export function ColorField({ value, onChange }: { value: string; onChange(color: string): void }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const chosen = NAMES.find((name) => LABEL_COLORS[name] === value);
   return (
@@ -42,8 +41,8 @@ const useStyles = themed((colors) => ({
   rows: { gap: space.xs },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   swatch: {
-    width: THUMB,
-    height: THUMB,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -1,13 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Action } from '@/components/common/Action';
+import { t } from 'i18next';
+import { Button } from '@/components/common/Button';
 
 /** The way on from a link that led nowhere. */
 export function ItemsLink() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Action
+    <Button
       label={t('items.seeAll')}
       onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Items' }))}
     />

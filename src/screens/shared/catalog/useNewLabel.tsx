@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { hasRoomForTag, type LabelKind } from '@/domain/labelForm';
-import { useCatalog, useIsPremium } from '../hooks/useBoard';
+import { useCatalog, useIsPremium } from '../hooks/useLiveState';
 import { usePremiumGate } from '../premium/usePremiumGate';
-import { LabelSheet } from './LabelSheet';
+import { LabelDialog } from './LabelDialog';
 
-/** Makes a category or tag in place. Render `sheet`; `start` leads to Upgrade at the tag limit. */
+/** Makes a category or tag in place. Render `dialog`; `start` leads to Upgrade at the tag limit. */
 export function useNewLabel(kind: LabelKind, onSaved?: (id: string) => void) {
   const gate = usePremiumGate();
   const locked = !hasRoomForTag(useCatalog(), useIsPremium()) && kind === 'tag';
@@ -12,6 +12,6 @@ export function useNewLabel(kind: LabelKind, onSaved?: (id: string) => void) {
   return {
     locked,
     start: () => (locked ? gate('tags', () => setOpen(true)) : setOpen(true)),
-    sheet: open && <LabelSheet kind={kind} onSaved={onSaved} onClose={() => setOpen(false)} />,
+    dialog: open && <LabelDialog kind={kind} onSaved={onSaved} onClose={() => setOpen(false)} />,
   };
 }

@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { presetsOn } from '@/application/logging';
-import type { RunType } from '@/domain/challenges/facts';
+import type { RunType } from '@/domain/challenges/counts';
 import { sprintEnd } from '@/domain/challenges/sprint';
-import { leadingStanding, type Standing } from '@/domain/challenges/standing';
-import { useBoardTrailing } from '../hooks/useBoard';
+import { leadingRun, type RunStatus } from '@/domain/challenges/status';
+import { useDeferredLiveState } from '../hooks/useLiveState';
 import { Countdown } from './Countdown';
 import { RUN_ROUTES } from './runRoutes';
-import { useMoment } from './useSprintClock';
+import { useCurrentTime } from './useSprintClock';
 
 export interface RingTarget {
   /** One short line, such as "30-day game · day 12". */
@@ -22,11 +22,11 @@ const outOf = (x: number, y: number) => t('common.xOfY', { x, y });
 
 /** `chipCategoryId` is where Home's taps go, which need not be where an attack counts them. */
 function ringWords(
-  standing: Standing,
+  status: RunStatus,
   chipCategoryId: string | null,
 ): Pick<RingTarget, 'title' | 'detail'> {
-  const { run, count } = standing;
-  switch (standing.type) {
+  const { run, count } = status;
+  switch (status.type) {
     case 'sprint':
       return {
         title: t('challenges.ring.sprint', { count }),
@@ -34,8 +34,8 @@ function ringWords(
       };
     case 'minimalist30':
       return {
-        title: t('challenges.ring.game', { day: standing.day }),
-        detail: outOf(standing.todayCount, standing.day),
+        title: t('challenges.ring.game', { day: status.day }),
+        detail: outOf(status.todayCount, status.day),
       };
     case 'categoryAttack':
       return {
@@ -45,25 +45,27 @@ function ringWords(
             : 'challenges.ring.attackElsewhere',
           { category: run.categoryName ?? '' },
         ),
-        detail: outOf(count, standing.target),
+        detail: outOf(count, status.target),
       };
     case 'seasonal':
       return {
-        title: t('challenges.ring.season', { day: Math.min(standing.day, standing.length) }),
-        detail: outOf(count, standing.taskCount),
+        title: t('challenges.ring.season', { day: Math.min(status.day, status.length) }),
+        detail: outOf(count, status.taskCount),
       };
   }
 }
 
 /** The challenge that Home's ring shows, or null when none is running. */
 export function useChallengeRing(): RingTarget | null {
-  const runs = useBoardTrailing((board) => board.tally.runs);
-  const chipCategoryId = useBoardTrailing((board) => presetsOn(board, board.today).categoryId);
-  const standing = leadingStanding(runs, useMoment(runs));
-  if (!standing) return null;
+  const runs = useDeferredLiveState((liveState) => liveState.tally.runs);
+  const chipCategoryId = useDeferredLiveState(
+    (liveState) => presetsOn(liveState, liveState.today).categoryId,
+  );
+  const status = leadingRun(runs, useCurrentTime(runs));
+  if (!status) return null;
   return {
-    ...ringWords(standing, chipCategoryId),
-    fraction: standing.fraction,
-    route: RUN_ROUTES[standing.type],
+    ...ringWords(status, chipCategoryId),
+    fraction: status.fraction,
+    route: RUN_ROUTES[status.type],
   };
 }

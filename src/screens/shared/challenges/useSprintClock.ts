@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useInView } from '@/components/layout/inView';
-import type { Moment, RunFacts } from '@/domain/challenges/facts';
+import type { CurrentTime, RunCounts } from '@/domain/challenges/counts';
 import { sprintEnd } from '@/domain/challenges/sprint';
 import { useApp } from '../hooks/useApp';
-import { useToday } from '../hooks/useBoard';
+import { useToday } from '../hooks/useLiveState';
 
 /**
  * A number worked out from the time, looked at again on each whole second before `endsAt`. It
@@ -34,8 +34,8 @@ export function useSprintClock(endsAt: number | undefined, select: (now: number)
   return useSyncExternalStore(subscribe, () => select(clock.now()));
 }
 
-/** The clock for these runs' standings. It changes only at midnight and when a sprint ends. */
-export function useMoment(runs: readonly RunFacts[]): Moment {
+/** The clock for these runs' statuses. It changes only at midnight and when a sprint ends. */
+export function useCurrentTime(runs: readonly RunCounts[]): CurrentTime {
   const today = useToday();
   const ends = runs.filter(({ run }) => run.type === 'sprint').map(({ run }) => sprintEnd(run));
   const now = useSprintClock(ends.at(-1), (time) =>

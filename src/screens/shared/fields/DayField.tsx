@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { Copy } from '@/components/common/Copy';
 import { FieldFrame, useInputStyles } from '@/components/common/FieldFrame';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
 import { useColors } from '@/theme';
@@ -16,7 +16,6 @@ import type { DayFieldProps } from './DayField.types';
  * needs about 330 points, which a dialog or a small phone does not have.
  */
 export function DayField({ value, onChange, min, max, testID, ...frame }: DayFieldProps) {
-  const { t } = useTranslation();
   const { calendar, today } = useApp();
   const box = useInputStyles();
   const colors = useColors();
@@ -36,7 +35,7 @@ export function DayField({ value, onChange, min, max, testID, ...frame }: DayFie
     return (
       <FieldFrame {...frame}>
         <View testID={testID} style={style}>
-          <Copy style={styles.day}>{formatDay(value, 'weekday')}</Copy>
+          <Typography style={styles.day}>{formatDay(value, 'weekday')}</Typography>
           <DateTimePicker
             {...picker}
             display="compact"
@@ -64,9 +63,9 @@ export function DayField({ value, onChange, min, max, testID, ...frame }: DayFie
         onPress={press}
         style={style}
       >
-        <Copy tone={value ? 'text' : 'muted'} style={styles.day}>
+        <Typography tone={value ? 'text' : 'muted'} style={styles.day}>
           {shown}
-        </Copy>
+        </Typography>
         <Icon name="calendar-outline" size={20} />
       </Tappable>
     </FieldFrame>

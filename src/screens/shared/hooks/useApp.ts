@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
 import type { App } from '@/application/app';
-import type { Extras } from '@/application/extras';
+import type { Features } from '@/application/features';
 
 export const AppContext = createContext<App | null>(null);
-export const ExtrasContext = createContext<Extras | null>(null);
+export const FeaturesContext = createContext<Features | null>(null);
 
 export function useApp(): App {
   const app = useContext(AppContext);
@@ -12,8 +12,8 @@ export function useApp(): App {
 }
 
 /** For every screen but Home, which is shown before these have loaded. */
-export function useExtras(): Extras {
-  const extras = useContext(ExtrasContext);
+export function useFeatures(): Features {
+  const extras = useContext(FeaturesContext);
   if (!extras) throw new Error('The extras have not started');
   return extras;
 }

@@ -1,21 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAsk } from '../Ask';
+import { useConfirm } from '../ConfirmDialog';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /** Asks before a form with changes is left. Returns a function that leaves without asking. */
 export function useLeaveGuard(hasChanges: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const released = useRef(false);
 
   useUnloadWarning(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const leave =
       released.current ||
-      (await ask({
+      (await confirm({
         title: t('common.discardTitle'),
         body: t('common.discardBody'),
         confirm: t('common.discard'),

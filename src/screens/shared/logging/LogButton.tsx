@@ -28,7 +28,8 @@ export function LogButton({ size, fraction, categoryId, tapsOnly, spokenCount }:
 
   const press = useCallback(() => {
     const { day } = logOne(app, categoryId ? { categoryId } : {});
-    const today = () => t('logging.announce', { count: app.board.getState().tally.days[day] ?? 0 });
+    const today = () =>
+      t('logging.announce', { count: app.liveState.getState().tally.days[day] ?? 0 });
     announce(spokenCount ?? today);
   }, [app, categoryId, spokenCount]);
 

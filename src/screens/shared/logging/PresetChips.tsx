@@ -1,16 +1,16 @@
+import { t } from 'i18next';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { presetsOn, setPresets } from '@/application/logging';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import { categoryOf } from '@/domain/catalog';
 import type { TapPresets } from '@/domain/settings';
 import { space, useTextScale } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
-import { useBoard, useCatalog } from '../hooks/useBoard';
+import { useCatalog, useLiveState } from '../hooks/useLiveState';
 import { categoryChoices, outcomeChoices } from './choices';
 
 interface Props {
@@ -22,12 +22,11 @@ interface Props {
 
 /** The chips beside a +1, on a hero card. They give the taps that follow a category and outcome. */
 export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Props) {
-  const { t } = useTranslation();
   const app = useApp();
   const attempt = useAttempt();
   const catalog = useCatalog();
-  const categoryId = useBoard((board) => presetsOn(board, board.today).categoryId);
-  const outcome = useBoard((board) => presetsOn(board, board.today).outcome);
+  const categoryId = useLiveState((liveState) => presetsOn(liveState, liveState.today).categoryId);
+  const outcome = useLiveState((liveState) => presetsOn(liveState, liveState.today).outcome);
   const [choosing, setChoosing] = useState<'category' | 'outcome' | null>(null);
   const wraps = useTextScale() > 1.2;
   const category = categoryOf(catalog, categoryId);
@@ -57,7 +56,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Pro
       {chip('outcome', outcome ? t(`outcomes.${outcome}`) : undefined)}
       {extra?.(!wraps && !!category && !!outcome)}
       {choosing && (
-        <Sheet title={t('logging.nextTaps')} onClose={() => setChoosing(null)}>
+        <ModalDialog title={t('logging.nextTaps')} onClose={() => setChoosing(null)}>
           {choosing === 'category' ? (
             <ChoiceField
               label={t('common.category')}
@@ -75,7 +74,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Pro
               onChange={(value) => choose({ outcome: value === 'undecided' ? null : value })}
             />
           )}
-        </Sheet>
+        </ModalDialog>
       )}
     </View>
   );

@@ -1,20 +1,19 @@
+import { t } from 'i18next';
 import { memo, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/components/announce';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { Confetti } from '@/components/motion/Confetti';
-import { Flourish } from '@/components/motion/Flourish';
+import { KeyframeView } from '@/components/motion/KeyframeView';
 import { motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useTrailing } from '../hooks/useBoard';
+import { useDeferredStoreValue } from '../hooks/useLiveState';
 
 const ARRIVE = { translateY: [-40, 0], opacity: [0, 1] };
 
 function Cheer({ milestone }: { milestone: number }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const text = t('notices.milestone', { count: milestone });
@@ -22,19 +21,19 @@ function Cheer({ milestone }: { milestone: number }) {
   return (
     <View testID="milestone" style={[styles.stage, { top }]}>
       <Confetti />
-      <Flourish playOnMount frames={ARRIVE} durationMs={motionMs.arrive} style={styles.banner}>
+      <KeyframeView playOnMount frames={ARRIVE} durationMs={motionMs.arrive} style={styles.banner}>
         <Icon name="ribbon" size={26} tone="onAccent" />
-        <Copy kind="label" tone="onAccent" style={styles.text}>
+        <Typography kind="label" tone="onAccent" style={styles.text}>
           {text}
-        </Copy>
-      </Flourish>
+        </Typography>
+      </KeyframeView>
     </View>
   );
 }
 
 /** The larger celebration. Touches pass through it, so the next tap is never blocked. */
 export const MilestoneCheer = memo(function MilestoneCheer() {
-  const milestone = useTrailing(useApp().notices.state, (state) => state.cheer);
+  const milestone = useDeferredStoreValue(useApp().notices.state, (state) => state.cheer);
   return milestone === null ? null : <Cheer key={milestone} milestone={milestone} />;
 });
 

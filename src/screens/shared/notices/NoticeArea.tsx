@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useLive, useTrailing } from '../hooks/useBoard';
+import { useDeferredStoreValue, useStoreValue } from '../hooks/useLiveState';
 import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from './toasts';
 
 /**
@@ -13,8 +13,8 @@ import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from
 export const NoticeArea = memo(function NoticeArea() {
   const { notices, taps } = useApp();
   const column = useColumn();
-  const list = useTrailing(notices.state, (state) => state.notices);
-  const unsaved = useLive(taps.failure, (failure) => failure);
+  const list = useDeferredStoreValue(notices.state, (state) => state.notices);
+  const unsaved = useStoreValue(taps.failure, (failure) => failure);
 
   const newest = (unsaved ? list.filter(({ kind }) => kind === 'failed') : list).at(-1);
   const displaced = newest?.kind !== 'undo' && list.filter(({ kind }) => kind === 'undo').at(-1);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { undoLog } from '@/application/logging';
 import type { Notice } from '@/application/notices';
 import { announce } from '@/components/announce';
-import { Toast, ToastAction } from '@/components/layout/Toast';
+import { Toast, ToastButton } from '@/components/layout/Toast';
 import { causeText } from '@/i18n/phrases';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
@@ -19,7 +19,6 @@ function SpokenToast(props: Parameters<typeof Toast>[0]) {
 
 /** Looks up the newest item only when pressed, so that further taps do not render it again. */
 export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: number }) {
-  const { t } = useTranslation();
   const app = useApp();
   const navigation = useNavigation();
   const attempt = useAttempt({ overlap: true });
@@ -33,12 +32,12 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
 
   return (
     <Toast text={t('notices.logged', { count: quantity })}>
-      <ToastAction
+      <ToastButton
         testID="toast-undo"
         label={t('common.undo')}
         onPress={withNewest((id) => attempt(() => undoLog(app, id)))}
       />
-      <ToastAction
+      <ToastButton
         testID="toast-details"
         label={t('notices.addDetails')}
         onPress={withNewest((id) => navigation.navigate('ItemEdit', { id }))}
@@ -48,7 +47,6 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
 });
 
 export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID: string }) {
-  const { t } = useTranslation();
   const { notices } = useApp();
   const attempt = useAttempt({ overlap: true });
   function undo() {
@@ -57,7 +55,7 @@ export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID
   }
   return (
     <SpokenToast text={notice.text}>
-      <ToastAction testID={testID} label={t('common.undo')} onPress={undo} />
+      <ToastButton testID={testID} label={t('common.undo')} onPress={undo} />
     </SpokenToast>
   );
 }
@@ -67,27 +65,25 @@ export const InfoToast = ({ notice }: { notice: NoticeOf<'info'> }) => (
 );
 
 export function FailedToast({ notice }: { notice: NoticeOf<'failed'> }) {
-  const { t } = useTranslation();
   const { notices } = useApp();
   return (
     <SpokenToast text={t('notices.notSaved', { cause: causeText(notice.error) })}>
-      <ToastAction
+      <ToastButton
         label={t('common.dismiss')}
         onPress={() => notices.dismiss((one) => one === notice)}
       />
       {notice.retry && (
-        <ToastAction testID="toast-retry" label={t('common.retry')} onPress={notice.retry} />
+        <ToastButton testID="toast-retry" label={t('common.retry')} onPress={notice.retry} />
       )}
     </SpokenToast>
   );
 }
 
 export function UnsavedTapsToast({ count, error }: { count: number; error: unknown }) {
-  const { t } = useTranslation();
   const { taps } = useApp();
   return (
     <SpokenToast text={t('notices.tapsNotSaved', { count, cause: causeText(error) })}>
-      <ToastAction testID="toast-retry" label={t('common.retry')} onPress={taps.retry} />
+      <ToastButton testID="toast-retry" label={t('common.retry')} onPress={taps.retry} />
     </SpokenToast>
   );
 }

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
 import type { PremiumFeature } from '../../routes';
 import { FeatureLine } from './FeatureLine';
@@ -10,7 +10,6 @@ import { usePremiumGate } from './usePremiumGate';
 
 /** Stands where a premium feature would be: what it offers, and the way to Upgrade. */
 export function PremiumOffer({ feature }: { feature: PremiumFeature }) {
-  const { t } = useTranslation();
   const gate = usePremiumGate();
   return (
     <TappableCard
@@ -24,9 +23,9 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }) {
       <FeatureLine feature={feature} />
       <View style={styles.link}>
         <Icon name="lock-closed" size={14} />
-        <Copy kind="captionStrong" tone="primary" style={styles.words}>
+        <Typography kind="captionStrong" tone="primary" style={styles.words}>
           {t('premium.see')}
-        </Copy>
+        </Typography>
         <Icon name="chevron-forward" size={14} />
       </View>
     </TappableCard>

@@ -8,12 +8,12 @@ import { useApp } from '../hooks/useApp';
  * premium was unlocked there. Backing out of Upgrade drops it.
  */
 export function usePremiumGate() {
-  const { board } = useApp();
+  const { liveState } = useApp();
   const navigation = useNavigation();
   const stopWaiting = useRef<() => void>(null);
   return useCallback(
     (feature: PremiumFeature, proceed?: () => void) => {
-      const unlocked = () => board.getState().settings.entitlement.premium;
+      const unlocked = () => liveState.getState().settings.entitlement.premium;
       stopWaiting.current?.();
       if (unlocked()) return proceed?.();
       stopWaiting.current = navigation.addListener('focus', () => {
@@ -22,6 +22,6 @@ export function usePremiumGate() {
       });
       navigation.navigate('Upgrade', { feature });
     },
-    [board, navigation],
+    [liveState, navigation],
   );
 }

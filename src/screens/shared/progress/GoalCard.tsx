@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { TappableCard } from '@/components/common/Card';
-import { Copy } from '@/components/common/Copy';
 import { Heading } from '@/components/common/Heading';
-import { Meter } from '@/components/common/Meter';
-import { type GoalStanding, goalStanding } from '@/domain/progress/goal';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Typography } from '@/components/common/Typography';
+import { type GoalStatus, goalStatus } from '@/domain/progress/goal';
 import type { Tally } from '@/domain/progress/tally';
 import { formatDay } from '@/i18n/format';
-import { useBoardTrailing, useToday } from '../hooks/useBoard';
+import { useDeferredLiveState, useToday } from '../hooks/useLiveState';
 
-function standingText(standing: GoalStanding) {
-  if (standing.phase !== 'running') return t(`progress.goal.${standing.phase}`);
-  const { lead, perDay } = standing;
+function statusText(status: GoalStatus) {
+  if (status.phase !== 'running') return t(`progress.goal.${status.phase}`);
+  const { lead, perDay } = status;
   const pace =
     lead === 0
       ? t('progress.goal.onPace')
@@ -20,29 +20,29 @@ function standingText(standing: GoalStanding) {
   return `${pace} · ${t('progress.goal.perDay', { count: perDay })}`;
 }
 
-const Standing = memo(function Standing({ record, count }: NonNullable<Tally['goal']>) {
+const RunStatus = memo(function RunStatus({ record, count }: NonNullable<Tally['goal']>) {
   const navigation = useNavigation();
   const name = t('progress.goal.name', { target: record.target, day: formatDay(record.endDay) });
   const figures = t('common.xOfY', { x: count, y: record.target });
-  const standing = standingText(goalStanding(record, count, useToday()));
+  const status = statusText(goalStatus(record, count, useToday()));
   return (
     <TappableCard
       testID="goal"
-      label={`${name}. ${figures}. ${standing}`}
+      label={`${name}. ${figures}. ${status}`}
       onPress={() => navigation.navigate('Goal')}
     >
       <Heading inCard title={t('progress.goal.heading')} aside={figures} />
-      <Copy kind="label">{name}</Copy>
-      <Meter fraction={count / record.target} />
-      <Copy kind="caption" tone="muted">
-        {standing}
-      </Copy>
+      <Typography kind="label">{name}</Typography>
+      <ProgressBar fraction={count / record.target} />
+      <Typography kind="caption" tone="muted">
+        {status}
+      </Typography>
     </TappableCard>
   );
 });
 
 /** The personal goal, if one is set. */
 export function GoalCard() {
-  const goal = useBoardTrailing(({ tally }) => tally.goal);
-  return goal && <Standing {...goal} />;
+  const goal = useDeferredLiveState(({ tally }) => tally.goal);
+  return goal && <RunStatus {...goal} />;
 }

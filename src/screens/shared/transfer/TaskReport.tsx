@@ -1,28 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Status, Task, Working } from '@/application/transfer/task';
+import type { Task, TaskStatus, Working } from '@/application/transfer/task';
 import { announce } from '@/components/announce';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
-import { Meter } from '@/components/common/Meter';
-import { Sheet } from '@/components/common/Sheet';
+import { Button } from '@/components/common/Button';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useLive } from '../hooks/useBoard';
+import { useStoreValue } from '../hooks/useLiveState';
 import { failureText } from './failureText';
 
 interface Props<Result> {
   task: Omit<Task<Result>, 'run'>;
   /** The words for work that ended well. */
-  describe(status: Status<Result>): string | undefined;
+  describe(status: TaskStatus<Result>): string | undefined;
   testID: string;
 }
 
 function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
-  const { t } = useTranslation();
   const label = t(`transfer.working.${step}`);
   return (
     <View style={styles.progress}>
@@ -35,12 +34,12 @@ function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
         aria-valuenow={percent}
         style={styles.meter}
       >
-        <Copy kind="captionStrong">
+        <Typography kind="captionStrong">
           {t('common.labelled', { label, value: t('transfer.percent', { percent }) })}
-        </Copy>
-        <Meter fraction={percent / 100} />
+        </Typography>
+        <ProgressBar fraction={percent / 100} />
       </View>
-      <Action look="plain" label={t('transfer.stop')} onPress={onStop} />
+      <Button look="plain" label={t('transfer.stop')} onPress={onStop} />
     </View>
   );
 }
@@ -51,43 +50,42 @@ function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
  */
 export function TaskReport<Result extends { phase: string }>(props: Props<Result>) {
   const { task, describe, testID } = props;
-  const { t } = useTranslation();
   const { notices } = useApp();
   const navigation = useNavigation();
   const inView = useInView();
-  const status = useLive(task.status, (current) => current);
-  const common = status as Status<never>;
+  const status = useStoreValue(task.status, (current) => current);
+  const common = status as TaskStatus<never>;
 
   // The user may be on another screen by the time the work ends.
   useEffect(
     () =>
       task.status.subscribe((next) => {
-        const ended = next as Status<never>;
+        const ended = next as TaskStatus<never>;
         const text =
           ended.phase === 'failed' ? t(`transfer.failedTitle.${ended.step}`) : describe(next);
         if (!text) return;
         if (navigation.isFocused()) announce(text);
         else notices.show({ kind: 'info', text });
       }),
-    [task, describe, navigation, notices, t],
+    [task, describe, navigation, notices],
   );
 
   if (common.phase === 'working') return <Progress {...common} onStop={task.stop} />;
   if (common.phase === 'failed') {
     return (
       inView && (
-        <Sheet title={t(`transfer.failedTitle.${common.step}`)} onClose={task.clear}>
-          <Copy>{failureText(common.error)}</Copy>
-          <Copy tone="muted">{t(`transfer.failedAfter.${common.step}`)}</Copy>
-        </Sheet>
+        <ModalDialog title={t(`transfer.failedTitle.${common.step}`)} onClose={task.clear}>
+          <Typography>{failureText(common.error)}</Typography>
+          <Typography tone="muted">{t(`transfer.failedAfter.${common.step}`)}</Typography>
+        </ModalDialog>
       )
     );
   }
   const text = common.phase === 'stopped' ? t(`transfer.stopped.${common.step}`) : describe(status);
   return text ? (
-    <Copy kind="captionStrong" testID={testID}>
+    <Typography kind="captionStrong" testID={testID}>
       {text}
-    </Copy>
+    </Typography>
   ) : null;
 }
 

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { announce } from '@/components/announce';
-import type { Ownership, Setback } from '@/services/types/billing';
-import { useApp, useExtras } from '../../shared/hooks/useApp';
+import type { BillingFailure, Ownership } from '@/services/types/billing';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useIsPremium } from '../../shared/hooks/useBoard';
+import { useIsPremium } from '../../shared/hooks/useLiveState';
 
-type Answer = Ownership | Setback;
+type Answer = Ownership | BillingFailure;
 
 /** Leaves the screen once premium arrives, however it does: bought, restored or approved later. */
 function useReturnWhenUnlocked(owned: boolean) {
-  const { t } = useTranslation();
   const { notices, haptics } = useApp();
   const navigation = useNavigation();
   const wasOwned = useRef(owned);
@@ -23,13 +22,12 @@ function useReturnWhenUnlocked(owned: boolean) {
       if (navigation.isFocused()) navigation.goBack();
     }
     wasOwned.current = owned;
-  }, [owned, haptics, navigation, notices, t]);
+  }, [owned, haptics, navigation, notices]);
 }
 
 export function usePurchase() {
-  const { t } = useTranslation();
   const { notices } = useApp();
-  const { premium } = useExtras();
+  const { premium } = useFeatures();
   const owned = useIsPremium();
   const attempt = useAttempt();
   const [busy, setBusy] = useState(false);
@@ -46,7 +44,7 @@ export function usePurchase() {
 
   const { giveBack } = premium;
   const quote = price.isFetching ? undefined : price.data;
-  const latest = answer ?? (!owned && quote?.ok === false ? quote.setback : null);
+  const latest = answer ?? (!owned && quote?.ok === false ? quote.failure : null);
   const shown = latest === 'notOwned' && giveBack ? 'notOwnedHere' : latest;
   const message =
     shown && shown !== 'owned' && shown !== 'cancelled' ? t(`premium.answers.${shown}`) : null;
@@ -54,7 +52,7 @@ export function usePurchase() {
     if (message) announce(message);
   }, [message]);
 
-  const ask = (call: () => Promise<Answer>) => () =>
+  const confirm = (call: () => Promise<Answer>) => () =>
     attempt(async () => {
       setBusy(true);
       setAnswer(null);
@@ -72,8 +70,8 @@ export function usePurchase() {
       setAnswer(null);
       void price.refetch();
     },
-    buy: ask(premium.buy),
-    restore: ask(premium.restore),
+    buy: confirm(premium.buy),
+    restore: confirm(premium.restore),
     giveBack: giveBack && (() => attempt(giveBack)),
   };
 }

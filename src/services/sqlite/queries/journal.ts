@@ -36,7 +36,7 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
   },
 
   // One look in an index for each category, however many items the day has.
-  async hauls(days) {
+  async daySummaries(days) {
     const rows = await sql.query<{ day: Day; total: number; categories: string }>(
       `SELECT day, total, (
          SELECT json_group_array(categoryId) FROM category_totals c WHERE EXISTS (

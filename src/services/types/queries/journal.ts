@@ -15,7 +15,7 @@ export interface ListedEntry
 }
 
 /** What left the house on one day. */
-export interface DayHaul {
+export interface DaySummary {
   total: number;
   categoryIds: string[];
 }
@@ -26,7 +26,7 @@ export interface JournalQueries {
   /** The latest moods, oldest first. */
   moods(count: number): Promise<number[]>;
   /** Days with no items are left out. */
-  hauls(days: readonly Day[]): Promise<Partial<Record<Day, DayHaul>>>;
+  daySummaries(days: readonly Day[]): Promise<Partial<Record<Day, DaySummary>>>;
   /** The names of a day's latest named items. */
   itemNames(day: Day, count: number): Promise<string[]>;
 }

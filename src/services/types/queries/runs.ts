@@ -6,11 +6,11 @@ export type RunKey = Pick<Run, 'startedAt' | 'id'>;
 export interface RunQueries {
   /** The runs that are not closed, earliest start first. */
   open(): Promise<Run[]>;
-  /** Closed runs, latest start first. A twin, closed without a result of its own, is left out. */
+  /** Closed runs, latest start first. A duplicate, closed without a result of its own, is left out. */
   past(after: RunKey | null, count: number): Promise<Run[]>;
   /** The quantity linked to a sprint, and the best result among the other completed sprints. */
   sprintCounts(id: string): Promise<{ count: number; best: number }>;
-  /** The quantity linked to a sprint and to each of its twins; those with none are left out. */
+  /** The quantity linked to a sprint and to each of its duplicates; those with none are left out. */
   sprintShares(sprint: Run): Promise<{ id: string; count: number }[]>;
   attackCount(attack: Run, categoryIds: readonly string[]): Promise<number>;
   /** The highest result of a completed sprint, of a won attack and of any game; 0 for none. */

@@ -5,7 +5,7 @@ import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
 import { saveGoal } from '@/application/progress';
 import { deleteRecords } from '@/application/records';
-import { standingOf } from '@/domain/challenges/standing';
+import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/items';
 
@@ -16,7 +16,7 @@ function liveId({ pick, random }, { disk }, table) {
   return pick(disk.database.prepare(query).pluck().all(limit));
 }
 
-const board = ({ app }) => app.board.getState();
+const liveState = ({ app }) => app.liveState.getState();
 
 async function write(writer, words) {
   writer?.edit(words);
@@ -29,10 +29,9 @@ const onEntry = (act) => async (world, device) => {
 };
 
 const onRun = (act) => async (world, device) => {
-  const { tally, today } = board(device);
+  const { tally, today } = liveState(device);
   const facts = world.pick(tally.runs);
-  if (facts)
-    await act(world, device.app, standingOf(facts, { now: device.app.clock.now(), today }));
+  if (facts) await act(world, device.app, statusOf(facts, { now: device.app.clock.now(), today }));
 };
 
 const remove = (kind, table) => async (world, device) => {
@@ -58,7 +57,7 @@ export const USER = {
     4,
     async (world, device) => {
       const id = liveId(world, device, 'items');
-      const { catalog, today } = board(device);
+      const { catalog, today } = liveState(device);
       const details = {
         quantity: world.pick([1, 2, 30]),
         outcome: world.pick(OUTCOMES),
@@ -80,14 +79,14 @@ export const USER = {
   newEntry: [2, ({ word }, { journal }) => write(journal.begin(), { text: word() })],
   rewrite: [8, onEntry(({ word }, _, writer) => write(writer, { text: word() }))],
   redate: onEntry(({ pick }, device, writer) =>
-    write(writer, { day: addDays(board(device).today, -pick([1, 2, 3])) }),
+    write(writer, { day: addDays(liveState(device).today, -pick([1, 2, 3])) }),
   ),
   setMood: [2, onEntry(({ pick }, _, writer) => write(writer, { mood: pick([1, 3, 5]) }))],
 
   newLabel: (world, { app }) =>
     createLabel(app, world.pick(['category', 'tag']), labelDraft(world)),
   async changeLabel(world, device) {
-    const { categories, tags } = board(device).catalog;
+    const { categories, tags } = liveState(device).catalog;
     const [kind, labels] = world.pick([
       ['category', categories.slice(-2)],
       ['tag', tags],
@@ -98,7 +97,7 @@ export const USER = {
   },
   keep: ({ word }, { app }) => saveKept(app, word(), [true, true, false, true]),
   setGoal({ pick }, device) {
-    const { today } = board(device);
+    const { today } = liveState(device);
     return saveGoal(device.app, { target: pick([50, 500]), startDay: today, endDay: today });
   },
 

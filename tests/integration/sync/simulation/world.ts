@@ -4,10 +4,10 @@ import { LAYOUTS } from '@/services/sqlite/layouts';
 import { recordJson } from '@/services/sqlite/queries/records';
 import { seededRandom } from '../../../../scripts/lib/madeUpHistory';
 import { fakeDevice } from '../../../support/fakeDevice';
+import { createMemoryPhotoFiles } from '../../../support/memoryPhotoFiles';
 import { nodeSql } from '../../../support/nodeSql';
 import { fakeICloud } from '../../../support/sync/fakeICloud';
 import { openSyncedApp } from '../../../support/sync/syncedApp';
-import { createMemoryPhotoFiles } from '../../../support/memoryPhotoFiles';
 
 const START = new Date('2027-01-08T12:00Z').getTime();
 /** Clocks that agree make ties, and the rest put writes out of their true order. */

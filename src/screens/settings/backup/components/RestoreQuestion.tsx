@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Findings } from '@/application/transfer/inspectBackup';
+import type { BackupReport } from '@/application/transfer/inspectBackup';
 import { Chip, Chips } from '@/components/common/Chip';
-import { Copy } from '@/components/common/Copy';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
 import { RECORD_KINDS } from '@/domain/records';
 import { countRecords } from '@/domain/transfer/backupFormat';
 import { formatDay, formatTime } from '@/i18n/format';
@@ -14,17 +14,16 @@ import { space } from '@/theme';
 const LISTED = ['item', 'photo', 'journal', 'run', 'category', 'tag', 'keep', 'goal'] as const;
 
 interface Props {
-  findings: Findings;
+  findings: BackupReport;
   onRestore(options: { bringBack: boolean }): void;
   onDecline(): void;
 }
 
 export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
-  const { t } = useTranslation();
   const { calendar } = useApp();
   const [bringBack, setBringBack] = useState(false);
   const { createdAt } = findings;
-  const listOf = (amounts: Findings['holds']) =>
+  const listOf = (amounts: BackupReport['holds']) =>
     RECORD_KINDS.filter((kind) => amounts[kind] > 0)
       .map((kind) => t(`transfer.holds.${kind}`, { count: amounts[kind] }))
       .join(', ');
@@ -32,32 +31,32 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
   const deletedThere = listOf(findings.deletedThere);
   const counts = { ...findings.holds, photo: findings.photos };
   return (
-    <Sheet
+    <ModalDialog
       title={t('transfer.found.title')}
       onClose={onDecline}
       confirm={{ label: t('transfer.found.confirm'), onPress: () => onRestore({ bringBack }) }}
     >
       <View testID="backup-contents" style={styles.group}>
-        <Copy tone="muted">
+        <Typography tone="muted">
           {t('transfer.found.made', {
             day: formatDay(calendar.dayOf(createdAt)),
             time: formatTime(createdAt, calendar),
           })}
-        </Copy>
+        </Typography>
         {LISTED.filter((kind) => kind === 'item' || counts[kind] > 0).map((kind) => (
-          <Copy key={kind} kind="label">
+          <Typography key={kind} kind="label">
             {t(`transfer.holds.${kind}`, { count: counts[kind] })}
-          </Copy>
+          </Typography>
         ))}
       </View>
-      <Copy tone="muted">{t('transfer.found.merge')}</Copy>
-      {findings.rivalRun && <Copy>{t('transfer.found.rivalRun')}</Copy>}
+      <Typography tone="muted">{t('transfer.found.merge')}</Typography>
+      {findings.rivalRun && <Typography>{t('transfer.found.rivalRun')}</Typography>}
       {deletedThere !== '' && (
-        <Copy>{t('transfer.found.deletedThere', { list: deletedThere })}</Copy>
+        <Typography>{t('transfer.found.deletedThere', { list: deletedThere })}</Typography>
       )}
       {deletedHere !== '' && (
         <View style={styles.group}>
-          <Copy>{t('transfer.found.deletedHere', { list: deletedHere })}</Copy>
+          <Typography>{t('transfer.found.deletedHere', { list: deletedHere })}</Typography>
           <Chips>
             <Chip
               role="checkbox"
@@ -70,7 +69,7 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
           </Chips>
         </View>
       )}
-    </Sheet>
+    </ModalDialog>
   );
 }
 

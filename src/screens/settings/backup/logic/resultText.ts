@@ -1,10 +1,10 @@
 import { t } from 'i18next';
-import type { Status } from '@/application/transfer/task';
+import type { TaskStatus } from '@/application/transfer/task';
 import type { BackupResult } from '@/application/transfer/transfer';
 
 const sentences = (parts: (string | false)[]) => parts.filter(Boolean).join(' ');
 
-export function resultText(status: Status<BackupResult>): string | undefined {
+export function backupResultText(status: TaskStatus<BackupResult>): string | undefined {
   if (status.phase === 'saved') {
     const { fileName, photosLeftOut: count } = status;
     return sentences([

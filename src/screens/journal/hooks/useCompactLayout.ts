@@ -9,7 +9,7 @@ const ROOMY_HEIGHT = 620;
 const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 /** Whether the page needs all the room: the keyboard is up, the screen small or the text large. */
-export function useCramped() {
+export function useCompactLayout() {
   const [typing, setTyping] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
@@ -19,5 +19,5 @@ export function useCramped() {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
   const short = useWindowDimensions().height / useTextScale() < ROOMY_HEIGHT;
-  return { typing, cramped: typing || short };
+  return { typing, compact: typing || short };
 }

@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
 import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
 import { useInView } from '../layout/inView';
 import { PaperScope } from '../layout/PaperScope';
-import { Action } from './Action';
-import { Copy } from './Copy';
+import { Button } from './Button';
+import { Typography } from './Typography';
 
 interface Props {
   title: string;
@@ -23,8 +23,7 @@ interface Props {
  * A dialog, open for as long as it is rendered. The system's modal around Paper's dialog keeps
  * focus inside it and closes it on Back or Escape. iOS shows one modal at a time.
  */
-export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) {
-  const { t } = useTranslation();
+export function ModalDialog({ title, onClose, closeLabel, confirm, children }: Props) {
   const guard = useDoubleTapGuard();
   useLayoutEffect(() => guard, [guard]);
   // A browser's Back, or a link, can take the screen away from under it.
@@ -49,20 +48,20 @@ export function Sheet({ title, onClose, closeLabel, confirm, children }: Props) 
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.content}
                 >
-                  <Copy kind="title" role="heading">
+                  <Typography kind="title" role="heading">
                     {title}
-                  </Copy>
+                  </Typography>
                   {children}
                 </ScrollView>
                 <View style={styles.actions}>
-                  <Action
+                  <Button
                     look="plain"
                     testID="dialog-cancel"
                     label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
                     onPress={onClose}
                   />
                   {confirm && (
-                    <Action
+                    <Button
                       testID="dialog-confirm"
                       look={confirm.danger ? 'danger' : 'primary'}
                       label={confirm.label}

@@ -1,26 +1,25 @@
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, TextInput, View } from 'react-native';
 import type { Writer } from '@/application/journal/writer.types';
-import { Action } from '@/components/common/Action';
-import { Copy } from '@/components/common/Copy';
-import { RoundAction } from '@/components/common/RoundAction';
-import { isBlank } from '@/domain/journal/words';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
+import { isBlank } from '@/domain/journal/content';
 import { radius, space, themed, type, useColors } from '@/theme';
-import { usePage } from '../hooks/usePage';
+import { useEditorState } from '../hooks/useEditorState';
 import { SaveLine } from './SaveLine';
 
 /** The words of an entry that cannot be edited. */
-export function ReadOnlyPaper({ writer }: { writer: Writer }) {
-  const { t } = useTranslation();
+export function ReadOnlyEntry({ writer }: { writer: Writer }) {
   const styles = useStyles();
-  const text = usePage(writer, ({ words }) => words.text);
+  const text = useEditorState(writer, ({ words }) => words.text);
   // Android disables a read-only field, which then neither scrolls nor lets its text be copied.
   return Platform.OS === 'android' ? (
-    <ScrollView style={styles.paper} contentContainerStyle={styles.margins}>
-      <Copy testID="journal-text" selectable>
+    <ScrollView style={styles.frame} contentContainerStyle={styles.margins}>
+      <Typography testID="journal-text" selectable>
         {text}
-      </Copy>
+      </Typography>
     </ScrollView>
   ) : (
     <TextInput
@@ -30,7 +29,7 @@ export function ReadOnlyPaper({ writer }: { writer: Writer }) {
       aria-label={t('journal.text')}
       maxFontSizeMultiplier={2}
       value={text}
-      style={[styles.paper, styles.margins, styles.field]}
+      style={[styles.frame, styles.margins, styles.field]}
     />
   );
 }
@@ -39,18 +38,20 @@ export function ReadOnlyPaper({ writer }: { writer: Writer }) {
  * The page. Its field fills the room above the keyboard and scrolls by itself, so the system keeps
  * the caret in view. A prompt is only a placeholder until it is used.
  */
-export function Paper({ writer }: { writer: Writer }) {
-  const { t } = useTranslation();
+export function EntryInput({ writer }: { writer: Writer }) {
   const styles = useStyles();
   const colors = useColors();
   const field = useRef<TextInput>(null);
-  const text = usePage(writer, ({ words }) => words.text);
-  const isNew = usePage(writer, ({ opened }) => isBlank(opened));
-  const hasMood = usePage(writer, ({ words }) => words.mood !== null);
+  const text = useEditorState(writer, ({ words }) => words.text);
+  const isNew = useEditorState(writer, ({ opened }) => isBlank(opened));
+  const hasMood = useEditorState(writer, ({ words }) => words.mood !== null);
   const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
   const [focused, setFocused] = useState(false);
-  const prompting = usePage(writer, ({ words, opened }) => words.text === '' && opened.text === '');
+  const prompting = useEditorState(
+    writer,
+    ({ words, opened }) => words.text === '' && opened.text === '',
+  );
   const prompt = prompts[turn % prompts.length];
 
   function takePrompt() {
@@ -59,7 +60,7 @@ export function Paper({ writer }: { writer: Writer }) {
   }
 
   return (
-    <View style={[styles.paper, focused && styles.focused]}>
+    <View style={[styles.frame, focused && styles.focused]}>
       <TextInput
         ref={field}
         multiline
@@ -77,14 +78,14 @@ export function Paper({ writer }: { writer: Writer }) {
       />
       {prompting && (
         <View style={[styles.foot, styles.prompts]}>
-          <Action
+          <Button
             look="plain"
             testID="journal-prompt"
             label={t('journal.usePrompt')}
             onPress={takePrompt}
             style={styles.use}
           />
-          <RoundAction
+          <IconButton
             look="bare"
             icon="shuffle"
             label={t('journal.anotherPrompt')}
@@ -102,7 +103,7 @@ export function Paper({ writer }: { writer: Writer }) {
 }
 
 const useStyles = themed((colors) => ({
-  paper: {
+  frame: {
     flex: 1,
     borderRadius: radius.tile,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
@@ -14,8 +14,7 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
-export function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   // Labels grow with the user's text size only as far as five of them fit side by side.

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { EASE_OUT } from '@/theme';
-import type { FlourishProps, Frames } from './types';
+import type { Frames, KeyframeViewProps } from './types';
 
 const reduceMotion = matchMedia('(prefers-reduced-motion: reduce)');
 
@@ -33,7 +33,14 @@ function keyframesOf(frames: Frames) {
 }
 
 /** The browser's compositor runs this; React Native's Animated would render on every frame. */
-export function Flourish({ frames, durationMs, playOnMount, ref, style, children }: FlourishProps) {
+export function KeyframeView({
+  frames,
+  durationMs,
+  playOnMount,
+  ref,
+  style,
+  children,
+}: KeyframeViewProps) {
   const view = useRef<View>(null);
   const running = useRef<Animation>(undefined);
   const keyframes = useMemo(() => keyframesOf(frames), [frames]);

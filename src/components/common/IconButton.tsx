@@ -1,4 +1,4 @@
-import { radius, themed, THUMB } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, themed } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -10,7 +10,7 @@ interface Props extends Omit<TappableProps, 'children'> {
 const INK = { card: 'primary', primary: 'onPrimary', bare: 'muted' } as const;
 
 /** A round button with an icon and no words. */
-export function RoundAction({ icon, look = 'card', style, ...rest }: Props) {
+export function IconButton({ icon, look = 'card', style, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Tappable style={[styles.round, styles[look], style]} {...rest}>
@@ -21,8 +21,8 @@ export function RoundAction({ icon, look = 'card', style, ...rest }: Props) {
 
 const useStyles = themed((colors) => ({
   round: {
-    width: THUMB,
-    height: THUMB,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

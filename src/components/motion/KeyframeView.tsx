@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { EASE_OUT } from '@/theme';
-import type { FlourishProps, Frames } from './types';
+import type { Frames, KeyframeViewProps } from './types';
 
 let reduceMotion = false;
 const follow = (enabled: boolean) => (reduceMotion = enabled);
@@ -27,7 +27,14 @@ function animatedStyle(progress: Animated.Value, { opacity, ...moves }: Frames) 
 }
 
 /** A short animation that runs off the JavaScript thread, and not at all under reduced motion. */
-export function Flourish({ frames, durationMs, playOnMount, ref, style, children }: FlourishProps) {
+export function KeyframeView({
+  frames,
+  durationMs,
+  playOnMount,
+  ref,
+  style,
+  children,
+}: KeyframeViewProps) {
   const [progress] = useState(() => new Animated.Value(playOnMount && !reduceMotion ? 0 : 1));
   const moving = useMemo(() => animatedStyle(progress, frames), [progress, frames]);
   const handle = useMemo(

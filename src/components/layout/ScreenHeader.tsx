@@ -1,9 +1,9 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space, THUMB } from '@/theme';
-import { Copy } from '../common/Copy';
-import { RoundAction } from '../common/RoundAction';
+import { MIN_TOUCH_SIZE, space } from '@/theme';
+import { IconButton } from '../common/IconButton';
+import { Typography } from '../common/Typography';
 import { useColumn } from './useColumn';
 
 interface Props {
@@ -12,16 +12,15 @@ interface Props {
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, onBack, actions }: Props) {
-  const { t } = useTranslation();
+export function ScreenHeader({ title, onBack, actions }: Props) {
   return (
     <View style={[useColumn().style, styles.header]}>
       {onBack && (
-        <RoundAction testID="back" icon="arrow-back" label={t('common.back')} onPress={onBack} />
+        <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={onBack} />
       )}
-      <Copy kind="title" role="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
+      <Typography kind="title" role="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
         {title}
-      </Copy>
+      </Typography>
       {actions}
     </View>
   );
@@ -29,7 +28,7 @@ export function PageHeader({ title, onBack, actions }: Props) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: THUMB + 2 * space.sm,
+    minHeight: MIN_TOUCH_SIZE + 2 * space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

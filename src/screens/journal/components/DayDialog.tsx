@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import type { Day } from '@/domain/days';
 import { checkForm, dayUpTo, type Problem } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../../shared/fields/DayField';
-import { useToday } from '../../shared/hooks/useBoard';
+import { useToday } from '../../shared/hooks/useLiveState';
 
 interface Props {
   day: Day;
@@ -14,8 +14,7 @@ interface Props {
   onClose(): void;
 }
 
-export function DaySheet({ day, onChoose, onClose }: Props) {
-  const { t } = useTranslation();
+export function DayDialog({ day, onChoose, onClose }: Props) {
   const today = useToday();
   const [typed, setTyped] = useState(day);
   const [problem, setProblem] = useState<Problem>();
@@ -29,7 +28,7 @@ export function DaySheet({ day, onChoose, onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <ModalDialog
       title={t('journal.changeDate')}
       onClose={onClose}
       confirm={{ label: t('common.done'), onPress: confirm }}
@@ -45,6 +44,6 @@ export function DaySheet({ day, onChoose, onClose }: Props) {
           setProblem(undefined);
         }}
       />
-    </Sheet>
+    </ModalDialog>
   );
 }

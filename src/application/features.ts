@@ -6,7 +6,7 @@ import type { SyncLoop } from './sync/loop';
 import type { Transfer } from './transfer/transfer';
 
 /** What Home can start without. These load and start once Home is on screen. */
-export interface Extras {
+export interface Features {
   challenges: ChallengeTools;
   premium: Premium;
   journal: Journal;

@@ -6,15 +6,15 @@ export const MOODS = [1, 2, 3, 4, 5] as const;
 export type Mood = (typeof MOODS)[number];
 
 /** The part of an entry that its writer chooses. */
-export type Words = Pick<JournalEntry, 'day' | 'mood' | 'text'>;
+export type EntryContent = Pick<JournalEntry, 'day' | 'mood' | 'text'>;
 
-export const wordsOf = ({ day, mood, text }: Words): Words => ({ day, mood, text });
+export const contentOf = ({ day, mood, text }: EntryContent): EntryContent => ({ day, mood, text });
 
-export const sameWords = (a: Words, b: Words) =>
+export const sameContent = (a: EntryContent, b: EntryContent) =>
   a.day === b.day && a.mood === b.mood && a.text === b.text;
 
 /** An entry with no text and no mood is not kept. */
-export const isBlank = ({ mood, text }: Words) => mood === null && text.trim() === '';
+export const isBlank = ({ mood, text }: EntryContent) => mood === null && text.trim() === '';
 
 export const isTooLong = (text: string) =>
   text.length > LIMITS.journalText && lengthOf(text) > LIMITS.journalText;

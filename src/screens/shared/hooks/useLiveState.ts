@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useReducer, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
-import type { BoardState } from '@/application/board/board';
+import type { LiveState } from '@/application/liveState/liveState';
 import { useInView } from '@/components/layout/inView';
 import { useApp } from './useApp';
 
@@ -11,17 +11,17 @@ const ignore = () => () => {};
  * `select` must return a primitive or a stored object; wrap one that builds its result in
  * zustand's `useShallow`.
  */
-export function useLive<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
+export function useStoreValue<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
   return useSyncExternalStore(useInView() ? store.subscribe : ignore, () =>
     select(store.getState()),
   );
 }
 
 /**
- * Like `useLive`, but just after the frame that shows the change. For all that a tap moves besides
+ * Like `useStoreValue`, but just after the frame that shows the change. For all that a tap moves besides
  * its count, so that the count paints first.
  */
-export function useTrailing<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
+export function useDeferredStoreValue<S, T>(store: StoreApi<S>, select: (state: S) => T): T {
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const inView = useInView();
   const value = select(store.getState());
@@ -36,11 +36,13 @@ export function useTrailing<S, T>(store: StoreApi<S>, select: (state: S) => T): 
   return value;
 }
 
-export const useBoardTrailing = <T>(select: (board: BoardState) => T) =>
-  useTrailing(useApp().board, select);
+export const useDeferredLiveState = <T>(select: (liveState: LiveState) => T) =>
+  useDeferredStoreValue(useApp().liveState, select);
 
-export const useBoard = <T>(select: (board: BoardState) => T) => useLive(useApp().board, select);
+export const useLiveState = <T>(select: (liveState: LiveState) => T) =>
+  useStoreValue(useApp().liveState, select);
 
-export const useToday = () => useBoard((board) => board.today);
-export const useCatalog = () => useBoard((board) => board.catalog);
-export const useIsPremium = () => useBoard((board) => board.settings.entitlement.premium);
+export const useToday = () => useLiveState((liveState) => liveState.today);
+export const useCatalog = () => useLiveState((liveState) => liveState.catalog);
+export const useIsPremium = () =>
+  useLiveState((liveState) => liveState.settings.entitlement.premium);

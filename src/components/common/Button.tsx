@@ -1,8 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { type ColorName, radius, space, THUMB, useColors } from '@/theme';
-import { Copy } from './Copy';
+import { type ColorName, MIN_TOUCH_SIZE, radius, space, useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
 
 const LOOKS = {
   primary: { fill: 'primary', ink: 'onPrimary' },
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** A button. Built on Paper's ripple because Paper's Button cuts a long label off at one line. */
-export function Action({ label, onPress, look = 'primary', icon, disabled, testID, style }: Props) {
+export function Button({ label, onPress, look = 'primary', icon, disabled, testID, style }: Props) {
   const colors = useColors();
   const { fill, line, ink }: Look = LOOKS[look];
   return (
@@ -54,9 +54,9 @@ export function Action({ label, onPress, look = 'primary', icon, disabled, testI
     >
       <View style={styles.content}>
         {icon && <Icon name={icon} size={18} tone={ink} />}
-        <Copy kind="label" tone={ink} centered style={styles.label}>
+        <Typography kind="label" tone={ink} centered style={styles.label}>
           {label}
-        </Copy>
+        </Typography>
       </View>
     </TouchableRipple>
   );
@@ -64,8 +64,8 @@ export function Action({ label, onPress, look = 'primary', icon, disabled, testI
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: THUMB,
-    minWidth: THUMB,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radius.button,

@@ -1,17 +1,16 @@
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { causeText } from '@/i18n/phrases';
 import { space, useColors } from '@/theme';
-import { Action } from './Action';
-import { Blank } from './Blank';
+import { Button } from './Button';
+import { EmptyMessage } from './EmptyMessage';
 
 /** Most reads are done by then, and a spinner that flashes is worse than none. */
 const SPINNER_DELAY_MS = 300;
 
 /** Stands where data is not there yet: a spinner, or the failure and a way to try again. */
-export function Waiting({ error, onRetry }: { error?: unknown; onRetry?(): void }) {
-  const { t } = useTranslation();
+export function LoadingView({ error, onRetry }: { error?: unknown; onRetry?(): void }) {
   const colors = useColors();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
@@ -21,9 +20,13 @@ export function Waiting({ error, onRetry }: { error?: unknown; onRetry?(): void 
 
   if (error) {
     return (
-      <Blank icon="alert-circle-outline" title={t('common.readFailed')} body={causeText(error)}>
-        {onRetry && <Action label={t('common.retry')} onPress={onRetry} />}
-      </Blank>
+      <EmptyMessage
+        icon="alert-circle-outline"
+        title={t('common.readFailed')}
+        body={causeText(error)}
+      >
+        {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+      </EmptyMessage>
     );
   }
   return slow ? (

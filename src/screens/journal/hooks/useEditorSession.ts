@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import type { Page, Writer } from '@/application/journal/writer.types';
+import type { EditorState, Writer } from '@/application/journal/writer.types';
 import type { Notices } from '@/application/notices';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
-import { isBlank, type Words } from '@/domain/journal/words';
+import { type EntryContent, isBlank } from '@/domain/journal/content';
 import type { ScreenProps } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
-import { usePage } from './usePage';
+import { useEditorState } from './useEditorState';
 
 /** Saves, and shows a failure in a toast, for when the page is no longer there to show it. */
 async function saveOffScreen(writer: Writer, notices: Notices) {
   await writer.flush();
-  const { status, error } = writer.page.getState();
+  const { status, error } = writer.state.getState();
   if (status !== 'failed') return;
   const retry = () => {
     notices.dismiss((one) => one.kind === 'failed');
@@ -24,10 +24,10 @@ async function saveOffScreen(writer: Writer, notices: Notices) {
   notices.show({ kind: 'failed', error, retry });
 }
 
-/** `fullest` is the most that the page held in this sitting, which is what an Undo brings back. */
-function takeLeave(writer: Writer, notices: Notices, fullest: Words | undefined) {
+/** `fullest` is the most that the page held during this visit, which is what an Undo brings back. */
+function closeEditor(writer: Writer, notices: Notices, fullest: EntryContent | undefined) {
   void saveOffScreen(writer, notices);
-  if (!fullest || !isBlank(writer.page.getState().words)) return;
+  if (!fullest || !isBlank(writer.state.getState().words)) return;
   const undo = () => {
     writer.edit(fullest);
     return saveOffScreen(writer, notices);
@@ -36,28 +36,31 @@ function takeLeave(writer: Writer, notices: Notices, fullest: Words | undefined)
 }
 
 /** Ties a writer to its screen, from opening the entry to leaving it. */
-export function useSitting(writer: Writer) {
+export function useEditorSession(writer: Writer) {
   const { notices } = useApp();
   const navigation = useNavigation<ScreenProps<'JournalEntry'>['navigation']>();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
   const inView = useInView();
-  const exists = usePage(writer, ({ status, words }) => status !== 'offered' && !isBlank(words));
-  useUnloadWarning(usePage(writer, ({ safe }) => !safe));
+  const exists = useEditorState(
+    writer,
+    ({ status, words }) => status !== 'offered' && !isBlank(words),
+  );
+  useUnloadWarning(useEditorState(writer, ({ safe }) => !safe));
 
   useEffect(() => {
     const detach = writer.attach();
-    let fullest: Words | undefined;
-    function note({ words, status }: Page) {
+    let fullest: EntryContent | undefined;
+    function note({ words, status }: EditorState) {
       const held = status !== 'offered' && !isBlank(words);
       if (held && words.text.length >= (fullest?.text.length ?? 0)) fullest = words;
     }
-    note(writer.page.getState());
-    const stopNoting = writer.page.subscribe(note);
+    note(writer.state.getState());
+    const stopNoting = writer.state.subscribe(note);
     return () => {
       stopNoting();
       detach();
-      takeLeave(writer, notices, fullest);
+      closeEditor(writer, notices, fullest);
     };
   }, [writer, notices]);
 

@@ -8,7 +8,7 @@ interface Props extends TextProps {
 }
 
 /** All text on screen. */
-export function Copy({
+export function Typography({
   kind = 'body',
   tone = 'text',
   centered,

@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Sorting } from '@/application/items/commands';
 import { ChoiceField } from '@/components/common/ChoiceField';
-import { Copy } from '@/components/common/Copy';
-import { Sheet } from '@/components/common/Sheet';
-import { useCatalog } from '../../shared/hooks/useBoard';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { categoryChoices, outcomeChoices } from '../../shared/logging/choices';
 
 interface Props {
@@ -13,8 +13,7 @@ interface Props {
   onClose(): void;
 }
 
-export function SortSheet({ count, onSort, onClose }: Props) {
-  const { t } = useTranslation();
+export function SortDialog({ count, onSort, onClose }: Props) {
   const catalog = useCatalog();
   const [sorting, setSorting] = useState<Sorting>({});
 
@@ -26,7 +25,7 @@ export function SortSheet({ count, onSort, onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <ModalDialog
       title={t('items.select.sortTitle', { count })}
       onClose={onClose}
       confirm={{
@@ -35,7 +34,7 @@ export function SortSheet({ count, onSort, onClose }: Props) {
         onPress: () => onSort(sorting),
       }}
     >
-      <Copy tone="muted">{t('items.select.sortHint')}</Copy>
+      <Typography tone="muted">{t('items.select.sortHint')}</Typography>
       <ChoiceField
         label={t('common.outcome')}
         choices={outcomeChoices()}
@@ -48,6 +47,6 @@ export function SortSheet({ count, onSort, onClose }: Props) {
         value={sorting.categoryId}
         onChange={(id) => choose('categoryId', id)}
       />
-    </Sheet>
+    </ModalDialog>
   );
 }

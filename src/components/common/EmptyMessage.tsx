@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, themed } from '@/theme';
-import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
 
 interface Props {
   icon: IconName;
@@ -13,20 +13,20 @@ interface Props {
 }
 
 /** Fills a screen or list that has nothing else to show. */
-export function Blank({ icon, title, body, children }: Props) {
+export function EmptyMessage({ icon, title, body, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.blank}>
       <View style={styles.badge}>
         <Icon name={icon} size={30} />
       </View>
-      <Copy kind="title" centered style={styles.words}>
+      <Typography kind="title" centered style={styles.words}>
         {title}
-      </Copy>
+      </Typography>
       {body && (
-        <Copy tone="muted" centered style={styles.words}>
+        <Typography tone="muted" centered style={styles.words}>
           {body}
-        </Copy>
+        </Typography>
       )}
       {children}
     </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { radius, themed } from '@/theme';
 
 /** A progress bar. It is decoration: put the figures beside it in words. */
-export function Meter({ fraction, color }: { fraction: number; color?: string }) {
+export function ProgressBar({ fraction, color }: { fraction: number; color?: string }) {
   const styles = useStyles();
   const width = `${Math.min(1, Math.max(0, fraction || 0)) * 100}%` as const;
   return (

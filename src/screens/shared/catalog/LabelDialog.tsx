@@ -1,13 +1,13 @@
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createLabel, editLabel } from '@/application/catalog/commands';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
 import { TextField } from '@/components/common/TextField';
 import type { Label } from '@/domain/catalog';
 import { freshColor, type LabelKind, labelsOf } from '@/domain/labelForm';
 import { causeText, problemText } from '@/i18n/phrases';
 import { useApp } from '../hooks/useApp';
-import { useCatalog } from '../hooks/useBoard';
+import { useCatalog } from '../hooks/useLiveState';
 import { usePremiumGate } from '../premium/usePremiumGate';
 import { ColorField } from './ColorField';
 
@@ -20,8 +20,7 @@ interface Props {
 }
 
 /** Names and colours a category or tag. A failed save is shown here: a toast would lie behind. */
-export function LabelSheet({ kind, label, onSaved, onClose }: Props) {
-  const { t } = useTranslation();
+export function LabelDialog({ kind, label, onSaved, onClose }: Props) {
   const app = useApp();
   const gate = usePremiumGate();
   const labels = labelsOf(useCatalog(), kind);
@@ -50,7 +49,7 @@ export function LabelSheet({ kind, label, onSaved, onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <ModalDialog
       title={t(`catalog.${kind}.${label ? 'edit' : 'new'}`)}
       onClose={onClose}
       confirm={{ label: t(label ? 'common.save' : 'catalog.create'), onPress: save }}
@@ -70,6 +69,6 @@ export function LabelSheet({ kind, label, onSaved, onClose }: Props) {
         onSubmitEditing={save}
       />
       <ColorField value={color} onChange={setColor} />
-    </Sheet>
+    </ModalDialog>
   );
 }

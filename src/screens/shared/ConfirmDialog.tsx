@@ -9,11 +9,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Copy } from '@/components/common/Copy';
-import { Sheet } from '@/components/common/Sheet';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 
-export interface Question {
+export interface ConfirmOptions {
   title: string;
   body?: string;
   confirm: string;
@@ -21,24 +21,24 @@ export interface Question {
   danger?: boolean;
 }
 
-type Open = Question & { resolve(yes: boolean): void };
+type Open = ConfirmOptions & { resolve(yes: boolean): void };
 
-const AskContext = createContext<Dispatch<SetStateAction<Open | null>>>(() => {});
+const ConfirmContext = createContext<Dispatch<SetStateAction<Open | null>>>(() => {});
 
 /**
- * Asks a yes-or-no question in a dialog. Close any open `Sheet` first. If the screen that asked
+ * Asks a yes-or-no question in a dialog. Close any open `ModalDialog` first. If the screen that asked
  * goes away, the answer is no.
  */
-export function useAsk() {
-  const setOpen = useContext(AskContext);
+export function useConfirm() {
+  const setOpen = useContext(ConfirmContext);
   const asked = useRef<Open>(null);
   const inView = useInView();
   useEffect(() => (inView ? () => asked.current?.resolve(false) : undefined), [inView]);
   return useCallback(
-    (question: Question) =>
+    (options: ConfirmOptions) =>
       new Promise<boolean>((settle) => {
         const open: Open = {
-          ...question,
+          ...options,
           resolve(yes) {
             setOpen((current) => (current === open ? null : current));
             settle(yes);
@@ -52,21 +52,21 @@ export function useAsk() {
   );
 }
 
-export function AskProvider({ children }: { children: ReactNode }) {
+export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [open, setOpen] = useState<Open | null>(null);
   return (
-    <AskContext value={setOpen}>
+    <ConfirmContext value={setOpen}>
       {children}
       {open && (
-        <Sheet
+        <ModalDialog
           title={open.title}
           closeLabel={open.cancel}
           onClose={() => open.resolve(false)}
           confirm={{ label: open.confirm, danger: open.danger, onPress: () => open.resolve(true) }}
         >
-          {open.body && <Copy tone="muted">{open.body}</Copy>}
-        </Sheet>
+          {open.body && <Typography tone="muted">{open.body}</Typography>}
+        </ModalDialog>
       )}
-    </AskContext>
+    </ConfirmContext>
   );
 }

@@ -6,7 +6,7 @@ import type { Device } from '@/services/types/device';
 import type { Store } from '@/services/types/store';
 import { readSnapshot, type Snapshot } from './snapshot';
 
-export interface BoardState extends Snapshot {
+export interface LiveState extends Snapshot {
   today: Day;
   weekStart: Weekday;
 }
@@ -15,8 +15,8 @@ export interface BoardState extends Snapshot {
  * What any screen can read without waiting: the last snapshot of the database, plus the taps made
  * since. A tap leaves that overlay only when a snapshot holds it, so no count flickers.
  */
-export interface Board {
-  state: StoreApi<BoardState>;
+export interface LiveStateStore {
+  state: StoreApi<LiveState>;
   /** Counts an item now, ahead of the database. */
   show(item: Item): void;
   /** Stops counting items that were shown and could not be stored. */
@@ -36,16 +36,16 @@ function keepUnchanged<T extends object>(previous: T, next: T): T {
   return kept;
 }
 
-export async function openBoard(
+export async function openLiveState(
   store: Store,
   { region }: Device,
   today: () => Day,
-): Promise<Board> {
+): Promise<LiveStateStore> {
   let stored = await store.read((tables) => readSnapshot(tables, today()));
   let overlay: Item[] = [];
   let stale = false;
 
-  const current = (): BoardState => ({
+  const current = (): LiveState => ({
     ...stored,
     tally: overlay.reduce(addToTally, stored.tally),
     today: today(),

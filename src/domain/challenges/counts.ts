@@ -4,10 +4,10 @@ import type { Item, Run } from '../records';
 export type RunType = Run['type'];
 
 /** An open run with what the items say about it. */
-export interface RunFacts {
+export interface RunCounts {
   run: Run;
   /** Runs of its type that another device started while this one held the slot. */
-  twinIds: string[];
+  duplicateIds: string[];
   /** A sprint's or an attack's items, by quantity. */
   count: number;
   /** A game's items on each of its days. */
@@ -19,13 +19,13 @@ export interface RunFacts {
 }
 
 /** The clock as the rules see it. Only a sprint looks at `now`. */
-export interface Moment {
+export interface CurrentTime {
   now: number;
   today: Day;
 }
 
 /** What every kind of run says about itself. */
-export interface Progress {
+export interface BaseStatus {
   run: Run;
   state: Run['state'];
   /** It is still being played, and holds its type's slot. */
@@ -36,9 +36,9 @@ export interface Progress {
   fraction: number;
 }
 
-export const bareFacts = (run: Run): RunFacts => ({
+export const emptyCounts = (run: Run): RunCounts => ({
   run,
-  twinIds: [],
+  duplicateIds: [],
   count: 0,
   dayCounts: [],
   categoryIds: [],
@@ -51,16 +51,16 @@ const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
   (endDay === null || item.day <= endDay);
 
 /** The facts as they will read once this item is stored. */
-export function addRunItem(facts: RunFacts, item: Item): RunFacts {
-  const { run } = facts;
+export function addRunItem(counts: RunCounts, item: Item): RunCounts {
+  const { run } = counts;
   if (run.type === 'minimalist30') {
     const index = daysBetween(run.startDay, item.day);
-    const dayCounts = facts.dayCounts.map((sum, at) => (at === index ? sum + item.quantity : sum));
-    return { ...facts, dayCounts };
+    const dayCounts = counts.dayCounts.map((sum, at) => (at === index ? sum + item.quantity : sum));
+    return { ...counts, dayCounts };
   }
-  const counts =
+  const isCounted =
     run.type === 'sprint'
-      ? [run.id, ...facts.twinIds].includes(item.challengeRunId ?? '')
-      : facts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(run, item);
-  return counts ? { ...facts, count: facts.count + item.quantity } : facts;
+      ? [run.id, ...counts.duplicateIds].includes(item.challengeRunId ?? '')
+      : counts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(run, item);
+  return isCounted ? { ...counts, count: counts.count + item.quantity } : counts;
 }

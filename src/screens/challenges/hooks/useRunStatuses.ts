@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import type { RunType } from '@/domain/challenges/counts';
+import { isInPlay, isSummaryDue, type StatusOf, statusOf } from '@/domain/challenges/status';
+import { useCurrentTime } from '../../shared/challenges/useSprintClock';
+import { useLiveState } from '../../shared/hooks/useLiveState';
+
+/** Every run that is not closed. */
+export function useRunStatuses() {
+  const runs = useLiveState((liveState) => liveState.tally.runs);
+  const moment = useCurrentTime(runs);
+  return useMemo(() => runs.map((counts) => statusOf(counts, moment)), [runs, moment]);
+}
+
+/** The run that a type's own screen shows. It stays until its summary has been seen. */
+export function useCurrentRun<T extends RunType>(type: T): StatusOf<T> | undefined {
+  const counts = useLiveState((liveState) =>
+    liveState.tally.runs.filter(({ run }) => run.type === type).at(-1),
+  );
+  const moment = useCurrentTime(counts ? [counts] : []);
+  return useMemo(() => {
+    const status = counts && (statusOf(counts, moment) as StatusOf<T>);
+    return status && (isInPlay(status) || isSummaryDue(status)) ? status : undefined;
+  }, [counts, moment]);
+}
