@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const { readdirSync } = require('node:fs');
+const noImportCircles = require('./scripts/lib/noImportCircles.cjs');
 
 const src = (paths) => paths.map((path) => `./src/${path}`);
 const IMPLEMENTATIONS = readdirSync(`${__dirname}/src/services`)
@@ -17,7 +18,7 @@ const MAY_IMPORT = {
   i18n: ['domain'],
   services: ['domain'],
   components: ['theme', 'i18n', 'domain'],
-  application: ['services', 'domain'],
+  application: ['services', 'i18n', 'domain'],
   screens: ['application', 'services', 'components', 'theme', 'i18n', 'domain'],
   navigation: ['screens', 'components', 'theme', 'i18n', 'domain'],
 };
@@ -51,7 +52,9 @@ module.exports = defineConfig([
   { settings: { 'import/resolver': { typescript: true } } },
   {
     files: ['src/**', 'modules/**'],
+    plugins: { local: { rules: { 'no-import-circles': noImportCircles } } },
     rules: {
+      'local/no-import-circles': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       '@typescript-eslint/no-explicit-any': 'error',
       'max-lines': ['error', 260],

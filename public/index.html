@@ -20,6 +20,8 @@
       }
       #splash {
         margin: auto;
+        padding: 24px;
+        text-align: center;
         font:
           600 22px system-ui,
           sans-serif;
@@ -34,8 +36,19 @@
   </head>
   <body>
     <noscript>Decluttering Tracker needs JavaScript.</noscript>
-    <div id="root"><p id="splash">%WEB_TITLE%</p></div>
+    <div id="root"><p id="splash">Decluttering Tracker</p></div>
     <script>
+      // The app's own words are in its bundle, so they are not there when that fails to download.
+      addEventListener(
+        'error',
+        () => {
+          const splash = document.getElementById('splash');
+          if (splash)
+            splash.textContent = 'The app did not download. Check your connection, then reload.';
+        },
+        true,
+      );
+
       // The browser loads its locale and time zone data on first use. That is done here, while it
       // is otherwise only waiting for the app's bundle.
       setTimeout(() => {

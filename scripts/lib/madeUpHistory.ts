@@ -1,6 +1,7 @@
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { addDays, daysBetween } from '@/domain/days';
-import { newItem, OUTCOMES } from '@/domain/items';
+import { newItem } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 import type { Item } from '@/domain/records';
 
 const THINGS = {

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 
 /** Stands in for the gradient package that the chart library imports. Fills here are flat. */
-export function LinearGradient({ colors, style, children }: ViewProps & { colors: string[] }) {
+function LinearGradient({ colors, style, children }: ViewProps & { colors: string[] }) {
   return <View style={[style, { backgroundColor: colors[0] }]}>{children}</View>;
 }
 

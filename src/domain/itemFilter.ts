@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { type Catalog, categoryOf, tagsOf } from './catalog';
 import type { Day } from './days';
 import { checkForm, dayField, rule } from './forms';
-import type { Outcome } from './items';
+import type { Outcome } from './outcomes';
 import { foldForSearch } from './text';
 
 /** Both ends are included, and an end that is left out is open. */

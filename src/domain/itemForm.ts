@@ -5,21 +5,28 @@ import { type Checked, checkForm, dayUpTo, quantityField, textField } from './fo
 import type { ItemDetails } from './items';
 import { LIMITS } from './limits';
 import type { Changes, Item } from './records';
+import { recordSchemas } from './schemas/records';
+
+const optionalText = (limit: number) => textField(limit).transform((text) => text || null);
+const { categoryId, outcome, tagIds, beforePhoto, afterPhoto } = recordSchemas.item.shape;
+
+const itemForm = (today: Day) =>
+  z.object({
+    name: optionalText(LIMITS.itemName),
+    quantity: quantityField,
+    note: optionalText(LIMITS.itemNote),
+    day: dayUpTo(today),
+    ...{ categoryId, outcome, tagIds, beforePhoto, afterPhoto },
+  } satisfies { [Field in keyof ItemDetails]: z.ZodType<ItemDetails[Field]> });
 
 /** An item's details as they stand in a form, where text and numbers are as typed. */
-export type ItemDraft = Omit<ItemDetails, TypedField> & Record<TypedField, string>;
-type TypedField = 'name' | 'quantity' | 'note';
+export type ItemDraft = z.input<ReturnType<typeof itemForm>>;
 
 export const draftOf = (item: ItemDetails): ItemDraft => ({
+  ...item,
   name: item.name ?? '',
   quantity: String(item.quantity),
-  categoryId: item.categoryId,
-  outcome: item.outcome,
-  tagIds: item.tagIds,
   note: item.note ?? '',
-  day: item.day,
-  beforePhoto: item.beforePhoto,
-  afterPhoto: item.afterPhoto,
 });
 
 const comparable = (value: unknown) => (Array.isArray(value) ? [...value].sort().join() : value);
@@ -32,24 +39,12 @@ export const differing = (base: ItemDraft, edits: Partial<ItemDraft>): Partial<I
     ),
   );
 
-const optionalText = (limit: number) => textField(limit).transform((text) => text || null);
-
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be
  * edited for as long as its date is left alone.
  */
 export const checkItem = (fields: Partial<ItemDraft>, today: Day): Checked<Partial<ItemDetails>> =>
-  checkForm(
-    z
-      .looseObject({
-        name: optionalText(LIMITS.itemName),
-        quantity: quantityField,
-        note: optionalText(LIMITS.itemNote),
-        day: dayUpTo(today),
-      })
-      .partial(),
-    fields,
-  );
+  checkForm(itemForm(today).partial(), fields);
 
 /** What edited details change in a stored item. A new date keeps the time of day. */
 export const itemChanges = (

@@ -1,22 +1,23 @@
 import type { Calendar } from './calendar';
 import type { Item, Run } from './records';
 
-export const OUTCOMES = ['donated', 'sold', 'recycled', 'trashed', 'undecided'] as const;
-export type Outcome = (typeof OUTCOMES)[number];
-
-/** What the user can say about an item. */
-export type ItemDetails = Pick<
+/** What the user can say about an item. A new field of the schema is one unless it is named here. */
+export type ItemDetails = Omit<
   Item,
-  | 'name'
-  | 'quantity'
-  | 'categoryId'
-  | 'outcome'
-  | 'tagIds'
-  | 'note'
-  | 'day'
-  | 'beforePhoto'
-  | 'afterPhoto'
+  'id' | 'updatedAt' | 'deleted' | 'createdAt' | 'removedAt' | 'challengeRunId'
 >;
+
+/** What a bare +1 records. */
+export const DEFAULT_DETAILS: Omit<ItemDetails, 'day'> = {
+  name: null,
+  quantity: 1,
+  categoryId: null,
+  outcome: 'undecided',
+  tagIds: [],
+  note: null,
+  beforePhoto: null,
+  afterPhoto: null,
+};
 
 /** The sprint that an item logged at this moment belongs to. A clock set back does not end it. */
 const sprintAt = (runs: readonly Run[], now: number) =>
@@ -35,14 +36,7 @@ export function newItem(
   const isToday = day === today;
   return {
     id,
-    name: null,
-    quantity: 1,
-    categoryId: null,
-    outcome: 'undecided',
-    tagIds: [],
-    note: null,
-    beforePhoto: null,
-    afterPhoto: null,
+    ...DEFAULT_DETAILS,
     ...details,
     day,
     removedAt: isToday ? now : calendar.moveToDay(now, day, now),

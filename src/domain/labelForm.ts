@@ -7,7 +7,6 @@ import { nameKey } from './text';
 export type LabelKind = 'category' | 'tag';
 export type LabelDraft = Pick<Label, 'name' | 'color'>;
 
-const RESERVED_NAME = 'uncategorised';
 const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060]*$/;
 const NAME_LIMIT = { category: LIMITS.categoryName, tag: LIMITS.tagName };
 
@@ -19,6 +18,7 @@ export function checkLabel(
   catalog: Catalog,
   kind: LabelKind,
   draft: LabelDraft,
+  reservedName: string,
   ownIds: readonly string[] = [],
 ) {
   const taken = labelsOf(catalog, kind)
@@ -27,7 +27,9 @@ export function checkLabel(
   const name = textField(NAME_LIMIT[kind])
     .superRefine(rule((text) => INVISIBLE.test(text) && { code: 'required' }))
     .superRefine(rule((text) => kind === 'tag' && text.includes(';') && { code: 'semicolon' }))
-    .superRefine(rule((text) => nameKey(text) === RESERVED_NAME && { code: 'reservedName' }))
+    .superRefine(
+      rule((text) => nameKey(text) === nameKey(reservedName) && { code: 'reservedName' }),
+    )
     .superRefine(rule((text) => taken.includes(nameKey(text)) && { code: 'duplicateName' }));
   return checkForm(z.object({ name, color: z.string() }), draft);
 }

@@ -1,5 +1,5 @@
 import type { Day, Weekday } from './days';
-import type { Outcome } from './items';
+import type { Outcome } from './outcomes';
 
 export const DETAIL_LEVELS = ['simple', 'standard', 'full'] as const;
 export type DetailLevel = (typeof DETAIL_LEVELS)[number];

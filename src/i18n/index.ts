@@ -1,10 +1,12 @@
 import i18next from 'i18next';
 import { en } from './en';
+import { ordinalEnding } from './en/ordinal';
 import { formatNumber } from './format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { ordinal: number };
   }
 }
 
@@ -16,4 +18,8 @@ export function loadTranslations() {
     interpolation: { escapeValue: false },
   });
   i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
+  i18next.services.formatter?.add(
+    'ordinal',
+    (nth: number) => formatNumber(nth) + ordinalEnding(nth),
+  );
 }

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import { type Day, daysBetween } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
 import { formatDay } from './format';
@@ -26,9 +26,11 @@ export function causeText(error: unknown): string {
   return message.replace(/^(Error: )+/, '');
 }
 
-/** "Your 4th hundred". Hermes has no ordinal plural rules, so the ending is chosen here. */
-export function sheetName(nth: number): string {
-  const isTeen = Math.floor(nth / 10) % 10 === 1;
-  const ending = (!isTeen && (['th', 'st', 'nd', 'rd'] as const)[nth % 10]) || 'th';
-  return t(`progress.sheet.${ending}`, { nth });
-}
+/** "Your 4th hundred". */
+export const sheetName = (nth: number) => t('progress.sheet', { nth });
+
+type EventWords = { title: string; blurb: string; tasks: string[] };
+
+/** Takes an id such as `spring-2027`. Undefined for an event that only a later release knows. */
+export const eventWords = (eventId: string | null): EventWords | undefined =>
+  i18next.getResource(i18next.language, 'translation', `events.${eventId?.replace(/-\d+$/, '')}`);

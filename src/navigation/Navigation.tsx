@@ -1,78 +1,94 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { memo, type ReactNode, useContext, useMemo } from 'react';
+import { type ComponentType, memo, type ReactNode, use, useMemo } from 'react';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { InViewContext } from '@/components/layout/inView';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import type { Routes, TabRoutes } from '@/screens/routes';
-import { AppContext } from '@/screens/shared/hooks/useApp';
-import { useColors } from '@/theme';
+import type { Routes } from '@/screens/routes';
+import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
+import { type Colors, useColors } from '@/theme';
 import { dark } from '@/theme/colors';
-import { later } from './later';
-import { linking, STACK_PATHS } from './links';
+import { oncePerScheme } from '@/theme/useColors';
+import { linkingFor } from './linking';
 import { TabBar } from './TabBar';
+import type { Screens } from './types';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
-const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
 
-const withComponents = <Name extends Parameters<typeof later>[0]>(names: Name[]) =>
-  names.map((name) => ({ name, component: later(name) }));
+export const createNavigationRef = createNavigationContainerRef<Routes>;
 
-const LATER_TABS = withComponents(['Items', 'Challenges', 'Insights', 'Settings']);
-const PUSHED = withComponents(Object.keys(STACK_PATHS) as (keyof typeof STACK_PATHS)[]);
-const Watcher = later('Watcher');
+const themeOf = oncePerScheme((colors: Colors) => ({
+  ...DefaultTheme,
+  dark: colors === dark,
+  colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+}));
 
-function InView({ children }: { children: ReactNode }) {
-  return <InViewContext value={useIsFocused()}>{children}</InViewContext>;
+interface LayoutProps {
+  route: { name: string };
+  children: ReactNode;
 }
 
-const screenLayout = ({ children }: { children: ReactNode }) => <InView>{children}</InView>;
-
-const HomeOnceOpen = () => useContext(AppContext) && <HomeScreen />;
-
-function Tabs() {
-  return (
-    <Tab.Navigator
-      backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={screenLayout}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tab.Screen name="Home" component={HomeOnceOpen} />
-      {LATER_TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
-  );
+/** The navigators are built while the database opens. Home waits for that, and the rest for more. */
+function ScreenLayout({ route, children, fallback }: LayoutProps & Pick<Screens, 'fallback'>) {
+  const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
+  return <InViewContext value={useIsFocused()}>{ready ? children : fallback}</InViewContext>;
 }
 
-export const Navigation = memo(function Navigation() {
-  const colors = useColors();
+const layoutWith = (fallback?: ReactNode) =>
+  function layout({ route, children }: LayoutProps) {
+    return <ScreenLayout {...{ route, children, fallback }} />;
+  };
+
+const NO_HEADER = { headerShown: false };
+
+const Tabs = ({ tabs, fallback }: Screens) => (
+  <Tab.Navigator
+    backBehavior="history"
+    tabBar={(props) => <TabBar {...props} />}
+    screenOptions={NO_HEADER}
+  >
+    <Tab.Screen name="Home" layout={layoutWith()} component={HomeScreen} />
+    {Object.entries(tabs).map(([name, get]) => (
+      <Tab.Screen key={name} name={name} layout={layoutWith(fallback)} getComponent={get} />
+    ))}
+  </Tab.Navigator>
+);
+
+interface Props {
+  screens: Screens;
+  navigationRef: ReturnType<typeof createNavigationRef>;
+}
+
+export const Navigation = memo(function Navigation({ screens, navigationRef }: Props) {
   const guard = useDoubleTapGuard();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: colors === dark,
-      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
-    }),
-    [colors],
-  );
   return (
     <NavigationContainer
-      theme={theme}
-      linking={linking}
-      onStateChange={guard}
+      ref={navigationRef}
+      theme={themeOf(useColors())}
+      linking={useMemo(() => linkingFor(screens), [screens])}
+      onStateChange={() => guard()}
+      onUnhandledAction={screens.onMissing}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {PUSHED.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs">{() => <Tabs {...screens} />}</Stack.Screen>
+        {Object.entries(screens.stack).map(([name, { get }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            layout={layoutWith()}
+            getComponent={get as () => ComponentType}
+          />
         ))}
       </Stack.Navigator>
-      <Watcher />
     </NavigationContainer>
   );
 });

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
-import type { TabRoutes } from '@/screens/routes';
+import type { TabName } from '@/screens/routes';
 import { COLUMN, radius, space, themed, type, useTextScale } from '@/theme';
 
 const ICONS = {
@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name: routeName }, index) => {
-          const name = routeName as keyof TabRoutes;
+          const name = routeName as TabName;
           const selected = index === state.index;
           const press = () => {
             navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
@@ -8,10 +9,9 @@ import { causeText } from '@/i18n/phrases';
 import { DownloadError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
 import { space, themed } from '@/theme';
-import { hideSplash } from './splash';
 
 function MessageScreen(props: Parameters<typeof EmptyMessage>[0]) {
-  useEffect(hideSplash, []);
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <ScrollView role="main" contentContainerStyle={useStyles().page}>
       <EmptyMessage {...props} />

@@ -1,69 +1,72 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { useDeferredValue, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { createStore, useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { loadTranslations } from '@/i18n';
-import { LaterContext, type LaterLoader } from '@/navigation/later';
 import { Navigation } from '@/navigation/Navigation';
 import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
-import { AppContext } from '@/screens/shared/hooks/useApp';
+import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { loadFonts } from '@/theme/fonts';
-import { Appearance } from './Appearance';
-import { createLauncher, type Setup } from './launch';
-import { hideSplash, holdSplash } from './splash';
+import { launch, type Setup } from './launch';
+import { useScreens } from './loadFeatures';
 import { OpenElsewhere, StartupError } from './StartupMessage';
+import { ThemeRoot } from './ThemeRoot';
 
-/** Long enough for Home to paint before the rest of the app is loaded. */
-const LATER_DELAY_MS = 100;
+/** Long enough for Home to paint before the other features start. */
+const FEATURES_DELAY_MS = 100;
 
 const Crashed = ({ error, resetErrorBoundary }: FallbackProps) => (
   <StartupError error={error} onRetry={resetErrorBoundary} />
 );
 
-/** The tabs are built while the database opens, in slices that leave room for its replies. */
-function Running({ app, later }: { app: App | null; later: LaterLoader }) {
-  const begun = useDeferredValue(true, false);
-  useEffect(() => {
-    if (!app) return;
-    hideSplash();
-    return app.clock.after(LATER_DELAY_MS, later.load);
-  }, [app, later]);
-  return (
-    <AppContext value={app}>
-      <LaterContext value={later}>
-        <DoubleTapGuard>
-          <ConfirmProvider>{(begun || app) && <Navigation />}</ConfirmProvider>
-        </DoubleTapGuard>
-      </LaterContext>
-    </AppContext>
-  );
-}
-
-/** Starts opening the database at once, and returns the app's root component. */
+/** Starts the app, and returns its root component. */
 export function createRoot(setup: Setup) {
-  const launcher = createLauncher(setup);
-  void launcher.start();
-  holdSplash();
+  const { state, queries, navigation, features, startFeatures, retry } = launch(setup);
+  void SplashScreen.preventAutoHideAsync();
   loadTranslations();
   const fonts = createStore(() => ({ loaded: false }));
   void loadFonts().then(() => fonts.setState({ loaded: true }));
 
+  function Running({ app }: { app: App | null }) {
+    const screens = useScreens(app, navigation);
+    // Deferred, the navigators are built in slices that leave room for the database's replies.
+    const begun = useDeferredValue(true, false) || app;
+    useEffect(() => {
+      if (!app) return;
+      SplashScreen.hide();
+      return app.clock.after(FEATURES_DELAY_MS, () => void startFeatures(app));
+    }, [app]);
+    return (
+      <AppContext value={app}>
+        <FeaturesContext value={useStore(features)}>
+          <QueryClientProvider client={queries}>
+            <DoubleTapGuard>
+              <ConfirmProvider>
+                {begun && screens && <Navigation screens={screens} navigationRef={navigation} />}
+              </ConfirmProvider>
+            </DoubleTapGuard>
+          </QueryClientProvider>
+        </FeaturesContext>
+      </AppContext>
+    );
+  }
+
   return function Root() {
-    const launch = useStore(launcher.state);
-    const app = launch.phase === 'ready' ? launch.app : null;
+    const current = useStore(state);
+    const app = current.phase === 'ready' ? current.app : null;
     // iOS keeps the fallback font for any text that it measures before the real one has loaded.
     if (!useStore(fonts).loaded) return null;
     return (
-      <Appearance>
+      <ThemeRoot>
         <ErrorBoundary FallbackComponent={Crashed}>
-          {(launch.phase === 'opening' || app) && <Running app={app} later={launcher.later} />}
-          {launch.phase === 'openElsewhere' && <OpenElsewhere />}
-          {launch.phase === 'failed' && (
-            <StartupError error={launch.error} onRetry={launcher.retry} />
-          )}
+          {(current.phase === 'opening' || app) && <Running app={app} />}
+          {current.phase === 'openElsewhere' && <OpenElsewhere />}
+          {current.phase === 'failed' && <StartupError error={current.error} onRetry={retry} />}
         </ErrorBoundary>
-      </Appearance>
+      </ThemeRoot>
     );
   };
 }

@@ -1,10 +1,12 @@
-import { t } from 'i18next';
+import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/application/app';
-import type { LaterLoader } from '@/navigation/later';
+import type { Features } from '@/application/features';
+import { createNavigationRef } from '@/navigation/Navigation';
 import { openStore } from '@/services/sqlite/openStore';
 import type { Sql } from '@/services/sqlite/sql';
 import type { Device } from '@/services/types/device';
+import { loadFeatures } from './loadFeatures';
 
 export interface Setup {
   device: Device;
@@ -13,49 +15,40 @@ export interface Setup {
   restart?(): void;
 }
 
-export type Launch =
+type Launch =
   | { phase: 'opening' | 'openElsewhere' }
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; app: App };
 
-function createLaterLoader(opened: Promise<App>, restart: Setup['restart']): LaterLoader {
-  const state: LaterLoader['state'] = createStore(() => ({}));
-  let loading = false;
-  async function load() {
-    if (loading) return;
-    loading = true;
-    try {
-      const [{ startLaterPart }, app] = await Promise.all([import('./laterPart'), opened]);
-      state.setState({ part: startLaterPart(app) }, true);
-    } catch (cause) {
-      state.setState({ error: new Error(t('startup.downloadFailed'), { cause }) }, true);
-    }
-  }
-  return { state, load, retry: restart };
-}
-
-/** Opens the database and the app on it. */
-export function createLauncher({ device, connect, restart }: Setup) {
+/** Starts opening the database at once, and holds all that outlives a crash of the screens. */
+export function launch({ device, connect, restart }: Setup) {
   const state = createStore<Launch>(() => ({ phase: 'opening' }));
-  const enter = (launch: Launch) => state.setState(launch, true);
-  const opened = new Promise<App>((resolve) =>
-    state.subscribe((launch) => launch.phase === 'ready' && resolve(launch.app)),
-  );
+  const enter = (next: Launch) => state.setState(next, true);
   let sql: Sql | undefined;
 
   async function open() {
-    sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
-    return openApp(await openStore(sql), device);
-  }
-
-  async function start() {
     enter({ phase: 'opening' });
     try {
-      enter({ phase: 'ready', app: await open() });
+      sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
+      const app = await openApp(await openStore(sql), device);
+      app.onChange(() => void queries.invalidateQueries());
+      enter({ phase: 'ready', app });
     } catch (error) {
       enter({ phase: 'failed', error });
     }
   }
+  void open();
 
-  return { state, start, retry: restart ?? start, later: createLaterLoader(opened, restart) };
+  const queries = new QueryClient({
+    // Reads are local: they work offline, and only a write makes one stale.
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 600_000, retry: 1 },
+    },
+  });
+  const navigation = createNavigationRef();
+  const features = createStore<Features | null>(() => null);
+  let starting: Promise<void> | undefined;
+  const startFeatures = (app: App) =>
+    (starting ??= loadFeatures().then((start) => features.setState(start(app, navigation), true)));
+  return { state, queries, navigation, features, startFeatures, retry: restart ?? open };
 }

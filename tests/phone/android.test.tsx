@@ -37,6 +37,7 @@ afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
 /** A folder of another app's, as FileSystemFileHandle.kt and CopyMoveStrategy.kt treat one. */
 function providerFolder() {
   const folder = new Directory(Paths.document, 'provider');
+  if (folder.exists) folder.delete();
   folder.create();
   const { open, copy } = File.prototype;
   spies.push(
@@ -63,7 +64,7 @@ test('a backup is copied to the chosen folder beside an earlier one, and restore
   earlier.write('earlier');
   await renderPhone({ path: 'settings', seed: (app) => addItems(app, [{ name: 'Café' }]) });
   fireEvent.press(await find('backup-save'));
-  await find('backup-result');
+  expect(await find('backup-result')).toHaveTextContent(/2027-01-06-2\.zip/);
   expect(earlier.textSync()).toBe('earlier');
   screen.unmount();
 
@@ -75,6 +76,18 @@ test('a backup is copied to the chosen folder beside an earlier one, and restore
   await find('backup-result');
   expect(await sql.query('SELECT name FROM items')).toEqual([{ name: 'Café' }]);
   expect(saved.exists).toBe(true);
+});
+
+test('a copy that fails half way leaves no broken backup in the folder', async () => {
+  const folder = providerFolder();
+  File.prototype.copy.mockImplementationOnce(async function () {
+    new File(folder, this.name).write('half');
+    throw new Error('No space left on device');
+  });
+  await renderPhone({ path: 'settings' });
+  fireEvent.press(await find('backup-save'));
+  await screen.findByText(/storage is full/);
+  expect(folder.list()).toEqual([]);
 });
 
 test.each([

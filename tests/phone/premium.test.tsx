@@ -3,13 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeStore } from '../integration/premium/fakeStore';
 import { renderPhone } from '../support/renderPhone';
 
-const mockLibrary = {};
-jest.mock('expo-iap', () => Object.assign(mockLibrary, { __esModule: true }));
+jest.mock('expo-iap', () => ({ __esModule: true }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 function appStore(settings) {
   const store = Object.assign(fakeStore('apple'), settings);
-  Object.assign(mockLibrary, store.library());
+  Object.assign(jest.requireMock('expo-iap'), store.library());
   return store;
 }
 

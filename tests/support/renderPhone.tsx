@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { systemClock } from '@/services/device/clock';
 import { createRoot } from '@/startup/createRoot';
@@ -30,5 +30,7 @@ export async function renderPhone({
   const Root = createRoot({ device, connect: async () => sql });
   render(<Root />);
   await screen.findAllByRole('heading', {}, { timeout: 10_000 });
+  // The features start a moment after the first screen.
+  await act(() => jest.advanceTimersByTimeAsync(100));
   return { sql, device };
 }

@@ -31,7 +31,7 @@ export async function openTransferApp({ photos = createMemoryPhotoFiles(), ...op
         },
         async handOver() {
           files.handedOver.push({ name, bytes: Buffer.concat(pieces) });
-          return 'saved';
+          return { fileName: name, shared: false };
         },
         discard: async () => void files.discarded.push(name),
       };

@@ -1,6 +1,7 @@
 import { buildCatalog } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
 import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
+import { common } from '@/i18n/en/common';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { abandonAttacksOn } from '../challenges/commands';
@@ -22,7 +23,7 @@ export const createLabel = (app: App, kind: LabelKind, draft: LabelDraft) =>
     if (kind === 'tag' && !hasRoomForTag(catalog, entitlement.premium)) {
       return { status: 'tagLimit' };
     }
-    const checked = checkLabel(catalog, kind, draft);
+    const checked = checkLabel(catalog, kind, draft, common.uncategorised);
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
 
     const record = {
@@ -45,7 +46,7 @@ interface LabelIds {
 /** Renames and colours every record that the label stands for. */
 export const editLabel = (app: App, kind: LabelKind, { id, ids }: LabelIds, draft: LabelDraft) =>
   app.write(async (tables): Promise<LabelResult> => {
-    const checked = checkLabel(await readCatalog(tables), kind, draft, ids);
+    const checked = checkLabel(await readCatalog(tables), kind, draft, common.uncategorised, ids);
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
     await reviseRecords(tables, kind, ids, () => checked.value, app.clock.now());
     return { status: 'saved', id };

@@ -2,16 +2,10 @@ import { buildCatalog, categoryOf } from '@/domain/catalog';
 import type { AttackPlan } from '@/domain/challenges/attack';
 import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
+import type { RunStatus } from '@/domain/challenges/rules';
 import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import {
-  closingFields,
-  failedOn,
-  isFailureSeen,
-  isRepairable,
-  type RunStatus,
-  statusOf,
-} from '@/domain/challenges/status';
+import { closingFields, isFailureSeen, statusOf } from '@/domain/challenges/status';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -123,8 +117,8 @@ export const abandonRun = (app: App, id: string) =>
 export const dismissSummary = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => {
     if (open.live) return;
-    if (!isRepairable(open)) await close(tables, open, now);
-    else if (!isFailureSeen(open)) await change(tables, [id], { failureSeen: failedOn(open) }, now);
+    if (!open.failedOn) await close(tables, open, now);
+    else if (!isFailureSeen(open)) await change(tables, [id], { failureSeen: open.failedOn }, now);
   });
 
 export const continueUnofficially = (app: App, id: string) =>

@@ -1,5 +1,7 @@
-import { awaitsChoice, isSummaryDue, type RunStatus, statusOf } from '@/domain/challenges/status';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
 import type { App } from '../app';
+import { currentRuns } from './currentRuns';
 
 /** A pause this long means that a stream of taps has ended. */
 const QUIET_MS = 900;
@@ -8,19 +10,17 @@ const QUIET_MS = 900;
 type Present = (status: RunStatus, tapping: boolean) => boolean;
 
 /**
- * Offers each ending (a summary that is due, or a game's missed day) until it has been shown once.
- * A run that reopens and ends again is offered again.
+ * Passes `present` each ending (a summary that is due, or a game's missed day) until it has been shown once.
+ * A run that reopens and ends again is passed again.
  */
 export function watchEndings(app: App, present: Present) {
   let shown = new Set<string>();
   let cancelQuiet: (() => void) | undefined;
 
   function look() {
-    const now = app.clock.now();
-    const { runs } = app.liveState.getState().tally;
-    const endings = runs
-      .map((counts) => statusOf(counts, { now, today: app.today() }))
-      .filter((status) => isSummaryDue(status) || awaitsChoice(status));
+    const endings = currentRuns(app).filter(
+      (status) => isSummaryDue(status) || awaitsChoice(status),
+    );
     const keyOf = (status: RunStatus) => `${status.run.id} ${isSummaryDue(status)}`;
     shown = new Set(endings.map(keyOf).filter((key) => shown.has(key)));
     for (const status of endings) {

@@ -5,7 +5,7 @@ import type { Draft } from '@/domain/journal/draft';
 export type SaveStatus =
   /** There is nothing to keep. */
   | 'blank'
-  /** The page shows words that the user did not write here, and stores them only when asked. */
+  /** Prefilled text, which is stored only once the user edits or keeps it. */
   | 'offered'
   | 'saving'
   | 'saved'
@@ -33,7 +33,7 @@ export interface EditorState {
 export interface Writer {
   id: string;
   state: StoreApi<EditorState>;
-  /** With no changes, it accepts the words on offer. */
+  /** Even with no changes, this makes prefilled text the user's own, so that it is saved. */
   edit(changes: Partial<EntryContent>): void;
   /** Saves now. The words are set aside before it returns; a failure shows on the page. */
   flush(): Promise<void>;
@@ -41,7 +41,7 @@ export interface Writer {
   split(): Promise<string | undefined>;
   /** Deletes the entry, and resolves to a function that brings it back. */
   remove(): Promise<() => Promise<void>>;
-  /** For as long as a screen shows the page. Returns a function that saves and lets go. */
+  /** For as long as a screen shows the page. Returns a function that saves and detaches. */
   attach(): () => void;
   isAttached(): boolean;
   /** Null when the database has everything. */

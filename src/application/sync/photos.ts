@@ -38,7 +38,7 @@ async function removeUnused({ app, requestWrite, skipOrThrow }: Session) {
   }
 }
 
-/** Levels the photos whose names follow `start`. */
+/** Syncs the photos whose names follow `start`. */
 async function syncPhotosFrom(session: Session, start: string) {
   const { app, skippedErrors, stalled, skipOrThrow, isNextDue } = session;
   let failures = 0;

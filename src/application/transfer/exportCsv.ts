@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import { buildCatalog } from '@/domain/catalog';
 import type { ByteSink } from '@/domain/transfer/bytes';
 import { CSV_START, csvRecords } from '@/domain/transfer/csv';
+import { common } from '@/i18n/en/common';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from './progress';
 
@@ -24,7 +25,7 @@ export async function writeCsv({ store }: App, sink: ByteSink, onProgress: OnPro
         records.live('tag'),
       ]),
     );
-    await sink(strToU8(csvRecords(items, buildCatalog(categories, tags))));
+    await sink(strToU8(csvRecords(items, buildCatalog(categories, tags), common.uncategorised)));
     rows += items.length;
     advance({ records: items.length });
   }

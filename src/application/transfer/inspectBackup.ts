@@ -2,7 +2,7 @@ import { RECORD_KINDS, type RecordKind } from '@/domain/records';
 import { countRecords, zeroOfEachKind } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import type { App } from '../app';
-import { runInPlay } from '../challenges/openRuns';
+import { runInPlay } from '../challenges/currentRuns';
 import { type OnProgress, trackProgress } from './progress';
 
 /** What a backup holds, and how it stands to this device. */

@@ -50,9 +50,7 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     const file = await files.create(name, type);
     if (!file) throw new Stopped();
     try {
-      const result = await write(file.append);
-      const delivery = await file.handOver();
-      return [result, delivery === 'shared'] as const;
+      return [await write(file.append), await file.handOver()] as const;
     } catch (error) {
       await file.discard().catch(() => {});
       throw error;
@@ -80,18 +78,20 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
 
     exportCsv: () =>
       csv.run('exporting', async (onProgress) => {
-        const fileName = csvFileName(app.today());
-        const [rows] = await handOver(fileName, 'csv', (sink) => writeCsv(app, sink, onProgress));
+        const name = csvFileName(app.today());
+        const [rows, { fileName }] = await handOver(name, 'csv', (sink) =>
+          writeCsv(app, sink, onProgress),
+        );
         return { phase: 'exported', fileName, rows };
       }),
 
     saveBackup: () =>
       backup.run('saving', async (onProgress) => {
-        const fileName = backupFileName(app.today());
-        const [photosLeftOut, shared] = await handOver(fileName, 'zip', (sink) =>
+        const name = backupFileName(app.today());
+        const [photosLeftOut, delivery] = await handOver(name, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );
-        return { phase: 'saved', fileName, photosLeftOut, shared };
+        return { phase: 'saved', photosLeftOut, ...delivery };
       }),
 
     async chooseBackup() {

@@ -5,7 +5,6 @@ import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
 import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
 import { useInView } from '../layout/inView';
-import { PaperScope } from '../layout/PaperScope';
 import { Button } from './Button';
 import { Typography } from './Typography';
 
@@ -41,38 +40,36 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <PaperScope>
-            <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
-              <View style={styles.frame}>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  <Typography kind="title" role="heading">
-                    {title}
-                  </Typography>
-                  {children}
-                </ScrollView>
-                <View style={styles.actions}>
+          <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
+            <View style={styles.frame}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <Typography kind="title" role="heading">
+                  {title}
+                </Typography>
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>
+                <Button
+                  look="plain"
+                  testID="dialog-cancel"
+                  label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                  onPress={onClose}
+                />
+                {confirm && (
                   <Button
-                    look="plain"
-                    testID="dialog-cancel"
-                    label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                    onPress={onClose}
+                    testID="dialog-confirm"
+                    look={confirm.danger ? 'danger' : 'primary'}
+                    label={confirm.label}
+                    disabled={confirm.disabled}
+                    onPress={confirm.onPress}
                   />
-                  {confirm && (
-                    <Button
-                      testID="dialog-confirm"
-                      look={confirm.danger ? 'danger' : 'primary'}
-                      label={confirm.label}
-                      disabled={confirm.disabled}
-                      onPress={confirm.onPress}
-                    />
-                  )}
-                </View>
+                )}
               </View>
-            </Dialog>
-          </PaperScope>
+            </View>
+          </Dialog>
         </View>
       </KeyboardAvoidingView>
     </Modal>

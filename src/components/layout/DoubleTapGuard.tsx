@@ -2,6 +2,8 @@ import { createContext, type ReactNode, useCallback, useContext, useRef, useStat
 import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 350;
+/** A change that comes later than this after a touch was not made by it. */
+const TOUCH_EXPIRY_MS = 1500;
 const REACH = 28;
 
 interface Spot {
@@ -9,7 +11,9 @@ interface Spot {
   pageY: number;
 }
 
-const GuardContext = createContext(() => {});
+type Touch = Spot & { at: number };
+
+const GuardContext = createContext((_durationMs?: number) => {});
 
 /**
  * Call the function when a tap makes its own control go away. For a moment, that spot then takes
@@ -18,20 +22,20 @@ const GuardContext = createContext(() => {});
 export const useDoubleTapGuard = () => useContext(GuardContext);
 
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const lastTap = useRef<Spot>(null);
+  const lastTap = useRef<Touch>(null);
   const [guarded, setGuarded] = useState<Spot | null>(null);
 
-  const guard = useCallback(() => {
+  const guard = useCallback((durationMs = DOUBLE_TAP_MS) => {
     const spot = lastTap.current;
-    if (!spot) return;
+    if (!spot || performance.now() - spot.at > TOUCH_EXPIRY_MS) return;
     lastTap.current = null;
     setGuarded(spot);
-    setTimeout(() => setGuarded((current) => (current === spot ? null : current)), DOUBLE_TAP_MS);
+    setTimeout(() => setGuarded((current) => (current === spot ? null : current)), durationMs);
   }, []);
 
   function note({ nativeEvent: { pageX, pageY } }: { nativeEvent: Spot }) {
     // A browser's touch event has no position of its own; its pointer event does.
-    if (pageX !== undefined) lastTap.current = { pageX, pageY };
+    if (pageX !== undefined) lastTap.current = { pageX, pageY, at: performance.now() };
   }
 
   // In a browser, a guard raised under a press that is still down would swallow it.

@@ -5,7 +5,6 @@ import { radius, space } from '@/theme';
 import { Button } from '../common/Button';
 import { Typography } from '../common/Typography';
 import { useDoubleTapGuard } from './DoubleTapGuard';
-import { PaperScope } from './PaperScope';
 
 const stay = () => {};
 
@@ -25,29 +24,27 @@ export function ToastButton(props: { label: string; onPress(): void; testID?: st
 export function Toast({ text, children }: { text: string; children?: ReactNode }) {
   const isLong = text.length > SHORT_TEXT;
   return (
-    <PaperScope>
-      <Snackbar
-        visible
-        testID="toast"
-        duration={Infinity}
-        onDismiss={stay}
-        wrapperStyle={styles.wrapper}
-        style={styles.bar}
-        contentStyle={styles.content}
-      >
-        <View style={styles.row}>
-          <Typography
-            kind={isLong ? 'caption' : 'body'}
-            tone="onToast"
-            maxFontSizeMultiplier={isLong ? 1.3 : 2}
-            style={[styles.text, isLong && styles.long]}
-          >
-            {text}
-          </Typography>
-          <View style={styles.actions}>{children}</View>
-        </View>
-      </Snackbar>
-    </PaperScope>
+    <Snackbar
+      visible
+      testID="toast"
+      duration={Infinity}
+      onDismiss={stay}
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+      contentStyle={styles.content}
+    >
+      <View style={styles.row}>
+        <Typography
+          kind={isLong ? 'caption' : 'body'}
+          tone="onToast"
+          maxFontSizeMultiplier={isLong ? 1.3 : 2}
+          style={[styles.text, isLong && styles.long]}
+        >
+          {text}
+        </Typography>
+        <View style={styles.actions}>{children}</View>
+      </View>
+    </Snackbar>
   );
 }
 

@@ -1,5 +1,13 @@
+import { categoryOf } from '../catalog';
 import { type Day, daysBetween } from '../days';
-import type { BaseStatus, RunCounts } from './counts';
+import type { Item, Run } from '../records';
+import {
+  addQuantity,
+  type BaseStatus,
+  type ChallengeRules,
+  type CurrentTime,
+  type RunCounts,
+} from './counts';
 
 export const ATTACK_TARGET = { min: 5, max: 200 } as const;
 
@@ -23,7 +31,10 @@ export function attackPace(itemsLeft: number, today: Day, deadline: Day) {
   return { daysLeft, perDay: Math.ceil(itemsLeft / Math.max(1, daysLeft)) };
 }
 
-export function attackStatus({ run, count, categoryIds }: RunCounts, today: Day): AttackStatus {
+function attackStatus(
+  { run, count, categoryIds }: RunCounts,
+  { today }: CurrentTime,
+): AttackStatus {
   const target = run.target ?? ATTACK_TARGET.min;
   const itemsLeft = Math.max(0, target - count);
   const pace = run.endDay ? attackPace(itemsLeft, today, run.endDay) : null;
@@ -40,8 +51,32 @@ export function attackStatus({ run, count, categoryIds }: RunCounts, today: Day)
     live: state === 'active',
     count,
     fraction: Math.min(1, count / target),
+    ring: { done: count, target },
+    failedOn: (state === 'failed' && run.endDay) || undefined,
     target,
     itemsLeft,
     pace,
   };
 }
+
+/** An item entered later for the attack's first day counts, whatever time of day it was given. */
+const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
+  (item.removedAt >= startedAt || (item.day >= startDay && item.createdAt >= startedAt)) &&
+  (endDay === null || item.day <= endDay);
+
+export const attackRules: ChallengeRules<AttackStatus> = {
+  best: 'completed',
+  status: attackStatus,
+  async readCounts(run, reader) {
+    const category = categoryOf(reader.catalog, run.categoryId);
+    return {
+      run: { ...run, categoryName: category?.name ?? run.categoryName },
+      categoryIds: category?.ids ?? [],
+      count: await reader.attackCount(run, category?.ids ?? [run.categoryId ?? '']),
+    };
+  },
+  addItem: (counts, item) =>
+    counts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(counts.run, item)
+      ? addQuantity(counts, item)
+      : counts,
+};

@@ -1,4 +1,5 @@
-import { type Day, daysBetween } from '../days';
+import type { Catalog } from '../catalog';
+import type { Day } from '../days';
 import type { Item, Run } from '../records';
 
 export type RunType = Run['type'];
@@ -6,7 +7,7 @@ export type RunType = Run['type'];
 /** An open run with what the items say about it. */
 export interface RunCounts {
   run: Run;
-  /** Runs of its type that another device started while this one held the slot. */
+  /** Runs of its type that another device started while this one was live. */
   duplicateIds: string[];
   /** A sprint's or an attack's items, by quantity. */
   count: number;
@@ -28,12 +29,45 @@ export interface CurrentTime {
 export interface BaseStatus {
   run: Run;
   state: Run['state'];
-  /** It is still being played, and holds its type's slot. */
+  /** It is still being played, so no other run of its type can start. */
   live: boolean;
   /** The figure that is kept as its result. */
   count: number;
   /** How full its ring or bar is. */
   fraction: number;
+  /** What Home's ring says: `done` of `target`, on this day of the run. */
+  ring: { done: number; target: number; day?: number };
+  /** The day of a failure that late items can still repair. */
+  failedOn?: Day;
+  /** It has failed, and the user may choose to go on with it. */
+  canContinue?: boolean;
+  /** What to store as `completedDays` on closing, where the run does not hold them already. */
+  completedDays?: number[];
+}
+
+/** The sums that rules can ask the database for. */
+export interface CountReader {
+  catalog: Catalog;
+  byDay(from: Day, to: Day): Promise<Partial<Record<Day, number>>>;
+  sprintCounts(id: string): Promise<{ count: number; best: number }>;
+  attackCount(run: Run, categoryIds: readonly string[]): Promise<number>;
+}
+
+/** Everything that sets one type of challenge apart, except how it looks. */
+export interface ChallengeRules<Status extends BaseStatus> {
+  readCounts(run: Run, reader: CountReader): Promise<Partial<RunCounts>>;
+  /** The counts as they will read once this item is stored. */
+  addItem(counts: RunCounts, item: Item): RunCounts;
+  status(counts: RunCounts, time: CurrentTime): Status;
+  /** Which closed runs can be a personal best. */
+  best: 'completed' | 'any' | 'none';
+  /** What a run gains from a duplicate that another device started. */
+  absorb?(holder: RunCounts, duplicate: RunCounts): Partial<RunCounts>;
+  /** Fields that two versions of a run combine, where otherwise one version would win. */
+  merge?: {
+    blank(run: Run): Partial<Run>;
+    combine(a: Run, b: Run, winner: Run): Partial<Run>;
+  };
 }
 
 export const emptyCounts = (run: Run): RunCounts => ({
@@ -45,22 +79,7 @@ export const emptyCounts = (run: Run): RunCounts => ({
   best: 0,
 });
 
-/** An item entered later for the attack's first day counts, whatever time of day it was given. */
-const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
-  (item.removedAt >= startedAt || (item.day >= startDay && item.createdAt >= startedAt)) &&
-  (endDay === null || item.day <= endDay);
-
-/** The facts as they will read once this item is stored. */
-export function addRunItem(counts: RunCounts, item: Item): RunCounts {
-  const { run } = counts;
-  if (run.type === 'minimalist30') {
-    const index = daysBetween(run.startDay, item.day);
-    const dayCounts = counts.dayCounts.map((sum, at) => (at === index ? sum + item.quantity : sum));
-    return { ...counts, dayCounts };
-  }
-  const isCounted =
-    run.type === 'sprint'
-      ? [run.id, ...counts.duplicateIds].includes(item.challengeRunId ?? '')
-      : counts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(run, item);
-  return isCounted ? { ...counts, count: counts.count + item.quantity } : counts;
-}
+export const addQuantity = (counts: RunCounts, { quantity }: Item): RunCounts => ({
+  ...counts,
+  count: counts.count + quantity,
+});

@@ -1,16 +1,14 @@
 import { addDays, type Day } from '../days';
 import bundled from './events.json';
 
+/** Its title and tasks are in `i18n`, under the same id. */
 export interface SeasonalEvent {
   id: string;
-  title: string;
-  blurb: string;
   /** `MM-DD`, in the northern hemisphere. The event comes back every year. */
   startDate: string;
   /** It follows a season rather than the calendar, so it comes six months apart in the south. */
   followsSeason: boolean;
   lengthDays: number;
-  tasks: string[];
 }
 
 /** One year's showing of an event. */
@@ -46,7 +44,3 @@ export function nearestEdition(today: Day, country: string | null): Edition {
     .filter(({ lastDate }) => today <= lastDate)
     .reduce((first, edition) => (edition.firstDate < first.firstDate ? edition : first));
 }
-
-/** Undefined for an event that only a later release knows. */
-export const eventOf = (eventId: string | null) =>
-  EVENTS.find(({ id }) => id === eventId?.replace(/-\d+$/, ''));

@@ -1,6 +1,6 @@
-import { addDays, type Day, daysBetween } from '../days';
+import { addDays, daysBetween } from '../days';
 import type { Run } from '../records';
-import type { BaseStatus, RunCounts } from './counts';
+import type { BaseStatus, ChallengeRules, CurrentTime, RunCounts } from './counts';
 
 export const GAME_DAYS = 30;
 export const GAME_ITEMS = (GAME_DAYS * (GAME_DAYS + 1)) / 2;
@@ -16,8 +16,6 @@ export interface GameStatus extends BaseStatus {
   day: number;
   /** The thirtieth day has passed. */
   over: boolean;
-  /** An official run stops scoring with its first missed day. */
-  scoredDays: number;
   todayCount: number;
   dayCounts: number[];
   marks: GameMark[];
@@ -28,7 +26,7 @@ export const dateOfGameDay = (run: Run, day: number) => addDays(run.startDay, da
 export const daysMarked = (marks: readonly GameMark[], mark: GameMark) =>
   GAME_DAY_NUMBERS.filter((day) => marks[day - 1] === mark);
 
-export function gameStatus({ run, dayCounts }: RunCounts, today: Day): GameStatus {
+function gameStatus({ run, dayCounts }: RunCounts, { today }: CurrentTime): GameStatus {
   const reached = Math.max(1, daysBetween(run.startDay, today) + 1);
   const marks = dayCounts.map((sum, index): GameMark => {
     if (sum > index) return 'met';
@@ -40,6 +38,7 @@ export function gameStatus({ run, dayCounts }: RunCounts, today: Day): GameStatu
   const todayCount = dayCounts[day - 1] ?? 0;
   const failed = marks.includes('missed');
   const won = marks.every((mark) => mark === 'met');
+  // An official run stops scoring with its first missed day.
   const scoredDays = failed && !run.unofficial ? marks.indexOf('missed') + 1 : GAME_DAYS;
   return {
     type: 'minimalist30',
@@ -50,11 +49,28 @@ export function gameStatus({ run, dayCounts }: RunCounts, today: Day): GameStatu
       .slice(0, scoredDays)
       .reduce((total, sum, index) => total + Math.min(sum, index + 1), 0),
     fraction: Math.min(1, todayCount / day),
+    ring: { done: todayCount, target: day, day },
+    failedOn: failed ? dateOfGameDay(run, scoredDays) : undefined,
+    canContinue: failed && !run.unofficial && !over,
+    completedDays: daysMarked(marks.slice(0, scoredDays), 'met'),
     day,
     over,
-    scoredDays,
     todayCount,
     dayCounts,
     marks,
   };
 }
+
+export const gameRules: ChallengeRules<GameStatus> = {
+  best: 'any',
+  status: gameStatus,
+  async readCounts(run, reader) {
+    const days = await reader.byDay(run.startDay, dateOfGameDay(run, GAME_DAYS));
+    return { dayCounts: GAME_DAY_NUMBERS.map((day) => days[dateOfGameDay(run, day)] ?? 0) };
+  },
+  addItem(counts, { day, quantity }) {
+    const index = daysBetween(counts.run.startDay, day);
+    const dayCounts = counts.dayCounts.map((sum, at) => (at === index ? sum + quantity : sum));
+    return { ...counts, dayCounts };
+  },
+};

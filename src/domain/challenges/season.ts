@@ -1,6 +1,6 @@
 import { addDays, type Day, daysBetween } from '../days';
 import { nextStamp, type Run } from '../records';
-import type { BaseStatus, RunCounts } from './counts';
+import type { BaseStatus, ChallengeRules, CurrentTime, RunCounts } from './counts';
 
 /** A task can be ticked this many days after its own. */
 export const LATE_DAYS = 2;
@@ -33,7 +33,7 @@ export function seasonSpan(run: Run): SeasonSpan {
   return { firstDate, length, joinDay, firstDay, taskCount: length - firstDay + 1 };
 }
 
-export function seasonStatus({ run }: RunCounts, today: Day): SeasonStatus {
+function seasonStatus({ run }: RunCounts, { today }: CurrentTime): SeasonStatus {
   const span = seasonSpan(run);
   const { firstDate, length, joinDay, firstDay, taskCount } = span;
   const day = Math.max(joinDay, daysBetween(firstDate, today) + 1);
@@ -43,7 +43,8 @@ export function seasonStatus({ run }: RunCounts, today: Day): SeasonStatus {
   const state = count === taskCount ? 'completed' : openDays.length ? 'active' : 'failed';
   const live = state === 'active';
   const fraction = count / taskCount;
-  return { type: 'seasonal', run, state, live, count, fraction, day, openDays, ...span };
+  const ring = { done: count, target: taskCount, day: Math.min(day, length) };
+  return { type: 'seasonal', run, state, live, count, fraction, ring, day, openDays, ...span };
 }
 
 type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;
@@ -56,7 +57,7 @@ export const setTick = (ticks: Ticks, day: number, done: boolean, now: number): 
 });
 
 /** Each day follows its latest change. Of two at the same moment, the tick wins. */
-export function uniteTicks(a: Ticks, b: Ticks): Ticks {
+function uniteTicks(a: Ticks, b: Ticks): Ticks {
   const changedAt = (ticks: Ticks, day: number | string) => ticks.tickedAt[day] ?? -1;
   const kept = (ticks: Ticks, other: Ticks) =>
     ticks.completedDays.filter((day) => changedAt(ticks, day) >= changedAt(other, day));
@@ -68,3 +69,22 @@ export function uniteTicks(a: Ticks, b: Ticks): Ticks {
     ),
   };
 }
+
+export const seasonRules: ChallengeRules<SeasonStatus> = {
+  best: 'none',
+  status: seasonStatus,
+  readCounts: async () => ({}),
+  addItem: (counts) => counts,
+  absorb: ({ run }, duplicate) =>
+    run.eventId === duplicate.run.eventId
+      ? { run: { ...run, ...uniteTicks(run, duplicate.run) } }
+      : {},
+  merge: {
+    blank: ({ result }) => ({ completedDays: [], tickedAt: {}, result: result && 0 }),
+    // The result is the number of ticks, so it counts one that arrives after the closing.
+    combine(a, b, { result }) {
+      const ticks = uniteTicks(a, b);
+      return { ...ticks, result: result === null ? null : ticks.completedDays.length };
+    },
+  },
+};

@@ -1,5 +1,5 @@
 import type { Run } from '../records';
-import type { BaseStatus, RunCounts } from './counts';
+import { addQuantity, type BaseStatus, type ChallengeRules } from './counts';
 
 export const SPRINT_SECONDS = 600;
 
@@ -19,9 +19,24 @@ export const secondsLeft = (endsAt: number, now: number) =>
 
 export const itemsPerMinute = (count: number) => count / (SPRINT_SECONDS / 60);
 
-export function sprintStatus({ run, count, best }: RunCounts, now: number): SprintStatus {
-  const live = now < sprintEnd(run);
-  const state = live ? 'active' : 'completed';
-  const fraction = Math.min(1, count / (best || FIRST_AIM));
-  return { type: 'sprint', run, state, live, count, fraction, best };
-}
+export const sprintRules: ChallengeRules<SprintStatus> = {
+  best: 'completed',
+  readCounts: (run, reader) => reader.sprintCounts(run.id),
+  addItem: (counts, item) =>
+    [counts.run.id, ...counts.duplicateIds].includes(item.challengeRunId ?? '')
+      ? addQuantity(counts, item)
+      : counts,
+  status({ run, count, best }, { now }) {
+    const live = now < sprintEnd(run);
+    const state = live ? 'active' : 'completed';
+    const ring = { done: count, target: best || FIRST_AIM };
+    const fraction = Math.min(1, count / ring.target);
+    return { type: 'sprint', run, state, live, count, fraction, ring, best };
+  },
+  absorb: (holder, duplicate) => ({ count: holder.count + duplicate.count }),
+  merge: {
+    blank: () => ({ result: null }),
+    // A device that closed it before all its taps had arrived counted too few.
+    combine: (a, b) => ({ result: (a.result ?? -1) > (b.result ?? -1) ? a.result : b.result }),
+  },
+};

@@ -1,4 +1,4 @@
-import { uniteTicks } from '../challenges/season';
+import { RULES } from '../challenges/rules';
 import type { Run } from '../records';
 import { higher, newerOf } from './order';
 
@@ -9,8 +9,7 @@ const outline = (run: Run): Run => ({
   deleted: false,
   unofficial: false,
   failureSeen: null,
-  ...(run.type === 'sprint' && { result: null }),
-  ...(run.type === 'seasonal' && { completedDays: [], tickedAt: {}, result: run.result && 0 }),
+  ...RULES[run.type].merge?.blank(run),
 });
 
 /** Closing is final: a closed run beats an open one, and the first closing stands. */
@@ -21,20 +20,12 @@ const finality = ({ closedAt, updatedAt }: Run) =>
 export function mergeRuns(a: Run, b: Run): Run {
   const run = higher(outline(a), outline(b), finality);
   const { updatedAt, deleted } = newerOf(a, b);
-  const merged = {
+  return {
     ...run,
     updatedAt,
     deleted,
     unofficial: a.unofficial || b.unofficial,
     failureSeen: (a.failureSeen ?? '') > (b.failureSeen ?? '') ? a.failureSeen : b.failureSeen,
+    ...RULES[run.type].merge?.combine(a, b, run),
   };
-  if (run.type === 'sprint') {
-    // A device that closed it before all its taps had arrived counted too few.
-    const results = [a.result, b.result].filter((result) => result !== null);
-    return { ...merged, result: results.length ? Math.max(...results) : null };
-  }
-  if (run.type !== 'seasonal') return merged;
-  // An event's result is its number of ticks, so it counts one that arrives after the closing.
-  const ticks = uniteTicks(a, b);
-  return { ...merged, ...ticks, result: run.result === null ? null : ticks.completedDays.length };
 }

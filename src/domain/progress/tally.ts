@@ -1,4 +1,5 @@
-import { addRunItem, type RunCounts } from '../challenges/counts';
+import type { RunCounts } from '../challenges/counts';
+import { RULES } from '../challenges/rules';
 import { addDays, type Day } from '../days';
 import { newestFirst } from '../items';
 import type { Goal, Item } from '../records';
@@ -31,7 +32,7 @@ export function addToTally(tally: Tally, item: Item): Tally {
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
     streak: extendStreak(tally.streak, day),
     goal: inGoal ? { ...goal, count: goal.count + quantity } : goal,
-    runs: tally.runs.map((counts) => addRunItem(counts, item)),
+    runs: tally.runs.map((counts) => RULES[counts.run.type].addItem(counts, item)),
   };
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { OUTCOMES } from '../items';
 import { LIMITS } from '../limits';
+import { OUTCOMES } from '../outcomes';
 import { day, id, moment, textUpTo, tracked } from './fields';
 import { runSchema } from './run';
 

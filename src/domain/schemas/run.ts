@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { day, id, moment, tracked } from './fields';
 
-/** The fields that each type cannot do without. */
+/** Each type of run, with the fields that it cannot do without. */
 const NEEDS = {
   sprint: ['endsAt'],
   minimalist30: [],
@@ -15,7 +15,7 @@ const NEEDS = {
  */
 export const runSchema = tracked
   .extend({
-    type: z.enum(['sprint', 'minimalist30', 'categoryAttack', 'seasonal']),
+    type: z.enum(Object.keys(NEEDS) as (keyof typeof NEEDS)[]),
     /** Includes the year, such as `spring-2027`. */
     eventId: id.nullable(),
     categoryId: id.nullable(),

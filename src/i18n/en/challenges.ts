@@ -24,9 +24,10 @@ export const challenges = {
   ring: {
     sprint_one: 'Sprint · {{count, number}} item',
     sprint_other: 'Sprint · {{count, number}} items',
-    game: '30-day game · day {{day, number}}',
-    attackElsewhere: 'Attack · {{category}} only',
-    season: 'Event · day {{day, number}}',
+    minimalist30: '30-day game · day {{day, number}}',
+    categoryAttack: '{{category}} attack',
+    otherCategory: 'Attack · {{category}} only',
+    seasonal: 'Event · day {{day, number}}',
   },
   list: {
     running: 'Running',

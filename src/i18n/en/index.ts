@@ -2,6 +2,7 @@ import { catalog } from './catalog';
 import { challenges } from './challenges';
 import * as shared from './common';
 import { decide } from './decide';
+import events from './events.json';
 import { home } from './home';
 import { insights } from './insights';
 import { items } from './items';
@@ -18,6 +19,7 @@ export const en = {
   catalog,
   challenges,
   decide,
+  events,
   home,
   insights,
   items,

@@ -1,11 +1,6 @@
 export const progress = {
   title: 'Progress',
-  sheet: {
-    st: 'Your {{nth, number}}st hundred',
-    nd: 'Your {{nth, number}}nd hundred',
-    rd: 'Your {{nth, number}}rd hundred',
-    th: 'Your {{nth, number}}th hundred',
-  },
+  sheet: 'Your {{nth, ordinal}} hundred',
   toGo: '{{count, number}} to go',
   sheetFull: 'Complete',
   currentStreak: 'Current streak',

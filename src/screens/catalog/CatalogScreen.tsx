@@ -9,10 +9,12 @@ import { LabelSection } from './components/LabelSection';
 export function CatalogScreen() {
   const { categories, tags } = useCatalog();
   const premium = useIsPremium();
-  const sums = useRead(['categorySums'], ({ items }) => items.categorySums()).data;
+  const sums = useRead(['categorySums'], ({ insights }) => insights.byCategory()).data;
 
-  const size = ({ ids }: Label) =>
-    sums && t('common.items', { count: ids.reduce((sum, id) => sum + (sums[id] ?? 0), 0) });
+  function size({ ids }: Label) {
+    const own = sums?.filter(({ categoryId }) => ids.includes(categoryId ?? ''));
+    return own && t('common.items', { count: own.reduce((sum, { total }) => sum + total, 0) });
+  }
   const allowance =
     tags.length > LIMITS.freeTags
       ? t('catalog.overFreeTags')

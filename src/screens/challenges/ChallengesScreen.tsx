@@ -5,11 +5,10 @@ import { joinEvent } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
-import { sprintEnd } from '@/domain/challenges/sprint';
-import { closingFields, isInPlay, RUN_TYPES } from '@/domain/challenges/status';
+import { RUN_TYPES } from '@/domain/challenges/rules';
+import { closingFields, isInPlay } from '@/domain/challenges/status';
 import { space } from '@/theme';
 import { Countdown } from '../shared/challenges/Countdown';
-import { RUN_ROUTES } from '../shared/challenges/runRoutes';
 import { Screen } from '../shared/Screen';
 import { EventCard } from './components/EventCard';
 import { PastRuns } from './components/PastRuns';
@@ -17,7 +16,8 @@ import { RunRow } from './components/RunRow';
 import { useBests, useEdition } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
 import { useRunStatuses } from './hooks/useRunStatuses';
-import { editionNote, progressText, RUN_ICONS, runName } from './logic/runWords';
+import { editionNote, runName } from './logic/runWords';
+import { progressText, VIEWS } from './views';
 
 export function ChallengesScreen() {
   const navigation = useNavigation();
@@ -42,12 +42,12 @@ export function ChallengesScreen() {
         <RunRow
           key={status.run.id}
           testID={`running-${status.type}`}
-          icon={RUN_ICONS[status.type]}
+          icon={VIEWS[status.type].icon}
           title={runName(status.run)}
-          detail={progressText(status)}
-          ticking={status.type === 'sprint' && <Countdown endsAt={sprintEnd(status.run)} />}
+          detail={progressText(status.type, status)}
+          ticking={!!status.run.endsAt && <Countdown endsAt={status.run.endsAt} />}
           fraction={status.fraction}
-          onPress={() => navigation.navigate(RUN_ROUTES[status.type])}
+          onPress={() => navigation.navigate('Challenge', { type: status.type })}
         />
       ))}
 
@@ -59,7 +59,9 @@ export function ChallengesScreen() {
               look="accent"
               testID="season-join"
               label={t('challenges.season.join')}
-              onPress={() => join(joinEvent, () => navigation.navigate('Season'))}
+              onPress={() =>
+                join(joinEvent, () => navigation.navigate('Challenge', { type: 'seasonal' }))
+              }
               style={styles.join}
             />
           </EventCard>
@@ -71,14 +73,14 @@ export function ChallengesScreen() {
         <RunRow
           key={type}
           testID={`start-${type}`}
-          icon={RUN_ICONS[type]}
+          icon={VIEWS[type].icon}
           title={t(`challenges.names.${type}`)}
           detail={
             bests?.[type]
               ? t('challenges.list.best', { count: bests[type] })
               : t(`challenges.list.pitch.${type}`)
           }
-          onPress={() => navigation.navigate(RUN_ROUTES[type])}
+          onPress={() => navigation.navigate('Challenge', { type })}
         />
       ))}
       {phase !== 'open' && (

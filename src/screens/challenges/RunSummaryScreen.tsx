@@ -1,27 +1,37 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { dismissSummary } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
+import type { RunType } from '@/domain/challenges/counts';
 import { closingFields, isSummaryDue } from '@/domain/challenges/status';
-import type { ScreenProps } from '../routes';
-import { RUN_ROUTES } from '../shared/challenges/runRoutes';
+import { useStackNavigation } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
 import { useAttempt } from '../shared/hooks/useAttempt';
 import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
-import { Summary } from './components/Summary';
-import { TapShield } from './components/TapShield';
+import { JournalRow } from './components/JournalRow';
+import { SummaryHero } from './components/SummaryHero';
 import { useRunStatuses } from './hooks/useRunStatuses';
 import { runName } from './logic/runWords';
+import { describeRun, VIEWS } from './views';
+import type { SummaryProps } from './views/types';
 
 /** Longer than the gap between taps that were meant for the +1. */
 const STRAY_TAP_MS = 1000;
 
+function Summary<T extends RunType>({ type, ...props }: SummaryProps<T> & { type: T }) {
+  const view = VIEWS[type];
+  return <view.Summary {...props} />;
+}
+
 /** How a run ended. Leaving this screen, by any way, is what dismisses the summary. */
-export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'>) {
+export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const navigation = useStackNavigation();
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const inView = useInView();
@@ -29,6 +39,9 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
   const status = useRunStatuses().find(({ run }) => run.id === id);
   const stored = useRead(['runs', 'one', id], ({ records }) => records.get('run', [id]));
   const fresh = !!status && isSummaryDue(status);
+
+  const guard = useDoubleTapGuard();
+  useEffect(() => (fresh ? guard(STRAY_TAP_MS) : undefined), [fresh, guard]);
 
   const reopened = !!status?.live;
   const unclosed = !!status && !reopened;
@@ -65,7 +78,7 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
   const done = () => {
     if (!navigation.isFocused()) return;
     // The run's own screen would have Start where Done was, under a double tap.
-    if (navigation.getState().routes.at(-2)?.name === RUN_ROUTES[run.type]) toList();
+    if (navigation.getState().routes.at(-2)?.name === 'Challenge') toList();
     else navigation.goBack();
   };
   return (
@@ -73,9 +86,19 @@ export function RunSummaryScreen({ route, navigation }: ScreenProps<'RunSummary'
       title={runName(run)}
       footer={<Button testID="summary-done" label={t('common.done')} onPress={done} />}
     >
-      <TapShield quietMs={fresh ? STRAY_TAP_MS : 0}>
-        <Summary run={run} status={status} fresh={fresh} />
-      </TapShield>
+      <Summary
+        type={run.type}
+        run={run}
+        status={status}
+        hero={(cheer) => <SummaryHero run={run} fresh={fresh} cheer={cheer} />}
+        write={
+          <JournalRow
+            title={t('challenges.summary.write')}
+            detail={t('challenges.summary.writeHint')}
+            entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(run) })}
+          />
+        }
+      />
     </Screen>
   );
 }

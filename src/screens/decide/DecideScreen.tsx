@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
@@ -8,7 +8,7 @@ import { Typography } from '@/components/common/Typography';
 import { advise, type Leaning, type Question, QUESTIONS } from '@/domain/decide';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
-import type { Routes, ScreenProps } from '../routes';
+import { useStackNavigation } from '../routes';
 import { useConfirm } from '../shared/ConfirmDialog';
 import { useApp } from '../shared/hooks/useApp';
 import { useDelete } from '../shared/hooks/useDelete';
@@ -20,7 +20,8 @@ import { Screen } from '../shared/Screen';
 import { AdviceCard } from './components/AdviceCard';
 import { QuestionCard } from './components/QuestionCard';
 
-export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
+export function DecideScreen({ route }: StaticScreenProps<{ name?: string } | undefined>) {
+  const navigation = useStackNavigation();
   const app = useApp();
   const confirm = useConfirm();
   const remove = useDelete('item');
@@ -35,7 +36,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
   const checked = checkDecision(name);
   const answers = QUESTIONS.flatMap((question) => answered[question] ?? []);
 
-  // The screen is left one render after the choice, by when the guard has stood down.
+  // The screen is left one render after the choice, when the question about leaving is off.
   useLeaveGuard(!made && name.trim() !== givenName.trim());
   useEffect(() => {
     if (!made) return;
@@ -53,7 +54,7 @@ export function DecideScreen({ navigation, route }: ScreenProps<'Decide'>) {
 
   /** A thing that was logged and is now kept has not left after all. */
   async function offerToUncount() {
-    const id = beneath?.name === 'ItemEdit' && (beneath.params as Routes['ItemEdit'])?.id;
+    const id = beneath?.name === 'ItemEdit' && (beneath.params as { id?: string } | undefined)?.id;
     if (id && (await confirm(t('decide.uncount', { returnObjects: true })))) {
       await remove([id], t('decide.uncounted'));
     }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
-import type { ScreenProps } from '../routes';
+import { useStackNavigation } from '../routes';
 import { useDelete } from '../shared/hooks/useDelete';
 import { useRead } from '../shared/hooks/useRead';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
@@ -15,7 +15,8 @@ import { Screen, TOAST_ROOM } from '../shared/Screen';
 import { KeptCard } from './components/KeptCard';
 
 /** Open to everyone, so that decisions can be read and deleted after premium is lost. */
-export function KeptScreen({ navigation }: ScreenProps<'Kept'>) {
+export function KeptScreen() {
+  const navigation = useStackNavigation();
   const column = useColumn();
   const gate = usePremiumGate();
   const remove = useDelete('keep');

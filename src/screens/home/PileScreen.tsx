@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import * as z from 'zod';
@@ -6,11 +7,10 @@ import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
 import { Typography } from '@/components/common/Typography';
-import { addDays, isDay } from '@/domain/days';
+import { addDays, type Day, isDay } from '@/domain/days';
 import { checkForm, dayUpTo, quantityField } from '@/domain/forms';
 import { LIMITS } from '@/domain/limits';
 import { dayName, problemText } from '@/i18n/phrases';
-import type { ScreenProps } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
 import { useDraft } from '../shared/hooks/useDraft';
 import { useCatalog, useToday } from '../shared/hooks/useLiveState';
@@ -19,7 +19,7 @@ import { categoryChoices, outcomeChoices } from '../shared/logging/choices';
 import { Screen } from '../shared/Screen';
 
 /** Several things as one item, for today, yesterday, or the day that it was opened for. */
-export function PileScreen({ route }: ScreenProps<'Pile'>) {
+export function PileScreen({ route }: StaticScreenProps<{ day?: Day } | undefined>) {
   const app = useApp();
   const today = useToday();
   const catalog = useCatalog();

@@ -1,10 +1,13 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { ScreenProps } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
 import { NewItem } from './components/NewItem';
 import { StoredItem } from './components/StoredItem';
+import type { ItemEditParams } from './params';
 
-export function ItemEditScreen({ route: { params } }: ScreenProps<'ItemEdit'>) {
+export function ItemEditScreen({
+  route: { params },
+}: StaticScreenProps<ItemEditParams | undefined>) {
   const { notices } = useApp();
   // The toast's "Add details" would put another item in this form.
   useEffect(() => notices.dismiss(({ kind }) => kind === 'logged'), [notices]);

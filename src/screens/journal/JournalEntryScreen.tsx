@@ -1,15 +1,17 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
-import type { ScreenProps } from '../routes';
+import { useStackNavigation } from '../routes';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { Editor } from './components/Editor';
-import { useWriter } from './hooks/useWriter';
+import { type EntryParams, useWriter } from './hooks/useWriter';
 
-export function JournalEntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>) {
+export function JournalEntryScreen({ route }: StaticScreenProps<EntryParams | undefined>) {
+  const navigation = useStackNavigation();
   const writable = useIsPremium();
   const { writer, error, retry } = useWriter(route.params);
   const locked = !writable && !route.params?.id;

@@ -9,7 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { useColumn } from '@/components/layout/useColumn';
 import { searchTerms } from '@/domain/journal/search';
 import { space } from '@/theme';
-import type { ScreenProps } from '../routes';
+import { useStackNavigation } from '../routes';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
@@ -23,7 +23,8 @@ import type { EntryListRow } from './logic/rows';
 const renderRow = ({ item }: { item: EntryListRow }) => <EntryRow {...item} />;
 const keyOf = ({ card }: EntryListRow) => card.id;
 
-export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
+export function JournalScreen() {
+  const navigation = useStackNavigation();
   const column = useColumn();
   const writable = useIsPremium();
   const gate = usePremiumGate();

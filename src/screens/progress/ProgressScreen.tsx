@@ -4,7 +4,7 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { LoadingView } from '@/components/common/LoadingView';
 import { suggestedGoal } from '@/domain/progress/goalForm';
 import { formatDay } from '@/i18n/format';
-import type { ScreenProps } from '../routes';
+import { useStackNavigation } from '../routes';
 import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { GoalCard } from '../shared/progress/GoalCard';
@@ -13,7 +13,8 @@ import { Bests } from './components/Bests';
 import { FinishedSheets } from './components/FinishedSheets';
 import { Milestones } from './components/Milestones';
 
-export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
+export function ProgressScreen() {
+  const navigation = useStackNavigation();
   const total = useLiveState(({ tally }) => tally.total);
   const hasGoal = useLiveState(({ tally }) => tally.goal !== null);
   const { target, endDay } = suggestedGoal(useToday());

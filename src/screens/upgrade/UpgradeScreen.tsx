@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -5,15 +6,16 @@ import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
-import type { PremiumFeature, ScreenProps } from '../routes';
 import { FeatureLine } from '../shared/premium/FeatureLine';
-import { FEATURE_ICONS } from '../shared/premium/features';
+import { FEATURE_ICONS, type PremiumFeature } from '../shared/premium/features';
 import { Screen } from '../shared/Screen';
 import { usePurchase } from './hooks/usePurchase';
 
 const FEATURES = Object.keys(FEATURE_ICONS) as PremiumFeature[];
 
-export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
+export function UpgradeScreen({
+  route,
+}: StaticScreenProps<{ feature?: PremiumFeature } | undefined>) {
   const { owned, busy, message, price, askPrice, buy, restore, giveBack } = usePurchase();
   const wanted = route.params?.feature;
   const features = [...FEATURES].sort((a, b) => Number(b === wanted) - Number(a === wanted));

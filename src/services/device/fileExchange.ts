@@ -25,7 +25,14 @@ async function moveInto(folder: Directory, file: File) {
       await file.copy(folder);
       return file.delete();
     } catch (error) {
-      if (codeOf(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+      if (codeOf(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') {
+        // The library leaves what it had copied so far. A name can begin with its volume's.
+        folder
+          .list()
+          .find(({ name }) => name.split(':').pop() === file.name)
+          ?.delete();
+        throw error;
+      }
       file.rename(`${stem}-${number}${file.extension}`);
     }
   }
@@ -51,6 +58,8 @@ async function pickIntoCache() {
   if (!ON_ANDROID) return picked;
   const copy = cacheFile('incoming', `picked-${Date.now()}`);
   await picked.copy(copy);
+  // A provider that streams its files reports no size, and the library then copies nothing.
+  if (copy.size === 0) copy.write(await picked.bytes());
   return copy;
 }
 
@@ -85,9 +94,10 @@ export function createFileExchange(): FileExchange {
         },
         async handOver() {
           close();
-          if (folder) return moveInto(folder, file).then(() => 'saved');
-          await shareAsync(file.uri, { mimeType: MEDIA_TYPES[type], UTI: UNIFORM_TYPES[type] });
-          return 'shared';
+          if (folder) await moveInto(folder, file);
+          else
+            await shareAsync(file.uri, { mimeType: MEDIA_TYPES[type], UTI: UNIFORM_TYPES[type] });
+          return { fileName: file.name, shared: !folder };
         },
         async discard() {
           close();

@@ -63,7 +63,7 @@ export function createFileExchange(): FileExchange {
             URL.revokeObjectURL(href);
             void discard();
           }, KEEP_MS);
-          return 'saved';
+          return { fileName: name, shared: false };
         },
       };
     },

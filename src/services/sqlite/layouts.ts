@@ -1,3 +1,4 @@
+import { DEFAULT_DETAILS } from '@/domain/items';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
 
@@ -13,22 +14,23 @@ export interface Layout<R> {
 
 const tracked = { id: 'plain', updatedAt: 'plain', deleted: 'flag' } as const;
 
+const encodingOf = (value: unknown): Encoding =>
+  typeof value === 'boolean' ? 'flag' : value && typeof value === 'object' ? 'json' : 'plain';
+
+const columnsLike = <T extends object>(example: T) =>
+  Object.fromEntries(
+    Object.entries(example).map(([name, value]) => [name, encodingOf(value)]),
+  ) as Record<keyof T, Encoding>;
+
 export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
   item: {
     table: 'items',
     columns: {
       ...tracked,
-      name: 'plain',
-      quantity: 'plain',
-      categoryId: 'plain',
-      outcome: 'plain',
-      tagIds: 'json',
-      note: 'plain',
+      ...columnsLike(DEFAULT_DETAILS),
       removedAt: 'plain',
       day: 'plain',
       challengeRunId: 'plain',
-      beforePhoto: 'plain',
-      afterPhoto: 'plain',
       createdAt: 'plain',
     },
     search: ({ name, note }) => foldForSearch([name, note].filter(Boolean).join('\n')),

@@ -6,8 +6,8 @@ export const MEDIA_TYPES = { csv: 'text/csv', zip: 'application/zip' } as const;
 
 export interface OutgoingFile {
   append: ByteSink;
-  /** Ends the file and hands it to the user. A share sheet does not say whether it was kept. */
-  handOver(): Promise<'saved' | 'shared'>;
+  /** Ends the file and hands it over. `shared` means by a share sheet, which may not have kept it. */
+  handOver(): Promise<{ fileName: string; shared: boolean }>;
   discard(): Promise<void>;
 }
 

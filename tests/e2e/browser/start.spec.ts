@@ -92,7 +92,7 @@ test('when the second bundle comes as a page, Home still logs and Retry opens Se
   page,
   host,
 }) => {
-  host.intercept = answerWithPage(/laterPart-/);
+  host.intercept = answerWithPage(/features-/);
   await page.goto(host.url);
   await page.getByTestId('log-one').click();
   await page.getByTestId('tab-settings').click();
@@ -102,4 +102,37 @@ test('when the second bundle comes as a page, Home still logs and Retry opens Se
   await expect(page.getByTestId('backup-save')).toBeVisible();
   await page.getByTestId('tab-home').click();
   await expect(page.getByTestId('total-all')).toHaveText('1');
+});
+
+test('while the host is down, Retry leaves the working app in place', async ({ page, host }) => {
+  host.intercept = refuse(/features-/);
+  await page.goto(host.url);
+  await page.getByTestId('log-one').waitFor();
+  await page.getByTestId('tab-settings').click();
+  await expect(page.getByText(NOT_DOWNLOADED)).toBeVisible();
+  host.intercept = refuse(/./);
+  await Promise.all([
+    page.waitForResponse(/scripts.json/),
+    page.getByRole('button', { name: 'Retry' }).click(),
+  ]);
+  await page.getByTestId('tab-home').click();
+  await page.getByTestId('log-one').click();
+  await expect(page.getByTestId('total-all')).toHaveText('1');
+});
+
+test('when the first bundle is refused, the page says so', async ({ page, host }) => {
+  host.intercept = refuse(/index-/);
+  await page.goto(host.url);
+  await expect(page.getByText(NOT_DOWNLOADED)).toBeVisible();
+});
+
+test('a screen asked for before the second bundle arrives opens once it has', async ({
+  page,
+  host,
+}) => {
+  const arrival = new Promise((resolve) => void page.route(/features-/, resolve));
+  await page.goto(host.url);
+  await page.getByTestId('add-pile').click();
+  await (await arrival).continue();
+  await expect(page.getByTestId('pile-save')).toBeVisible();
 });

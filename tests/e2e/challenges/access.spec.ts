@@ -2,11 +2,6 @@ import { playGame, startAllFour } from '../../support/challenges';
 import { expectAccessible } from '../axe';
 import { test } from '../fixtures';
 
-async function expectUsable(page) {
-  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
-  await expectAccessible(page);
-}
-
 test('axe finds nothing serious in the challenges', async ({ app, page }) => {
   await app.open('/challenges', {
     async seed(seeded) {
@@ -15,7 +10,7 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
     },
   });
   await page.getByTestId('past-run').waitFor();
-  await expectUsable(page);
+  await expectAccessible(page);
   for (const row of [
     'running-sprint',
     'running-minimalist30',
@@ -25,7 +20,7 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
   ]) {
     await page.getByTestId(row).press('Enter');
     await page.getByTestId('back').waitFor();
-    await expectUsable(page);
+    await expectAccessible(page);
     await page.getByTestId('back').press('Enter');
   }
 });

@@ -1,8 +1,8 @@
-import { EVENTS } from '@/domain/challenges/events';
 import { addDays } from '@/domain/days';
+import events from '@/i18n/en/events.json';
 import { expect, test } from '../fixtures';
 
-const tasksOf = (id) => EVENTS.find((event) => event.id === id).tasks;
+const tasksOf = (id) => events[id].tasks;
 
 test('Join on the card shows today’s task, ready to tick', async ({ app, page }) => {
   await app.open('/challenges');

@@ -221,3 +221,39 @@ test('a sprint opens with all its items selected, drawn or not', async ({ app, p
     { outcome: 'undecided', total: 1 },
   ]);
 });
+
+test('scrolling back up a long list meets every item, also those logged meanwhile', async ({
+  app,
+  page,
+}) => {
+  const names = Array.from({ length: 360 }, (_, n) => `Thing ${n}`);
+  await app.open('/items', {
+    seed: (seeded) =>
+      addItems(
+        seeded,
+        names.map((name) => ({ name, note: name, day: '2027-01-05' })),
+      ),
+  });
+  const list = page.getByTestId('item-list');
+  const met = new Set();
+  async function scrollUntil(step, name) {
+    await expect(async () => {
+      const texts = await rows(page).allTextContents();
+      texts.forEach((text) => met.add(/Thing \d+|Newest/.exec(text)[0]));
+      await list.evaluate((element, by) => (element.scrollTop += by), step);
+      expect(met).toContain(name);
+    }).toPass({ intervals: [80], timeout: 90_000 });
+  }
+  await scrollUntil(900, 'Thing 0');
+
+  await page.getByTestId('tab-home').click();
+  await page.getByTestId('log-one').click();
+  await page.getByTestId('toast-details').click();
+  await page.getByTestId('item-name').fill('Newest');
+  await page.getByTestId('item-save').click();
+  await page.getByTestId('tab-items').click();
+  met.clear();
+  await scrollUntil(-700, 'Thing 350');
+  expect(met).toContain('Newest');
+  expect(names.slice(20).filter((name) => !met.has(name))).toEqual([]);
+});

@@ -83,3 +83,14 @@ test('a double tap on a bin, or on Undo, touches no other item', async ({ app, p
   await doubleTap(page, page.getByTestId('toast-undo'));
   await expect(page.getByTestId('total-all')).toHaveText('5');
 });
+
+test('a double tap that opens a form does not press its Save', async ({ app, page }) => {
+  await app.open('/items/group?day=2027-01-05');
+  const { x, y } = await centreOf(page.getByTestId('group-add'));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page.mouse.click(x, y);
+  await page.getByTestId('pile-save').waitFor();
+  await page.mouse.click(x, y);
+  await page.clock.resume();
+  expect(await app.rows('SELECT id FROM items')).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '@/domain/days';
-import { OUTCOMES } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 
 const id = fc.uuid();
 const moment = fc.integer({ min: 0, max: 4e12 });

@@ -238,10 +238,11 @@ describe('an attack', () => {
       const { id } = await attackKitchen(app, 5, '2027-01-07');
       await logItem(app, { categoryId: KITCHEN, quantity });
       await editRecords(app, 'category', [KITCHEN], () => ({ name: 'Galley' }));
-      const now = new Date(time).getTime();
+      app.clock.set(time);
+      const now = app.clock.now();
       await app.write(async (tables) => {
         await reviseRecords(tables, 'category', [KITCHEN], () => ({ deleted: true }), now);
-        await abandonAttacksOn(tables, [KITCHEN], now);
+        await abandonAttacksOn(app, tables, [KITCHEN]);
       });
       expect(await storedRun(app, id)).toMatchObject({
         state,

@@ -4,7 +4,7 @@ import { readMonth, readWeeks } from '@/application/insights/reads';
 import { deleteRecords, editRecords } from '@/application/records';
 import { addDays } from '@/domain/days';
 import { categoryShares } from '@/domain/insights/shares';
-import { OUTCOMES } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 import { addItems, openTestApp } from '../../support/testApp';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);

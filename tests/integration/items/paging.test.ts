@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { editRecords } from '@/application/records';
 import { criteriaOf } from '@/domain/itemFilter';
-import { newItem, OUTCOMES } from '@/domain/items';
+import { newItem } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 import { calendar } from '../../support/fakeDevice';
 import { addItems, openTestApp } from '../../support/testApp';
 

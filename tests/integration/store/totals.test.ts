@@ -4,7 +4,7 @@ import { logItem, logOne } from '@/application/logging';
 import { readAchievements, readSheets, saveGoal } from '@/application/progress';
 import { deleteRecords, editRecords } from '@/application/records';
 import { addDays } from '@/domain/days';
-import { OUTCOMES } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 import { milestonesReached } from '@/domain/progress/milestones';
 import { streakLength } from '@/domain/progress/streak';
 import { openTestApp } from '../../support/testApp';

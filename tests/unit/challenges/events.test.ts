@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod';
-import { eventOf, EVENTS, nearestEdition } from '@/domain/challenges/events';
+import { EVENTS as DATES, nearestEdition } from '@/domain/challenges/events';
 import { LATE_DAYS } from '@/domain/challenges/season';
 import { addDays, isDay } from '@/domain/days';
+import { loadTranslations } from '@/i18n';
+import { eventWords } from '@/i18n/phrases';
+
+loadTranslations();
+const EVENTS = DATES.map((event) => ({ ...event, ...eventWords(event.id) }));
 
 const eventSchema = z
   .strictObject({
@@ -69,6 +74,6 @@ test.each(['GB', 'NZ'])('no event begins during another’s late days in %s', (c
 
 test('New Year’s Eve looks to next January, and a run’s id finds its event', () => {
   expect(nearestEdition('2027-12-31', 'GB').id).toBe('january-2028');
-  expect(eventOf('spring-2031').lengthDays).toBe(60);
-  expect(eventOf('harvest-2031')).toBeUndefined();
+  expect(eventWords('spring-2031').tasks).toHaveLength(60);
+  expect(eventWords('harvest-2031')).toBeUndefined();
 });

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { deleteLabel } from '@/application/catalog/commands';
+import { currentRuns } from '@/application/challenges/currentRuns';
 import type { Label } from '@/domain/catalog';
-import { attackStatus } from '@/domain/challenges/attack';
 import type { LabelKind } from '@/domain/labelForm';
 import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
@@ -18,12 +18,8 @@ export function useDeleteLabel(kind: LabelKind) {
       items.sum(kind === 'category' ? { category: ids } : { tagIds: ids }),
     );
     const items = count ? t(`catalog.${kind}.inUse`, { count }) : t('catalog.unused');
-    const { tally, today } = app.liveState.getState();
-    const attacked = tally.runs.some(
-      (facts) =>
-        facts.run.type === 'categoryAttack' &&
-        ids.includes(facts.run.categoryId ?? '') &&
-        attackStatus(facts, today).live,
+    const attacked = currentRuns(app).some(
+      ({ live, run }) => live && ids.includes(run.categoryId ?? ''),
     );
     return attacked ? `${items}\n\n${t('catalog.endsAttack')}` : items;
   }

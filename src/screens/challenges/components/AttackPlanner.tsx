@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function AttackPlanner({ onCancel, onStarted }: Props) {
-  const { challenges } = useFeatures();
+  const { holdSummaries } = useFeatures();
   const catalog = useCatalog();
   const today = useToday();
   const start = useStartRun('categoryAttack');
@@ -52,7 +52,7 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
   useLeaveGuard(target !== USUAL_TARGET || date !== '');
   const inUse =
     useInView() && (chosenId !== null || target !== USUAL_TARGET || span !== 'noDeadline');
-  useEffect(() => (inUse ? challenges.holdSummaries() : undefined), [challenges, inUse]);
+  useEffect(() => (inUse ? holdSummaries() : undefined), [holdSummaries, inUse]);
 
   const days = SPANS[span];
   const deadline = span === 'onADate' ? date : days && addDays(today, days - 1);

@@ -10,7 +10,6 @@ import { AttackBoard } from './AttackBoard';
 import { FigureTiles } from './FigureTiles';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
-import { StartShield } from './TapShield';
 
 const figures = ({ count, run }: Pick<RunCounts, 'count' | 'run'>) =>
   t('common.xOfY', { x: count, y: run.target ?? 0 });
@@ -29,7 +28,7 @@ interface Props {
 const AttackDetails = memo(function AttackDetails({ status, onPlanAnother }: Props) {
   const { run, count, pace, fraction, live } = status;
   return (
-    <StartShield run={run}>
+    <>
       {pace && (
         <FigureTiles
           tiles={[
@@ -57,7 +56,7 @@ const AttackDetails = memo(function AttackDetails({ status, onPlanAnother }: Pro
         />
       )}
       <RunExit run={run} live={live} />
-    </StartShield>
+    </>
   );
 });
 

@@ -5,6 +5,7 @@ import { Typography } from '@/components/common/Typography';
 import type { Edition } from '@/domain/challenges/events';
 import { daysBetween } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
+import { eventWords } from '@/i18n/phrases';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { taskText } from '../logic/runWords';
 
@@ -19,7 +20,7 @@ export function EventCard({ edition, children }: { edition: Edition; children?: 
     <Card hero>
       <Typography tone="onHeroMuted">{t('challenges.season.dates', { range, day })}</Typography>
       <Typography kind="title" tone="onHero">
-        {edition.event.title}
+        {eventWords(edition.id)?.title}
       </Typography>
       <Typography tone="onHero">
         {t('challenges.season.todayTask', { task: taskText(edition.id, day) })}

@@ -17,7 +17,6 @@ import { JournalRow } from './JournalRow';
 import { MissedDay } from './MissedDay';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
-import { StartShield } from './TapShield';
 
 function GameHero({ status }: { status: GameStatus }) {
   const today = useToday();
@@ -45,7 +44,7 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
   const { run, count, day, todayCount, live } = status;
   const undecided = awaitsChoice(status);
   return (
-    <StartShield run={run}>
+    <>
       {undecided && <MissedDay status={status} />}
       <Card>
         <Heading
@@ -79,7 +78,7 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
       ) : (
         <RunExit run={run} live={live} />
       )}
-    </StartShield>
+    </>
   );
 });
 

@@ -8,36 +8,10 @@ import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import type { RunType } from '@/domain/challenges/counts';
 import { space } from '@/theme';
-import { RUN_ICONS } from '../logic/runWords';
+import { Screen } from '../../shared/Screen';
+import { useBests } from '../hooks/useRecords';
+import { type StartCommand, useStartRun } from '../hooks/useRunActions';
 import { Badge } from './Badge';
-
-interface PitchProps {
-  type: RunType;
-  headline: string;
-  pitch: string;
-  /** A personal best to beat, if there is one. */
-  best?: number;
-}
-
-/** What a challenge is, before it has begun. */
-export function Pitch({ type, headline, pitch, best }: PitchProps) {
-  return (
-    <Card hero style={styles.pitch}>
-      <Badge onHero icon={RUN_ICONS[type]} />
-      <Typography kind="title" tone="onHero" centered style={styles.words}>
-        {headline}
-      </Typography>
-      <Typography tone="onHeroMuted" centered style={styles.words}>
-        {pitch}
-      </Typography>
-      {!!best && (
-        <Typography kind="label" tone="accent" centered>
-          {t('challenges.list.best', { count: best })}
-        </Typography>
-      )}
-    </Card>
-  );
-}
 
 export function Rules({ rules }: { rules: [IconName, string][] }) {
   return (
@@ -57,6 +31,43 @@ export function Rules({ rules }: { rules: [IconName, string][] }) {
 export function StartButton({ label, onPress }: { label?: string; onPress(): void }) {
   const testID = useInView() ? 'challenge-start' : undefined;
   return <Button testID={testID} label={label ?? t('challenges.start')} onPress={onPress} />;
+}
+
+interface IntroProps {
+  type: RunType;
+  icon: IconName;
+  headline: string;
+  pitch: string;
+  rules: [IconName, string][];
+  start: StartCommand;
+}
+
+/** The screen of a challenge that needs nothing chosen, before it has begun. */
+export function IntroScreen({ type, icon, headline, pitch, rules, start }: IntroProps) {
+  const startRun = useStartRun(type);
+  const best = useBests()?.[type];
+  return (
+    <Screen
+      title={t(`challenges.names.${type}`)}
+      footer={<StartButton onPress={() => startRun(start)} />}
+    >
+      <Card hero style={styles.pitch}>
+        <Badge onHero icon={icon} />
+        <Typography kind="title" tone="onHero" centered style={styles.words}>
+          {headline}
+        </Typography>
+        <Typography tone="onHeroMuted" centered style={styles.words}>
+          {pitch}
+        </Typography>
+        {!!best && (
+          <Typography kind="label" tone="accent" centered>
+            {t('challenges.list.best', { count: best })}
+          </Typography>
+        )}
+      </Card>
+      <Rules rules={rules} />
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({

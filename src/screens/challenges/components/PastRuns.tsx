@@ -3,10 +3,12 @@ import { t } from 'i18next';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
+import { RUN_TYPES } from '@/domain/challenges/rules';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useBests, usePastRuns } from '../hooks/useRecords';
-import { isFinish, pair, resultText, RUN_ICONS, runName, verdictText } from '../logic/runWords';
+import { pair, runName } from '../logic/runWords';
+import { describeRun } from '../views';
 import { FigureTiles } from './FigureTiles';
 import { RunRow } from './RunRow';
 
@@ -17,7 +19,7 @@ export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
   const past = usePastRuns();
   const closed = (past.data ?? []).filter(({ id }) => !unclosed.some((run) => run.id === id));
   const runs = [...unclosed, ...closed].sort((a, b) => b.startedAt - a.startedAt);
-  const tiles = (['sprint', 'minimalist30', 'categoryAttack'] as const).flatMap((type) =>
+  const tiles = RUN_TYPES.filter((type) => type !== 'seasonal').flatMap((type) =>
     bests?.[type]
       ? { label: t(`challenges.list.bestOf.${type}`), value: formatNumber(bests[type]) }
       : [],
@@ -31,16 +33,20 @@ export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
         </>
       )}
       {runs.length > 0 && <Heading title={t('challenges.list.past')} />}
-      {runs.map((run) => (
-        <RunRow
-          key={run.id}
-          testID="past-run"
-          icon={isFinish(run) ? 'trophy-outline' : RUN_ICONS[run.type]}
-          title={runName(run)}
-          detail={`${pair(resultText(run), verdictText(run))}\n${t('challenges.list.began', { date: formatDay(run.startDay) })}`}
-          onPress={() => navigation.navigate('RunSummary', { id: run.id })}
-        />
-      ))}
+      {runs.map((run) => {
+        const { icon, result, verdict, finished } = describeRun(run);
+        const began = t('challenges.list.began', { date: formatDay(run.startDay) });
+        return (
+          <RunRow
+            key={run.id}
+            testID="past-run"
+            icon={finished ? 'trophy-outline' : icon}
+            title={runName(run)}
+            detail={`${pair(result, verdict)}\n${began}`}
+            onPress={() => navigation.navigate('RunSummary', { id: run.id })}
+          />
+        );
+      })}
       {past.error && <LoadingView error={past.error} onRetry={past.refetch} />}
       {past.hasNextPage && (
         <Button look="plain" label={t('challenges.list.earlier')} onPress={past.fetchNextPage} />

@@ -4,7 +4,6 @@ import type { SeasonStatus } from '@/domain/challenges/season';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
-import { StartShield } from './TapShield';
 import { TaskCard } from './TaskCard';
 import { TaskRecord } from './TaskRecord';
 
@@ -36,20 +35,18 @@ export function SeasonPlay({ status }: Props) {
   return (
     <>
       <SeasonHero status={status} />
-      <StartShield run={run}>
-        {openDays.includes(day) && (
-          <>
-            <Heading title={t('challenges.season.todays')} />
-            <TaskCard key={day} run={run} day={day} late={0} />
-          </>
-        )}
-        {lateDays.length > 0 && <Heading title={t('challenges.season.stillOpen')} />}
-        {lateDays.map((one) => (
-          <TaskCard key={one} run={run} day={one} late={day - one} />
-        ))}
-        <TaskRecord run={run} openDays={openDays} />
-        <RunExit run={run} live={live} />
-      </StartShield>
+      {openDays.includes(day) && (
+        <>
+          <Heading title={t('challenges.season.todays')} />
+          <TaskCard key={day} run={run} day={day} late={0} />
+        </>
+      )}
+      {lateDays.length > 0 && <Heading title={t('challenges.season.stillOpen')} />}
+      {lateDays.map((one) => (
+        <TaskCard key={one} run={run} day={one} late={day - one} />
+      ))}
+      <TaskRecord run={run} openDays={openDays} />
+      <RunExit run={run} live={live} />
     </>
   );
 }

@@ -18,7 +18,6 @@ import { PresetChips } from '../../shared/logging/PresetChips';
 import { TOAST_ROOM } from '../../shared/Screen';
 import { useSpokenCount } from '../hooks/useSpokenCount';
 import { RunExit } from './RunExit';
-import { StartShield } from './TapShield';
 
 const SMALLEST_BUTTON = 120;
 const LARGEST_BUTTON = 420;
@@ -102,9 +101,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
         </View>
         <PresetChips extra={undo} />
         <View style={styles.toastRoom}>
-          <StartShield run={run}>
-            <RunExit onHero run={run} live={live} />
-          </StartShield>
+          <RunExit onHero run={run} live={live} />
         </View>
       </Card>
     </ScrollView>

@@ -12,14 +12,15 @@ import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { motionMs, space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
-import { isFinish, pair, resultText, RUN_ICONS, unitText, verdictText } from '../logic/runWords';
+import { pair } from '../logic/runWords';
+import { describeRun } from '../views';
 import { Badge } from './Badge';
 
 const ARRIVE = { scale: [0.3, 1.25, 1], rotate: [-25, 8, 0] };
 
 interface Props {
   run: Run;
-  /** Empty until it is known. */
+  /** The headline for a completed run. Empty until it is known. */
   cheer: string;
   /** It is being seen for the first time. */
   fresh: boolean;
@@ -28,10 +29,12 @@ interface Props {
 export function SummaryHero({ run, cheer, fresh }: Props) {
   const { haptics } = useApp();
   const date = formatDay(run.startDay);
-  const celebrating = fresh && isFinish(run);
-  // A sprint has already buzzed, at its last second.
-  const buzzes = celebrating && run.type !== 'sprint';
-  const spoken = fresh && pair(verdictText(run), resultText(run));
+  const { icon, unit, result, verdict, finished } = describeRun(run);
+  const consolation = finished && run.unofficial ? 'unofficial' : run.result ? 'some' : 'none';
+  const celebrating = fresh && finished;
+  // A timed run has already buzzed, at its last second.
+  const buzzes = celebrating && run.endsAt === null;
+  const spoken = fresh && pair(verdict, result);
   useEffect(() => {
     if (buzzes) haptics.play('success');
   }, [buzzes, haptics]);
@@ -42,22 +45,19 @@ export function SummaryHero({ run, cheer, fresh }: Props) {
   return (
     <Card hero style={styles.hero}>
       <KeyframeView playOnMount={celebrating} frames={ARRIVE} durationMs={motionMs.arrive}>
-        <Badge onHero icon={isFinish(run) ? 'trophy' : RUN_ICONS[run.type]} />
+        <Badge onHero icon={finished ? 'trophy' : icon} />
       </KeyframeView>
       <Figure testID={useInView() ? 'summary-count' : undefined} size={72} tone="accent">
         {formatNumber(run.result ?? 0)}
       </Figure>
       <Typography tone="onHeroMuted" centered style={styles.unit}>
-        {unitText(run)}
+        {unit}
       </Typography>
       <Typography kind="title" tone="onHero" centered style={styles.words}>
-        {cheer || ' '}
+        {run.state === 'completed' ? cheer || ' ' : t(`challenges.summary.cheers.${consolation}`)}
       </Typography>
       <Typography testID="summary-verdict" kind="caption" tone="onHeroMuted" centered>
-        {pair(
-          verdictText(run),
-          run.type === 'sprint' ? date : t('challenges.summary.began', { date }),
-        )}
+        {pair(verdict, run.endsAt ? date : t('challenges.summary.began', { date }))}
       </Typography>
       {celebrating && <Confetti />}
     </Card>

@@ -2,7 +2,8 @@ import { t } from 'i18next';
 import { useCallback } from 'react';
 import type { App } from '@/application/app';
 import { abandonRun } from '@/application/challenges/commands';
-import { runInPlay } from '@/application/challenges/openRuns';
+import { runInPlay } from '@/application/challenges/currentRuns';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RunType } from '@/domain/challenges/counts';
 import type { Run } from '@/domain/records';
 import { useConfirm } from '../../shared/ConfirmDialog';
@@ -10,13 +11,16 @@ import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { runName } from '../logic/runWords';
 
+export type StartCommand = (app: App, replacing?: string) => Promise<unknown>;
+
 /** Starts a run, asking first when that would abandon another of its type. */
 export function useStartRun(type: RunType) {
   const app = useApp();
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const guard = useDoubleTapGuard();
   return useCallback(
-    (start: (app: App, replacing?: string) => Promise<unknown>, then?: () => void) =>
+    (start: StartCommand, then?: () => void) =>
       attempt(async () => {
         const holder = runInPlay(app, type);
         const agreed =
@@ -29,11 +33,12 @@ export function useStartRun(type: RunType) {
             danger: true,
           }));
         if (!agreed) return;
+        guard();
         await start(app, holder?.id);
         app.haptics.play('tap');
         then?.();
       }),
-    [app, confirm, attempt, type],
+    [app, confirm, attempt, guard, type],
   );
 }
 

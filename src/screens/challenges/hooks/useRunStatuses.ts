@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { RunType } from '@/domain/challenges/counts';
-import { isInPlay, isSummaryDue, type StatusOf, statusOf } from '@/domain/challenges/status';
+import type { StatusOf } from '@/domain/challenges/rules';
+import { isInPlay, isSummaryDue, statusOf } from '@/domain/challenges/status';
 import { useCurrentTime } from '../../shared/challenges/useSprintClock';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 

@@ -7,9 +7,10 @@ import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
+import type { RunType } from '@/domain/challenges/counts';
 import { nextMilestone } from '@/domain/progress/milestones';
 import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
-import { type RingTarget, useChallengeRing } from '../../shared/challenges/useChallengeRing';
+import { useChallengeRing } from '../../shared/challenges/useChallengeRing';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { LogButton } from '../../shared/logging/LogButton';
 import { PresetChips } from '../../shared/logging/PresetChips';
@@ -27,11 +28,12 @@ function useCaptionStyle() {
 
 interface CaptionProps {
   title: string;
-  route: RingTarget['route'] | 'Progress';
+  /** The challenge that it opens. Without one it opens Progress. */
+  type?: RunType;
   children: ReactNode;
 }
 
-function Caption({ title, route, children }: CaptionProps) {
+function Caption({ title, type, children }: CaptionProps) {
   const navigation = useNavigation();
   return (
     <Tappable
@@ -39,7 +41,9 @@ function Caption({ title, route, children }: CaptionProps) {
       label={title}
       // The figures are read too, and they change without this button rendering.
       aria-label={undefined}
-      onPress={() => navigation.navigate(route)}
+      onPress={() =>
+        type ? navigation.navigate('Challenge', { type }) : navigation.navigate('Progress')
+      }
       style={useCaptionStyle()}
     >
       <Typography
@@ -78,10 +82,7 @@ function RingAndButton({ ringSize }: { ringSize: number }) {
       {total === 0 && !challenge ? (
         <FirstItemPointer />
       ) : (
-        <Caption
-          title={challenge?.title ?? t('home.nextMilestone')}
-          route={challenge?.route ?? 'Progress'}
-        >
+        <Caption title={challenge?.title ?? t('home.nextMilestone')} type={challenge?.type}>
           {challenge ? challenge.detail : t('common.xOfY', { x: total, y: milestone })}
         </Caption>
       )}

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { LoadingView } from '@/components/common/LoadingView';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
-import { OUTCOMES } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 import { formatNumber } from '@/i18n/format';
 import { space, useColors } from '@/theme';
 import { useRead } from '../../shared/hooks/useRead';

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { t as translate } from 'i18next';
 import type { TaskStatus } from '@/application/transfer/task';
 import type { Exported } from '@/application/transfer/transfer';
 import { Button } from '@/components/common/Button';
@@ -13,7 +12,7 @@ import { TaskReport } from '../../shared/transfer/TaskReport';
 
 const describe = (status: TaskStatus<Exported>) =>
   status.phase === 'exported'
-    ? translate('transfer.csv.done', { fileName: status.fileName, count: status.rows })
+    ? t('transfer.csv.done', { fileName: status.fileName, count: status.rows })
     : undefined;
 
 export function CsvExport() {

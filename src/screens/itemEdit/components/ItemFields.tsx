@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
@@ -33,19 +34,21 @@ interface Props {
 export function ItemFields(props: Props) {
   const { level, withName, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } =
     props;
-  return (
-    <View style={styles.fields}>
-      {(level !== 'simple' || withName) && (
-        <TextField
-          testID="item-name"
-          label={t('items.edit.name')}
-          placeholder={t('items.edit.nameExample')}
-          enterKeyHint="done"
-          value={draft.name}
-          error={problemText(problems.name)}
-          onChangeText={(name) => onChange({ name })}
-        />
-      )}
+  const standard = level !== 'simple';
+  const full = level === 'full';
+  const fields: Record<keyof ItemDraft, ReactNode> = {
+    name: (standard || withName) && (
+      <TextField
+        testID="item-name"
+        label={t('items.edit.name')}
+        placeholder={t('items.edit.nameExample')}
+        enterKeyHint="done"
+        value={draft.name}
+        error={problemText(problems.name)}
+        onChangeText={(name) => onChange({ name })}
+      />
+    ),
+    quantity: (
       <CountField
         testID="item-quantity"
         label={t('items.edit.quantity')}
@@ -55,6 +58,8 @@ export function ItemFields(props: Props) {
         error={problemText(problems.quantity)}
         onChange={(quantity) => onChange({ quantity })}
       />
+    ),
+    day: (
       <DayField
         testID="item-date"
         label={t('common.date')}
@@ -63,39 +68,45 @@ export function ItemFields(props: Props) {
         error={problemText(problems.day)}
         onChange={(day) => onChange({ day })}
       />
-      {level !== 'simple' && (
-        <>
-          <CategoryField
-            value={draft.categoryId}
-            onChange={(categoryId) => onChange({ categoryId })}
-          />
-          <ChoiceField
-            label={t('common.outcome')}
-            choices={outcomeChoices()}
-            value={draft.outcome}
-            onChange={(outcome) => onChange({ outcome })}
-          />
-        </>
-      )}
-      {level === 'full' && (
-        <>
-          <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />
-          <PhotoSlots
-            value={{ beforePhoto: draft.beforePhoto, afterPhoto: draft.afterPhoto }}
-            form={{ itemId, edits }}
-            onChange={onChange}
-            onPreparing={onPreparingPhoto}
-          />
-          <TextField
-            multiline
-            testID="item-note"
-            label={t('items.edit.note')}
-            value={draft.note}
-            error={problemText(problems.note)}
-            onChangeText={(note) => onChange({ note })}
-          />
-        </>
-      )}
+    ),
+    categoryId: standard && (
+      <CategoryField value={draft.categoryId} onChange={(categoryId) => onChange({ categoryId })} />
+    ),
+    outcome: standard && (
+      <ChoiceField
+        label={t('common.outcome')}
+        choices={outcomeChoices()}
+        value={draft.outcome}
+        onChange={(outcome) => onChange({ outcome })}
+      />
+    ),
+    tagIds: full && <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
+    beforePhoto: full && (
+      <PhotoSlots
+        value={draft}
+        form={{ itemId, edits }}
+        onChange={onChange}
+        onPreparing={onPreparingPhoto}
+      />
+    ),
+    // PhotoSlots shows both.
+    afterPhoto: null,
+    note: full && (
+      <TextField
+        multiline
+        testID="item-note"
+        label={t('items.edit.note')}
+        value={draft.note}
+        error={problemText(problems.note)}
+        onChangeText={(note) => onChange({ note })}
+      />
+    ),
+  };
+  return (
+    <View style={styles.fields}>
+      {Object.entries(fields).map(([name, field]) => (
+        <Fragment key={name}>{field}</Fragment>
+      ))}
     </View>
   );
 }

@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { presetsOn } from '@/application/logging';
 import { categoryOf } from '@/domain/catalog';
 import { isDay } from '@/domain/days';
-import type { ItemDraft } from '@/domain/itemForm';
-import type { Routes } from '../../routes';
+import { draftOf } from '@/domain/itemForm';
+import { DEFAULT_DETAILS } from '@/domain/items';
 import { useApp } from '../../shared/hooks/useApp';
 import { useToday } from '../../shared/hooks/useLiveState';
+import type { ItemEditParams } from '../params';
 import { ItemForm } from './ItemForm';
 
 /** A form that starts from the link's params and the chips beside +1. Only Save writes. */
-export function NewItem({ prefill }: { prefill: NonNullable<Routes['ItemEdit']> }) {
+export function NewItem({ prefill }: { prefill: ItemEditParams }) {
   const { liveState } = useApp();
   const today = useToday();
   const [start] = useState(() => {
@@ -21,14 +22,6 @@ export function NewItem({ prefill }: { prefill: NonNullable<Routes['ItemEdit']> 
       outcome: chips.outcome ?? 'undecided',
     };
   });
-  const base: ItemDraft = {
-    ...start,
-    quantity: '1',
-    day: isDay(prefill.day) ? prefill.day : today,
-    tagIds: [],
-    note: '',
-    beforePhoto: null,
-    afterPhoto: null,
-  };
-  return <ItemForm base={base} />;
+  const day = isDay(prefill.day) ? prefill.day : today;
+  return <ItemForm base={draftOf({ ...DEFAULT_DETAILS, ...start, day })} />;
 }

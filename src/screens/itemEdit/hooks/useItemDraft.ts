@@ -1,14 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { differing, type ItemDraft } from '@/domain/itemForm';
-import type { ScreenProps } from '../../routes';
+import type { ItemEditParams } from '../params';
 
 /**
  * The user's edits, laid over `base`. A field that has not been edited follows `base`, and so
  * shows a change that syncs in while the form is open.
  */
 export function useItemDraft(base: ItemDraft) {
-  const { params } = useRoute<ScreenProps<'ItemEdit'>['route']>();
+  const params: ItemEditParams | undefined = useRoute().params;
   // A link can give only a string here.
   const resumed = typeof params?.edits === 'object' ? params.edits : undefined;
   const [edits, setEdits] = useState(() => differing(base, resumed ?? {}));

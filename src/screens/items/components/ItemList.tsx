@@ -1,6 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  type CellRendererProps,
+  FlatList,
+  type ListRenderItem,
+  StyleSheet,
+  View,
+  type ViewToken,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
@@ -10,87 +17,90 @@ import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { TOAST_ROOM } from '../../shared/Screen';
-import { useItemWindow } from '../hooks/useItemWindow';
+import { type ListedItem, PAGE_ROWS, useItemPages } from '../hooks/useItemPages';
 import { useRowActions } from '../hooks/useRowActions';
 import type { Selection } from '../hooks/useSelection';
 import { DayHeading } from './DayHeading';
 import { ListRow } from './ListRow';
 
+const USUAL_ROW_HEIGHT = 68;
+
+/** By place, so that a row keeps its measured position while its page is out of memory. */
+const keyOf = (_row: ListedItem, index: number) => String(index);
+
+/** A browser measures a hidden screen as nothing, which would lose the list its place. */
+const Cell = ({ onLayout, children }: CellRendererProps<ListedItem>) => (
+  <View onLayout={(event) => event.nativeEvent.layout.width && onLayout?.(event)}>{children}</View>
+);
+
 interface Props {
   criteria: ItemCriteria;
   selection: Selection;
   /** Scrolls with the list, so that it takes no room from it on a small screen. */
-  header?: ReactNode;
+  header?: ReactElement;
   empty: ReactNode;
 }
 
 /** Items by day, newest first. */
-export function ItemList({ criteria, selection, header, empty }: Props) {
+export function ItemList({ criteria, selection: { selected, toggle }, header, empty }: Props) {
   const { store } = useApp();
   const attempt = useAttempt({ overlap: true });
-  const column = useColumn();
   const catalog = useCatalog();
   const today = useToday();
-  const actions = useRowActions(selection.toggle);
-  const { page, blocks, spaceAbove, error, retry, onScroll, onMeasure } = useItemWindow(criteria);
-  const { selected } = selection;
+  const actions = useRowActions(toggle);
+  const [heights] = useState(() => new Map<number, number>());
+  const [pageInView, setPageInView] = useState(0);
+  const { rows, loaded, error, retry } = useItemPages(criteria, pageInView);
 
-  const scroll = useRef<ScrollView>(null);
-  useScrollToTop(scroll);
+  const list = useRef<FlatList<ListedItem>>(null);
+  useScrollToTop(list);
   const criteriaKey = JSON.stringify(criteria);
-  const scrolledFor = useRef(criteriaKey);
-  useEffect(() => {
-    if (scrolledFor.current !== criteriaKey) scroll.current?.scrollTo({ y: 0, animated: false });
-    scrolledFor.current = criteriaKey;
-  }, [criteriaKey]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [criteriaKey]);
+  const followView = useCallback(({ viewableItems: [top] }: { viewableItems: ViewToken[] }) => {
+    if (top) setPageInView(Math.floor((top.index ?? 0) / PAGE_ROWS));
+  }, []);
 
   const selectDay = (day: string) =>
     attempt(async () =>
-      selection.toggle(
-        await store.read(({ items }) => items.refs({ ...criteria, from: day, to: day })),
-      ),
+      toggle(await store.read(({ items }) => items.refs({ ...criteria, from: day, to: day }))),
     );
+
+  const renderRow: ListRenderItem<ListedItem> = ({ item: row, index }) => {
+    if (!row) return <View style={{ height: heights.get(index) || USUAL_ROW_HEIGHT }} />;
+    const { item, daySum } = row;
+    const onSelect = selected ? () => selectDay(item.day) : undefined;
+    return (
+      <View onLayout={({ nativeEvent }) => heights.set(index, nativeEvent.layout.height)}>
+        {!!daySum && <DayHeading day={item.day} today={today} sum={daySum} onSelect={onSelect} />}
+        <ListRow
+          item={item}
+          catalog={catalog}
+          selected={selected?.has(item.id)}
+          actions={actions}
+        />
+      </View>
+    );
+  };
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <ScrollView
-        ref={scroll}
+      <FlatList
+        ref={list}
         testID="item-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        CellRendererComponent={Cell}
+        windowSize={5}
+        onViewableItemsChanged={followView}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-        contentContainerStyle={[column.style, styles.content]}
-      >
-        {header}
-        <View style={{ height: spaceAbove }} />
-        {blocks.map(({ index, rows, after }) => (
-          <View
-            key={index}
-            onLayout={({ nativeEvent }) => onMeasure(index, nativeEvent.layout.height)}
-          >
-            {rows.flatMap(({ item }, nth) => [
-              item.day !== (rows[nth - 1]?.key ?? after)?.day && (
-                <DayHeading
-                  key={`day ${item.day}`}
-                  day={item.day}
-                  today={today}
-                  sum={page?.daySums[item.day] ?? 0}
-                  onSelect={selected ? () => selectDay(item.day) : undefined}
-                />
-              ),
-              <ListRow
-                key={item.id}
-                item={item}
-                catalog={catalog}
-                selected={selected?.has(item.id)}
-                actions={actions}
-              />,
-            ])}
-          </View>
-        ))}
-        {!page && <LoadingView error={error} onRetry={retry} />}
-        {page?.first === 0 && page.rows.length === 0 && empty}
-      </ScrollView>
+        ListHeaderComponent={header}
+        ListEmptyComponent={loaded ? <View>{empty}</View> : null}
+        ListFooterComponent={
+          loaded && !error ? null : <LoadingView error={error} onRetry={retry} />
+        }
+        contentContainerStyle={[useColumn().style, styles.content]}
+      />
     </GestureHandlerRootView>
   );
 }

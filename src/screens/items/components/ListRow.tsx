@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
@@ -23,13 +23,19 @@ interface Props {
   actions: RowActions;
 }
 
-function Row({ item, catalog, selected, actions }: Props) {
+export const ListRow = memo(function ListRow({ item, catalog, selected, actions }: Props) {
   const styles = useStyles();
   const { calendar } = useApp();
   const swipeable = useRef<Swipeable>(null);
   // A mouse reports the end of a drag as a press too.
   const dragged = useRef(false);
   const selecting = selected !== undefined;
+
+  // A row that was swiped away goes on to show the next item, or the same one after an Undo.
+  useLayoutEffect(() => {
+    if (dragged.current) swipeable.current?.reset();
+    dragged.current = false;
+  }, [item.id, item.updatedAt]);
 
   const unlessDragged = (act: (item: Item) => void) => () => {
     if (!dragged.current) act(item);
@@ -41,8 +47,6 @@ function Row({ item, catalog, selected, actions }: Props) {
 
   return (
     <Swipeable
-      // A delete and its undo may both come before the list is read again.
-      key={item.updatedAt}
       ref={swipeable}
       enabled={!selecting}
       rightThreshold={SWIPE_DISTANCE}
@@ -81,17 +85,7 @@ function Row({ item, catalog, selected, actions }: Props) {
       />
     </Swipeable>
   );
-}
-
-/** Each read brings new copies of the same items, so they are compared by content. */
-export const ListRow = memo(
-  Row,
-  (a, b) =>
-    a.catalog === b.catalog &&
-    a.selected === b.selected &&
-    a.actions === b.actions &&
-    (a.item === b.item || JSON.stringify(a.item) === JSON.stringify(b.item)),
-);
+});
 
 const useStyles = themed((colors) => ({
   row: { marginBottom: space.sm, borderRadius: radius.row, overflow: 'visible' },

@@ -18,7 +18,7 @@ interface Props {
 
 const limit = LIMITS.journalText;
 
-/** Whatever stands between the page and a plainly saved entry. */
+/** Warnings about the entry: not saved, too long, or changed on another device. */
 export function EntryNotes({ writer, writable, onSplit }: Props) {
   const app = useApp();
   const attempt = useAttempt();

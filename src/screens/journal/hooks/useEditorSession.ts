@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import type { EditorState, Writer } from '@/application/journal/writer.types';
@@ -6,7 +5,7 @@ import type { Notices } from '@/application/notices';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
 import { type EntryContent, isBlank } from '@/domain/journal/content';
-import type { ScreenProps } from '../../routes';
+import { useStackNavigation } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
@@ -38,7 +37,7 @@ function closeEditor(writer: Writer, notices: Notices, fullest: EntryContent | u
 /** Ties a writer to its screen, from opening the entry to leaving it. */
 export function useEditorSession(writer: Writer) {
   const { notices } = useApp();
-  const navigation = useNavigation<ScreenProps<'JournalEntry'>['navigation']>();
+  const navigation = useStackNavigation();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
   const inView = useInView();

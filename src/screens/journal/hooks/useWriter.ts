@@ -1,13 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Writer } from '@/application/journal/writer.types';
-import type { Routes } from '../../routes';
 import { useFeatures } from '../../shared/hooks/useApp';
+
+/** With `id` the screen opens that entry; without, `text` prefills a new one. */
+export type EntryParams = { id?: string; text?: string };
 
 /** A link can repeat a param, which makes it a list. */
 const single = (param: unknown) => (typeof param === 'string' ? param : undefined);
 
 /** The writer for the screen's params: undefined while it is read, and null if the entry is gone. */
-export function useWriter(params: Routes['JournalEntry']) {
+export function useWriter(params: EntryParams | undefined) {
   const { journal } = useFeatures();
   const [id, text] = [single(params?.id), single(params?.text)];
   const [found, setFound] = useState<{ writer?: Writer | null; error?: unknown }>({});

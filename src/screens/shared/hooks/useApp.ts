@@ -1,19 +1,14 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import type { App } from '@/application/app';
 import type { Features } from '@/application/features';
 
 export const AppContext = createContext<App | null>(null);
 export const FeaturesContext = createContext<Features | null>(null);
 
-export function useApp(): App {
-  const app = useContext(AppContext);
-  if (!app) throw new Error('The app is not open');
-  return app;
-}
+/** No screen renders before the app is open. */
+export const useApp = () => use(AppContext)!;
 
-/** For every screen but Home, which is shown before these have loaded. */
-export function useFeatures(): Features {
-  const extras = useContext(FeaturesContext);
-  if (!extras) throw new Error('The extras have not started');
-  return extras;
-}
+const NOT_YET = new Promise<Features>(() => {});
+
+/** Only Home shows before these have started, so a part of Home that calls this needs `Suspense`. */
+export const useFeatures = () => use(FeaturesContext) ?? use(NOT_YET);

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { Choice } from '@/components/common/ChoiceField';
 import type { Catalog } from '@/domain/catalog';
-import { type Outcome, OUTCOMES } from '@/domain/items';
+import { type Outcome, OUTCOMES } from '@/domain/outcomes';
 
 export const categoryChoices = ({ categories }: Catalog): Choice<string | null>[] => [
   { value: null, label: t('common.uncategorised') },

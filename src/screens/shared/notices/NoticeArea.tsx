@@ -4,7 +4,7 @@ import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useDeferredStoreValue, useStoreValue } from '../hooks/useLiveState';
-import { FailedToast, InfoToast, LoggedToast, UndoToast, UnsavedTapsToast } from './toasts';
+import { FailedToast, LoggedToast, SpokenToast, UndoToast, UnsavedTapsToast } from './toasts';
 
 /**
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
@@ -30,7 +30,7 @@ export const NoticeArea = memo(function NoticeArea() {
         {unsaved && !newest && <UnsavedTapsToast {...unsaved} />}
         {newest?.kind === 'logged' && <LoggedToast quantity={newest.quantity} />}
         {newest?.kind === 'undo' && <UndoToast notice={newest} testID="toast-undo" />}
-        {newest?.kind === 'info' && <InfoToast notice={newest} />}
+        {newest?.kind === 'info' && <SpokenToast text={newest.text} />}
         {newest?.kind === 'failed' && <FailedToast notice={newest} />}
       </View>
     </>

@@ -12,7 +12,7 @@ import { useAttempt } from '../hooks/useAttempt';
 type NoticeOf<Kind> = Extract<Notice, { kind: Kind }>;
 
 /** iOS has no live regions, so a toast that matters is announced. */
-function SpokenToast(props: Parameters<typeof Toast>[0]) {
+export function SpokenToast(props: Parameters<typeof Toast>[0]) {
   useEffect(() => announce(props.text), [props.text]);
   return <Toast {...props} />;
 }
@@ -59,10 +59,6 @@ export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID
     </SpokenToast>
   );
 }
-
-export const InfoToast = ({ notice }: { notice: NoticeOf<'info'> }) => (
-  <SpokenToast text={notice.text} />
-);
 
 export function FailedToast({ notice }: { notice: NoticeOf<'failed'> }) {
   const { notices } = useApp();

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
-import type { PremiumFeature } from '../../routes';
-import { FEATURE_ICONS } from './features';
+import { FEATURE_ICONS, type PremiumFeature } from './features';
 
 /** A premium feature's name, and what it offers. */
 export function FeatureLine({ feature }: { feature: PremiumFeature }) {

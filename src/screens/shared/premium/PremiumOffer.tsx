@@ -4,8 +4,8 @@ import { TappableCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
-import type { PremiumFeature } from '../../routes';
 import { FeatureLine } from './FeatureLine';
+import type { PremiumFeature } from './features';
 import { usePremiumGate } from './usePremiumGate';
 
 /** Stands where a premium feature would be: what it offers, and the way to Upgrade. */

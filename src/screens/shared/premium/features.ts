@@ -1,12 +1,13 @@
 import type { IconName } from '@/components/common/Icon';
-import type { PremiumFeature } from '../../routes';
 
 /** Every premium feature, in the order that Upgrade lists them. */
-export const FEATURE_ICONS: Record<PremiumFeature, IconName> = {
+export const FEATURE_ICONS = {
   journal: 'book-outline',
   photos: 'images-outline',
   decide: 'help-circle-outline',
   charts: 'stats-chart-outline',
   tags: 'pricetags-outline',
   export: 'download-outline',
-};
+} satisfies Record<string, IconName>;
+
+export type PremiumFeature = keyof typeof FEATURE_ICONS;

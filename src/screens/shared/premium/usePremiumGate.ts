@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import type { PremiumFeature } from '../../routes';
 import { useApp } from '../hooks/useApp';
+import type { PremiumFeature } from './features';
 
 /**
  * The one gate: runs `proceed` now for a premium user, or else on the return from Upgrade if

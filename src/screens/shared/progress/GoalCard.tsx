@@ -20,7 +20,7 @@ function statusText(status: GoalStatus) {
   return `${pace} · ${t('progress.goal.perDay', { count: perDay })}`;
 }
 
-const RunStatus = memo(function RunStatus({ record, count }: NonNullable<Tally['goal']>) {
+const GoalSummary = memo(function GoalSummary({ record, count }: NonNullable<Tally['goal']>) {
   const navigation = useNavigation();
   const name = t('progress.goal.name', { target: record.target, day: formatDay(record.endDay) });
   const figures = t('common.xOfY', { x: count, y: record.target });
@@ -44,5 +44,5 @@ const RunStatus = memo(function RunStatus({ record, count }: NonNullable<Tally['
 /** The personal goal, if one is set. */
 export function GoalCard() {
   const goal = useDeferredLiveState(({ tally }) => tally.goal);
-  return goal && <RunStatus {...goal} />;
+  return goal && <GoalSummary {...goal} />;
 }

@@ -6,6 +6,7 @@ import type { ItemQueries, ItemRef } from '../../types/queries/items';
 import type { Sql } from '../sql';
 import { matchingSeqs, NEWEST_FIRST } from './itemMatches';
 import { recordJson } from './records';
+import { totalQueries } from './totals';
 
 export function itemQueries(sql: Sql): ItemQueries {
   function select<Row>(columns: string, criteria: ItemCriteria) {
@@ -20,10 +21,7 @@ export function itemQueries(sql: Sql): ItemQueries {
 
   async function sumOfDay({ from: _from, to: _to, ...rest }: ItemCriteria, day: Day) {
     if (Object.values(rest).some(Boolean)) return sum({ ...rest, from: day, to: day });
-    const [row] = await sql.query<{ total: number }>('SELECT total FROM day_totals WHERE day = ?', [
-      day,
-    ]);
-    return row?.total ?? 0;
+    return totalQueries(sql).between(day, day);
   }
 
   /** Whether any item has ever held this text. Most searches begin a word, which is one seek. */
@@ -67,13 +65,6 @@ export function itemQueries(sql: Sql): ItemQueries {
         daySums[next.key.day] = await sumOfDay(criteria, next.key.day);
       }
       return { rows, daySums, more: !!next };
-    },
-
-    async categorySums() {
-      const rows = await sql.query<{ categoryId: string; total: number }>(
-        'SELECT categoryId, total FROM category_totals',
-      );
-      return Object.fromEntries(rows.map(({ categoryId, total }) => [categoryId, total]));
     },
   };
 }

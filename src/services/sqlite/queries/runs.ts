@@ -1,3 +1,4 @@
+import { RULES, RUN_TYPES } from '@/domain/challenges/rules';
 import { addDays } from '@/domain/days';
 import type { RunQueries } from '../../types/queries/runs';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
@@ -9,6 +10,12 @@ const ZONE_SPAN_DAYS = 2;
 const highest = (condition: string) =>
   `coalesce((SELECT result FROM runs WHERE deleted = 0 AND result IS NOT NULL AND ${condition}
              ORDER BY result DESC LIMIT 1), 0)`;
+
+const CAN_BE_BEST = { completed: `state = 'completed'`, any: 'true', none: 'false' };
+
+const BESTS = RUN_TYPES.map(
+  (type) => `${highest(`type = '${type}' AND ${CAN_BE_BEST[RULES[type].best]}`)} AS ${type}`,
+);
 
 const linkedTo = (id: string) =>
   `(SELECT coalesce(sum(quantity), 0) FROM items WHERE deleted = 0 AND challengeRunId = ${id})`;
@@ -63,12 +70,7 @@ export function runQueries(sql: Sql): RunQueries {
       return count;
     },
 
-    bests: () =>
-      onlyRow(
-        `SELECT ${highest(`type = 'sprint' AND state = 'completed'`)} AS sprint,
-                ${highest(`type = 'minimalist30'`)} AS minimalist30,
-                ${highest(`type = 'categoryAttack' AND state = 'completed'`)} AS categoryAttack`,
-      ),
+    bests: () => onlyRow(`SELECT ${BESTS.join(', ')}`),
 
     async hasCompleted(eventId) {
       const rows = await sql.query(

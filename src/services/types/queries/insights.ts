@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/days';
 import type { CategoryTotal } from '@/domain/insights/shares';
-import type { Outcome } from '@/domain/items';
+import type { Outcome } from '@/domain/outcomes';
 
 /** Read from totals that the database keeps current, never from the items. */
 export interface InsightQueries {

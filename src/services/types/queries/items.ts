@@ -23,6 +23,4 @@ export interface ItemQueries {
   refs(criteria: ItemCriteria): Promise<ItemRef[]>;
   /** The sum of quantity over every match. */
   sum(criteria: ItemCriteria): Promise<number>;
-  /** The sum of quantity for each category id in use, from kept totals. */
-  categorySums(): Promise<Partial<Record<string, number>>>;
 }

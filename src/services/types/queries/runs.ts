@@ -13,7 +13,7 @@ export interface RunQueries {
   /** The quantity linked to a sprint and to each of its duplicates; those with none are left out. */
   sprintShares(sprint: Run): Promise<{ id: string; count: number }[]>;
   attackCount(attack: Run, categoryIds: readonly string[]): Promise<number>;
-  /** The highest result of a completed sprint, of a won attack and of any game; 0 for none. */
-  bests(): Promise<Record<Exclude<Run['type'], 'seasonal'>, number>>;
+  /** Each type's personal best; 0 for none. */
+  bests(): Promise<Record<Run['type'], number>>;
   hasCompleted(eventId: string): Promise<boolean>;
 }

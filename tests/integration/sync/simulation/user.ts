@@ -7,7 +7,7 @@ import { saveGoal } from '@/application/progress';
 import { deleteRecords } from '@/application/records';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
-import { OUTCOMES } from '@/domain/items';
+import { OUTCOMES } from '@/domain/outcomes';
 
 /** Mostly one of the first few, so that devices often work on the same record. */
 function liveId({ pick, random }, { disk }, table) {

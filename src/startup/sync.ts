@@ -3,7 +3,7 @@ import { startSyncLoop, type SyncLoop } from '@/application/sync/loop';
 import { withoutSync } from '@/application/sync/unavailable';
 import { createICloudStore } from '@/services/icloud/store';
 import type { PhotoFiles } from '@/services/types/photoFiles';
-import { findICloudRecords } from '../../../modules/icloud-records';
+import { findICloudRecords } from '../../modules/icloud-records';
 
 export function startSync(app: App, photoFiles: PhotoFiles): SyncLoop {
   const cloud = findICloudRecords();

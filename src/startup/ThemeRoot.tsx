@@ -1,17 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { dark, light } from '@/theme/colors';
+import { paperTheme } from '@/theme/paper';
 import { ColorsContext } from '@/theme/useColors';
 
 /** Light or dark, following the system. */
-export function Appearance({ children }: { children: ReactNode }) {
+export function ThemeRoot({ children }: { children: ReactNode }) {
+  const colors = useColorScheme() === 'dark' ? dark : light;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ColorsContext value={useColorScheme() === 'dark' ? dark : light}>
+      <ColorsContext value={colors}>
         <StatusBar style="auto" />
-        {children}
+        <ThemeProvider theme={paperTheme(colors)}>{children}</ThemeProvider>
       </ColorsContext>
     </SafeAreaProvider>
   );

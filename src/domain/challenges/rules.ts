@@ -1,0 +1,18 @@
+import { attackRules } from './attack';
+import type { BaseStatus, ChallengeRules, RunType } from './counts';
+import { gameRules } from './game';
+import { seasonRules } from './season';
+import { sprintRules } from './sprint';
+
+/** In the order in which runs are listed, and in which they claim Home's ring. */
+export const RULES = {
+  sprint: sprintRules,
+  minimalist30: gameRules,
+  categoryAttack: attackRules,
+  seasonal: seasonRules,
+} satisfies { [T in RunType]: ChallengeRules<BaseStatus & { type: T }> };
+
+export const RUN_TYPES = Object.keys(RULES) as RunType[];
+
+export type StatusOf<T extends RunType> = ReturnType<(typeof RULES)[T]['status']>;
+export type RunStatus = StatusOf<RunType>;

@@ -1,0 +1,38 @@
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { Routes } from '@/screens/routes';
+import type { Screens } from './types';
+
+/** The folder of the site that the web app is served from, such as `/declutter`, or nothing. */
+export const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+
+/** React Navigation drops Home's closing slash, which would put it outside the service worker's scope. */
+const withinScope = (path: string) => (path === BASE_PATH ? `${BASE_PATH}/` : path);
+
+export function linkingFor({ tabs, stack }: Screens): LinkingOptions<Routes> {
+  const tabPaths = Object.keys(tabs).map((name) => [name, name.toLowerCase()]);
+  const stackPaths = Object.entries(stack).map(([name, { get, ...link }]) => [name, link]);
+  return {
+    prefixes: ['declutter://'],
+    getPathFromState: (state, config) => withinScope(getPathFromState(state, config)),
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const route = state && findFocusedRoute(state);
+      if (route?.path) Object.assign(route, { path: withinScope(route.path) });
+      return state;
+    },
+    config: {
+      path: BASE_PATH || undefined,
+      // A screen opened by a link still has the tabs behind it.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: { Home: '', ...Object.fromEntries(tabPaths) } },
+        ...Object.fromEntries(stackPaths),
+      },
+    },
+  };
+}

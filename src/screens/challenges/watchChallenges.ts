@@ -1,0 +1,68 @@
+import { StackActions } from '@react-navigation/native';
+import { t } from 'i18next';
+import { Keyboard } from 'react-native';
+import { type App, saveSettings } from '@/application/app';
+import { runInPlay } from '@/application/challenges/currentRuns';
+import { watchEndings } from '@/application/challenges/endings';
+import { followSprint } from '@/application/challenges/followSprint';
+import type { SyncLoop } from '@/application/sync/loop';
+import { announce } from '@/components/announce';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { awaitsChoice } from '@/domain/challenges/status';
+import type { WakeLock } from '@/services/types/wakeLock';
+import type { NavigationRef, Routes, TabName } from '../routes';
+
+/** Where a summary may open by itself. Elsewhere the user is in the middle of something. */
+const IDLE_SCREENS: readonly string[] = [
+  ...(['Home', 'Items', 'Challenges', 'Insights', 'Settings'] satisfies TabName[]),
+  ...(['Progress', 'Journal', 'Kept', 'About', 'Challenge'] satisfies (keyof Routes)[]),
+];
+
+/** Each miss is mentioned once. From then on the game waits quietly in its tab. */
+function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: boolean) {
+  const missMentioned = `${run.id} ${failedOn}`;
+  if (app.liveState.getState().settings.missMentioned === missMentioned) return;
+  if (!alreadyInView) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+  // If this cannot be saved, the miss is only mentioned again.
+  saveSettings(app, { missMentioned }).catch(() => {});
+}
+
+/** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
+export function watchChallenges(
+  app: App,
+  sync: SyncLoop,
+  wakeLock: WakeLock,
+  navigation: NavigationRef,
+) {
+  let holds = 0;
+  const endings = watchEndings(app, (status, tapping) => {
+    const route = navigation.isReady() && navigation.getCurrentRoute();
+    if (!route) return false;
+    const { id } = status.run;
+    const params: Record<string, unknown> = route.params ?? {};
+    if (route.name === 'RunSummary') return params.id === id;
+    if (!IDLE_SCREENS.includes(route.name) || holds > 0 || Keyboard.isVisible()) return false;
+
+    // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
+    const onOwnScreen = params.type === status.type;
+    const timeUp = status.type === 'sprint' && onOwnScreen;
+    if (!timeUp && (tapping || runInPlay(app, 'sprint') || sync.isCatchingUp())) return false;
+    // The toast's Undo would lie under a thumb that is still tapping.
+    if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
+
+    if (awaitsChoice(status)) mentionMiss(app, status, onOwnScreen || route.name === 'Challenges');
+    else navigation.dispatch(StackActions.push('RunSummary', { id }));
+    return true;
+  });
+  navigation.addListener('state', endings.look);
+  followSprint(app, wakeLock, (cue) => {
+    announce(t(`challenges.sprint.${cue}`));
+    endings.look();
+  });
+  endings.look();
+
+  return function holdSummaries() {
+    holds++;
+    return () => void holds--;
+  };
+}

@@ -1,0 +1,80 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useInView } from '@/components/layout/inView';
+import type { ItemCriteria } from '@/domain/itemFilter';
+import type { Item } from '@/domain/records';
+import type { ItemKey } from '@/services/types/queries/items';
+import { useApp } from '../../shared/hooks/useApp';
+
+export const PAGE_ROWS = 30;
+const PAGES_AHEAD = 2;
+/** Memory, and the cost of reading again after a change, are the same at any depth. */
+const PAGES_KEPT = 6;
+
+interface PageStart {
+  number: number;
+  after: ItemKey | null;
+  previous?: PageStart;
+}
+
+/** `daySum` is set on the first item of each day. A row whose page is not in memory is null. */
+export type ListedItem = { item: Item; daySum?: number } | null;
+
+/** The list's rows down to a little past `pageInView`. Only the pages around it are kept. */
+export function useItemPages(criteria: ItemCriteria, pageInView: number) {
+  const { store } = useApp();
+  const query = useInfiniteQuery({
+    queryKey: ['items', criteria],
+    initialPageParam: { number: 0, after: null } as PageStart,
+    async queryFn({ pageParam: { number, after } }) {
+      const page = await store.read(({ items }) => items.page(criteria, after, PAGE_ROWS));
+      const rows = page.rows.map(({ item }, nth) => {
+        const startsDay = item.day !== (page.rows[nth - 1]?.key ?? after)?.day;
+        return { item, daySum: startsDay ? page.daySums[item.day] : undefined };
+      });
+      return { number, rows, next: page.more ? page.rows.at(-1)?.key : undefined };
+    },
+    getNextPageParam: ({ next, number }, _, previous) =>
+      next && { number: number + 1, after: next, previous },
+    getPreviousPageParam(_page, _pages, { previous }) {
+      let start = previous;
+      while (start?.previous && start.number >= pageInView) start = start.previous;
+      return start;
+    },
+    maxPages: PAGES_KEPT,
+    // Disabled and not unsubscribed, so that a hidden list keeps its pages and so its place.
+    enabled: useInView(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  const { data, isFetching, isError, fetchNextPage, fetchPreviousPage, refetch } = query;
+  const [first = 0, last = 0] = [data?.pages[0]?.number, data?.pages.at(-1)?.number];
+  const wantsPrevious = query.hasPreviousPage && first >= pageInView;
+  const wantsNext = query.hasNextPage && last < pageInView + PAGES_AHEAD;
+  useEffect(() => {
+    if (isFetching || isError) return;
+    // Items may have come or gone since that page was dropped, so the others are joined to it anew.
+    if (wantsPrevious) void fetchPreviousPage().then(() => refetch());
+    else if (wantsNext) void fetchNextPage();
+  }, [
+    isFetching,
+    isError,
+    wantsPrevious,
+    wantsNext,
+    last,
+    fetchNextPage,
+    fetchPreviousPage,
+    refetch,
+  ]);
+
+  const rows = useMemo(() => {
+    const listed: ListedItem[] = [];
+    for (const page of data?.pages ?? []) {
+      while (listed.length < page.number * PAGE_ROWS) listed.push(null);
+      listed.push(...page.rows);
+    }
+    return listed;
+  }, [data]);
+  return { rows, loaded: !!data, error: query.error, retry: refetch };
+}

@@ -1,0 +1,47 @@
+import { StackActions } from '@react-navigation/native';
+import type { App } from '@/application/app';
+import type { Features } from '@/application/features';
+import { openJournal } from '@/application/journal/journal';
+import { openPhotos } from '@/application/photos/photos';
+import { createPremium } from '@/application/premium/premium';
+import { createTransfer } from '@/application/transfer/transfer';
+import { watchChallenges } from '@/screens/challenges/watchChallenges';
+import type { NavigationRef } from '@/screens/routes';
+import { createFileExchange } from '@/services/device/fileExchange';
+import { createPhotoFiles } from '@/services/device/photoFiles';
+import { photoSource } from '@/services/device/photoSource';
+import { createWakeLock } from '@/services/device/wakeLock';
+import { chooseBilling } from './billing';
+import { startSync } from './sync';
+
+export { screens } from '@/navigation/screens';
+
+export function startFeatures(app: App, navigation: NavigationRef): Features {
+  const premium = createPremium(app, chooseBilling(app));
+  // If the answer cannot be saved, the stored entitlement stands until the next check.
+  const checkPremium = () => void premium.check().catch(() => {});
+  checkPremium();
+  // Google Play does not report a payment that cleared while the app was in the background.
+  app.lifecycle.on('resumed', checkPremium);
+
+  const photos = openPhotos(app, createPhotoFiles(), photoSource);
+  void photos.recoverPick().then((recovered) => {
+    if (!recovered) return;
+    const { origin, photo } = recovered;
+    const edits = { ...origin.edits, ...(photo && { [origin.slot]: photo }) };
+    navigation.dispatch(StackActions.push('ItemEdit', { id: origin.itemId, edits }));
+  });
+
+  const transfer = createTransfer(app, photos.files, createFileExchange());
+  // A phone that locks would suspend a long backup or restore.
+  const wakeLock = createWakeLock('backup');
+  transfer.backup.status.subscribe(({ phase }, before) => {
+    if (phase === before.phase) return;
+    if (phase === 'working') wakeLock.hold();
+    else if (before.phase === 'working') wakeLock.release();
+  });
+
+  const sync = startSync(app, photos.files);
+  const holdSummaries = watchChallenges(app, sync, createWakeLock('sprint'), navigation);
+  return { premium, photos, transfer, sync, holdSummaries, journal: openJournal(app) };
+}
