@@ -1,3 +1,4 @@
+import type { FileExchange } from '@/services/types/fileExchange';
 import type { Journal } from './journal/journal';
 import type { Photos } from './photos/photos';
 import type { Premium } from './premium/premium';
@@ -9,6 +10,7 @@ export interface Features {
   premium: Premium;
   journal: Journal;
   photos: Photos;
+  files: FileExchange;
   transfer: Transfer;
   sync: SyncLoop;
   /** Keeps challenge summaries from opening until the returned function is called. */

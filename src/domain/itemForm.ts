@@ -5,10 +5,10 @@ import { type Checked, checkForm, dayUpTo, quantityField, textField } from './fo
 import type { ItemDetails } from './items';
 import { LIMITS } from './limits';
 import type { Changes, Item } from './records';
-import { recordSchemas } from './schemas/records';
+import { itemSchema } from './schemas/item';
 
 const optionalText = (limit: number) => textField(limit).transform((text) => text || null);
-const { categoryId, outcome, tagIds, beforePhoto, afterPhoto } = recordSchemas.item.shape;
+const { categoryId, outcome, tagIds, beforePhoto, afterPhoto } = itemSchema.shape;
 
 const itemForm = (today: Day) =>
   z.object({

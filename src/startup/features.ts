@@ -32,7 +32,8 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
     navigation.dispatch(StackActions.push('ItemEdit', { id: origin.itemId, edits }));
   });
 
-  const transfer = createTransfer(app, photos.files, createFileExchange());
+  const files = createFileExchange();
+  const transfer = createTransfer(app, photos.files, files);
   // A phone that locks would suspend a long backup or restore.
   const wakeLock = createWakeLock('backup');
   transfer.backup.status.subscribe(({ phase }, before) => {
@@ -43,5 +44,5 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
 
   const sync = startSync(app, photos.files);
   const holdSummaries = watchChallenges(app, sync, createWakeLock('sprint'), navigation);
-  return { premium, photos, transfer, sync, holdSummaries, journal: openJournal(app) };
+  return { premium, photos, files, transfer, sync, holdSummaries, journal: openJournal(app) };
 }

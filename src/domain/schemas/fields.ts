@@ -10,3 +10,6 @@ export const textUpTo = (limit: number) =>
 
 /** What every stored, synced and backed-up record has. `deleted` marks a tombstone. */
 export const tracked = z.object({ id, updatedAt: moment, deleted: z.boolean() });
+
+/** A bare file name, never a path: the folder that holds photos moves between app updates. */
+export const photoName = z.string().regex(/^[\w-]{1,100}\.jpg$/);

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import type { Day } from '../days';
 import { type Item, RECORD_KINDS, type RecordKind } from '../records';
-import { moment } from '../schemas/fields';
-import { photoName } from '../schemas/records';
+import { moment, photoName } from '../schemas/fields';
 
 export const BACKUP_FORMAT = 'decluttering-tracker-backup';
 /** Raise it when a kind or a field is added, and keep reading every earlier version. */

@@ -4,7 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
 
-const UNIFORM_TYPES = { csv: 'public.comma-separated-values-text', zip: 'public.zip-archive' };
+const UNIFORM_TYPES = {
+  csv: 'public.comma-separated-values-text',
+  zip: 'public.zip-archive',
+  png: 'public.png',
+  html: 'public.html',
+};
 const FRAME_MS = 16;
 const ON_ANDROID = Platform.OS === 'android';
 

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { photoName } from '@/domain/schemas/records';
+import { photoName } from '@/domain/schemas/fields';
 import type { PhotoFiles } from '../types/photoFiles';
 
 /** Looked up on every use: an app update moves the documents folder. */

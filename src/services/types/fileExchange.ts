@@ -1,8 +1,13 @@
 import type { ByteSink, ByteSource } from '@/domain/transfer/bytes';
 
-export type FileType = 'csv' | 'zip';
+export const MEDIA_TYPES = {
+  csv: 'text/csv',
+  zip: 'application/zip',
+  png: 'image/png',
+  html: 'text/html',
+} as const;
 
-export const MEDIA_TYPES = { csv: 'text/csv', zip: 'application/zip' } as const;
+export type FileType = keyof typeof MEDIA_TYPES;
 
 export interface OutgoingFile {
   append: ByteSink;

@@ -4,8 +4,10 @@ import { journal } from './v1/journal';
 import { runs } from './v1/runs';
 import { sync } from './v1/sync';
 import { totals } from './v1/totals';
+import { v2 } from './v2';
 
 /** Append only: entry n takes a database from `user_version` n to n + 1. */
 export const MIGRATIONS: readonly string[] = [
   [basics, items, totals, runs, journal, sync].join('\n'),
+  v2,
 ];

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { OUTCOMES } from '../outcomes';
+import { day, id, moment, photoName, textUpTo, tracked } from './fields';
+
+export const itemSchema = tracked.extend({
+  name: textUpTo(LIMITS.itemName).nullable(),
+  quantity: z.int().min(1).max(LIMITS.quantity),
+  categoryId: id.nullable(),
+  outcome: z.enum(OUTCOMES),
+  tagIds: z.array(id),
+  note: textUpTo(LIMITS.itemNote).nullable(),
+  removedAt: moment,
+  /** The local day when it was logged or dated. Stored, so that travel never moves history. */
+  day,
+  challengeRunId: id.nullable(),
+  beforePhoto: photoName.nullable(),
+  afterPhoto: photoName.nullable(),
+  createdAt: moment,
+});

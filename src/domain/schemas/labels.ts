@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { textUpTo, tracked } from './fields';
+
+const color = z.string().regex(/^#[0-9a-f]{6}$/i);
+
+export const categorySchema = tracked.extend({
+  name: textUpTo(LIMITS.categoryName).regex(/\S/),
+  color,
+  sortOrder: z.int(),
+});
+
+export const tagSchema = tracked.extend({
+  name: textUpTo(LIMITS.tagName)
+    .regex(/\S/)
+    .regex(/^[^;]*$/),
+  color,
+});
