@@ -12,6 +12,7 @@ export type Run = RecordOf<'run'>;
 export type JournalEntry = RecordOf<'journal'>;
 export type KeepDecision = RecordOf<'keep'>;
 export type Goal = RecordOf<'goal'>;
+export type StartingCount = RecordOf<'startingCount'>;
 
 /** Ordered so that what an item refers to comes before the item. */
 export const RECORD_KINDS = [
@@ -19,6 +20,7 @@ export const RECORD_KINDS = [
   'tag',
   'run',
   'goal',
+  'startingCount',
   'keep',
   'journal',
   'item',

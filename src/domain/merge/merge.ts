@@ -20,6 +20,7 @@ const RULES: { [K in RecordKind]: Rule<RecordOf<K>> } = {
   category: laterWins,
   tag: laterWins,
   goal: laterWins,
+  startingCount: laterWins,
   keep: laterWins,
   item: laterWins,
   run: (a, b) => ({ record: mergeRuns(a, b), rescued: [] }),

@@ -4,12 +4,14 @@ import { journalSchema } from './journal';
 import { keepSchema } from './keep';
 import { categorySchema, tagSchema } from './labels';
 import { runSchema } from './run';
+import { startingCountSchema } from './startingCount';
 
 export const recordSchemas = {
   category: categorySchema,
   tag: tagSchema,
   run: runSchema,
   goal: goalSchema,
+  startingCount: startingCountSchema,
   keep: keepSchema,
   journal: journalSchema,
   item: itemSchema,

@@ -23,7 +23,7 @@ export const envelopeSchema = z.object({
 
 export const manifestSchema = envelopeSchema.extend({
   createdAt: moment,
-  records: z.record(z.enum(RECORD_KINDS), z.int().min(0)),
+  records: z.record(z.enum(RECORD_KINDS), z.int().min(0).default(0)),
   photos: z.array(photoName),
 });
 

@@ -83,6 +83,8 @@ export const transfer = {
     tag_other: '{{count, number}} tags',
     keep_one: '{{count, number}} decision to keep',
     keep_other: '{{count, number}} decisions to keep',
+    startingCount_one: '{{count, number}} starting count',
+    startingCount_other: '{{count, number}} starting counts',
     goal_one: '{{count, number}} goal',
     goal_other: '{{count, number}} goals',
   },
@@ -94,6 +96,7 @@ export const transfer = {
     tag: 'Tag',
     keep: 'Decision',
     goal: 'Goal',
+    startingCount: 'Starting count',
   },
   refused: {
     empty: 'The file is empty. Copy or download it again.',

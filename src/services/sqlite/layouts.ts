@@ -1,4 +1,3 @@
-import { DEFAULT_DETAILS } from '@/domain/items';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
 
@@ -7,27 +6,27 @@ type Encoding = 'plain' | 'flag' | 'json';
 
 export interface Layout<R> {
   table: string;
-  columns: Record<keyof R, Encoding>;
+  /** Any other field, optional or from a newer release, is stored in the JSON column `extra`. */
+  columns: { [Field in keyof R]: Encoding };
   /** Fills the table's `search` column. */
   search?(record: R): string;
 }
 
 const tracked = { id: 'plain', updatedAt: 'plain', deleted: 'flag' } as const;
 
-const encodingOf = (value: unknown): Encoding =>
-  typeof value === 'boolean' ? 'flag' : value && typeof value === 'object' ? 'json' : 'plain';
-
-const columnsLike = <T extends object>(example: T) =>
-  Object.fromEntries(
-    Object.entries(example).map(([name, value]) => [name, encodingOf(value)]),
-  ) as Record<keyof T, Encoding>;
-
 export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
   item: {
     table: 'items',
     columns: {
       ...tracked,
-      ...columnsLike(DEFAULT_DETAILS),
+      name: 'plain',
+      quantity: 'plain',
+      categoryId: 'plain',
+      outcome: 'plain',
+      tagIds: 'json',
+      note: 'plain',
+      beforePhoto: 'plain',
+      afterPhoto: 'plain',
       removedAt: 'plain',
       day: 'plain',
       challengeRunId: 'plain',
@@ -78,6 +77,10 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
   keep: {
     table: 'keeps',
     columns: { ...tracked, label: 'plain', answers: 'json', decidedAt: 'plain' },
+  },
+  startingCount: {
+    table: 'starting_counts',
+    columns: { ...tracked, count: 'plain', day: 'plain' },
   },
   goal: {
     table: 'goals',

@@ -24,6 +24,7 @@ export const anyRecords = fc.record({
   goal: some({ target: fc.integer({ min: 1, max: 1e6 }), startDay: day }).map((goals) =>
     goals.map((goal) => ({ ...goal, endDay: addDays(goal.startDay, 30) })),
   ),
+  startingCount: some({ count: fc.integer({ min: 1, max: 1e6 }), day }),
   keep: some({
     label: text(),
     answers: fc.array(fc.boolean(), { minLength: 4, maxLength: 4 }),

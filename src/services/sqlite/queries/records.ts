@@ -15,7 +15,20 @@ export function recordJson(kind: RecordKind): string {
   const pairs = Object.entries(columns).map(
     ([name, encoding]) => `'${name}', ${DECODE[encoding](`${table}.${name}`)}`,
   );
-  return `json_object(${pairs.join(', ')})`;
+  const fromColumns = `json_object(${pairs.join(', ')})`;
+  // The two objects are joined as text, because `json_patch` would drop fields that are null.
+  const extra = `${table}.extra`;
+  const joined = `substr(${extra}, 1, length(${extra}) - 1) || ',' || substr(${fromColumns}, 2)`;
+  return `iif(${extra} IS NULL, ${fromColumns}, json(${joined}))`;
+}
+
+/** The fields of a record that have no column, or null when there are none. */
+function extraOf(record: object, columns: ReadonlySet<string>) {
+  if (Object.keys(record).every((field) => columns.has(field))) return null;
+  const extra = Object.entries(record).filter(
+    ([field, value]) => !columns.has(field) && value !== undefined,
+  );
+  return extra.length ? Object.fromEntries(extra) : null;
 }
 
 /** The records of a kind's table that `clauses` (JOIN, WHERE, ORDER BY, LIMIT) select. */
@@ -42,9 +55,11 @@ export const recordQueries = (sql: Sql): RecordQueries => ({
     if (records.length === 0) return;
     const { table, columns, search } = LAYOUTS[kind];
     const fields = Object.keys(columns) as (keyof RecordOf<typeof kind> & string)[];
-    const names = [...fields, 'unsent', ...(search ? ['search'] : [])];
+    const withColumn = new Set<string>(fields);
+    const names = [...fields, 'extra', 'unsent', ...(search ? ['search'] : [])];
     const rows = records.map((record) => [
       ...fields.map((field) => record[field]),
+      extraOf(record, withColumn),
       mark === 'unsent',
       search?.(record),
     ]);

@@ -11,7 +11,17 @@ import { formatDay, formatTime } from '@/i18n/format';
 import { useApp } from '@/screens/shared/hooks/useApp';
 import { space } from '@/theme';
 
-const LISTED = ['item', 'photo', 'journal', 'run', 'category', 'tag', 'keep', 'goal'] as const;
+const LISTED = [
+  'item',
+  'photo',
+  'journal',
+  'run',
+  'category',
+  'tag',
+  'keep',
+  'goal',
+  'startingCount',
+] as const;
 
 interface Props {
   findings: BackupReport;
