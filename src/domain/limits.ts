@@ -8,4 +8,5 @@ export const LIMITS = {
   freeTags: 5,
   journalText: 5000,
   goalTarget: 1_000_000,
+  startingCount: 1_000_000,
 } as const;

@@ -27,6 +27,9 @@ export interface Settings {
   missMentioned: string | null;
   /** Applies only on the day it was set. */
   tapPresets: (TapPresets & { day: Day }) | null;
+  /** When a backup was last saved, and the all-time total then. */
+  lastBackup: { at: number; things: number } | null;
+  backupHintSeen: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -37,4 +40,6 @@ export const DEFAULT_SETTINGS: Settings = {
   entitlement: { premium: false, verifiedAt: 0 },
   missMentioned: null,
   tapPresets: null,
+  lastBackup: null,
+  backupHintSeen: false,
 };

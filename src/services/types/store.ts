@@ -14,7 +14,7 @@ export interface RecordQueries {
   /** Includes tombstones; ids that are not stored are left out. */
   get<K extends RecordKind>(kind: K, ids: readonly string[]): Promise<RecordOf<K>[]>;
   /** Every record that is not deleted. Only for kinds that stay small. */
-  live<K extends 'category' | 'tag' | 'goal' | 'keep'>(kind: K): Promise<RecordOf<K>[]>;
+  live<K extends Exclude<RecordKind, 'item' | 'journal' | 'run'>>(kind: K): Promise<RecordOf<K>[]>;
   /** Inserts or overwrites, exactly as given. `unsent` (the default) marks them for sync. */
   put<K extends RecordKind>(
     kind: K,
