@@ -30,6 +30,16 @@ export interface Settings {
   /** When a backup was last saved, and the all-time total then. */
   lastBackup: { at: number; things: number } | null;
   backupHintSeen: boolean;
+  /** Home offers one small step. */
+  smallSteps: boolean;
+  /** The day on which "Welcome back" was last answered. */
+  welcomeClosedOn: Day | null;
+  dailyReminder: boolean;
+  /** The daily reminder's local time, in minutes after midnight. */
+  reminderMinute: number;
+  sprintReminder: boolean;
+  /** The run whose offer of a reminder was turned down. */
+  reminderDeclinedFor: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -42,4 +52,10 @@ export const DEFAULT_SETTINGS: Settings = {
   tapPresets: null,
   lastBackup: null,
   backupHintSeen: false,
+  smallSteps: true,
+  welcomeClosedOn: null,
+  dailyReminder: false,
+  reminderMinute: 18 * 60,
+  sprintReminder: false,
+  reminderDeclinedFor: null,
 };
