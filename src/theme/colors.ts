@@ -35,6 +35,7 @@ export const light = {
   scrim: 'rgba(38, 24, 16, 0.5)',
   pressed: 'rgba(122, 67, 32, 0.14)',
   uncategorised: '#B07A3C',
+  faintTile: '#E6DACB',
 };
 
 export type Colors = typeof light;
@@ -76,4 +77,5 @@ export const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.66)',
   pressed: 'rgba(226, 168, 119, 0.16)',
   uncategorised: '#C9975A',
+  faintTile: '#3A2C22',
 };

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { drawTiles, type TilePath, type TileSpec } from '@/domain/tiles/drawTiles';
+import { useColors } from '@/theme';
+
+const Layer = memo(function Layer({ fill, d }: TilePath) {
+  return <Path d={d} fill={fill} />;
+});
+
+/** For use inside an `Svg`. A path that did not change is not drawn again. */
+export function TilePaths({ paths }: { paths: readonly TilePath[] }) {
+  return paths.map((path, index) => <Layer key={index} {...path} />);
+}
+
+interface Props extends Omit<TileSpec, 'faint'> {
+  /** Tiles still to come are drawn for a hero card, instead of a plain one. */
+  onHero?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A tile for each thing, as wide as its parent. It is decoration: put the figures in words. */
+export function Tiles({ onHero, style, ...spec }: Props) {
+  const { heroTrack, hero, faintTile, card } = useColors();
+  const faint = onHero ? ([heroTrack, hero] as const) : ([faintTile, card] as const);
+  const { width, height, paths } = drawTiles({ ...spec, faint });
+  return (
+    <View aria-hidden style={[{ aspectRatio: width / height }, style]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <TilePaths paths={paths} />
+      </Svg>
+    </View>
+  );
+}
