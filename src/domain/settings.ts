@@ -13,6 +13,7 @@ export interface Entitlement {
 export interface TapPresets {
   categoryId: string | null;
   outcome: Outcome | null;
+  tagId: string | null;
 }
 
 /** Stays on the device: never synced and never in a backup. */
@@ -25,8 +26,8 @@ export interface Settings {
   entitlement: Entitlement;
   /** The game and day of the last miss that the user was told of. */
   missMentioned: string | null;
-  /** Applies only on the day it was set. */
-  tapPresets: (TapPresets & { day: Day }) | null;
+  /** `day` is when the chips were set, `usedAt` their last change or tap. 1.0.0 stored no tag or time. */
+  tapPresets: (Partial<TapPresets> & { day: Day; usedAt?: number }) | null;
   /** When a backup was last saved, and the all-time total then. */
   lastBackup: { at: number; things: number } | null;
   backupHintSeen: boolean;
@@ -40,6 +41,10 @@ export interface Settings {
   sprintReminder: boolean;
   /** The run whose offer of a reminder was turned down. */
   reminderDeclinedFor: string | null;
+  /** The hour at which a day ends: 0 is midnight, up to 5. */
+  dayEndHour: number;
+  /** Home offers a goal once. */
+  goalOffered: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -58,4 +63,6 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderMinute: 18 * 60,
   sprintReminder: false,
   reminderDeclinedFor: null,
+  dayEndHour: 0,
+  goalOffered: false,
 };
