@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { createRest } from '@/domain/rest';
 import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
 
 const UNIFORM_TYPES = {
@@ -10,7 +11,6 @@ const UNIFORM_TYPES = {
   png: 'public.png',
   html: 'public.html',
 };
-const FRAME_MS = 16;
 const ON_ANDROID = Platform.OS === 'android';
 
 const codeOf = (error: unknown) => (error as { code?: string }).code;
@@ -59,25 +59,20 @@ function cacheFile(folderName: string, name: string) {
 async function pickIntoCache() {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: !ON_ANDROID });
   if (!assets?.[0]) return null;
-  const picked = new File(assets[0].uri);
-  if (!ON_ANDROID) return picked;
+  const { uri, name } = assets[0];
+  const picked = new File(uri);
+  if (!ON_ANDROID) return { file: picked, name };
   const copy = cacheFile('incoming', `picked-${Date.now()}`);
   await picked.copy(copy);
   // A provider that streams its files reports no size, and the library then copies nothing.
   if (copy.size === 0) copy.write(await picked.bytes());
-  return copy;
+  return { file: copy, name };
 }
 
 export function createFileExchange(): FileExchange {
   let picking = false;
-  let restedAt = 0;
-
-  /** File handles are synchronous, so without a pause a long file would freeze the screen. */
-  async function rest() {
-    if (Math.abs(Date.now() - restedAt) < FRAME_MS) return;
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
-    restedAt = Date.now();
-  }
+  // File handles are synchronous, so without a pause a long file would freeze the screen.
+  const rest = createRest();
 
   return {
     async create(name, type) {
@@ -116,9 +111,11 @@ export function createFileExchange(): FileExchange {
       picking = true;
       const picked = await pickIntoCache().finally(() => (picking = false));
       if (!picked) return null;
-      const handle = picked.open(FileMode.ReadOnly);
+      const { file, name } = picked;
+      const handle = file.open(FileMode.ReadOnly);
       return {
-        size: picked.size,
+        name,
+        size: file.size,
         async read(offset, length) {
           await rest();
           handle.offset = offset;
@@ -126,7 +123,7 @@ export function createFileExchange(): FileExchange {
         },
         close() {
           handle.close();
-          if (picked.exists) picked.delete();
+          if (file.exists) file.delete();
         },
       };
     },

@@ -73,6 +73,7 @@ export function createFileExchange(): FileExchange {
       const { file, uri } = assets?.[0] ?? {};
       if (!file || !uri) return null;
       return {
+        name: file.name,
         size: file.size,
         read: async (offset, length) =>
           new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),

@@ -17,6 +17,7 @@ export interface OutgoingFile {
 }
 
 export interface PickedFile extends ByteSource {
+  name: string;
   close(): void;
 }
 
