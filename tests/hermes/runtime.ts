@@ -2,6 +2,8 @@ import { TextDecoder } from 'expo/src/winter/TextDecoder';
 
 // Expo installs this on a phone.
 globalThis.TextDecoder = TextDecoder;
+// React Native installs this. The workbook library only asks whether its input is one.
+globalThis.Blob ??= class {};
 
 /** What the 2022 VM lacks and the phones' engine has. `LACKING` lists those that were needed. */
 const STAND_INS = [
