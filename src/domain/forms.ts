@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { type Day, isDay } from './days';
 import { LIMITS } from './limits';
+import { parseWholeNumber } from './numbers';
 import { lengthOf } from './text';
 
 /** Why a field was refused. Screens turn it into a sentence. */
@@ -30,22 +31,14 @@ export const rule =
     if (problem) context.addIssue({ code: 'custom', params: problem, path: field ? [field] : [] });
   };
 
-/** Typed digits to a number within bounds. */
+/** Typed digits to a number within bounds, which start at 0 or above. */
 export const wholeNumberField = (min: number, max: number) =>
   z
     .string()
-    .trim()
+    .transform((text) => parseWholeNumber(text) ?? -1)
     .superRefine(
-      rule(
-        (text) =>
-          !(/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) && {
-            code: 'wholeNumber',
-            min,
-            max,
-          },
-      ),
-    )
-    .transform(Number);
+      rule((value) => (value < min || value > max) && { code: 'wholeNumber', min, max }),
+    );
 
 export const quantityField = wholeNumberField(1, LIMITS.quantity);
 

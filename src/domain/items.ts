@@ -19,6 +19,12 @@ export const DEFAULT_DETAILS: Omit<ItemDetails, 'day'> = {
   afterPhoto: null,
 };
 
+/**
+ * What is left of an item that is gone for good. A `createdAt` of 0 tells it from one in Recently
+ * deleted, on every device, in a record that each release can read.
+ */
+export const ERASED = { ...DEFAULT_DETAILS, createdAt: 0, deleted: true };
+
 /** The sprint that an item logged at this moment belongs to. A clock set back does not end it. */
 const sprintAt = (runs: readonly Run[], now: number) =>
   runs.find((run) => run.type === 'sprint' && run.closedAt === null && now < (run.endsAt ?? 0));

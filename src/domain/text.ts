@@ -10,13 +10,20 @@ const withoutCase = (text: string) => text.toLowerCase().toUpperCase().toLowerCa
 /** Two category or tag names are the same name when their keys are equal. */
 export const nameKey = (name: string) => withoutCase(name.trim().normalize('NFKC'));
 
-/** Text as search sees it: without case, accents or the curl that a phone adds to quotes. */
+const APOSTROPHES_AND_HYPHENS = /['`‘’ʻʼ′\u00ad\u2010-\u2013-]/g;
+
+/**
+ * Text as search sees it: without case, accents, apostrophes or hyphens. What remains is composed
+ * again, so that a Korean syllable or a voiced kana is not found by a part of it. Stored rows hold
+ * this, so a change here needs a migration, after which `refoldSearch` runs.
+ */
 export const foldForSearch = (text: string) =>
   withoutCase(text.normalize('NFKD'))
     .replace(MARKS, '')
-    .replace(/[‘’]/g, "'")
+    .replace(APOSTROPHES_AND_HYPHENS, '')
     .replace(/[“”]/g, '"')
-    .replace(/[łøđæœς]/g, (letter) => PLAIN[letter] ?? letter);
+    .replace(/[łøđæœς]/g, (letter) => PLAIN[letter] ?? letter)
+    .normalize('NFC');
 
 /** Length as limits count it: an emoji outside the basic plane is one character, not two. */
 export const lengthOf = (text: string) =>

@@ -1,7 +1,8 @@
 import type { Calendar } from '@/domain/calendar';
 import { type Day, utcDateOf } from '@/domain/days';
 
-// Dates and numbers follow the device's locale, whatever language the words are in.
+// Dates and numbers follow the device's locale, whatever language the words are in. The calendar
+// does not: weeks, months and years are counted in the Gregorian one, so they are named in it.
 
 let numbers: Intl.NumberFormat | undefined;
 
@@ -32,7 +33,8 @@ export type DayStyle = keyof typeof DAY_STYLES;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function cached(key: string, options: Intl.DateTimeFormatOptions) {
-  const format = formats.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+  const format =
+    formats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, calendar: 'gregory' });
   formats.set(key, format);
   return format;
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { parseWholeNumber } from '@/domain/numbers';
 import { space } from '@/theme';
 import { FieldFrame, type FrameProps, useInputStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -17,7 +18,7 @@ interface Props extends FrameProps {
 export function CountField({ value, onChange, min, max, testID, ...frame }: Props) {
   const box = useInputStyles();
   const step = (by: number) =>
-    onChange(String(Math.min(max, Math.max(min, (parseInt(value, 10) || 0) + by))));
+    onChange(String(Math.min(max, Math.max(min, (parseWholeNumber(value) ?? 0) + by))));
   return (
     <FieldFrame {...frame}>
       <View style={styles.row}>

@@ -1,32 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { createContext, useContext } from 'react';
 import { Figure } from '@/components/common/Figure';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
+import { fittedSize } from '@/components/fittedSize';
+import type { Day } from '@/domain/days';
 import { heatLevel } from '@/domain/insights/periods';
-import type { DayTotals } from '@/domain/progress/tally';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { space, themed, useColors, useTextScale } from '@/theme';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { fittedSize } from '../logic/fittedSize';
 
-/** How the month's figures reach the days, which the calendar library creates. */
-export const HeatContext = createContext({ days: {} as DayTotals, busiest: 0, dayWidth: 0 });
+interface Props {
+  day: Day;
+  total: number;
+  busiest: number;
+  width: number;
+}
 
 const EDGE = 2;
 
-export function HeatDay({ date }: { date?: { dateString: string; day: number } }) {
+export function HeatDay({ day, total, busiest, width }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const navigation = useNavigation();
   const today = useToday();
   const scale = useTextScale();
-  const { days, busiest, dayWidth } = useContext(HeatContext);
-  if (!date) return null;
-
-  const day = date.dateString;
-  const total = days[day] ?? 0;
   const level = heatLevel(total, busiest);
   const ink = level ? (`onHeat${level}` as const) : 'muted';
   const name = formatDay(day, 'weekdayFull');
@@ -48,10 +46,10 @@ export function HeatDay({ date }: { date?: { dateString: string; day: number } }
       ]}
     >
       <Typography kind="caption" tone={ink}>
-        {formatNumber(date.day)}
+        {formatNumber(Number(day.slice(8)))}
       </Typography>
       {level && (
-        <Figure tone={ink} size={fittedSize(figure, dayWidth - 2 * EDGE, 13 * scale)}>
+        <Figure tone={ink} size={fittedSize(figure, width - 2 * EDGE, 13 * scale)}>
           {figure}
         </Figure>
       )}
