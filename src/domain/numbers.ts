@@ -15,7 +15,7 @@ function westernDigit(character: string) {
 }
 
 /** Wide and styled digits become plain too, and the unseen marks of right-to-left text go. */
-const withWesternDigits = (text: string) =>
+export const withWesternDigits = (text: string) =>
   Array.from(text.normalize('NFKC').replace(/[\u061c\u200e\u200f]/g, ''), westernDigit).join('');
 
 /** Thousands set apart by one mark throughout, with India's pairs allowed before the last three. */
