@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 /** The native projects' settings, as `expo prebuild` would write them. */
-function nativeSettings() {
+function readNativeSettings() {
   const printed = execFileSync(
     process.execPath,
     ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'],
@@ -16,13 +16,38 @@ function nativeSettings() {
   return JSON.parse(printed.slice(printed.indexOf('{"')))._internal.modResults;
 }
 
+let settings;
+const nativeSettings = () => (settings ??= readNativeSettings());
+
+const namesOf = (entries, removed) =>
+  entries
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name']);
+
+/** Gradle adds these to the app's own, unless the app removes them. */
+const permissionsOfLibraries = () =>
+  Object.keys(JSON.parse(readFileSync('package.json')).dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap((path) => [
+      ...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*name="(.+?)"/g),
+    ])
+    .map(([, name]) => name);
+
 test('the phone apps ask only for what their features need', () => {
   const { android, ios } = nativeSettings();
-  const { manifest } = android.manifest;
-  const asked = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].split('.').pop());
-  expect(asked.sort()).toEqual(['BILLING', 'CAMERA', 'INTERNET', 'VIBRATE']);
+  const listed = android.manifest.manifest['uses-permission'];
+  const asked = [...new Set([...namesOf(listed, false), ...permissionsOfLibraries()])]
+    .filter((name) => !namesOf(listed, true).includes(name))
+    .map((name) => name.split('.').pop());
+  expect(asked.sort()).toEqual([
+    'BILLING',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ]);
   expect(android.gradleProperties).toContainEqual(
     expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' }),
   );
@@ -31,6 +56,30 @@ test('the phone apps ask only for what their features need', () => {
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
   ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+});
+
+test('reminders bring nothing of push', () => {
+  const { android, ios } = nativeSettings();
+  expect(Object.keys(ios.entitlements).filter((key) => !key.includes('icloud'))).toEqual([]);
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+
+  const { application, 'uses-permission': listed } = android.manifest.manifest;
+  expect(namesOf(listed, true)).toContain('com.google.android.c2dm.permission.RECEIVE');
+  expect(namesOf(application[0].service, true)).toContain(
+    'expo.modules.notifications.service.ExpoFirebaseMessagingService',
+  );
+  expect(application[0]['meta-data']).toContainEqual({
+    $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
+  });
+});
+
+test.each(['ios', 'android'])('the %s bundle can schedule, and has no push code', (platform) => {
+  const folder = `.cache/native/_expo/static/js/${platform}`;
+  const code = readdirSync(folder)
+    .map((name) => readFileSync(`${folder}/${name}`, 'utf8'))
+    .join('');
+  const modules = ['ExpoNotificationScheduler', 'ExpoPushTokenManager', 'ServerRegistration'];
+  expect(modules.filter((name) => code.includes(name))).toEqual(['ExpoNotificationScheduler']);
 });
 
 test('the iOS app opts in to the scene lifecycle', () => {
