@@ -1,8 +1,10 @@
 import {
   findFocusedRoute,
+  getActionFromState,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
+  StackActions,
 } from '@react-navigation/native';
 import type { Routes } from '@/screens/routes';
 import type { Screens } from './types';
@@ -12,6 +14,9 @@ export const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
 
 /** React Navigation drops Home's closing slash, which would put it outside the service worker's scope. */
 const withinScope = (path: string) => (path === BASE_PATH ? `${BASE_PATH}/` : path);
+
+/** A link to one of these opens over a form that is already there, whose typing it would replace. */
+const FORMS = ['ItemEdit', 'Pile', 'Decide'];
 
 export function linkingFor({ tabs, stack }: Screens): LinkingOptions<Routes> {
   const tabPaths = Object.keys(tabs).map((name) => [name, name.toLowerCase()]);
@@ -24,6 +29,12 @@ export function linkingFor({ tabs, stack }: Screens): LinkingOptions<Routes> {
       const route = state && findFocusedRoute(state);
       if (route?.path) Object.assign(route, { path: withinScope(route.path) });
       return state;
+    },
+    getActionFromState(state, config) {
+      const { name = '', params } = findFocusedRoute(state) ?? {};
+      return FORMS.includes(name)
+        ? StackActions.push(name, params)
+        : getActionFromState(state, config);
     },
     config: {
       path: BASE_PATH || undefined,

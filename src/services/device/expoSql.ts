@@ -3,7 +3,8 @@ import type { Sql, SqlValue } from '../sqlite/sql';
 
 export async function openExpoSql(): Promise<Sql> {
   const database = await openDatabaseAsync('declutter.db');
-  await database.execAsync('PRAGMA cache_size = -32000');
+  // Without `secure_delete`, words that were deleted for good would stay in the file's free pages.
+  await database.execAsync('PRAGMA cache_size = -32000; PRAGMA secure_delete = ON');
   return {
     script: (statements) => database.execAsync(statements),
     async query<Row>(source: string, params: readonly SqlValue[] = []) {

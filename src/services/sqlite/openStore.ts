@@ -1,5 +1,6 @@
 import { NewerDatabaseError, type Store, type Tables } from '../types/store';
 import { MIGRATIONS } from './migrations';
+import { refoldSearch } from './migrations/refoldSearch';
 import { backupQueries } from './queries/backup';
 import { insightQueries } from './queries/insights';
 import { itemQueries } from './queries/items';
@@ -19,9 +20,10 @@ async function migrate(sql: Sql) {
     throw new NewerDatabaseError(`Database version ${version}; known: ${MIGRATIONS.length}`);
   }
   for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(sql, () =>
-      sql.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
-    );
+    await inTransaction(sql, async () => {
+      await sql.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`);
+      if (version > 0 && next === MIGRATIONS.length - 1) await refoldSearch(sql);
+    });
   }
 }
 
