@@ -1,8 +1,10 @@
+import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { App } from '../app';
 import type { WatchedFiles } from './watchedFiles';
 
 const STASH_KEY = 'unused-photos';
 const GRACE_MS = 24 * 60 * 60 * 1000;
+const KEPT_MS = 30 * GRACE_MS;
 /** Keeps the stash small. Any more wait for a later sweep. */
 const MOST_REMEMBERED = 2000;
 
@@ -16,13 +18,13 @@ function recall({ stash }: App): Map<string, number> {
 }
 
 /**
- * Removes each file that no item can use now and that a sweep at least a day ago also found
- * unused. An item deleted in the last day still holds its photos, which covers Undo.
+ * Removes each file that nothing can use now and that a sweep at least a day ago also found
+ * unused. What is under Recently deleted still holds its photos.
  */
 export async function sweepPhotos(app: App, files: WatchedFiles) {
   const now = app.clock.now();
   const names = await files.list();
-  const unused = await app.store.read(({ photos }) => photos.unused(names, now - GRACE_MS));
+  const unused = await app.store.read(({ photos }) => photos.unused(names, now - KEPT_MS));
   const earlier = recall(app);
   const waiting: [string, number][] = [];
   for (const name of unused) {
@@ -34,4 +36,15 @@ export async function sweepPhotos(app: App, files: WatchedFiles) {
   }
   const remembered = waiting.slice(0, MOST_REMEMBERED);
   app.stash.set(STASH_KEY, remembered.length ? JSON.stringify(remembered) : null);
+}
+
+/** Removes those of these photos that nothing else names: here now, and from iCloud at the next sync. */
+export async function erasePhotos(app: App, files: PhotoFiles, names: readonly string[]) {
+  if (names.length === 0) return;
+  const unused = await app.store.write(async ({ photos, sync }) => {
+    const found = await photos.unused(names, app.clock.now() - KEPT_MS);
+    await sync.expirePhotos(found);
+    return found;
+  });
+  for (const name of unused) await files.remove(name);
 }

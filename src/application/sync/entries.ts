@@ -1,12 +1,16 @@
 import * as z from 'zod';
 import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
-import { recordSchemas } from '@/domain/schemas/records';
+import { tracked } from '@/domain/schemas/fields';
+import { readRecord } from '@/domain/schemas/readRecord';
 import type { SetAside } from '@/services/types/queries/sync';
 import type { Tables } from '@/services/types/store';
 import type { SyncEntry } from '@/services/types/syncStore';
 import { mergeIncoming } from '../incoming';
 
-/** Raise this when a record changes in a way that earlier releases must not read. */
+/**
+ * A new optional field or a new kind leaves this as it is. Raise it only for a record that earlier
+ * releases would get wrong by applying the fields that they know.
+ */
 const FORMAT = 1;
 
 const envelope = z.object({ format: z.int().positive(), record: z.unknown() });
@@ -30,16 +34,19 @@ function parseJson(text: string): unknown {
 
 type Reading = { kind: RecordKind; record: RecordOf<RecordKind> } | SetAside['reason'];
 
-function read({ key, payload }: SyncEntry): Reading {
+async function read({ backup }: Tables, { key, payload }: SyncEntry): Promise<Reading> {
   const sent = envelope.safeParse(parseJson(payload)).data;
   if (!sent) return 'invalid';
   const kind = RECORD_KINDS.find((one) => key.startsWith(keyOf(one, '')));
   if (!kind || sent.format > FORMAT) return 'newer';
-  const record = recordSchemas[kind].safeParse(sent.record).data;
-  if (!record || keyOf(kind, record.id) !== key) return 'invalid';
-  // Fields that this release does not know would be dropped by its next edit.
-  const hasMore = Object.keys(sent.record as object).some((field) => !(field in record));
-  return hasMore ? 'newer' : { kind, record };
+  const { record } = readRecord(kind, sent.record);
+  const theirs = record ?? tracked.safeParse(sent.record).data;
+  if (!theirs || keyOf(kind, theirs.id) !== key) return 'invalid';
+  if (record) return { kind, record };
+  // A value that this release does not know looks like damage, so only the stamp can tell whether
+  // the version here may take its place.
+  const ours = (await backup.stamps(kind, [theirs.id])).get(theirs.id);
+  return ours && ours.updatedAt >= theirs.updatedAt ? 'invalid' : 'newer';
 }
 
 /**
@@ -47,7 +54,8 @@ function read({ key, payload }: SyncEntry): Reading {
  * many records changed, and the keys that a newer release wrote, which must not be overwritten.
  */
 export async function receive(tables: Tables, entries: readonly SyncEntry[]) {
-  const readings = entries.map((entry) => ({ entry, reading: read(entry) }));
+  const readings: { entry: SyncEntry; reading: Reading }[] = [];
+  for (const entry of entries) readings.push({ entry, reading: await read(tables, entry) });
   const aside = readings.flatMap(({ entry: { key, payload }, reading }) =>
     typeof reading === 'string' ? [{ key, payload, reason: reading }] : [],
   );

@@ -1,15 +1,17 @@
 import { contentOf } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
+import { mergeRecords } from '@/domain/merge/merge';
+import { photosInUse } from '@/domain/recordPhotos';
 import {
   type Changes,
-  type Item,
   type JournalEntry,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
 } from '@/domain/records';
-import { countRecords, isJpeg, photosOf } from '@/domain/transfer/backupFormat';
+import { countRecords, isJpeg } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
+import { isFromFuture, recordsToMerge } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -68,17 +70,43 @@ async function undelete<K extends RecordKind>(
   return ids.length;
 }
 
-/** The photos that these items will name once they are merged. */
-async function photosInUse({ store }: App, items: readonly Item[], bringBack: boolean) {
-  const pictured = items.filter((item) => !item.deleted && photosOf(item).length > 0);
+/** Leaves out what would replace an edit here only because its clock was wrong. */
+async function toMerge<K extends RecordKind>(
+  { records }: Tables,
+  kind: K,
+  part: readonly RecordOf<K>[],
+  now: number,
+) {
+  const ids = part.filter((record) => isFromFuture(record, now)).map(({ id }) => id);
+  return ids.length ? recordsToMerge(kind, part, await records.get(kind, ids), now) : part;
+}
+
+/** The photos that these records will name once they are merged. */
+async function photosAfterMerge<K extends RecordKind>(
+  { store, clock }: App,
+  kind: K,
+  part: readonly RecordOf<K>[],
+  bringBack: boolean,
+) {
+  const pictured = part.filter((record) => photosInUse(kind, [record]).length > 0);
+  if (pictured.length === 0) return [];
   const ids = pictured.map(({ id }) => id);
-  const stored = await store.read(({ records }) => records.get('item', ids));
-  const storedById = new Map(stored.map((item) => [item.id, item]));
-  return pictured.flatMap((item) => {
-    const here = storedById.get(item.id);
-    const kept = here && here.updatedAt > item.updatedAt ? here : item;
-    return kept.deleted && !bringBack ? [] : photosOf(kept);
+  const stored = await store.read(({ records }) => records.get(kind, ids));
+  const storedById = new Map(stored.map((record) => [record.id, record]));
+  const merged = recordsToMerge(kind, pictured, stored, clock.now()).flatMap((theirs) => {
+    const { record, rescued } = mergeRecords(kind, storedById.get(theirs.id) ?? theirs, theirs);
+    return [record, ...rescued];
   });
+  const mergedIds = new Set(merged.map(({ id }) => id));
+  const broughtBack = bringBack ? pictured.filter(({ id }) => storedById.get(id)?.deleted) : [];
+  return [
+    ...photosInUse(kind, [...merged, ...broughtBack]),
+    // A file that is missing here is mended also where the version here stays.
+    ...photosInUse(
+      kind,
+      stored.filter(({ id }) => !mergedIds.has(id)),
+    ),
+  ];
 }
 
 /**
@@ -91,16 +119,17 @@ export async function restoreBackup(
   backup: Backup,
   { bringBack, onProgress }: Options,
 ): Promise<Restored> {
-  const { manifest, photoNames } = backup;
-  const advance = trackProgress(countRecords(manifest.records), photoNames.size, onProgress);
+  const { manifest } = backup;
+  const advance = trackProgress(countRecords(manifest.records), manifest.photos.length, onProgress);
   const restored: Restored = { merged: 0, broughtBack: 0, photos: 0 };
   let refreshedAt = app.clock.now();
 
-  async function writePhotos(items: Item[]) {
-    for (const name of await photosInUse(app, items, bringBack)) {
+  async function writePhotos(names: readonly string[]) {
+    for (const name of new Set(names)) {
       const here = await photoFiles.read(name);
-      if (photoNames.has(name) && !(here && isJpeg(here))) {
-        await photoFiles.write(name, await backup.readPhoto(name));
+      const bytes = here && isJpeg(here) ? null : await backup.readPhoto(name);
+      if (bytes) {
+        await photoFiles.write(name, bytes);
         restored.photos++;
       }
       advance({ photos: 1 });
@@ -110,7 +139,8 @@ export async function restoreBackup(
   async function commit<K extends RecordKind>(kind: K, parts: RecordOf<K>[][]) {
     await app.store.write(async (tables) => {
       for (const part of parts) {
-        restored.merged += await mergeIncoming(tables, kind, part, 'backup');
+        const records = await toMerge(tables, kind, part, app.clock.now());
+        restored.merged += await mergeIncoming(tables, kind, records, 'backup');
         if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
       }
     });
@@ -121,10 +151,10 @@ export async function restoreBackup(
   }
 
   async function restoreKind<K extends RecordKind>(kind: K) {
-    const batchSize = partsPerTransaction(manifest.records[kind]);
+    const batchSize = partsPerTransaction(manifest.records[kind] ?? 0);
     const batch: RecordOf<K>[][] = [];
     await backup.eachPart(kind, async (part) => {
-      if (kind === 'item') await writePhotos(part as Item[]);
+      await writePhotos(await photosAfterMerge(app, kind, part, bringBack));
       if (batch.push(part) === batchSize) await commit(kind, batch.splice(0));
     });
     if (batch.length > 0) await commit(kind, batch);

@@ -1,5 +1,6 @@
-import { type Item, RECORD_KINDS } from '@/domain/records';
-import { isJpeg, PART_RECORDS, photosOf } from '@/domain/transfer/backupFormat';
+import { photosInUse } from '@/domain/recordPhotos';
+import { RECORD_KINDS } from '@/domain/records';
+import { isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
 import { createBackupWriter } from '@/domain/transfer/backupWriter';
 import type { ByteSink } from '@/domain/transfer/bytes';
 import type { PhotoFiles } from '@/services/types/photoFiles';
@@ -9,7 +10,7 @@ import { type OnProgress, trackProgress } from './progress';
 /** Items go first, so that a category or a run made for one of them meanwhile is still caught. */
 const SAVE_ORDER = [...RECORD_KINDS].reverse();
 
-/** Writes every record and photo. Returns how many photos that items name are not on this device. */
+/** Writes every record and photo. Returns how many photos that records name are not on this device. */
 export async function writeBackup(
   { store, clock }: App,
   photoFiles: PhotoFiles,
@@ -21,12 +22,11 @@ export async function writeBackup(
   const writer = createBackupWriter(sink, clock.now());
   const named = new Set<string>();
 
-  async function addPhotos(items: Item[]) {
-    for (const name of items.filter(({ deleted }) => !deleted).flatMap(photosOf)) {
+  async function addPhotos(names: readonly string[]) {
+    for (const name of names) {
       if (named.has(name)) continue;
       named.add(name);
       const bytes = await photoFiles.read(name);
-      // A broken file would have the whole backup refused on the day it is needed.
       if (bytes && isJpeg(bytes)) await writer.addPhoto(name, bytes);
       advance({ photos: 1 });
     }
@@ -36,7 +36,7 @@ export async function writeBackup(
     for (let after = 0, more = true; more;) {
       const page = await store.read(({ backup }) => backup.page(kind, after, PART_RECORDS));
       await writer.addRecords(kind, page.records);
-      if (kind === 'item') await addPhotos(page.records as Item[]);
+      await addPhotos(photosInUse(kind, page.records));
       advance({ records: page.records.length });
       after = page.last;
       more = page.records.length === PART_RECORDS;

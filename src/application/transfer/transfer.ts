@@ -1,15 +1,16 @@
 import { backupFileName } from '@/domain/transfer/backupFormat';
 import { type Backup, openBackup } from '@/domain/transfer/backupReader';
-import type { ByteSink } from '@/domain/transfer/bytes';
 import { csvFileName } from '@/domain/transfer/csv';
-import type { FileExchange, FileType, PickedFile } from '@/services/types/fileExchange';
+import type { FileExchange, PickedFile } from '@/services/types/fileExchange';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { App } from '../app';
 import { writeCsv } from './exportCsv';
+import { handOver } from './handOver';
 import { type BackupReport, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
-import { createTask, Stopped, type Task } from './task';
+import { noteBackup, thingsLogged } from './secondCopy';
+import { createTask, type Task } from './task';
 
 /** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
 const RESTORING = 'restoring';
@@ -45,18 +46,6 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     backup.status.setState({ phase: 'stopped', step: 'restoring' }, true);
   let found: { file: PickedFile; contents: Backup } | undefined;
 
-  /** The user gets a whole file or none. */
-  async function handOver<T>(name: string, type: FileType, write: (sink: ByteSink) => Promise<T>) {
-    const file = await files.create(name, type);
-    if (!file) throw new Stopped();
-    try {
-      return [await write(file.append), await file.handOver()] as const;
-    } catch (error) {
-      await file.discard().catch(() => {});
-      throw error;
-    }
-  }
-
   function decline() {
     found?.file.close();
     found = undefined;
@@ -79,7 +68,7 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     exportCsv: () =>
       csv.run('exporting', async (onProgress) => {
         const name = csvFileName(app.today());
-        const [rows, { fileName }] = await handOver(name, 'csv', (sink) =>
+        const [rows, { fileName }] = await handOver(files, name, 'csv', (sink) =>
           writeCsv(app, sink, onProgress),
         );
         return { phase: 'exported', fileName, rows };
@@ -88,9 +77,11 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     saveBackup: () =>
       backup.run('saving', async (onProgress) => {
         const name = backupFileName(app.today());
-        const [photosLeftOut, delivery] = await handOver(name, 'zip', (sink) =>
+        const begun = { at: app.clock.now(), things: thingsLogged(app.liveState.getState()) };
+        const [photosLeftOut, delivery] = await handOver(files, name, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );
+        await noteBackup(app, begun);
         return { phase: 'saved', photosLeftOut, ...delivery };
       }),
 
@@ -109,9 +100,15 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
       const { file, contents } = found;
       found = undefined;
       await backup.run('restoring', async (onProgress) => {
+        const wasEmpty = thingsLogged(app.liveState.getState()) === 0;
         app.stash.set(RESTORING, 'true');
         const restored = await restoreBackup(app, photoFiles, contents, { bringBack, onProgress });
         app.stash.set(RESTORING, null);
+        // On a new device, the file that was restored is the second copy.
+        if (wasEmpty) {
+          const things = thingsLogged(app.liveState.getState());
+          await noteBackup(app, { at: contents.manifest.createdAt, things });
+        }
         return { phase: 'restored', restored };
       });
       file.close();

@@ -1,6 +1,5 @@
-import type * as z from 'zod';
 import type { RecordKind, RecordOf } from '../records';
-import { recordSchemas } from '../schemas/records';
+import { readRecord } from '../schemas/readRecord';
 import {
   BACKUP_VERSION,
   countRecords,
@@ -14,21 +13,19 @@ import {
   photoPath,
 } from './backupFormat';
 import type { ByteSource } from './bytes';
-import { keepWithin, refuse } from './refusal';
+import { keepWithin, refuse, RefusedBackup } from './refusal';
 import { listZip, unpack, type ZipEntry } from './zipReader';
 
 /** An open backup. Whatever it hands out has been checked; anything else is a `RefusedBackup`. */
 export interface Backup {
   manifest: Manifest;
-  photoNames: ReadonlySet<string>;
   eachPart<K extends RecordKind>(
     kind: K,
     visit: (records: RecordOf<K>[]) => Promise<void>,
   ): Promise<void>;
-  readPhoto(name: string): Promise<Uint8Array>;
+  /** Null when the photo is missing or damaged, which spoils nothing else. */
+  readPhoto(name: string): Promise<Uint8Array | null>;
 }
-
-const SCHEMAS: { [K in RecordKind]: z.ZodType<RecordOf<K>> } = recordSchemas;
 
 /** Undefined when the bytes are not JSON in UTF-8. */
 function parseJson(bytes: Uint8Array): unknown {
@@ -64,9 +61,10 @@ function checkPart<K extends RecordKind>(kind: K, file: string, json: unknown): 
   if (!Array.isArray(json) || json.length > PART_RECORDS) refuse({ code: 'damaged', file });
   const ids = new Set<string>();
   return json.map((value, index) => {
-    const { data: record, error } = SCHEMAS[kind].safeParse(value);
+    const reading = readRecord(kind, value);
+    const { record } = reading;
     if (!record || ids.has(record.id)) {
-      const field = error ? String(error.issues[0]?.path[0] ?? '') : 'id';
+      const field = 'field' in reading ? reading.field : 'id';
       refuse({ code: 'invalid', file, kind, position: index + 1, field });
     }
     ids.add(record.id);
@@ -78,15 +76,18 @@ function checkPart<K extends RecordKind>(kind: K, file: string, json: unknown): 
 export async function openBackup(source: ByteSource): Promise<Backup> {
   const files = filesOfBackup(await listZip(source));
   const entryOf = (file: string) => files.get(file) ?? refuse({ code: 'missing', file });
-  const read = async (file: string) =>
-    (await unpack(source, entryOf(file))) ?? refuse({ code: 'damaged', file });
+  async function read(file: string) {
+    const entry = entryOf(file);
+    keepWithin('fileBytes', Math.max(entry.size, entry.packedSize));
+    return (await unpack(source, entry)) ?? refuse({ code: 'damaged', file });
+  }
 
   const manifest = checkManifest(parseJson(await read(MANIFEST_PATH)));
   const photoNames = new Set(manifest.photos);
   keepWithin('records', countRecords(manifest.records));
   const contents = [
     ...[...files.keys()].filter((file) => file.startsWith('records/')),
-    ...[...photoNames].map(photoPath),
+    ...[...photoNames].map(photoPath).filter((file) => files.has(file)),
   ];
   let unpackedBytes = 0;
   for (const { size } of contents.map(entryOf)) {
@@ -96,9 +97,8 @@ export async function openBackup(source: ByteSource): Promise<Backup> {
 
   return {
     manifest,
-    photoNames,
     async eachPart(kind, visit) {
-      let left: number = manifest.records[kind];
+      let left = manifest.records[kind] ?? 0;
       for (let number = 1; left > 0 || files.has(partPath(kind, number)); number++) {
         const file = partPath(kind, number);
         const records = checkPart(kind, file, parseJson(await read(file)));
@@ -108,9 +108,14 @@ export async function openBackup(source: ByteSource): Promise<Backup> {
       }
     },
     async readPhoto(name) {
-      const file = photoPath(name);
-      const bytes = await read(file);
-      return isJpeg(bytes) ? bytes : refuse({ code: 'notAPhoto', file });
+      if (!photoNames.has(name)) return null;
+      try {
+        const bytes = await read(photoPath(name));
+        return isJpeg(bytes) ? bytes : null;
+      } catch (error) {
+        if (error instanceof RefusedBackup) return null;
+        throw error;
+      }
     },
   };
 }

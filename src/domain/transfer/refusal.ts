@@ -17,7 +17,7 @@ export const BACKUP_LIMITS = {
 export type Refusal =
   | { code: 'empty' | 'foreign' | 'cutOff' | 'damagedIndex' | 'several' | 'locked' | 'packing' }
   | { code: 'newer'; version: number }
-  | { code: 'damaged' | 'missing' | 'notAPhoto'; file: string }
+  | { code: 'damaged' | 'missing'; file: string }
   | { code: 'invalid'; file: string; kind: RecordKind; position: number; field: string }
   | { code: 'overLimit'; limit: keyof typeof BACKUP_LIMITS };
 

@@ -126,11 +126,10 @@ function inflate(packed: Uint8Array, size: number): Uint8Array | null {
   }
 }
 
-/** A file's bytes, or null when they do not match its checksum. */
+/** A file's bytes, or null when they do not match its checksum. The caller limits its size. */
 export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Uint8Array | null> {
   if (entry.encrypted) refuse({ code: 'locked' });
   if (entry.compression !== STORED && entry.compression !== DEFLATED) refuse({ code: 'packing' });
-  keepWithin('fileBytes', Math.max(entry.size, entry.packedSize));
 
   const { u16, u32 } = numbersIn(await readExactly(source, entry.offset, LENGTH.file));
   if (u32(0) !== SIGNATURE.file) return null;

@@ -6,24 +6,41 @@ export const transfer = {
     saving: 'Making your backup',
     checking: 'Checking the backup',
     restoring: 'Restoring',
+    reading: 'Reading the spreadsheet',
+    importing: 'Importing',
+    takingBack: 'Taking the import back',
+    exportingJournal: 'Exporting your journal',
   },
   stopped: {
     exporting: 'Stopped. No file was made.',
     saving: 'Stopped. No file was made.',
     checking: 'Stopped. Nothing was changed.',
     restoring: 'Stopped part of the way. Restore the same file again to finish.',
+    reading: 'Stopped. Nothing was changed.',
+    importing: 'Stopped part of the way. Import the same file again to finish, or take it back.',
+    takingBack: 'Stopped part of the way. Take it back again to finish.',
+    exportingJournal: 'Stopped. No file was made.',
   },
   failedTitle: {
     exporting: 'The file could not be made',
     saving: 'The backup could not be made',
     checking: 'This file cannot be restored',
     restoring: 'The restore did not finish',
+    reading: 'This file cannot be imported',
+    importing: 'The import did not finish',
+    takingBack: 'The import was not all taken back',
+    exportingJournal: 'The file could not be made',
   },
   failedAfter: {
     exporting: 'Your items are as they were.',
     saving: 'Your data is as it was.',
     checking: 'Nothing was changed.',
     restoring: 'What was restored so far is kept. Restore the same file again to finish.',
+    reading: 'Nothing was changed.',
+    importing:
+      'What came in so far is kept. Import the same file again to finish, or take it back.',
+    takingBack: 'Take it back again to finish.',
+    exportingJournal: 'Your journal is as it was.',
   },
   csv: {
     heading: 'Export',
@@ -62,6 +79,20 @@ export const transfer = {
     merge: 'It is added to what you have here. Your newer edits are kept.',
     rivalRun:
       'It holds an unfinished challenge of a kind that you are playing now. The earlier one carries on in its place; your items stay.',
+    fromFuture_one:
+      '{{count, number}} record in it is dated in the future, so the version on this device is kept. If this device’s clock is behind, put it right first.',
+    fromFuture_other:
+      '{{count, number}} records in it are dated in the future, so the versions on this device are kept. If this device’s clock is behind, put it right first.',
+    unknown_one:
+      '{{count, number}} record needs a newer version of this app and is left out. Keep the file, and restore it again after updating.',
+    unknown_other:
+      '{{count, number}} records need a newer version of this app and are left out. Keep the file, and restore it again after updating.',
+    lostPhotos_one:
+      '{{count, number}} photo is damaged or missing and is left out. All the rest can be restored.',
+    lostPhotos_other:
+      '{{count, number}} photos are damaged or missing and are left out. All the rest can be restored.',
+    lostPhoto: '{{owner}}, {{day}} ({{file}})',
+    moreLostPhotos: 'And {{count, number}} more.',
     deletedThere: 'Deleted before this backup was made, and so deleted here too: {{list}}.',
     deletedHere: 'Deleted here since: {{list}}.',
     bringBack_one: 'Bring it back',
@@ -101,12 +132,11 @@ export const transfer = {
   refused: {
     empty: 'The file is empty. Copy or download it again.',
     foreign:
-      'It is not a backup from this app. Look for a file named like declutter-backup-2027-01-31.zip. A CSV export cannot be restored.',
+      'It is not a backup from this app. Look for a file named like declutter-backup-2027-01-31.zip. For a CSV or Excel file, use Import a spreadsheet.',
     cutOff: 'The file is cut off: its end is missing. Copy or download it again.',
     damagedIndex: 'The file is damaged: its list of contents cannot be read. Try another copy.',
     damaged: 'The file is damaged at {{file}}. Try another copy.',
     missing: 'The backup is incomplete: {{file}} is missing. Try another copy.',
-    notAPhoto: 'The backup is damaged: {{file}} is not a JPEG photo. Try another copy.',
     invalid: '{{kind}} {{position, number}} in {{file}} is not a valid record.',
     invalidField: '{{kind}} {{position, number}} in {{file}} has an invalid “{{field}}”.',
     newer:

@@ -60,7 +60,6 @@ export async function connect(onOpenElsewhere: () => void): Promise<Sql> {
   try {
     const sql = await openWatchingWorker();
     sessionStorage.removeItem(RELOADS);
-    void navigator.storage.persist();
     return sql;
   } catch (error) {
     // The last tab's worker can outlive its lock by a moment, and SQLite's worker does not

@@ -21,7 +21,6 @@ export function failureText(error: unknown): string {
       return t('transfer.refused.newer', refusal);
     case 'damaged':
     case 'missing':
-    case 'notAPhoto':
       return t(`transfer.refused.${refusal.code}`, refusal);
     default:
       return t(`transfer.refused.${refusal.code}`);

@@ -18,9 +18,12 @@ export function backupQueries(sql: Sql): BackupQueries {
   return {
     sizeUp: () =>
       selectJson(
-        `json_object('records', ${ALL_ROWS}, 'photos', count(beforePhoto) + count(afterPhoto))`,
-        'FROM items WHERE deleted = 0 AND (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL)',
+        `json_object('records', ${ALL_ROWS}, 'photos', count(*))`,
+        'FROM sync_photos WHERE uses > 0',
       ),
+
+    firstLoggedAt: () =>
+      selectJson('json_quote(createdAt)', 'FROM items WHERE deleted = 0 ORDER BY seq LIMIT 1'),
 
     page(kind, after, limit) {
       const { table } = LAYOUTS[kind];

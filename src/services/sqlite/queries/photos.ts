@@ -6,10 +6,10 @@ export const photoQueries = (sql: Sql): PhotoQueries => ({
     const rows = await sql.query<{ name: string }>(
       `WITH holders AS MATERIALIZED (
          SELECT beforePhoto, afterPhoto FROM items
-         WHERE (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL)
-           AND (deleted = 0 OR updatedAt >= ?)
+         WHERE (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL) AND deleted = 1 AND updatedAt >= ?
        )
        SELECT value AS name FROM json_each(?)
+       EXCEPT SELECT name FROM sync_photos WHERE uses > 0
        EXCEPT SELECT beforePhoto FROM holders EXCEPT SELECT afterPhoto FROM holders`,
       [deletedSince, JSON.stringify(names)],
     );

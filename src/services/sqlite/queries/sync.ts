@@ -10,6 +10,13 @@ const TABLES = RECORD_KINDS.map((kind) => LAYOUTS[kind].table);
 const OPEN_PHOTOS = 'sync_photos WHERE uses > 0 AND checked + inCloud < 2';
 const UNUSED = 'uses = 0 AND inCloud = 1';
 
+/** A field that only a newer release knows may name a photo too. This reads every row. */
+const PHOTOS_IN_ANY_FIELD = TABLES.map(
+  (table) =>
+    `SELECT atom FROM ${table}, json_tree(extra)
+     WHERE deleted = 0 AND extra LIKE '%.jpg"%' AND atom LIKE '%.jpg'`,
+).join(' UNION ALL ');
+
 const count = (rows: string) => `(SELECT count(*) FROM ${rows})`;
 const PENDING = [
   ...TABLES.map((table) => `${table} WHERE unsent = 1`),
@@ -118,10 +125,23 @@ export const syncQueries = (sql: Sql): SyncQueries => ({
       `UPDATE sync_photos SET unusedSince = ? WHERE ${UNUSED} AND unusedSince IS NULL`,
       [now],
     );
-    const rows = await sql.query<{ name: string }>(
-      `SELECT name FROM sync_photos WHERE ${UNUSED} AND unusedSince <= ? LIMIT ?`,
-      [now - ageMs, limit],
+    const due = `${UNUSED} AND unusedSince <= ?`;
+    const select = () =>
+      sql.query<{ name: string }>(`SELECT name FROM sync_photos WHERE ${due} LIMIT ?`, [
+        now - ageMs,
+        limit,
+      ]);
+    if ((await select()).length === 0) return [];
+    await sql.query(
+      `UPDATE sync_photos SET unusedSince = ? WHERE ${due} AND name IN (${PHOTOS_IN_ANY_FIELD})`,
+      [now, now - ageMs],
     );
-    return rows.map(({ name }) => name);
+    return (await select()).map(({ name }) => name);
+  },
+
+  async expirePhotos(names) {
+    await sql.query(`UPDATE sync_photos SET unusedSince = 0 WHERE ${UNUSED} AND name ${IN_LIST}`, [
+      JSON.stringify(names),
+    ]);
   },
 });

@@ -52,6 +52,8 @@ export interface SyncQueries {
   /** Records what the sync store holds. A photo whose state this changes is checked again. */
   notePhotos(names: readonly string[] | 'all', inCloud: boolean): Promise<void>;
   photoChecked(photo: SyncPhoto): Promise<void>;
-  /** Photos in the sync store that no item has used for `ageMs`, counted from the first call. */
+  /** Photos in the sync store that no record has used for `ageMs`, counted from the first call. */
   unusedPhotos(now: number, ageMs: number, limit: number): Promise<string[]>;
+  /** Ends the wait of those of these photos that are unused. */
+  expirePhotos(names: readonly string[]): Promise<void>;
 }

@@ -29,6 +29,28 @@ interface Props {
   onDecline(): void;
 }
 
+function LostPhotos({ count, first }: BackupReport['lostPhotos']) {
+  return (
+    <View testID="backup-lost-photos" style={styles.group}>
+      <Typography>{t('transfer.found.lostPhotos', { count })}</Typography>
+      {first.map(({ file, kind, name, day }) => (
+        <Typography key={file} kind="caption" tone="muted">
+          {t('transfer.found.lostPhoto', {
+            owner: name || t(`transfer.kinds.${kind}`),
+            day: formatDay(day),
+            file,
+          })}
+        </Typography>
+      ))}
+      {count > first.length && (
+        <Typography kind="caption" tone="muted">
+          {t('transfer.found.moreLostPhotos', { count: count - first.length })}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
 export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
   const { calendar } = useApp();
   const [bringBack, setBringBack] = useState(false);
@@ -60,6 +82,15 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
         ))}
       </View>
       <Typography tone="muted">{t('transfer.found.merge')}</Typography>
+      {findings.lostPhotos.count > 0 && <LostPhotos {...findings.lostPhotos} />}
+      {(['unknown', 'fromFuture'] as const).map(
+        (note) =>
+          findings[note] > 0 && (
+            <Typography key={note}>
+              {t(`transfer.found.${note}`, { count: findings[note] })}
+            </Typography>
+          ),
+      )}
       {findings.rivalRun && <Typography>{t('transfer.found.rivalRun')}</Typography>}
       {deletedThere !== '' && (
         <Typography>{t('transfer.found.deletedThere', { list: deletedThere })}</Typography>

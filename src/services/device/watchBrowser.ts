@@ -1,0 +1,3 @@
+import type { BrowserWatch } from '../types/browser';
+
+export const watchBrowser = (): BrowserWatch => null;
