@@ -1,3 +1,4 @@
+import type { BrowserWatch } from '@/services/types/browser';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { Journal } from './journal/journal';
 import type { Photos } from './photos/photos';
@@ -10,6 +11,7 @@ export interface Features {
   premium: Premium;
   journal: Journal;
   photos: Photos;
+  browser: BrowserWatch;
   files: FileExchange;
   transfer: Transfer;
   sync: SyncLoop;

@@ -30,7 +30,8 @@ export interface Settings {
   tapPresets: (Partial<TapPresets> & { day: Day; usedAt?: number }) | null;
   /** When a backup was last saved, and the all-time total then. */
   lastBackup: { at: number; things: number } | null;
-  backupHintSeen: boolean;
+  /** The one day on which Home mentions a backup. Null again after the next backup. */
+  backupHint: Day | 'dismissed' | null;
   /** Home offers one small step. */
   smallSteps: boolean;
   /** The day on which "Welcome back" was last answered. */
@@ -56,7 +57,7 @@ export const DEFAULT_SETTINGS: Settings = {
   missMentioned: null,
   tapPresets: null,
   lastBackup: null,
-  backupHintSeen: false,
+  backupHint: null,
   smallSteps: true,
   welcomeClosedOn: null,
   dailyReminder: false,

@@ -11,6 +11,7 @@ import { createFileExchange } from '@/services/device/fileExchange';
 import { createPhotoFiles } from '@/services/device/photoFiles';
 import { photoSource } from '@/services/device/photoSource';
 import { createWakeLock } from '@/services/device/wakeLock';
+import { watchBrowser } from '@/services/device/watchBrowser';
 import { chooseBilling } from './billing';
 import { startSync } from './sync';
 
@@ -44,5 +45,14 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
 
   const sync = startSync(app, photos.files);
   const holdSummaries = watchChallenges(app, sync, createWakeLock('sprint'), navigation);
-  return { premium, photos, files, transfer, sync, holdSummaries, journal: openJournal(app) };
+  return {
+    premium,
+    photos,
+    files,
+    transfer,
+    sync,
+    holdSummaries,
+    browser: watchBrowser(),
+    journal: openJournal(app),
+  };
 }
