@@ -2,15 +2,24 @@ import { buildCatalog, categoryOf } from '@/domain/catalog';
 import type { AttackPlan } from '@/domain/challenges/attack';
 import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
+import { daysMarked } from '@/domain/challenges/game';
+import { unitePickUps } from '@/domain/challenges/gameCalendar';
 import type { RunStatus } from '@/domain/challenges/rules';
-import { setTick } from '@/domain/challenges/season';
+import { setTick, uniteTicks } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import { closingFields, isFailureSeen, statusOf } from '@/domain/challenges/status';
+import {
+  awaitsChoice,
+  closingFields,
+  isFailureSeen,
+  isInPlay,
+  statusOf,
+} from '@/domain/challenges/status';
+import { isFromFuture } from '@/domain/challenges/wrongClock';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { undoLog } from '../logging';
-import { reviseRecords } from '../records';
+import { deleteRecords, reviseRecords } from '../records';
 import { readOpenRuns } from './openRuns';
 
 type OpenRun = RunStatus & { duplicateIds: string[] };
@@ -21,9 +30,10 @@ async function readStatuses(app: App, tables: Tables, keptIds: readonly string[]
   const kept = (await tables.records.get('category', keptIds))
     .filter(({ deleted }) => deleted)
     .map((category) => ({ ...category, deleted: false }));
-  const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []));
+  const time = { now: app.clock.now(), today: app.today() };
+  const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []), time);
   return runs.map((counts): OpenRun => ({
-    ...statusOf(counts, { now: app.clock.now(), today: app.today() }),
+    ...statusOf(counts, time),
     duplicateIds: counts.duplicateIds,
   }));
 }
@@ -70,6 +80,10 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
       result: null,
       ...fields,
     };
+    // Joining an event again keeps the ticks made before giving up.
+    for (const earlier of run.eventId ? await tables.runs.ofEvent(run.eventId) : []) {
+      Object.assign(run, uniteTicks(run, earlier));
+    }
     await tables.records.put('run', [run]);
     return run;
   });
@@ -113,19 +127,59 @@ const decide = (
 export const abandonRun = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => open.live && close(tables, open, now));
 
-/** The user has seen how a run ended. That makes it final, unless late items could repair it. */
-export const dismissSummary = (app: App, id: string) =>
-  decide(app, id, async (tables, open, now) => {
-    if (open.live) return;
-    if (!open.failedOn) await close(tables, open, now);
-    else if (!isFailureSeen(open)) await change(tables, [id], { failureSeen: open.failedOn }, now);
-  });
+/** Makes an ended run final, unless late items could repair it. */
+async function acceptEnding(tables: Tables, open: OpenRun, now: number) {
+  const { run, failedOn, closing } = open;
+  // A mark on a run that is stamped in the future would not be believed, but a closing is.
+  const final = !failedOn || closing?.state === 'abandoned' || isFromFuture(run.updatedAt, now);
+  if (final) await close(tables, open, now);
+  else if (!isFailureSeen(open)) await change(tables, [run.id], { failureSeen: failedOn }, now);
+}
 
+/** The user has seen how a run ended. Looking at a game that waits for a choice makes none. */
+export const dismissSummary = (app: App, id: string) =>
+  decide(app, id, async (tables, open, now) => isInPlay(open) || acceptEnding(tables, open, now));
+
+/** Ends a game that waits for a choice, after which it cannot be picked up. */
+export const stopGame = (app: App, id: string) =>
+  decide(
+    app,
+    id,
+    async (tables, open, now) => awaitsChoice(open) && acceptEnding(tables, open, now),
+  );
+
+/** Goes on by the calendar. The choice holds for as long as a day missed by now stays missed. */
 export const continueUnofficially = (app: App, id: string) =>
   decide(app, id, async (tables, open, now) => {
-    if (open.type !== 'minimalist30' || open.state !== 'failed') return;
-    await change(tables, [id], { unofficial: true }, now);
+    if (open.type !== 'minimalist30' || !open.canKeepGoing) return;
+    const lastMissed = open.dates[Math.max(...daysMarked(open.marks, 'missed')) - 1] ?? null;
+    const edit = ({ failureSeen }: Run) => ({
+      unofficial: true,
+      failureSeen: (failureSeen ?? '') > (lastMissed ?? '') ? failureSeen : lastMissed,
+    });
+    await reviseRecords(tables, 'run', [id], edit, now);
   });
+
+/** Makes today the game's first day that was not met. */
+export const pickUpGame = (app: App, id: string) =>
+  decide(app, id, async (tables, open, now) => {
+    if (open.type !== 'minimalist30' || open.resumeDay === null) return;
+    const day = open.resumeDay;
+    const edit = ({ pickUps, unofficial, failureSeen }: Run) => ({
+      pickUps: unitePickUps(pickUps, [{ day, date: app.today() }]),
+      // Release 1.0.0 kept going without naming the miss, which would excuse every later one.
+      failureSeen: failureSeen ?? (unofficial ? (open.dates[day - 1] ?? null) : null),
+    });
+    await reviseRecords(tables, 'run', [id], edit, now);
+  });
+
+/** Takes a run that has ended out of the history, and returns the way back. Its items stay. */
+export async function removeRun(app: App, id: string) {
+  const statuses = await app.store.read((tables) => readStatuses(app, tables));
+  const open = statuses.find(({ run }) => run.id === id);
+  if (open && isInPlay(open)) return null;
+  return deleteRecords(app, 'run', [id, ...(open?.duplicateIds ?? [])]);
+}
 
 /** Ticks an event's task or takes the tick back, while its day is open. */
 export const tickTask = (app: App, id: string, day: number, done = true) =>

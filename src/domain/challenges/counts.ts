@@ -9,13 +9,15 @@ export interface RunCounts {
   run: Run;
   /** Runs of its type that another device started while this one was live. */
   duplicateIds: string[];
+  /** A later run of its type stands on its own, so this one cannot go on. */
+  superseded: boolean;
   /** A sprint's or an attack's items, by quantity. */
   count: number;
-  /** A game's items on each of its days. */
+  /** A game's items on each calendar day since its start. */
   dayCounts: number[];
   /** Every id of an attack's category; empty once the category is gone. */
   categoryIds: string[];
-  /** The highest count of an earlier sprint. */
+  /** The highest count of any other finished sprint. */
   best: number;
 }
 
@@ -41,8 +43,8 @@ export interface BaseStatus {
   failedOn?: Day;
   /** It has failed, and the user may choose to go on with it. */
   canContinue?: boolean;
-  /** What to store as `completedDays` on closing, where the run does not hold them already. */
-  completedDays?: number[];
+  /** What to store on closing, where that differs from what the run and this status hold. */
+  closing?: Partial<Run>;
 }
 
 /** The sums that rules can ask the database for. */
@@ -59,8 +61,8 @@ export interface ChallengeRules<Status extends BaseStatus> {
   /** The counts as they will read once this item is stored. */
   addItem(counts: RunCounts, item: Item): RunCounts;
   status(counts: RunCounts, time: CurrentTime): Status;
-  /** Which closed runs can be a personal best. */
-  best: 'completed' | 'any' | 'none';
+  /** Which ended runs can be a personal best. */
+  best: 'completed' | 'lastDayMet' | 'none';
   /** What a run gains from a duplicate that another device started. */
   absorb?(holder: RunCounts, duplicate: RunCounts): Partial<RunCounts>;
   /** Fields that two versions of a run combine, where otherwise one version would win. */
@@ -73,6 +75,7 @@ export interface ChallengeRules<Status extends BaseStatus> {
 export const emptyCounts = (run: Run): RunCounts => ({
   run,
   duplicateIds: [],
+  superseded: false,
   count: 0,
   dayCounts: [],
   categoryIds: [],

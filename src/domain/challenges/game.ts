@@ -1,8 +1,8 @@
-import { addDays, daysBetween } from '../days';
-import type { Run } from '../records';
+import { addDays, type Day, daysBetween } from '../days';
 import type { BaseStatus, ChallengeRules, CurrentTime, RunCounts } from './counts';
+import { GAME_DAYS, gameCalendar } from './gameCalendar';
 
-export const GAME_DAYS = 30;
+export { GAME_DAYS };
 export const GAME_ITEMS = (GAME_DAYS * (GAME_DAYS + 1)) / 2;
 
 export const GAME_DAY_NUMBERS = Array.from({ length: GAME_DAYS }, (_, index) => index + 1);
@@ -17,17 +17,25 @@ export interface GameStatus extends BaseStatus {
   /** The thirtieth day has passed. */
   over: boolean;
   todayCount: number;
+  /** These three have an entry for each of the 30 days. */
+  dates: Day[];
   dayCounts: number[];
   marks: GameMark[];
+  /** The day that today would become by picking up; null when that is not on offer. */
+  resumeDay: number | null;
+  /** Going on by the calendar, with the missed days left as they are, is on offer. */
+  canKeepGoing: boolean;
 }
-
-export const dateOfGameDay = (run: Run, day: number) => addDays(run.startDay, day - 1);
 
 export const daysMarked = (marks: readonly GameMark[], mark: GameMark) =>
   GAME_DAY_NUMBERS.filter((day) => marks[day - 1] === mark);
 
-function gameStatus({ run, dayCounts }: RunCounts, { today }: CurrentTime): GameStatus {
-  const reached = Math.max(1, daysBetween(run.startDay, today) + 1);
+function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
+  const { run, superseded } = counts;
+  const places = gameCalendar(run, counts.dayCounts);
+  const dates = places.map((place) => addDays(run.startDay, place));
+  const dayCounts = places.map((place) => counts.dayCounts[place] ?? 0);
+  const reached = dates.filter((date) => date < today).length + 1;
   const marks = dayCounts.map((sum, index): GameMark => {
     if (sum > index) return 'met';
     if (index + 1 === reached) return 'today';
@@ -36,37 +44,59 @@ function gameStatus({ run, dayCounts }: RunCounts, { today }: CurrentTime): Game
   const over = reached > GAME_DAYS;
   const day = Math.min(reached, GAME_DAYS);
   const todayCount = dayCounts[day - 1] ?? 0;
-  const failed = marks.includes('missed');
   const won = marks.every((mark) => mark === 'met');
-  // An official run stops scoring with its first missed day.
-  const scoredDays = failed && !run.unofficial ? marks.indexOf('missed') + 1 : GAME_DAYS;
+  const lastDayMet = marks[GAME_DAYS - 1] === 'met';
+
+  const firstMiss = marks.indexOf('missed') + 1;
+  const missedOn = dates[firstMiss - 1];
+  // Keeping going excuses the misses up to `failureSeen`, or all of them if 1.0.0 stored it.
+  const keptGoing = !!missedOn && run.unofficial && missedOn <= (run.failureSeen ?? missedOn);
+  const halted = !!missedOn && !keptGoing;
+  const failed = !!missedOn || places[GAME_DAYS - 1] !== GAME_DAYS - 1;
+  const live = missedOn ? keptGoing && !over && !lastDayMet : !won;
+  const scoredDays = halted ? firstMiss : GAME_DAYS;
+  const failedOn = failed ? dates[scoredDays - 1] : undefined;
+
+  const canContinue = !superseded && (halted || (keptGoing && over && !lastDayMet));
+  const undecided = canContinue && (run.failureSeen ?? '') < (failedOn ?? '');
   return {
     type: 'minimalist30',
     run,
     state: failed ? 'failed' : won ? 'completed' : 'active',
-    live: failed ? run.unofficial && !over && marks[GAME_DAYS - 1] !== 'met' : !won,
+    live,
     count: dayCounts
       .slice(0, scoredDays)
       .reduce((total, sum, index) => total + Math.min(sum, index + 1), 0),
     fraction: Math.min(1, todayCount / day),
     ring: { done: todayCount, target: day, day },
-    failedOn: failed ? dateOfGameDay(run, scoredDays) : undefined,
-    canContinue: failed && !run.unofficial && !over,
-    completedDays: daysMarked(marks.slice(0, scoredDays), 'met'),
+    failedOn,
+    canContinue,
+    closing: {
+      completedDays: daysMarked(marks.slice(0, scoredDays), 'met'),
+      // `unofficial` cannot be unset, and with `failed` it would read as played to the end.
+      ...(halted && run.unofficial && { state: 'abandoned' }),
+    },
     day,
     over,
     todayCount,
+    dates,
     dayCounts,
     marks,
+    resumeDay: undecided || (keptGoing && live) ? firstMiss : null,
+    canKeepGoing: undecided && halted && (!over || lastDayMet),
   };
 }
 
 export const gameRules: ChallengeRules<GameStatus> = {
-  best: 'any',
+  best: 'lastDayMet',
   status: gameStatus,
-  async readCounts(run, reader) {
-    const days = await reader.byDay(run.startDay, dateOfGameDay(run, GAME_DAYS));
-    return { dayCounts: GAME_DAY_NUMBERS.map((day) => days[dateOfGameDay(run, day)] ?? 0) };
+  async readCounts({ startDay, pickUps = [] }, reader) {
+    const lastDate = addDays(pickUps[pickUps.length - 1]?.date ?? startDay, GAME_DAYS - 1);
+    const dayCounts = Array.from({ length: daysBetween(startDay, lastDate) + 1 }, () => 0);
+    for (const [date, total = 0] of Object.entries(await reader.byDay(startDay, lastDate))) {
+      dayCounts[daysBetween(startDay, date)] = total;
+    }
+    return { dayCounts };
   },
   addItem(counts, { day, quantity }) {
     const index = daysBetween(counts.run.startDay, day);

@@ -18,9 +18,8 @@ export interface SeasonSpan {
   firstDate: Day;
   length: number;
   joinDay: number;
-  /** The first task that was still open on joining. Earlier ones are not misses. */
-  firstDay: number;
-  /** How many tasks are open to this user in all. */
+  /** The tasks that count: all from the joining day on, and earlier ones only if ticked. */
+  taskDays: number[];
   taskCount: number;
 }
 
@@ -29,17 +28,19 @@ export function seasonSpan(run: Run): SeasonSpan {
   const length = run.target ?? 1;
   const firstDate = addDays(run.endDay ?? run.startDay, 1 - length);
   const joinDay = Math.min(length, Math.max(1, daysBetween(firstDate, run.startDay) + 1));
-  const firstDay = Math.max(1, joinDay - LATE_DAYS);
-  return { firstDate, length, joinDay, firstDay, taskCount: length - firstDay + 1 };
+  const taskDays = Array.from({ length }, (_, index) => index + 1).filter(
+    (day) => day >= joinDay || run.completedDays.includes(day),
+  );
+  return { firstDate, length, joinDay, taskDays, taskCount: taskDays.length };
 }
 
 function seasonStatus({ run }: RunCounts, { today }: CurrentTime): SeasonStatus {
   const span = seasonSpan(run);
-  const { firstDate, length, joinDay, firstDay, taskCount } = span;
+  const { firstDate, length, joinDay, taskDays, taskCount } = span;
   const day = Math.max(joinDay, daysBetween(firstDate, today) + 1);
-  const isTask = (one: number) => firstDay <= one && one <= length;
+  const isTask = (one: number) => 1 <= one && one <= length;
   const openDays = Array.from({ length: LATE_DAYS + 1 }, (_, late) => day - late).filter(isTask);
-  const count = new Set(run.completedDays.filter(isTask)).size;
+  const count = taskDays.filter((one) => run.completedDays.includes(one)).length;
   const state = count === taskCount ? 'completed' : openDays.length ? 'active' : 'failed';
   const live = state === 'active';
   const fraction = count / taskCount;
@@ -57,7 +58,7 @@ export const setTick = (ticks: Ticks, day: number, done: boolean, now: number): 
 });
 
 /** Each day follows its latest change. Of two at the same moment, the tick wins. */
-function uniteTicks(a: Ticks, b: Ticks): Ticks {
+export function uniteTicks(a: Ticks, b: Ticks): Ticks {
   const changedAt = (ticks: Ticks, day: number | string) => ticks.tickedAt[day] ?? -1;
   const kept = (ticks: Ticks, other: Ticks) =>
     ticks.completedDays.filter((day) => changedAt(ticks, day) >= changedAt(other, day));

@@ -32,21 +32,26 @@ export const isSummaryDue = (status: RunStatus) =>
   !isInPlay(status) && status.state !== 'abandoned' && !isFailureSeen(status);
 
 /** What a run keeps when it is closed. Closing one that is still live abandons it. */
-export const closingFields = ({ run, live, state, count, completedDays }: RunStatus) =>
+export const closingFields = ({ run, live, state, count, closing }: RunStatus) =>
   ({
     state: live ? 'abandoned' : state,
     result: count,
-    completedDays: completedDays ?? run.completedDays,
+    completedDays: run.completedDays,
     tickedAt: run.tickedAt,
     categoryName: run.categoryName,
+    ...closing,
   }) satisfies Partial<Run>;
 
+/** The run as it would be stored if it were closed now. */
+export const asClosed = (status: RunStatus): Run => ({ ...status.run, ...closingFields(status) });
+
 function wasLiveAtStartOf(holder: RunCounts, { startedAt, startDay }: Run): boolean {
-  // Items and ticks that came after the later start say nothing about that moment.
+  // Items, ticks and choices that came after the later start say nothing about that moment.
   const daysGone = daysBetween(holder.run.startDay, startDay);
+  const pickUps = holder.run.pickUps?.filter(({ date }) => date <= startDay);
   const before = {
     ...holder,
-    run: { ...holder.run, completedDays: [] },
+    run: { ...holder.run, completedDays: [], pickUps },
     count: 0,
     dayCounts: holder.dayCounts.map((sum, index) => (index < daysGone ? sum : 0)),
   };
@@ -55,7 +60,7 @@ function wasLiveAtStartOf(holder: RunCounts, { startedAt, startDay }: Run): bool
 
 /**
  * Two devices can each start a run of one type. A run that began while an earlier one was live is
- * merged into it; one that began after the earlier had ended stands alone.
+ * merged into it; one that began after the earlier had ended takes its place.
  */
 export function mergeDuplicateRuns(earliestFirst: readonly RunCounts[]): RunCounts[] {
   const holders: RunCounts[] = [];
@@ -64,7 +69,10 @@ export function mergeDuplicateRuns(earliestFirst: readonly RunCounts[]): RunCoun
     const holder = holders.find((one) => one.run.type === run.type && wasLiveAtStartOf(one, run));
     const duplicateIds = [...(holder?.duplicateIds ?? []), run.id];
     if (holder) Object.assign(holder, RULES[run.type].absorb?.(holder, counts), { duplicateIds });
-    else holders.push({ ...counts });
+    else {
+      for (const one of holders) one.superseded ||= one.run.type === run.type;
+      holders.push({ ...counts });
+    }
   }
   return holders;
 }

@@ -1,9 +1,10 @@
+import { unitePickUps } from '../challenges/gameCalendar';
 import { RULES } from '../challenges/rules';
 import type { Run } from '../records';
 import { higher, newerOf } from './order';
 
 /** The run with the parts that merge on their own blanked, so that they cannot sway a tie. */
-const outline = (run: Run): Run => ({
+const outline = ({ pickUps: _, ...run }: Run): Run => ({
   ...run,
   updatedAt: run.closedAt === null ? run.updatedAt : 0,
   deleted: false,
@@ -20,12 +21,14 @@ const finality = ({ closedAt, updatedAt }: Run) =>
 export function mergeRuns(a: Run, b: Run): Run {
   const run = higher(outline(a), outline(b), finality);
   const { updatedAt, deleted } = newerOf(a, b);
+  const pickUps = unitePickUps(a.pickUps, b.pickUps);
   return {
     ...run,
     updatedAt,
     deleted,
     unofficial: a.unofficial || b.unofficial,
     failureSeen: (a.failureSeen ?? '') > (b.failureSeen ?? '') ? a.failureSeen : b.failureSeen,
+    ...(pickUps.length > 0 && { pickUps }),
     ...RULES[run.type].merge?.combine(a, b, run),
   };
 }

@@ -34,10 +34,12 @@ export const runSchema = tracked
     completedDays: z.array(z.int().positive()),
     /** When each event day was last ticked or unticked; the later change wins a merge. */
     tickedAt: z.record(z.string(), moment),
-    /** The user chose to go on after a missed day. Never goes back to false. */
+    /** The user once chose to keep going after a missed day. Never goes back to false. */
     unofficial: z.boolean(),
-    /** The day of the latest failure that the user has seen. Never goes back. */
+    /** The day of the latest failure that the user has seen or kept going after. Never goes back. */
     failureSeen: day.nullable(),
+    /** Each time that a game was picked up: `date` became its day number `day`. Only ever grows. */
+    pickUps: z.array(z.object({ day: z.int().min(1).max(30), date: day })).optional(),
     /** Set with `state` and `result` when the run becomes final. */
     closedAt: moment.nullable(),
     result: z.int().min(0).nullable(),

@@ -102,6 +102,7 @@ export const challenges = {
     slippedBody:
       'The official run has ended, but everything you cleared is still gone. If you only forgot to log, add the items and the game picks up again.',
     slippedNotice: 'A day of your 30-Day Game slipped by. You can pick it up in Challenges.',
+    pickUp: 'Pick up at day {{day, number}}',
     carryOn: 'Keep going unofficially',
     repair: 'Add items to day {{day, number}}',
     stop: 'Stop here',

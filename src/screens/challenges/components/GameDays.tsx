@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { LinkRow } from '@/components/common/LinkRow';
 import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
-import { dateOfGameDay, type GameStatus } from '@/domain/challenges/game';
+import type { GameStatus } from '@/domain/challenges/game';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { pair } from '../logic/runWords';
@@ -13,7 +13,7 @@ import { GameGrid } from './GameGrid';
 function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): void }) {
   const navigation = useNavigation();
   const today = useToday();
-  const date = dateOfGameDay(status.run, day);
+  const date = status.dates[day - 1] ?? today;
   const count = status.dayCounts[day - 1] ?? 0;
   function open(route: 'ItemGroup' | 'Pile') {
     onClose();

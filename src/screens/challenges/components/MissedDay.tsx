@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
-import { dateOfGameDay, daysMarked, type GameStatus } from '@/domain/challenges/game';
+import { daysMarked, type GameStatus } from '@/domain/challenges/game';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { slippedText } from '../logic/runWords';
@@ -33,7 +33,7 @@ export function MissedDay({ status }: { status: GameStatus }) {
         look="outline"
         testID={inView ? 'game-repair' : undefined}
         label={t('challenges.game.repair', { day })}
-        onPress={() => navigation.navigate('Pile', { day: dateOfGameDay(run, day) })}
+        onPress={() => navigation.navigate('Pile', { day: status.dates[day - 1] })}
       />
     </Card>
   );

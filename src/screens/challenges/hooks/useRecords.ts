@@ -28,7 +28,7 @@ export function useEdition() {
   const today = useToday();
   const edition = nearestEdition(today, useApp().region.country());
   const { data: completedId } = useRead(['runs', 'completed', edition.id], async ({ runs }) =>
-    (await runs.hasCompleted(edition.id)) ? edition.id : null,
+    (await runs.ofEvent(edition.id)).some(({ state }) => state === 'completed') ? edition.id : null,
   );
   const phase = today < edition.firstDate ? 'ahead' : completedId === edition.id ? 'done' : 'open';
   return { edition, phase } as const;

@@ -8,9 +8,10 @@ export const attackSquares = (count: number, target: number) =>
   SQUARE.filled.repeat(Math.min(count, target)).padEnd(target, SQUARE.empty);
 
 export function taskSquares(run: Run, openDays: readonly number[]) {
-  const { firstDay, taskCount } = seasonSpan(run);
-  return Array.from({ length: taskCount }, (_, index) => {
-    if (run.completedDays.includes(firstDay + index)) return SQUARE.filled;
-    return openDays.includes(firstDay + index) ? SQUARE.open : SQUARE.empty;
-  }).join('');
+  return seasonSpan(run)
+    .taskDays.map((day) => {
+      if (run.completedDays.includes(day)) return SQUARE.filled;
+      return openDays.includes(day) ? SQUARE.open : SQUARE.empty;
+    })
+    .join('');
 }

@@ -1,5 +1,8 @@
+import { GAME_DAYS } from '@/domain/challenges/game';
 import { RULES, RUN_TYPES } from '@/domain/challenges/rules';
+import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
 import { addDays } from '@/domain/days';
+import type { Run } from '@/domain/records';
 import type { RunQueries } from '../../types/queries/runs';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
 import { selectRecords } from './records';
@@ -7,42 +10,95 @@ import { selectRecords } from './records';
 /** Time zones span 26 hours, so an item logged after a start can be dated two days before it. */
 const ZONE_SPAN_DAYS = 2;
 
-const highest = (condition: string) =>
-  `coalesce((SELECT result FROM runs WHERE deleted = 0 AND result IS NOT NULL AND ${condition}
-             ORDER BY result DESC LIMIT 1), 0)`;
+const linkedTo = (id: string) => `coalesce((SELECT total FROM run_totals WHERE runId = ${id}), 0)`;
 
-const CAN_BE_BEST = { completed: `state = 'completed'`, any: 'true', none: 'false' };
+const CLOSED = 'deleted = 0 AND closedAt IS NOT NULL AND result IS NOT NULL';
+
+/** Another device's sprint that was merged into an earlier one. The index has this same test. */
+const isDuplicate = (run: string) =>
+  `${run}.deleted = 0 AND ${run}.type = 'sprint' AND ${run}.closedAt IS NOT NULL AND ${run}.result IS NULL`;
+
+const beganWithin = (run: string, sprint: string) =>
+  `${run}.startedAt >= ${sprint}.startedAt AND ${run}.startedAt < ${sprint}.endsAt`;
+
+/** A closed sprint's items, with those of its duplicates. */
+const SPRINT_COUNT = `${linkedTo('runs.id')} + (
+  SELECT coalesce(sum(${linkedTo('twin.id')}), 0) FROM runs twin
+  WHERE ${isDuplicate('twin')} AND ${beganWithin('twin', 'runs')})`;
+
+/** Names the run that a best is compared with, and so leaves out. */
+const OWN = 'own (id) AS (SELECT ?)';
+const OWN_ID = '(SELECT id FROM own)';
+
+const OTHER_SPRINT = `runs.deleted = 0 AND +runs.type = 'sprint' AND runs.state = 'completed' AND runs.id <> ${OWN_ID}`;
+
+/** The largest total, found by its index, or else one of the few sprints that have duplicates. */
+const BEST_SPRINT = `max(
+  coalesce((SELECT total FROM run_totals CROSS JOIN runs ON runs.id = runId
+            WHERE ${OTHER_SPRINT} ORDER BY total DESC LIMIT 1), 0),
+  coalesce((SELECT max(${SPRINT_COUNT}) FROM runs later INDEXED BY runs_duplicates CROSS JOIN runs
+            ON ${beganWithin('later', 'runs')} AND runs.startedAt > later.startedAt - ${SPRINT_SECONDS * 1000}
+            WHERE ${isDuplicate('later')} AND ${OTHER_SPRINT}), 0))`;
+
+const CAN_BE_BEST = {
+  completed: `state = 'completed'`,
+  lastDayMet: `completedDays ->> '$[#-1]' = ${GAME_DAYS}`,
+  none: 'false',
+};
+
+const bestStored = (type: Run['type']) =>
+  `coalesce((SELECT result FROM runs WHERE ${CLOSED} AND type = '${type}' AND id <> ${OWN_ID}
+             AND ${CAN_BE_BEST[RULES[type].best]} ORDER BY result DESC LIMIT 1), 0)`;
 
 const BESTS = RUN_TYPES.map(
-  (type) => `${highest(`type = '${type}' AND ${CAN_BE_BEST[RULES[type].best]}`)} AS ${type}`,
+  (type) => `${type === 'sprint' ? BEST_SPRINT : bestStored(type)} AS ${type}`,
 );
-
-const linkedTo = (id: string) =>
-  `(SELECT coalesce(sum(quantity), 0) FROM items WHERE deleted = 0 AND challengeRunId = ${id})`;
 
 export function runQueries(sql: Sql): RunQueries {
   const onlyRow = async <Row>(statement: string, params?: SqlValue[]) =>
     (await sql.query<Row>(statement, params))[0] as Row;
 
-  return {
-    open: () =>
-      selectRecords(sql, 'run', 'WHERE deleted = 0 AND closedAt IS NULL ORDER BY startedAt, id'),
+  async function selectClosed(clauses: string, params: SqlValue[]) {
+    const runs = await selectRecords(sql, 'run', `WHERE ${CLOSED} AND ${clauses}`, params);
+    const sprintIds = runs.filter(({ type }) => type === 'sprint').map(({ id }) => id);
+    const counts = await sql.query<{ id: string; count: number }>(
+      `SELECT id, ${SPRINT_COUNT} AS count FROM runs WHERE id ${IN_LIST}`,
+      [JSON.stringify(sprintIds)],
+    );
+    return runs.map((run) => ({
+      ...run,
+      result: counts.find(({ id }) => id === run.id)?.count ?? run.result,
+    }));
+  }
 
-    past: (after, count) =>
-      selectRecords(
+  return {
+    async open(now = Number.MAX_SAFE_INTEGER) {
+      const runs = await selectRecords(
         sql,
         'run',
-        `WHERE deleted = 0 AND closedAt IS NOT NULL AND result IS NOT NULL
-         AND (startedAt, id) < (?, ?) ORDER BY startedAt DESC, id DESC LIMIT ?`,
-        [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', count],
+        `WHERE seq IN (SELECT seq FROM runs WHERE deleted = 0 AND closedAt IS NULL UNION ALL
+                       SELECT seq FROM runs WHERE deleted = 0 AND closedAt > ? AND +startedAt <= ?)`,
+        [now, now],
+      );
+      return runs.sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1));
+    },
+
+    closed: async (id) => (await selectClosed('id = ?', [id]))[0] ?? null,
+
+    past: (after, count, type) =>
+      selectClosed(
+        `${type ? 'type = ? AND' : ''} (startedAt, id) < (?, ?)
+         ORDER BY startedAt DESC, id DESC LIMIT ?`,
+        [
+          ...(type ? [type] : []),
+          after?.startedAt ?? Number.MAX_SAFE_INTEGER,
+          after?.id ?? '',
+          count,
+        ],
       ),
 
     sprintCounts: (id) =>
-      onlyRow(
-        `SELECT ${linkedTo('?')} AS count,
-                ${highest(`type = 'sprint' AND state = 'completed' AND startedAt < (SELECT startedAt FROM runs WHERE id = ?)`)} AS best`,
-        [id, id],
-      ),
+      onlyRow(`WITH ${OWN} SELECT ${linkedTo(OWN_ID)} AS count, ${BEST_SPRINT} AS best`, [id]),
 
     sprintShares: ({ id, startedAt, endsAt, closedAt }) =>
       sql.query(
@@ -70,15 +126,11 @@ export function runQueries(sql: Sql): RunQueries {
       return count;
     },
 
-    bests: () => onlyRow(`SELECT ${BESTS.join(', ')}`),
+    bests: (exceptId = '') => onlyRow(`WITH ${OWN} SELECT ${BESTS.join(', ')}`, [exceptId]),
 
-    async hasCompleted(eventId) {
-      const rows = await sql.query(
-        `SELECT 1 FROM runs WHERE deleted = 0 AND type = 'seasonal' AND result IS NOT NULL
-         AND eventId = ? AND state = 'completed' LIMIT 1`,
-        [eventId],
-      );
-      return rows.length > 0;
-    },
+    ofEvent: (eventId) =>
+      selectRecords(sql, 'run', `WHERE deleted = 0 AND type = 'seasonal' AND eventId = ?`, [
+        eventId,
+      ]),
   };
 }
