@@ -76,10 +76,13 @@ test('no query of the challenges reads through all items or all runs', async () 
   const { run } = app.liveState.getState().tally.runs.at(-1);
   await dismissSummary(app, run.id);
   await app.store.read(({ runs }) =>
-    Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.hasCompleted('x')]),
+    Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.ofEvent('x')]),
   );
   const steps = [...statements]
-    .filter((statement) => /^SELECT/.test(statement) && /FROM runs|sum\(quantity\)/.test(statement))
+    .filter(
+      (statement) =>
+        /^(SELECT|WITH)/.test(statement) && /FROM runs|sum\(quantity\)/.test(statement),
+    )
     .flatMap((statement) =>
       app.sql.database
         .prepare(`EXPLAIN QUERY PLAN ${statement}`)
@@ -88,5 +91,5 @@ test('no query of the challenges reads through all items or all runs', async () 
     .map(({ detail }) => detail);
   expect(steps.filter((step) => /^SCAN (items|runs)|TEMP B-TREE/.test(step))).toEqual([]);
   expect(steps.join('\n')).toContain('(categoryId=? AND day>? AND day<?)');
-  expect(steps.join('\n')).toContain('(challengeRunId=?)');
+  expect(steps.join('\n')).toContain('run_totals USING PRIMARY KEY');
 });
