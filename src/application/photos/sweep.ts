@@ -1,10 +1,11 @@
+import { DAY_MS } from '@/domain/days';
+import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { App } from '../app';
 import type { WatchedFiles } from './watchedFiles';
 
 const STASH_KEY = 'unused-photos';
-const GRACE_MS = 24 * 60 * 60 * 1000;
-const KEPT_MS = 30 * GRACE_MS;
+const GRACE_MS = DAY_MS;
 /** Keeps the stash small. Any more wait for a later sweep. */
 const MOST_REMEMBERED = 2000;
 
@@ -24,7 +25,7 @@ function recall({ stash }: App): Map<string, number> {
 export async function sweepPhotos(app: App, files: WatchedFiles) {
   const now = app.clock.now();
   const names = await files.list();
-  const unused = await app.store.read(({ photos }) => photos.unused(names, now - KEPT_MS));
+  const unused = await app.store.read(({ photos }) => photos.unused(names, now - DELETED_KEPT_MS));
   const earlier = recall(app);
   const waiting: [string, number][] = [];
   for (const name of unused) {
@@ -42,7 +43,7 @@ export async function sweepPhotos(app: App, files: WatchedFiles) {
 export async function erasePhotos(app: App, files: PhotoFiles, names: readonly string[]) {
   if (names.length === 0) return;
   const unused = await app.store.write(async ({ photos, sync }) => {
-    const found = await photos.unused(names, app.clock.now() - KEPT_MS);
+    const found = await photos.unused(names, app.clock.now() - DELETED_KEPT_MS);
     await sync.expirePhotos(found);
     return found;
   });

@@ -73,6 +73,30 @@ export const transfer = {
     photosRestored_other: 'Restored {{count, number}} photos.',
     upToDate: 'Nothing changed. This device was already up to date with the backup.',
   },
+  secondCopy: {
+    never: 'No backup yet',
+    today: 'Last backup: today',
+    daysAgo_one: 'Last backup: yesterday',
+    daysAgo_other: 'Last backup: {{count, number}} days ago',
+    dated: 'Last backup: {{day}}',
+    newThings_one: '{{count, number}} thing logged since.',
+    newThings_other: '{{count, number}} things logged since.',
+    hint: 'What you log is only on this device. A backup is one file that keeps it safe.',
+    dismiss: 'Not now',
+  },
+  browser: {
+    refused: 'This browser may clear your data',
+    install:
+      'It has not agreed to keep it when space runs low or the app goes unused. Installing the app helps: choose Install app or Add to Home Screen in the browser’s menu, and restore a backup there if it opens empty.',
+    refusedInstalled:
+      'It has not agreed to keep it when space runs low. Save a backup now and then.',
+    saved: 'Saved for offline use',
+    notYet: 'Not saved for offline use yet',
+    notYetDetail: 'Keep the app open with a connection for a moment.',
+    unsupported: 'This browser window cannot save the app for offline use',
+    update: 'An update is ready',
+    updateDetail: 'Close the app and open it again to use it.',
+  },
   found: {
     title: 'Restore this backup?',
     made: 'Made on {{day}} at {{time}}. It holds:',

@@ -1,6 +1,7 @@
 import type { Sql } from '../sqlite/sql';
 import { DownloadError } from '../types/device';
 import { openExpoSql } from './expoSql';
+import { askToKeepData } from './keepData.web';
 
 /** A reloading tab holds the lock for a moment; only a longer wait means a second tab. */
 const HANDOVER_MS = 400;
@@ -60,6 +61,7 @@ export async function connect(onOpenElsewhere: () => void): Promise<Sql> {
   try {
     const sql = await openWatchingWorker();
     sessionStorage.removeItem(RELOADS);
+    void askToKeepData();
     return sql;
   } catch (error) {
     // The last tab's worker can outlive its lock by a moment, and SQLite's worker does not

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { BrowserState, BrowserWatch } from '../types/browser';
+import { askToKeepData, keepsData } from './keepData.web';
 
-/** Asks the browser to keep the data, and follows its answer and the offline copy of the app. */
+/** Follows whether the browser will keep the data, and its offline copy of the app. */
 export function watchBrowser(): BrowserWatch {
   // Some private windows have no service workers.
   const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
@@ -12,15 +13,12 @@ export function watchBrowser(): BrowserWatch {
     updateWaiting: false,
   }));
 
-  async function askToKeep() {
-    const kept = await navigator.storage.persist?.().catch(() => false);
-    state.setState({ storage: kept ? 'kept' : 'refused' });
-  }
-  void askToKeep();
+  const showAnswer = (kept: boolean) => state.setState({ storage: kept ? 'kept' : 'refused' });
+  void keepsData().then(showAnswer);
   // Installing is what most often changes the answer.
   window.addEventListener('appinstalled', () => {
     state.setState({ installed: true });
-    void askToKeep();
+    void askToKeepData().then(showAnswer);
   });
 
   // A worker becomes active only once it has saved every file.

@@ -9,10 +9,11 @@ import { useStoreValue } from '../../shared/hooks/useLiveState';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { TaskReport } from '../../shared/transfer/TaskReport';
 import { RestoreQuestion } from './components/RestoreQuestion';
+import { BackupAge, BrowserStatus } from './components/SecondCopy';
 import { backupResultText } from './logic/resultText';
 
 export function BackupSection() {
-  const { journal, transfer } = useFeatures();
+  const { browser, journal, transfer } = useFeatures();
   const inView = useInView();
   const { status } = transfer.backup;
   const working = useStoreValue(status, ({ phase }) => phase === 'working');
@@ -23,6 +24,7 @@ export function BackupSection() {
     <>
       <Heading title={t('transfer.backup.heading')} />
       <Card>
+        <BackupAge />
         <Typography kind="caption" tone="muted">
           {t('transfer.backup.about')}
         </Typography>
@@ -49,6 +51,11 @@ export function BackupSection() {
         />
         <TaskReport task={transfer.backup} describe={backupResultText} testID="backup-result" />
       </Card>
+      {browser && (
+        <Card>
+          <BrowserStatus browser={browser} />
+        </Card>
+      )}
       {findings && inView && (
         <RestoreQuestion
           findings={findings}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { Suspense, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveSettings } from '@/application/app';
+import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Typography } from '@/components/common/Typography';
+import { useInView } from '@/components/layout/inView';
+import { isBackupDue } from '@/domain/transfer/secondCopy';
+import { space } from '@/theme';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import {
+  useDeferredLiveState,
+  useLiveState,
+  useStoreValue,
+  useToday,
+} from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { useBackupAge } from '../../shared/transfer/useBackupAge';
+
+function Mention() {
+  const app = useApp();
+  const { transfer } = useFeatures();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const today = useToday();
+  const inView = useInView();
+  const isFirstSight = useLiveState(({ settings }) => settings.backupHint === null);
+  const { title } = useBackupAge();
+  useEffect(() => {
+    // If storage refuses this, the card only stays longer.
+    if (inView && isFirstSight) saveSettings(app, { backupHint: today }).catch(() => {});
+  }, [app, inView, isFirstSight, today]);
+
+  function save() {
+    // Settings shows the progress and the result.
+    navigation.navigate('Tabs', { screen: 'Settings' });
+    void transfer.saveBackup();
+  }
+
+  return (
+    <Card testID="backup-hint">
+      <Typography kind="label">{title}</Typography>
+      <Typography kind="caption" tone="muted">
+        {t('transfer.secondCopy.hint')}
+      </Typography>
+      <View style={styles.actions}>
+        <Button
+          testID="backup-hint-dismiss"
+          look="plain"
+          label={t('transfer.secondCopy.dismiss')}
+          onPress={() => attempt(() => saveSettings(app, { backupHint: 'dismissed' }))}
+        />
+        <Button
+          testID="backup-hint-save"
+          look="plain"
+          label={t('transfer.backup.save')}
+          onPress={save}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function WhenDue() {
+  const { clock } = useApp();
+  const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
+  const firstLoggedAt = useRead(['firstLoggedAt'], ({ backup }) => backup.firstLoggedAt()).data;
+  const due = useDeferredLiveState((state) =>
+    isBackupDue(
+      thingsSinceBackup(state),
+      state.settings.lastBackup?.at ?? firstLoggedAt ?? null,
+      clock.now(),
+    ),
+  );
+  return onlyCopy && due && <Mention />;
+}
+
+/** Where nothing syncs, mentions a backup that is due: on one day, and not again until the next. */
+export function BackupCard() {
+  const mayShow = useLiveState(
+    ({ settings: { backupHint }, today }) => backupHint === null || backupHint === today,
+  );
+  return <Suspense>{mayShow && <WhenDue />}</Suspense>;
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+});
