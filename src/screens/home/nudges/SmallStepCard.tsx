@@ -1,0 +1,162 @@
+import { t } from 'i18next';
+import { memo, type ReactNode, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { runInPlay } from '@/application/challenges/currentRuns';
+import { tickTask } from '@/application/challenges/commands';
+import type { LiveState } from '@/application/liveState/liveState';
+import { taskWords } from '@/application/nudges/notifications';
+import { announce } from '@/components/announce';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Heading } from '@/components/common/Heading';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
+import { type EventTask, taskOn } from '@/domain/nudges/asks';
+import { MIN_TOUCH_SIZE, space, type } from '@/theme';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import {
+  useDeferredLiveState,
+  useDeferredStoreValue,
+  useStoreValue,
+} from '../../shared/hooks/useLiveState';
+import { useTwoMinutes } from './useTwoMinutes';
+
+interface Props {
+  /** The countdown has begun, so the ring should be brought into view. */
+  onStart(): void;
+}
+
+function Frame({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Card testID="small-step" style={styles.card}>
+      <View style={styles.heading}>
+        <Heading inCard title={title} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+function TimerButton({ onStart }: Props) {
+  const app = useApp();
+  const { twoMinutes } = useFeatures().nudges;
+  const running = useTwoMinutes() !== null;
+  const sprinting = useDeferredStoreValue(app.ticker, () => !!runInPlay(app, 'sprint'));
+
+  function start() {
+    twoMinutes.start();
+    announce(t('nudges.timerStarted'));
+    onStart();
+  }
+
+  return (
+    <Button
+      testID="small-step-timer"
+      look={running ? 'outline' : 'primary'}
+      icon={running ? 'stop-outline' : 'timer-outline'}
+      label={t(running ? 'nudges.stopTimer' : 'nudges.twoMinutes')}
+      disabled={sprinting}
+      onPress={running ? twoMinutes.stop : start}
+    />
+  );
+}
+
+function Step({ onStart }: Props) {
+  const { steps } = useFeatures().nudges;
+  const { text, category } = useStoreValue(steps.state, (all) => all);
+
+  function shuffle() {
+    steps.shuffle();
+    announce(steps.state.getState().text);
+  }
+
+  return (
+    <Frame title={category ? t('nudges.stepIn', { category }) : t('nudges.step')}>
+      <Typography kind="label" testID="small-step-text" style={styles.twoLines}>
+        {text}
+      </Typography>
+      <IconButton
+        look="bare"
+        icon="shuffle-outline"
+        testID="small-step-shuffle"
+        label={t('nudges.shuffle')}
+        onPress={shuffle}
+        style={styles.shuffle}
+      />
+      <TimerButton onStart={onStart} />
+    </Frame>
+  );
+}
+
+function Task({ task, onStart }: Props & { task: EventTask }) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const words = taskWords(task);
+  if (!words) return <Step onStart={onStart} />;
+  const { run, day, done } = task;
+
+  const toggle = () =>
+    attempt(async () => {
+      await tickTask(app, run.id, day, !done);
+      app.haptics.play(done ? 'tap' : 'success');
+    });
+
+  return (
+    <Frame title={words.title}>
+      <Tappable
+        role="checkbox"
+        aria-checked={done}
+        testID="small-step-tick"
+        label={words.text}
+        onPress={toggle}
+        style={styles.task}
+      >
+        <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={32} />
+        <View style={styles.taskWords}>
+          <Typography kind="label" testID="small-step-text">
+            {words.text}
+          </Typography>
+          <Typography kind="caption" tone="muted">
+            {t(done ? 'nudges.taskDone' : 'nudges.tick')}
+          </Typography>
+        </View>
+      </Tappable>
+      {!done && <TimerButton onStart={onStart} />}
+    </Frame>
+  );
+}
+
+/** Holds the card's place until the steps arrive, so that nothing under it jumps. */
+const Waiting = () => (
+  <Frame title={t('nudges.step')}>
+    <View style={styles.twoLines} />
+    <Button disabled icon="timer-outline" label={t('nudges.twoMinutes')} onPress={() => {}} />
+  </Frame>
+);
+
+/** One thing to do now: today's task in a joined event, and otherwise a two-minute step. */
+export const SmallStepCard = memo(function SmallStepCard({ onStart }: Props) {
+  const shown = useDeferredLiveState(({ settings }) => settings.smallSteps);
+  const task = useDeferredLiveState(
+    useShallow(({ tally, today }: LiveState) => taskOn(tally.runs, today)),
+  );
+  if (!shown) return null;
+  return (
+    <Suspense fallback={<Waiting />}>
+      {task ? <Task task={task} onStart={onStart} /> : <Step onStart={onStart} />}
+    </Suspense>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
+  heading: { marginRight: space.xxl - space.sm },
+  twoLines: { minHeight: 2 * type.label.lineHeight },
+  shuffle: { position: 'absolute', top: 0, right: space.xs },
+  task: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TOUCH_SIZE },
+  taskWords: { flex: 1, gap: 2 },
+});
