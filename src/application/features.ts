@@ -1,6 +1,7 @@
 import type { BrowserWatch } from '@/services/types/browser';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { Journal } from './journal/journal';
+import type { Nudges } from './nudges/nudges';
 import type { Photos } from './photos/photos';
 import type { Premium } from './premium/premium';
 import type { SyncLoop } from './sync/loop';
@@ -12,6 +13,7 @@ export interface Features {
   journal: Journal;
   photos: Photos;
   browser: BrowserWatch;
+  nudges: Nudges;
   files: FileExchange;
   transfer: Transfer;
   sync: SyncLoop;

@@ -36,7 +36,7 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-/** The navigators are built while the database opens. Home waits for that, and the rest for more. */
+/** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
 function ScreenLayout({ route, children, fallback }: LayoutProps & Pick<Screens, 'fallback'>) {
   const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
   return <InViewContext value={useIsFocused()}>{ready ? children : fallback}</InViewContext>;

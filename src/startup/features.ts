@@ -13,6 +13,7 @@ import { photoSource } from '@/services/device/photoSource';
 import { createWakeLock } from '@/services/device/wakeLock';
 import { watchBrowser } from '@/services/device/watchBrowser';
 import { chooseBilling } from './billing';
+import { startNudges } from './nudges';
 import { startSync } from './sync';
 
 export { screens } from '@/navigation/screens';
@@ -53,6 +54,7 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
     sync,
     holdSummaries,
     browser: watchBrowser(),
+    nudges: startNudges(app, navigation),
     journal: openJournal(app),
   };
 }

@@ -1,37 +1,53 @@
-import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_MS = 350;
 /** A change that comes later than this after a touch was not made by it. */
 const TOUCH_EXPIRY_MS = 1500;
-const REACH = 28;
+
+const GUARDS = {
+  doubleTap: { reach: 28, ms: 350 },
+  /** For a thumb that is still tapping +1. It stays up until the taps pause. */
+  tapping: { reach: 140, ms: 1000 },
+};
+type Kind = keyof typeof GUARDS;
 
 interface Spot {
   pageX: number;
   pageY: number;
 }
 
-type Touch = Spot & { at: number };
-
-const GuardContext = createContext((_durationMs?: number) => {});
+const GuardContext = createContext((_kind?: Kind) => {});
 
 /**
  * Call the function when a tap makes its own control go away. For a moment, that spot then takes
  * no touches, so the second half of a double tap cannot press what lay beneath.
  */
-export const useDoubleTapGuard = () => useContext(GuardContext);
+export const useDoubleTapGuard = () => use(GuardContext);
 
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const lastTap = useRef<Touch>(null);
-  const [guarded, setGuarded] = useState<Spot | null>(null);
+  const lastTap = useRef<Spot & { at: number }>(null);
+  const [guarded, setGuarded] = useState<(Spot & { kind: Kind }) | null>(null);
 
-  const guard = useCallback((durationMs = DOUBLE_TAP_MS) => {
+  const guard = useCallback((kind: Kind = 'doubleTap') => {
     const spot = lastTap.current;
     if (!spot || performance.now() - spot.at > TOUCH_EXPIRY_MS) return;
     lastTap.current = null;
-    setGuarded(spot);
-    setTimeout(() => setGuarded((current) => (current === spot ? null : current)), durationMs);
+    setGuarded({ ...spot, kind });
   }, []);
+
+  useEffect(() => {
+    if (!guarded) return;
+    const timer = setTimeout(() => setGuarded(null), GUARDS[guarded.kind].ms);
+    return () => clearTimeout(timer);
+  }, [guarded]);
 
   function note({ nativeEvent: { pageX, pageY } }: { nativeEvent: Spot }) {
     // A browser's touch event has no position of its own; its pointer event does.
@@ -41,6 +57,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
   // In a browser, a guard raised under a press that is still down would swallow it.
   const forget = () => (lastTap.current = null);
 
+  const reach = guarded ? GUARDS[guarded.kind].reach : 0;
   return (
     <GuardContext value={guard}>
       <View style={styles.fill} onPointerDown={forget} onPointerUp={note} onTouchStart={note}>
@@ -48,7 +65,12 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
         {guarded && (
           <View
             collapsable={false}
-            style={[styles.spot, { left: guarded.pageX - REACH, top: guarded.pageY - REACH }]}
+            onStartShouldSetResponder={() => guarded.kind === 'tapping'}
+            onResponderGrant={() => setGuarded({ ...guarded })}
+            style={[
+              styles.spot,
+              { left: guarded.pageX - reach, top: guarded.pageY - reach, padding: reach },
+            ]}
           />
         )}
       </View>
@@ -58,5 +80,5 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  spot: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+  spot: { position: 'absolute' },
 });

@@ -7,6 +7,7 @@ import { home } from './home';
 import { insights } from './insights';
 import { items } from './items';
 import { journal } from './journal';
+import { nudges, reminders } from './nudges';
 import { photos } from './photos';
 import { premium } from './premium';
 import { progress } from './progress';
@@ -30,4 +31,6 @@ export const en = {
   settings,
   sync,
   transfer,
+  nudges,
+  reminders,
 };

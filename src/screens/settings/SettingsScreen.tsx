@@ -7,6 +7,7 @@ import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
 import { DetailLevelCard } from './components/DetailLevelCard';
 import { WeekStartRow } from './components/WeekStartRow';
+import { RemindersSection } from './reminders/RemindersSection';
 import { SyncSection } from './sync/SyncSection';
 
 export function SettingsScreen() {
@@ -30,6 +31,7 @@ export function SettingsScreen() {
         detail={t('settings.keptDetail')}
         onPress={() => navigation.navigate('Kept')}
       />
+      <RemindersSection />
       <SyncSection />
       <BackupSection />
       <Heading title={t('settings.app')} />

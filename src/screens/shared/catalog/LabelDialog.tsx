@@ -13,7 +13,7 @@ import { ColorField } from './ColorField';
 
 interface Props {
   kind: LabelKind;
-  /** The one to edit. Without it, the sheet makes a new one. */
+  /** The one to edit. Without it, the dialog makes a new one. */
   label?: Label;
   onSaved?(id: string): void;
   onClose(): void;

@@ -1,0 +1,14 @@
+import { t } from 'i18next';
+import type { App } from '@/application/app';
+import { openNudges } from '@/application/nudges/nudges';
+import type { NavigationRef } from '@/screens/routes';
+import { openReminder } from '@/screens/shared/reminders/openReminder';
+import { createNotifier } from '@/services/device/notifier';
+import { createWakeLock } from '@/services/device/wakeLock';
+
+export function startNudges(app: App, navigation: NavigationRef) {
+  const notifier = createNotifier({ daily: t('reminders.daily'), sprint: t('reminders.sprint') });
+  return openNudges(app, notifier, createWakeLock('twoMinutes'), (link) =>
+    openReminder(navigation, link),
+  );
+}
