@@ -44,13 +44,16 @@ export async function openStore(sql: Sql): Promise<Store> {
 
   // One connection cannot keep overlapping transactions apart, so all work waits in one line.
   let line: Promise<unknown> = Promise.resolve();
+  let jobs = 0;
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
+    jobs++;
     const result = line.then(work);
-    line = result.catch(() => {});
+    line = result.catch(() => {}).then(() => jobs--);
     return result;
   }
 
   return {
+    hasWaitingJob: () => jobs > 1,
     read: (job) => enqueue(() => job(tables)),
     write: (job) => enqueue(() => inTransaction(sql, () => job(tables))),
   };

@@ -51,6 +51,8 @@ export interface Store {
   read<T>(job: Job<T>): Promise<T>;
   /** Runs the job as one transaction. */
   write<T>(job: Job<T>): Promise<T>;
+  /** For a long job: whether another is waiting behind it. */
+  hasWaitingJob(): boolean;
 }
 
 /** The database was written by a later release, and has been left as it was. */
