@@ -1,7 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OnProgress } from './progress';
 
-export type TaskStep = 'exporting' | 'saving' | 'checking' | 'restoring';
+export type TaskStep =
+  | 'exporting'
+  | 'saving'
+  | 'checking'
+  | 'restoring'
+  | 'reading'
+  | 'importing'
+  | 'takingBack'
+  | 'exportingJournal';
 
 export interface Working {
   phase: 'working';

@@ -6,8 +6,15 @@ import type { Item } from '../records';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
-/** papaparse's own pattern misses text that has a line break in it. */
-const FORMULA_START = /^[=+\-@\t\r]/;
+/**
+ * papaparse's own pattern misses text that has a line break in it. Text that already looks escaped
+ * is escaped too, so that an import can tell the two apart.
+ */
+const FORMULA_START = /^'*[=+\-@\t\r]/;
+
+/** A cell without the apostrophe that kept it from being read as a formula. */
+export const unescapeCell = (cell: string) =>
+  cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
 
 export const csvFileName = (day: Day) => `declutter-${day}.csv`;
 
@@ -33,7 +40,8 @@ const FIELDS: Record<'id' | keyof ItemDetails, [heading: string, Cell] | null> =
 };
 const COLUMNS = Object.values(FIELDS).filter((column) => column !== null);
 
-export const CSV_START = BYTE_ORDER_MARK + COLUMNS.map(([heading]) => heading).join() + NEWLINE;
+export const CSV_HEADINGS = COLUMNS.map(([heading]) => heading);
+export const CSV_START = BYTE_ORDER_MARK + CSV_HEADINGS.join() + NEWLINE;
 
 /** One record for each item, each ending in a line break, so that pages can be joined. */
 export function csvRecords(items: readonly Item[], catalog: Catalog, uncategorised: string) {

@@ -18,6 +18,8 @@ interface Props<Result> {
   task: Omit<Task<Result>, 'run'>;
   /** The words for work that ended well. */
   describe(status: TaskStatus<Result>): string | undefined;
+  /** The words for a failure. */
+  explain?(error: unknown): string;
   testID: string;
 }
 
@@ -45,11 +47,11 @@ function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
 }
 
 /**
- * How an export, a backup or a restore is going, and how it ended. It goes under the buttons:
+ * How an export, an import, a backup or a restore is going, and how it ended. It goes under the buttons:
  * above them, it would move Stop under the second half of a double tap.
  */
 export function TaskReport<Result extends { phase: string }>(props: Props<Result>) {
-  const { task, describe, testID } = props;
+  const { task, describe, explain = failureText, testID } = props;
   const { notices } = useApp();
   const navigation = useNavigation();
   const inView = useInView();
@@ -75,7 +77,7 @@ export function TaskReport<Result extends { phase: string }>(props: Props<Result
     return (
       inView && (
         <ModalDialog title={t(`transfer.failedTitle.${common.step}`)} onClose={task.clear}>
-          <Typography>{failureText(common.error)}</Typography>
+          <Typography>{explain(common.error)}</Typography>
           <Typography tone="muted">{t(`transfer.failedAfter.${common.step}`)}</Typography>
         </ModalDialog>
       )

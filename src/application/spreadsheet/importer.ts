@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createRest } from '@/domain/rest';
+import { planImport } from '@/domain/spreadsheet/plan';
+import type { Answers, Plan } from '@/domain/spreadsheet/plan.types';
+import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
+import { type Pause, type Sheet, stage } from '@/domain/spreadsheet/sheet';
+import type { FileExchange } from '@/services/types/fileExchange';
+import type { PastImport } from '@/services/types/queries/imports';
+import type { App } from '../app';
+import { createTask, type Task, type TaskStep } from '../transfer/task';
+import { applyPlan } from './applyPlan';
+import { destinationOf } from './destination';
+import { takeBack } from './takeBack';
+
+export type ImportResult =
+  /** The preview is up to date, and waits for `confirm` or `discard`. */
+  | { phase: 'planned' }
+  | { phase: 'imported'; things: number }
+  | { phase: 'takenBack'; fileName: string };
+
+export interface Preview {
+  fileName: string;
+  sheets: readonly Sheet[];
+  /** Ahead of the plan's own while it is worked out again. */
+  answers: Answers;
+  plan: Plan;
+}
+
+/** Importing a spreadsheet. No command rejects: each ends in the task's status. */
+export interface Importer {
+  task: Omit<Task<ImportResult>, 'run'>;
+  preview: StoreApi<Preview | null>;
+  /** Opens the file picker and reads the file, without changing anything. */
+  choose(onPicked?: () => void): Promise<void>;
+  answer(changes: Answers): Promise<void>;
+  confirm(): Promise<void>;
+  /** Drops the preview, or the file being read. An import that has begun carries on. */
+  discard(): void;
+  takeBack(past: PastImport): Promise<void>;
+}
+
+export function createImporter(app: App, files: FileExchange): Importer {
+  const task = createTask<ImportResult>();
+  const preview = createStore<Preview | null>(() => null);
+  const show = (next: Preview | null) => preview.setState(() => next, true);
+  const phase = () => task.status.getState().phase;
+
+  const run = (step: TaskStep, work: (pause: Pause) => Promise<ImportResult>) =>
+    task.run(step, (onProgress) => {
+      const rest = createRest();
+      return work(async (fraction) => {
+        await rest();
+        onProgress(fraction);
+      });
+    });
+
+  return {
+    task,
+    preview,
+
+    async choose(onPicked) {
+      if (phase() === 'working') return onPicked?.();
+      const picking = files.pick();
+      if ((await picking.catch(() => {})) === null) return;
+      onPicked?.();
+      await run('reading', async (pause) => {
+        show(null);
+        const file = (await picking)!;
+        const sheets = await readSpreadsheet(file, stage(pause, 0, 0.4)).finally(() =>
+          file.close(),
+        );
+        const plan = await planImport(sheets, {}, destinationOf(app), stage(pause, 0.4, 1));
+        await pause(1);
+        show({ fileName: file.name, sheets, answers: plan.answers, plan });
+        return { phase: 'planned' };
+      });
+    },
+
+    async answer(changes) {
+      const shown = preview.getState();
+      if (!shown) return;
+      // What was said about one sheet's columns and cells does not hold for another's.
+      show({ ...shown, answers: 'sheet' in changes ? changes : { ...shown.answers, ...changes } });
+      await run('reading', async (pause) => {
+        // An answer given meanwhile finds the task busy, and is picked up here.
+        for (let asked = preview.getState(); asked; asked = preview.getState()) {
+          const plan = await planImport(asked.sheets, asked.answers, destinationOf(app), pause);
+          if (preview.getState() !== asked) continue;
+          show({ ...asked, plan });
+          break;
+        }
+        return { phase: 'planned' };
+      });
+    },
+
+    async confirm() {
+      const shown = preview.getState();
+      if (!shown?.plan.things || phase() !== 'planned') return;
+      await run('importing', async (pause) => {
+        show(null);
+        return {
+          phase: 'imported',
+          things: await applyPlan(app, shown.fileName, shown.plan, pause),
+        };
+      });
+    },
+
+    discard() {
+      const status = task.status.getState();
+      if (status.phase === 'working' && status.step === 'reading') task.stop();
+      task.clear();
+      show(null);
+    },
+
+    takeBack: (past) =>
+      run('takingBack', async (pause) => {
+        await takeBack(app, past, pause);
+        return { phase: 'takenBack', fileName: past.fileName };
+      }),
+  };
+}

@@ -1,0 +1,133 @@
+import { CSV_HEADINGS } from '../transfer/csv';
+import { looksLikeDate } from './dates';
+import { findHeadingRow, type Meaning, meaningOf, wordKey } from './headings';
+import { isQuantity } from './quantities';
+import type { Sheet } from './sheet';
+
+/** What the user can say that a column holds. */
+export const FIELDS = ['name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const;
+export type Field = (typeof FIELDS)[number] | 'id';
+
+/** Several columns can go into these. */
+const takesMany = (field: Field | null) => field === 'tags' || field === 'note';
+
+export interface Column {
+  /** From 0 for column A. */
+  index: number;
+  heading: string;
+  examples: string[];
+  /** Null leaves the column out. */
+  field: Field | null;
+}
+
+export interface Layout {
+  /** -1 when the sheet has no headings. */
+  headingRow: number;
+  /** Those with anything under the heading. */
+  columns: Column[];
+  /** The headings did not settle every column that matters, so the user should look. */
+  unsure: boolean;
+  /** It has every heading of the app's own export, so its text is read exactly. */
+  ownExport: boolean;
+}
+
+const SAMPLE_CELLS = 40;
+const MOST_COLUMNS = 60;
+
+type Contents = 'dates' | 'numbering' | 'numbers' | 'text';
+
+function contentsOf(sample: readonly string[]): Contents {
+  const most = (test: (cell: string) => boolean) => sample.filter(test).length * 2 >= sample.length;
+  if (most(looksLikeDate)) return 'dates';
+  if (sample.length > 2 && sample.every((cell, row) => cell === `${row + 1}`)) return 'numbering';
+  return most(isQuantity) ? 'numbers' : 'text';
+}
+
+type Candidate = Column & { meaning: Meaning | undefined; contents: Contents };
+
+/** Gives columns their fields, the clearest headings first. Returns whether any is in doubt. */
+function assignFields(columns: readonly Candidate[]) {
+  const has = (field: Field) => columns.some((column) => column.field === field);
+  function assign(field: Field, meaning: Meaning | undefined, ...contents: Contents[]) {
+    const fitting = columns.filter(
+      (column) =>
+        !column.field &&
+        column.meaning === meaning &&
+        (contents.length === 0 || contents.includes(column.contents)),
+    );
+    const taken = takesMany(field) ? fitting : fitting.slice(0, has(field) ? 0 : 1);
+    for (const column of taken) column.field = field;
+    return taken.length > 0;
+  }
+
+  for (const field of ['id', ...FIELDS] as const) assign(field, field);
+  assign('date', 'day', 'dates');
+  assign('date', 'things', 'dates');
+  assign('name', 'things', 'text');
+  assign('name', 'description');
+  assign('note', 'description');
+  assign('category', 'place');
+  assign('tags', 'place');
+  const counts: Contents[] = has('name') ? ['numbers'] : ['numbers', 'numbering'];
+  assign('quantity', 'things', ...counts);
+  assign('quantity', 'number', 'numbers');
+
+  const guessed = [
+    assign('date', undefined, 'dates'),
+    assign('quantity', 'amount', ...counts),
+    !has('name') && assign('quantity', undefined, ...counts),
+    !has('quantity') && assign('name', undefined, 'text'),
+  ];
+  // With no headings, a list still has its names.
+  if (columns.every(({ heading }) => !heading)) assign('name', undefined, 'text');
+  const passedOver = ({ field, meaning, contents }: Candidate) =>
+    !field &&
+    contents === 'numbers' &&
+    (meaning === 'things' || meaning === 'quantity' || (!meaning && !has('quantity')));
+  return guessed.includes(true) || columns.some(passedOver) || !isEnough(columns);
+}
+
+/** One of a name, a quantity or a date is enough. */
+export const isEnough = (columns: readonly Column[]) =>
+  columns.some(({ field }) => field === 'name' || field === 'quantity' || field === 'date');
+
+/** The changes that give a column a field, taking it from any column that had it alone. */
+export function reassign(columns: readonly Column[], index: number, field: Field | null) {
+  const displaced = columns.filter((other) => other.field === field && !takesMany(field));
+  return { ...Object.fromEntries(displaced.map((other) => [other.index, null])), [index]: field };
+}
+
+/** Finds the headings of sheets that are laid out alike, and what each column holds. */
+export function layoutOf(sheets: readonly Sheet[]): Layout {
+  const samples: string[][] = [];
+  const headingRows = sheets.map(({ rows }) => findHeadingRow(rows));
+  sheets.forEach(({ rows }, sheet) => {
+    for (let row = (headingRows[sheet] ?? -1) + 1; row < rows.length; row++) {
+      rows[row]?.forEach((cell, index) => {
+        if (!cell || index >= MOST_COLUMNS) return;
+        const sample = (samples[index] ??= []);
+        if (sample.length < SAMPLE_CELLS) sample.push(cell);
+      });
+    }
+  });
+  const headingRow = headingRows[0] ?? -1;
+  const headings = sheets[0]?.rows[headingRow] ?? [];
+  const candidates = samples.flatMap((sample, index): Candidate => {
+    const heading = headings[index] ?? '';
+    const examples = [...new Set(sample)].slice(0, 3);
+    const [meaning, contents] = [meaningOf(heading), contentsOf(sample)];
+    return { index, heading, examples, field: null, meaning, contents };
+  });
+  const unsure = assignFields(candidates);
+  const keys = headings.map(wordKey);
+  return {
+    headingRow,
+    unsure,
+    columns: candidates.map(({ meaning: _meaning, contents: _contents, ...column }) => column),
+    ownExport: CSV_HEADINGS.every((heading) => keys.includes(heading)),
+  };
+}
+
+/** Equal for sheets that have the same headings in the same places. */
+export const headingsKey = ({ rows }: Sheet) =>
+  (rows[findHeadingRow(rows)] ?? []).map(wordKey).join().replace(/,+$/, '');

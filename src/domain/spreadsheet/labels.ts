@@ -1,0 +1,60 @@
+import { type LabelKind, labelsOf } from '../labelForm';
+import { LIMITS } from '../limits';
+import { lengthOf, nameKey } from '../text';
+import type { Destination, Entry, Labels } from './plan.types';
+
+/** A column with more different names than this is free text, and would swamp every picker. */
+const MOST_NEW_LABELS = 200;
+const NAME_LIMIT = { category: LIMITS.categoryName, tag: LIMITS.tagName };
+
+/** Matches the names in a file to categories and tags, in the order in which it is given them. */
+export function createLabelling({ catalog, premium, words }: Destination, ownExport: boolean) {
+  const newLabels: Labels = { category: [], tag: [] };
+  const inNotes: Labels = { category: [], tag: [] };
+  const room = {
+    category: MOST_NEW_LABELS,
+    tag: premium ? MOST_NEW_LABELS : LIMITS.freeTags - catalog.tags.length,
+  };
+  const noCategory = [nameKey(words.uncategorised), ...(ownExport ? [] : ['uncategorized'])];
+
+  /** Gives the label's own spelling, or null when the name goes in the note. */
+  function matcher(kind: LabelKind) {
+    const byKey = new Map<string, string | null>(
+      labelsOf(catalog, kind).map(({ name }) => [nameKey(name), name]),
+    );
+    return (name: string) => {
+      const key = nameKey(name);
+      if (!byKey.has(key)) {
+        const fits =
+          newLabels[kind].length < room[kind] &&
+          lengthOf(name) <= NAME_LIMIT[kind] &&
+          key !== noCategory[0];
+        (fits ? newLabels : inNotes)[kind].push(name);
+        byKey.set(key, fits ? name : null);
+      }
+      return byKey.get(key) ?? null;
+    };
+  }
+  const match = { category: matcher('category'), tag: matcher('tag') };
+
+  function sort(kind: LabelKind, names: readonly string[], noteLines: (string | null)[]) {
+    const labels = names.map(match[kind]);
+    const rest = names.filter((_, index) => !labels[index]);
+    if (rest.length > 0) noteLines.push(words.inNote(kind, rest.join(', ')));
+    return [...new Set(labels)].filter((name) => name !== null);
+  }
+
+  return {
+    newLabels,
+    inNotes,
+    /** Rewrites an entry's category, tags and note. */
+    label(entry: Entry) {
+      const lines = [entry.note];
+      const { category } = entry;
+      const named = category && !noCategory.includes(nameKey(category)) ? [category] : [];
+      entry.category = sort('category', named, lines)[0] ?? null;
+      entry.tags = sort('tag', entry.tags, lines);
+      entry.note = lines.filter(Boolean).join('\n') || null;
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import type { Catalog } from '../catalog';
+import type { Day } from '../days';
+import type { Outcome } from '../outcomes';
+import type { Column, Field } from './columns';
+import type { DateOrder, OrderQuestion } from './dates';
+import type { DecimalMark } from './quantities';
+
+export const UNDATED_CHOICES = ['startingCount', 'day', 'rowAbove'] as const;
+
+/** What the user has chosen in the preview. */
+export interface Answers {
+  sheet?: number | 'all';
+  /** By the column's index. */
+  fields?: Record<number, Field | null>;
+  order?: DateOrder;
+  year?: number;
+  decimal?: DecimalMark;
+  /** By the `key` of the question. */
+  outcomes?: Record<string, Outcome>;
+  undated?: (typeof UNDATED_CHOICES)[number];
+  /** The day for rows with no date, or on which their starting count began. */
+  undatedDay?: Day;
+  /** Leaves out rows that hold a date and nothing else, as in a tally drawn up in advance. */
+  skipBareDates?: boolean;
+}
+
+/** What the file leaves open. A question stays here once answered, so that it can be changed. */
+export interface Questions {
+  /** `all` is offered when the sheets have the same headings. */
+  sheet?: { choices: { index: number; name: string }[]; all: boolean };
+  order?: OrderQuestion;
+  year?: { example: string };
+  decimal?: { example: string };
+  /** `outcome` is the answer, or else the suggestion. */
+  outcomes: { key: string; text: string; outcome: Outcome }[];
+}
+
+/** Why a row is left out. Those that the user may want to fix come first. */
+export const REASONS = [
+  'badDate',
+  'futureDate',
+  'badQuantity',
+  'hugeQuantity',
+  'extraCells',
+  'longNote',
+  'nothing',
+  'bareDate',
+  'zero',
+  'total',
+  'title',
+  'headings',
+  'deletedHere',
+  'alreadyHere',
+] as const;
+export type Reason = (typeof REASONS)[number];
+
+/** A row of the file, numbered as a spreadsheet shows it. */
+export interface Source {
+  sheet: string;
+  row: number;
+  cells: readonly string[];
+}
+
+export interface LeftOut extends Source {
+  reason: Reason;
+}
+
+/** An item to add. Its category and tags are names, since some do not exist yet. */
+export interface Entry {
+  id: string;
+  source: Source;
+  /** Null joins the starting count. */
+  day: Day | null;
+  /** False when the day, if any, is the user's answer. */
+  dated: boolean;
+  name: string | null;
+  quantity: number;
+  category: string | null;
+  outcome: Outcome;
+  tags: string[];
+  note: string | null;
+}
+
+export interface Labels {
+  category: string[];
+  tag: string[];
+}
+
+/** All that the preview shows, and all that confirming it writes. */
+export interface Plan {
+  answers: Answers;
+  questions: Questions;
+  /** A question has no answer and no suggestion, so nothing can be added yet. */
+  waiting: boolean;
+  columns: Column[];
+  unsureOfColumns: boolean;
+  entries: Entry[];
+  leftOut: LeftOut[];
+  things: number;
+  span: [first: Day, last: Day] | null;
+  /** The things in rows with no date, and the day that stands in. */
+  undated: { things: number; day: Day; anyDated: boolean };
+  /** The record that entries with no day add up to. */
+  startingCountId: string;
+  bareDates: number;
+  newLabels: Labels;
+  /** Names that cannot become labels, and are written in their items' notes. */
+  inNotes: Labels;
+}
+
+export type Presence = 'alreadyHere' | 'deletedHere';
+
+/** The app that a file is planned against. */
+export interface Destination {
+  today: Day;
+  catalog: Catalog;
+  premium: boolean;
+  /** Those of these items that must not be added. */
+  findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
+  hasStartingCount(id: string): Promise<boolean>;
+  words: { uncategorised: string; inNote(kind: keyof Labels, names: string): string };
+}
