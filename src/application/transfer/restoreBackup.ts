@@ -1,15 +1,17 @@
+import { isErased } from '@/domain/items';
 import { contentOf } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
 import { mergeRecords } from '@/domain/merge/merge';
 import { photosInUse } from '@/domain/recordPhotos';
 import {
   type Changes,
+  type Item,
   type JournalEntry,
   RECORD_KINDS,
   type RecordKind,
   type RecordOf,
 } from '@/domain/records';
-import { countRecords, isJpeg } from '@/domain/transfer/backupFormat';
+import { countRecords, isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import { isFromFuture, recordsToMerge } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
@@ -26,10 +28,11 @@ const RESTORE_ORDER: RecordKind[] = [...RECORD_KINDS.filter((kind) => kind !== '
 const REFRESH_MS = 2000;
 
 /**
- * Random ids make every transaction rewrite most of the index of ids, so a larger history takes
- * larger transactions. The cap keeps the wait short for taps and screens.
+ * Random ids make every transaction rewrite most of the index of ids. The work therefore stays in
+ * step with the records only if the number of transactions does not grow with them.
  */
-const partsPerTransaction = (records: number) => Math.min(5, Math.ceil(records / 20_000));
+const TRANSACTIONS = 20;
+const partsPerTransaction = (records: number) => Math.ceil(records / PART_RECORDS / TRANSACTIONS);
 
 export interface Restored {
   /** Records added or replaced by a newer version. */
@@ -46,7 +49,7 @@ interface Options {
 
 /**
  * Keeps the fields as they are here, so that an edit made before the deletion survives. A deleted
- * journal entry has no words here, and takes them from the backup.
+ * journal entry or an erased item has nothing left here, and takes all from the backup.
  */
 async function undelete<K extends RecordKind>(
   app: App,
@@ -64,7 +67,10 @@ async function undelete<K extends RecordKind>(
     );
     await tables.records.put('journal', entries);
   } else {
-    const edit = () => ({ deleted: false }) as Changes<RecordOf<K>>;
+    const edit = (here: RecordOf<K>) =>
+      (kind === 'item' && isErased(here as Item)
+        ? { ...live.get(here.id), updatedAt: here.updatedAt }
+        : { deleted: false }) as Changes<RecordOf<K>>;
     await reviseRecords(tables, kind, ids, edit, app.clock.now());
   }
   return ids.length;
@@ -136,15 +142,19 @@ export async function restoreBackup(
     }
   }
 
+  /** Takes parts off the list into one transaction, which ends early for a tap or a screen. */
   async function commit<K extends RecordKind>(kind: K, parts: RecordOf<K>[][]) {
+    let done = 0;
     await app.store.write(async (tables) => {
-      for (const part of parts) {
+      do {
+        const part = parts.shift() ?? [];
         const records = await toMerge(tables, kind, part, app.clock.now());
         restored.merged += await mergeIncoming(tables, kind, records, 'backup');
         if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
-      }
+        done += part.length;
+      } while (parts.length > 0 && !app.store.hasWaitingJob());
     });
-    advance({ records: parts.flat().length });
+    advance({ records: done });
     if (app.clock.now() - refreshedAt < REFRESH_MS) return;
     await app.changed();
     refreshedAt = app.clock.now();
@@ -155,15 +165,18 @@ export async function restoreBackup(
     const batch: RecordOf<K>[][] = [];
     await backup.eachPart(kind, async (part) => {
       await writePhotos(await photosAfterMerge(app, kind, part, bringBack));
-      if (batch.push(part) === batchSize) await commit(kind, batch.splice(0));
+      if (batch.push(part) >= batchSize) await commit(kind, batch);
     });
-    if (batch.length > 0) await commit(kind, batch);
+    while (batch.length > 0) await commit(kind, batch);
   }
 
+  const makeRoomFor = (records: number) =>
+    app.store.read(({ backup }) => backup.makeRoomFor(records));
   try {
+    await makeRoomFor(countRecords(manifest.records));
     for (const kind of RESTORE_ORDER) await restoreKind(kind);
   } finally {
-    await app.changed();
+    await makeRoomFor(0).finally(app.changed);
   }
   return restored;
 }

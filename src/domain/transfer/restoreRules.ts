@@ -39,7 +39,8 @@ export function recordsToMerge<K extends RecordKind>(
   return records.flatMap((theirs) => {
     const ours = storedById.get(theirs.id);
     if (!winsByWrongClock(theirs, ours, now)) return [theirs];
-    if (kind !== 'journal') return [];
+    // For an entry deleted here, the restore offers to bring it back instead.
+    if (kind !== 'journal' || ours?.deleted) return [];
     return unseenWords(theirs as JournalEntry, ours as JournalEntry) as RecordOf<K>[];
   });
 }

@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 /** Starts the app at a time, does something before the sweep, and gives the files left after it. */
 async function startAt(time, meanwhile = async (_photos): Promise<unknown> => null) {
-  app.clock.set(`2027-01-${time}`);
+  app.clock.set(`2027-${time.includes('-') ? time : `01-${time}`}`);
   app = await app.restart();
   await meanwhile(openPhotos(app, disk, null));
   await app.clock.advance(10_000);
@@ -48,12 +48,14 @@ test('a file that was used in between starts its day again', async () => {
   expect(await startAt('13T10:00')).toEqual([]);
 });
 
-test('the photo of a deleted item outlasts its Undo, and goes in the end', async () => {
+test('the photo of a deleted item stays for its 30 days under Recently deleted, then goes', async () => {
   await startAt('10T10:00');
   const [{ id }] = await addItems(app, [{ afterPhoto: 'a.jpg' }]);
   expect(await startAt('12T10:00', () => deleteRecords(app, 'item', [id]))).toEqual(['a.jpg']);
-  expect(await startAt('14T10:00')).toEqual(['a.jpg']);
-  expect(await startAt('15T10:00')).toEqual([]);
+  for (const time of ['02-09T10:00', '02-11T09:00', '02-12T09:00']) {
+    expect(await startAt(time)).toEqual(['a.jpg']);
+  }
+  expect(await startAt('02-13T09:00')).toEqual([]);
 });
 
 test.each([

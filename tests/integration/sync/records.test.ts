@@ -135,10 +135,10 @@ describe('records that cannot be read', () => {
     ['invalid', 'item.odd', 'not JSON'],
     ['invalid', 'item.odd', ''],
     ['invalid', 'item.odd', '{"format":1}'],
-    ['invalid', 'item.odd', payloadOf({ ...item, quantity: 0 })],
+    ['invalid', 'item.odd', payloadOf({ ...item, updatedAt: 'now' })],
     ['invalid', 'item.other', payloadOf(item)],
     ['newer', 'item.odd', JSON.stringify({ format: 2, record: item })],
-    ['newer', 'item.odd', payloadOf({ ...item, price: 3 })],
+    ['newer', 'item.odd', payloadOf({ ...item, outcome: 'gifted' })],
     ['newer', 'room.odd', payloadOf(item)],
   ])('%s record %# is kept aside and blocks nothing', async (reason, key, payload) => {
     const { cloud, phone, pad } = await openPair();

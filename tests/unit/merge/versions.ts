@@ -50,6 +50,12 @@ const tracked = { updatedAt: stamp, deleted: fc.boolean() };
 const stampsBy = (...keys) =>
   fc.dictionary(fc.constantFrom(...keys), stamp, { noNullPrototype: true });
 
+const PICK_UPS = [
+  { day: 2, date: '2027-01-09' },
+  { day: 2, date: '2027-01-12' },
+  { day: 5, date: '2027-01-20' },
+];
+
 const runs = (type) =>
   fc
     .record({
@@ -60,9 +66,15 @@ const runs = (type) =>
       tickedAt: stampsBy('1', '2', '3'),
       unofficial: fc.boolean(),
       failureSeen: fc.constantFrom(null, '2027-01-02', '2027-01-09'),
+      pickUps: fc.subarray(type === 'minimalist30' ? PICK_UPS : []),
     })
-    .map((changes) =>
-      run({ type, ...changes, result: changes.closedAt && changes.completedDays.length }),
+    .map(({ pickUps, ...changes }) =>
+      run({
+        type,
+        ...changes,
+        result: changes.closedAt && changes.completedDays.length,
+        ...(pickUps.length > 0 && { pickUps }),
+      }),
     );
 
 /** Each is a kind, with versions of one record of that kind. */

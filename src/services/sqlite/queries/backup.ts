@@ -8,7 +8,12 @@ const ALL_ROWS = RECORD_KINDS.map(
   (kind) => `(SELECT coalesce(max(seq), 0) FROM ${LAYOUTS[kind].table})`,
 ).join(' + ');
 
+/** A record's share of the index of ids, and of the pages that a transaction writes beside it. */
+const CACHE_KB_PER_RECORD = 0.1;
+
 export function backupQueries(sql: Sql): BackupQueries {
+  let usualCache: number | undefined;
+
   /** Many rows cross from SQLite much faster as one JSON value than one by one. */
   async function selectJson<T>(value: string, clauses: string, params?: SqlValue[]): Promise<T> {
     const [row] = await sql.query<{ json: string }>(`SELECT ${value} AS json ${clauses}`, params);
@@ -31,6 +36,14 @@ export function backupQueries(sql: Sql): BackupQueries {
         `json_object('records', json_group_array(${recordJson(kind)}), 'last', coalesce(max(seq), 0))`,
         `FROM (SELECT * FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ?) AS ${table}`,
         [after, limit],
+      );
+    },
+
+    async makeRoomFor(records) {
+      // The size is in kilobytes when it is negative, as the app and SQLite's default both set it.
+      usualCache ??= (await sql.query<{ cache_size: number }>('PRAGMA cache_size'))[0]!.cache_size;
+      await sql.script(
+        `PRAGMA cache_size = ${usualCache - Math.ceil(records * CACHE_KB_PER_RECORD)}`,
       );
     },
 

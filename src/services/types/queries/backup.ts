@@ -20,6 +20,8 @@ export interface BackupQueries {
     after: number,
     limit: number,
   ): Promise<{ records: RecordOf<K>[]; last: number }>;
+  /** Lets the database keep the ids of this many more records in memory. 0 gives the room back. */
+  makeRoomFor(records: number): Promise<void>;
   /** The stamps of those of the ids that are stored. */
   stamps(kind: RecordKind, ids: readonly string[]): Promise<Map<string, Stamp>>;
   /** The position of every item that is not deleted, oldest first. */

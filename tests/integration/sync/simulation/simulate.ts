@@ -1,6 +1,7 @@
 import { saveSettings } from '@/application/app';
 import { settle } from '../../../support/fakeDevice';
 import { deliver, MISHAPS, unreliable } from './mishaps';
+import { checkUnknownKinds, NEWER_RELEASE } from './newerRelease';
 import { USER } from './user';
 import { checkWorld, createDiary } from './verdict';
 import { openWorld } from './world';
@@ -9,8 +10,10 @@ const STEPS = 150;
 /** The devices start with these in common, so that there is something to disagree about. */
 const OPENING = ['tap', 'logPhoto', 'newEntry', 'newEntry', 'startRun', 'startRun', 'keep'];
 
+const COMMANDS = { ...USER, ...NEWER_RELEASE };
+
 /** Each action appears as often as its weight, which is 1 unless given. */
-const DECK = Object.entries({ ...USER, ...MISHAPS }).flatMap(([name, action]) => {
+const DECK = Object.entries({ ...COMMANDS, ...MISHAPS }).flatMap(([name, action]) => {
   const [weight, act] = Array.isArray(action) ? action : [1, action];
   return Array(weight).fill({ name, act });
 });
@@ -44,7 +47,7 @@ export async function simulate(seed) {
 
   async function play(device, { name, act }) {
     story.push(`${device.name}:${name}`);
-    const before = name in USER && device.records();
+    const before = name in COMMANDS && device.records();
     await act(world, device);
     await settle();
     if (before) diary.note(device.name, before, device.records());
@@ -63,6 +66,7 @@ export async function simulate(seed) {
     for (let step = 0; step < STEPS; step++)
       await play(world.pick(world.devices), world.pick(DECK));
     await calmDown(world);
+    checkUnknownKinds(world);
     return { records: diary.writes.size, ...(await checkWorld(world, diary)) };
   } catch (error) {
     throw new Error(`Seed ${seed}: ${error.message}\n${story.join(' ')}`, { cause: error });

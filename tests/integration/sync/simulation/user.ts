@@ -10,7 +10,7 @@ import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/outcomes';
 
 /** Mostly one of the first few, so that devices often work on the same record. */
-function liveId({ pick, random }, { disk }, table) {
+export function liveId({ pick, random }, { disk }, table) {
   const limit = random() < 0.7 ? 2 : 100;
   const query = `SELECT id FROM ${table} WHERE NOT deleted ORDER BY id LIMIT ?`;
   return pick(disk.database.prepare(query).pluck().all(limit));
@@ -120,8 +120,19 @@ export const USER = {
   decide: [
     2,
     onRun(({ pick }, app, { run }) => {
-      const { abandonRun, dismissSummary, continueUnofficially } = challenges;
-      return pick([abandonRun, dismissSummary, continueUnofficially])(app, run.id);
+      const { abandonRun, dismissSummary, continueUnofficially, stopGame } = challenges;
+      return pick([abandonRun, dismissSummary, continueUnofficially, stopGame])(app, run.id);
     }),
   ],
+  pickUp: [
+    4,
+    (_, device) => {
+      const game = liveState(device).tally.runs.find(({ run }) => run.type === 'minimalist30');
+      return game && challenges.pickUpGame(device.app, game.run.id);
+    },
+  ],
+  async removeRun(world, device) {
+    const id = liveId(world, device, 'runs');
+    if (id) device.undos.push(await challenges.removeRun(device.app, id));
+  },
 };

@@ -1,4 +1,7 @@
 import { deepStrictEqual as same, ok } from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
+import { photosInUse } from '@/domain/recordPhotos';
+import { checkCarried } from './newerRelease';
 
 /** Everything that the person did, noted without the help of the merge rules. */
 export function createDiary() {
@@ -28,8 +31,9 @@ export function createDiary() {
         if (before.get(key) === json) continue;
         const record = JSON.parse(json);
         writes.set(key, [...(writes.get(key) ?? []), record]);
-        if (!key.startsWith('journal.')) continue;
-        noteEntry(`${deviceName} ${key}`, JSON.parse(before.get(key) ?? 'null'), record);
+        const earlier = JSON.parse(before.get(key) ?? 'null');
+        checkCarried(deviceName, key, earlier, record);
+        if (key.startsWith('journal.')) noteEntry(`${deviceName} ${key}`, earlier, record);
       }
     },
   };
@@ -46,6 +50,8 @@ function checkRun(key, run, versions) {
     versions.some((one) => one.unofficial),
     `${key}: unofficial`,
   );
+  const picks = (one) => (one.pickUps ?? []).map(({ day, date }) => `${date} ${day}`);
+  same(new Set(picks(run)), new Set(versions.flatMap(picks)), `${key}: pickUps`);
   const seen = versions.flatMap(({ failureSeen }) => failureSeen ?? []).sort();
   same(run.failureSeen, seen.at(-1) ?? null, `${key}: failureSeen`);
   for (const day of Object.keys(Object.assign({}, ...versions.map((one) => one.tickedAt)))) {
@@ -71,7 +77,7 @@ function checkWrites(records, { writes }) {
     if (key.startsWith('run.')) checkRun(key, record, versions);
     else if (!key.startsWith('journal.')) {
       ok(
-        last.some((one) => JSON.stringify(one) === JSON.stringify(record)),
+        last.some((one) => isDeepStrictEqual(one, record)),
         `${key}: content`,
       );
     }
@@ -81,7 +87,8 @@ function checkWrites(records, { writes }) {
   }
 }
 
-async function checkDevice({ name, app, disk }, items) {
+async function checkDevice({ name, app, disk }, live) {
+  const items = live('item.');
   same(app.status(), { kind: 'synced' }, `${name}: status`);
   same(
     app.total(),
@@ -97,7 +104,10 @@ async function checkDevice({ name, app, disk }, items) {
     const kept = disk.database.prepare(`SELECT * FROM ${table}`).raw().all();
     same(Object.fromEntries(kept), recount, `${name}: ${table}`);
   }
-  for (const photo of items.flatMap(({ beforePhoto }) => beforePhoto ?? [])) {
+  for (const photo of [
+    ...photosInUse('item', items),
+    ...photosInUse('journal', live('journal.')),
+  ]) {
     same(await app.photoFiles.read(photo), new TextEncoder().encode(photo), `${name}: ${photo}`);
   }
 }
@@ -122,6 +132,11 @@ export async function checkWorld({ cloud, devices }, diary) {
   );
   const texts = live('journal.').map(({ text }) => text);
   for (const text of diary.wantedTexts()) ok(texts.includes(text), `journal lost “${text}”`);
-  for (const device of devices) await checkDevice(device, live('item.'));
-  return { otherVersions: live('journal.').filter((entry) => entry.otherVersionOf).length };
+  for (const device of devices) await checkDevice(device, live);
+  const countWith = (kind, field) => live(kind).filter((record) => record[field]).length;
+  return {
+    otherVersions: countWith('journal.', 'otherVersionOf'),
+    pickUps: countWith('run.', 'pickUps'),
+    unknownFields: countWith('', 'later'),
+  };
 }

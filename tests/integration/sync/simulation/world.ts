@@ -77,7 +77,7 @@ export async function openWorld(seed) {
   const pick = (list) => list[Math.floor(random() * list.length)];
   const cloud = fakeICloud({ pageSize: pick([2, 5, 200]), maxRecords: pick([2, 400]) });
   let words = 0;
-  const world = { random, pick, cloud, devices: [], word: () => `words ${++words}` };
+  const world = { random, pick, cloud, devices: [], planted: [], word: () => `words ${++words}` };
   for (const name of ['phone', 'pad', 'mini']) world.devices.push(await addDevice(world, name));
   return world;
 }

@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { saveSettings } from '@/application/app';
+import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { DAY_MS } from '@/domain/days';
+import { isBackupDue } from '@/domain/transfer/secondCopy';
+import { openPair } from '../../support/sync/syncedApp';
+import { addItems } from '../../support/testApp';
+import { openTransferApp } from '../../support/transferApp';
+
+const state = (app) => app.liveState.getState();
+
+test.each([
+  [199, 29, false],
+  [200, 0, true],
+  [1, 30, true],
+  [0, -1000, false],
+  [0, null, false],
+])('with %i new things after %s days, a backup is due: %s', (things, days, due) => {
+  expect(isBackupDue(things, days === null ? null : 0, days * DAY_MS)).toBe(due);
+});
+
+test('a saved backup starts the count again, and one that fails does not', async () => {
+  const app = await openTransferApp();
+  await addItems(app, [{ quantity: 250 }]);
+  await saveSettings(app, { backupHint: 'dismissed' });
+  app.files.beforeAppend = () => Promise.reject(new Error('no space'));
+  await app.transfer.saveBackup();
+  expect(state(app).settings).toMatchObject({ lastBackup: null, backupHint: 'dismissed' });
+
+  app.files.beforeAppend = undefined;
+  await app.backUp();
+  await addItems(app, [{ quantity: 7 }]);
+  expect(state(app).settings).toMatchObject({
+    lastBackup: { at: app.clock.now() },
+    backupHint: null,
+  });
+  expect(thingsSinceBackup(state(app))).toBe(7);
+});
+
+test('a restored file is the last backup only of a device that was empty', async () => {
+  const from = await openTransferApp({ now: '2026-12-25T10:00' });
+  await addItems(from, [{ quantity: 250 }]);
+  const file = await from.backUp();
+  const [empty, used] = [await openTransferApp(), await openTransferApp()];
+  await addItems(used, [{}]);
+  await empty.restore(file);
+  await used.restore(file);
+  expect(state(empty).settings.lastBackup).toEqual({ at: from.clock.now(), things: 250 });
+  expect(state(used).settings.lastBackup).toBeNull();
+});
+
+test('iCloud counts as a second copy only while sync is on', async () => {
+  const { phone } = await openPair();
+  expect(syncsNowhere(phone.sync.state.getState())).toBe(false);
+  await saveSettings(phone, { syncEnabled: false });
+  expect(syncsNowhere(phone.sync.state.getState())).toBe(true);
+});
