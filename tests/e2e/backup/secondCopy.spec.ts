@@ -42,7 +42,8 @@ test('Home mentions a backup at 200 things, on that day only, and again a month 
   const download = page.waitForEvent('download');
   await page.getByTestId('backup-hint-save').click();
   expect((await download).suggestedFilename()).toBe('declutter-backup-2027-02-06.zip');
-  await expect(page.getByTestId('backup-result')).toBeInViewport();
+  await expect(page.getByRole('main').getByText(/^Made declutter-backup/)).toBeVisible();
+  await expect(hint).toBeHidden();
 
   await reopenAt('2027-03-09T11:00');
   await goHome();

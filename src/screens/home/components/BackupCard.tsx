@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Suspense, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +5,11 @@ import { saveSettings } from '@/application/app';
 import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { isBackupDue } from '@/domain/transfer/secondCopy';
+import { causeText } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
@@ -19,12 +20,15 @@ import {
   useToday,
 } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
+import { backupResultText } from '../../shared/transfer/backupResultText';
 import { useBackupAge } from '../../shared/transfer/useBackupAge';
 
 function Mention() {
   const app = useApp();
   const { transfer } = useFeatures();
-  const navigation = useNavigation();
+  const percent = useStoreValue(transfer.backup.status, (status) =>
+    status.phase === 'working' ? status.percent : null,
+  );
   const attempt = useAttempt();
   const today = useToday();
   const inView = useInView();
@@ -35,10 +39,18 @@ function Mention() {
     if (inView && isFirstSight) saveSettings(app, { backupHint: today }).catch(() => {});
   }, [app, inView, isFirstSight, today]);
 
-  function save() {
-    // Settings shows the progress and the result.
-    navigation.navigate('Tabs', { screen: 'Settings' });
-    void transfer.saveBackup();
+  // The card goes once there is a backup, so a toast gives the result.
+  async function save() {
+    await transfer.saveBackup();
+    const status = transfer.backup.status.getState();
+    const text =
+      status.phase === 'failed'
+        ? t('common.labelled', {
+            label: t(`transfer.failedTitle.${status.step}`),
+            value: causeText(status.error),
+          })
+        : backupResultText(status);
+    if (text) app.notices.show({ kind: 'info', text });
   }
 
   return (
@@ -47,6 +59,7 @@ function Mention() {
       <Typography kind="caption" tone="muted">
         {t('transfer.secondCopy.hint')}
       </Typography>
+      {percent !== null && <ProgressBar fraction={percent / 100} />}
       <View style={styles.actions}>
         <Button
           testID="backup-hint-dismiss"
@@ -58,6 +71,7 @@ function Mention() {
           testID="backup-hint-save"
           look="plain"
           label={t('transfer.backup.save')}
+          disabled={percent !== null}
           onPress={save}
         />
       </View>

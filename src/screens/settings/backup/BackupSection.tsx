@@ -7,10 +7,10 @@ import { useInView } from '@/components/layout/inView';
 import { useFeatures } from '../../shared/hooks/useApp';
 import { useStoreValue } from '../../shared/hooks/useLiveState';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
+import { backupResultText } from '../../shared/transfer/backupResultText';
 import { TaskReport } from '../../shared/transfer/TaskReport';
 import { RestoreQuestion } from './components/RestoreQuestion';
 import { BackupAge, BrowserStatus } from './components/SecondCopy';
-import { backupResultText } from './logic/resultText';
 
 export function BackupSection() {
   const { browser, journal, transfer } = useFeatures();
