@@ -4,6 +4,7 @@ import type { Journal } from './journal/journal';
 import type { Nudges } from './nudges/nudges';
 import type { Photos } from './photos/photos';
 import type { Premium } from './premium/premium';
+import type { Importer } from './spreadsheet/importer';
 import type { SyncLoop } from './sync/loop';
 import type { Transfer } from './transfer/transfer';
 
@@ -14,6 +15,7 @@ export interface Features {
   photos: Photos;
   browser: BrowserWatch;
   nudges: Nudges;
+  importer: Importer;
   files: FileExchange;
   transfer: Transfer;
   sync: SyncLoop;

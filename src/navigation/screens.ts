@@ -6,6 +6,7 @@ import { RunSummaryScreen } from '@/screens/challenges/RunSummaryScreen';
 import { DecideScreen } from '@/screens/decide/DecideScreen';
 import { KeptScreen } from '@/screens/decide/KeptScreen';
 import { PileScreen } from '@/screens/home/PileScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ItemEditScreen } from '@/screens/itemEdit/ItemEditScreen';
 import { ItemGroupScreen } from '@/screens/items/ItemGroupScreen';
@@ -42,6 +43,7 @@ export const screens = {
     Upgrade: { path: 'upgrade', get: () => UpgradeScreen },
     Decide: { path: 'decide', get: () => DecideScreen },
     Kept: { path: 'decide/kept', get: () => KeptScreen },
+    Import: { path: 'settings/import', get: () => ImportScreen },
     About: { path: 'settings/about', get: () => AboutScreen },
   },
 } satisfies Screens;

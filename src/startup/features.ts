@@ -1,9 +1,11 @@
 import { StackActions } from '@react-navigation/native';
+import type { StoreApi } from 'zustand/vanilla';
 import type { App } from '@/application/app';
 import type { Features } from '@/application/features';
 import { openJournal } from '@/application/journal/journal';
 import { openPhotos } from '@/application/photos/photos';
 import { createPremium } from '@/application/premium/premium';
+import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
 import type { NavigationRef } from '@/screens/routes';
@@ -17,6 +19,16 @@ import { startNudges } from './nudges';
 import { startSync } from './sync';
 
 export { screens } from '@/navigation/screens';
+
+/** A phone that locks would suspend long work. */
+function keepAwakeDuring(name: string, status: Pick<StoreApi<{ phase: string }>, 'subscribe'>) {
+  const wakeLock = createWakeLock(name);
+  status.subscribe(({ phase }, before) => {
+    if (phase === before.phase) return;
+    if (phase === 'working') wakeLock.hold();
+    else if (before.phase === 'working') wakeLock.release();
+  });
+}
 
 export function startFeatures(app: App, navigation: NavigationRef): Features {
   const premium = createPremium(app, chooseBilling(app));
@@ -36,13 +48,9 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
 
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);
-  // A phone that locks would suspend a long backup or restore.
-  const wakeLock = createWakeLock('backup');
-  transfer.backup.status.subscribe(({ phase }, before) => {
-    if (phase === before.phase) return;
-    if (phase === 'working') wakeLock.hold();
-    else if (before.phase === 'working') wakeLock.release();
-  });
+  const importer = createImporter(app, files);
+  keepAwakeDuring('backup', transfer.backup.status);
+  keepAwakeDuring('import', importer.task.status);
 
   const sync = startSync(app, photos.files);
   const holdSummaries = watchChallenges(app, sync, createWakeLock('sprint'), navigation);
@@ -50,6 +58,7 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
     premium,
     photos,
     files,
+    importer,
     transfer,
     sync,
     holdSummaries,

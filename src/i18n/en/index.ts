@@ -7,11 +7,13 @@ import { home } from './home';
 import { insights } from './insights';
 import { items } from './items';
 import { journal } from './journal';
+import { journalExport } from './journalExport';
 import { nudges, reminders } from './nudges';
 import { photos } from './photos';
 import { premium } from './premium';
 import { progress } from './progress';
 import { settings } from './settings';
+import { spreadsheet } from './spreadsheet';
 import { sync } from './sync';
 import { transfer } from './transfer';
 
@@ -33,4 +35,6 @@ export const en = {
   transfer,
   nudges,
   reminders,
+  spreadsheet,
+  journalExport,
 };

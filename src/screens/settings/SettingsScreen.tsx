@@ -7,6 +7,7 @@ import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
 import { DetailLevelCard } from './components/DetailLevelCard';
 import { WeekStartRow } from './components/WeekStartRow';
+import { ImportSection } from './ImportSection';
 import { RemindersSection } from './reminders/RemindersSection';
 import { SyncSection } from './sync/SyncSection';
 
@@ -34,6 +35,7 @@ export function SettingsScreen() {
       <RemindersSection />
       <SyncSection />
       <BackupSection />
+      <ImportSection />
       <Heading title={t('settings.app')} />
       <LinkRow
         testID="settings-upgrade"

@@ -2,6 +2,7 @@ import { NewerDatabaseError, type Store, type Tables } from '../types/store';
 import { MIGRATIONS } from './migrations';
 import { refoldSearch } from './migrations/refoldSearch';
 import { backupQueries } from './queries/backup';
+import { importQueries } from './queries/imports';
 import { insightQueries } from './queries/insights';
 import { itemQueries } from './queries/items';
 import { journalQueries } from './queries/journal';
@@ -40,6 +41,7 @@ export async function openStore(sql: Sql): Promise<Store> {
     photos: photoQueries(sql),
     backup: backupQueries(sql),
     sync: syncQueries(sql),
+    imports: importQueries(sql),
   };
 
   // One connection cannot keep overlapping transactions apart, so all work waits in one line.

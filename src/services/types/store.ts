@@ -1,6 +1,7 @@
 import type { RecordKind, RecordOf } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { BackupQueries } from './queries/backup';
+import type { ImportQueries } from './queries/imports';
 import type { InsightQueries } from './queries/insights';
 import type { ItemQueries } from './queries/items';
 import type { JournalQueries } from './queries/journal';
@@ -39,6 +40,7 @@ export interface Tables {
   photos: PhotoQueries;
   backup: BackupQueries;
   sync: SyncQueries;
+  imports: ImportQueries;
 }
 
 export type Job<T> = (tables: Tables) => Promise<T>;
