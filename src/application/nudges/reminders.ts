@@ -11,7 +11,7 @@ import type { SmallSteps } from './smallSteps';
 const HANDED_OVER_KEY = 'reminders';
 /** Travel can bring back yesterday, and no earlier day. */
 const PAST_KEPT = 2;
-/** Changes are gathered for this long. Leaving the app does not wait for it. */
+/** Planning waits for a pause this long, to stay out of the way of taps. Leaving the app ends it. */
 const SETTLE_MS = 1500;
 
 type HandedOver = Pick<DailyReminder, 'day' | 'at'>;
@@ -87,7 +87,10 @@ export function startReminders(app: App, notifier: Notifier, steps: SmallSteps):
   }
 
   const soon = createAlarm(app.clock, refresh);
-  const refreshSoon = () => soon.set(SETTLE_MS);
+  function refreshSoon() {
+    soon.clear();
+    soon.set(SETTLE_MS);
+  }
   app.liveState.subscribe(refreshSoon);
   steps.state.subscribe(refreshSoon);
   app.lifecycle.on('left', refresh);
