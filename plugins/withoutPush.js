@@ -4,7 +4,10 @@ const {
   withEntitlementsPlist,
 } = require('expo/config-plugins');
 
-/** What Firebase Messaging and ShortcutBadger, which expo-notifications links, would ask for. */
+/**
+ * What Firebase Messaging and ShortcutBadger, which expo-notifications links, would ask for.
+ * Firebase's ACCESS_NETWORK_STATE stays: blocking it would also take it from Play Billing.
+ */
 const PERMISSIONS = [
   'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',

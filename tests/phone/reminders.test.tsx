@@ -169,7 +169,7 @@ test('on Android the status decides, and data comes back from text', async () =>
   await notifier.schedule([
     { id: 'a', at: Date.now() + 5000, title: '', body: '', channel: 'daily', data },
   ]);
-  expect(phone.waiting.get('a').trigger.channelId).toBe('daily');
+  expect(phone.channels.get(phone.waiting.get('a').trigger.channelId).name).toBe('Daily');
   const tapped = jest.fn();
   notifier.onTap(tapped);
   phone.tap(phone.waiting.get('a'));

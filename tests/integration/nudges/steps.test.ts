@@ -6,9 +6,12 @@ import { createTwoMinutes } from '@/application/nudges/twoMinutes';
 import { deleteRecords } from '@/application/records';
 import { addDays } from '@/domain/days';
 import { topicOf } from '@/domain/nudges/steps';
+import { loadTranslations } from '@/i18n';
 import { stepBook } from '@/i18n/steps';
 import { attackKitchen, KITCHEN } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
+
+loadTranslations();
 
 const ALL = Object.values(stepBook).flatMap(({ steps }) => steps);
 const topicOfText = (text) =>

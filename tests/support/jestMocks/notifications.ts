@@ -13,3 +13,8 @@ jest.mock('expo-notifications/build/NotificationPermissionsModule', () =>
 jest.mock('expo-notifications/build/NotificationPresenterModule', () => mockNative('presenter'));
 jest.mock('expo-notifications/build/NotificationsEmitterModule', () => mockNative('emitter'));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => mockNative('channels'));
+
+// The preset would choose the iOS file, which does nothing.
+jest.mock('expo-notifications/build/setNotificationChannelAsync', () =>
+  jest.requireActual('expo-notifications/build/setNotificationChannelAsync.android'),
+);
