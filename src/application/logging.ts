@@ -1,26 +1,52 @@
-import { categoryOf } from '@/domain/catalog';
+import { categoryOf, tagsOf } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
 import { type ItemDetails, newItem } from '@/domain/items';
-import { milestoneCrossed } from '@/domain/progress/milestones';
+import { areInUse, detailsOf } from '@/domain/presets';
+import { boutAt } from '@/domain/progress/bout';
+import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { TapPresets } from '@/domain/settings';
 import { type App, saveSettings } from './app';
+import { celebrate } from './cheers';
+import { eraseItems } from './items/erase';
 import type { LiveState } from './liveState/liveState';
-import { deleteRecords } from './records';
+import { editRecords } from './records';
 
-/** The chips as they stand on a day. A category that has been deleted no longer applies. */
-export function presetsOn({ settings, catalog }: LiveState, day: Day): TapPresets {
-  const presets = settings.tapPresets?.day === day ? settings.tapPresets : null;
+/** The chips' last use is stored no more often than this, so that a burst of taps writes it once. */
+const USE_PRECISION_MS = 10_000;
+
+/** The chips as they stand on a day. A category or tag that has been deleted no longer applies. */
+export function presetsOn({ settings, catalog, presetsInUse }: LiveState, day: Day): TapPresets {
+  const presets = presetsInUse || settings.tapPresets?.day === day ? settings.tapPresets : null;
   return {
     categoryId: categoryOf(catalog, presets?.categoryId)?.id ?? null,
     outcome: presets?.outcome ?? null,
+    tagId: (presets?.tagId && tagsOf(catalog, [presets.tagId])[0]?.id) || null,
   };
 }
 
+/** By the clock itself, since the live state can be a tick behind it. */
+function presetsNow(app: App) {
+  const state = app.liveState.getState();
+  const presetsInUse = areInUse(state.settings.tapPresets, app.clock.now());
+  return presetsOn({ ...state, presetsInUse }, app.today());
+}
+
 export function setPresets(app: App, changes: Partial<TapPresets>) {
-  const day = app.today();
-  const tapPresets = { ...presetsOn(app.liveState.getState(), day), ...changes, day };
+  const tapPresets = { ...presetsNow(app), ...changes, day: app.today(), usedAt: app.clock.now() };
   return saveSettings(app, { tapPresets });
+}
+
+/** A tap keeps the chips through the end of the day. If this is not stored, the next tap tries. */
+function notePresetsUsed(app: App) {
+  const usedAt = app.clock.now();
+  const noted = app.liveState.getState().settings.tapPresets?.usedAt ?? 0;
+  if (Math.abs(usedAt - noted) < USE_PRECISION_MS) return;
+  const noting = app.write(async ({ settings }) => {
+    const { tapPresets } = await settings.read();
+    if (tapPresets) await settings.save({ tapPresets: { ...tapPresets, usedAt } });
+  });
+  noting.catch(() => {});
 }
 
 function draftItem(app: App, details: Partial<ItemDetails>): Item {
@@ -28,34 +54,42 @@ function draftItem(app: App, details: Partial<ItemDetails>): Item {
   return newItem(app.newId(), app.clock.now(), app.calendar, details, runs);
 }
 
-function acknowledge(app: App, item: Item, totalBefore: number) {
-  const milestone = milestoneCrossed(totalBefore, totalBefore + item.quantity);
-  app.haptics.play(milestone ? 'success' : 'tap');
-  app.notices.show({ kind: 'logged', itemId: item.id, quantity: item.quantity });
-  if (milestone) app.notices.cheer(milestone);
+function acknowledge(app: App, item: Item, before: Tally, isTap: boolean) {
+  const { notices, liveState } = app;
+  const previous = notices.state.getState().bout;
+  const bout = isTap ? boutAt(liveState.getState().tally, item.createdAt, previous) : null;
+  notices.state.setState({ bout });
+  notices.show({ kind: 'logged', itemId: item.id, quantity: item.quantity });
+  if (!celebrate(app, before)) app.haptics.play('tap');
 }
 
 /** The +1. It returns with the live state already counting the item. */
 export function logOne(app: App, details: Partial<ItemDetails> = {}): Item {
-  const state = app.liveState.getState();
-  const { categoryId, outcome } = presetsOn(state, app.today());
-  const item = draftItem(app, { categoryId, outcome: outcome ?? 'undecided', ...details });
+  const before = app.liveState.getState().tally;
+  const presets = presetsNow(app);
+  const item = draftItem(app, { ...detailsOf(presets), ...details });
   app.taps.add(item);
-  if (!app.taps.failure.getState()) acknowledge(app, item, state.tally.total);
+  if (app.taps.failure.getState()) return item;
+  acknowledge(app, item, before, true);
+  if (Object.values(presets).some(Boolean)) notePresetsUsed(app);
   return item;
 }
 
 /** Logs an item from a form, whose details have been checked. */
 export async function logItem(app: App, details: Partial<ItemDetails>): Promise<Item> {
-  const totalBefore = app.liveState.getState().tally.total;
+  const before = app.liveState.getState().tally;
   const item = draftItem(app, details);
   await app.write(({ records }) => records.put('item', [item]));
-  acknowledge(app, item, totalBefore);
+  acknowledge(app, item, before, false);
   return item;
 }
 
-/** Takes back a logged item, whether or not it has reached the database. */
+/** Takes back a logged item, whether or not it has reached the database. Returns the way back, if any. */
 export async function undoLog(app: App, itemId: string) {
   app.notices.dismiss((notice) => notice.kind === 'logged' && notice.itemId === itemId);
-  return (await app.taps.cancel(itemId)) ? null : deleteRecords(app, 'item', [itemId]);
+  if (await app.taps.cancel(itemId)) return null;
+  const [item] = await app.store.read(({ records }) => records.get('item', [itemId]));
+  if (!item || item.deleted) return null;
+  await eraseItems(app, [itemId]);
+  return () => editRecords(app, 'item', [itemId], () => item);
 }

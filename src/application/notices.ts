@@ -1,8 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Bout } from '@/domain/progress/bout';
+import type { Cheer } from '@/domain/progress/cheers';
 import type { Clock } from '@/services/types/device';
 
 const NOTICE_MS = 5000;
-const CHEER_MS = 2600;
+/** How long a finger that set off for a toast may still be on its way. */
+const LATE_TAP_MS = 1500;
 
 export type NoticeContent =
   /** There is one at most, for the newest item. */
@@ -15,23 +18,45 @@ export type NoticeContent =
 export type Notice = NoticeContent & { key: number };
 
 export interface Notices {
-  /** `notices` is oldest first; `cheer` is the milestone being celebrated. */
-  state: StoreApi<{ notices: Notice[]; cheer: number | null }>;
+  state: StoreApi<{
+    /** Oldest first. */
+    notices: Notice[];
+    /** A toast with buttons has just run out of time. */
+    justExpired: boolean;
+    /** What is being celebrated. */
+    cheer: Cheer | null;
+    /** The bout of the last tap. */
+    bout: Bout | null;
+  }>;
   show(content: NoticeContent): void;
   dismiss(which: (notice: Notice) => boolean): void;
-  cheer(milestone: number): void;
 }
 
 /** Toasts and celebrations. They live here so that they outlast a change of screen. */
 export function createNotices(clock: Clock): Notices {
-  const state: Notices['state'] = createStore(() => ({ notices: [], cheer: null }));
+  const state: Notices['state'] = createStore(() => ({
+    notices: [],
+    justExpired: false,
+    cheer: null,
+    bout: null,
+  }));
   let nextKey = 0;
-  let cancelCheer: (() => void) | undefined;
+  let cancelLate: (() => void) | undefined;
 
   const dismiss: Notices['dismiss'] = (which) => {
     const { notices } = state.getState();
     if (notices.some(which)) state.setState({ notices: notices.filter((one) => !which(one)) });
   };
+
+  function expire(key: number) {
+    const { notices } = state.getState();
+    const notice = notices.find((one) => one.key === key);
+    if (!notice) return;
+    const justExpired = notice.kind !== 'info';
+    state.setState({ notices: notices.filter((one) => one !== notice), justExpired });
+    cancelLate?.();
+    cancelLate = clock.after(LATE_TAP_MS, () => state.setState({ justExpired: false }));
+  }
 
   return {
     state,
@@ -42,13 +67,7 @@ export function createNotices(clock: Clock): Notices {
         .getState()
         .notices.filter(({ kind }) => kind === 'undo' || kind !== content.kind);
       state.setState({ notices: [...others, { ...content, key }] });
-      if (content.kind !== 'failed')
-        clock.after(NOTICE_MS, () => dismiss((one) => one.key === key));
-    },
-    cheer(milestone) {
-      cancelCheer?.();
-      state.setState({ cheer: milestone });
-      cancelCheer = clock.after(CHEER_MS, () => state.setState({ cheer: null }));
+      if (content.kind !== 'failed') clock.after(NOTICE_MS, () => expire(key));
     },
   };
 }

@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { type Calendar, createCalendar } from '@/domain/calendar';
 import type { Day, Weekday } from '@/domain/days';
-import { addToTally } from '@/domain/progress/tally';
+import { areInUse } from '@/domain/presets';
+import { isWithin } from '@/domain/progress/goal';
+import { addToTally, type Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
 import type { Store } from '@/services/types/store';
@@ -9,6 +12,8 @@ import { readSnapshot, type Snapshot } from './snapshot';
 export interface LiveState extends Snapshot {
   today: Day;
   weekStart: Weekday;
+  /** The chips were tapped with or changed lately, so a new day does not clear them. */
+  presetsInUse: boolean;
 }
 
 /**
@@ -17,13 +22,16 @@ export interface LiveState extends Snapshot {
  */
 export interface LiveStateStore {
   state: StoreApi<LiveState>;
+  /** Follows the stored setting for when a day ends. */
+  calendar: Calendar;
+  today(): Day;
   /** Counts an item now, ahead of the database. */
   show(item: Item): void;
   /** Stops counting items that were shown and could not be stored. */
   withdraw(items: readonly Item[]): void;
   /** Takes a new snapshot. If that fails, `tick` tries again. */
   refresh(): Promise<void>;
-  /** Follows midnight and time-zone changes. */
+  /** Follows the end of a day, a change of time zone, and chips that lapse. */
   tick(): void;
 }
 
@@ -36,21 +44,40 @@ function keepUnchanged<T extends object>(previous: T, next: T): T {
   return kept;
 }
 
+function withTodayInGoal(tally: Tally, today: Day): Tally {
+  const { goal, days } = tally;
+  if (!goal || !isWithin(goal.record, today)) return tally;
+  return { ...tally, goal: { ...goal, todayCount: days[today] ?? 0 } };
+}
+
 export async function openLiveState(
   store: Store,
-  { region }: Device,
-  today: () => Day,
+  { region, clock }: Device,
 ): Promise<LiveStateStore> {
-  let stored = await store.read((tables) => readSnapshot(tables, today()));
+  // The first snapshot brings the setting. It reads enough days either side to be right without it.
+  let dayEndHour = 0;
+  const calendar = createCalendar(region.utcOffset, () => dayEndHour);
+  const today = () => calendar.dayOf(clock.now());
+  const time = () => ({ now: clock.now(), today: today() });
+  let stored = await store.read((tables) => readSnapshot(tables, time()));
+  dayEndHour = stored.settings.dayEndHour;
   let overlay: Item[] = [];
   let stale = false;
+  let lastTick = clock.now();
 
-  const current = (): LiveState => ({
-    ...stored,
-    tally: overlay.reduce(addToTally, stored.tally),
-    today: today(),
-    weekStart: stored.settings.weekStart ?? region.weekStart(),
-  });
+  const presetsInUse = () => areInUse(stored.settings.tapPresets, clock.now());
+
+  function current(): LiveState {
+    const day = today();
+    const counted = withTodayInGoal(stored.tally, day);
+    return {
+      ...stored,
+      tally: overlay.reduce((tally, item) => addToTally(tally, item, day), counted),
+      today: day,
+      weekStart: stored.settings.weekStart ?? region.weekStart(),
+      presetsInUse: presetsInUse(),
+    };
+  }
   const state = createStore(current);
 
   function publish() {
@@ -69,7 +96,7 @@ export async function openLiveState(
     try {
       const [snapshot, saved] = await store.read((tables) =>
         Promise.all([
-          readSnapshot(tables, today()),
+          readSnapshot(tables, time()),
           tables.records.get(
             'item',
             overlay.map(({ id }) => id),
@@ -77,6 +104,7 @@ export async function openLiveState(
         ]),
       );
       stored = snapshot;
+      dayEndHour = stored.settings.dayEndHour;
       drop(saved);
     } catch {
       stale = true;
@@ -86,17 +114,26 @@ export async function openLiveState(
 
   return {
     state,
+    calendar,
+    today,
     refresh,
     show(item) {
       overlay.push(item);
-      state.setState(({ tally }) => ({ tally: addToTally(tally, item), today: today() }));
+      const shown = state.getState();
+      if (shown.today === today())
+        state.setState({ tally: addToTally(shown.tally, item, shown.today) });
+      else publish();
     },
     withdraw(items) {
       drop(items);
       publish();
     },
     tick() {
-      if (!stale && state.getState().today === today()) return;
+      // A clock that is put right can bring back a run that it had ended.
+      if (clock.now() < lastTick) stale = true;
+      lastTick = clock.now();
+      const shown = state.getState();
+      if (!stale && shown.today === today() && shown.presetsInUse === presetsInUse()) return;
       publish();
       void refresh();
     },

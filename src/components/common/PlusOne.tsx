@@ -14,11 +14,13 @@ interface Props {
   size: number;
   onPress(): void;
   onLongPress?(): void;
+  /** Of the category that it logs into. */
+  color?: string;
   testID?: string;
 }
 
 /** The round +1. Only its face moves, so the next tap always lands. */
-export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testID }: Props) {
+export const PlusOne = memo(function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
   const styles = useStyles();
   const face = useRef<KeyframeHandle>(null);
   const halo = useRef<KeyframeHandle>(null);
@@ -46,9 +48,20 @@ export const PlusOne = memo(function PlusOne({ size, onPress, onLongPress, testI
         pressed && styles.held,
       ]}
     >
-      <KeyframeView ref={halo} frames={HALO} durationMs={motionMs.pop} style={styles.face} />
+      <KeyframeView
+        ref={halo}
+        frames={HALO}
+        durationMs={motionMs.pop}
+        style={[styles.face, !!color && { backgroundColor: color }]}
+      />
       <KeyframeView ref={face} frames={BOUNCE} durationMs={motionMs.pop} style={styles.face}>
-        <View style={styles.innerRing} />
+        <View
+          testID="log-rim"
+          style={[
+            styles.rim,
+            color ? { borderColor: color, borderWidth: Math.round(size / 15) } : styles.plainRim,
+          ]}
+        />
         <Figure size={Math.round(size / 3)} tone="onAccent">
           {t('logging.plusOne')}
         </Figure>
@@ -68,10 +81,10 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
-  innerRing: {
-    ...StyleSheet.absoluteFill,
+  // A little outside the face, whose edge would otherwise show around it.
+  rim: { ...StyleSheet.absoluteFill, margin: -1, borderRadius: radius.round },
+  plainRim: {
     margin: 6,
-    borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.onAccent,
     opacity: 0.18,

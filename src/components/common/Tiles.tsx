@@ -13,7 +13,7 @@ export function TilePaths({ paths }: { paths: readonly TilePath[] }) {
   return paths.map((path, index) => <Layer key={index} {...path} />);
 }
 
-interface Props extends Omit<TileSpec, 'faint'> {
+interface Props extends TileSpec {
   /** Tiles still to come are drawn for a hero card, instead of a plain one. */
   onHero?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -23,7 +23,7 @@ interface Props extends Omit<TileSpec, 'faint'> {
 export function Tiles({ onHero, style, ...spec }: Props) {
   const { heroTrack, hero, faintTile, card } = useColors();
   const faint = onHero ? ([heroTrack, hero] as const) : ([faintTile, card] as const);
-  const { width, height, paths } = drawTiles({ ...spec, faint });
+  const { width, height, paths } = drawTiles({ faint, ...spec });
   return (
     <View aria-hidden style={[{ aspectRatio: width / height }, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>

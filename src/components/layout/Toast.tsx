@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { radius, space } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, space } from '@/theme';
 import { Button } from '../common/Button';
 import { Typography } from '../common/Typography';
 import { useDoubleTapGuard } from './DoubleTapGuard';
@@ -21,8 +21,8 @@ export function ToastButton(props: { label: string; onPress(): void; testID?: st
 }
 
 /** Shown for as long as it is rendered. Its children are its buttons. */
-export function Toast({ text, children }: { text: string; children?: ReactNode }) {
-  const isLong = text.length > SHORT_TEXT;
+export function Toast({ text, children }: { text: ReactNode; children?: ReactNode }) {
+  const isLong = typeof text === 'string' && text.length > SHORT_TEXT;
   return (
     <Snackbar
       visible
@@ -52,7 +52,14 @@ const styles = StyleSheet.create({
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
   bar: { margin: 0, borderRadius: radius.row },
   content: { marginVertical: 2, marginLeft: space.lg, marginRight: space.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   long: { flexBasis: 150 },
   action: { paddingHorizontal: space.sm },

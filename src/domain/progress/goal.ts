@@ -1,8 +1,20 @@
-import { type Day, daysBetween } from '../days';
+import { addDays, type Day, daysBetween } from '../days';
 import type { Goal } from '../records';
 
 /** There is one goal, with the same id on every device. */
 export const GOAL_ID = 'goal';
+
+/** Re-pacing is offered to someone who is behind by this many days of an even pace. */
+const FAR_BEHIND_DAYS = 5;
+
+export type GoalPlan = Pick<Goal, 'target' | 'startDay' | 'endDay' | 'pace'>;
+
+export interface GoalProgress {
+  record: Goal;
+  count: number;
+  /** The part of `count` that is dated today. */
+  todayCount: number;
+}
 
 export type GoalStatus =
   | { phase: 'reached' | 'ended' }
@@ -10,21 +22,58 @@ export type GoalStatus =
       phase: 'running';
       /** Items ahead of (positive) or behind (negative) an even pace. */
       lead: number;
-      /** Items a day that reach the target, counting today. */
-      perDay: number;
+      /** What was left as today began, spread over the days left. It stays put all day. */
+      share: number;
+      /** Items a day, after today, that reach the target. Null on the last day. */
+      perDay: number | null;
     };
 
-export function goalStatus(goal: Goal, count: number, today: Day): GoalStatus {
-  if (count >= goal.target) return { phase: 'reached' };
-  if (today > goal.endDay) return { phase: 'ended' };
-  const length = daysBetween(goal.startDay, goal.endDay) + 1;
-  const daysGone = Math.max(0, daysBetween(goal.startDay, today));
-  // Today is still open: behind is measured from last night, ahead from tonight.
-  const dueLastNight = Math.floor((goal.target * daysGone) / length);
-  const dueTonight = Math.ceil((goal.target * (daysGone + 1)) / length);
+export const isWithin = ({ startDay, endDay }: GoalPlan, day: Day) =>
+  startDay <= day && day <= endDay;
+
+/** The even pace. A fresh start that an edit has put outside the goal no longer applies. */
+function evenPace(goal: GoalPlan) {
+  const { target, startDay, endDay, pace } = goal;
+  const applies = pace && isWithin(goal, pace.day) && pace.count < target;
+  const from = applies ? pace : { day: startDay, count: 0 };
+  return { from, items: target - from.count, days: daysBetween(from.day, endDay) + 1 };
+}
+
+/** Today is still open: behind is measured from last night, ahead from tonight. */
+export function leadOn(goal: GoalPlan, count: number, today: Day) {
+  const { from, items, days } = evenPace(goal);
+  const daysGone = Math.max(0, daysBetween(from.day, today));
+  const dueLastNight = from.count + Math.floor((items * daysGone) / days);
+  const dueTonight = from.count + Math.ceil((items * (daysGone + 1)) / days);
+  return Math.min(0, count - dueLastNight) + Math.max(0, count - dueTonight);
+}
+
+export function goalStatus({ record, count, todayCount }: GoalProgress, today: Day): GoalStatus {
+  if (count >= record.target) return { phase: 'reached' };
+  if (today > record.endDay) return { phase: 'ended' };
+  const left = record.target - count;
+  const daysAfter = daysBetween(today, record.endDay);
   return {
     phase: 'running',
-    lead: Math.min(0, count - dueLastNight) + Math.max(0, count - dueTonight),
-    perDay: Math.ceil((goal.target - count) / (length - daysGone)),
+    lead: leadOn(record, count, today),
+    share: Math.ceil((left + todayCount) / (daysAfter + 1)),
+    perDay: daysAfter > 0 ? Math.ceil(left / daysAfter) : null,
   };
+}
+
+export function needsRepacing(goal: GoalProgress | null, today: Day) {
+  const status = goal && goalStatus(goal, today);
+  if (!goal || status?.phase !== 'running') return false;
+  const { items, days } = evenPace(goal.record);
+  return -status.lead >= Math.floor(Math.max(1, (FAR_BEHIND_DAYS * items) / days));
+}
+
+/** The same target at the same daily rate, from today, and so with a later end. */
+export function repaced({ record, count, todayCount }: GoalProgress, today: Day): GoalPlan {
+  const { target, startDay } = record;
+  const { items, days } = evenPace(record);
+  const pace = { day: today, count: count - todayCount };
+  const daysNeeded = Math.max(1, Math.ceil(((target - pace.count) * days) / items));
+  const endDay = addDays(today, Math.min(daysNeeded - 1, daysBetween(today, '9999-12-31')));
+  return { target, startDay, endDay, pace };
 }

@@ -1,19 +1,25 @@
 import * as z from 'zod';
-import { addDays, type Day } from '../days';
-import { dayFrom, dayUpTo, wholeNumberField } from '../forms';
+import type { Day } from '../days';
+import { dayField, dayUpTo, rule, wholeNumberField } from '../forms';
 import { LIMITS } from '../limits';
 
-export const goalForm = (today: Day) =>
-  z.object({
-    target: wholeNumberField(1, LIMITS.goalTarget),
-    startDay: dayUpTo(today),
-    endDay: dayFrom(today),
-  });
+/** A goal that has ended may keep its `storedEnd`, so that its other fields can be corrected. */
+export const goalForm = (today: Day, storedEnd?: Day) =>
+  z
+    .object({
+      target: wholeNumberField(1, LIMITS.goalTarget),
+      startDay: dayUpTo(today),
+      endDay: dayField.superRefine(
+        rule((day) => day < today && day !== storedEnd && { code: 'pastDay' }),
+      ),
+    })
+    .superRefine(
+      rule(
+        ({ startDay, endDay }) =>
+          startDay <= today && endDay < startDay && { code: 'endsBeforeStart' },
+        'endDay',
+      ),
+    );
 
-/** In January, such as 2,027 items in 2027. Later that would start far behind, so one a day. */
-export function suggestedGoal(today: Day) {
-  const [year, month] = today.split('-');
-  return month === '01'
-    ? { target: Number(year), startDay: `${year}-01-01`, endDay: `${year}-12-31` }
-    : { target: 365, startDay: today, endDay: addDays(today, 364) };
-}
+export const startingCountForm = (today: Day) =>
+  z.object({ count: wholeNumberField(1, LIMITS.startingCount), day: dayUpTo(today) });

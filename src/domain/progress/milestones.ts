@@ -18,3 +18,6 @@ export const milestoneCrossed = (before: number, after: number) =>
   milestonesReached(after)
     .filter((step) => step > before)
     .pop();
+
+/** 0 for the first milestone. It chooses the emblem. */
+export const milestoneIndex = (milestone: number) => ladder(milestone - 1).length - 1;

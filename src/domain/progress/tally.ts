@@ -2,7 +2,8 @@ import type { RunCounts } from '../challenges/counts';
 import { RULES } from '../challenges/rules';
 import { addDays, type Day } from '../days';
 import { newestFirst } from '../items';
-import type { Goal, Item } from '../records';
+import type { Item } from '../records';
+import { type GoalProgress, isWithin } from './goal';
 import { SHEET_SIZE } from './sheets';
 import { extendStreak, type Streak } from './streak';
 
@@ -11,27 +12,36 @@ export type DayTotals = Partial<Record<Day, number>>;
 /** Every figure that a +1 moves. Its size does not depend on the length of history. */
 export interface Tally {
   total: number;
+  /** The part of `total` that was cleared before the app. It has no items and is in no day. */
+  startingCount: number;
   /** The days of this week and last. */
   days: DayTotals;
   /** Newest first, and enough of them to fill a sheet. */
   latest: Item[];
   streak: Streak | null;
-  goal: { record: Goal; count: number } | null;
+  goal: GoalProgress | null;
   /** The runs that are not yet closed, earliest start first. */
   runs: RunCounts[];
 }
 
 /** The tally as it will read once this item is stored. */
-export function addToTally(tally: Tally, item: Item): Tally {
+export function addToTally(tally: Tally, item: Item, today: Day): Tally {
   const { day, quantity } = item;
   const { goal } = tally;
-  const inGoal = goal && goal.record.startDay <= day && day <= goal.record.endDay;
   return {
     total: tally.total + quantity,
+    startingCount: tally.startingCount,
     days: { ...tally.days, [day]: (tally.days[day] ?? 0) + quantity },
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
     streak: extendStreak(tally.streak, day),
-    goal: inGoal ? { ...goal, count: goal.count + quantity } : goal,
+    goal:
+      goal && isWithin(goal.record, day)
+        ? {
+            record: goal.record,
+            count: goal.count + quantity,
+            todayCount: goal.todayCount + (day === today ? quantity : 0),
+          }
+        : goal,
     runs: tally.runs.map((counts) => RULES[counts.run.type].addItem(counts, item)),
   };
 }

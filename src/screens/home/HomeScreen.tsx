@@ -1,28 +1,59 @@
 import { t } from 'i18next';
-import { useDeferredValue } from 'react';
-import { GoalCard } from '../shared/progress/GoalCard';
+import { useCallback, useDeferredValue, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { Screen } from '../shared/Screen';
+import { BackupCard } from './components/BackupCard';
 import { HeaderLinks } from './components/HeaderLinks';
 import { Hero } from './components/Hero';
 import { LatestItems } from './components/LatestItems';
+import { GoalOffer, StartOffer } from './components/Offers';
 import { SheetCard } from './components/SheetCard';
 import { Totals } from './components/Totals';
 import { useHomeLayout } from './hooks/useHomeLayout';
+import { SmallStepCard } from './nudges/SmallStepCard';
+import { useWelcomeBack } from './nudges/useWelcomeBack';
+import { WaitingGameCard } from './nudges/WaitingGameCard';
+import { WelcomeBackCard } from './nudges/WelcomeBackCard';
 
 /** Each part listens for its own figures, so that a tap renders no more than it changes. */
 export function HomeScreen() {
-  const { heroFirst, ringSize } = useHomeLayout();
+  const { order, ringSize, chipsBeside, sheetColumns, slotHeight } = useHomeLayout();
+  const welcomes = useWelcomeBack();
   // What lies below the +1 is built after the first frame.
   const settled = useDeferredValue(true, false);
-  const hero = <Hero ringSize={ringSize} />;
+  const scroll = useRef<ScrollView>(null);
+  const showRing = useCallback(() => scroll.current?.scrollTo({ y: 0 }), []);
+
+  const totals = <Totals key="totals" />;
+  const hero = <Hero key="hero" ringSize={ringSize} chipsBeside={chipsBeside} />;
+  const sheet = (
+    <View key="sheet" style={{ height: slotHeight }}>
+      {welcomes ? <WelcomeBackCard /> : <SheetCard columns={sheetColumns} />}
+    </View>
+  );
+  const parts = {
+    heroLast: [totals, sheet, hero],
+    heroSecond: [totals, hero, sheet],
+    heroFirst: welcomes ? [hero, sheet, totals] : [hero, totals, sheet],
+  };
   return (
-    <Screen title={t('tabs.Home')} actions={<HeaderLinks />}>
-      {heroFirst && hero}
-      <Totals />
-      <SheetCard />
-      {!heroFirst && hero}
-      {settled && <GoalCard />}
-      {settled && <LatestItems />}
+    <Screen
+      title={t('tabs.Home')}
+      actions={<HeaderLinks />}
+      scrollRef={scroll}
+      showsSheet={order !== 'heroFirst' && !welcomes}
+    >
+      {parts[order]}
+      {settled && (
+        <>
+          <WaitingGameCard />
+          <StartOffer />
+          <GoalOffer />
+          <SmallStepCard onStart={showRing} />
+          <BackupCard />
+          <LatestItems />
+        </>
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { IconButton } from '@/components/common/IconButton';
+import { LinkRow } from '@/components/common/LinkRow';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
@@ -28,6 +29,13 @@ export function InsightsScreen() {
       }
     >
       <TotalCard />
+      <LinkRow
+        testID="insights-wall"
+        icon="grid-outline"
+        title={t('progress.wall.title')}
+        detail={t('progress.wall.linkDetail')}
+        onPress={() => navigation.navigate('Progress')}
+      />
       <Heading title={t('insights.byOutcome')} />
       <OutcomeTotals />
       {premium ? (

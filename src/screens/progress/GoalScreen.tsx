@@ -2,10 +2,12 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { saveGoal } from '@/application/progress';
 import { Button } from '@/components/common/Button';
+import { Heading } from '@/components/common/Heading';
 import { TextField } from '@/components/common/TextField';
 import { checkForm } from '@/domain/forms';
 import { GOAL_ID } from '@/domain/progress/goal';
-import { goalForm, suggestedGoal } from '@/domain/progress/goalForm';
+import { goalForm } from '@/domain/progress/goalForm';
+import { oneADay } from '@/domain/progress/goalPresets';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../shared/fields/DayField';
 import { useApp } from '../shared/hooks/useApp';
@@ -13,6 +15,7 @@ import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
 import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
+import { GoalPresets } from '../shared/progress/GoalPresets';
 import { Screen } from '../shared/Screen';
 
 export function GoalScreen() {
@@ -21,23 +24,35 @@ export function GoalScreen() {
   const today = useToday();
   const goal = useLiveState(({ tally }) => tally.goal?.record);
   const { draft, change, leave } = useDraft(() => {
-    const { target, startDay, endDay } = goal && goal.endDay >= today ? goal : suggestedGoal(today);
+    const { target, startDay, endDay } = goal ?? oneADay(today);
     return { target: String(target), startDay, endDay };
   });
+  const [isNew] = useState(!goal);
   const [tried, setTried] = useState(false);
-  const checked = checkForm(goalForm(today), draft);
+  const checked = checkForm(goalForm(today, goal?.endDay), draft);
   const problems = tried && !checked.ok ? checked.problems : {};
 
   const save = useSave(async () => {
     setTried(true);
-    if (checked.ok) await saveGoal(app, checked.value).then(leave);
+    if (!checked.ok) return;
+    const pace = goal?.startDay === checked.value.startDay ? goal.pace : undefined;
+    await saveGoal(app, { ...checked.value, pace }).then(leave);
   });
+
+  const presets = (
+    <>
+      <Heading title={t(isNew ? 'progress.goal.quick' : 'progress.goal.replace')} />
+      <GoalPresets onStarted={leave} />
+    </>
+  );
 
   return (
     <Screen
       title={t('progress.goal.heading')}
       footer={<Button testID="goal-save" label={t('progress.goal.save')} onPress={save} />}
     >
+      {isNew && presets}
+      {isNew && <Heading title={t('progress.goal.orOwn')} />}
       <TextField
         testID="goal-target"
         label={t('progress.goal.target')}
@@ -55,12 +70,13 @@ export function GoalScreen() {
       />
       <DayField
         label={t('progress.goal.until')}
-        min={today}
+        min={goal && goal.endDay < today ? goal.endDay : today}
         value={draft.endDay}
         onChange={(endDay) => change({ endDay })}
         error={problemText(problems.endDay)}
       />
-      {goal && (
+      {!isNew && presets}
+      {!isNew && (
         <Button
           look="danger"
           label={t('progress.goal.remove')}

@@ -1,43 +1,51 @@
 import { t } from 'i18next';
-import { readAchievements } from '@/application/progress';
-import { LinkRow } from '@/components/common/LinkRow';
+import { useState } from 'react';
+import { readAchievements } from '@/application/wall';
+import { Chip, Chips } from '@/components/common/Chip';
 import { LoadingView } from '@/components/common/LoadingView';
-import { suggestedGoal } from '@/domain/progress/goalForm';
-import { formatDay } from '@/i18n/format';
-import { useStackNavigation } from '../routes';
-import { useLiveState, useToday } from '../shared/hooks/useLiveState';
+import { useLiveState } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
-import { GoalCard } from '../shared/progress/GoalCard';
+import { SharePictureButton } from '../shared/progress/SharePictureButton';
+import { StartingCountRow } from '../shared/progress/StartingCountRow';
 import { Screen } from '../shared/Screen';
 import { Bests } from './components/Bests';
-import { FinishedSheets } from './components/FinishedSheets';
+import { GoalRows } from './components/GoalRows';
 import { Milestones } from './components/Milestones';
+import { AllSheetsWall, GoalWall } from './components/ProgressWall';
+import { useCounts } from './hooks/useCounts';
+
+const WALLS = ['goal', 'all'] as const;
 
 export function ProgressScreen() {
-  const navigation = useStackNavigation();
-  const total = useLiveState(({ tally }) => tally.total);
-  const hasGoal = useLiveState(({ tally }) => tally.goal !== null);
-  const { target, endDay } = suggestedGoal(useToday());
-  const { data, error, refetch } = useRead(['achievements', total], (tables) =>
-    readAchievements(tables, total),
+  const counts = useCounts();
+  const goal = useLiveState(({ tally }) => tally.goal);
+  const [shown, setShown] = useState<(typeof WALLS)[number]>('goal');
+  const hasOthers = goal !== null && goal.count < counts.total;
+  const { data, error, refetch } = useRead(['achievements', counts], (tables) =>
+    readAchievements(tables, counts),
   );
   return (
-    <Screen title={t('progress.title')}>
+    <Screen title={t('progress.title')} actions={<SharePictureButton />}>
+      {goal && (shown === 'goal' || !hasOthers) ? <GoalWall goal={goal} /> : <AllSheetsWall />}
+      {hasOthers && (
+        <Chips role="radiogroup" aria-label={t('progress.wall.show')}>
+          {WALLS.map((wall) => (
+            <Chip
+              key={wall}
+              role="radio"
+              label={t(`progress.wall.${wall}`)}
+              selected={wall === shown}
+              onPress={() => setShown(wall)}
+            />
+          ))}
+        </Chips>
+      )}
       {data ? (
         <>
+          <GoalRows goal={goal} />
           <Bests streak={data.streak} day={data.day} />
-          <GoalCard />
-          {!hasGoal && (
-            <LinkRow
-              testID="goal-set"
-              icon="golf-outline"
-              title={t('progress.goal.offer')}
-              detail={t('progress.goal.offerDetail', { target, day: formatDay(endDay) })}
-              onPress={() => navigation.navigate('Goal')}
-            />
-          )}
-          <Milestones total={total} reached={data.milestones} />
-          <FinishedSheets total={total} />
+          <Milestones total={counts.total} reached={data.milestones} />
+          <StartingCountRow />
         </>
       ) : (
         <LoadingView error={error} onRetry={refetch} />

@@ -6,7 +6,7 @@ import { useInView } from '@/components/layout/inView';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useColumn } from '@/components/layout/useColumn';
 import { space, themed } from '@/theme';
-import { MilestoneCheer } from './notices/MilestoneCheer';
+import { CheerBanner } from './notices/CheerBanner';
 import { NoticeArea } from './notices/NoticeArea';
 
 /** Room that content leaves at its end, so that a toast never hides the last of it. */
@@ -21,11 +21,16 @@ interface Props {
   /** The content brings its own list or layout, and uses `useColumn` and `TOAST_ROOM` itself. */
   unscrolled?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Raises toasts by so many points, to keep them off a line at the foot of the content. */
+  toastLift?: number;
+  /** The content celebrates a finished sheet itself, so that no banner is needed. */
+  showsSheet?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, header, column, keyboard and toasts. */
-export function Screen({ title, actions, footer, unscrolled, scrollRef, children }: Props) {
+export function Screen(props: Props) {
+  const { title, actions, footer, unscrolled, scrollRef, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const column = useColumn();
@@ -60,11 +65,11 @@ export function Screen({ title, actions, footer, unscrolled, scrollRef, children
               {children}
             </ScrollView>
           )}
-          {inView && <NoticeArea />}
+          {inView && <NoticeArea lift={props.toastLift} />}
         </View>
         {footer && <View style={[column.style, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
-      {inView && <MilestoneCheer />}
+      {inView && <CheerBanner skipsSheet={props.showsSheet} />}
     </View>
   );
 }

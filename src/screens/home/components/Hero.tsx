@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
-import type { RunType } from '@/domain/challenges/counts';
-import { nextMilestone } from '@/domain/progress/milestones';
 import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
-import { useChallengeRing } from '../../shared/challenges/useChallengeRing';
-import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
+import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { LogButton } from '../../shared/logging/LogButton';
 import { PresetChips } from '../../shared/logging/PresetChips';
+import type { RingTarget } from '../../shared/logging/ringTarget';
+import { useRingTarget } from '../hooks/useRingTarget';
+import { CountForAttack } from './CountForAttack';
 
 /** As tall whatever it says, so that the +1 under it never moves. */
 function useCaptionStyle() {
@@ -26,24 +27,21 @@ function useCaptionStyle() {
   ];
 }
 
-interface CaptionProps {
-  title: string;
-  /** The challenge that it opens. Without one it opens Progress. */
-  type?: RunType;
-  children: ReactNode;
-}
-
-function Caption({ title, type, children }: CaptionProps) {
+function Caption({ title, detail, fraction, onPress }: RingTarget) {
   const navigation = useNavigation();
+  const wasFull = useRef(fraction >= 1);
+  useEffect(() => {
+    if (fraction >= 1 && !wasFull.current && typeof detail === 'string')
+      announce(`${title}. ${detail}`);
+    wasFull.current = fraction >= 1;
+  }, [fraction, title, detail]);
   return (
     <Tappable
       testID="ring-target"
       label={title}
       // The figures are read too, and they change without this button rendering.
       aria-label={undefined}
-      onPress={() =>
-        type ? navigation.navigate('Challenge', { type }) : navigation.navigate('Progress')
-      }
+      onPress={onPress ?? (() => navigation.navigate('Progress'))}
       style={useCaptionStyle()}
     >
       <Typography
@@ -55,8 +53,8 @@ function Caption({ title, type, children }: CaptionProps) {
       >
         {title}
       </Typography>
-      <Typography kind="label" tone="onHeroMuted" numberOfLines={1}>
-        {children}
+      <Typography kind="label" tone="onHeroMuted" numberOfLines={1} style={styles.detail}>
+        {detail}
       </Typography>
     </Tappable>
   );
@@ -73,42 +71,40 @@ function FirstItemPointer() {
   );
 }
 
-function RingAndButton({ ringSize }: { ringSize: number }) {
-  const challenge = useChallengeRing();
-  const total = useDeferredLiveState(({ tally }) => tally.total);
-  const milestone = nextMilestone(total);
+interface Props {
+  ringSize: number;
+  /** For a short screen. */
+  chipsBeside: boolean;
+}
+
+function RingAndButton({ ringSize, chipsBeside, chips }: Props & { chips: ReactNode }) {
+  const target = useRingTarget();
   return (
     <>
-      {total === 0 && !challenge ? (
-        <FirstItemPointer />
-      ) : (
-        <Caption title={challenge?.title ?? t('home.nextMilestone')} type={challenge?.type}>
-          {challenge ? challenge.detail : t('common.xOfY', { x: total, y: milestone })}
-        </Caption>
-      )}
-      <LogButton size={ringSize} fraction={challenge?.fraction ?? total / milestone} />
+      {target ? <Caption {...target} /> : <FirstItemPointer />}
+      <View style={chipsBeside ? styles.beside : styles.under}>
+        <LogButton holdForDetails size={ringSize} fraction={target?.fraction ?? 0} />
+        {chips}
+      </View>
     </>
   );
 }
 
-export const Hero = memo(function Hero({ ringSize }: { ringSize: number }) {
+export const Hero = memo(function Hero(props: Props) {
   const navigation = useNavigation();
+  const pile = () => (
+    <Chip
+      onHero
+      testID="add-pile"
+      label={t('logging.addPile')}
+      onPress={() => navigation.navigate('Pile')}
+    />
+  );
   return (
     <Card hero style={styles.hero}>
-      <RingAndButton ringSize={ringSize} />
-      <View style={styles.chips}>
-        <PresetChips
-          extra={(crowded) => (
-            <Chip
-              onHero
-              testID="add-pile"
-              label={t('logging.addPile')}
-              {...(crowded && { icon: 'layers-outline', text: '' })}
-              onPress={() => navigation.navigate('Pile')}
-            />
-          )}
-        />
-      </View>
+      <RingAndButton {...props} chips={<PresetChips stacked={props.chipsBeside} extra={pile} />} />
+      <CountForAttack />
+      <CountForYesterday />
     </Card>
   );
 });
@@ -125,5 +121,12 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', justifyContent: 'center' },
   pointer: { flexDirection: 'row', justifyContent: 'center' },
   title: { flexShrink: 1, maxWidth: '100%' },
-  chips: { marginTop: space.sm },
+  detail: { flexShrink: 0 },
+  under: { gap: space.sm },
+  beside: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: space.sm,
+  },
 });

@@ -1,75 +1,112 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
-import { Mosaic, squareBox } from '@/components/common/Mosaic';
-import { KeyframeView } from '@/components/motion/KeyframeView';
-import type { KeyframeHandle } from '@/components/motion/types';
-import { currentSheet, SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
+import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
+import { goalStatus } from '@/domain/progress/goal';
+import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
 import { sheetName } from '@/i18n/phrases';
-import { motionMs, space } from '@/theme';
-import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
-import { useSquareColor } from '../../shared/progress/useSquareColor';
+import { space } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
+import {
+  useDeferredLiveState,
+  useDeferredStoreValue,
+  useToday,
+} from '../../shared/hooks/useLiveState';
+import { paceText } from '../../shared/progress/goalWords';
+import { useSheetColors } from '../hooks/useSheetColors';
+import { FinishedSheet } from './FinishedSheet';
+import { GrowingSheet } from './GrowingSheet';
 
-const LAND = { scale: [2.6, 1], opacity: [1, 1, 1, 0] };
+/** Home tells the good news only. Being behind is for Progress, which can also put it right. */
+function GoalLine() {
+  const goal = useDeferredLiveState(({ tally }) => tally.goal);
+  const today = useToday();
+  if (!goal) return null;
+  const status = goalStatus(goal, today);
+  const news = [
+    t('common.xOfY', { x: goal.count, y: goal.record.target }),
+    status.phase === 'running' && status.lead > 0 && paceText(status.lead),
+    status.phase === 'reached' && t('progress.goal.reachedShort'),
+    status.phase === 'ended' && t('progress.goal.endedShort'),
+  ];
+  return (
+    <Typography testID="goal-line" kind="caption" tone="muted" style={styles.goal}>
+      {news.filter(Boolean).join(' · ')}
+    </Typography>
+  );
+}
 
-function CurrentSheet() {
-  const total = useDeferredLiveState(({ tally }) => tally.total);
-  const latest = useDeferredLiveState(({ tally }) => tally.latest);
-  const { number, filled } = currentSheet(total);
-  const colors = squaresOf(latest, 0, filled).map(useSquareColor()).reverse();
+const Footer = memo(function Footer() {
+  const hasGoal = useDeferredLiveState(({ tally }) => tally.goal !== null);
+  return (
+    <View style={styles.footer}>
+      <GoalLine />
+      <Typography kind="captionStrong" tone="primary" style={styles.link}>
+        {t(hasGoal ? 'progress.wall.short' : 'progress.seeWall')}
+      </Typography>
+      <Icon name="chevron-forward" size={14} />
+    </View>
+  );
+});
 
-  const newest = useRef<KeyframeHandle>(null);
-  const shownTotal = useRef(total);
-  useEffect(() => {
-    if (total > shownTotal.current) newest.current?.play();
-    shownTotal.current = total;
-  }, [total]);
-
+function CurrentSheet({ number, columns }: { number: number; columns: number }) {
+  const colors = useSheetColors(number);
   const title = useMemo(() => sheetName(number), [number]);
-  const left = SHEET_SIZE - filled;
+  const left = t('progress.toGo', { count: SHEET_SIZE - colors.length });
   return (
     <>
-      <Heading
-        inCard
-        title={title}
-        aside={left ? t('progress.toGo', { count: left }) : t('progress.sheetFull')}
-      />
-      <View>
-        <Mosaic colors={colors} />
-        <KeyframeView
-          ref={newest}
-          frames={LAND}
-          durationMs={motionMs.pop}
-          style={[
-            styles.newest,
-            squareBox(Math.max(0, filled - 1)),
-            { backgroundColor: colors.at(-1) },
-          ]}
-        />
-      </View>
+      <Heading inCard title={title} aside={left} />
+      <GrowingSheet colors={colors} columns={columns} pattern={number - 1} />
+      <Footer />
     </>
   );
 }
 
-/** The mosaic's current sheet, which opens Progress. */
-export function SheetCard() {
+/** The sheet being filled, which opens Progress. A finished one stays for as long as its cheer. */
+export const SheetCard = memo(function SheetCard({ columns }: { columns: number }) {
   const navigation = useNavigation();
-  return (
-    <TappableCard
-      testID="mosaic"
-      label={t('home.openProgress')}
-      onPress={() => navigation.navigate('Progress')}
-      style={styles.card}
-    >
-      <CurrentSheet />
+  const number = useDeferredLiveState(({ tally }) => currentSheet(tally.total).number);
+  const isFull = useDeferredLiveState(
+    ({ tally }) => currentSheet(tally.total).filled === SHEET_SIZE,
+  );
+  const cheered = useDeferredStoreValue(useApp().notices.state, ({ cheer }) => cheer?.sheet);
+  const finished = cheered ?? (isFull ? number : undefined);
+  const opensProgress = {
+    testID: 'mosaic',
+    label: t('home.openProgress'),
+    // The figures are read out, and they change without this button rendering.
+    'aria-label': undefined,
+    onPress: () => navigation.navigate('Progress'),
+    style: styles.card,
+  };
+  return finished ? (
+    <FinishedSheet
+      key={finished}
+      number={finished}
+      columns={columns}
+      lifted={!!cheered}
+      card={opensProgress}
+    />
+  ) : (
+    <TappableCard {...opensProgress}>
+      <CurrentSheet number={number} columns={columns} />
     </TappableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingVertical: 10, paddingHorizontal: space.md },
-  newest: { borderRadius: 3 },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingVertical: 10,
+    paddingHorizontal: space.md,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  goal: { flexShrink: 1 },
+  link: { marginLeft: 'auto', paddingLeft: space.xs },
 });

@@ -2,16 +2,17 @@ import { t } from 'i18next';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { Typography } from '@/components/common/Typography';
+import { fittedSize } from '@/components/fittedSize';
 import { useColumn } from '@/components/layout/useColumn';
 import { formatNumber } from '@/i18n/format';
 import { space } from '@/theme';
 import { useLiveState } from '../../shared/hooks/useLiveState';
-import { fittedSize } from '../logic/fittedSize';
 
 const LARGEST = 56;
 
 export function TotalCard() {
   const total = useLiveState((liveState) => liveState.tally.total);
+  const startingCount = useLiveState((liveState) => liveState.tally.startingCount);
   const room = useColumn().innerWidth - 2 * space.lg;
   const text = formatNumber(total);
   return (
@@ -25,6 +26,11 @@ export function TotalCard() {
       <Typography tone="onHero">
         {total ? t('insights.gone', { count: total }) : t('insights.goneNone')}
       </Typography>
+      {startingCount > 0 && (
+        <Typography kind="caption" tone="onHeroMuted">
+          {t('progress.start.counted', { count: startingCount })}
+        </Typography>
+      )}
     </Card>
   );
 }

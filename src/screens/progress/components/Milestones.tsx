@@ -1,39 +1,51 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Milestone } from '@/application/wall';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
-import { Icon } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
 import { nextMilestone } from '@/domain/progress/milestones';
 import { formatDay } from '@/i18n/format';
-import type { Position } from '@/services/types/queries/totals';
 import { space } from '@/theme';
+import { Emblem } from '../../shared/progress/Emblem';
 
-function Line({ count, note, reached }: { count: number; note: string; reached?: boolean }) {
+/** With a `fraction`, it is still to come. */
+function Line({ count, note, fraction }: { count: number; note: string; fraction?: number }) {
+  const toCome = fraction !== undefined;
   return (
-    <View accessible testID={reached ? 'milestone-row' : undefined} style={styles.line}>
-      <Icon name={reached ? 'ribbon' : 'ribbon-outline'} tone={reached ? 'primary' : 'muted'} />
-      <Typography kind="label" style={styles.count}>
-        {t('common.items', { count })}
-      </Typography>
-      <Typography kind="caption" tone="muted">
-        {note}
-      </Typography>
+    <View accessible testID={toCome ? undefined : 'milestone-row'} style={styles.line}>
+      <Emblem milestone={count} toCome={toCome} />
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Typography kind="label">{t('progress.things', { count })}</Typography>
+          <Typography kind="caption" tone="muted">
+            {note}
+          </Typography>
+        </View>
+        {toCome && <ProgressBar fraction={fraction} />}
+      </View>
     </View>
   );
 }
 
-export function Milestones({ total, reached }: { total: number; reached: Position[] }) {
+export function Milestones({ total, reached }: { total: number; reached: Milestone[] }) {
   const next = nextMilestone(total);
   return (
     <>
       <Heading title={t('progress.milestones')} />
       <Card style={styles.card}>
-        <Line count={next} note={t('progress.toGo', { count: next - total })} />
-        <ProgressBar fraction={total / next} />
-        {[...reached].reverse().map(({ nth, day }) => (
-          <Line key={nth} reached count={nth} note={formatDay(day)} />
+        <Line
+          count={next}
+          note={t('progress.toGo', { count: next - total })}
+          fraction={total / next}
+        />
+        {[...reached].reverse().map(({ count, day }) => (
+          <Line
+            key={count}
+            count={count}
+            note={day ? formatDay(day) : t('progress.start.before')}
+          />
         ))}
       </Card>
     </>
@@ -41,7 +53,14 @@ export function Milestones({ total, reached }: { total: number; reached: Positio
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  count: { flexGrow: 1 },
+  card: { padding: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  body: { flex: 1, gap: space.xs },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

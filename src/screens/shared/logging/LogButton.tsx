@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { logOne } from '@/application/logging';
+import { logOne, presetsOn } from '@/application/logging';
 import { announce } from '@/components/announce';
 import { PlusOne } from '@/components/common/PlusOne';
 import { Ring, ringWidth } from '@/components/common/Ring';
 import { useInView } from '@/components/layout/inView';
+import { categoryOf } from '@/domain/catalog';
 import { useApp } from '../hooks/useApp';
+import { useLiveState } from '../hooks/useLiveState';
 
 interface Props {
   /** The ring's diameter. */
@@ -15,28 +17,36 @@ interface Props {
   fraction: number;
   /** Logs into this category, whatever the chips say. */
   categoryId?: string;
-  /** For use without looking: a slow press logs too, and opens nothing. */
+  /** A long press opens the item form. Without this, a press of any length counts one. */
+  holdForDetails?: boolean;
   tapsOnly?: boolean;
   /** What a screen reader hears after a tap, when not today's count. Must keep its identity. */
   spokenCount?(): string;
 }
 
 /** The +1 inside its progress ring, the same on every screen that has one. */
-export function LogButton({ size, fraction, categoryId, tapsOnly, spokenCount }: Props) {
+export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCount }: Props) {
   const app = useApp();
   const navigation = useNavigation();
+  const color = useLiveState(
+    (state) =>
+      categoryOf(state.catalog, categoryId ?? presetsOn(state, state.today).categoryId)?.color,
+  );
 
   const press = useCallback(() => {
     const { day } = logOne(app, categoryId ? { categoryId } : {});
-    const today = () =>
-      t('logging.announce', { count: app.liveState.getState().tally.days[day] ?? 0 });
+    function today() {
+      const count = app.liveState.getState().tally.days[day] ?? 0;
+      const inARow = app.notices.state.getState().bout?.count ?? 0;
+      const news = t('logging.announce', { count });
+      return inARow > 1 && inARow !== count
+        ? `${news}, ${t('home.inARow', { count: inARow })}`
+        : news;
+    }
     announce(spokenCount ?? today);
   }, [app, categoryId, spokenCount]);
 
-  const longPress = useCallback(
-    () => navigation.navigate('ItemEdit', categoryId ? { categoryId } : {}),
-    [navigation, categoryId],
-  );
+  const longPress = useCallback(() => navigation.navigate('ItemEdit', {}), [navigation]);
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
@@ -47,7 +57,8 @@ export function LogButton({ size, fraction, categoryId, tapsOnly, spokenCount }:
         testID={useInView() ? 'log-one' : undefined}
         size={size - 4 * ringWidth(size)}
         onPress={press}
-        onLongPress={tapsOnly ? undefined : longPress}
+        color={color}
+        onLongPress={holdForDetails ? longPress : undefined}
       />
     </View>
   );

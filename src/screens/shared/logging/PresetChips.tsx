@@ -1,66 +1,80 @@
 import { t } from 'i18next';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { presetsOn, setPresets } from '@/application/logging';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { ModalDialog } from '@/components/common/ModalDialog';
-import { categoryOf } from '@/domain/catalog';
+import { Typography } from '@/components/common/Typography';
+import { categoryOf, tagsOf } from '@/domain/catalog';
 import type { TapPresets } from '@/domain/settings';
 import { space, useTextScale } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
 import { useCatalog, useLiveState } from '../hooks/useLiveState';
 import { categoryChoices, outcomeChoices } from './choices';
+import { TagChoice } from './TagChoice';
 
 interface Props {
   /** For a screen whose +1 has a category of its own. */
   outcomeOnly?: boolean;
-  /** Another chip for the same line, which should be small when the line is `crowded`. */
+  /** In a column, for standing beside the +1. */
+  stacked?: boolean;
+  /** Another chip for the same line, which may be small when the line is `crowded`. */
   extra?(crowded: boolean): ReactNode;
 }
 
-/** The chips beside a +1, on a hero card. They give the taps that follow a category and outcome. */
-export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Props) {
+/**
+ * The chips beside a +1, on a hero card. They give the taps that follow a category and an outcome.
+ * A tag shares the category's chip, so that the line stays short.
+ */
+export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, extra }: Props) {
   const app = useApp();
   const attempt = useAttempt();
   const catalog = useCatalog();
-  const categoryId = useLiveState((liveState) => presetsOn(liveState, liveState.today).categoryId);
-  const outcome = useLiveState((liveState) => presetsOn(liveState, liveState.today).outcome);
+  const { categoryId, outcome, tagId } = useLiveState(
+    useShallow((liveState) => presetsOn(liveState, liveState.today)),
+  );
   const [choosing, setChoosing] = useState<'category' | 'outcome' | null>(null);
-  const wraps = useTextScale() > 1.2;
-  const category = categoryOf(catalog, categoryId);
+  const wraps = useTextScale() > 1.15;
+  const category = outcomeOnly ? undefined : categoryOf(catalog, categoryId);
+  const [tag] = tagsOf(catalog, tagId ? [tagId] : []);
 
   const choose = (changes: Partial<TapPresets>) =>
     attempt(() => setPresets(app, changes).finally(() => setChoosing(null)));
 
-  const chip = (which: 'category' | 'outcome', value: string | undefined, color?: string) => (
-    <Chip
-      onHero
-      testID={`chip-${which}`}
-      label={t('common.labelled', {
-        label: t(`common.${which}`),
-        value: value ?? t('logging.none'),
-      })}
-      text={value ?? t(`common.${which}`)}
-      selected={value !== undefined}
-      color={color}
-      onPress={() => setChoosing(which)}
-      style={which === 'category' && styles.chip}
-    />
-  );
+  function chip(which: 'category' | 'outcome', name: string | undefined) {
+    const holdsTag = (which === 'outcome') === !!outcomeOnly;
+    const value = [name, holdsTag && tag?.name].filter(Boolean).join(' · ');
+    return (
+      <Chip
+        onHero
+        testID={`chip-${which}`}
+        label={t('common.labelled', {
+          label: t(`common.${which}`),
+          value: value || t('logging.none'),
+        })}
+        text={value || t(`common.${which}`)}
+        selected={value !== ''}
+        color={which === 'category' ? category?.color : undefined}
+        icon={holdsTag && tag && !name ? 'pricetag-outline' : undefined}
+        onPress={() => setChoosing(which)}
+        style={holdsTag && !stacked && styles.shrinking}
+      />
+    );
+  }
 
   return (
-    <View style={[styles.line, wraps && styles.wrapping]}>
-      {!outcomeOnly && chip('category', category?.name, category?.color)}
+    <View style={stacked ? styles.column : [styles.line, wraps && styles.wrapping]}>
+      {!outcomeOnly && chip('category', category?.name)}
       {chip('outcome', outcome ? t(`outcomes.${outcome}`) : undefined)}
-      {extra?.(!wraps && !!category && !!outcome)}
+      {extra?.(!wraps && !!(category ?? tag) && !!outcome)}
       {choosing && (
         <ModalDialog title={t('logging.nextTaps')} onClose={() => setChoosing(null)}>
           {choosing === 'category' ? (
             <ChoiceField
               label={t('common.category')}
-              hint={t('logging.untilMidnight')}
               choices={categoryChoices(catalog)}
               value={categoryId}
               onChange={(id) => choose({ categoryId: id })}
@@ -68,12 +82,21 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Pro
           ) : (
             <ChoiceField
               label={t('common.outcome')}
-              hint={t('logging.untilMidnight')}
               choices={outcomeChoices()}
               value={outcome ?? 'undecided'}
               onChange={(value) => choose({ outcome: value === 'undecided' ? null : value })}
             />
           )}
+          {(choosing === 'category' || outcomeOnly) && (
+            <TagChoice
+              value={tagId}
+              onChange={(id) => choose({ tagId: id })}
+              onLeave={() => setChoosing(null)}
+            />
+          )}
+          <Typography kind="caption" tone="muted">
+            {t('home.chipsHint')}
+          </Typography>
         </ModalDialog>
       )}
     </View>
@@ -82,6 +105,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, extra }: Pro
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'center', gap: 6, rowGap: space.sm },
+  column: { flex: 1, maxWidth: 200, gap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  chip: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
@@ -10,15 +10,25 @@ import { FailedToast, LoggedToast, SpokenToast, UndoToast, UnsavedTapsToast } fr
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
  * displaced moves over the header for the rest of its time, clear of the counts and the +1.
  */
-export const NoticeArea = memo(function NoticeArea() {
+export const NoticeArea = memo(function NoticeArea({ lift = 0 }: { lift?: number }) {
   const { notices, taps } = useApp();
   const column = useColumn();
   const list = useDeferredStoreValue(notices.state, (state) => state.notices);
+  const justExpired = useDeferredStoreValue(notices.state, (state) => state.justExpired);
+  const [height, setHeight] = useState(0);
   const unsaved = useStoreValue(taps.failure, (failure) => failure);
 
   const newest = (unsaved ? list.filter(({ kind }) => kind === 'failed') : list).at(-1);
   const displaced = newest?.kind !== 'undo' && list.filter(({ kind }) => kind === 'undo').at(-1);
-  if (!newest && !unsaved) return null;
+  const foot = [column.style, styles.area, { bottom: space.sm + lift }];
+  if (!newest && !unsaved) {
+    // Takes the tap that was meant for the toast, so that it cannot press what lay beneath.
+    return (
+      justExpired && (
+        <View testID="toast-shield" collapsable={false} style={[foot, styles.shield, { height }]} />
+      )
+    );
+  }
   return (
     <>
       {displaced && displaced.kind === 'undo' && (
@@ -26,7 +36,7 @@ export const NoticeArea = memo(function NoticeArea() {
           <UndoToast notice={displaced} testID="toast-undo-earlier" />
         </View>
       )}
-      <View style={[column.style, styles.area, styles.bottom]}>
+      <View style={foot} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {unsaved && !newest && <UnsavedTapsToast {...unsaved} />}
         {newest?.kind === 'logged' && <LoggedToast quantity={newest.quantity} />}
         {newest?.kind === 'undo' && <UndoToast notice={newest} testID="toast-undo" />}
@@ -40,5 +50,5 @@ export const NoticeArea = memo(function NoticeArea() {
 const styles = StyleSheet.create({
   area: { position: 'absolute', pointerEvents: 'box-none' },
   top: { top: 6 },
-  bottom: { bottom: space.sm },
+  shield: { pointerEvents: 'auto' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { undoLog } from '@/application/logging';
 import type { Notice } from '@/application/notices';
 import { announce } from '@/components/announce';
@@ -8,16 +8,22 @@ import { Toast, ToastButton } from '@/components/layout/Toast';
 import { causeText } from '@/i18n/phrases';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
+import { useDeferredStoreValue } from '../hooks/useLiveState';
 
 type NoticeOf<Kind> = Extract<Notice, { kind: Kind }>;
 
 /** iOS has no live regions, so a toast that matters is announced. */
-export function SpokenToast(props: Parameters<typeof Toast>[0]) {
+export function SpokenToast(props: { text: string; children?: ReactNode }) {
   useEffect(() => announce(props.text), [props.text]);
   return <Toast {...props} />;
 }
 
-/** Looks up the newest item only when pressed, so that further taps do not render it again. */
+function LoggedText({ quantity }: { quantity: number }) {
+  const count = useDeferredStoreValue(useApp().notices.state, ({ bout }) => bout?.count ?? 0);
+  return count > 1 ? t('home.inARow', { count }) : t('notices.logged', { count: quantity });
+}
+
+/** Looks up the newest item only when pressed, so that further taps render only its words. */
 export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: number }) {
   const app = useApp();
   const navigation = useNavigation();
@@ -31,7 +37,7 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
   };
 
   return (
-    <Toast text={t('notices.logged', { count: quantity })}>
+    <Toast text={<LoggedText quantity={quantity} />}>
       <ToastButton
         testID="toast-undo"
         label={t('common.undo')}

@@ -1,5 +1,6 @@
 import type { Day } from '@/domain/days';
 import type { Streak } from '@/domain/progress/streak';
+import type { Stretch } from '@/domain/progress/wall';
 import type { Position, Square, TotalQueries } from '../../types/queries/totals';
 import type { Sql } from '../sql';
 import { selectRecords } from './records';
@@ -78,10 +79,21 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
       [JSON.stringify(nths)],
     ),
 
-  squaresFrom: (day, count) =>
+  squaresFrom: (day, skip, count) =>
     sql.query<Square>(
-      `SELECT quantity, categoryId, day FROM items
-       WHERE deleted = 0 AND day >= ? ORDER BY day, removedAt, seq LIMIT ?`,
-      [day, count],
+      `SELECT * FROM (
+         SELECT id, quantity, categoryId, day,
+                sum(quantity) OVER (ORDER BY day, removedAt, seq) - quantity AS "before"
+         FROM (SELECT id, quantity, categoryId, day, removedAt, seq FROM items
+               WHERE deleted = 0 AND day >= ?
+               ORDER BY day, removedAt, seq LIMIT ?)
+       ) WHERE "before" + quantity > ? AND "before" < ? ORDER BY "before"`,
+      [day, skip + count, skip, skip + count],
+    ),
+
+  byMonthAndCategory: () =>
+    sql.query<Stretch>(
+      `SELECT nullif(categoryId, '') AS categoryId, total AS quantity FROM month_totals
+       ORDER BY month, month_totals.categoryId`,
     ),
 });

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/days';
 import type { Streak } from '@/domain/progress/streak';
 import type { DayTotals } from '@/domain/progress/tally';
+import type { Stretch } from '@/domain/progress/wall';
 import type { Item } from '@/domain/records';
 
 /** Where the nth item of all time falls. */
@@ -11,11 +12,14 @@ export interface Position {
   before: number;
 }
 
-export type Square = Pick<Item, 'quantity' | 'categoryId' | 'day'>;
+export interface Square extends Pick<Item, 'id' | 'quantity' | 'categoryId' | 'day'> {
+  /** The things before it, counted from the start of the day that was asked for. */
+  before: number;
+}
 
 /** Sums of quantity, read from totals that the database keeps current. */
 export interface TotalQueries {
-  /** The all-time total and the latest streak that has begun by `today`. */
+  /** The total of all items and the latest streak that has begun by `today`. */
   overall(today: Day): Promise<{ total: number; streak: Streak | null }>;
   /** Both ends included; days with nothing are left out. */
   byDay(from: Day, to: Day): Promise<DayTotals>;
@@ -24,6 +28,8 @@ export interface TotalQueries {
   lastLogged(count: number): Promise<Item[]>;
   bests(): Promise<{ streak: Streak | null; day: { day: Day; total: number } | null }>;
   positions(nths: readonly number[]): Promise<Position[]>;
-  /** Oldest first, from the start of a day. */
-  squaresFrom(day: Day, count: number): Promise<Square[]>;
+  /** The items that hold `count` things, after the first `skip` from the start of a day. */
+  squaresFrom(day: Day, skip: number, count: number): Promise<Square[]>;
+  /** Oldest month first. */
+  byMonthAndCategory(): Promise<Stretch[]>;
 }

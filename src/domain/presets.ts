@@ -1,0 +1,17 @@
+import { HOUR_MS } from './calendar';
+import type { ItemDetails } from './items';
+import type { Settings, TapPresets } from './settings';
+
+const KEPT_MS = 2 * HOUR_MS;
+
+/** Chips that were used this lately outlast the day on which they were set. */
+export const areInUse = (stored: Settings['tapPresets'], now: number) =>
+  stored?.usedAt !== undefined && Math.abs(now - stored.usedAt) < KEPT_MS;
+
+/** What the chips give to an item. */
+export const detailsOf = ({ categoryId, outcome, tagId }: TapPresets) =>
+  ({
+    categoryId,
+    outcome: outcome ?? 'undecided',
+    tagIds: tagId ? [tagId] : [],
+  }) satisfies Partial<ItemDetails>;

@@ -1,0 +1,59 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { t } from 'i18next';
+import { readFirstDay, readWall, type WallData } from '@/application/wall';
+import { LoadingView } from '@/components/common/LoadingView';
+import type { Day } from '@/domain/days';
+import { allSheets } from '@/domain/progress/wall';
+import { unpackPicture } from '@/domain/tiles/pictureLink';
+import { useToday } from '../shared/hooks/useLiveState';
+import { useRead } from '../shared/hooks/useRead';
+import { Screen } from '../shared/Screen';
+import { datesText } from './datesText';
+import { useCounts } from './hooks/useCounts';
+import { usePanels } from './hooks/usePanels';
+import { tilePicture, wallPicture } from './picture/layout';
+import { PicturePreview } from './picture/PicturePreview';
+
+interface Progress {
+  count: number;
+  wall: WallData;
+  since: Day | null;
+}
+
+function WallPreview({ count, wall, since }: Progress) {
+  const today = useToday();
+  const panels = usePanels(wall).map(({ colors, tileCount, index }) => ({
+    colors,
+    count: tileCount,
+    pattern: index,
+  }));
+  const caption = t('progress.picture.caption', { count });
+  const scale = wall.unit > 1 && t('progress.picture.unit', { count: wall.unit });
+  const footer = [datesText(since ?? today, today), scale].filter(Boolean).join(' · ');
+  return <PicturePreview layout={wallPicture({ count, caption, footer }, panels)} />;
+}
+
+function ProgressPicture() {
+  const counts = useCounts();
+  const { data, error, refetch } = useRead(
+    ['picture', counts],
+    async (tables): Promise<Progress> => {
+      const [wall, since] = await Promise.all([
+        readWall(tables, allSheets(counts.total), counts),
+        readFirstDay(tables),
+      ]);
+      return { count: counts.total, wall, since };
+    },
+  );
+  return data ? <WallPreview {...data} /> : <LoadingView error={error} onRetry={refetch} />;
+}
+
+/** `picture` comes from `packPicture`. Without it, the picture is of all progress so far. */
+export function PictureScreen({ route }: StaticScreenProps<{ picture: string } | undefined>) {
+  const picture = unpackPicture(String(route.params?.picture));
+  return (
+    <Screen title={t('progress.picture.title')}>
+      {picture ? <PicturePreview layout={tilePicture(picture)} /> : <ProgressPicture />}
+    </Screen>
+  );
+}

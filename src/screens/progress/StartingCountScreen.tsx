@@ -1,0 +1,89 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { OWN_START_ID, saveStartingCount } from '@/application/progress';
+import { Button } from '@/components/common/Button';
+import { Heading } from '@/components/common/Heading';
+import { LoadingView } from '@/components/common/LoadingView';
+import { TextField } from '@/components/common/TextField';
+import { Typography } from '@/components/common/Typography';
+import { checkForm } from '@/domain/forms';
+import { startingCountForm } from '@/domain/progress/goalForm';
+import type { StartingCount } from '@/domain/records';
+import { problemText } from '@/i18n/phrases';
+import { DayField } from '../shared/fields/DayField';
+import { useApp } from '../shared/hooks/useApp';
+import { useDelete } from '../shared/hooks/useDelete';
+import { useDraft } from '../shared/hooks/useDraft';
+import { useToday } from '../shared/hooks/useLiveState';
+import { useRead } from '../shared/hooks/useRead';
+import { useSave } from '../shared/hooks/useSave';
+import { Screen } from '../shared/Screen';
+import { ImportRow } from '../shared/spreadsheet/ImportRow';
+
+function StartingCountForm({ starts }: { starts: StartingCount[] }) {
+  const app = useApp();
+  const remove = useDelete('startingCount');
+  const today = useToday();
+  const own = starts.find(({ id }) => id === OWN_START_ID);
+  const imported = starts.reduce((sum, one) => (one === own ? sum : sum + one.count), 0);
+  const { draft, change, leave } = useDraft(() => ({
+    count: own ? String(own.count) : '',
+    day: own?.day ?? `${today.slice(0, 4)}-01-01`,
+  }));
+  const [tried, setTried] = useState(false);
+  const checked = checkForm(startingCountForm(today), draft);
+  const problems = tried && !checked.ok ? checked.problems : {};
+
+  const save = useSave(async () => {
+    setTried(true);
+    if (checked.ok) await saveStartingCount(app, checked.value).then(leave);
+  });
+
+  return (
+    <Screen
+      title={t('progress.start.title')}
+      footer={<Button testID="start-save" label={t('progress.start.save')} onPress={save} />}
+    >
+      <Typography tone="muted">{t('progress.start.intro')}</Typography>
+      <TextField
+        testID="start-count"
+        label={t('progress.start.count')}
+        hint={imported ? t('progress.start.imported', { count: imported }) : undefined}
+        inputMode="numeric"
+        value={draft.count}
+        onChangeText={(count) => change({ count })}
+        error={problemText(problems.count)}
+      />
+      <DayField
+        testID="start-day"
+        label={t('progress.start.since')}
+        max={today}
+        value={draft.day}
+        onChange={(day) => change({ day })}
+        error={problemText(problems.day)}
+      />
+      <Heading title={t('progress.start.orImport')} />
+      <ImportRow testID="start-import" />
+      {own && (
+        <Button
+          look="danger"
+          label={t('progress.start.remove')}
+          onPress={() => remove([OWN_START_ID], t('progress.start.removed'), leave)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function StartingCountScreen() {
+  const { data, error, refetch, isFetchedAfterMount } = useRead(['startingCounts'], ({ records }) =>
+    records.live('startingCount'),
+  );
+  // The form takes its values once, so it waits for fresh ones.
+  if (data && isFetchedAfterMount) return <StartingCountForm starts={data} />;
+  return (
+    <Screen title={t('progress.start.title')}>
+      <LoadingView error={error} onRetry={refetch} />
+    </Screen>
+  );
+}

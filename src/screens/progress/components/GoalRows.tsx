@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { repaceGoal } from '@/application/progress';
+import { LinkRow } from '@/components/common/LinkRow';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import type { Day } from '@/domain/days';
+import { type GoalProgress, goalStatus, needsRepacing, repaced } from '@/domain/progress/goal';
+import { formatDay } from '@/i18n/format';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useToday } from '../../shared/hooks/useLiveState';
+import { goalName } from '../../shared/progress/goalWords';
+
+function whatIsLeft(goal: GoalProgress, today: Day) {
+  const status = goalStatus(goal, today);
+  if (status.phase !== 'running') return t(`progress.goal.${status.phase}`);
+  const { share, perDay } = status;
+  if (perDay === null)
+    return t('progress.goal.lastDay', { count: goal.record.target - goal.count });
+  const todays = t('progress.goal.share', { done: goal.todayCount, share });
+  // Before today's first thing, the days after would seem to owe today's share as well.
+  return goal.todayCount ? `${todays}. ${t('progress.goal.perDay', { count: perDay })}` : todays;
+}
+
+/** The way to set or change the goal, and to re-pace one that has fallen far behind. */
+export function GoalRows({ goal }: { goal: GoalProgress | null }) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const guard = useDoubleTapGuard();
+  const navigation = useNavigation();
+  const today = useToday();
+
+  function repace() {
+    guard();
+    void attempt(() => repaceGoal(app));
+  }
+
+  return (
+    <>
+      {goal && needsRepacing(goal, today) && (
+        <LinkRow
+          testID="goal-repace"
+          icon="refresh-outline"
+          trailingIcon={null}
+          title={t('progress.goal.repace')}
+          detail={t('progress.goal.repaceDetail', { day: formatDay(repaced(goal, today).endDay) })}
+          onPress={repace}
+        />
+      )}
+      <LinkRow
+        testID={goal ? 'goal' : 'goal-set'}
+        icon="golf-outline"
+        title={goal ? goalName(goal.record) : t('progress.goal.offer')}
+        detail={goal ? whatIsLeft(goal, today) : t('progress.goal.offerDetail')}
+        onPress={() => navigation.navigate('Goal')}
+      />
+    </>
+  );
+}

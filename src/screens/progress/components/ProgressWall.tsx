@@ -1,0 +1,46 @@
+import { t } from 'i18next';
+import { readGoalWall, readWall } from '@/application/wall';
+import { LoadingView } from '@/components/common/LoadingView';
+import { Typography } from '@/components/common/Typography';
+import { type GoalProgress, goalStatus } from '@/domain/progress/goal';
+import { allSheets } from '@/domain/progress/wall';
+import { useToday } from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { goalName, paceText } from '../../shared/progress/goalWords';
+import { useCounts } from '../hooks/useCounts';
+import { WallCard } from './WallCard';
+
+export function AllSheetsWall() {
+  const counts = useCounts();
+  const { data, error, refetch } = useRead(['wall', counts], (tables) =>
+    readWall(tables, allSheets(counts.total), counts),
+  );
+  if (!data) return <LoadingView error={error} onRetry={refetch} />;
+  const aside = t('progress.soFar', { count: counts.total });
+  return <WallCard title={t('progress.wall.title')} aside={aside} wall={data} />;
+}
+
+export function GoalWall({ goal }: { goal: GoalProgress }) {
+  const counts = useCounts();
+  const status = goalStatus(goal, useToday());
+  const { data, error, refetch } = useRead(['goalWall', goal, counts], (tables) =>
+    readGoalWall(tables, goal, counts),
+  );
+  if (!data) return <LoadingView error={error} onRetry={refetch} />;
+  const running = status.phase === 'running';
+  return (
+    <WallCard
+      title={goalName(goal.record)}
+      aside={t('progress.soFar', { count: goal.count })}
+      wall={data}
+      mark={running ? data.from + Math.max(0, goal.count - status.lead - 1) : undefined}
+    >
+      <Typography testID="goal-pace" kind="caption" tone="muted">
+        <Typography kind="captionStrong">
+          {running ? `${paceText(status.lead)}. ` : t(`progress.goal.${status.phase}Short`)}
+        </Typography>
+        {running && t('progress.wall.marked')}
+      </Typography>
+    </WallCard>
+  );
+}

@@ -1,0 +1,29 @@
+import { t } from 'i18next';
+import { countForYesterday } from '@/application/progress';
+import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
+import { useApp } from '../hooks/useApp';
+import { useDeferredLiveState, useStoreValue } from '../hooks/useLiveState';
+import { HeroAction } from './HeroAction';
+
+function Offer() {
+  const app = useApp();
+  const helps = useDeferredLiveState(({ tally, today }) =>
+    wouldHelpYesterday(tally, today, app.clock.now()),
+  );
+  return (
+    helps && (
+      <HeroAction
+        testID="count-for-yesterday"
+        icon="moon-outline"
+        label={t('home.countForYesterday')}
+        work={() => countForYesterday(app)}
+      />
+    )
+  );
+}
+
+/** For a hero card. It shows in the night after a day has ended, and only when it would help. */
+export function CountForYesterday() {
+  const { ticker, calendar } = useApp();
+  return useStoreValue(ticker, ({ now }) => isSmallHours(calendar, now)) && <Offer />;
+}
