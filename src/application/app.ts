@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Calendar, createCalendar } from '@/domain/calendar';
+import type { Calendar } from '@/domain/calendar';
 import type { Day } from '@/domain/days';
 import type { Settings } from '@/domain/settings';
 import type { Device } from '@/services/types/device';
@@ -37,9 +37,8 @@ export interface App extends Device {
 
 export async function openApp(store: Store, device: Device): Promise<App> {
   const { clock, lifecycle } = device;
-  const calendar = createCalendar(device.region.utcOffset);
-  const today = () => calendar.dayOf(clock.now());
-  const liveState = await openLiveState(store, device, today);
+  const liveState = await openLiveState(store, device);
+  const { calendar, today } = liveState;
   const ticker = createStore(() => ({ now: clock.now() }));
   const listeners = new Set<() => void>();
 

@@ -14,7 +14,11 @@ import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { JournalEntryScreen } from '@/screens/journal/JournalEntryScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { GoalScreen } from '@/screens/progress/GoalScreen';
+import { PictureScreen } from '@/screens/progress/PictureScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { SheetScreen } from '@/screens/progress/SheetScreen';
+import { StartingCountScreen } from '@/screens/progress/StartingCountScreen';
+import { WallPartScreen } from '@/screens/progress/WallPartScreen';
 import type { TabName } from '@/screens/routes';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -44,6 +48,10 @@ export const screens = {
     Decide: { path: 'decide', get: () => DecideScreen },
     Kept: { path: 'decide/kept', get: () => KeptScreen },
     Import: { path: 'settings/import', get: () => ImportScreen },
+    Sheet: { path: 'progress/sheet', get: () => SheetScreen },
+    WallPart: { path: 'progress/wall', get: () => WallPartScreen },
+    Picture: { path: 'progress/picture', get: () => PictureScreen },
+    StartingCount: { path: 'progress/start', get: () => StartingCountScreen },
     About: { path: 'settings/about', get: () => AboutScreen },
   },
 } satisfies Screens;

@@ -100,7 +100,6 @@ export const logging = {
   announce: '{{count, number}} today',
   addPile: 'Add a pile',
   nextTaps: 'For your next taps',
-  untilMidnight: 'Applies to every +1 until midnight.',
   none: 'None',
   deleteItem: 'Delete {{name}}',
   quantity: '×{{count, number}}',

@@ -3,8 +3,10 @@ import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
 import { useIsPremium } from '../shared/hooks/useLiveState';
+import { StartingCountRow } from '../shared/progress/StartingCountRow';
 import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
+import { DayEndRow } from './components/DayEndRow';
 import { DetailLevelCard } from './components/DetailLevelCard';
 import { WeekStartRow } from './components/WeekStartRow';
 import { ImportSection } from './ImportSection';
@@ -19,6 +21,8 @@ export function SettingsScreen() {
       <Heading title={t('settings.logging')} />
       <DetailLevelCard />
       <WeekStartRow />
+      <DayEndRow />
+      <StartingCountRow />
       <LinkRow
         testID="settings-catalog"
         icon="pricetags-outline"
