@@ -7,7 +7,7 @@ import type { SyncState } from '../sync/status';
 export const syncsNowhere = ({ status }: SyncState) =>
   ['unavailable', 'off', 'signedOut', 'paused'].includes(status.kind);
 
-export const thingsLogged = ({ tally }: LiveState) => tally.total;
+export const thingsLogged = ({ tally }: LiveState) => tally.total - tally.startingCount;
 
 export const thingsSinceBackup = (state: LiveState) =>
   Math.max(0, thingsLogged(state) - (state.settings.lastBackup?.things ?? 0));
