@@ -111,7 +111,7 @@ test('a refused camera is explained, with a link to Settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await openForm();
   fireEvent.press(await screen.findByTestId('afterPhoto-camera'));
-  await screen.findByText(/used only to take your before and after photos/);
+  await screen.findByText(/used only to take photos for your items/);
   fireEvent.press(screen.getByLabelText('Open Settings'));
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,10 @@
+import { blankOn, contentOf, hasWords } from '@/domain/journal/content';
 import { applyDraft, type Author, type Draft, newEntry } from '@/domain/journal/draft';
+import { continues } from '@/domain/journal/split';
+import { type JournalEntry, revise } from '@/domain/records';
+import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
+import { keepVersion, lastWithWords, type Visit } from './versions';
 
 export const authorOf = ({ authorId, clock, newId }: App): Author => ({
   authorId,
@@ -7,28 +12,72 @@ export const authorOf = ({ authorId, clock, newId }: App): Author => ({
   newId,
 });
 
+/** Makes entries that follow `first` in the list. Parts from an earlier split move down to make room. */
+async function addParts(
+  { journal, records }: Tables,
+  first: JournalEntry,
+  texts: readonly string[],
+  author: Author,
+) {
+  const placed = (places: number) => ({ createdAt: Math.max(0, first.createdAt - places) });
+  const parts = texts
+    .map((text) => ({ ...blankOn(first.day), text }))
+    .filter(hasWords)
+    .map((words, index) => ({ ...newEntry(author.newId(), words, author), ...placed(index + 1) }));
+  const below = await journal.createdBefore(first.day, first.createdAt);
+  const end = below.findIndex((entry, index) => !continues(entry, below[index - 1] ?? first));
+  const moved = (end < 0 ? below : below.slice(0, end)).flatMap(
+    (entry, index) => revise(entry, placed(parts.length + index + 1), author.now) ?? [],
+  );
+  await records.put('journal', [...parts, ...moved]);
+  return parts;
+}
+
+/** An entry that was emptied bit by bit goes to Recently deleted as it last stood with words. */
+async function keepEmptied(tables: Tables, id: string, { startedAt }: Visit) {
+  const version = await lastWithWords(tables, id, startedAt);
+  const [remnant] = await tables.journal.versions(id, 0, 1);
+  if (!version || !remnant) return;
+  await tables.journal.dropVersion(remnant.seq);
+  await tables.journal.keepVersion(id, { ...version, keptAt: remnant.keptAt, reason: 'deleted' });
+}
+
 /**
- * Stores a draft, and any text that continues it, in one transaction. The live state is not refreshed,
- * since this runs while the user types.
+ * Stores a draft, any text that continues it and the version that it replaces, in one transaction.
+ * A delete passes no visit. The live state is not refreshed, since this runs while the user types.
  */
-export function storeDraft(app: App, draft: Draft, continuations: readonly string[]) {
-  return app.store.write(async ({ records }) => {
+export function storeDraft(app: App, draft: Draft, visit?: Visit, rest: readonly string[] = []) {
+  return app.store.write(async (tables) => {
     const author = authorOf(app);
-    const [stored] = await records.get('journal', [draft.id]);
+    const [stored] = await tables.records.get('journal', [draft.id]);
     const { entry, otherVersion } = applyDraft(draft, stored, author);
-    const sequels = continuations
-      .filter((text) => text.trim() !== '')
-      .map((text, index) => ({
-        ...newEntry(app.newId(), { day: draft.words.day, mood: null, text }, author),
-        createdAt: author.now + index + 1,
-      }));
-    const written = [entry, otherVersion, ...sequels].flatMap((record) => record ?? []);
-    await records.put('journal', written);
+    const before = stored && !stored.deleted && contentOf(stored);
+    const edited = visit && before && entry;
+    if (edited) {
+      const after = contentOf(entry);
+      await keepVersion(
+        tables,
+        draft.id,
+        [before, { ...after, text: after.text + rest.join('') }],
+        visit,
+        author.now,
+      );
+    }
+    await tables.records.put(
+      'journal',
+      [entry, otherVersion].flatMap((record) => record ?? []),
+    );
+    if (edited && entry.deleted) await keepEmptied(tables, draft.id, visit);
+    await tables.journal.saveStep(draft.id, draft.step);
+
+    const first = entry ?? stored ?? newEntry(draft.id, draft.words, author);
+    const parts = rest.length ? await addParts(tables, first, rest, author) : [];
     return {
       entry: entry ?? stored,
-      wrote: written.length > 0,
+      wrote: !!entry || !!otherVersion || parts.length > 0,
+      emptied: !!edited && !hasWords(entry) && (entry.deleted || hasWords(before)),
       keptOtherVersion: otherVersion !== null,
-      lastSequelId: sequels.at(-1)?.id,
+      lastPartId: parts.at(-1)?.id,
     };
   });
 }

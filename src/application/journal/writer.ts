@@ -1,23 +1,28 @@
 import { createStore } from 'zustand/vanilla';
 import {
-  type EntryContent,
+  blankOn,
+  contentOf,
+  hasWords,
   isBlank,
-  isTooLong,
   sameContent,
   storable,
 } from '@/domain/journal/content';
 import { type Draft, followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
+import { writtenAt } from '@/domain/merge/journal';
 import type { JournalEntry } from '@/domain/records';
 import type { App } from '../app';
-import { editRecords } from '../records';
+import { restoreEntries } from './deleted';
 import { storeDraft } from './storeDraft';
-import type { EditorState, SaveStatus, Writer } from './writer.types';
+import type { Visit } from './versions';
+import { type EditorState, type SaveStatus, SETTLE_MS, type Writer } from './writer.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
 const SAVE_MS = 300;
 /** The rest of the app hears of the saves only when typing has paused for this long. */
 const PAUSE_MS = 2000;
+/** A longer text is split without asking, because iCloud limits the size of a record. */
+const LONGEST_UNSPLIT = 100_000;
 
 interface Start {
   draft: Draft;
@@ -29,9 +34,12 @@ interface Start {
 export function createWriter(
   app: App,
   { draft, offered = false, otherVersionOf = null }: Start,
-  stashDraft: (writer: Writer) => boolean,
+  stashDraft: (writer: Writer) => void,
 ): Writer {
   const { id } = draft;
+  const newVisit = (): Visit => ({ startedAt: app.clock.now(), untouched: true, paused: true });
+  let visit = newVisit();
+  let savedAt = -Infinity;
   let failure: { error: unknown } | null = null;
   let removed = false;
   let hasUnnotifiedSave = false;
@@ -46,16 +54,14 @@ export function createWriter(
   function status(): SaveStatus {
     if (offered) return 'offered';
     if (!hasEdits()) return isBlank(draft.words) ? 'blank' : 'saved';
-    if (failure) return 'failed';
-    return isTooLong(draft.words.text) ? 'tooLong' : 'saving';
+    return failure ? 'failed' : 'saving';
   }
 
   const state = createStore<EditorState>(() => ({
     words: draft.words,
-    opened: draft.words,
     status: status(),
     error: null,
-    safe: true,
+    emptied: false,
     interruption: null,
     otherVersionOf,
   }));
@@ -65,7 +71,7 @@ export function createWriter(
 
   function showAndStash() {
     show();
-    state.setState({ safe: stashDraft(writer) });
+    stashDraft(writer);
   }
 
   /** One step at a time, so that each starts from what the last one stored. */
@@ -85,46 +91,53 @@ export function createWriter(
   function follow(entry: JournalEntry | undefined) {
     if (removed) return;
     if (entry && !entry.deleted) {
-      if (offered) [offered, draft] = [false, { ...draft, base: draft.words }];
+      if (offered) {
+        [offered, draft] = [false, { ...draft, base: draft.words }];
+        show({ interruption: null });
+      }
       const { text } = draft.words;
-      draft = followEntry(draft, entry);
-      // Revert must not undo what was written elsewhere.
+      draft = followEntry(draft, contentOf(entry));
       const replaced = draft.words.text !== text;
+      visit.untouched ||= replaced;
+      const elsewhere = replaced && entry.textSeen[app.authorId] !== writtenAt(entry);
       show({
         otherVersionOf: entry.otherVersionOf,
-        ...(replaced && { opened: draft.words, interruption: 'changedElsewhere' }),
+        ...(hasWords(entry) && { emptied: false }),
+        ...(elsewhere && { interruption: 'changedElsewhere' }),
       });
     } else if (!isBlank(draft.base) && !hasEdits()) {
       offered = true;
-      draft = { ...draft, base: { ...draft.base, mood: null, text: '' } };
+      draft = { ...draft, base: blankOn(draft.base.day) };
       show({ interruption: 'deletedElsewhere' });
     }
   }
 
-  async function save({ splitting = false } = {}) {
-    if (!hasEdits()) return;
+  async function save(splitting = false) {
+    if (!hasEdits() && !splitting) return;
     const before = draft;
-    const [text, ...continuations] = splitting ? splitText(before.words.text) : [before.words.text];
-    const words: EntryContent = { ...before.words, text };
+    const unasked = !splitting && before.words.text.length > LONGEST_UNSPLIT;
+    const [text, ...rest] =
+      splitting || unasked ? splitText(before.words.text) : [before.words.text];
+    const words = { ...before.words, text };
     // An earlier `sent` is from a run of the app that closed before hearing how its save ended.
     draft = { ...draft, sent: before.sent ?? words };
     showAndStash();
     try {
-      const result = await storeDraft(app, { ...before, words }, continuations);
-      const typedSince = draft.words.text !== before.words.text;
-      draft = {
-        id,
-        words: typedSince ? draft.words : { ...draft.words, text },
-        base: isTooLong(text) ? { ...words, text: before.base.text } : words,
-      };
-      failure = null;
+      const result = await storeDraft(app, { ...before, words }, visit, rest);
+      // Keys pressed in the meantime stay in the editor, without the text that has moved on.
+      const typed = draft.words.text;
+      const left = typed === before.words.text ? text : typed.replace(rest.join(''), '');
+      draft = { id, step: draft.step, words: { ...draft.words, text: left }, base: words };
+      [failure, savedAt] = [null, app.clock.now()];
+      if (result.wrote) visit = { ...visit, untouched: false, paused: false };
       hasUnnotifiedSave ||= result.wrote;
-      if (splitting) show({ opened: draft.words });
+      if (result.emptied) show({ emptied: true });
+      if (unasked) show({ interruption: 'wasSplit' });
       if (result.keptOtherVersion) show({ interruption: 'keptOtherVersion' });
       follow(result.entry);
       cancelNotify?.();
       cancelNotify = app.clock.after(PAUSE_MS, () => void notifyApp());
-      return result.lastSequelId;
+      return result.lastPartId;
     } catch (error) {
       draft = { ...draft, sent: before.sent };
       failure = { error };
@@ -134,11 +147,11 @@ export function createWriter(
     }
   }
 
-  /** Never rejects: the page shows a failure, and the next key or flush tries again. */
+  /** Never rejects: the editor shows a failure, and the next key or flush tries again. */
   function saveNow() {
     cancelSave?.();
     cancelSave = undefined;
-    return enqueue(save).catch(() => {});
+    return enqueue(() => save()).catch(() => {});
   }
 
   const reread = () =>
@@ -152,23 +165,34 @@ export function createWriter(
     state,
     unsaved: () => (hasEdits() ? draft : null),
     isAttached: () => screens > 0,
-    flush() {
+    async flush() {
       showAndStash();
-      return saveNow().then(notifyApp);
+      await saveNow();
+      visit.paused = true;
+      await notifyApp();
     },
 
     edit(changes) {
       if (offered) show({ interruption: null });
       offered = false;
+      visit.paused ||= !hasEdits() && app.clock.now() - savedAt >= SETTLE_MS;
       const words = { ...draft.words, ...changes };
-      draft = { ...draft, words: { ...words, text: storable(words.text) } };
+      draft = { ...draft, step: draft.step + 1, words: { ...words, text: storable(words.text) } };
       show();
       cancelSave ??= app.clock.after(SAVE_MS, () => void saveNow());
     },
 
+    async restore({ day, mood, text, photos }) {
+      // Words that cannot be saved must not be replaced, so a failure here is the caller's.
+      await enqueue(() => save());
+      visit.untouched = true;
+      writer.edit({ day, mood, text, photos });
+      await writer.flush();
+    },
+
     async split() {
       offered = false;
-      const lastId = await enqueue(() => save({ splitting: true }));
+      const lastId = await enqueue(() => save(true));
       await notifyApp();
       return lastId;
     },
@@ -176,33 +200,29 @@ export function createWriter(
     remove: () =>
       enqueue(async () => {
         await save();
-        const words = draft.base;
-        const blank = { ...words, mood: null, text: '' };
-        const rewrite = (change: Draft) => storeDraft(app, change, []).then(app.changed);
-        const [before] = await app.store.read(({ records }) => records.get('journal', [id]));
-        await rewrite({ id, words: blank, base: words });
+        await storeDraft(app, { ...draft, words: blankOn(draft.base.day) });
         removed = true;
         showAndStash();
+        await app.changed();
         return async () => {
-          // Put back as it was, so that other devices do not take an Undo for new writing.
-          const back = await editRecords(app, 'journal', [id], (stored) =>
-            before && stored.deleted ? before : {},
-          );
-          if (back.length === 0) await rewrite({ id, words, base: blank });
+          await restoreEntries(app, [id]);
           removed = false;
-          await writer.flush();
+          await reread();
         };
       }),
 
     attach() {
-      if (screens++ === 0) show({ opened: draft.words, interruption: null });
+      if (screens++ === 0) {
+        visit = newVisit();
+        show({ interruption: null, emptied: false });
+      }
       showAndStash();
       const stopFollowing = app.onChange(() => void reread());
       const stopDating = app.liveState.subscribe(({ today }, before) => {
-        // A page that nothing has been written on yet stays today's.
+        // An editor that nothing has been written in yet stays today's.
         if (today === before.today || draft.words.day !== before.today) return;
         if (!isBlank(draft.base) || hasEdits()) return;
-        draft = { id, words: { ...draft.words, day: today }, base: { ...draft.base, day: today } };
+        draft = { ...draft, words: { ...draft.words, day: today }, base: blankOn(today) };
         show();
       });
       void reread();

@@ -2,6 +2,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { EntryContent } from '@/domain/journal/content';
 import type { Draft } from '@/domain/journal/draft';
 
+/** Longer than the gap between two keys. A save with no key after it for this long shows as saved. */
+export const SETTLE_MS = 350;
+
 export type SaveStatus =
   /** There is nothing to keep. */
   | 'blank'
@@ -9,22 +12,19 @@ export type SaveStatus =
   | 'offered'
   | 'saving'
   | 'saved'
-  /** The text is over the limit, so it waits on this device. */
-  | 'tooLong'
   | 'failed';
 
 /** What happened to the entry while it was open. */
-export type Interruption = 'changedElsewhere' | 'deletedElsewhere' | 'keptOtherVersion';
+export type Interruption =
+  'changedElsewhere' | 'deletedElsewhere' | 'keptOtherVersion' | 'wasSplit';
 
 export interface EditorState {
   words: EntryContent;
-  /** What Revert returns to. */
-  opened: EntryContent;
   status: SaveStatus;
   /** Why the last save failed. */
   error: unknown;
-  /** False when words that the database lacks could not be set aside either. */
-  safe: boolean;
+  /** This visit has cleared the entry or its text, which `undoEmptying` takes back. */
+  emptied: boolean;
   interruption: Interruption | null;
   otherVersionOf: string | null;
 }
@@ -35,13 +35,15 @@ export interface Writer {
   state: StoreApi<EditorState>;
   /** Even with no changes, this makes prefilled text the user's own, so that it is saved. */
   edit(changes: Partial<EntryContent>): void;
-  /** Saves now. The words are set aside before it returns; a failure shows on the page. */
+  /** Saves now. The words are set aside before it returns; a failure shows in the editor. */
   flush(): Promise<void>;
+  /** Goes back to an earlier version. What it replaces becomes an earlier version in turn. */
+  restore(version: EntryContent): Promise<void>;
   /** Moves text over the limit into further entries, and resolves to the id of the last. */
   split(): Promise<string | undefined>;
   /** Deletes the entry, and resolves to a function that brings it back. */
   remove(): Promise<() => Promise<void>>;
-  /** For as long as a screen shows the page. Returns a function that saves and detaches. */
+  /** For as long as a screen shows the editor. Returns a function that saves and detaches. */
   attach(): () => void;
   isAttached(): boolean;
   /** Null when the database has everything. */

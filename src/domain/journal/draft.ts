@@ -1,11 +1,23 @@
 import { type JournalEntry, revise } from '../records';
-import { type EntryContent, isBlank, isTooLong, sameContent } from './content';
+import {
+  blankOn,
+  contentOf,
+  type EntryContent,
+  hasWords,
+  isBlank,
+  sameContent,
+  textFields,
+  wholeText,
+} from './content';
+import { without, withPhotos } from './photos';
 
-/** An entry as it stands on the page, which the database may not have yet. */
+/** An entry as it stands in the editor, which the database may not have yet. */
 export interface Draft {
   id: string;
+  /** Counts the entry's edits on this device. The database notes how far it has stored them. */
+  step: number;
   words: EntryContent;
-  /** What the page last shared with the stored entry. A difference on either side is an edit. */
+  /** What the editor last shared with the stored entry. A difference on either side is an edit. */
   base: EntryContent;
   /** Words on their way to the database. If the app closes, they may or may not have arrived. */
   sent?: EntryContent;
@@ -19,61 +31,65 @@ export interface Author {
 
 export const newEntry = (
   id: string,
-  words: EntryContent,
+  { day, mood, text, photos }: EntryContent,
   { authorId, now }: Author,
 ): JournalEntry => ({
   id,
-  ...words,
+  day,
+  mood,
+  ...textFields(text),
   createdAt: now,
   updatedAt: now,
   deleted: false,
   textSeen: { [authorId]: now },
   otherVersionOf: null,
+  ...withPhotos({}, photos, now),
 });
 
 /** A blank entry becomes a tombstone with no words, so that they reach no backup and leave iCloud. */
 export function rewrite(stored: JournalEntry, words: EntryContent, { authorId, now }: Author) {
+  const deleted = isBlank(words);
+  const { day, mood, text, photos } = deleted ? blankOn(stored.day) : words;
   const entry = revise(
     stored,
-    isBlank(words) ? { deleted: true, mood: null, text: '' } : { ...words, deleted: false },
+    { deleted, day, mood, ...textFields(text), ...withPhotos(stored, photos, now) },
     now,
   );
-  if (!entry || entry.text === stored.text) return entry;
+  if (!entry || text === wholeText(stored)) return entry;
   return { ...entry, textSeen: { ...entry.textSeen, [authorId]: entry.updatedAt } };
+}
+
+/** `theirs`, with each change that leads from `base` to `words`. */
+function withEdits(theirs: EntryContent, base: EntryContent, words: EntryContent): EntryContent {
+  const pick = <Field extends keyof EntryContent>(field: Field) =>
+    words[field] === base[field] ? theirs[field] : words[field];
+  const kept = without(theirs.photos, without(base.photos, words.photos));
+  const photos = [...new Set([...kept, ...without(words.photos, base.photos)])];
+  return { day: pick('day'), mood: pick('mood'), text: pick('text'), photos };
 }
 
 /**
  * The records that store a draft over the entry as it is now. A field that the draft has not
  * edited keeps its stored value, and text that the draft never saw is kept as the other version.
- * Text over the limit is left out.
  */
 export function applyDraft(draft: Draft, stored: JournalEntry | undefined, author: Author) {
-  const live = stored?.deleted ? undefined : stored;
+  const live = stored && !stored.deleted ? contentOf(stored) : undefined;
   const base = live && draft.sent && sameContent(live, draft.sent) ? draft.sent : draft.base;
-  const merged = <Field extends keyof EntryContent>(field: Field) =>
-    live && draft.words[field] === base[field] ? live[field] : draft.words[field];
-  const text = isTooLong(draft.words.text) ? (live?.text ?? '') : merged('text');
-  const words = { day: merged('day'), mood: merged('mood'), text };
+  const words = live ? withEdits(live, base, draft.words) : draft.words;
 
   const created = isBlank(words) ? null : newEntry(draft.id, words, author);
-  const unseen = live && live.text.trim() !== '' && live.text !== base.text && live.text !== text;
+  const unseen = live && hasWords(live) && live.text !== base.text && live.text !== words.text;
   return {
     entry: stored ? rewrite(stored, words, author) : created,
     otherVersion: unseen
-      ? {
-          ...newEntry(author.newId(), { day: live.day, mood: live.mood, text: live.text }, author),
-          otherVersionOf: draft.id,
-        }
+      ? { ...newEntry(author.newId(), { ...live, photos: [] }, author), otherVersionOf: draft.id }
       : null,
   };
 }
 
-/** The draft after its entry has changed: each field that the page has not edited follows. */
-export function followEntry(draft: Draft, entry: EntryContent): Draft {
-  const follow = (side: EntryContent): EntryContent => {
-    const pick = <Field extends keyof EntryContent>(field: Field) =>
-      draft.words[field] === draft.base[field] ? entry[field] : side[field];
-    return { day: pick('day'), mood: pick('mood'), text: pick('text') };
-  };
-  return { id: draft.id, words: follow(draft.words), base: follow(draft.base) };
+/** The draft after its entry has changed: each field that the editor has not edited follows. */
+export function followEntry({ id, step, words, base }: Draft, entry: EntryContent): Draft {
+  // Edited text keeps its old base, which is how the next save knows what it never saw.
+  const text = words.text === base.text ? entry.text : base.text;
+  return { id, step, words: withEdits(entry, base, words), base: { ...entry, text } };
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../days';
 import { foldForSearch } from '../text';
 import type { EntryContent } from './content';
 
@@ -5,6 +6,8 @@ export interface JournalFilter {
   /** Folded words that the text must all contain. */
   terms: string[];
   mood: number | null;
+  /** The list starts at this day. */
+  upTo?: Day;
 }
 
 /** The start of a text, or the part around a search's first word. */

@@ -41,3 +41,23 @@ export function splitText(text: string): [string, ...string[]] {
   }
   return [...parts, rest] as string[] as [string, ...string[]];
 }
+
+type Placed = { day: string; createdAt: number };
+
+/**
+ * The parts of a split text are created a millisecond apart, the first part last, so that they read
+ * in order in the list, which is newest first.
+ */
+export const continues = (part: Placed, before: Placed) =>
+  part.day === before.day && part.createdAt === before.createdAt - 1;
+
+/** Entries listed oldest first, with the parts of each split text put in their order. */
+export function inReadingOrder<Entry extends Placed>(entries: readonly Entry[]): Entry[] {
+  const texts: Entry[][] = [];
+  for (const entry of entries) {
+    const parts = texts.at(-1);
+    if (parts?.[0] && continues(parts[0], entry)) parts.unshift(entry);
+    else texts.push([entry]);
+  }
+  return texts.flat();
+}

@@ -13,7 +13,7 @@ import { type EntryParams, useWriter } from './hooks/useWriter';
 export function JournalEntryScreen({ route }: StaticScreenProps<EntryParams | undefined>) {
   const navigation = useStackNavigation();
   const writable = useIsPremium();
-  const { writer, error, retry } = useWriter(route.params);
+  const { writer, error, retry } = useWriter(route.params, writable);
   const locked = !writable && !route.params?.id;
 
   if (writer && !locked) return <Editor key={writer.id} writer={writer} writable={writable} />;

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { LoadingView } from '@/components/common/LoadingView';
 import { SearchField } from '@/components/common/SearchField';
 import { useColumn } from '@/components/layout/useColumn';
+import type { Day } from '@/domain/days';
 import { searchTerms } from '@/domain/journal/search';
 import { space } from '@/theme';
 import { useStackNavigation } from '../routes';
@@ -15,13 +16,14 @@ import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
 import { EntryRow } from './components/EntryRow';
-import { MoodCard } from './components/MoodCard';
+import { JournalCalendar } from './components/JournalCalendar';
+import { ListChips } from './components/ListChips';
 import { ReadOnlyNote } from './components/ReadOnlyNote';
 import { useEntries } from './hooks/useEntries';
-import type { EntryListRow } from './logic/rows';
+import { type EntryListRow, isNarrowed } from './logic/rows';
 
 const renderRow = ({ item }: { item: EntryListRow }) => <EntryRow {...item} />;
-const keyOf = ({ card }: EntryListRow) => card.id;
+const keyOf = ({ id }: EntryListRow) => id;
 
 export function JournalScreen() {
   const navigation = useStackNavigation();
@@ -30,33 +32,58 @@ export function JournalScreen() {
   const gate = usePremiumGate();
   const [search, setSearch] = useState('');
   const [mood, setMood] = useState<number | null>(null);
-  const filter = useMemo(() => ({ terms: searchTerms(search), mood }), [search, mood]);
-  const { rows, moods, answered, error, retry, readMore } = useEntries(filter);
+  const [upTo, setUpTo] = useState<Day>();
+  const [showsCalendar, setShowsCalendar] = useState(false);
+  const list = useRef<FlatList>(null);
+  const filter = useMemo(() => ({ terms: searchTerms(search), mood, upTo }), [search, mood, upTo]);
+  const { rows, answered, error, retry, readMore } = useEntries(filter);
 
-  const narrowed = !!answered && (answered.terms.length > 0 || answered.mood !== null);
-  const hasEntries = rows.length > 0 || narrowed || search !== '' || mood !== null;
-  const write = () => gate('journal', () => navigation.navigate('JournalEntry'));
+  const narrowed = !!answered && isNarrowed(answered);
+  const hasEntries = rows.length > 0 || narrowed || search !== '' || isNarrowed(filter);
+  const write = (day?: Day) =>
+    gate('journal', () => navigation.navigate('JournalEntry', day ? { day } : undefined));
   // A screen that opens under the search's keyboard would not be told to make room for it.
   useEffect(() => navigation.addListener('blur', Keyboard.dismiss), [navigation]);
   const showAll = () => {
     setSearch('');
     setMood(null);
+    setUpTo(undefined);
   };
 
-  const header = hasEntries ? (
+  function showCalendar(shown: boolean) {
+    setShowsCalendar(shown);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function jumpTo(day: Day) {
+    showAll();
+    setUpTo(day);
+    showCalendar(false);
+  }
+
+  const header = (
     <View style={styles.header}>
-      {!writable && <ReadOnlyNote />}
-      <SearchField
-        testID="journal-search"
-        label={t('journal.search')}
-        value={search}
-        onChange={setSearch}
-      />
-      {(moods.length > 0 || mood !== null) && (
-        <MoodCard moods={search ? [] : moods} filter={mood} onFilter={setMood} />
+      {showsCalendar && <JournalCalendar start={upTo} onRead={jumpTo} onWrite={write} />}
+      {hasEntries && (
+        <>
+          {!writable && <ReadOnlyNote />}
+          <SearchField
+            testID="journal-search"
+            label={t('journal.search')}
+            value={search}
+            onChange={setSearch}
+          />
+          <ListChips
+            mood={mood}
+            upTo={upTo}
+            onMood={setMood}
+            onNewest={() => setUpTo(undefined)}
+            onWrite={write}
+          />
+        </>
       )}
     </View>
-  ) : null;
+  );
 
   const noRows = narrowed ? (
     <EmptyMessage
@@ -73,7 +100,7 @@ export function JournalScreen() {
         title={t('journal.emptyTitle')}
         body={t('journal.emptyBody')}
       >
-        {writable && <Button label={t('journal.writeFirst')} onPress={write} />}
+        {writable && <Button label={t('journal.writeFirst')} onPress={() => write()} />}
       </EmptyMessage>
       {!writable && <PremiumOffer feature="journal" />}
     </>
@@ -84,16 +111,26 @@ export function JournalScreen() {
       unscrolled
       title={t('journal.title')}
       actions={
-        <IconButton
-          testID="journal-new"
-          look="primary"
-          icon="add"
-          label={t('journal.newEntry')}
-          onPress={write}
-        />
+        <>
+          <IconButton
+            testID="journal-open-calendar"
+            icon={showsCalendar ? 'calendar' : 'calendar-outline'}
+            label={t('journal.calendar.title')}
+            aria-expanded={showsCalendar}
+            onPress={() => showCalendar(!showsCalendar)}
+          />
+          <IconButton
+            testID="journal-new"
+            look="primary"
+            icon="add"
+            label={t('journal.newEntry')}
+            onPress={() => write()}
+          />
+        </>
       }
     >
       <FlatList
+        ref={list}
         testID="journal-list"
         data={rows}
         renderItem={renderRow}

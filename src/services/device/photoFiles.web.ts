@@ -1,21 +1,23 @@
 import type { PhotoFiles } from '../types/photoFiles';
+import { withSmallVersions } from './photoVersions';
 
 const SHELF = 'photos';
 
-const openDatabase = () =>
+const openDatabase = (name: string) =>
   new Promise<IDBDatabase>((resolve, reject) => {
-    const request = indexedDB.open('declutter.photos', 1);
+    const request = indexedDB.open(name, 1);
     request.onupgradeneeded = () => request.result.createObjectStore(SHELF);
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
 
 /** One request in its own transaction. A full disk shows only at the commit, so it waits for that. */
-async function transact<T>(
+async function transactIn<T>(
+  databaseName: string,
   mode: IDBTransactionMode,
   ask: (shelf: IDBObjectStore) => IDBRequest<T>,
 ) {
-  const database = await openDatabase();
+  const database = await openDatabase(databaseName);
   return new Promise<T>((resolve, reject) => {
     const transaction = database.transaction(SHELF, mode, { durability: 'strict' });
     const request = ask(transaction.objectStore(SHELF));
@@ -27,10 +29,12 @@ async function transact<T>(
   }).finally(() => database.close());
 }
 
-const blobOf = (name: string) => transact<Blob | undefined>('readonly', (shelf) => shelf.get(name));
-
 /** Blobs in IndexedDB. They stay on disk, so an address does not hold a photo in memory. */
-export function createPhotoFiles(): PhotoFiles {
+function filesIn(databaseName: string): PhotoFiles {
+  const transact = <T>(mode: IDBTransactionMode, ask: (shelf: IDBObjectStore) => IDBRequest<T>) =>
+    transactIn(databaseName, mode, ask);
+  const blobOf = (name: string) =>
+    transact<Blob | undefined>('readonly', (shelf) => shelf.get(name));
   const addresses = new Map<string, string>();
   return {
     list: async () => (await transact('readonly', (shelf) => shelf.getAllKeys())).map(String),
@@ -55,3 +59,6 @@ export function createPhotoFiles(): PhotoFiles {
     },
   };
 }
+
+export const createPhotoFiles = () =>
+  withSmallVersions(filesIn('declutter.photos'), filesIn('declutter.small-photos'));

@@ -17,3 +17,8 @@ export function discardPicture(address: string) {
 }
 
 export const releaseImage = (image: ImageRef) => image.release();
+
+type Shrink = (address: string, longestSide: number, quality: number) => Promise<Uint8Array>;
+
+/** Only a browser needs its own way: on a phone the manipulator is off the main thread already. */
+export const shrinkOffThread = null as Shrink | null;

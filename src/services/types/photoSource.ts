@@ -4,16 +4,18 @@ export interface PhotoSource {
   requestCamera(): Promise<boolean>;
   /** Opens this app's page in the system's settings. A browser has none. */
   openSettings: (() => void) | null;
-  /** The address of a picture from the library, or null when the user backs out. */
-  pick(): Promise<string | null>;
+  /** The addresses of pictures from the library. A browser lets the user choose more than `most`. */
+  pick(most: number): Promise<string[]>;
   /**
    * Only where the system can end the app while its picker is open: at the next start, what `pick`
    * would have resolved to.
    */
-  pendingPick: (() => Promise<string | null>) | null;
+  pendingPick: (() => Promise<string[]>) | null;
   /**
    * The picture as an upright JPEG within the size limit, without its metadata. Uses up the
    * address, and rejects when it is not an image that the device can read.
    */
   toJpeg(address: string): Promise<Uint8Array>;
+  /** The small version of a stored photo, whose address stays good. */
+  toSmallJpeg(address: string): Promise<Uint8Array>;
 }

@@ -1,23 +1,22 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PickOrigin } from '@/application/photos/photos';
+import type { ItemPick } from '@/application/photos/photos';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { PHOTO_SLOTS, type PhotoSlot } from '@/domain/photos';
 import type { Item } from '@/domain/records';
 import { space } from '@/theme';
 import { useIsPremium } from '../../shared/hooks/useLiveState';
 import { PremiumOffer } from '../../shared/premium/PremiumOffer';
-import { CameraDenied } from './CameraDenied';
+import { IntakeDialogs } from '../../shared/photos/IntakeDialogs';
+import { usePhotoIntake } from '../../shared/photos/usePhotoIntake';
 import { SlotFrame } from './SlotFrame';
-import { usePhotoIntake } from './usePhotoIntake';
-import { Viewfinder } from './Viewfinder';
 
 export type PhotoPair = Pick<Item, PhotoSlot>;
 
 interface Props {
   value: PhotoPair;
-  form: Omit<PickOrigin, 'slot'>;
+  form: Omit<ItemPick, 'slot'>;
   onChange(changes: Partial<PhotoPair>): void;
   /** True while a photo is on its way to `onChange`: a form saved then would miss it. */
   onPreparing(preparing: boolean): void;
@@ -26,10 +25,11 @@ interface Props {
 /** An item's before and after photos. Without premium, those it already has can only be viewed. */
 export function PhotoSlots({ value, form, onChange, onPreparing }: Props) {
   const premium = useIsPremium();
-  const { step, ...intake } = usePhotoIntake((slot, name) => onChange({ [slot]: name }));
+  const intake = usePhotoIntake<PhotoSlot>((name, slot) => onChange({ [slot]: name }));
+  const { step } = intake;
   const slots = PHOTO_SLOTS.filter((slot) => premium || value[slot]);
   const problem = step.name === 'idle' ? step.problem : undefined;
-  const preparing = step.name === 'preparing' ? step.slot : null;
+  const preparing = step.name === 'preparing' ? step.target : null;
   useEffect(() => {
     onPreparing(!!preparing);
     return () => onPreparing(false);
@@ -51,23 +51,15 @@ export function PhotoSlots({ value, form, onChange, onPreparing }: Props) {
                 name={value[slot]}
                 preparing={preparing}
                 onRemove={premium ? () => onChange({ [slot]: null }) : undefined}
-                onCamera={() => intake.openCamera(slot)}
-                onLibrary={() => intake.openLibrary({ ...form, slot })}
+                onCamera={() => intake.openCamera(slot, t(`photos.${slot}.name`))}
+                onLibrary={() => intake.openLibrary(slot, { ...form, slot })}
               />
             ))}
           </View>
         </FieldFrame>
       )}
       {!premium && <PremiumOffer feature="photos" />}
-      {step.name === 'camera' && (
-        <Viewfinder
-          title={t(`photos.${step.slot}.name`)}
-          onTaken={(address) => intake.accept(step.slot, address)}
-          onFailed={intake.cameraFailed}
-          onClose={intake.close}
-        />
-      )}
-      {step.name === 'denied' && <CameraDenied onClose={intake.close} />}
+      <IntakeDialogs intake={intake} />
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { t } from 'i18next';
-import { useEffect } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { announce } from '@/components/announce';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
 import type { PhotoSlot } from '@/domain/photos';
-import { MIN_TOUCH_SIZE, radius, space, themed, useColors, useTextScale } from '@/theme';
-import { StoredPhoto } from './StoredPhoto';
+import { MIN_TOUCH_SIZE, radius, space, themed, useTextScale } from '@/theme';
+import { Photo } from '../../shared/photos/Photo';
+import { PhotoViewer } from '../../shared/photos/PhotoViewer';
+import { Preparing } from '../../shared/photos/Preparing';
 
 /** Narrower than this at the usual text size, the two slots stack. */
 const LEAST_WIDTH = 120;
@@ -35,27 +36,22 @@ function Way({ icon, text, ...press }: TappableProps & { icon: IconName; text: s
   );
 }
 
-function Preparing() {
-  const text = t('photos.preparing');
-  useEffect(() => announce(text), [text]);
-  return (
-    <View style={useStyles().preparing}>
-      <ActivityIndicator aria-hidden color={useColors().primary} />
-      <Typography kind="caption" tone="muted" centered>
-        {text}
-      </Typography>
-    </View>
-  );
-}
-
 /** One photo, or the two ways to add it. */
 export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary }: Props) {
   const styles = useStyles();
+  const [viewing, setViewing] = useState(false);
   return (
     <View style={[styles.slot, { flexBasis: LEAST_WIDTH * useTextScale() }]}>
       <View style={[styles.frame, !name && styles.empty]}>
         {name ? (
-          <StoredPhoto key={name} slot={slot} name={name} />
+          <Tappable
+            testID={`${slot}-view`}
+            label={t(`photos.${slot}.view`)}
+            onPress={() => setViewing(true)}
+            style={styles.fill}
+          >
+            <Photo key={name} name={name} explained style={styles.fill} />
+          </Tappable>
         ) : preparing === slot ? (
           <Preparing />
         ) : (
@@ -92,6 +88,12 @@ export function SlotFrame({ slot, name, preparing, onRemove, onCamera, onLibrary
       <Typography kind="caption" tone="muted" centered>
         {t(`photos.${slot}.caption`)}
       </Typography>
+      {viewing && name && (
+        <PhotoViewer
+          photos={[{ name, title: t(`photos.${slot}.name`) }]}
+          onClose={() => setViewing(false)}
+        />
+      )}
     </View>
   );
 }
@@ -116,7 +118,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     gap: space.sm,
   },
-  preparing: { margin: 'auto', gap: space.xs, padding: space.md },
+  fill: { flexGrow: 1 },
   rule: { height: 1, marginHorizontal: space.lg, backgroundColor: colors.cardBorder },
   remove: { position: 'absolute', top: space.xs, right: space.xs },
 }));

@@ -9,18 +9,22 @@ import { Screen } from '../../shared/Screen';
 import { useCompactLayout } from '../hooks/useCompactLayout';
 import { useEditorSession } from '../hooks/useEditorSession';
 import { useEditorState } from '../hooks/useEditorState';
-import { DayItemsLink } from './DayItemsLink';
+import { useEntryPhotos } from '../hooks/useEntryPhotos';
+import { DayCard } from './DayCard';
+import { EditorFooter } from './EditorFooter';
 import { EntryDetails } from './EntryDetails';
 import { EntryInput, ReadOnlyEntry } from './EntryInput';
 import { EntryNotes } from './EntryNotes';
+import { EntryPhotos } from './EntryPhotos';
 
-/** At the usual text size: three lines and the line under them. */
+/** At the usual text size: two lines and the prompt's buttons. */
 const MIN_INPUT_HEIGHT = 124;
 
 export function Editor({ writer, writable }: { writer: Writer; writable: boolean }) {
   const column = useColumn();
   const { typing, compact } = useCompactLayout();
   const { exists, leave, remove, split } = useEditorSession(writer);
+  const photos = useEntryPhotos(writer);
   const day = useEditorState(writer, ({ words }) => words.day);
   const offered = useEditorState(writer, ({ status }) => status === 'offered');
   const textScale = Math.min(2, useTextScale());
@@ -41,6 +45,7 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
     <Screen
       unscrolled
       title={t('journal.entry')}
+      footer={<EditorFooter writer={writer} writable={writable} photos={photos} />}
       actions={
         writable && (
           <>
@@ -71,11 +76,12 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
         >
           <EntryNotes writer={writer} writable={writable} onSplit={split} />
           <EntryDetails writer={writer} writable={writable} compact={compact} />
+          <EntryPhotos photos={photos} writable={writable} compact={compact} />
         </ScrollView>
-        <View style={[styles.page, { minHeight }]}>
+        <View style={[styles.input, { minHeight }]}>
           {writable ? <EntryInput writer={writer} /> : <ReadOnlyEntry writer={writer} />}
         </View>
-        {!compact && <DayItemsLink day={day} />}
+        {!compact && <DayCard day={day} />}
         {offered && writable && (
           <Button testID="journal-keep" label={t('journal.keep')} onPress={keep} />
         )}
@@ -85,8 +91,8 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: space.sm, paddingBottom: space.md },
+  column: { flex: 1, gap: space.sm },
   details: { flexGrow: 0, flexShrink: 1 },
   stack: { gap: space.sm, paddingTop: 2 },
-  page: { flex: 1 },
+  input: { flex: 1 },
 });

@@ -11,8 +11,8 @@ import { useToday } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 import { useEditorState } from '../hooks/useEditorState';
 import { moodName } from '../logic/phrases';
+import { DayChip } from './DayCard';
 import { DayDialog } from './DayDialog';
-import { DayItemsLink } from './DayItemsLink';
 import { MoodPicker } from './MoodPicker';
 
 interface Props {
@@ -66,7 +66,7 @@ export function EntryDetails({ writer, writable, compact }: Props) {
             onPress={choose('mood')}
           />
         )}
-        {compact && <DayItemsLink asChip day={day} />}
+        {compact && <DayChip day={day} />}
         {showsFaces && mood !== null && (
           <Button
             look="plain"

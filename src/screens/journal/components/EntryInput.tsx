@@ -8,7 +8,6 @@ import { Typography } from '@/components/common/Typography';
 import { isBlank } from '@/domain/journal/content';
 import { radius, space, themed, type, useColors } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
-import { SaveLine } from './SaveLine';
 
 /** The words of an entry that cannot be edited. */
 export function ReadOnlyEntry({ writer }: { writer: Writer }) {
@@ -35,7 +34,7 @@ export function ReadOnlyEntry({ writer }: { writer: Writer }) {
 }
 
 /**
- * The page. Its field fills the room above the keyboard and scrolls by itself, so the system keeps
+ * The field fills the room above the keyboard and scrolls by itself, so the system keeps
  * the caret in view. A prompt is only a placeholder until it is used.
  */
 export function EntryInput({ writer }: { writer: Writer }) {
@@ -43,15 +42,10 @@ export function EntryInput({ writer }: { writer: Writer }) {
   const colors = useColors();
   const field = useRef<TextInput>(null);
   const text = useEditorState(writer, ({ words }) => words.text);
-  const isNew = useEditorState(writer, ({ opened }) => isBlank(opened));
-  const hasMood = useEditorState(writer, ({ words }) => words.mood !== null);
+  const [isNew] = useState(() => isBlank(writer.state.getState().words));
   const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
   const [focused, setFocused] = useState(false);
-  const prompting = useEditorState(
-    writer,
-    ({ words, opened }) => words.text === '' && opened.text === '',
-  );
   const prompt = prompts[turn % prompts.length];
 
   function takePrompt() {
@@ -76,8 +70,8 @@ export function EntryInput({ writer }: { writer: Writer }) {
         onBlur={() => setFocused(false)}
         style={[styles.margins, styles.field, styles.ringless]}
       />
-      {prompting && (
-        <View style={[styles.foot, styles.prompts]}>
+      {text === '' && (
+        <View style={styles.prompts}>
           <Button
             look="plain"
             testID="journal-prompt"
@@ -91,11 +85,6 @@ export function EntryInput({ writer }: { writer: Writer }) {
             label={t('journal.anotherPrompt')}
             onPress={() => setTurn(turn + 1)}
           />
-        </View>
-      )}
-      {(!prompting || hasMood) && (
-        <View style={styles.foot}>
-          <SaveLine writer={writer} />
         </View>
       )}
     </View>
@@ -119,10 +108,11 @@ const useStyles = themed((colors) => ({
     color: colors.text,
     textAlignVertical: 'top',
   },
-  // The paper's border shows the focus.
+  // The frame's border shows the focus.
   ringless: { outlineStyle: 'solid', outlineWidth: 0 },
-  foot: { borderTopWidth: 1, borderColor: colors.page },
   prompts: {
+    borderTopWidth: 1,
+    borderColor: colors.page,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

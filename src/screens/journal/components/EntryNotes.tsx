@@ -27,8 +27,9 @@ export function EntryNotes({ writer, writable, onSplit }: Props) {
     ({ status, error }) => status === 'failed' && causeText(error),
   );
   const excess = useEditorState(writer, ({ words }) => Math.max(0, lengthOf(words.text) - limit));
-  const keeping = useEditorState(writer, ({ status, safe }) =>
-    status === 'offered' ? '' : t(safe ? 'journal.keptHere' : 'journal.notKept'),
+  const isSaved = useEditorState(
+    writer,
+    ({ status }) => status !== 'offered' && status !== 'failed',
   );
   const interruption = useEditorState(writer, (state) => state.interruption);
   const isOtherVersion = useEditorState(writer, (state) => state.otherVersionOf !== null);
@@ -42,7 +43,7 @@ export function EntryNotes({ writer, writable, onSplit }: Props) {
           danger
           testID="journal-failed"
           icon="alert-circle-outline"
-          text={`${t('notices.notSaved', { cause })} ${keeping}`}
+          text={`${t('notices.notSaved', { cause })} ${t('journal.notKept')}`}
           spoken={t('notices.notSaved', { cause })}
           action={{ label: t('common.retry'), onPress: () => void writer.flush() }}
         />
@@ -51,9 +52,9 @@ export function EntryNotes({ writer, writable, onSplit }: Props) {
         <Note
           testID="journal-too-long"
           icon="documents-outline"
-          text={`${t('journal.tooLong', { count: excess, limit })} ${keeping}`}
-          spoken={t('journal.held.tooLong')}
-          action={{ label: t('journal.continue'), onPress: onSplit }}
+          text={`${t('journal.tooLong', { count: excess, limit })} ${isSaved ? t('journal.keptWhole') : ''}`.trim()}
+          spoken={t('journal.tooLongTag')}
+          action={writable ? { label: t('journal.continue'), onPress: onSplit } : undefined}
         />
       )}
       {interruption && (

@@ -10,24 +10,26 @@ import { formatDay } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { radius, space, themed, type } from '@/theme';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
-import { daySummaryText, moodName } from '../logic/phrases';
+import { dayPhotos, daySummaryText } from '../logic/day';
+import { moodName } from '../logic/phrases';
 import type { EntryListRow } from '../logic/rows';
+import { DayTiles } from './DayTiles';
 import { MoodFace } from './MoodFace';
+import { RowPhotos } from './RowPhotos';
 
-function Fact({ icon, text, strong }: { icon: IconName; text: string; strong?: boolean }) {
+function Fact({ icon, text }: { icon: IconName; text: string }) {
   const styles = useStyles();
-  const tone = strong ? 'primary' : 'muted';
   return (
     <View style={styles.fact}>
-      <Icon name={icon} size={14} tone={tone} />
-      <Typography kind={strong ? 'captionStrong' : 'caption'} tone={tone} style={styles.shrink}>
+      <Icon name={icon} size={14} />
+      <Typography kind="captionStrong" tone="primary" style={styles.shrink}>
         {text}
       </Typography>
     </View>
   );
 }
 
-export const EntryRow = memo(function EntryRow({ card, heading }: EntryListRow) {
+export const EntryRow = memo(function EntryRow({ card, heading, section, opensDay }: EntryListRow) {
   const styles = useStyles();
   const navigation = useNavigation();
   const catalog = useCatalog();
@@ -36,18 +38,24 @@ export const EntryRow = memo(function EntryRow({ card, heading }: EntryListRow) 
   const text = before + match + after;
   const mood = card.mood !== null && moodName(card.mood);
   const summary = card.summary && daySummaryText(card.summary, catalog);
-  const held = card.reason && t(`journal.held.${card.reason}`);
+  const held =
+    section === 'drafts' ? t('journal.notSavedTag') : card.tooLong && t('journal.tooLongTag');
+  const own = card.photos.map((name) => ({ name }));
+  const photos = own.length === 0 && opensDay && card.summary ? dayPhotos(card.summary) : own;
+  const photoCount = own.length > 0 && t('journal.photoCount', { count: own.length });
   const other = card.otherVersionOf && t('journal.otherVersion');
   return (
     <View style={styles.row}>
       {heading && (
         <Heading
-          title={heading === 'drafts' ? t('journal.heldHeading') : formatDay(heading, 'month')}
+          title={
+            section === 'month' ? formatDay(card.day, 'month') : t(`journal.sections.${section}`)
+          }
         />
       )}
       <TappableCard
-        testID="journal-row"
-        label={[date, held, other, mood, text, summary].filter(Boolean).join('. ')}
+        testID={section === 'yearAgo' ? 'journal-year-ago' : 'journal-row'}
+        label={[date, held, other, mood, text, photoCount, summary].filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('JournalEntry', { id: card.id })}
       >
         <View style={styles.top}>
@@ -61,14 +69,24 @@ export const EntryRow = memo(function EntryRow({ card, heading }: EntryListRow) 
             </View>
           )}
         </View>
-        {held && <Fact strong icon="alert-circle-outline" text={held} />}
-        {other && <Fact strong icon="copy-outline" text={other} />}
-        <Typography numberOfLines={3} tone={text ? 'text' : 'muted'}>
-          {text ? before : t('journal.moodOnly')}
-          {match ? <Text style={styles.match}>{match}</Text> : null}
-          {after}
-        </Typography>
-        {summary && <Fact icon="cube-outline" text={summary} />}
+        {held && <Fact icon="alert-circle-outline" text={held} />}
+        {other && <Fact icon="copy-outline" text={other} />}
+        {photos.length > 0 && <RowPhotos photos={photos} />}
+        {(text !== '' || own.length === 0) && (
+          <Typography numberOfLines={3} tone={text ? 'text' : 'muted'}>
+            {text ? before : t('journal.moodOnly')}
+            {match ? <Text style={styles.match}>{match}</Text> : null}
+            {after}
+          </Typography>
+        )}
+        {card.summary && (
+          <View style={styles.day}>
+            <DayTiles day={card.day} summary={card.summary} size={14} columns={10} rows={1} />
+            <Typography kind="caption" tone="muted" style={styles.shrink}>
+              {summary}
+            </Typography>
+          </View>
+        )}
       </TappableCard>
     </View>
   );
@@ -94,6 +112,13 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.page,
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
   shrink: { flexShrink: 1 },
   match: {
     fontFamily: type.label.fontFamily,

@@ -1,27 +1,22 @@
 import { t } from 'i18next';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SaveStatus, Writer } from '@/application/journal/writer.types';
-import { Button } from '@/components/common/Button';
+import { type SaveStatus, SETTLE_MS, type Writer } from '@/application/journal/writer.types';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { LIMITS } from '@/domain/limits';
 import { lengthOf } from '@/domain/text';
-import { type ColorName, MIN_TOUCH_SIZE, space } from '@/theme';
+import { type ColorName, space } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
-import { useRevert } from '../hooks/useRevert';
 
 const limit = LIMITS.journalText;
 const COUNT_FROM = limit - 500;
-/** Longer than the gap between two keys, so that "Saved" does not blink while the user types. */
-const SETTLE_MS = 350;
 
 const MARKS: Record<SaveStatus, [IconName, ColorName]> = {
   blank: ['ellipse-outline', 'muted'],
   offered: ['ellipse-outline', 'muted'],
   saving: ['ellipsis-horizontal-circle-outline', 'muted'],
   saved: ['checkmark-circle', 'success'],
-  tooLong: ['phone-portrait-outline', 'muted'],
   failed: ['alert-circle', 'danger'],
 };
 
@@ -69,32 +64,19 @@ function Counter({ writer }: { writer: Writer }) {
   );
 }
 
-/** The foot of the page: whether it is saved, how near the limit it is, and Revert. */
+/** Whether the entry is saved, and how near the limit it is. */
 export const SaveLine = memo(function SaveLine({ writer }: { writer: Writer }) {
-  const revert = useRevert(writer);
-  const changed = useEditorState(writer, ({ words, opened }) => words.text !== opened.text);
   return (
     <View style={styles.line}>
       <Status writer={writer} />
       <Counter writer={writer} />
-      {changed && (
-        <Button look="plain" testID="journal-revert" label={t('journal.revert')} onPress={revert} />
-      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-  },
-  status: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },
-  counter: { paddingRight: space.md, fontVariant: ['tabular-nums'] },
+  counter: { fontVariant: ['tabular-nums'] },
 });

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useTextScale } from '@/theme';
 
-/** The height, at the usual text size, that fits the page with everything around it. */
+/** The height, at the usual text size, that fits the editor with everything around it. */
 const ROOMY_HEIGHT = 620;
 
 /** Android reports the keyboard only after it has moved. */
 const WHEN = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-/** Whether the page needs all the room: the keyboard is up, the screen small or the text large. */
+/** Whether the editor needs all the room: the keyboard is up, the screen small or the text large. */
 export function useCompactLayout() {
   const [typing, setTyping] = useState(() => Keyboard.isVisible());
   useEffect(() => {

@@ -1,17 +1,19 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import type { EditorState, Writer } from '@/application/journal/writer.types';
+import type { App } from '@/application/app';
+import { undoEmptying } from '@/application/journal/deleted';
+import type { Writer } from '@/application/journal/writer.types';
 import type { Notices } from '@/application/notices';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
-import { type EntryContent, isBlank } from '@/domain/journal/content';
+import { isBlank } from '@/domain/journal/content';
 import { useStackNavigation } from '../../routes';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { useEditorState } from './useEditorState';
 
-/** Saves, and shows a failure in a toast, for when the page is no longer there to show it. */
+/** Saves, and shows a failure in a toast, for when the editor is no longer there to show it. */
 async function saveOffScreen(writer: Writer, notices: Notices) {
   await writer.flush();
   const { status, error } = writer.state.getState();
@@ -23,20 +25,18 @@ async function saveOffScreen(writer: Writer, notices: Notices) {
   notices.show({ kind: 'failed', error, retry });
 }
 
-/** `fullest` is the most that the page held during this visit, which is what an Undo brings back. */
-function closeEditor(writer: Writer, notices: Notices, fullest: EntryContent | undefined) {
-  void saveOffScreen(writer, notices);
-  if (!fullest || !isBlank(writer.state.getState().words)) return;
-  const undo = () => {
-    writer.edit(fullest);
-    return saveOffScreen(writer, notices);
-  };
-  notices.show({ kind: 'undo', text: t('journal.emptied'), undo });
+async function closeEditor(app: App, writer: Writer) {
+  await saveOffScreen(writer, app.notices);
+  const { emptied, words } = writer.state.getState();
+  if (!emptied || writer.isAttached()) return;
+  const text = t(isBlank(words) ? 'journal.emptied' : 'journal.cleared');
+  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, writer.id) });
 }
 
 /** Ties a writer to its screen, from opening the entry to leaving it. */
 export function useEditorSession(writer: Writer) {
-  const { notices } = useApp();
+  const app = useApp();
+  const { notices } = app;
   const navigation = useStackNavigation();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
@@ -45,23 +45,15 @@ export function useEditorSession(writer: Writer) {
     writer,
     ({ status, words }) => status !== 'offered' && !isBlank(words),
   );
-  useUnloadWarning(useEditorState(writer, ({ safe }) => !safe));
+  useUnloadWarning(useEditorState(writer, ({ status }) => status === 'failed'));
 
   useEffect(() => {
     const detach = writer.attach();
-    let fullest: EntryContent | undefined;
-    function note({ words, status }: EditorState) {
-      const held = status !== 'offered' && !isBlank(words);
-      if (held && words.text.length >= (fullest?.text.length ?? 0)) fullest = words;
-    }
-    note(writer.state.getState());
-    const stopNoting = writer.state.subscribe(note);
     return () => {
-      stopNoting();
       detach();
-      closeEditor(writer, notices, fullest);
+      void closeEditor(app, writer);
     };
-  }, [writer, notices]);
+  }, [app, writer]);
 
   useEffect(() => {
     if (!inView) void writer.flush();

@@ -1,17 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Writer } from '@/application/journal/writer.types';
-import { useFeatures } from '../../shared/hooks/useApp';
+import { isDay } from '@/domain/days';
+import { id as idSchema } from '@/domain/schemas/fields';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
 
-/** With `id` the screen opens that entry; without, `text` prefills a new one. */
-export type EntryParams = { id?: string; text?: string };
+/**
+ * `id` opens that entry. `text` and `day` start a new one, unless `id` names one that exists, so
+ * a link that gives both always leads to the same entry.
+ */
+export type EntryParams = { id?: string; text?: string; day?: string };
 
 /** A link can repeat a param, which makes it a list. */
 const single = (param: unknown) => (typeof param === 'string' ? param : undefined);
 
 /** The writer for the screen's params: undefined while it is read, and null if the entry is gone. */
-export function useWriter(params: EntryParams | undefined) {
+export function useWriter(params: EntryParams | undefined, writable: boolean) {
+  const { today } = useApp();
   const { journal } = useFeatures();
   const [id, text] = [single(params?.id), single(params?.text)];
+  const day = isDay(params?.day) && params.day <= today() ? params.day : undefined;
   const [found, setFound] = useState<{ writer?: Writer | null; error?: unknown }>({});
   const [tries, setTries] = useState(0);
   const shownId = useRef<string>(undefined);
@@ -20,7 +27,12 @@ export function useWriter(params: EntryParams | undefined) {
     // A new entry puts its id in the params once it has something to come back to.
     if (id && id === shownId.current) return;
     let wanted = true;
-    (id ? journal.open(id) : Promise.resolve(journal.begin(text))).then(
+    const mayBegin = writable && (text ?? day) !== undefined && idSchema.safeParse(id).success;
+    const opening = { text, day };
+    (id
+      ? journal.open(id, mayBegin ? opening : undefined)
+      : Promise.resolve(journal.begin(opening))
+    ).then(
       (writer) => {
         if (!wanted) return;
         shownId.current = writer?.id;
@@ -29,7 +41,7 @@ export function useWriter(params: EntryParams | undefined) {
       (error: unknown) => wanted && setFound({ error }),
     );
     return () => void (wanted = false);
-  }, [journal, id, text, tries]);
+  }, [journal, id, text, day, writable, tries]);
 
   return { ...found, retry: () => setTries(tries + 1) };
 }

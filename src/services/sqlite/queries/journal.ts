@@ -1,29 +1,53 @@
 import type { Day } from '@/domain/days';
 import { excerptOf } from '@/domain/journal/search';
-import type { JournalQueries, ListedEntry } from '../../types/queries/journal';
+import type {
+  DaySummary,
+  JournalQueries,
+  ListedEntry,
+  WrittenDay,
+} from '../../types/queries/journal';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
+import { versionQueries } from './journalVersions';
+import { selectRecords } from './records';
 
 const NEWEST_FIRST = 'ORDER BY day DESC, createdAt DESC, seq DESC';
 
 /** More than an excerpt shows. A search reads the whole text, to show the part that matched. */
 const OPENING = "substr(ltrim(text, ' ' || char(9, 10, 13)), 1, 400)";
+const WHOLE = "text || coalesce(extra ->> 'overflow', '')";
+
+type ListedRow = Omit<ListedEntry, 'excerpt' | 'photos' | 'tooLong'> & {
+  shown: string;
+  photos: string;
+  tooLong: number;
+};
 
 export const journalQueries = (sql: Sql): JournalQueries => ({
-  async page({ terms, mood }, after, count) {
+  ...versionQueries(sql),
+
+  async page({ terms, mood, upTo }, after, count) {
     const conditions: [string, ...SqlValue[]][] = [['deleted = 0']];
     if (mood !== null) conditions.push(['mood = ?', mood]);
+    // With both bounds on the day, SQLite may start from the wrong one.
+    if (upTo && !after) conditions.push(['day <= ?', upTo]);
     if (after) {
       conditions.push(['(day, createdAt, seq) < (?, ?, ?)', after.day, after.createdAt, after.seq]);
     }
     for (const term of new Set(terms)) conditions.push(['instr(search, ?) > 0', term]);
-    const rows = await sql.query<Omit<ListedEntry, 'excerpt'> & { shown: string }>(
+    const rows = await sql.query<ListedRow>(
       `SELECT id, day, createdAt, seq, mood, otherVersionOf,
-              ${terms.length ? 'text' : OPENING} AS shown
+              coalesce(extra ->> 'photos', '[]') AS photos, extra ->> 'overflow' IS NOT NULL AS tooLong,
+              ${terms.length ? WHOLE : OPENING} AS shown
        FROM journal WHERE ${conditions.map(([clause]) => clause).join(' AND ')}
        ${NEWEST_FIRST} LIMIT ?`,
       [...conditions.flatMap(([, ...params]) => params), count],
     );
-    return rows.map(({ shown, ...entry }) => ({ ...entry, excerpt: excerptOf(shown, terms) }));
+    return rows.map(({ shown, photos, tooLong, ...entry }) => ({
+      ...entry,
+      excerpt: excerptOf(shown, terms),
+      photos: JSON.parse(photos) as string[],
+      tooLong: tooLong === 1,
+    }));
   },
 
   async moods(count) {
@@ -35,21 +59,45 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
     return rows.map(({ mood }) => mood).reverse();
   },
 
-  // One look in an index for each category, however many items the day has.
-  async daySummaries(days) {
-    const rows = await sql.query<{ day: Day; total: number; categories: string }>(
-      `SELECT day, total, (
-         SELECT json_group_array(categoryId) FROM category_totals c WHERE EXISTS (
-           SELECT 1 FROM items WHERE deleted = 0 AND categoryId = c.categoryId AND day = d.day)
-       ) AS categories
+  writtenDays: (from, to) =>
+    sql.query<WrittenDay>(
+      `SELECT day, count(*) AS entries, (
+         SELECT mood FROM journal WHERE deleted = 0 AND day = j.day AND mood IS NOT NULL
+         ${NEWEST_FIRST} LIMIT 1
+       ) AS mood
+       FROM journal j WHERE deleted = 0 AND day BETWEEN ? AND ? GROUP BY day`,
+      [from, to],
+    ),
+
+  createdBefore: (day, moment) =>
+    selectRecords(
+      sql,
+      'journal',
+      `WHERE deleted = 0 AND day = ? AND createdAt < ? ${NEWEST_FIRST}`,
+      [day, moment],
+    ),
+
+  async daySummaries(days, pictured) {
+    const rows = await sql.query<{ day: Day; summary: string }>(
+      `SELECT day, json_object('total', total, 'byCategory', json((
+         SELECT json_group_object(categoryId, total) FROM (
+           SELECT categoryId, (
+             SELECT sum(quantity) FROM items WHERE deleted = 0 AND categoryId = c.categoryId AND day = d.day
+           ) AS total FROM category_totals c
+         ) WHERE total > 0
+       )), 'pictured', json((
+         SELECT json_group_array(json_object('name', name, 'beforePhoto', beforePhoto, 'afterPhoto', afterPhoto))
+         FROM (
+           SELECT name, beforePhoto, afterPhoto FROM items INDEXED BY items_pictured_by_date
+           WHERE deleted = 0 AND coalesce(beforePhoto, afterPhoto) IS NOT NULL AND day = d.day
+           ORDER BY removedAt DESC LIMIT ?
+         )
+       ))) AS summary
        FROM day_totals d WHERE day ${IN_LIST}`,
-      [JSON.stringify(days)],
+      [pictured, JSON.stringify(days)],
     );
     return Object.fromEntries(
-      rows.map(({ day, total, categories }) => [
-        day,
-        { total, categoryIds: JSON.parse(categories) as string[] },
-      ]),
+      rows.map(({ day, summary }) => [day, JSON.parse(summary) as DaySummary]),
     );
   },
 

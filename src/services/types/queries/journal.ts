@@ -1,6 +1,8 @@
 import type { Day } from '@/domain/days';
 import type { Excerpt, JournalFilter } from '@/domain/journal/search';
-import type { JournalEntry } from '@/domain/records';
+import type { PhotoSlot } from '@/domain/photos';
+import type { Item, JournalEntry } from '@/domain/records';
+import type { VersionQueries } from './journalVersions';
 
 /** An entry's place in the list. */
 export interface EntryKey {
@@ -12,21 +14,37 @@ export interface EntryKey {
 export interface ListedEntry
   extends EntryKey, Pick<JournalEntry, 'id' | 'mood' | 'otherVersionOf'> {
   excerpt: Excerpt;
+  photos: string[];
+  tooLong: boolean;
 }
 
 /** What left the house on one day. */
 export interface DaySummary {
   total: number;
-  categoryIds: string[];
+  /** Items with no category are in the total only. */
+  byCategory: Record<string, number>;
+  /** The day's latest items that have a photo. */
+  pictured: Pick<Item, 'name' | PhotoSlot>[];
 }
 
-export interface JournalQueries {
+export interface WrittenDay {
+  day: Day;
+  entries: number;
+  /** The day's latest. */
+  mood: number | null;
+}
+
+export interface JournalQueries extends VersionQueries {
   /** Newest first, starting after a key. */
   page(filter: JournalFilter, after: EntryKey | null, count: number): Promise<ListedEntry[]>;
   /** The latest moods, oldest first. */
   moods(count: number): Promise<number[]>;
+  /** The days in a range that have entries. */
+  writtenDays(from: Day, to: Day): Promise<WrittenDay[]>;
+  /** A day's entries that were created before a moment, newest first. */
+  createdBefore(day: Day, moment: number): Promise<JournalEntry[]>;
   /** Days with no items are left out. */
-  daySummaries(days: readonly Day[]): Promise<Partial<Record<Day, DaySummary>>>;
+  daySummaries(days: readonly Day[], pictured: number): Promise<Partial<Record<Day, DaySummary>>>;
   /** The names of a day's latest named items. */
   itemNames(day: Day, count: number): Promise<string[]>;
 }

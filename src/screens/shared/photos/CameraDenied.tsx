@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
-import { useFeatures } from '../../shared/hooks/useApp';
+import { useFeatures } from '../hooks/useApp';
 
 export function CameraDenied({ onClose }: { onClose(): void }) {
   const { openSettings } = useFeatures().photos.source;

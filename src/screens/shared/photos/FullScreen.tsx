@@ -9,11 +9,13 @@ import { space, themed } from '@/theme';
 interface Props {
   title: string;
   onClose(): void;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
-/** Covers the form with a picture or the camera, for as long as it is rendered. */
-export function FullScreen({ title, onClose, children }: Props) {
+/** Covers the screen with a picture or the camera, for as long as it is rendered. */
+export function FullScreen({ title, onClose, actions, children }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
@@ -35,6 +37,7 @@ export function FullScreen({ title, onClose, children }: Props) {
           <Typography kind="title" role="heading" style={styles.title}>
             {title}
           </Typography>
+          {actions}
         </View>
         {children}
       </View>

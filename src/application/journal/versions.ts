@@ -1,0 +1,84 @@
+import { DAY_MS } from '@/domain/days';
+import { contentOf, type EntryContent, hasWords, sameContent } from '@/domain/journal/content';
+import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
+import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
+import type { JournalEntry } from '@/domain/records';
+import type { Tables } from '@/services/types/store';
+import type { App } from '../app';
+
+/** Where a save falls in a visit to the editor. */
+export interface Visit {
+  startedAt: number;
+  /** The stored entry is as the visit found it. */
+  untouched: boolean;
+  /** The stored entry was left alone for long enough to be shown as saved. */
+  paused: boolean;
+}
+
+export const keptSince = (now: number) => now - DELETED_KEPT_MS;
+
+/**
+ * Keeps an entry as it stands before a save that would lose something. While a key is held down,
+ * each save loses a little, so the version from before the first of them stands for them all.
+ */
+export async function keepVersion(
+  { journal }: Tables,
+  id: string,
+  [before, after]: [EntryContent, EntryContent],
+  { untouched, paused }: Visit,
+  now: number,
+) {
+  if (!untouched && holdsAll(after, before)) return;
+  const [latest] = await journal.versions(id, keptSince(now), 1);
+  const alreadyKept =
+    latest?.day === before.day && latest.mood === before.mood && holdsAll(latest, before);
+  const whole = untouched || (isLargeCut(before, after) && (paused || !alreadyKept));
+  if (!whole && alreadyKept) return;
+  if (
+    latest &&
+    (sameContent(latest, before) || (latest.reason === 'cut' && !isLargeCut(latest, before)))
+  ) {
+    await journal.dropVersion(latest.seq);
+  }
+  await journal.keepVersion(id, { ...before, keptAt: now, reason: whole ? 'whole' : 'cut' });
+}
+
+/** How an entry last stood while it had words, if that was since a moment. */
+export const lastWithWords = async ({ journal }: Tables, id: string, since: number) =>
+  (await journal.versions(id, since)).find((one) => one.reason !== 'deleted' && hasWords(one));
+
+/** What an entry can go back to, newest first. */
+export const earlierVersions = async (
+  { journal }: Tables,
+  id: string,
+  current: EntryContent,
+  now: number,
+) => worthShowing(await journal.versions(id, keptSince(now)), current);
+
+/** After a backup's entries are merged: words that a later edit here has cut become earlier versions. */
+export async function keepBackupWords(
+  { journal, records }: Tables,
+  entries: readonly JournalEntry[],
+  now: number,
+) {
+  const stored = await records.get(
+    'journal',
+    entries.map(({ id }) => id),
+  );
+  const here = new Map(stored.map((entry) => [entry.id, entry]));
+  for (const entry of entries) {
+    const current = here.get(entry.id);
+    const words = { ...contentOf(entry), photos: current?.photos ?? [] };
+    if (!current || current.deleted || !isLargeCut(words, contentOf(current))) continue;
+    const versions = await journal.versions(entry.id, keptSince(now));
+    if (versions.some(({ text }) => text === words.text)) continue;
+    await journal.keepVersion(entry.id, { ...words, keptAt: now, reason: 'whole' });
+  }
+}
+
+/** A version goes a day after it is first found too old, so one start with a wrong clock erases nothing. */
+export async function expireVersions({ store, clock }: App) {
+  const now = clock.now();
+  if (!(await store.read(({ journal }) => journal.hasExpired(keptSince(now))))) return;
+  await store.write(({ journal }) => journal.expire(keptSince(now), now, now - DAY_MS));
+}

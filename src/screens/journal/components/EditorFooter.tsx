@@ -1,0 +1,84 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { Writer } from '@/application/journal/writer.types';
+import { Chip } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { space } from '@/theme';
+import { useEditorState } from '../hooks/useEditorState';
+import type { EntryPhotoControls } from '../hooks/useEntryPhotos';
+import { SaveLine } from './SaveLine';
+import { VersionsDialog } from './VersionsDialog';
+
+interface Props {
+  writer: Writer;
+  writable: boolean;
+  photos: EntryPhotoControls;
+}
+
+/** Stays above the keyboard and under any toast. */
+export function EditorFooter({ writer, writable, photos }: Props) {
+  const [showsVersions, setShowsVersions] = useState(false);
+  const hasPast = useEditorState(
+    writer,
+    ({ status, emptied }) => emptied || (status !== 'blank' && status !== 'offered'),
+  );
+
+  async function showVersions() {
+    Keyboard.dismiss();
+    await writer.flush();
+    setShowsVersions(true);
+  }
+
+  return (
+    <View style={styles.footer}>
+      <SaveLine writer={writer} />
+      <View style={styles.tools}>
+        {hasPast && (
+          <Chip
+            testID="journal-versions"
+            label={t('journal.versions.title')}
+            text={t('journal.versions.short')}
+            onPress={showVersions}
+          />
+        )}
+        {writable && (
+          <>
+            <IconButton
+              testID="journal-camera"
+              icon="camera-outline"
+              label={t('journal.takePhoto')}
+              disabled={photos.preparing}
+              onPress={photos.take}
+            />
+            <IconButton
+              testID="journal-library"
+              icon="images-outline"
+              label={t('journal.choosePhotos')}
+              disabled={photos.preparing}
+              onPress={photos.choose}
+            />
+          </>
+        )}
+      </View>
+      {showsVersions && (
+        <VersionsDialog
+          writer={writer}
+          writable={writable}
+          onClose={() => setShowsVersions(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    marginVertical: -space.xs,
+  },
+  tools: { flexDirection: 'row', gap: space.xs, marginLeft: 'auto' },
+});

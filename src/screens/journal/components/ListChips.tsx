@@ -1,0 +1,58 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { Chip, Chips } from '@/components/common/Chip';
+import type { Day } from '@/domain/days';
+import { formatDay } from '@/i18n/format';
+import { moodName } from '../logic/phrases';
+import { MoodDialog } from './MoodDialog';
+
+interface Props {
+  mood: number | null;
+  upTo: Day | undefined;
+  onMood(mood: number | null): void;
+  onNewest(): void;
+  onWrite(day: Day): void;
+}
+
+/** What narrows the list, and the ways out of it. */
+export function ListChips({ mood, upTo, onMood, onNewest, onWrite }: Props) {
+  const [choosing, setChoosing] = useState(false);
+  const moodText = mood === null ? t('journal.mood') : moodName(mood);
+  return (
+    <Chips>
+      {upTo && (
+        <>
+          <Chip
+            selected
+            testID="journal-up-to"
+            icon="close"
+            label={t('journal.calendar.toNewest', { day: formatDay(upTo) })}
+            text={t('journal.calendar.upTo', { day: formatDay(upTo) })}
+            onPress={onNewest}
+          />
+          <Chip
+            testID="journal-write-on-day"
+            icon="add"
+            label={t('journal.calendar.writeOnDay')}
+            onPress={() => onWrite(upTo)}
+          />
+        </>
+      )}
+      <Chip
+        testID="journal-moods"
+        icon="happy-outline"
+        selected={mood !== null}
+        label={
+          mood === null
+            ? moodText
+            : t('common.labelled', { label: t('journal.mood'), value: moodText })
+        }
+        text={moodText}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <MoodDialog filter={mood} onFilter={onMood} onClose={() => setChoosing(false)} />
+      )}
+    </Chips>
+  );
+}

@@ -1,0 +1,98 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { earlierVersions } from '@/application/journal/versions';
+import type { Writer } from '@/application/journal/writer.types';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { LoadingView } from '@/components/common/LoadingView';
+import { ModalDialog } from '@/components/common/ModalDialog';
+import { Typography } from '@/components/common/Typography';
+import { hasWords } from '@/domain/journal/content';
+import { excerptOf } from '@/domain/journal/search';
+import type { Version } from '@/domain/journal/versions';
+import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
+import { formatDay, formatTime } from '@/i18n/format';
+import { dayName } from '@/i18n/phrases';
+import { space } from '@/theme';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useToday } from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { useEditorState } from '../hooks/useEditorState';
+import { moodName } from '../logic/phrases';
+import { RowPhotos } from './RowPhotos';
+
+function VersionCard({ version, onRestore }: { version: Version; onRestore?(): void }) {
+  const { calendar } = useApp();
+  const { keptAt, day, mood, text, photos } = version;
+  const keptOn = dayName(calendar.dayOf(keptAt), useToday());
+  const opening = excerptOf(text, []).after;
+  const [whole, setWhole] = useState(!opening.endsWith('…'));
+  return (
+    <Card testID="journal-version" style={styles.card}>
+      <Typography kind="label">
+        {t('journal.versions.until', { day: keptOn, time: formatTime(keptAt, calendar) })}
+      </Typography>
+      <Typography kind="caption" tone="muted">
+        {t('journal.versions.dated', { day: formatDay(day) })}
+        {mood !== null && ` · ${moodName(mood)}`}
+      </Typography>
+      {photos.length > 0 && <RowPhotos photos={photos.map((name) => ({ name }))} />}
+      {hasWords(version) && <Typography selectable>{whole ? text : opening}</Typography>}
+      {!whole && (
+        <Button look="plain" label={t('journal.versions.readAll')} onPress={() => setWhole(true)} />
+      )}
+      {onRestore && (
+        <Button
+          look="outline"
+          testID="journal-version-restore"
+          label={t('journal.versions.restore')}
+          onPress={onRestore}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface Props {
+  writer: Writer;
+  writable: boolean;
+  onClose(): void;
+}
+
+export function VersionsDialog({ writer, writable, onClose }: Props) {
+  const { clock, notices } = useApp();
+  const attempt = useAttempt({ overlap: true });
+  const current = useEditorState(writer, ({ words }) => words);
+  const { data, error, refetch } = useRead(['journal', 'versions', writer.id, current], (tables) =>
+    earlierVersions(tables, writer.id, current, clock.now()),
+  );
+
+  function restore(version: Version) {
+    onClose();
+    void attempt(async () => {
+      await writer.restore(version);
+      notices.show({ kind: 'info', text: t('journal.versions.restored') });
+    });
+  }
+
+  return (
+    <ModalDialog title={t('journal.versions.title')} onClose={onClose}>
+      <Typography kind="caption" tone="muted">
+        {t('journal.versions.about', { days: DELETED_KEPT_DAYS })}
+      </Typography>
+      {(!data || error) && <LoadingView error={error} onRetry={refetch} />}
+      {data?.length === 0 && <Typography>{t('journal.versions.none')}</Typography>}
+      {data?.map((version) => (
+        <VersionCard
+          key={version.seq}
+          version={version}
+          onRestore={writable ? () => restore(version) : undefined}
+        />
+      ))}
+    </ModalDialog>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md } });

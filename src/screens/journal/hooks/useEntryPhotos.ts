@@ -1,0 +1,52 @@
+import { t } from 'i18next';
+import { Keyboard } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { Writer } from '@/application/journal/writer.types';
+import { MOST_ENTRY_PHOTOS } from '@/domain/journal/photos';
+import { useApp } from '../../shared/hooks/useApp';
+import { usePhotoIntake } from '../../shared/photos/usePhotoIntake';
+import { useEditorState } from './useEditorState';
+
+export type EntryPhotoControls = ReturnType<typeof useEntryPhotos>;
+
+/** An entry's photos, and the ways to add and remove one. */
+export function useEntryPhotos(writer: Writer) {
+  const { notices } = useApp();
+  const names = useEditorState(
+    writer,
+    useShallow(({ words }) => words.photos),
+  );
+  const words = () => writer.state.getState().words;
+
+  function save(photos: string[]) {
+    writer.edit({ photos });
+    void writer.flush();
+  }
+
+  const intake = usePhotoIntake<null>((name) => save([...words().photos, name]));
+  const room = MOST_ENTRY_PHOTOS - names.length;
+
+  /** With no room left, a button says why instead of going grey. */
+  const ifRoom = (open: () => void) => () => {
+    Keyboard.dismiss();
+    if (room > 0) open();
+    else
+      notices.show({ kind: 'info', text: t('journal.photosFull', { limit: MOST_ENTRY_PHOTOS }) });
+  };
+
+  return {
+    names,
+    intake,
+    preparing: intake.step.name === 'preparing',
+    take: ifRoom(() => intake.openCamera(null, t('journal.photo'))),
+    choose: ifRoom(() => {
+      const { day, text } = words();
+      intake.openLibrary(null, { entryId: writer.id, day, text }, room);
+    }),
+    remove(name: string) {
+      save(words().photos.filter((other) => other !== name));
+      intake.close();
+      notices.show({ kind: 'info', text: t('journal.photoRemoved') });
+    },
+  };
+}

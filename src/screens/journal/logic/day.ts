@@ -1,0 +1,53 @@
+import { t } from 'i18next';
+import type { Catalog } from '@/domain/catalog';
+import { PHOTO_SLOTS } from '@/domain/photos';
+import type { DaySummary } from '@/services/types/queries/journal';
+
+const CATEGORIES_NAMED = 3;
+
+/** The day's categories, the largest first. Items of a deleted category are in none of them. */
+const sharesOf = ({ byCategory }: DaySummary, { categories }: Catalog) =>
+  categories
+    .map(({ name, color, ids }) => ({
+      name,
+      color,
+      count: ids.reduce((sum, id) => sum + (byCategory[id] ?? 0), 0),
+    }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
+
+/** "Kitchen, Books" when those are all of the day's items, and otherwise "5 in Kitchen". */
+export function categoryNames(summary: DaySummary, catalog: Catalog): string {
+  const shares = sharesOf(summary, catalog);
+  const coverAll = shares.reduce((sum, { count }) => sum + count, 0) === summary.total;
+  const names = shares.map(({ name, count }) =>
+    coverAll ? name : t('journal.inCategory', { name, count }),
+  );
+  return names.slice(0, CATEGORIES_NAMED).join(', ') + (names.length > CATEGORIES_NAMED ? '…' : '');
+}
+
+/** "9 items · Kitchen, Books" */
+export const daySummaryText = (summary: DaySummary, catalog: Catalog) =>
+  [t('common.items', { count: summary.total }), categoryNames(summary, catalog)]
+    .filter(Boolean)
+    .join(' · ');
+
+/** A tile for each item. A day with more than `most` gets that many, in the same proportions. */
+export function tileColors(summary: DaySummary, catalog: Catalog, most: number) {
+  const length = Math.min(most, summary.total);
+  const shares = sharesOf(summary, catalog);
+  return Array.from({ length }, (_, tile) => {
+    let place = ((tile + 0.5) * summary.total) / length;
+    return shares.find(({ count }) => (place -= count) < 0)?.color ?? null;
+  });
+}
+
+/** The before and after photos of the day's items. */
+export const dayPhotos = ({ pictured }: DaySummary) =>
+  pictured.flatMap((item) =>
+    PHOTO_SLOTS.flatMap((slot) => {
+      const name = item[slot];
+      const title = [t(`photos.${slot}.name`), item.name].filter(Boolean).join(' · ');
+      return name ? { name, title, caption: t(`photos.${slot}.caption`) } : [];
+    }),
+  );

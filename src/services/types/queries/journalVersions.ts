@@ -1,0 +1,30 @@
+import type { EntryContent } from '@/domain/journal/content';
+import type { Version } from '@/domain/journal/versions';
+import type { JournalEntry } from '@/domain/records';
+
+export interface DeletedEntry extends EntryContent {
+  id: string;
+  deletedAt: number;
+  /** Null when the text is not the last that the entry had. */
+  textSeen: JournalEntry['textSeen'] | null;
+}
+
+/** What the journal keeps on this device only. */
+export interface VersionQueries {
+  /** An entry's versions kept since a moment, newest first. */
+  versions(id: string, since: number, count?: number): Promise<Version[]>;
+  keepVersion(id: string, version: Omit<Version, 'seq'>): Promise<void>;
+  dropVersion(seq: number): Promise<void>;
+  /** Entries deleted since a moment, the latest first. */
+  deleted(since: number, count: number): Promise<DeletedEntry[]>;
+  deletedAmong(ids: readonly string[]): Promise<DeletedEntry[]>;
+  /** Drops every version of those entries that are deleted, and returns the photos that they named. */
+  forget(ids: readonly string[]): Promise<string[]>;
+  /** Whether `expire` has anything to do. */
+  hasExpired(before: number): Promise<boolean>;
+  /** Marks the versions kept before a moment, and drops those of them marked before `markedBefore`. */
+  expire(before: number, now: number, markedBefore: number): Promise<void>;
+  /** The last `Draft.step` that was stored for each entry. */
+  steps(ids: readonly string[]): Promise<Partial<Record<string, number>>>;
+  saveStep(id: string, step: number): Promise<void>;
+}

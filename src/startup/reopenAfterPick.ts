@@ -1,0 +1,22 @@
+import { StackActions } from '@react-navigation/native';
+import type { Journal } from '@/application/journal/journal';
+import type { Photos } from '@/application/photos/photos';
+import type { NavigationRef } from '@/screens/routes';
+
+/** Android can end the app behind its photo picker. This goes back to where the user was. */
+export async function reopenAfterPick(photos: Photos, journal: Journal, navigation: NavigationRef) {
+  const recovered = await photos.takePendingPick();
+  if (!recovered) return;
+  const { origin, names } = recovered;
+  if ('slot' in origin) {
+    const edits = { ...origin.edits, ...(names[0] && { [origin.slot]: names[0] }) };
+    return navigation.dispatch(StackActions.push('ItemEdit', { id: origin.itemId, edits }));
+  }
+  const { entryId, ...opening } = origin;
+  const writer = await journal.open(entryId, opening);
+  if (writer && names.length > 0) {
+    writer.edit({ photos: [...writer.state.getState().words.photos, ...names] });
+    await writer.flush();
+  }
+  navigation.dispatch(StackActions.push('JournalEntry', { id: entryId, ...opening }));
+}
