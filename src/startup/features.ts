@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import type { StoreApi } from 'zustand/vanilla';
 import type { App } from '@/application/app';
 import type { Features } from '@/application/features';
@@ -16,6 +15,7 @@ import { createWakeLock } from '@/services/device/wakeLock';
 import { watchBrowser } from '@/services/device/watchBrowser';
 import { chooseBilling } from './billing';
 import { startNudges } from './nudges';
+import { reopenAfterPick } from './reopenAfterPick';
 import { startSync } from './sync';
 
 export { screens } from '@/navigation/screens';
@@ -39,12 +39,8 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   app.lifecycle.on('resumed', checkPremium);
 
   const photos = openPhotos(app, createPhotoFiles(), photoSource);
-  void photos.recoverPick().then((recovered) => {
-    if (!recovered) return;
-    const { origin, photo } = recovered;
-    const edits = { ...origin.edits, ...(photo && { [origin.slot]: photo }) };
-    navigation.dispatch(StackActions.push('ItemEdit', { id: origin.itemId, edits }));
-  });
+  const journal = openJournal(app);
+  void reopenAfterPick(photos, journal, navigation);
 
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);
@@ -64,6 +60,6 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
     holdSummaries,
     browser: watchBrowser(),
     nudges: startNudges(app, navigation),
-    journal: openJournal(app),
+    journal,
   };
 }
