@@ -1,5 +1,5 @@
 import { buildCatalog, categoryOf } from '@/domain/catalog';
-import type { AttackPlan } from '@/domain/challenges/attack';
+import { ATTACK_TARGET, type AttackPlan } from '@/domain/challenges/attack';
 import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
 import { daysMarked } from '@/domain/challenges/game';
@@ -15,6 +15,7 @@ import {
   statusOf,
 } from '@/domain/challenges/status';
 import { isFromFuture } from '@/domain/challenges/wrongClock';
+import { addDays, daysBetween } from '@/domain/days';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -100,6 +101,14 @@ export function startAttack(app: App, plan: AttackPlan, replacing?: string) {
   const categoryName = categoryOf(app.liveState.getState().catalog, categoryId)?.name ?? null;
   const fields = { categoryId, categoryName, target, endDay: deadline };
   return start(app, 'categoryAttack', fields, replacing);
+}
+
+/** The same category and target, with as many days as the earlier attack had. */
+export function repeatAttack(app: App, earlier: Run, replacing?: string) {
+  const { categoryId, target, startDay, endDay } = earlier;
+  const deadline = endDay && addDays(app.today(), daysBetween(startDay, endDay));
+  const plan = { categoryId: categoryId ?? '', target: target ?? ATTACK_TARGET.min, deadline };
+  return startAttack(app, plan, replacing);
 }
 
 /** Joins the event that is in season. Between events it resolves to null. */

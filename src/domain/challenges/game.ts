@@ -1,5 +1,6 @@
 import { addDays, type Day, daysBetween } from '../days';
-import type { BaseStatus, ChallengeRules, CurrentTime, RunCounts } from './counts';
+import type { Run } from '../records';
+import type { BaseStatus, ChallengeRules, CountReader, CurrentTime, RunCounts } from './counts';
 import { GAME_DAYS, gameCalendar } from './gameCalendar';
 
 export { GAME_DAYS };
@@ -57,7 +58,7 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
   const scoredDays = halted ? firstMiss : GAME_DAYS;
   const failedOn = failed ? dates[scoredDays - 1] : undefined;
 
-  const canContinue = !superseded && (halted || (keptGoing && over && !lastDayMet));
+  const canContinue = halted && !superseded;
   const undecided = canContinue && (run.failureSeen ?? '') < (failedOn ?? '');
   return {
     type: 'minimalist30',
@@ -82,22 +83,25 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
     dates,
     dayCounts,
     marks,
-    resumeDay: undecided || (keptGoing && live) ? firstMiss : null,
-    canKeepGoing: undecided && halted && (!over || lastDayMet),
+    resumeDay: undecided || (keptGoing && !lastDayMet && !superseded) ? firstMiss : null,
+    canKeepGoing: undecided && (!over || lastDayMet),
   };
+}
+
+export async function readGameCounts(run: Run, reader: Pick<CountReader, 'byDay'>) {
+  const { startDay, pickUps = [] } = run;
+  const lastDate = addDays(pickUps[pickUps.length - 1]?.date ?? startDay, GAME_DAYS - 1);
+  const dayCounts = Array.from({ length: daysBetween(startDay, lastDate) + 1 }, () => 0);
+  for (const [date, total = 0] of Object.entries(await reader.byDay(startDay, lastDate))) {
+    dayCounts[daysBetween(startDay, date)] = total;
+  }
+  return { dayCounts };
 }
 
 export const gameRules: ChallengeRules<GameStatus> = {
   best: 'lastDayMet',
   status: gameStatus,
-  async readCounts({ startDay, pickUps = [] }, reader) {
-    const lastDate = addDays(pickUps[pickUps.length - 1]?.date ?? startDay, GAME_DAYS - 1);
-    const dayCounts = Array.from({ length: daysBetween(startDay, lastDate) + 1 }, () => 0);
-    for (const [date, total = 0] of Object.entries(await reader.byDay(startDay, lastDate))) {
-      dayCounts[daysBetween(startDay, date)] = total;
-    }
-    return { dayCounts };
-  },
+  readCounts: readGameCounts,
   addItem(counts, { day, quantity }) {
     const index = daysBetween(counts.run.startDay, day);
     const dayCounts = counts.dayCounts.map((sum, at) => (at === index ? sum + quantity : sum));

@@ -1,6 +1,7 @@
 import { daysBetween } from '../days';
 import type { Run } from '../records';
 import type { CurrentTime, RunCounts } from './counts';
+import { GAME_DAYS } from './game';
 import { RULES, RUN_TYPES, type RunStatus } from './rules';
 
 /** How an open run stands. Every screen reads this, and nothing in it is stored. */
@@ -44,6 +45,12 @@ export const closingFields = ({ run, live, state, count, closing }: RunStatus) =
 
 /** The run as it would be stored if it were closed now. */
 export const asClosed = (status: RunStatus): Run => ({ ...status.run, ...closingFields(status) });
+
+/** Only a run that was seen through can be a personal best. The database asks the same. */
+export function canBeBest({ type, state, completedDays }: Run): boolean {
+  const { best } = RULES[type];
+  return best === 'lastDayMet' ? completedDays.includes(GAME_DAYS) : best === state;
+}
 
 function wasLiveAtStartOf(holder: RunCounts, { startedAt, startDay }: Run): boolean {
   // Items, ticks and choices that came after the later start say nothing about that moment.

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { joinEvent } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
-import { Typography } from '@/components/common/Typography';
 import { RUN_TYPES } from '@/domain/challenges/rules';
-import { closingFields, isInPlay } from '@/domain/challenges/status';
+import { asClosed, isInPlay } from '@/domain/challenges/status';
 import { space } from '@/theme';
 import { Countdown } from '../shared/challenges/Countdown';
 import { Screen } from '../shared/Screen';
@@ -25,6 +24,8 @@ export function ChallengesScreen() {
   const bests = useBests();
   const { edition, phase } = useEdition();
   const join = useStartRun('seasonal');
+
+  const showEvent = () => navigation.navigate('Challenge', { type: 'seasonal' });
 
   const running = RUN_TYPES.flatMap(
     (type) => statuses.filter((one) => one.type === type && isInPlay(one)).at(-1) ?? [],
@@ -59,10 +60,14 @@ export function ChallengesScreen() {
               look="accent"
               testID="season-join"
               label={t('challenges.season.join')}
-              onPress={() =>
-                join(joinEvent, () => navigation.navigate('Challenge', { type: 'seasonal' }))
-              }
+              onPress={() => join(joinEvent, showEvent)}
               style={styles.join}
+            />
+            <Button
+              look="heroOutline"
+              testID="season-about"
+              label={t('challenges.season.about')}
+              onPress={showEvent}
             />
           </EventCard>
         </>
@@ -83,13 +88,17 @@ export function ChallengesScreen() {
           onPress={() => navigation.navigate('Challenge', { type })}
         />
       ))}
-      {phase !== 'open' && (
-        <Typography kind="caption" tone="muted" centered>
-          {editionNote(edition, phase)}
-        </Typography>
+      {phase !== 'open' && !running.some(({ type }) => type === 'seasonal') && (
+        <RunRow
+          testID="start-seasonal"
+          icon={VIEWS.seasonal.icon}
+          title={t('challenges.names.seasonal')}
+          detail={editionNote(edition, phase)}
+          onPress={showEvent}
+        />
       )}
 
-      <PastRuns unclosed={ended.map((status) => ({ ...status.run, ...closingFields(status) }))} />
+      <PastRuns unclosed={ended.map(asClosed)} openIds={statuses.map(({ run }) => run.id)} />
     </Screen>
   );
 }

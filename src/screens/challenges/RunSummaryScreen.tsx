@@ -7,27 +7,17 @@ import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
-import type { RunType } from '@/domain/challenges/counts';
-import { closingFields, isSummaryDue } from '@/domain/challenges/status';
+import { asClosed, isSummaryDue } from '@/domain/challenges/status';
 import { useStackNavigation } from '../routes';
 import { useApp } from '../shared/hooks/useApp';
 import { useAttempt } from '../shared/hooks/useAttempt';
 import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
-import { JournalRow } from './components/JournalRow';
-import { SummaryHero } from './components/SummaryHero';
+import { RunSummary } from './components/RunSummary';
 import { useRunStatuses } from './hooks/useRunStatuses';
-import { runName } from './logic/runWords';
-import { describeRun, VIEWS } from './views';
-import type { SummaryProps } from './views/types';
 
 /** Longer than the gap between taps that were meant for the +1. */
 const STRAY_TAP_MS = 1000;
-
-function Summary<T extends RunType>({ type, ...props }: SummaryProps<T> & { type: T }) {
-  const view = VIEWS[type];
-  return <view.Summary {...props} />;
-}
 
 /** How a run ended. Leaving this screen, by any way, is what dismisses the summary. */
 export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -37,7 +27,7 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const inView = useInView();
   const id = String(route.params?.id);
   const status = useRunStatuses().find(({ run }) => run.id === id);
-  const stored = useRead(['runs', 'one', id], ({ records }) => records.get('run', [id]));
+  const stored = useRead(['runs', 'one', id], ({ runs }) => runs.closed(id));
   const fresh = !!status && isSummaryDue(status);
 
   const guard = useDoubleTapGuard();
@@ -54,8 +44,8 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   }, [unclosed, navigation, attempt, app, id]);
 
   const toList = () => navigation.popTo('Tabs', { screen: 'Challenges' });
-  const closed = stored.data?.find((one) => one.id === id && one.result !== null && !one.deleted);
-  const run = status ? { ...status.run, ...closingFields(status) } : closed;
+  const closed = stored.data?.id === id ? stored.data : undefined;
+  const run = status ? asClosed(status) : closed;
   if (!run || reopened) {
     const missing = !run && stored.isSuccess && !stored.isFetching;
     return (
@@ -81,24 +71,5 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
     if (navigation.getState().routes.at(-2)?.name === 'Challenge') toList();
     else navigation.goBack();
   };
-  return (
-    <Screen
-      title={runName(run)}
-      footer={<Button testID="summary-done" label={t('common.done')} onPress={done} />}
-    >
-      <Summary
-        type={run.type}
-        run={run}
-        status={status}
-        hero={(cheer) => <SummaryHero run={run} fresh={fresh} cheer={cheer} />}
-        write={
-          <JournalRow
-            title={t('challenges.summary.write')}
-            detail={t('challenges.summary.writeHint')}
-            entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(run) })}
-          />
-        }
-      />
-    </Screen>
-  );
+  return <RunSummary key={id} run={run} status={status} onDone={done} />;
 }

@@ -5,6 +5,7 @@ import { type App, saveSettings } from '@/application/app';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
+import { isBackAfterBreak } from '@/application/nudges/welcome';
 import type { SyncLoop } from '@/application/sync/loop';
 import { announce } from '@/components/announce';
 import type { RunStatus } from '@/domain/challenges/rules';
@@ -18,11 +19,13 @@ const IDLE_SCREENS: readonly string[] = [
   ...(['Progress', 'Journal', 'Kept', 'About', 'Challenge'] satisfies (keyof Routes)[]),
 ];
 
-/** Each miss is mentioned once. From then on the game waits quietly in its tab. */
+/** Each miss is mentioned once. From then on the game waits quietly. */
 function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: boolean) {
   const missMentioned = `${run.id} ${failedOn}`;
   if (app.liveState.getState().settings.missMentioned === missMentioned) return;
-  if (!alreadyInView) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+  // After a break, Home's greeting speaks of the game, and more kindly.
+  const quiet = alreadyInView || isBackAfterBreak(app.liveState.getState(), app.calendar);
+  if (!quiet) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
   // If this cannot be saved, the miss is only mentioned again.
   saveSettings(app, { missMentioned }).catch(() => {});
 }

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
+import { Tiles } from '@/components/common/Tiles';
 import { categoryOf } from '@/domain/catalog';
 import type { Run } from '@/domain/records';
 import { useCatalog } from '../../shared/hooks/useLiveState';
-import { attackSquares } from '../logic/squares';
-import { Squares } from './Squares';
+import { countTiles, patternOfRun, withColumns } from '../logic/runTiles';
 
 interface Props {
   run: Run;
@@ -14,7 +14,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The target as squares, filling in the category's colour. */
+/** The target as tiles, filling in the category's colour. */
 export function AttackBoard({ run, count, children }: Props) {
   const color = categoryOf(useCatalog(), run.categoryId)?.color;
   const target = run.target ?? 0;
@@ -25,7 +25,7 @@ export function AttackBoard({ run, count, children }: Props) {
         title={t('challenges.attack.board')}
         aside={t('common.xOfY', { x: count, y: target })}
       />
-      <Squares squares={attackSquares(count, target)} color={color} />
+      <Tiles {...withColumns(countTiles(count, target, patternOfRun(run), color))} />
       {children}
     </Card>
   );

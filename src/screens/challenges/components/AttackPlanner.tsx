@@ -3,9 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { startAttack } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
+import { Heading } from '@/components/common/Heading';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
@@ -22,7 +25,9 @@ import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { categoryChoices } from '../../shared/logging/choices';
 import { Screen } from '../../shared/Screen';
 import { useStartRun } from '../hooks/useRunActions';
+import { countTiles, withColumns } from '../logic/runTiles';
 import { StartButton } from './Intro';
+import { RunHistory } from './RunHistory';
 
 const USUAL_TARGET = '20';
 
@@ -56,7 +61,8 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
 
   const days = SPANS[span];
   const deadline = span === 'onADate' ? date : days && addDays(today, days - 1);
-  const categoryId = categoryOf(catalog, chosenId)?.id ?? '';
+  const category = categoryOf(catalog, chosenId);
+  const categoryId = category?.id ?? '';
   const checked = checkForm(attackForm(today), { categoryId, target, deadline });
   const problems = tried && !checked.ok ? checked.problems : {};
   const pace =
@@ -119,6 +125,17 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
       {pace && (
         <Typography kind="label">{t('challenges.attack.plan', { count: pace.perDay })}</Typography>
       )}
+      {checked.ok && (
+        <Card>
+          <Heading
+            inCard
+            title={t('challenges.attack.toWin')}
+            aside={t('challenges.attack.tiles', { count: checked.value.target })}
+          />
+          <Tiles {...withColumns(countTiles(checked.value.target, 0, 0, category?.color))} />
+        </Card>
+      )}
+      {!problems.target && !problems.deadline && <RunHistory type="categoryAttack" />}
       {onCancel && (
         <Button look="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
       )}

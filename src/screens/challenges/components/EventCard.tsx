@@ -1,31 +1,47 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
+import { useColumn } from '@/components/layout/useColumn';
 import type { Edition } from '@/domain/challenges/events';
 import { daysBetween } from '@/domain/days';
-import { formatDay } from '@/i18n/format';
 import { eventWords } from '@/i18n/phrases';
+import { space } from '@/theme';
+import { eventLook } from '../../shared/challenges/eventLook';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { taskText } from '../logic/runWords';
+import { countTiles } from '../logic/runTiles';
+import { dateRange, taskText } from '../logic/runWords';
 
-/** The event in season: its dates and today's task. */
+/** An event in its own colours: its dates and, once it has begun, today's task. */
 export function EventCard({ edition, children }: { edition: Edition; children?: ReactNode }) {
   const day = daysBetween(edition.firstDate, useToday()) + 1;
-  const range = t('challenges.dateRange', {
-    from: formatDay(edition.firstDate, 'short'),
-    to: formatDay(edition.lastDate, 'short'),
-  });
+  const range = dateRange(edition.firstDate, edition.lastDate);
+  const { ground, tones, pattern } = eventLook(edition.id);
+  const columns = useColumn().innerWidth > 420 ? 20 : 12;
   return (
-    <Card hero>
-      <Typography tone="onHeroMuted">{t('challenges.season.dates', { range, day })}</Typography>
+    <Card hero style={{ backgroundColor: ground }}>
+      <Tiles
+        {...countTiles(2 * columns, 0, pattern)}
+        columns={columns}
+        tones={tones}
+        style={styles.band}
+      />
+      <Typography tone="onHeroMuted">
+        {day > 0 ? t('challenges.season.dates', { range, day }) : range}
+      </Typography>
       <Typography kind="title" tone="onHero">
         {eventWords(edition.id)?.title}
       </Typography>
-      <Typography tone="onHero">
-        {t('challenges.season.todayTask', { task: taskText(edition.id, day) })}
-      </Typography>
+      {day > 0 && (
+        <Typography tone="onHero">
+          {t('challenges.season.todayTask', { task: taskText(edition.id, day) })}
+        </Typography>
+      )}
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ band: { marginBottom: space.xs } });

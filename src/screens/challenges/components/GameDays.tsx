@@ -7,6 +7,7 @@ import { Typography } from '@/components/common/Typography';
 import type { GameStatus } from '@/domain/challenges/game';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
+import { gameDayPile } from '../logic/gameDayPile';
 import { pair } from '../logic/runWords';
 import { GameGrid } from './GameGrid';
 
@@ -15,9 +16,9 @@ function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): v
   const today = useToday();
   const date = status.dates[day - 1] ?? today;
   const count = status.dayCounts[day - 1] ?? 0;
-  function open(route: 'ItemGroup' | 'Pile') {
+  function leave(go: () => void) {
     onClose();
-    navigation.navigate(route, { day: date });
+    go();
   }
   return (
     <ModalDialog
@@ -30,7 +31,7 @@ function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): v
           testID="game-see-items"
           icon="cube-outline"
           title={t('challenges.game.seeItems')}
-          onPress={() => open('ItemGroup')}
+          onPress={() => leave(() => navigation.navigate('ItemGroup', { day: date }))}
         />
       )}
       {date <= today && (
@@ -39,7 +40,7 @@ function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): v
           icon="add-circle-outline"
           title={t('challenges.game.addItems')}
           detail={t('challenges.game.addItemsHint')}
-          onPress={() => open('Pile')}
+          onPress={() => leave(() => navigation.navigate('Pile', gameDayPile(status, day)))}
         />
       )}
     </ModalDialog>

@@ -23,14 +23,18 @@ interface CellProps {
   mark: CellMark;
   count: number | undefined;
   current: boolean;
+  /** Follows another missed day. Only the first of a gap says the word, so that none scolds. */
+  quiet: boolean;
+  preview?: boolean;
   onOpen?(day: number): void;
 }
 
-const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps) {
+const Cell = memo(function Cell(props: CellProps) {
+  const { day, mark, count, current, quiet, preview, onOpen } = props;
   const styles = useStyles();
   const scale = Math.min(useTextScale(), 1.4);
   const [firstMark] = useState(mark);
-  const testID = useInView() ? `game-day-${day}` : undefined;
+  const testID = useInView() && !preview ? `game-day-${day}` : undefined;
   const played = count !== undefined && mark !== 'ahead';
   const words = { day, count: count ?? 0, mark: t(`challenges.game.marks.${mark}`) };
   const label = t(played ? 'challenges.game.cellWithCount' : 'challenges.game.cell', words);
@@ -47,7 +51,7 @@ const Cell = memo(function Cell({ day, mark, count, current, onOpen }: CellProps
           <Icon name="checkmark" size={16} tone={ink} />
         </KeyframeView>
       )}
-      {(mark === 'today' || mark === 'missed') && (
+      {(mark === 'today' || (mark === 'missed' && !quiet)) && (
         <Figure size={Math.min(13, 11 * scale)} tone="muted" style={styles.note}>
           {words.mark}
         </Figure>
@@ -69,11 +73,13 @@ interface Props {
   marks: readonly CellMark[];
   dayCounts?: readonly number[];
   today?: number;
+  /** Shows a game that has not been started. */
+  preview?: boolean;
   /** Must keep its identity. */
   onOpen?(day: number): void;
 }
 
-export function GameGrid({ marks, dayCounts, today, onOpen }: Props) {
+export function GameGrid({ marks, dayCounts, today, preview, onOpen }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
@@ -86,6 +92,8 @@ export function GameGrid({ marks, dayCounts, today, onOpen }: Props) {
               mark={marks[day - 1] ?? 'ahead'}
               count={dayCounts?.[day - 1]}
               current={day === today}
+              quiet={marks[day - 2] === 'missed'}
+              preview={preview}
               onOpen={onOpen}
             />
           ))}

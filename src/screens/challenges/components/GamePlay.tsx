@@ -9,18 +9,20 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
 import { awaitsChoice } from '@/domain/challenges/status';
 import { formatDay } from '@/i18n/format';
+import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { useStartRun } from '../hooks/useRunActions';
+import { usePickUp, useStartRun, useStopGame } from '../hooks/useRunActions';
 import { gameDayText } from '../logic/runWords';
 import { GameDays } from './GameDays';
 import { JournalRow } from './JournalRow';
-import { MissedDay } from './MissedDay';
+import { PickUpCard } from './PickUpCard';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 
 function GameHero({ status }: { status: GameStatus }) {
   const today = useToday();
-  const { run, day, todayCount, fraction } = status;
+  const { dates, day, todayCount, fraction } = status;
+  const date = dates[day - 1] ?? today;
   const more = day - todayCount;
   return (
     <PlayHero
@@ -29,23 +31,32 @@ function GameHero({ status }: { status: GameStatus }) {
       headline={more > 0 ? t('challenges.game.more', { count: more }) : t('challenges.game.dayMet')}
       won={more <= 0}
       below={
-        // After a flight west, or a clock set back, day 1 can lie ahead.
-        today < run.startDay
-          ? t('challenges.game.notBegun', { date: formatDay(run.startDay, 'short') })
+        // After a flight west, the day that a game began or was picked up on can lie ahead.
+        today < date
+          ? t('challenges.game.notBegun', { date: formatDay(date, 'short') })
           : t('challenges.game.today', { x: todayCount, y: day })
       }
     />
   );
 }
 
+/** Picking up leads after any miss, and in a game that was kept going, after a further gap. */
+function isLapsed(status: GameStatus) {
+  const { run, day, marks, dates } = status;
+  const gap = marks[day - 2] === 'missed' && marks[day - 3] === 'missed';
+  return awaitsChoice(status) || (gap && (run.failureSeen ?? '') < (dates[day - 2] ?? ''));
+}
+
 const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
   const navigation = useNavigation();
   const start = useStartRun('minimalist30');
-  const { run, count, day, todayCount, live } = status;
+  const stop = useStopGame();
+  const pickUp = usePickUp();
+  const { run, count, day, todayCount, live, resumeDay } = status;
   const undecided = awaitsChoice(status);
   return (
     <>
-      {undecided && <MissedDay status={status} />}
+      {live && <ReminderOffer run={run} />}
       <Card>
         <Heading
           inCard
@@ -55,11 +66,21 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
         <ProgressBar fraction={count / GAME_ITEMS} />
       </Card>
       <GameDays status={status} />
-      <JournalRow
-        title={t('challenges.game.write')}
-        detail={t('challenges.game.writeHint')}
-        entry={t('challenges.game.entry', { day, count: todayCount })}
-      />
+      {live && (
+        <JournalRow
+          title={t('challenges.game.write')}
+          detail={t('challenges.game.writeHint')}
+          entry={t('challenges.game.entry', { day, count: todayCount })}
+        />
+      )}
+      {resumeDay !== null && !isLapsed(status) && (
+        <Button
+          look="outline"
+          testID="game-pick-up"
+          label={t('challenges.game.pickUp', { day: resumeDay })}
+          onPress={() => pickUp(status)}
+        />
+      )}
       {(undecided || (live && day > 1)) && (
         <Button
           look="outline"
@@ -73,7 +94,7 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
           look="plain"
           testID="game-stop"
           label={t('challenges.game.stop')}
-          onPress={() => navigation.navigate('RunSummary', { id: run.id })}
+          onPress={() => stop(run, () => navigation.navigate('RunSummary', { id: run.id }))}
         />
       ) : (
         <RunExit run={run} live={live} />
@@ -82,11 +103,14 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
   );
 });
 
-/** The live state follows a frame behind, so that a tap's count paints first. */
+/** The board follows a frame behind, so that a tap's count paints first. */
 export function GamePlay({ status }: { status: GameStatus }) {
   return (
     <>
-      <GameHero status={status} />
+      {status.resumeDay !== null && isLapsed(status) && (
+        <PickUpCard status={status} day={status.resumeDay} />
+      )}
+      {!awaitsChoice(status) && <GameHero status={status} />}
       <GameBoard status={useDeferredValue(status)} />
     </>
   );

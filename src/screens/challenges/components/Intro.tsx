@@ -1,9 +1,11 @@
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import type { RunType } from '@/domain/challenges/counts';
@@ -11,7 +13,8 @@ import { space } from '@/theme';
 import { Screen } from '../../shared/Screen';
 import { useBests } from '../hooks/useRecords';
 import { type StartCommand, useStartRun } from '../hooks/useRunActions';
-import { Badge } from './Badge';
+import { type RunTiles, withColumns } from '../logic/runTiles';
+import { RunHistory } from './RunHistory';
 
 export function Rules({ rules }: { rules: [IconName, string][] }) {
   return (
@@ -35,15 +38,18 @@ export function StartButton({ label, onPress }: { label?: string; onPress(): voi
 
 interface IntroProps {
   type: RunType;
-  icon: IconName;
+  /** A picture of what is to be won, given the personal best. */
+  tiles(best: number): RunTiles;
   headline: string;
   pitch: string;
   rules: [IconName, string][];
   start: StartCommand;
+  children?: ReactNode;
 }
 
 /** The screen of a challenge that needs nothing chosen, before it has begun. */
-export function IntroScreen({ type, icon, headline, pitch, rules, start }: IntroProps) {
+export function IntroScreen(props: IntroProps) {
+  const { type, tiles, headline, pitch, rules, start, children } = props;
   const startRun = useStartRun(type);
   const best = useBests()?.[type];
   return (
@@ -52,7 +58,7 @@ export function IntroScreen({ type, icon, headline, pitch, rules, start }: Intro
       footer={<StartButton onPress={() => startRun(start)} />}
     >
       <Card hero style={styles.pitch}>
-        <Badge onHero icon={icon} />
+        <Tiles onHero {...withColumns(tiles(best ?? 0))} style={styles.tiles} />
         <Typography kind="title" tone="onHero" centered style={styles.words}>
           {headline}
         </Typography>
@@ -65,13 +71,16 @@ export function IntroScreen({ type, icon, headline, pitch, rules, start }: Intro
           </Typography>
         )}
       </Card>
+      <RunHistory type={type} />
       <Rules rules={rules} />
+      {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: { alignItems: 'center', paddingVertical: space.xl },
+  pitch: { alignItems: 'center', paddingBottom: space.xl },
+  tiles: { width: '100%', maxWidth: 400, marginBottom: space.sm },
   words: { maxWidth: '100%' },
   rules: { gap: space.md },
   rule: { flexDirection: 'row', gap: space.md },

@@ -12,12 +12,19 @@ import { describeRun } from '../views';
 import { FigureTiles } from './FigureTiles';
 import { RunRow } from './RunRow';
 
-/** Personal bests and history. `unclosed` are runs that have ended and are not yet final. */
-export function PastRuns({ unclosed }: { unclosed: readonly Run[] }) {
+interface Props {
+  /** Runs that have ended and are not yet final. */
+  unclosed: readonly Run[];
+  /** These include any run that is stored as closed by a wrong clock. */
+  openIds: readonly string[];
+}
+
+/** Personal bests and history. */
+export function PastRuns({ unclosed, openIds }: Props) {
   const navigation = useNavigation();
   const bests = useBests();
   const past = usePastRuns();
-  const closed = (past.data ?? []).filter(({ id }) => !unclosed.some((run) => run.id === id));
+  const closed = (past.data ?? []).filter(({ id }) => !openIds.includes(id));
   const runs = [...unclosed, ...closed].sort((a, b) => b.startedAt - a.startedAt);
   const tiles = RUN_TYPES.filter((type) => type !== 'seasonal').flatMap((type) =>
     bests?.[type]

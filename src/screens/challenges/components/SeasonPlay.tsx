@@ -1,7 +1,10 @@
 import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
+import { Tiles } from '@/components/common/Tiles';
 import type { SeasonStatus } from '@/domain/challenges/season';
 import { useLiveState } from '../../shared/hooks/useLiveState';
+import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
+import { taskTiles, withColumns } from '../logic/runTiles';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 import { TaskCard } from './TaskCard';
@@ -41,11 +44,14 @@ export function SeasonPlay({ status }: Props) {
           <TaskCard key={day} run={run} day={day} late={0} />
         </>
       )}
+      {live && <ReminderOffer run={run} />}
       {lateDays.length > 0 && <Heading title={t('challenges.season.stillOpen')} />}
       {lateDays.map((one) => (
         <TaskCard key={one} run={run} day={one} late={day - one} />
       ))}
-      <TaskRecord run={run} openDays={openDays} />
+      <TaskRecord run={run} openDays={openDays}>
+        <Tiles {...withColumns(taskTiles(run))} />
+      </TaskRecord>
       <RunExit run={run} live={live} />
     </>
   );

@@ -96,7 +96,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
           onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height))}
         >
           <View style={styles.centred}>
-            <LogButton tapsOnly size={size} fraction={status.fraction} spokenCount={spokenCount} />
+            <LogButton size={size} fraction={status.fraction} spokenCount={spokenCount} />
           </View>
         </View>
         <PresetChips extra={undo} />

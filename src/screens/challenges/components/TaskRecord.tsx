@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -7,16 +8,20 @@ import { Typography } from '@/components/common/Typography';
 import type { Run } from '@/domain/records';
 import { space } from '@/theme';
 import { pair, taskText } from '../logic/runWords';
-import { taskSquares } from '../logic/squares';
-import { Squares } from './Squares';
 
-/** An event's tasks as squares, then those that are done and no longer open, latest first. */
-export function TaskRecord({ run, openDays = [] }: { run: Run; openDays?: readonly number[] }) {
+interface Props {
+  run: Run;
+  openDays?: readonly number[];
+  children?: ReactNode;
+}
+
+/** The tasks that are done and no longer open, latest first. */
+export function TaskRecord({ run, openDays = [], children }: Props) {
   const done = run.completedDays.filter((day) => !openDays.includes(day)).sort((a, b) => b - a);
   return (
     <Card style={styles.card}>
       <Heading inCard title={t('challenges.season.progress')} />
-      <Squares squares={taskSquares(run, openDays)} />
+      {children}
       {done.map((day) => (
         <View key={day} style={styles.task}>
           <Icon name="checkmark" size={18} />

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Edition } from '@/domain/challenges/events';
 import { daysMarked, type GameStatus } from '@/domain/challenges/game';
+import type { Day } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 import { eventWords } from '@/i18n/phrases';
@@ -21,13 +22,22 @@ export function editionNote({ id, firstDate }: Edition, phase: 'ahead' | 'done')
   return t(`challenges.season.${phase === 'done' ? 'completed' : 'next'}`, words);
 }
 
-export function slippedText({ marks }: GameStatus) {
-  const missed = daysMarked(marks, 'missed');
-  return t('challenges.game.slipped', { count: missed.length, day: missed[0] ?? 1 });
+export const dateRange = (from: Day, to: Day) =>
+  t('challenges.dateRange', { from: formatDay(from, 'short'), to: formatDay(to, 'short') });
+
+/** One missed day is named. More are never counted up. */
+export function waitingText({ marks }: GameStatus) {
+  const [day = 1, another] = daysMarked(marks, 'missed');
+  return t(`challenges.game.${another ? 'waiting' : 'slipped'}`, { day });
 }
 
-export function gameDayText({ day, state, run }: GameStatus) {
+export function gameDayText({ day, state }: GameStatus) {
   const text = t('challenges.day', { day });
-  if (state !== 'failed') return text;
-  return pair(text, t(`challenges.game.${run.unofficial ? 'unofficial' : 'ended'}`));
+  return state === 'failed' ? pair(text, t('challenges.game.unofficial')) : text;
 }
+
+/** Undefined unless the run beat a best that was there to beat. */
+export const newBestText = ({ result }: Run, otherBest: number) =>
+  otherBest > 0 && (result ?? 0) > otherBest
+    ? t('challenges.summary.cheers.newBest', { count: (result ?? 0) - otherBest })
+    : undefined;

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useState } from 'react';
+import { repeatAttack } from '@/application/challenges/commands';
 import { LinkRow } from '@/components/common/LinkRow';
+import { categoryOf } from '@/domain/catalog';
 import { formatDay } from '@/i18n/format';
 import { Screen } from '../../shared/Screen';
-import { AttackBoard } from '../components/AttackBoard';
 import { AttackPlanner } from '../components/AttackPlanner';
 import { AttackPlay } from '../components/AttackPlay';
-import { pair, runName } from '../logic/runWords';
+import { countTiles, patternOfRun } from '../logic/runTiles';
+import { newBestText, pair, runName } from '../logic/runWords';
 import type { ChallengeView } from './types';
 
 export const attackView: ChallengeView<'categoryAttack'> = {
@@ -23,6 +25,14 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     const count = target ?? 0;
     return t(`challenges.summary.${(result ?? 0) > count ? 'itemsPast' : 'itemsOf'}`, { count });
   },
+  pictureCaption: ({ result }) => t('challenges.picture.categoryAttack', { count: result ?? 0 }),
+  cheer: (run, otherBest) => newBestText(run, otherBest) ?? t('challenges.summary.cheers.attack'),
+  tiles: (run) => countTiles(run.result ?? 0, run.target ?? 0, patternOfRun(run)),
+  readItems: async ({ categoryId, result }) => [{ categoryId, quantity: result ?? 0 }],
+  again: (run, { catalog }) =>
+    categoryOf(catalog, run.categoryId)
+      ? (app, replacing) => repeatAttack(app, run, replacing)
+      : null,
   failure: () => ({ verdict: t('challenges.verdicts.attackFailed'), finished: false }),
 
   Screen({ status }) {
@@ -38,14 +48,12 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     );
   },
 
-  Summary({ run, status, hero, write }) {
+  Summary({ run, status, write }) {
     const navigation = useNavigation();
     const { categoryId } = run;
     const day = status?.failedOn;
     return (
       <>
-        {hero(t('challenges.summary.cheers.attack'))}
-        <AttackBoard run={run} count={run.result ?? 0} />
         {day && categoryId && (
           <LinkRow
             testID="attack-repair"

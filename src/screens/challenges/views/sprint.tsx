@@ -1,28 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { startSprint } from '@/application/challenges/commands';
+import { sprintItems } from '@/application/challenges/wonItems';
 import { LinkRow } from '@/components/common/LinkRow';
 import { itemsPerMinute } from '@/domain/challenges/sprint';
-import { formatNumber } from '@/i18n/format';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
 import { Screen } from '../../shared/Screen';
 import { FigureTiles } from '../components/FigureTiles';
 import { IntroScreen } from '../components/Intro';
 import { SprintArena } from '../components/SprintArena';
+import { countTiles, MOST_TILES, patternOfRun } from '../logic/runTiles';
+import { newBestText } from '../logic/runWords';
 import type { ChallengeView } from './types';
 
-function cheerText(count: number, earlierBest: number) {
-  if (count === 0) return t('challenges.summary.cheers.emptySprint');
-  if (earlierBest === 0) return t('challenges.summary.cheers.firstSprint');
-  return t(`challenges.summary.cheers.${count > earlierBest ? 'newBest' : 'sprint'}`);
-}
+/** The start screen shows this many places, with the best so far, or a first few, filled in. */
+const PREVIEW = { places: 30, filled: 13 };
 
 export const sprintView: ChallengeView<'sprint'> = {
   slug: 'sprint',
   icon: 'timer-outline',
   progressText: ({ count }) => t('common.items', { count }),
   unitText: (run) => t('challenges.summary.items', { count: run.result ?? 0 }),
+  pictureCaption: ({ state, result }) =>
+    t(`challenges.picture.${state === 'completed' ? 'sprint' : 'shortSprint'}`, {
+      count: result ?? 0,
+    }),
+  beganText: ({ startDay }) => formatDay(startDay),
+  cheer(run, otherBest) {
+    if (!run.result) return t('challenges.summary.cheers.emptySprint');
+    if (otherBest === 0) return t('challenges.summary.cheers.firstSprint');
+    if (run.result === otherBest) return t('challenges.summary.cheers.level');
+    return newBestText(run, otherBest) ?? t('challenges.summary.cheers.sprint');
+  },
   failure: () => null,
+  tiles: (run) => countTiles(run.result ?? 0, 0, patternOfRun(run)),
+  readItems: (run, tables) => sprintItems(run, tables, MOST_TILES),
+  again: () => startSprint,
 
   Screen: ({ status }) =>
     status ? (
@@ -32,7 +46,7 @@ export const sprintView: ChallengeView<'sprint'> = {
     ) : (
       <IntroScreen
         type="sprint"
-        icon={sprintView.icon}
+        tiles={(best) => countTiles(best || PREVIEW.filled, PREVIEW.places, 0)}
         headline={t('challenges.sprint.headline')}
         pitch={t('challenges.sprint.pitch')}
         start={startSprint}
@@ -44,18 +58,12 @@ export const sprintView: ChallengeView<'sprint'> = {
       />
     ),
 
-  Summary({ run, status, hero, write }) {
+  Summary({ run, best, write }) {
     const navigation = useNavigation();
-    const { data } = useRead(['runs', 'sprint', run.id], async ({ runs }) => ({
-      best: (await runs.sprintCounts(run.id)).best,
-      shares: await runs.sprintShares(run),
-    }));
-    const earlierBest = status?.best ?? data?.best;
+    const shares = useRead(['runs', 'sprint', run.id], ({ runs }) => runs.sprintShares(run)).data;
     const count = run.result ?? 0;
-    const best = Math.max(count, earlierBest ?? 0);
     return (
       <>
-        {hero(earlierBest === undefined ? '' : cheerText(count, earlierBest))}
         {run.state === 'completed' && (
           <FigureTiles
             tiles={[
@@ -64,7 +72,7 @@ export const sprintView: ChallengeView<'sprint'> = {
             ]}
           />
         )}
-        {data?.shares.map((share) => (
+        {shares?.map((share) => (
           <LinkRow
             key={share.id}
             testID="summary-sort"

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { presetsOn } from '@/application/logging';
 import { leadingRun } from '@/domain/challenges/status';
 import { useDeferredLiveState } from '../hooks/useLiveState';
 import { Countdown } from './Countdown';
@@ -8,18 +7,17 @@ import { useCurrentTime } from './useSprintClock';
 /** The challenge that Home's ring shows, or null when none is running. */
 export function useChallengeRing() {
   const runs = useDeferredLiveState(({ tally }) => tally.runs);
-  const chipCategoryId = useDeferredLiveState((state) => presetsOn(state, state.today).categoryId);
   const status = leadingRun(runs, useCurrentTime(runs));
   if (!status) return null;
 
   const { type, run, ring, fraction } = status;
-  const missesTaps = run.categoryId !== null && run.categoryId !== chipCategoryId;
   const words = { count: ring.done, day: ring.day ?? 0, category: run.categoryName ?? '' };
   const figures = t('common.xOfY', { x: ring.done, y: ring.target });
   return {
     type,
     fraction,
-    title: t(`challenges.ring.${missesTaps ? 'otherCategory' : type}`, words),
+    categoryId: run.categoryId,
+    title: t(`challenges.ring.${type}`, words),
     detail: run.endsAt ? <Countdown endsAt={run.endsAt} /> : figures,
   };
 }

@@ -109,6 +109,21 @@ export function runQueries(sql: Sql): RunQueries {
         [startedAt, endsAt, id, closedAt],
       ),
 
+    linkedItems: (id, limit) =>
+      sql.query(
+        `SELECT quantity, categoryId FROM items WHERE deleted = 0 AND challengeRunId = ?
+         ORDER BY seq LIMIT ?`,
+        [id, limit],
+      ),
+
+    firstItemsOn: (dates) =>
+      sql.query(
+        `SELECT day, quantity, categoryId FROM json_each(?) CROSS JOIN items ON seq IN (
+           SELECT seq FROM items WHERE deleted = 0 AND day = value ORDER BY removedAt LIMIT ${GAME_DAYS})
+         ORDER BY removedAt, seq`,
+        [JSON.stringify(dates)],
+      ),
+
     async attackCount({ startedAt, startDay, endDay }, categoryIds) {
       const { count } = await onlyRow<{ count: number }>(
         `SELECT coalesce(sum(quantity), 0) AS count FROM items

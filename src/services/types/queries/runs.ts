@@ -1,4 +1,7 @@
-import type { Run } from '@/domain/records';
+import type { Day } from '@/domain/days';
+import type { Item, Run } from '@/domain/records';
+
+export type WonItem = Pick<Item, 'quantity' | 'categoryId'>;
 
 /** Where a page of past runs ended. */
 export type RunKey = Pick<Run, 'startedAt' | 'id'>;
@@ -14,6 +17,10 @@ export interface RunQueries {
   sprintCounts(id: string): Promise<{ count: number; best: number }>;
   /** The quantity linked to a sprint and to each of its duplicates; those with none are left out. */
   sprintShares(sprint: Run): Promise<{ id: string; count: number }[]>;
+  /** A sprint's first items, in the order of logging. */
+  linkedItems(id: string, limit: number): Promise<WonItem[]>;
+  /** The first items of each date: as many as a game's day can count. */
+  firstItemsOn(dates: readonly Day[]): Promise<(WonItem & { day: Day })[]>;
   attackCount(attack: Run, categoryIds: readonly string[]): Promise<number>;
   /** Each type's personal best among the closed runs; 0 for none. */
   bests(exceptId?: string): Promise<Record<Run['type'], number>>;

@@ -1,0 +1,64 @@
+import { t } from 'i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Heading } from '@/components/common/Heading';
+import { Typography } from '@/components/common/Typography';
+import type { RunType } from '@/domain/challenges/counts';
+import type { Run } from '@/domain/records';
+import { formatDay, formatNumber } from '@/i18n/format';
+import { space, themed, useTextScale } from '@/theme';
+import { useRecentRuns } from '../hooks/useRecords';
+
+const TALLEST = 64;
+
+interface Props {
+  type: RunType;
+  /** Stands last, after the runs that came before it. */
+  current?: Run;
+}
+
+/** The last few results of a type as bars. Nothing shows until there is an earlier one. */
+export function RunHistory({ type, current }: Props) {
+  const styles = useStyles();
+  const room = useTextScale() > 1.3 ? 3 : 6;
+  const earlier = useRecentRuns(type, current);
+  if (earlier.length === 0) return null;
+
+  const runs = (current ? [...earlier, current] : earlier).slice(-room);
+  const highest = Math.max(1, ...runs.map(({ result }) => result ?? 0));
+  return (
+    <Card testID="run-history">
+      <Heading inCard title={t(`challenges.history.${type}`)} />
+      <View style={styles.bars}>
+        {runs.map((run) => {
+          const result = run.result ?? 0;
+          const date = formatDay(run.startDay, 'short');
+          const label = t('common.labelled', { label: date, value: formatNumber(result) });
+          const height = Math.max(3, (TALLEST * result) / highest);
+          return (
+            <View key={run.id} accessible role="img" aria-label={label} style={styles.column}>
+              <Typography kind="captionStrong">{formatNumber(result)}</Typography>
+              <View style={[styles.bar, run === runs.at(-1) && styles.latest, { height }]} />
+              <Typography kind="caption" tone="muted" centered style={styles.date}>
+                {date.replace(' ', '\n')}
+              </Typography>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: space.sm },
+  column: { flex: 1, maxWidth: 88, alignItems: 'center', gap: 2 },
+  bar: {
+    alignSelf: 'stretch',
+    borderTopLeftRadius: 6,
+    borderTopRightRadius: 6,
+    backgroundColor: colors.cardBorder,
+  },
+  latest: { backgroundColor: colors.primary },
+  date: { maxWidth: '100%' },
+}));

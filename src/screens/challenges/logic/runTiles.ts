@@ -1,0 +1,33 @@
+import { seasonSpan } from '@/domain/challenges/season';
+import type { Run } from '@/domain/records';
+import type { TileColor, TileSpec } from '@/domain/tiles/drawTiles';
+import { eventLook } from '../../shared/challenges/eventLook';
+
+/** More would be too small to make out. */
+export const MOST_TILES = 500;
+
+/** Tiles whose number of columns follows from how many they are. */
+export type RunTiles = Omit<TileSpec, 'columns'>;
+
+/** Rows of ten, and once there are many a block twice as wide as high: 31 by 15 for the game. */
+export const withColumns = (tiles: RunTiles): TileSpec => ({
+  ...tiles,
+  columns: Math.max(10, Math.ceil(Math.sqrt(2.06 * (tiles.count ?? tiles.colors.length)))),
+});
+
+/** `won` tiles, then faint ones up to `target`. */
+export function countTiles(won: number, target: number, pattern: number, color: TileColor = null) {
+  const colors = Array.from({ length: Math.min(won, MOST_TILES) }, () => color);
+  return { colors, count: Math.max(colors.length, target), pattern } satisfies RunTiles;
+}
+
+/** Each run has a pattern of its own, the same on every device. */
+export const patternOfRun = ({ startedAt }: Run) => Math.floor(startedAt / 1000) % 97;
+
+/** A tile for each of an event's tasks, in its colours once ticked. */
+export function taskTiles(run: Run): RunTiles {
+  const { tones, pattern } = eventLook(run.eventId);
+  const { taskDays } = seasonSpan(run);
+  const colors = taskDays.map((day) => (run.completedDays.includes(day) ? null : undefined));
+  return { colors, tones, pattern };
+}
