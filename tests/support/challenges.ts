@@ -1,6 +1,15 @@
-import { joinEvent, startAttack, startGame, startSprint } from '@/application/challenges/commands';
+import {
+  dismissSummary,
+  joinEvent,
+  startAttack,
+  startGame,
+  startSprint,
+} from '@/application/challenges/commands';
+import { mergeIncoming } from '@/application/incoming';
+import { logItem } from '@/application/logging';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
+import { selectRecords } from '@/services/sqlite/queries/records';
 import { addItems } from './testApp';
 
 export const KITCHEN = 'category-kitchen';
@@ -45,4 +54,22 @@ export async function startAllFour(app) {
   await attackKitchen(app, 40);
   await joinEvent(app);
   await startSprint(app);
+}
+
+/** Plays a whole sprint at a time in the past, with these piles, and dismisses its summary. */
+export const finishSprint = (app, time, ...piles) =>
+  at(app, time, async () => {
+    const run = await startSprint(app);
+    for (const pile of piles) await logItem(app, pile.quantity ? pile : { quantity: pile });
+    app.clock.set(run.endsAt);
+    await dismissSummary(app, run.id);
+    return run;
+  });
+
+/** Merges another device's runs and items into this one, as sync does. */
+export async function receive(app, other) {
+  for (const kind of ['run', 'item'] as const) {
+    const records = await selectRecords(other.sql, kind, '');
+    await app.write((tables) => mergeIncoming(tables, kind, records, 'sync'));
+  }
 }

@@ -52,12 +52,17 @@ async function close(tables: Tables, open: OpenRun, now: number) {
  * Starts a run and closes the older ones of its type. While one of those is live, and is not the
  * one that `replacing` names, nothing is written and that run is returned.
  */
-function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string): Promise<Run> {
+export function startRun(
+  app: App,
+  type: RunType,
+  fields: (now: number) => Partial<Run>,
+  replacing?: string,
+): Promise<Run> {
   return app.write(async (tables) => {
     const now = app.clock.now();
     const older = (await readStatuses(app, tables)).filter((open) => open.type === type);
-    const holder = older.find(({ live, run }) => live && run.id !== replacing);
-    if (holder) return holder.run;
+    const running = older.find(({ live, run }) => live && run.id !== replacing);
+    if (running) return running.run;
     for (const open of older) await close(tables, open, now);
     const run: Run = {
       id: app.newId(),
@@ -70,7 +75,7 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
       target: null,
       startedAt: now,
       startDay: app.calendar.dayOf(now),
-      endsAt: type === 'sprint' ? now + SPRINT_SECONDS * 1000 : null,
+      endsAt: null,
       endDay: null,
       state: 'active',
       completedDays: [],
@@ -79,7 +84,7 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
       failureSeen: null,
       closedAt: null,
       result: null,
-      ...fields,
+      ...fields(now),
     };
     // Joining an event again keeps the ticks made before giving up.
     for (const earlier of run.eventId ? await tables.runs.ofEvent(run.eventId) : []) {
@@ -90,17 +95,18 @@ function start(app: App, type: RunType, fields: Partial<Run>, replacing?: string
   });
 }
 
-export const startSprint = (app: App, replacing?: string) => start(app, 'sprint', {}, replacing);
+export const startSprint = (app: App, replacing?: string) =>
+  startRun(app, 'sprint', (now) => ({ endsAt: now + SPRINT_SECONDS * 1000 }), replacing);
 
 export const startGame = (app: App, replacing?: string) =>
-  start(app, 'minimalist30', {}, replacing);
+  startRun(app, 'minimalist30', () => ({}), replacing);
 
 /** The plan has been checked with `attackForm`. */
 export function startAttack(app: App, plan: AttackPlan, replacing?: string) {
   const { categoryId, target, deadline } = plan;
   const categoryName = categoryOf(app.liveState.getState().catalog, categoryId)?.name ?? null;
   const fields = { categoryId, categoryName, target, endDay: deadline };
-  return start(app, 'categoryAttack', fields, replacing);
+  return startRun(app, 'categoryAttack', () => fields, replacing);
 }
 
 /** The same category and target, with as many days as the earlier attack had. */
@@ -117,7 +123,7 @@ export async function joinEvent(app: App, replacing?: string): Promise<Run | nul
   const { id, event, firstDate, lastDate } = nearestEdition(today, app.region.country());
   if (today < firstDate) return null;
   const fields = { eventId: id, target: event.lengthDays, endDay: lastDate };
-  return start(app, 'seasonal', fields, replacing);
+  return startRun(app, 'seasonal', () => fields, replacing);
 }
 
 /** Acts on a run as it stands inside the transaction. A run that is closed is left alone. */

@@ -20,7 +20,7 @@ export function followSprint(app: App, wakeLock: WakeLock, onCue: (cue: SprintCu
 
   function look() {
     const now = app.clock.now();
-    const sprints = app.liveState.getState().tally.runs.filter(({ run }) => run.type === 'sprint');
+    const sprints = app.liveState.getState().tally.runs.filter(({ run }) => run.endsAt !== null);
     const run = sprints.at(-1)?.run;
     const seconds = run ? secondsLeft(sprintEnd(run), now) : 0;
     const before = running;

@@ -10,7 +10,7 @@ const NEEDS = {
 } as const;
 
 /**
- * A run stores only what the user decided. Its live state is computed from the items and the
+ * A run stores only what the user decided. Its status is computed from the items and the
  * clock and is never written, so one device's recount cannot overwrite another's decision.
  */
 export const runSchema = tracked

@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect } from 'react';
 import type { RunType } from '@/domain/challenges/counts';
 import { RUN_TYPES } from '@/domain/challenges/rules';
-import { ChallengesScreen } from './ChallengesScreen';
+import { useStackNavigation } from '../routes';
 import { useCurrentRun } from './hooks/useRunStatuses';
 import { VIEWS } from './views';
 
@@ -18,5 +19,10 @@ function ScreenOf<T extends RunType>({ type }: { type: T }) {
 
 export function ChallengeScreen({ route }: StaticScreenProps<{ type: RunType }>) {
   const { type } = route.params;
-  return RUN_TYPES.includes(type) ? <ScreenOf type={type} /> : <ChallengesScreen />;
+  const navigation = useStackNavigation();
+  const known = RUN_TYPES.includes(type);
+  useEffect(() => {
+    if (!known) navigation.popTo('Tabs', { screen: 'Challenges' });
+  }, [known, navigation]);
+  return known ? <ScreenOf type={type} /> : null;
 }

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { dismissSummary } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -16,9 +16,6 @@ import { Screen } from '../shared/Screen';
 import { RunSummary } from './components/RunSummary';
 import { useRunStatuses } from './hooks/useRunStatuses';
 
-/** Longer than the gap between taps that were meant for the +1. */
-const STRAY_TAP_MS = 1000;
-
 /** How a run ended. Leaving this screen, by any way, is what dismisses the summary. */
 export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const navigation = useStackNavigation();
@@ -31,7 +28,8 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const fresh = !!status && isSummaryDue(status);
 
   const guard = useDoubleTapGuard();
-  useEffect(() => (fresh ? guard(STRAY_TAP_MS) : undefined), [fresh, guard]);
+  // Before the navigator's own, shorter guard: taps meant for the +1 may still be coming.
+  useLayoutEffect(() => (fresh ? guard('tapping') : undefined), [fresh, guard]);
 
   const reopened = !!status?.live;
   const unclosed = !!status && !reopened;

@@ -7,16 +7,8 @@ import {
   tickTask,
 } from '@/application/challenges/commands';
 import { logItem, logOne } from '@/application/logging';
-import { selectRecords } from '@/services/sqlite/queries/records';
-import { playGame, runStatus, storedRun } from '../../support/challenges';
+import { playGame, receive, runStatus, storedRun } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
-
-async function receive(app, other) {
-  for (const kind of ['run', 'item'] as const) {
-    const records = await selectRecords(other.sql, kind, '');
-    await app.write((tables) => tables.records.put(kind, records));
-  }
-}
 
 const twoDevices = (secondAt) => Promise.all([openTestApp(), openTestApp({ now: secondAt })]);
 

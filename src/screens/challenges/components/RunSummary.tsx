@@ -64,7 +64,7 @@ export function RunSummary({ run, status, onDone }: Props) {
         run={run}
         status={status}
         best={best}
-        write={
+        journalRow={
           <JournalRow
             title={t('challenges.summary.write')}
             detail={t('challenges.summary.writeHint')}

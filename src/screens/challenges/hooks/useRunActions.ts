@@ -23,11 +23,11 @@ export function useStartRun(type: RunType) {
   return useCallback(
     (start: StartCommand, then?: () => void) =>
       attempt(async () => {
-        const holder = runInPlay(app, type);
+        const current = runInPlay(app, type);
         const agreed =
-          !holder ||
+          !current ||
           (await confirm({
-            title: t('challenges.giveUp.replaceTitle', { name: runName(holder) }),
+            title: t('challenges.giveUp.replaceTitle', { name: runName(current) }),
             body: t('challenges.giveUp.replaceBody'),
             confirm: t('challenges.giveUp.replace'),
             cancel: t('challenges.giveUp.cancel'),
@@ -35,7 +35,7 @@ export function useStartRun(type: RunType) {
           }));
         if (!agreed) return;
         guard();
-        await start(app, holder?.id);
+        await start(app, current?.id);
         app.haptics.play('tap');
         then?.();
       }),

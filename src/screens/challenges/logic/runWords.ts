@@ -9,7 +9,8 @@ import { eventWords } from '@/i18n/phrases';
 export const pair = (first: string, second: string) => t('challenges.pair', { first, second });
 
 export function runName(run: Run): string {
-  if (run.categoryName) return t('challenges.attackName', { category: run.categoryName });
+  if (run.type === 'categoryAttack' && run.categoryName)
+    return t('challenges.attackName', { category: run.categoryName });
   return eventWords(run.eventId)?.title ?? t(`challenges.names.${run.type}`);
 }
 

@@ -48,7 +48,7 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     );
   },
 
-  Summary({ run, status, write }) {
+  Summary({ run, status, journalRow }) {
     const navigation = useNavigation();
     const { categoryId } = run;
     const day = status?.failedOn;
@@ -63,7 +63,7 @@ export const attackView: ChallengeView<'categoryAttack'> = {
             onPress={() => navigation.navigate('ItemEdit', { day, categoryId })}
           />
         )}
-        {write}
+        {journalRow}
       </>
     );
   },

@@ -76,7 +76,7 @@ export const gameView: ChallengeView<'minimalist30'> = {
       </IntroScreen>
     ),
 
-  Summary({ run, status, best, write }) {
+  Summary({ run, status, best, journalRow }) {
     const met = run.completedDays;
     const daysMet = `${formatNumber(met.length)}/${formatNumber(GAME_DAYS)}`;
     const marks = GAME_DAY_NUMBERS.map((day) => (met.includes(day) ? 'met' : 'unplayed'));
@@ -89,7 +89,7 @@ export const gameView: ChallengeView<'minimalist30'> = {
             ...(best ? [{ label: t('challenges.summary.best'), value: formatNumber(best) }] : []),
           ]}
         />
-        {write}
+        {journalRow}
         {status ? <GameDays status={status} /> : <GameGrid marks={marks} />}
       </>
     );

@@ -19,7 +19,7 @@ export const VIEWS: { [T in RunType]: ChallengeView<T> } = {
 export const progressText = <T extends RunType>(type: T, status: StatusOf<T>) =>
   VIEWS[type].progressText(status);
 
-/** An ended run in words. It is `finished` when it was seen through, with something to show. */
+/** An ended run in words. `finished` earns a trophy: it was played to its end, and scored above 0. */
 export function describeRun(run: Run) {
   const view = VIEWS[run.type];
   const completed = run.state === 'completed';

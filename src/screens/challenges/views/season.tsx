@@ -42,9 +42,9 @@ export const seasonView: ChallengeView<'seasonal'> = {
       <EventIntro />
     ),
 
-  Summary: ({ run, write }) => (
+  Summary: ({ run, journalRow }) => (
     <>
-      {write}
+      {journalRow}
       {run.completedDays.length > 0 && <TaskRecord run={run} />}
     </>
   ),

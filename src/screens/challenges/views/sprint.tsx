@@ -58,7 +58,7 @@ export const sprintView: ChallengeView<'sprint'> = {
       />
     ),
 
-  Summary({ run, best, write }) {
+  Summary({ run, best, journalRow }) {
     const navigation = useNavigation();
     const shares = useRead(['runs', 'sprint', run.id], ({ runs }) => runs.sprintShares(run)).data;
     const count = run.result ?? 0;
@@ -82,7 +82,7 @@ export const sprintView: ChallengeView<'sprint'> = {
             onPress={() => navigation.navigate('ItemGroup', { runId: share.id })}
           />
         ))}
-        {write}
+        {journalRow}
       </>
     );
   },

@@ -17,7 +17,7 @@ export interface SummaryProps<T extends RunType> {
   /** The personal best of its type; 0 for none. */
   best: number;
   /** The row that starts a journal entry. */
-  write: ReactNode;
+  journalRow: ReactNode;
 }
 
 /** How one type of challenge looks and reads. A `run` here has ended, and holds its result. */

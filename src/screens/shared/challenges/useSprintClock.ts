@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useInView } from '@/components/layout/inView';
 import type { CurrentTime, RunCounts } from '@/domain/challenges/counts';
-import { sprintEnd } from '@/domain/challenges/sprint';
 import { useApp } from '../hooks/useApp';
 import { useToday } from '../hooks/useLiveState';
 
@@ -37,7 +36,7 @@ export function useSprintClock(endsAt: number | undefined, select: (now: number)
 /** The clock for these runs' statuses. It changes only at midnight and when a sprint ends. */
 export function useCurrentTime(runs: readonly RunCounts[]): CurrentTime {
   const today = useToday();
-  const ends = runs.filter(({ run }) => run.type === 'sprint').map(({ run }) => sprintEnd(run));
+  const ends = runs.flatMap(({ run }) => run.endsAt ?? []);
   const now = useSprintClock(ends.at(-1), (time) =>
     Math.max(0, ...ends.filter((end) => end <= time)),
   );

@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest';
+import {
+  abandonRun,
+  dismissSummary,
+  joinEvent,
+  pickUpGame,
+  startGame,
+  startSprint,
+  stopGame,
+  tickTask,
+} from '@/application/challenges/commands';
+import { currentRuns } from '@/application/challenges/currentRuns';
+import { logOne } from '@/application/logging';
+import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
+import {
+  attackKitchen,
+  finishSprint,
+  playGame,
+  receive,
+  runStatus,
+  storedRun,
+} from '../../support/challenges';
+import { openTestApp } from '../../support/testApp';
+
+const RIGHT = '2027-01-06T10:05';
+const liveTypes = (app) => currentRuns(app).flatMap(({ live, type }) => (live ? type : []));
+
+/** Plays a game, an attack and an event, then opens once three years ahead. */
+async function afterWrongClock(answerGame) {
+  const app = await openTestApp();
+  const game = await playGame(app, '2027-01-04', [1, 2, 3]);
+  const attack = await attackKitchen(app, 20, '2027-01-10');
+  const event = await joinEvent(app);
+  await tickTask(app, event.id, 6);
+
+  await app.wakeAt('2030-01-06T10:00');
+  for (const { id } of [attack, event]) await dismissSummary(app, id);
+  await answerGame(app, game.id);
+  await startSprint(app);
+  await app.wakeAt(RIGHT);
+  return { app, game, attack, event };
+}
+
+describe.each([
+  ['stopped', stopGame],
+  ['picked up', pickUpGame],
+  ['replaced', (app) => startGame(app)],
+])('with the game %s under a clock three years ahead', (_, answerGame) => {
+  test.each(['that device', 'another after sync'])('the runs resume on %s', async (where) => {
+    const { app: wrong, game, attack, event } = await afterWrongClock(answerGame);
+    const app = where === 'that device' ? wrong : await openTestApp({ now: RIGHT });
+    await receive(app, wrong);
+    expect(liveTypes(app).sort()).toEqual(['categoryAttack', 'minimalist30', 'seasonal']);
+    expect(runStatus(app, 'minimalist30')).toMatchObject({ state: 'active', day: 3, count: 6 });
+    expect(logOne(app).challengeRunId).toBeNull();
+
+    await app.wakeAt('2027-01-08T10:00');
+    await tickTask(app, event.id, 8);
+    await receive(app, wrong);
+    expect(runStatus(app, 'seasonal')).toMatchObject({ live: true, count: 2 });
+    expect(awaitsChoice(runStatus(app, 'minimalist30'))).toBe(true);
+    await pickUpGame(app, game.id);
+    expect(runStatus(app, 'minimalist30')).toMatchObject({ live: true, day: 4 });
+
+    // The true endings are each shown once, and outlast a merge with the false ones.
+    const stale = await openTestApp({ now: RIGHT });
+    await receive(stale, wrong);
+    await app.wakeAt('2027-01-11T10:00');
+    expect(isSummaryDue(runStatus(app, 'categoryAttack'))).toBe(true);
+    await dismissSummary(app, attack.id);
+    await stopGame(app, game.id);
+    await abandonRun(app, event.id);
+    await receive(app, stale);
+    expect(currentRuns(app)).toEqual([]);
+    expect(await storedRun(app, event.id)).toMatchObject({ state: 'abandoned', result: 2 });
+  });
+});
+
+test('a sprint that a fast clock ended runs again, and one that it began collects nothing', async () => {
+  const app = await openTestApp();
+  const { id } = await startSprint(app);
+  logOne(app);
+  await app.wakeAt('2027-01-06T11:00');
+  await startSprint(app);
+  await app.wakeAt(RIGHT);
+  logOne(app);
+  expect(runStatus(app, 'sprint')).toMatchObject({ run: { id }, live: true, count: 2 });
+});
+
+test('a clock that is set back changes nothing for good', async () => {
+  const app = await openTestApp();
+  await finishSprint(app, '2027-01-05T10:00', 4);
+  const { id } = await playGame(app, '2027-01-04', [1, 2]);
+  const before = await storedRun(app, id);
+  await app.wakeAt('2020-01-01T10:00');
+  expect(currentRuns(app)).toEqual([]);
+  await startGame(app);
+  await app.wakeAt(RIGHT);
+  expect(await storedRun(app, id)).toEqual(before);
+  expect(runStatus(app, 'minimalist30')).toMatchObject({ run: { id }, state: 'active', day: 3 });
+  expect(currentRuns(app).filter(awaitsChoice)).toEqual([]);
+});
