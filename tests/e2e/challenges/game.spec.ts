@@ -68,3 +68,39 @@ test('starting again asks before it abandons the running game', async ({ app, pa
     { state: 'active', result: null },
   ]);
 });
+
+test('after three weeks away, picking up is the main action', async ({ app, page }) => {
+  const seed = (seeded) => playGame(seeded, '2027-01-01', [1, 2, 3]);
+  await app.open('/challenges/game', { now: '2027-01-25T10:00', seed });
+  await expect(page.getByTestId('game-missed')).toContainText('Waiting at day 4');
+  await expect(page.getByText('25 more')).toHaveCount(0);
+
+  await page.getByTestId('game-stop').click();
+  await page.getByTestId('dialog-cancel').click();
+  await page.getByTestId('game-pick-up').dblclick();
+  await expectDay(page, 4, 'today, 0 of 4');
+  await expectDay(page, 5, 'to come');
+  await expect(page.getByText('Day 4 · Unofficial')).toBeVisible();
+
+  await page.getByTestId('log-one').click({ delay: 700 });
+  await expect(page.getByTestId('run-figures')).toHaveText('1 of 4 today');
+
+  await app.setTime('2027-01-26T08:00');
+  await page.getByTestId('game-stop').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('summary-count')).toHaveText('7');
+  await expect(page.getByTestId('game-pick-up')).toHaveCount(0);
+});
+
+test('a repair fills in what the day lacks, and the card follows', async ({ app, page }) => {
+  const seed = (seeded) => playGame(seeded, '2027-01-01', [...upTo(7), 2]);
+  await app.open('/challenges/game', { now: '2027-01-09T10:00', seed });
+  await page.getByTestId('game-repair').click();
+  await expect(page.getByTestId('pile-quantity')).toHaveValue('6');
+  await page.getByTestId('pile-quantity').fill('5');
+  await page.getByTestId('pile-save').click();
+  await expect(page.getByTestId('game-missed')).toContainText('Day 8 has 7 of 8');
+  await page.getByTestId('game-repair').click();
+  await page.getByTestId('pile-save').click();
+  await expectDay(page, 8, 'met, 8 of 8');
+});

@@ -6,13 +6,17 @@ const tasksOf = (id) => events[id].tasks;
 
 test('Join on the card shows today’s task, ready to tick', async ({ app, page }) => {
   await app.open('/challenges');
+  await page.getByTestId('season-about').click();
+  await expect(page.getByText('A task can be ticked up to two days late.')).toBeVisible();
+  await expect(page.getByTestId('season-tasks')).toContainText(tasksOf('january')[6]);
+  await page.getByTestId('back').press('Enter');
   await page.getByTestId('season-join').dblclick();
   const task = page.getByTestId('season-task');
   await expect(task).toContainText(tasksOf('january')[5]);
   await expect(task).not.toBeChecked();
   await expect(page.getByRole('checkbox')).toHaveCount(3);
   await task.click();
-  await expect(page.getByTestId('run-headline')).toHaveText('1 of 28 done');
+  await expect(page.getByTestId('run-headline')).toHaveText('1 of 26 done');
   expect(
     await app.rows(
       'SELECT eventId, state, completedDays, (SELECT count(*) FROM items) AS items FROM runs',
@@ -33,6 +37,8 @@ test('a whole spring event, ticked every third day', async ({ app, page }) => {
     if (day < 60) await expect(page.getByTestId('run-headline')).toHaveText(`${day} of 60 done`);
   }
   await expect(page.getByTestId('summary-count')).toHaveText('60');
+  await expect(page.getByTestId('summary-verdict')).toContainText('Completed · joined on day 1');
+  await expect(page.getByTestId('summary-again')).toHaveCount(0);
   await page.getByTestId('summary-done').click();
   await expect(page.getByText('You completed Spring Clear-Out.')).toBeVisible();
 });
