@@ -53,6 +53,17 @@ test('the game shows a missed day and goes on unofficially', async () => {
   await screen.findByText('Day 3 · Unofficial');
 });
 
+test('a lapsed game is picked up, and today counts for its first unmet day', async () => {
+  await renderPhone({
+    path: 'challenges/game',
+    seed: (app) => playGame(app, '2026-11-01', [1, 2]),
+  });
+  await press('game-pick-up');
+  await screen.findByText('Day 3 · Unofficial');
+  await press('log-one');
+  expect(screen.getByTestId('run-figures')).toHaveTextContent('1 of 3 today');
+});
+
 test('a different attack replaces the running one only after a question', async () => {
   const { sql } = await renderPhone({ path: 'challenges/attack', seed: attackKitchen });
   await press('attack-another');
@@ -73,6 +84,6 @@ test('the tab lists all four, and leads to the event’s task', async () => {
   expect(await screen.findAllByTestId(/^running-/)).toHaveLength(4);
   await press('running-seasonal');
   await press('season-task');
-  await screen.findByText('1 of 28 done');
+  await screen.findByText('1 of 26 done');
   expect(screen.getByTestId('season-task')).toBeChecked();
 });

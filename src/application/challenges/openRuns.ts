@@ -9,7 +9,7 @@ import type { Tables } from '@/services/types/store';
 export async function readOpenRuns(
   { runs, totals }: Tables,
   reading: Catalog | Promise<Catalog>,
-  time: CurrentTime = { now: 8e15, today: '9999-01-01' },
+  time: CurrentTime,
 ): Promise<RunCounts[]> {
   const [stored, catalog] = await Promise.all([runs.open(time.now), reading]);
   const open = stored.flatMap((run) => openAt(run, time) ?? []);

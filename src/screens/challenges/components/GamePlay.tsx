@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
 import { awaitsChoice } from '@/domain/challenges/status';
 import { formatDay } from '@/i18n/format';
+import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { usePickUp, useStartRun, useStopGame } from '../hooks/useRunActions';
@@ -36,7 +37,9 @@ function GameHero({ status }: { status: GameStatus }) {
           ? t('challenges.game.notBegun', { date: formatDay(date, 'short') })
           : t('challenges.game.today', { x: todayCount, y: day })
       }
-    />
+    >
+      <CountForYesterday />
+    </PlayHero>
   );
 }
 

@@ -11,6 +11,7 @@ import type { GameStatus } from '@/domain/challenges/game';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
+import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { usePickUp } from '../hooks/useRunActions';
 import { gameDayPile } from '../logic/gameDayPile';
 import { waitingText } from '../logic/runWords';
@@ -64,6 +65,7 @@ export function PickUpCard({ status, day }: { status: GameStatus; day: number })
         label={t('challenges.game.repair', { day })}
         onPress={() => navigation.navigate('Pile', gameDayPile(status, day))}
       />
+      {!status.live && <CountForYesterday />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
@@ -16,10 +17,11 @@ interface Props {
   won?: boolean;
   categoryId?: string;
   spokenCount?(): string;
+  children?: ReactNode;
 }
 
 /** The +1 with three lines beside it. It stays where it is however they wrap. */
-export function PlayHero({ fraction, above, headline, below, won, ...button }: Props) {
+export function PlayHero({ fraction, above, headline, below, won, children, ...button }: Props) {
   const { innerWidth } = useColumn();
   const size = Math.min(168, Math.round(innerWidth * 0.42));
   const room = innerWidth - size - 3 * space.lg;
@@ -46,6 +48,7 @@ export function PlayHero({ fraction, above, headline, below, won, ...button }: P
         </View>
       </View>
       <PresetChips outcomeOnly={button.categoryId !== undefined} />
+      {children}
     </Card>
   );
 }

@@ -72,7 +72,7 @@ export function runQueries(sql: Sql): RunQueries {
   }
 
   return {
-    async open(now = Number.MAX_SAFE_INTEGER) {
+    async open(now) {
       const runs = await selectRecords(
         sql,
         'run',

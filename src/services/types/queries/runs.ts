@@ -8,7 +8,7 @@ export type RunKey = Pick<Run, 'startedAt' | 'id'>;
 
 export interface RunQueries {
   /** The runs that were not closed by `now`, earliest start first. */
-  open(now?: number): Promise<Run[]>;
+  open(now: number): Promise<Run[]>;
   /** A closed run. Here and in `past`, a sprint's result is what its items add up to now. */
   closed(id: string): Promise<Run | null>;
   /** Closed runs, latest start first. A duplicate, closed without a result of its own, is left out. */
