@@ -71,6 +71,7 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
       <GameDays status={status} />
       {live && (
         <JournalRow
+          entryId={`about-${run.id}-${status.dates[day - 1]}`}
           title={t('challenges.game.write')}
           detail={t('challenges.game.writeHint')}
           entry={t('challenges.game.entry', { day, count: todayCount })}

@@ -5,16 +5,18 @@ import { useIsPremium } from '../../shared/hooks/useLiveState';
 import { usePremiumGate } from '../../shared/premium/usePremiumGate';
 
 interface Props {
+  /** The same every time, so that the row leads back to the entry that it began. */
+  entryId: string;
   title: string;
   detail: string;
   /** The entry's first line. */
   entry: string;
 }
 
-export function JournalRow({ title, detail, entry }: Props) {
+export function JournalRow({ entryId, title, detail, entry }: Props) {
   const navigation = useNavigation();
   const gate = usePremiumGate();
-  const write = () => navigation.navigate('JournalEntry', { text: `${entry}\n\n` });
+  const write = () => navigation.navigate('JournalEntry', { id: entryId, text: `${entry}\n\n` });
   return (
     <LinkRow
       testID={useInView() ? 'challenge-write' : undefined}

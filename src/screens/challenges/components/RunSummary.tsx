@@ -66,6 +66,7 @@ export function RunSummary({ run, status, onDone }: Props) {
         best={best}
         journalRow={
           <JournalRow
+            entryId={`about-${id}`}
             title={t('challenges.summary.write')}
             detail={t('challenges.summary.writeHint')}
             entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(run) })}
