@@ -55,7 +55,7 @@ function assignFields(columns: readonly Candidate[]) {
         column.meaning === meaning &&
         (contents.length === 0 || contents.includes(column.contents)),
     );
-    const taken = takesMany(field) ? fitting : fitting.slice(0, has(field) ? 0 : 1);
+    const taken = fitting.slice(0, has(field) && !takesMany(field) ? 0 : 1);
     for (const column of taken) column.field = field;
     return taken.length > 0;
   }

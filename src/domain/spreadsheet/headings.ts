@@ -52,6 +52,8 @@ const MEANINGS = {
 export type Meaning = keyof typeof MEANINGS;
 
 const ALL_MEANINGS = Object.keys(MEANINGS) as Meaning[];
+/** These also turn up in titles, and in a row that groups the real headings. */
+const VAGUE: Meaning[] = ['description', 'amount', 'other'];
 const LONGEST_HEADING = 60;
 
 export function meaningOf(heading: string): Meaning | undefined {
@@ -66,10 +68,11 @@ export function findHeadingRow(rows: readonly (readonly string[])[]): number {
   for (const [index, cells] of rows.entries()) {
     const filled = cells.filter(Boolean);
     if (filled.length === 0) continue;
-    const known = new Set(filled.map(meaningOf).filter(Boolean)).size;
+    const known = [...new Set(filled.map(meaningOf))].filter((meaning) => meaning !== undefined);
+    const weight = known.reduce((sum, meaning) => sum + (VAGUE.includes(meaning) ? 0.5 : 1), 0);
     const figures = filled.filter((cell) => /^\d[\d\s.,:/-]*$/.test(cell)).length;
     // Far down a list, a lone "Notes" or "Total" is one of its rows.
-    const score = known === 1 && filledAbove > 3 ? 0 : known - figures;
+    const score = known.length === 1 && filledAbove > 3 ? 0 : weight - figures;
     if (score > bestScore) [best, bestScore] = [index, score];
     if (++filledAbove === HEADING_SEARCH_ROWS) break;
   }

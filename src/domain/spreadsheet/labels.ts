@@ -23,7 +23,9 @@ export function createLabelling({ catalog, premium, words }: Destination, ownExp
       labelsOf(catalog, kind).map(({ name }) => [nameKey(name), name]),
     );
     return (name: string) => {
-      const key = nameKey(name);
+      const exact = nameKey(name);
+      const unstopped = exact.replace(/\.$/, '');
+      const key = !ownExport && !byKey.has(exact) && byKey.has(unstopped) ? unstopped : exact;
       if (!byKey.has(key)) {
         const fits =
           newLabels[kind].length < room[kind] &&

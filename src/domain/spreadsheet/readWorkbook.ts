@@ -1,4 +1,4 @@
-import { strFromU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { utcDayOf } from '../days';
 import type { ByteSource } from '../transfer/bytes';
@@ -17,6 +17,9 @@ const NEEDED_PART = /^xl\/(?!drawings|charts|pivot|theme|calcChain).*\.xml(\.rel
 /** The address of a cell that is not empty. */
 const FILLED_CELL =
   /<(?:\w+:)?c [^>]*?\br="([A-Z]+)(\d+)"[^>]*?(?:[^/>]>|>)(?=\s*<(?!\/|(?:\w+:)?c ))/g;
+
+/** The library reads "#DIV/0!" as an empty cell, which would count as 1. It is made text instead. */
+const ERROR_CELL = /(<(?:\w+:)?c [^>]*?\bt=)"e"/g;
 
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -51,9 +54,12 @@ async function repack(source: ByteSource, entries: readonly ZipEntry[], pause: P
   const total = { bytes: 0, rows: 0, cells: 0 };
   for (const entry of needed) {
     const bytes = (await unpack(source, entry)) ?? refuseSheet({ code: 'damaged' });
-    parts[entry.name] = bytes;
     await pause((total.bytes += bytes.length) / size / 2);
-    const { rows, cells } = measure(strFromU8(bytes));
+    const xml = strFromU8(bytes);
+    parts[entry.name] = xml.includes(' t="e"')
+      ? strToU8(xml.replace(ERROR_CELL, '$1"str"'))
+      : bytes;
+    const { rows, cells } = measure(xml);
     checkLimit('rows', (total.rows += rows) - HEADING_SEARCH_ROWS);
     checkLimit('cells', (total.cells += cells));
   }
