@@ -1,5 +1,6 @@
 export const journalExport = {
-  title: 'Export your journal',
+  title: 'Export the journal',
+  someDates: 'Export a range of dates',
   about: 'One file that opens in any browser, with no network, and prints well.',
   which: 'Entries',
   all: 'All',
@@ -14,6 +15,7 @@ export const journalExport = {
   photos_one: '{{count, number}} photo',
   photos_other: '{{count, number}} photos',
   nothing: 'There are no entries between these dates.',
+  empty: 'There are no entries to export yet.',
   draftsLeftOut_one: 'A draft is not an entry yet, and will be left out.',
   draftsLeftOut_other: '{{count, number}} drafts are not entries yet, and will be left out.',
   confirm: 'Export',

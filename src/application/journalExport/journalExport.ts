@@ -1,0 +1,50 @@
+import type { FileExchange } from '@/services/types/fileExchange';
+import type { App } from '../app';
+import type { Photos } from '../photos/photos';
+import { handOver } from '../transfer/handOver';
+import { createTask, type Task } from '../transfer/task';
+import type { JournalPages } from './pages.types';
+import { ALL_DAYS, type DayRange, writeJournal } from './writeJournal';
+
+export const PHOTO_SIZES = ['full', 'small', 'none'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export interface JournalExported {
+  phase: 'exported';
+  fileName: string;
+  entries: number;
+  missingPhotos: number;
+}
+
+/** The journal as one HTML file. It needs no premium: the words are the user's. */
+export interface JournalExport {
+  task: Omit<Task<JournalExported>, 'run'>;
+  /** Never rejects: it ends in the task's status. */
+  run(pages: JournalPages, choices?: { range?: DayRange; photoSize?: PhotoSize }): Promise<void>;
+}
+
+export function createJournalExport(
+  app: App,
+  photos: Pick<Photos, 'files' | 'small'>,
+  files: FileExchange,
+): JournalExport {
+  const task = createTask<JournalExported>();
+  const readers = { full: photos.files.read, small: photos.small.read, none: null };
+  return {
+    task,
+    run: (pages, { range, photoSize = 'full' } = {}) =>
+      task.run('exportingJournal', async (onProgress) => {
+        const name = `declutter-journal-${range ? `${range.from}-to-${range.to}` : app.today()}.html`;
+        const options = {
+          range: range ?? ALL_DAYS,
+          pages,
+          readPhoto: readers[photoSize],
+          onProgress,
+        };
+        const [written, { fileName }] = await handOver(files, name, 'html', (sink) =>
+          writeJournal(app, sink, options),
+        );
+        return { phase: 'exported', fileName, ...written };
+      }),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Day } from '@/domain/days';
+import type { JournalEntry } from '@/domain/records';
+import type { TileColor } from '@/domain/tiles/drawTiles';
+
+/** What left the house, and the colours of its first tiles. */
+export interface Things {
+  total: number;
+  colors: TileColor[];
+}
+
+export interface Cover {
+  first: Day;
+  last: Day;
+  entries: number;
+  photos: number;
+  things: Things;
+  /** The first day with an entry in each month that has one. */
+  months: Day[];
+}
+
+/** The parts of the file, as markup, in the order in which they are written. */
+export interface JournalPages {
+  cover(cover: Cover): string;
+  month(day: Day): string;
+  /** `things` is given for a day's first entry. */
+  entryStart(entry: JournalEntry, photos: number, things: Things | null): string;
+  /** The JPEG is null when it is not on this device. */
+  photo(jpeg: Uint8Array | null, number: number, day: Day): string;
+  entryEnd(photos: number): string;
+  end(today: Day): string;
+}

@@ -1,0 +1,132 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+import {
+  type JournalExported,
+  PHOTO_SIZES,
+  type PhotoSize,
+} from '@/application/journalExport/journalExport';
+import { ALL_DAYS, type DayRange } from '@/application/journalExport/writeJournal';
+import type { TaskStatus } from '@/application/transfer/task';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { Typography } from '@/components/common/Typography';
+import { checkForm, dayField, rule } from '@/domain/forms';
+import { problemText } from '@/i18n/phrases';
+import { space } from '@/theme';
+import { DayField } from '../../shared/fields/DayField';
+import { useFeatures } from '../../shared/hooks/useApp';
+import { useStoreValue, useToday } from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
+import { Screen } from '../../shared/Screen';
+import { TaskReport } from '../../shared/transfer/TaskReport';
+import { journalPages } from './journalPages';
+
+const rangeForm = z
+  .object({ from: dayField, to: dayField })
+  .superRefine(rule(({ from, to }) => to < from && { code: 'endsBeforeStart' }, 'to'));
+
+function describe(status: TaskStatus<JournalExported>) {
+  if (status.phase !== 'exported') return undefined;
+  const { fileName, entries, missingPhotos } = status;
+  const made = t('journalExport.done', {
+    fileName,
+    entries: t('journalExport.entries', { count: entries }),
+  });
+  return missingPhotos ? `${made} ${t('journalExport.missing', { count: missingPhotos })}` : made;
+}
+
+export function JournalExportScreen() {
+  const { journalExport, journal } = useFeatures();
+  const today = useToday();
+  const [range, setRange] = useState<DayRange>();
+  const [photoSize, setPhotoSize] = useState<PhotoSize>('full');
+  const working = useStoreValue(journalExport.task.status, ({ phase }) => phase === 'working');
+  useUnloadWarning(working);
+  const drafts = useStoreValue(journal.held, (held) => held.drafts.length);
+  const { data: all } = useRead(['journalOutline'], (tables) =>
+    tables.journalExport.outline(ALL_DAYS.from, ALL_DAYS.to),
+  );
+
+  const checked = range && checkForm(rangeForm, range);
+  const problems = checked && !checked.ok ? checked.problems : undefined;
+  const { from, to } = range ?? ALL_DAYS;
+  const chosen = (!problems && all?.filter(({ day }) => day >= from && day <= to)) || [];
+  const photos = chosen.reduce((sum, entry) => sum + entry.photos, 0);
+  const counts = [
+    t('journalExport.entries', { count: chosen.length }),
+    ...(photos > 0 ? [t('journalExport.photos', { count: photos })] : []),
+  ].join(' · ');
+  const nothing = t(range ? 'journalExport.nothing' : 'journalExport.empty');
+
+  const footer = (
+    <>
+      <TaskReport task={journalExport.task} describe={describe} testID="journal-export-result" />
+      <Button
+        testID="journal-export-run"
+        icon="share-outline"
+        label={t('journalExport.confirm')}
+        disabled={working || chosen.length === 0}
+        onPress={() => void journalExport.run(journalPages, { range, photoSize })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('journalExport.title')} footer={footer}>
+      <Typography tone="muted">{t('journalExport.about')}</Typography>
+      <Card style={styles.form}>
+        <ChoiceField
+          label={t('journalExport.which')}
+          choices={[
+            { value: false, label: t('journalExport.all') },
+            { value: true, label: t('journalExport.between') },
+          ]}
+          value={!!range}
+          onChange={(between) =>
+            setRange(between ? (range ?? { from: all?.[0]?.day ?? today, to: today }) : undefined)
+          }
+        />
+        {range &&
+          (['from', 'to'] as const).map((end) => (
+            <DayField
+              key={end}
+              testID={`journal-export-${end}`}
+              label={t(`journalExport.${end}`)}
+              value={range[end]}
+              max={today}
+              error={problemText(problems?.[end])}
+              onChange={(day) => setRange({ ...range, [end]: day })}
+            />
+          ))}
+        {all && !problems && (
+          <Typography kind="captionStrong" testID="journal-export-count" aria-live="polite">
+            {chosen.length > 0 ? counts : nothing}
+          </Typography>
+        )}
+        {photos > 0 && (
+          <ChoiceField
+            label={t('journalExport.photoSize')}
+            hint={t('journalExport.sizeHint')}
+            choices={PHOTO_SIZES.map((value) => ({
+              value,
+              label: t(`journalExport.sizes.${value}`),
+            }))}
+            value={photoSize}
+            onChange={setPhotoSize}
+          />
+        )}
+      </Card>
+      {drafts > 0 && (
+        <Typography kind="captionStrong" tone="danger">
+          {t('journalExport.draftsLeftOut', { count: drafts })}
+        </Typography>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.lg } });

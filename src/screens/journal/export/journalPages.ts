@@ -1,0 +1,103 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import i18next, { t } from 'i18next';
+import type { Cover, JournalPages, Things } from '@/application/journalExport/pages.types';
+import { type Day, daysBetween } from '@/domain/days';
+import { type Mood, wholeText } from '@/domain/journal/content';
+import { tilesMarkup } from '@/domain/tiles/drawTiles';
+import { formatDay } from '@/i18n/format';
+import { MOOD_FACES } from '../logic/moodFaces';
+import { PAGE_STYLES } from './pageStyles';
+
+const TILES_ACROSS = 20;
+const TILE_POINTS = 16;
+/** Nothing in the file can run or reach the network, whatever the entries hold. */
+const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+
+const escaped = (text: string) => text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+/** Markup in which every value is text. */
+const markup = (parts: TemplateStringsArray, ...values: (string | number)[]) =>
+  parts.reduce((whole, part, index) => whole + escaped(String(values[index - 1])) + part);
+
+const thingsText = ({ total }: Things) => t('journalExport.page.things', { count: total });
+const anchorOf = (day: Day) => `month-${day.slice(0, 7)}`;
+
+/** Links to the months, a line for each year. */
+function contents(months: readonly Day[]) {
+  if (months.length < 2) return '';
+  const lines = [...new Set(months.map((day) => day.slice(0, 4)))].map((year) => {
+    const links = months
+      .filter((day) => day.startsWith(year))
+      .map(
+        (day) =>
+          markup`<a href="#${anchorOf(day)}" aria-label="${formatDay(day, 'month')}">${formatDay(day, 'monthOnly')}</a>`,
+      );
+    return `<p><b>${year}</b>${links.join('')}</p>`;
+  });
+  return markup`<nav aria-label="${t('journalExport.page.months')}">` + `${lines.join('')}</nav>`;
+}
+
+function cover({ first, last, entries, photos, things, months }: Cover) {
+  const title = t('journalExport.page.title');
+  const dates = { first: formatDay(first), last: formatDay(last) };
+  const span = first === last ? dates.first : t('journalExport.page.span', dates);
+  const counts = [
+    t('journalExport.entries', { count: entries }),
+    ...(photos > 0 ? [t('journalExport.photos', { count: photos })] : []),
+  ];
+  return [
+    markup`<!doctype html><html lang="${i18next.language}"><head><meta charset="utf-8">`,
+    markup`<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
+    '<meta name="viewport" content="width=device-width, initial-scale=1">',
+    markup`<title>${title}, ${span}</title>`,
+    `<style>${PAGE_STYLES}</style></head><body>`,
+    markup`<header class="cover"><h1>${title}</h1><p>${span}</p><p>${counts.join(' · ')}</p>`,
+    things.total > 0
+      ? tilesMarkup({ colors: things.colors, columns: TILES_ACROSS, pattern: 0 }) +
+        markup`<p class="total">${thingsText(things)}</p>`
+      : '',
+    '</header>',
+    contents(months),
+    '<main>',
+  ].join('\n');
+}
+
+const moodMarkup = (mood: Mood) =>
+  markup`<span class="mood"><svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="10.5"/><path d="${MOOD_FACES[mood]}"/></svg>${t(`journal.moods.level${mood}`)}</span>`;
+
+function dayMarkup(day: Day, things: Things) {
+  const { colors } = things;
+  const columns = Math.min(colors.length, TILES_ACROSS);
+  const tiles = tilesMarkup({ colors, columns, pattern: Math.abs(daysBetween('2000-01-01', day)) });
+  const strip = `<div style="width:${columns * TILE_POINTS}px;max-width:100%">${tiles}</div>`;
+  return `<div class="things">${strip}${escaped(thingsText(things))}</div>`;
+}
+
+/** The journal as a page that needs no script, font or network. */
+export const journalPages: JournalPages = {
+  cover,
+  month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
+  entryStart(entry, photos, things) {
+    const { day, mood, otherVersionOf } = entry;
+    const words = wholeText(entry).replace(/^\n+|\s+$/g, '');
+    return [
+      markup`\n<article><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
+      otherVersionOf && markup`<span class="other">${t('journal.otherVersion')}</span>`,
+      mood && moodMarkup(mood as Mood),
+      '</header>',
+      things?.total && dayMarkup(day, things),
+      words && markup`<p class="words" dir="auto">${words}</p>`,
+      photos && '<div class="photos">',
+    ]
+      .filter(Boolean)
+      .join('');
+  },
+  photo: (jpeg, number, day) =>
+    jpeg
+      ? markup`<img decoding="async" alt="${t('journalExport.page.photo', { number, day: formatDay(day) })}"` +
+        ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
+      : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`,
+  entryEnd: (photos) => `${photos ? '</div>' : ''}</article>`,
+  end: (today) =>
+    markup`\n</main><footer>${t('journalExport.page.made', { day: formatDay(today), app: t('common.appName') })}</footer></body></html>\n`,
+};

@@ -1,0 +1,12 @@
+import type { Day } from '@/domain/days';
+
+export interface OutlinedEntry {
+  id: string;
+  day: Day;
+  photos: number;
+}
+
+export interface JournalExportQueries {
+  /** The entries from one day to another, oldest first, without their words. */
+  outline(from: Day, to: Day): Promise<OutlinedEntry[]>;
+}
