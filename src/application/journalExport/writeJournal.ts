@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { type Catalog, categoryOf } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
+import { inReadingOrder } from '@/domain/journal/split';
 import { SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { createRest } from '@/domain/rest';
 import { isJpeg } from '@/domain/transfer/backupFormat';
@@ -38,7 +39,7 @@ async function readThings(
 ): Promise<Things> {
   const total = await totals.between(from, to);
   const count = Math.min(total, tiles);
-  const items = count > 0 ? await totals.squaresFrom(from, count) : [];
+  const items = count > 0 ? await totals.squaresFrom(from, 0, count) : [];
   const colors = squaresOf(items, 0, count).map(
     ({ categoryId }) => categoryOf(catalog, categoryId)?.color ?? null,
   );
@@ -57,8 +58,8 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
   const rest = createRest();
   const write = (markup: string) => sink(strToU8(markup)).then(rest);
 
-  const outline = await app.store.read(({ journalExport }) =>
-    journalExport.outline(range.from, range.to),
+  const outline = inReadingOrder(
+    await app.store.read(({ journalExport }) => journalExport.outline(range.from, range.to)),
   );
   const days = outline.map(({ day }) => day);
   const [first = app.today(), last = first] = [days[0], days.at(-1)];

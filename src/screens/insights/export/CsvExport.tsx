@@ -19,7 +19,7 @@ export function CsvExport() {
   const { transfer } = useFeatures();
   const gate = usePremiumGate();
   const premium = useIsPremium();
-  const empty = useLiveState(({ tally }) => tally.total === 0);
+  const empty = useLiveState(({ tally }) => tally.total === tally.startingCount);
   const working = useStoreValue(transfer.csv.status, ({ phase }) => phase === 'working');
   return (
     <>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { IconButton } from '@/components/common/IconButton';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { useFeatures } from '../../shared/hooks/useApp';
 import { journalPages } from './journalPages';
 
@@ -13,11 +14,26 @@ export function JournalExportButton() {
     navigation.navigate('JournalExport');
   }
   return (
-    <IconButton
+    <Chip
       testID="journal-export"
       icon="share-outline"
       label={t('journalExport.title')}
+      text={t('journalExport.confirm')}
       onPress={exportAll}
+    />
+  );
+}
+
+/** Opens the same screen at its choice of dates, and exports nothing yet. */
+export function ExportDatesButton() {
+  const navigation = useNavigation();
+  return (
+    <Button
+      testID="journal-export-dates"
+      look="plain"
+      icon="share-outline"
+      label={t('journalExport.someDates')}
+      onPress={() => navigation.navigate('JournalExport', { dates: true })}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -39,10 +40,11 @@ function describe(status: TaskStatus<JournalExported>) {
   return missingPhotos ? `${made} ${t('journalExport.missing', { count: missingPhotos })}` : made;
 }
 
-export function JournalExportScreen() {
+export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boolean } | undefined>) {
   const { journalExport, journal } = useFeatures();
   const today = useToday();
-  const [range, setRange] = useState<DayRange>();
+  const [between, setBetween] = useState(!!route.params?.dates);
+  const [typed, setTyped] = useState<Partial<DayRange>>({});
   const [photoSize, setPhotoSize] = useState<PhotoSize>('full');
   const working = useStoreValue(journalExport.task.status, ({ phase }) => phase === 'working');
   useUnloadWarning(working);
@@ -51,6 +53,7 @@ export function JournalExportScreen() {
     tables.journalExport.outline(ALL_DAYS.from, ALL_DAYS.to),
   );
 
+  const range = between ? { from: all?.[0]?.day ?? today, to: today, ...typed } : undefined;
   const checked = range && checkForm(rangeForm, range);
   const problems = checked && !checked.ok ? checked.problems : undefined;
   const { from, to } = range ?? ALL_DAYS;
@@ -85,10 +88,8 @@ export function JournalExportScreen() {
             { value: false, label: t('journalExport.all') },
             { value: true, label: t('journalExport.between') },
           ]}
-          value={!!range}
-          onChange={(between) =>
-            setRange(between ? (range ?? { from: all?.[0]?.day ?? today, to: today }) : undefined)
-          }
+          value={between}
+          onChange={setBetween}
         />
         {range &&
           (['from', 'to'] as const).map((end) => (
@@ -99,7 +100,7 @@ export function JournalExportScreen() {
               value={range[end]}
               max={today}
               error={problemText(problems?.[end])}
-              onChange={(day) => setRange({ ...range, [end]: day })}
+              onChange={(day) => setTyped({ ...typed, [end]: day })}
             />
           ))}
         {all && !problems && (

@@ -3,6 +3,7 @@ import type { Day } from '@/domain/days';
 export interface OutlinedEntry {
   id: string;
   day: Day;
+  createdAt: number;
   photos: number;
 }
 
