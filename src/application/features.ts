@@ -1,6 +1,7 @@
 import type { BrowserWatch } from '@/services/types/browser';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { Journal } from './journal/journal';
+import type { JournalExport } from './journalExport/journalExport';
 import type { Nudges } from './nudges/nudges';
 import type { Photos } from './photos/photos';
 import type { Premium } from './premium/premium';
@@ -16,6 +17,7 @@ export interface Features {
   browser: BrowserWatch;
   nudges: Nudges;
   importer: Importer;
+  journalExport: JournalExport;
   files: FileExchange;
   transfer: Transfer;
   sync: SyncLoop;

@@ -11,6 +11,7 @@ import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ItemEditScreen } from '@/screens/itemEdit/ItemEditScreen';
 import { ItemGroupScreen } from '@/screens/items/ItemGroupScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
+import { JournalExportScreen } from '@/screens/journal/export/JournalExportScreen';
 import { JournalEntryScreen } from '@/screens/journal/JournalEntryScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { GoalScreen } from '@/screens/progress/GoalScreen';
@@ -52,6 +53,7 @@ export const screens = {
     WallPart: { path: 'progress/wall', get: () => WallPartScreen },
     Picture: { path: 'progress/picture', get: () => PictureScreen },
     StartingCount: { path: 'progress/start', get: () => StartingCountScreen },
+    JournalExport: { path: 'journal/export', get: () => JournalExportScreen },
     About: { path: 'settings/about', get: () => AboutScreen },
   },
 } satisfies Screens;

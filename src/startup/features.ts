@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { App } from '@/application/app';
 import type { Features } from '@/application/features';
 import { openJournal } from '@/application/journal/journal';
+import { createJournalExport } from '@/application/journalExport/journalExport';
 import { openPhotos } from '@/application/photos/photos';
 import { createPremium } from '@/application/premium/premium';
 import { createImporter } from '@/application/spreadsheet/importer';
@@ -45,6 +46,8 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);
   const importer = createImporter(app, files);
+  const journalExport = createJournalExport(app, photos, files);
+  keepAwakeDuring('journalExport', journalExport.task.status);
   keepAwakeDuring('backup', transfer.backup.status);
   keepAwakeDuring('import', importer.task.status);
 
@@ -55,6 +58,7 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
     photos,
     files,
     importer,
+    journalExport,
     transfer,
     sync,
     holdSummaries,

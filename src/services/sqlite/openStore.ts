@@ -6,6 +6,7 @@ import { importQueries } from './queries/imports';
 import { insightQueries } from './queries/insights';
 import { itemQueries } from './queries/items';
 import { journalQueries } from './queries/journal';
+import { journalExportQueries } from './queries/journalExport';
 import { photoQueries } from './queries/photos';
 import { recordQueries } from './queries/records';
 import { runQueries } from './queries/runs';
@@ -41,6 +42,7 @@ export async function openStore(sql: Sql): Promise<Store> {
     photos: photoQueries(sql),
     backup: backupQueries(sql),
     sync: syncQueries(sql),
+    journalExport: journalExportQueries(sql),
     imports: importQueries(sql),
   };
 

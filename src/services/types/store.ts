@@ -5,6 +5,7 @@ import type { ImportQueries } from './queries/imports';
 import type { InsightQueries } from './queries/insights';
 import type { ItemQueries } from './queries/items';
 import type { JournalQueries } from './queries/journal';
+import type { JournalExportQueries } from './queries/journalExport';
 import type { PhotoQueries } from './queries/photos';
 import type { RunQueries } from './queries/runs';
 import type { SyncQueries } from './queries/sync';
@@ -40,6 +41,7 @@ export interface Tables {
   photos: PhotoQueries;
   backup: BackupQueries;
   sync: SyncQueries;
+  journalExport: JournalExportQueries;
   imports: ImportQueries;
 }
 
