@@ -1,5 +1,6 @@
 import { type Calendar, HOUR_MS } from '../calendar';
-import { RULES } from '../challenges/rules';
+import { daysMarked } from '../challenges/game';
+import { RULES, type RunStatus } from '../challenges/rules';
 import { statusOf } from '../challenges/status';
 import { addDays, type Day, DAY_MS } from '../days';
 import { isWithin } from './goal';
@@ -11,6 +12,9 @@ const MORNING_HOUR = 6;
 export const isSmallHours = (calendar: Calendar, now: number) =>
   calendar.localTime(now) % DAY_MS < MORNING_HOUR * HOUR_MS &&
   now - calendar.startOf(calendar.dayOf(now)) < MORNING_HOUR * HOUR_MS;
+
+const gameDaysMet = (status: RunStatus) =>
+  status.type === 'minimalist30' ? daysMarked(status.marks, 'met').length : 0;
 
 /** Whether today's things, counted for yesterday, would save a streak, a challenge or a goal. */
 export function wouldHelpYesterday({ days, latest, runs, goal }: Tally, today: Day, now: number) {
@@ -32,7 +36,7 @@ export function wouldHelpYesterday({ days, latest, runs, goal }: Tally, today: D
     const after = statusOf(withMoved, { now, today });
     return (
       (before.failedOn === yesterday && after.failedOn !== yesterday) ||
-      (after.completedDays?.length ?? 0) > (before.completedDays?.length ?? 0)
+      gameDaysMet(after) > gameDaysMet(before)
     );
   });
 }

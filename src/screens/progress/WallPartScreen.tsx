@@ -26,7 +26,7 @@ function WallPart({ from, to }: Span) {
 }
 
 /** One panel of a large wall, ten times closer. */
-export function WallPartScreen({ route }: StaticScreenProps<Span>) {
+export function WallPartScreen({ route }: StaticScreenProps<{ from: number; to: number }>) {
   const [from, to] = [Number(route.params?.from), Number(route.params?.to)];
   const { total } = useCounts();
   const isSpan = [from, to].every(Number.isSafeInteger) && from >= 0 && from < Math.min(to, total);

@@ -19,7 +19,6 @@ interface Props {
   categoryId?: string;
   /** A long press opens the item form. Without this, a press of any length counts one. */
   holdForDetails?: boolean;
-  tapsOnly?: boolean;
   /** What a screen reader hears after a tap, when not today's count. Must keep its identity. */
   spokenCount?(): string;
 }
