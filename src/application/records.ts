@@ -26,14 +26,25 @@ export const editRecords = <K extends RecordKind>(
   edit: Edit<K>,
 ) => app.write((tables) => reviseRecords(tables, kind, ids, edit, app.clock.now()));
 
-/** Leaves tombstones, and returns a function that brings the same records back, if there were any. */
+const mark =
+  <K extends RecordKind>(deleted: boolean): Edit<K> =>
+  () =>
+    ({ deleted }) as Changes<RecordOf<K>>;
+
+/** Leaves tombstones, and returns those that were not deleted already. */
+export async function markDeleted<K extends RecordKind>(app: App, kind: K, ids: readonly string[]) {
+  const removed = await editRecords(app, kind, ids, mark<K>(true));
+  const gone = new Set(removed.map(({ id }) => id));
+  app.notices.dismiss((notice) => notice.kind === 'logged' && gone.has(notice.itemId));
+  return removed;
+}
+
+/** Deletes records, and returns a function that brings the same ones back, if there were any. */
 export async function deleteRecords<K extends RecordKind>(
   app: App,
   kind: K,
   ids: readonly string[],
 ) {
-  const mark = (deleted: boolean) => () => ({ deleted }) as Changes<RecordOf<K>>;
-  const removed = (await editRecords(app, kind, ids, mark(true))).map(({ id }) => id);
-  app.notices.dismiss((notice) => notice.kind === 'logged' && removed.includes(notice.itemId));
-  return removed.length ? () => editRecords(app, kind, removed, mark(false)) : null;
+  const removed = (await markDeleted(app, kind, ids)).map(({ id }) => id);
+  return removed.length ? () => editRecords(app, kind, removed, mark<K>(false)) : null;
 }

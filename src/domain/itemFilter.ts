@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Span } from './clusters';
 import { type Catalog, categoryOf, tagsOf } from './catalog';
 import type { Day } from './days';
 import { checkForm, dayField, rule } from './forms';
@@ -21,26 +22,44 @@ export interface ItemFilter extends DayRange {
   runId?: string;
 }
 
+/** It matches an item that has it in its name or note, or in its category's or a tag's name. */
+export interface SearchWord {
+  /** Folded for search. */
+  text: string;
+  categoryIds: string[];
+  tagIds: string[];
+}
+
 /** A filter in the terms that items are stored in. An item must meet every part. */
 export interface ItemCriteria extends DayRange {
-  /** Folded for search. Each must be somewhere in the name or note. */
-  words?: string[];
+  words?: SearchWord[];
   category?: string[] | 'uncategorised';
   outcome?: Outcome;
   /** Any of them. */
   tagIds?: string[];
   runId?: string;
+  span?: Span;
+  /** By `seq`: the first and the last that were stored. */
+  stored?: [number, number];
+  ids?: string[];
 }
 
 /** More words than this are a pasted passage, which is looked for whole. */
 const MAX_WORDS = 12;
 
-function wordsOf(search: string) {
-  const text = foldForSearch(search).trim();
-  if (!text) return undefined;
-  const words = text.split(/\s+/);
-  return words.length > MAX_WORDS ? [text] : words;
+function wordsOf(search: string, { categories, tags }: Catalog) {
+  const whole = foldForSearch(search).trim();
+  if (!whole) return undefined;
+  const words = whole.split(/\s+/);
+  return (words.length > MAX_WORDS ? [whole] : words).map((text): SearchWord => {
+    const named = (labels: { name: string; ids: string[] }[]) =>
+      labels.flatMap(({ name, ids }) => (foldForSearch(name).includes(text) ? ids : []));
+    return { text, categoryIds: named(categories), tagIds: named(tags) };
+  });
 }
+
+export const namesLabel = ({ categoryIds, tagIds }: SearchWord) =>
+  categoryIds.length + tagIds.length > 0;
 
 /** A chosen category or tag that has since been deleted no longer filters. */
 export const criteriaOf = (
@@ -48,7 +67,7 @@ export const criteriaOf = (
   catalog: Catalog,
 ): ItemCriteria => ({
   ...rest,
-  words: wordsOf(search),
+  words: wordsOf(search, catalog),
   category: categoryId === null ? 'uncategorised' : categoryOf(catalog, categoryId)?.ids,
   tagIds: tagId ? tagsOf(catalog, [tagId])[0]?.ids : undefined,
 });

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import type { Calendar } from './calendar';
 import type { Day } from './days';
 import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
-import type { ItemDetails } from './items';
+import { DEFAULT_DETAILS, type ItemDetails } from './items';
 import { LIMITS } from './limits';
 import type { Changes, Item } from './records';
 import { itemSchema } from './schemas/item';
+import type { DetailLevel } from './settings';
 
 const optionalText = (limit: number) => textField(limit).transform((text) => text || null);
 const { categoryId, outcome, tagIds, beforePhoto, afterPhoto } = itemSchema.shape;
@@ -38,6 +39,23 @@ export const differing = (base: ItemDraft, edits: Partial<ItemDraft>): Partial<I
       ([field, value]) => comparable(value) !== comparable(base[field as keyof ItemDraft]),
     ),
   );
+
+type Field = keyof ItemDraft;
+
+const SIMPLE: Field[] = ['quantity', 'day'];
+const STANDARD: Field[] = [...SIMPLE, 'name', 'categoryId', 'outcome'];
+export const FIELDS_BY_LEVEL: Record<DetailLevel, Field[]> = {
+  simple: SIMPLE,
+  standard: STANDARD,
+  full: [...STANDARD, 'tagIds', 'beforePhoto', 'note'],
+};
+
+/** The fields that hold more than a bare tap does. `beforePhoto` stands for both photos. */
+export function filledFields(draft: ItemDraft) {
+  const bare = draftOf({ ...DEFAULT_DETAILS, day: draft.day });
+  const filled = differing(bare, { ...draft, beforePhoto: draft.beforePhoto ?? draft.afterPhoto });
+  return FIELDS_BY_LEVEL.full.filter((field) => field in filled);
+}
 
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be

@@ -27,6 +27,9 @@ export const ERASED = { ...DEFAULT_DETAILS, createdAt: 0, deleted: true };
 
 export const isErased = (item: Item) => item.deleted && item.createdAt === ERASED.createdAt;
 
+export const thingsIn = (items: readonly Pick<Item, 'quantity'>[]) =>
+  items.reduce((sum, { quantity }) => sum + quantity, 0);
+
 /** The sprint that an item logged at this moment belongs to. A clock set back does not end it. */
 const sprintAt = (runs: readonly Run[], now: number) =>
   runs.find((run) => run.type === 'sprint' && run.closedAt === null && now < (run.endsAt ?? 0));

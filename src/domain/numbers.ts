@@ -19,7 +19,7 @@ export const withWesternDigits = (text: string) =>
   Array.from(text.normalize('NFKC').replace(/[\u061c\u200e\u200f]/g, ''), westernDigit).join('');
 
 /** Thousands set apart by one mark throughout, with India's pairs allowed before the last three. */
-const GROUPED = /^[1-9]\d{0,2}([ ,.'’٬،])(?:\d{2,3}\1)*\d{3}$/;
+const GROUPED = /^[1-9]\d{0,2}([ ,.'’٬،⹁])(?:\d{2,3}\1)*\d{3}$/;
 
 const decimalMarkOf = (locale?: string) =>
   withWesternDigits(new Intl.NumberFormat(locale).format(1.5)).replace(/\d/g, '');

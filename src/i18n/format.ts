@@ -22,6 +22,8 @@ const DAY_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** Jan */
+  monthOnly: { month: 'short' },
   /** Wednesday */
   weekday: { weekday: 'long' },
   /** Wed */
@@ -47,3 +49,7 @@ export const formatTime = (moment: number, calendar: Calendar) =>
   cached('time', { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
     calendar.localTime(moment),
   );
+
+/** The device's locale as iOS names one, for a picker that would otherwise follow its calendar. */
+export const gregorianLocale = () =>
+  `${cached('locale', {}).resolvedOptions().locale.replace(/-u-.*/, '')}@calendar=gregorian`;

@@ -1,7 +1,9 @@
 import { itemChanges } from '@/domain/itemForm';
-import type { ItemDetails } from '@/domain/items';
+import { isErased, type ItemDetails } from '@/domain/items';
+import type { Changes, Item } from '@/domain/records';
 import type { App } from '../app';
-import { editRecords, reviseRecords } from '../records';
+import { celebrating } from '../cheers';
+import { editRecords } from '../records';
 
 /**
  * Writes these checked details and no others, so an edit that synced in meanwhile survives. If the
@@ -9,32 +11,41 @@ import { editRecords, reviseRecords } from '../records';
  */
 export async function editItem(app: App, id: string, details: Partial<ItemDetails>) {
   if (Object.keys(details).length === 0) return;
-  await editRecords(app, 'item', [id], (item) => ({
-    ...itemChanges(item, details, app.clock.now(), app.calendar),
-    deleted: false,
-  }));
+  await celebrating(app, () =>
+    editRecords(app, 'item', [id], (item) => ({
+      ...itemChanges(item, details, app.clock.now(), app.calendar),
+      ...(isErased(item) && { createdAt: app.clock.now() }),
+      deleted: false,
+    })),
+  );
 }
 
-export type Sorting = Partial<Pick<ItemDetails, 'categoryId' | 'outcome'>>;
+export interface Sorting extends Partial<Pick<ItemDetails, 'categoryId' | 'outcome' | 'day'>> {
+  addTags?: string[];
+  removeTags?: string[];
+}
 
-/** Gives items a category, an outcome or both. Returns a function that takes that back. */
+function sorted(app: App, item: Item, { addTags = [], removeTags = [], ...details }: Sorting) {
+  const changes = itemChanges(item, details, app.clock.now(), app.calendar);
+  if (addTags.length + removeTags.length === 0) return changes;
+  const kept = item.tagIds.filter((id) => !removeTags.includes(id));
+  return { ...changes, tagIds: [...new Set([...kept, ...addTags])] };
+}
+
+/** Gives items what was chosen and leaves the rest. `undo` takes back only that. */
 export async function sortItems(app: App, ids: readonly string[], sorting: Sorting) {
-  const earlier = new Map<string, Sorting>();
-  await app.write((tables) =>
-    reviseRecords(
-      tables,
-      'item',
-      ids,
-      ({ id, deleted, categoryId, outcome }) => {
-        if (deleted) return {};
-        earlier.set(id, {
-          ...('categoryId' in sorting && { categoryId }),
-          ...('outcome' in sorting && { outcome }),
-        });
-        return sorting;
-      },
-      app.clock.now(),
-    ),
-  );
-  return () => editRecords(app, 'item', ids, ({ id }) => earlier.get(id) ?? {});
+  const earlier = new Map<string, Changes<Item>>();
+  let count = 0;
+  function sort(item: Item) {
+    if (item.deleted) return {};
+    const changes = sorted(app, item, sorting);
+    const replaced = Object.entries(item).filter(([field]) => field in changes);
+    earlier.set(item.id, Object.fromEntries(replaced));
+    count += item.quantity;
+    return changes;
+  }
+  await celebrating(app, () => editRecords(app, 'item', ids, sort));
+  const undo = () =>
+    editRecords(app, 'item', ids, (item) => (!isErased(item) && earlier.get(item.id)) || {});
+  return { count, undo };
 }

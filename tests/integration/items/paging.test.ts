@@ -38,7 +38,7 @@ const anyDetails = fc.record({
   deleted: fc.constantFrom(false, false, false, true),
 });
 const anyFilter = fc.record({
-  search: maybe('mug', 'blue red', ' '),
+  search: maybe('mug', 'blue red', ' ', 'attic', 'bath mug', 'b', 'att bath', 'gone'),
   categoryId: maybe(null, 'a2', 'b'),
   outcome: maybe(...OUTCOMES.slice(0, 2)),
   tagId: maybe('a2', 'b'),
@@ -47,9 +47,12 @@ const anyFilter = fc.record({
   runId: maybe(undefined, 'run'),
 });
 
+const textOf = ({ name, note, categoryId, tagIds }) =>
+  [name, note, ...[categoryId, ...tagIds].map((id) => NAME_OF[id])].join(' ');
+
 const passes = (item, { search = '', categoryId, outcome, tagId, from, to, runId }) =>
   !item.deleted &&
-  search.split(' ').every((word) => `${item.name ?? ''} ${item.note ?? ''}`.includes(word)) &&
+  search.split(' ').every((word) => textOf(item).includes(word)) &&
   (categoryId === undefined || NAME_OF[item.categoryId] === NAME_OF[categoryId]) &&
   (!outcome || item.outcome === outcome) &&
   (!tagId || item.tagIds.some((id) => NAME_OF[id] === NAME_OF[tagId])) &&
@@ -121,6 +124,9 @@ const NAMES = [
   'axb',
   `Jo's "best"`,
   'c:\\x',
+  'Grandma’s T-shirt',
+  '한글',
+  'がま',
 ];
 
 test.each([
@@ -130,7 +136,15 @@ test.each([
   ['%', ['100% wool']],
   ['0% w', ['100% wool']],
   ['_', ['a_b']],
-  [`'`, [`Jo's "best"`]],
+  ['jos', [`Jo's "best"`]],
+  ['grandmas', ['Grandma’s T-shirt']],
+  ['tshirt', ['Grandma’s T-shirt']],
+  ['t-shirt', ['Grandma’s T-shirt']],
+  ['t shirt', ['Grandma’s T-shirt']],
+  ['한', ['한글']],
+  ['하', []],
+  ['が', ['がま']],
+  ['か', []],
   ['"best"', [`Jo's "best"`]],
   ['\\', ['c:\\x']],
   [`' OR 1=1 --`, []],
@@ -169,12 +183,16 @@ test('any part of any text finds its item, also after a rename', async () => {
   );
 });
 
+const word = (text, labels) => ({ text, categoryIds: [], tagIds: [], ...labels });
+
 test('a search for a word that no item has reads no items', async () => {
   const app = await openTestApp();
   await addItems(app, [{ name: 'red mug' }]);
   const statements = [];
   app.sql.before = (statement) => statements.push(statement);
-  const page = await app.store.read(({ items }) => items.page({ words: ['red', 'hat'] }, null, 10));
+  const page = await app.store.read(({ items }) =>
+    items.page({ words: [word('red'), word('hat')] }, null, 10),
+  );
   expect(page.rows).toEqual([]);
   expect(statements.join()).not.toContain('FROM items');
 });
@@ -187,20 +205,24 @@ test.each([
   [{ outcome: 'sold' }, 'items_by_outcome (outcome=? AND categoryId=? AND'],
   [{ outcome: 'sold', category: ['b'] }, 'items_by_outcome (outcome=? AND categoryId=? AND'],
   [{ tagIds: ['b'] }, 'PRIMARY KEY (tagId=? AND'],
-  [{ words: ['mug'] }, 'items_by_text'],
+  [{ words: [word('mug')] }, 'items_by_text'],
+  [{ words: [word('kit', { categoryIds: ['b'] })] }, 'items_by_category (categoryId=? AND'],
+  [{ words: [word('gift', { tagIds: ['b'] })] }, 'PRIMARY KEY (tagId=? AND'],
   [{ runId: 'run' }, 'items_by_run (challengeRunId=?'],
 ])('a later page of %j seeks in an index', async (criteria, index) => {
   const app = await openTestApp();
   await addItems(app, [{ name: 'mug' }]);
   const { query } = app.sql;
-  let plan;
+  const plan = [];
   app.sql.query = async (statement, params) => {
-    plan = (await query(`EXPLAIN QUERY PLAN ${statement}`, params)).map(({ detail }) => detail);
+    plan.push(
+      ...(await query(`EXPLAIN QUERY PLAN ${statement}`, params)).map(({ detail }) => detail),
+    );
     return query(statement, params);
   };
   await app.store.read(({ items }) =>
     items.page(criteria, { day: DAYS[2], removedAt: 1, seq: 1 }, 10),
   );
   expect(plan.join('\n')).toContain(index);
-  expect(plan.filter((step) => /^SCAN (items|item_tags)/.test(step))).toEqual([]);
+  expect(plan.filter((step) => /^SCAN (items|item_tags)\b/.test(step))).toEqual([]);
 });

@@ -15,7 +15,7 @@ test('sorting sets what was chosen, on live items only, and undo takes back only
   const ids = items.map(({ id }) => id);
   await deleteRecords(app, 'item', [ids[2]]);
 
-  const undo = await sortItems(app, ids, { outcome: 'donated' });
+  const { undo } = await sortItems(app, ids, { outcome: 'donated' });
   expect(stored(app)).toEqual([
     ['category-books', 'donated', 0],
     [null, 'donated', 0],
@@ -29,4 +29,26 @@ test('sorting sets what was chosen, on live items only, and undo takes back only
     ['category-kids', 'sold', 0],
     [null, 'undecided', 1],
   ]);
+});
+
+test('sorting sets a date and keeps the time of day, and adds and removes tags', async () => {
+  const app = await openTestApp({ now: '2027-01-06T10:15' });
+  const items = await addItems(app, [{ tagIds: ['a', 'b'], quantity: 4 }, { tagIds: ['c'] }]);
+  const ids = items.map(({ id }) => id);
+  const read = async () => {
+    const found = await app.store.read(({ records }) => records.get('item', ids));
+    return ids.map((id) => found.find((item) => item.id === id));
+  };
+
+  const sorting = { day: '2026-12-30', addTags: ['c'], removeTags: ['a'] };
+  const { count, undo } = await sortItems(app, ids, sorting);
+  expect(count).toBe(5);
+  const moved = { day: '2026-12-30', removedAt: new Date('2026-12-30T10:15').getTime() };
+  expect(await read()).toMatchObject([
+    { ...moved, tagIds: ['b', 'c'] },
+    { ...moved, tagIds: ['c'] },
+  ]);
+
+  await undo();
+  expect(await read()).toEqual(items.map((item) => ({ ...item, updatedAt: expect.any(Number) })));
 });

@@ -1,10 +1,13 @@
+import { type Cluster, type ItemKey, spans } from '@/domain/clusters';
 import type { Day } from '@/domain/days';
-import type { ItemCriteria } from '@/domain/itemFilter';
+import { type ItemCriteria, namesLabel, type SearchWord } from '@/domain/itemFilter';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
-import type { ItemQueries, ItemRef } from '../../types/queries/items';
+import type { ItemQueries, ItemRef, PageRow } from '../../types/queries/items';
 import type { Sql } from '../sql';
+import { OUTLINE, type Outline, readClusters } from './itemClusters';
 import { matchingSeqs, NEWEST_FIRST } from './itemMatches';
+import { deletedItemQueries } from './itemsDeleted';
 import { recordJson } from './records';
 import { totalQueries } from './totals';
 
@@ -24,9 +27,10 @@ export function itemQueries(sql: Sql): ItemQueries {
     return totalQueries(sql).between(day, day);
   }
 
-  /** Whether any item has ever held this text. Most searches begin a word, which is one seek. */
-  async function isKnown(text: string) {
-    const [part = ''] = text.split(' ');
+  /** Whether any item can match it. Most searches begin a word, which is one seek. */
+  async function isKnown(word: SearchWord) {
+    if (namesLabel(word)) return true;
+    const [part = ''] = word.text.split(' ');
     const found = await sql.query(
       `SELECT 1 FROM item_words WHERE word BETWEEN ? AND ? || char(1114111)
        UNION ALL SELECT 1 FROM item_words WHERE instr(word, ?) LIMIT 1`,
@@ -35,34 +39,75 @@ export function itemQueries(sql: Sql): ItemQueries {
     return found.length > 0;
   }
 
+  /** Reads the newest item of each cluster, which stands for it. */
+  async function rowsOf(clusters: Cluster[]): Promise<PageRow[]> {
+    const found = await sql.query<{ record: string }>(
+      `SELECT ${recordJson('item')} AS record FROM json_each(?) AS wanted
+       CROSS JOIN items ON seq = wanted.value ORDER BY wanted.key`,
+      [JSON.stringify(clusters.map(({ newest }) => newest.seq))],
+    );
+    return clusters.map((cluster, nth) => ({
+      item: JSON.parse(found[nth]!.record) as Item,
+      key: cluster.oldest,
+      ...(cluster.oldest.seq !== cluster.newest.seq && { cluster }),
+    }));
+  }
+
   return {
+    ...deletedItemQueries(sql),
     sum,
 
-    refs: (criteria) => select<ItemRef>('id, quantity', criteria),
+    async refs(criteria) {
+      // As one text, which a browser's worker hands over far sooner than thousands of rows.
+      const [row] = await select<{ refs: string }>(
+        `json_group_array(json_object('id', id, 'quantity', quantity, 'tagIds', json(tagIds),
+           'day', day, 'removedAt', removedAt, 'seq', seq)) AS refs`,
+        criteria,
+      );
+      return JSON.parse(row?.refs ?? '[]') as ItemRef[];
+    },
 
-    async page(criteria, after, count) {
+    async latest(count) {
+      const read = (after: ItemKey | null, size: number) =>
+        sql.query<Outline>(
+          `SELECT ${OUTLINE} FROM items INDEXED BY items_by_storing
+           WHERE deleted = 0 AND seq < ? ORDER BY seq DESC LIMIT ?`,
+          [after?.seq ?? Number.MAX_SAFE_INTEGER, size],
+        );
+      const clusters = await readClusters(sql, { order: 'storing', read, opened: [] }, null, count);
+      return rowsOf(clusters.slice(0, count));
+    },
+
+    async page(criteria, after, count, opened) {
       const known = await Promise.all(criteria.words?.map(isKnown) ?? []);
       if (known.includes(false)) return { rows: [], daySums: {}, more: false };
 
+      function read(from: ItemKey | null, size: number) {
+        const { text, params } = matchingSeqs(criteria, { after: from, count: size });
+        return sql.query<Outline>(
+          `SELECT ${OUTLINE} FROM items WHERE seq IN (${text}) ${NEWEST_FIRST} LIMIT ?`,
+          [...params, size],
+        );
+      }
+      const clusters = await readClusters(sql, { order: 'date', read, opened }, after, count);
       // One row more than the page shows whether the list, and its last day, go on.
-      const { text, params } = matchingSeqs(criteria, { after, count: count + 1 });
-      const found = await sql.query<{ seq: number; record: string }>(
-        `SELECT seq, ${recordJson('item')} AS record FROM items
-         WHERE seq IN (${text}) ${NEWEST_FIRST} LIMIT ?`,
-        [...params, count + 1],
-      );
-      const rows = found.map(({ seq, record }) => {
-        const item = JSON.parse(record) as Item;
-        return { item, key: { day: item.day, removedAt: item.removedAt, seq } };
-      });
-      const [next] = rows.splice(count);
+      const [next] = clusters.splice(count);
 
       const daySums: DayTotals = {};
-      for (const { item } of rows) {
-        if (item.day !== after?.day) daySums[item.day] = (daySums[item.day] ?? 0) + item.quantity;
+      for (const { newest, count: things } of clusters) {
+        if (newest.day !== after?.day) daySums[newest.day] = (daySums[newest.day] ?? 0) + things;
       }
-      if (next && next.key.day in daySums) {
-        daySums[next.key.day] = await sumOfDay(criteria, next.key.day);
+      if (next && next.newest.day in daySums) {
+        daySums[next.newest.day] = await sumOfDay(criteria, next.newest.day);
+      }
+
+      const rows = await rowsOf(clusters);
+      for (const span of opened ?? []) {
+        const inside = rows.filter(({ key }) => spans(span, key));
+        for (const row of inside) row.opened = span;
+        if (inside[0] && !(after && spans(span, after))) {
+          inside[0].cluster = { ...span, count: await sum({ ...criteria, span }) };
+        }
       }
       return { rows, daySums, more: !!next };
     },

@@ -1,26 +1,58 @@
+import type { Cluster, ItemKey, Span } from '@/domain/clusters';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 
-/** A place in the list. `seq`, the order of storing, settles ties. */
-export type ItemKey = Pick<Item, 'day' | 'removedAt'> & { seq: number };
+/** One item, or with `cluster` the newest of several that are folded into one row. */
+export interface FoldedItem {
+  item: Item;
+  cluster?: Cluster;
+}
+
+export interface PageRow extends FoldedItem {
+  /** The place of its oldest item, which the next row follows. */
+  key: ItemKey;
+  /** Set on the items of a cluster that has been opened. The first of them has `cluster` too. */
+  opened?: Span;
+}
 
 export interface ItemPage {
   /** Newest first. */
-  rows: { item: Item; key: ItemKey }[];
+  rows: PageRow[];
   /** For each day whose first match is on this page, the sum of all its matches. */
   daySums: DayTotals;
   more: boolean;
 }
 
-export type ItemRef = Pick<Item, 'id' | 'quantity'>;
+export type ItemRef = Pick<Item, 'id' | 'quantity' | 'tagIds'> & ItemKey;
 
-/** Finding items. Deleted ones never match. */
+/** A deleted item, or bare taps that say the same and were deleted together. */
+export interface DeletedItems {
+  item: Item;
+  ids: string[];
+}
+
+/** Finding items. Deleted ones match no criteria. */
 export interface ItemQueries {
-  /** The matches that follow `after`, or the first ones when it is null. */
-  page(criteria: ItemCriteria, after: ItemKey | null, count: number): Promise<ItemPage>;
+  /**
+   * The matches that follow `after`, or the first ones when it is null. Given `opened`, each cluster
+   * outside those spans is one row.
+   */
+  page(
+    criteria: ItemCriteria,
+    after: ItemKey | null,
+    count: number,
+    opened?: readonly Span[],
+  ): Promise<ItemPage>;
+  /** The last rows stored, whatever their dates and whatever the clock said; newest first. */
+  latest(count: number): Promise<FoldedItem[]>;
   /** Every match. Only for criteria that keep it small, such as a day or a sprint. */
   refs(criteria: ItemCriteria): Promise<ItemRef[]>;
   /** The sum of quantity over every match. */
   sum(criteria: ItemCriteria): Promise<number>;
+  /** What was deleted from `since` on and not erased; the last deletion first. */
+  deleted(since: number, count: number): Promise<DeletedItems[]>;
+  anyDeleted(since: number): Promise<boolean>;
+  /** The ids of items deleted before `before` that still hold words or photos. */
+  expired(before: number, count: number): Promise<string[]>;
 }

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { criteriaOf } from '@/domain/itemFilter';
+import { MIGRATIONS } from '@/services/sqlite/migrations';
+import { nodeSql } from '../../support/nodeSql';
+import { openTestApp } from '../../support/testApp';
+
+const AS_FOLDED_BEFORE = "grandma's t-shirt 한글".normalize('NFKD');
+
+test('what 1.0.0 stored is found by the new rules', async () => {
+  const sql = nodeSql();
+  await sql.script(`${MIGRATIONS[0]}; PRAGMA user_version = 1`);
+  await sql.query(
+    `WITH RECURSIVE n(nth) AS (SELECT 1 UNION ALL SELECT nth + 1 FROM n WHERE nth < 2100)
+     INSERT INTO items (id, updatedAt, deleted, unsent, quantity, day, removedAt, createdAt, outcome, tagIds, name, search)
+     SELECT nth, 1, 0, 0, 1, '2027-01-05', 1, 1, 'sold', '[]', 'Grandma’s T-shirt 한글', ? FROM n`,
+    [AS_FOLDED_BEFORE],
+  );
+  await sql.query(
+    `INSERT INTO journal (id, updatedAt, deleted, unsent, day, createdAt, textSeen, text, search)
+     VALUES ('entry', 1, 0, 0, '2027-01-05', 1, '{}', 'Grandma’s T-shirt 한글', ?)`,
+    [AS_FOLDED_BEFORE],
+  );
+
+  const app = await openTestApp({ sql });
+  const criteria = criteriaOf({ search: 'grandmas tshirt 한' }, app.liveState.getState().catalog);
+  expect(await app.store.read(({ items }) => items.sum(criteria))).toBe(2100);
+  expect(await sql.query('SELECT search FROM journal')).toEqual([
+    { search: 'grandmas tshirt 한글' },
+  ]);
+  expect(await sql.query('SELECT * FROM item_words')).toEqual(
+    ['grandmas', 'tshirt', '한글'].map((word) => ({ word, uses: 2100 })),
+  );
+  expect(await sql.query('SELECT id FROM items WHERE unsent OR updatedAt > 1')).toEqual([]);
+});
