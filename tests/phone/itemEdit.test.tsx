@@ -1,6 +1,7 @@
 /** @jest-environment ./tests/phone/itemEditDenver.js */
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { renderPhone } from '../support/renderPhone';
 import { addItems } from '../support/testApp';
 
@@ -42,3 +43,17 @@ test('Save writes only what was edited, so a change made meanwhile survives', as
     { name: 'Cup', outcome: 'sold', quantity: 2, note: 'Chipped' },
   ]);
 });
+
+test.each(['items/edit?name=Lamp', 'items/edit?id=missing'])(
+  'a link to %s opens over a form, and leaves its typing alone',
+  async (path) => {
+    await renderPhone({ path: 'items/edit' });
+    fireEvent.changeText(await screen.findByTestId('item-name'), 'Half typed');
+    const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
+    await act(async () => onLink({ url: `declutter://${path}` }));
+    expect(screen.queryByDisplayValue('Half typed')).toBeNull();
+    fireEvent.press(screen.getByTestId('back'));
+    if (path.includes('name')) fireEvent.press(await screen.findByTestId('dialog-confirm'));
+    expect(await screen.findByTestId('item-name')).toHaveDisplayValue('Half typed');
+  },
+);

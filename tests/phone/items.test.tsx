@@ -14,7 +14,9 @@ test('the list searches, deletes and undoes', async () => {
   await screen.findByText('4 items');
   fireEvent.changeText(screen.getByTestId('item-search'), 'cafe');
   await waitFor(() => expect(screen.getAllByTestId('item-row')).toHaveLength(1));
-  fireEvent.press(screen.getByRole('button', { name: 'Delete Café jug' }));
+  fireEvent(screen.getByTestId('item-row'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
   await screen.findByText('No items match');
   fireEvent.press(await screen.findByTestId('toast-undo'));
   await screen.findByText('Café jug');
@@ -23,9 +25,9 @@ test('the list searches, deletes and undoes', async () => {
 test('a long press selects an item of a day, which is then sorted', async () => {
   await renderPhone({ path: 'items/group?day=2027-01-05', seed });
   fireEvent(await screen.findByTestId('item-row'), 'longPress');
-  expect(screen.getByRole('checkbox', { name: /Atlas/ })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: /Atlas/ })).toBeChecked();
   fireEvent.press(screen.getByTestId('selection-sort'));
-  fireEvent.press(screen.getByRole('radio', { name: 'Books' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Books' }));
   fireEvent.press(screen.getByTestId('dialog-confirm'));
   await screen.findByText(/^Books · Undecided/);
 });

@@ -1,48 +1,58 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useState } from 'react';
-import * as z from 'zod';
-import { logItem, presetsOn } from '@/application/logging';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { logItem } from '@/application/logging';
 import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
+import { TextField } from '@/components/common/TextField';
 import { Typography } from '@/components/common/Typography';
-import { addDays, type Day, isDay } from '@/domain/days';
-import { checkForm, dayUpTo, quantityField } from '@/domain/forms';
+import { type Day, isDay } from '@/domain/days';
+import { quantityField } from '@/domain/forms';
+import { checkItem } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
-import { dayName, problemText } from '@/i18n/phrases';
+import { problemText } from '@/i18n/phrases';
+import { CategoryField, TagsField } from '../shared/catalog/LabelFields';
+import { PastDayField } from '../shared/fields/PastDayField';
 import { useApp } from '../shared/hooks/useApp';
 import { useDraft } from '../shared/hooks/useDraft';
-import { useCatalog, useToday } from '../shared/hooks/useLiveState';
+import { useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
-import { categoryChoices, outcomeChoices } from '../shared/logging/choices';
+import { detailsFromChips } from '../shared/items/detailsFromChips';
+import { outcomeChoices } from '../shared/logging/choices';
 import { Screen } from '../shared/Screen';
 
-/** Several things as one item, for today, yesterday, or the day that it was opened for. */
-export function PileScreen({ route }: StaticScreenProps<{ day?: Day } | undefined>) {
+const USUAL_PILE = 5;
+
+/** Several things as one item, on today or any day before. */
+export function PileScreen({
+  route: { params },
+}: StaticScreenProps<{ day?: Day; quantity?: number } | undefined>) {
   const app = useApp();
   const today = useToday();
-  const catalog = useCatalog();
-  const { draft, change, leave } = useDraft(() => {
-    const { categoryId, outcome } = presetsOn(app.liveState.getState(), today);
-    const day = isDay(route.params?.day) ? route.params.day : today;
-    return { quantity: '5', day, categoryId, outcome: outcome ?? 'undecided' };
-  });
-  const [openedOn] = useState(draft.day);
+  const { draft, change, leave } = useDraft(() => ({
+    ...detailsFromChips(app),
+    name: '',
+    quantity: String(quantityField.safeParse(String(params?.quantity)).data ?? USUAL_PILE),
+    day: isDay(params?.day) ? params.day : today,
+  }));
   const [tried, setTried] = useState(false);
+  const scroll = useRef<ScrollView>(null);
 
-  const checked = checkForm(z.object({ quantity: quantityField, day: dayUpTo(today) }), draft);
+  const checked = checkItem(draft, today);
   const problems = tried && !checked.ok ? checked.problems : {};
-  const days = [...new Set([today, addDays(today, -1), openedOn, draft.day])];
 
   const save = useSave(async () => {
     setTried(true);
-    if (checked.ok) await logItem(app, { ...draft, ...checked.value }).then(leave);
+    if (checked.ok) await logItem(app, checked.value).then(leave);
+    else scroll.current?.scrollTo({ y: 0 });
   });
 
   return (
     <Screen
       title={t('home.pileTitle')}
+      scrollRef={scroll}
       footer={<Button testID="pile-save" label={t('home.addPile')} onPress={save} />}
     >
       <Typography tone="muted">{t('home.pileIntro')}</Typography>
@@ -55,25 +65,30 @@ export function PileScreen({ route }: StaticScreenProps<{ day?: Day } | undefine
         onChange={(quantity) => change({ quantity })}
         error={problemText(problems.quantity)}
       />
-      <ChoiceField
+      <TextField
+        testID="pile-name"
+        label={t('items.edit.name')}
+        placeholder={t('items.pile.nameExample')}
+        enterKeyHint="done"
+        value={draft.name}
+        onChangeText={(name) => change({ name })}
+        error={problemText(problems.name)}
+      />
+      <PastDayField
+        testID="pile-date"
         label={t('home.when')}
-        choices={days.map((day) => ({ value: day, label: dayName(day, today) }))}
         value={draft.day}
         onChange={(day) => change({ day })}
         error={problemText(problems.day)}
       />
-      <ChoiceField
-        label={t('common.category')}
-        choices={categoryChoices(catalog)}
-        value={draft.categoryId}
-        onChange={(categoryId) => change({ categoryId })}
-      />
+      <CategoryField value={draft.categoryId} onChange={(categoryId) => change({ categoryId })} />
       <ChoiceField
         label={t('common.outcome')}
         choices={outcomeChoices()}
         value={draft.outcome}
         onChange={(outcome) => change({ outcome })}
       />
+      <TagsField value={draft.tagIds} onChange={(tagIds) => change({ tagIds })} />
     </Screen>
   );
 }

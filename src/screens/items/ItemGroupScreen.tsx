@@ -4,14 +4,19 @@ import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { type Day, isDay } from '@/domain/days';
 import { ItemsLink } from '../shared/catalog/ItemsLink';
 import { Screen } from '../shared/Screen';
+import { ClusterItems } from './components/ClusterItems';
 import { DayItems } from './components/DayItems';
 import { SprintItems } from './components/SprintItems';
 
-/** The items of one day, or those of one sprint, all selected and ready to sort. */
-export function ItemGroupScreen({ route }: StaticScreenProps<{ day: Day } | { runId: string }>) {
-  const { day, runId }: { day?: unknown; runId?: unknown } = route.params ?? {};
+type Params = { day: Day } | { runId: string } | { first: number; last: number };
+
+/** The items of a day, of a sprint, or of a cluster of taps from its first to its last. */
+export function ItemGroupScreen({ route }: StaticScreenProps<Params>) {
+  const { day, runId, ...cluster }: Record<string, unknown> = route.params ?? {};
+  const [first, last] = [Number(cluster.first), Number(cluster.last)];
   if (isDay(day)) return <DayItems key={day} day={day} />;
   if (typeof runId === 'string' && runId) return <SprintItems key={runId} runId={runId} />;
+  if (first <= last) return <ClusterItems key={`${first} ${last}`} first={first} last={last} />;
   return (
     <Screen title={t('tabs.Items')}>
       <EmptyMessage

@@ -5,16 +5,17 @@ import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { criteriaOf, type ItemFilter, narrows } from '@/domain/itemFilter';
 import { useCatalog, useLiveState } from '../shared/hooks/useLiveState';
+import { DeletedLink } from './components/DeletedLink';
 import { FilterBar } from './components/FilterBar';
 import { ListScreen } from './components/ListScreen';
 import { useSelection } from './hooks/useSelection';
 
 export function ItemsScreen() {
   const navigation = useNavigation();
-  const hasItems = useLiveState(({ tally }) => tally.total > 0);
-  const selection = useSelection();
+  const hasItems = useLiveState(({ tally }) => tally.total > tally.startingCount);
   const [filter, setFilter] = useState<ItemFilter>({});
   const criteria = criteriaOf(filter, useCatalog());
+  const selection = useSelection(criteria);
   const narrowed = narrows(criteria);
 
   function changeFilter(next: ItemFilter) {
@@ -45,6 +46,7 @@ export function ItemsScreen() {
     <ListScreen
       title={t('tabs.Items')}
       hasItems={hasItems}
+      link={<DeletedLink />}
       criteria={criteria}
       selection={selection}
       header={<FilterBar filter={filter} onChange={changeFilter} />}

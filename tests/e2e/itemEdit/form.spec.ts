@@ -1,4 +1,5 @@
 import { saveSettings } from '@/application/app';
+import { createLabel } from '@/application/catalog/commands';
 import { setPresets } from '@/application/logging';
 import { addItems, setPremium } from '../../support/testApp';
 import { expectAccessible } from '../axe';
@@ -21,6 +22,9 @@ async function save(page) {
 
 const message = (page, text) => page.getByRole('main').getByText(text);
 
+const labels = (page) =>
+  message(page, /^(Name \(optional\)|Quantity|Date|Category|Outcome|Tags|Note)$/);
+
 test('saved details change the totals', async ({ app, page }) => {
   await app.open();
   await app.tap();
@@ -40,20 +44,46 @@ for (const [level, fields] of Object.entries({
   standard: ['Name (optional)', 'Quantity', 'Date', 'Category', 'Outcome'],
   full: ['Name (optional)', 'Quantity', 'Date', 'Category', 'Outcome', 'Tags', 'Note'],
 })) {
-  test(`the ${level} level shows its fields, and the rest keep their values`, async ({
-    app,
-    page,
-  }) => {
-    const details = { name: 'Mug', outcome: 'sold', note: 'Chipped', categoryId: 'category-kids' };
-    await app.open(EDIT, { seed: withMug(details, level) });
+  test(`the ${level} level shows its fields`, async ({ app, page }) => {
+    await app.open(EDIT, { seed: withMug({}, level) });
     await page.getByTestId('item-quantity').fill('2');
-    const labels = /^(Name \(optional\)|Quantity|Date|Category|Outcome|Tags|Note)$/;
-    await expect(page.getByRole('main').getByText(labels)).toHaveText(fields);
+    await expect(labels(page)).toHaveText(fields);
     await expect(page.getByTestId('item-more-fields')).toHaveCount(level === 'full' ? 0 : 1);
     await save(page);
-    expect(await app.rows('SELECT * FROM items')).toMatchObject([{ ...details, quantity: 2 }]);
+    expect(await app.rows('SELECT * FROM items')).toMatchObject([{ quantity: 2 }]);
   });
 }
+
+test('a filled field shows at any level, and stays while it is cleared', async ({ app, page }) => {
+  await app.open(EDIT, { seed: withMug({ outcome: 'sold', note: 'Chipped' }, 'simple') });
+  await expect(labels(page)).toHaveText(['Quantity', 'Date', 'Outcome', 'Note']);
+  await page.getByTestId('item-note').fill('');
+  await page.getByTestId('item-note').pressSequentially('Cracked');
+  await save(page);
+  expect(await app.rows('SELECT outcome, note FROM items')).toEqual([
+    { outcome: 'sold', note: 'Cracked' },
+  ]);
+});
+
+test('a pile takes a quantity from its link, a name, a tag and any past date', async ({
+  app,
+  page,
+}) => {
+  await app.open('/pile?quantity=12', {
+    seed: (seeded) => createLabel(seeded, 'tag', { name: 'Garage', color: '#827870' }),
+  });
+  await expect(page.getByTestId('pile-quantity')).toHaveValue('12');
+  await page.getByTestId('pile-name').fill(' Old paint ');
+  await page.getByRole('checkbox', { name: 'Garage' }).click();
+  await page.getByTestId('pile-date').fill('2027-01-07');
+  await page.getByTestId('pile-save').click();
+  await expect(message(page, 'That date is in the future.')).toBeInViewport();
+  await page.getByTestId('pile-date').fill('2026-11-02');
+  await page.getByTestId('pile-save').click();
+  await page.getByTestId('tab-items').click();
+  await expect(shown(page, 'item-row')).toHaveAccessibleName(/^Old paint ×12, .*, Garage$/);
+  await expect(shown(page, 'day-heading')).toContainText('2 Nov 2026');
+});
 
 test('bad input gets a message at its field, and the form is kept', async ({ app, page }) => {
   await app.open('/items/edit');

@@ -3,59 +3,57 @@ import { t } from 'i18next';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/common/Heading';
-import { IconButton } from '@/components/common/IconButton';
-import { ItemRow } from '@/components/common/ItemRow';
-import { categoryOf } from '@/domain/catalog';
-import type { Item } from '@/domain/records';
+import { Icon } from '@/components/common/Icon';
 import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
+import type { FoldedItem } from '@/services/types/queries/items';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
-import { useDelete } from '../../shared/hooks/useDelete';
-import { useCatalog, useDeferredLiveState, useToday } from '../../shared/hooks/useLiveState';
+import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { ClusterRow } from '../../shared/items/ClusterRow';
+import { ItemRow } from '../../shared/items/ItemRow';
 
-const LatestRow = memo(
-  function LatestRow({ item }: { item: Item }) {
-    const navigation = useNavigation();
-    const remove = useDelete('item');
-    const { calendar } = useApp();
-    const today = useToday();
-    return (
-      <ItemRow
-        testID="latest-row"
-        item={item}
-        category={categoryOf(useCatalog(), item.categoryId)}
-        when={item.day === today ? formatTime(item.removedAt, calendar) : dayName(item.day, today)}
-        onPress={() => navigation.navigate('ItemEdit', { id: item.id })}
-        trailing={
-          <IconButton
-            icon="trash-outline"
-            look="bare"
-            label={t('logging.deleteItem', { name: item.name ?? t('common.item') })}
-            onPress={() => remove([item.id], t('notices.deleted', { count: item.quantity }))}
-          />
-        }
-      />
-    );
-  },
-  (before, after) =>
-    before.item.id === after.item.id && before.item.updatedAt === after.item.updatedAt,
-);
+const ROWS = 5;
 
-const Rows = memo(function Rows({ latest }: { latest: Item[] }) {
-  if (latest.length === 0) return null;
-  return (
-    <View style={styles.list}>
-      <Heading title={t('home.latest')} />
-      {latest.map((item) => (
-        <LatestRow key={item.id} item={item} />
-      ))}
-    </View>
+/** It only opens. Toasts lie over these rows, so a tap that just misses one must destroy nothing. */
+const LatestRow = memo(function LatestRow({ item, cluster }: FoldedItem) {
+  const navigation = useNavigation();
+  const { calendar } = useApp();
+  const catalog = useCatalog();
+  const today = useToday();
+  const day = item.day === today ? undefined : dayName(item.day, today);
+  return cluster ? (
+    <ClusterRow
+      {...{ item, cluster, catalog }}
+      when={day}
+      end={<Icon name="chevron-forward" size={18} tone="muted" />}
+      onPress={() =>
+        navigation.navigate('ItemGroup', { first: cluster.oldest.seq, last: cluster.newest.seq })
+      }
+    />
+  ) : (
+    <ItemRow
+      testID="latest-row"
+      {...{ item, catalog }}
+      when={day ?? formatTime(item.removedAt, calendar)}
+      onPress={() => navigation.navigate('ItemEdit', { id: item.id })}
+    />
   );
 });
 
-export const LatestItems = () => (
-  <Rows latest={useDeferredLiveState((liveState) => liveState.lastLogged)} />
-);
+/** Taps join once they pause, so that nothing here is on a tap's path. */
+export function LatestItems() {
+  const latest = useRead(['latest'], ({ items }) => items.latest(ROWS)).data;
+  if (!latest?.length) return null;
+  return (
+    <View style={styles.list}>
+      <Heading title={t('home.latest')} />
+      {latest.map(({ item, cluster }) => (
+        <LatestRow key={cluster?.oldest.seq ?? item.id} item={item} cluster={cluster} />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 import { IconButton } from '@/components/common/IconButton';
 import type { Item } from '@/domain/records';
 import { useConfirm } from '../../shared/ConfirmDialog';
-import { useDelete } from '../../shared/hooks/useDelete';
+import { useDeleteItems } from '../../shared/items/useDeleteItems';
 
 export function DeleteItem({ item, onDeleted }: { item: Item; onDeleted(): void }) {
   const confirm = useConfirm();
-  const remove = useDelete('item');
+  const remove = useDeleteItems();
 
   async function press() {
     const count = item.quantity;
@@ -16,7 +16,7 @@ export function DeleteItem({ item, onDeleted }: { item: Item; onDeleted(): void 
       confirm: t('common.delete'),
       danger: true,
     });
-    if (confirmed) await remove([item.id], t('notices.deleted', { count }), onDeleted);
+    if (confirmed) await remove({ ids: [item.id] }, onDeleted);
   }
 
   return (

@@ -8,18 +8,15 @@ import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
 import type { ItemDraft } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
-import type { DetailLevel } from '@/domain/settings';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
+import { CategoryField, TagsField } from '../../shared/catalog/LabelFields';
 import { DayField } from '../../shared/fields/DayField';
 import { outcomeChoices } from '../../shared/logging/choices';
 import { PhotoSlots } from '../photos/PhotoSlots';
-import { CategoryField, TagsField } from './LabelFields';
 
 interface Props {
-  level: DetailLevel;
-  /** Shows the name at the Simple level too. */
-  withName: boolean;
+  shown: readonly (keyof ItemDraft)[];
   /** Left out for a new item. */
   itemId?: string;
   draft: ItemDraft;
@@ -32,12 +29,9 @@ interface Props {
 }
 
 export function ItemFields(props: Props) {
-  const { level, withName, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } =
-    props;
-  const standard = level !== 'simple';
-  const full = level === 'full';
+  const { shown, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } = props;
   const fields: Record<keyof ItemDraft, ReactNode> = {
-    name: (standard || withName) && (
+    name: (
       <TextField
         testID="item-name"
         label={t('items.edit.name')}
@@ -69,10 +63,10 @@ export function ItemFields(props: Props) {
         onChange={(day) => onChange({ day })}
       />
     ),
-    categoryId: standard && (
+    categoryId: (
       <CategoryField value={draft.categoryId} onChange={(categoryId) => onChange({ categoryId })} />
     ),
-    outcome: standard && (
+    outcome: (
       <ChoiceField
         label={t('common.outcome')}
         choices={outcomeChoices()}
@@ -80,8 +74,8 @@ export function ItemFields(props: Props) {
         onChange={(outcome) => onChange({ outcome })}
       />
     ),
-    tagIds: full && <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
-    beforePhoto: full && (
+    tagIds: <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
+    beforePhoto: (
       <PhotoSlots
         value={draft}
         form={{ itemId, edits }}
@@ -91,7 +85,7 @@ export function ItemFields(props: Props) {
     ),
     // PhotoSlots shows both.
     afterPhoto: null,
-    note: full && (
+    note: (
       <TextField
         multiline
         testID="item-note"
@@ -105,7 +99,7 @@ export function ItemFields(props: Props) {
   return (
     <View style={styles.fields}>
       {Object.entries(fields).map(([name, field]) => (
-        <Fragment key={name}>{field}</Fragment>
+        <Fragment key={name}>{shown.some((one) => one === name) && field}</Fragment>
       ))}
     </View>
   );

@@ -8,10 +8,11 @@ import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
-import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
+import { useToday } from '../../shared/hooks/useLiveState';
 import { useSave } from '../../shared/hooks/useSave';
 import { Screen } from '../../shared/Screen';
 import { useItemDraft } from '../hooks/useItemDraft';
+import { useShownFields } from '../hooks/useShownFields';
 import { DeleteItem } from './DeleteItem';
 import { ItemFields } from './ItemFields';
 import { ItemLinks } from './ItemLinks';
@@ -26,16 +27,14 @@ interface Props {
 export function ItemForm({ base, item }: Props) {
   const app = useApp();
   const today = useToday();
-  const usualLevel = useLiveState(({ settings }) => settings.detailLevel);
-  const { draft, edits, change, nameGiven, resumed } = useItemDraft(base);
+  const { draft, edits, change, resumed } = useItemDraft(base);
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leave = useLeaveGuard(preparingPhoto || Object.keys(edits).length > 0);
-  const [expanded, setExpanded] = useState(resumed);
+  const { shown, showAll } = useShownFields(draft, resumed);
   const [refused, setRefused] = useState(false);
   const scroll = useRef<ScrollView>(null);
   const saved = useRef(false);
 
-  const level = expanded ? 'full' : usualLevel;
   const toWrite = item ? edits : draft;
   const checked = checkItem(toWrite, today);
   const problems = checked.ok ? {} : checked.problems;
@@ -69,8 +68,7 @@ export function ItemForm({ base, item }: Props) {
       }
     >
       <ItemFields
-        level={level}
-        withName={nameGiven || 'name' in edits}
+        shown={shown}
         itemId={item?.id}
         draft={draft}
         edits={toWrite}
@@ -80,13 +78,13 @@ export function ItemForm({ base, item }: Props) {
         onChange={change}
         onPreparingPhoto={setPreparingPhoto}
       />
-      {level !== 'full' && (
+      {showAll && (
         <Button
           look="outline"
           icon="chevron-down"
           testID="item-more-fields"
           label={t('items.edit.moreFields')}
-          onPress={() => setExpanded(true)}
+          onPress={showAll}
         />
       )}
       <ItemLinks name={draft.name.trim()} />

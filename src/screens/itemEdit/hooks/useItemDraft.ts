@@ -11,7 +11,9 @@ export function useItemDraft(base: ItemDraft) {
   const params: ItemEditParams | undefined = useRoute().params;
   // A link can give only a string here.
   const resumed = typeof params?.edits === 'object' ? params.edits : undefined;
-  const [edits, setEdits] = useState(() => differing(base, resumed ?? {}));
+  // A name that comes with the form is not saved yet, so leaving asks about it as about any edit.
+  const givenName = typeof params?.name === 'string' && params.name ? { name: params.name } : {};
+  const [edits, setEdits] = useState(() => differing(base, { ...givenName, ...resumed }));
   const change = (changes: Partial<ItemDraft>) =>
     setEdits((earlier) => differing(base, { ...earlier, ...changes }));
 
@@ -19,14 +21,8 @@ export function useItemDraft(base: ItemDraft) {
   const [seenParams, setSeenParams] = useState(params);
   if (params !== seenParams) {
     setSeenParams(params);
-    if (typeof params?.name === 'string' && params.name) change({ name: params.name });
+    change(givenName);
   }
 
-  return {
-    draft: { ...base, ...edits },
-    edits,
-    change,
-    nameGiven: !!params?.name,
-    resumed: !!resumed,
-  };
+  return { draft: { ...base, ...edits }, edits, change, resumed: !!resumed };
 }

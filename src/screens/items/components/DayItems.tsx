@@ -12,13 +12,14 @@ import { ListScreen } from './ListScreen';
 export function DayItems({ day }: { day: Day }) {
   const navigation = useNavigation();
   const today = useToday();
-  const selection = useSelection();
+  const criteria = { from: day, to: day };
+  const selection = useSelection(criteria);
   const total = useRead(['dayTotal', day], ({ totals }) => totals.between(day, day)).data;
   return (
     <ListScreen
       title={formatDay(day)}
       hasItems={!!total}
-      criteria={{ from: day, to: day }}
+      criteria={criteria}
       selection={selection}
       empty={<EmptyMessage icon="calendar-outline" title={t('items.group.emptyDay')} />}
       footer={

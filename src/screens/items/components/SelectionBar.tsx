@@ -1,27 +1,23 @@
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { type Sorting, sortItems } from '@/application/items/commands';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
+import { thingsIn } from '@/domain/items';
 import { space } from '@/theme';
-import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useDelete } from '../../shared/hooks/useDelete';
+import { useDeleteItems } from '../../shared/items/useDeleteItems';
 import type { Selected } from '../hooks/useSelection';
-import { SortDialog } from './SortDialog';
+import { useSorting } from '../hooks/useSorting';
 
 /** What can be done with the selected items. Doing it ends the selection. */
 export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(): void }) {
-  const app = useApp();
-  const attempt = useAttempt();
-  const remove = useDelete('item');
+  const remove = useDeleteItems();
+  const sorting = useSorting(onDone);
   const inView = useInView();
-  const [sorting, setSorting] = useState(false);
   const ids = [...selected.keys()];
-  const count = [...selected.values()].reduce((sum, quantity) => sum + quantity, 0);
+  const count = thingsIn([...selected.values()]);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !inView) return;
@@ -31,15 +27,6 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
     });
     return () => back.remove();
   }, [inView, onDone]);
-
-  function sort(choice: Sorting) {
-    setSorting(false);
-    void attempt(async () => {
-      const undo = await sortItems(app, ids, choice);
-      app.notices.show({ kind: 'undo', text: t('items.select.sorted', { count }), undo });
-      onDone();
-    });
-  }
 
   return (
     <View style={styles.bar}>
@@ -51,16 +38,16 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
         icon="trash-outline"
         label={t('items.select.delete')}
         disabled={count === 0}
-        onPress={() => remove(ids, t('notices.deleted', { count }), onDone)}
+        onPress={() => remove({ ids }, onDone)}
       />
       <Button
         testID="selection-sort"
         label={t('items.select.sort')}
         disabled={count === 0}
-        onPress={() => setSorting(true)}
+        onPress={() => sorting.start({ ids })}
         style={styles.sort}
       />
-      {sorting && <SortDialog count={count} onSort={sort} onClose={() => setSorting(false)} />}
+      {sorting.dialog}
     </View>
   );
 }

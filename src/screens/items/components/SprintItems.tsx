@@ -9,7 +9,7 @@ import { ListScreen } from './ListScreen';
 
 /** Opens with every item of the sprint selected, so that one step sorts them all. */
 export function SprintItems({ runId }: { runId: string }) {
-  const selection = useSelection();
+  const selection = useSelection({ runId });
   // Keyed by this visit, so that the selection never starts from what an earlier one cached.
   const all = useRead(['sprintItems', runId, useRoute().key], ({ items }) =>
     items.refs({ runId }),

@@ -1,9 +1,9 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useInView } from '@/components/layout/inView';
+import type { ItemKey, Span } from '@/domain/clusters';
 import type { ItemCriteria } from '@/domain/itemFilter';
-import type { Item } from '@/domain/records';
-import type { ItemKey } from '@/services/types/queries/items';
+import type { PageRow } from '@/services/types/queries/items';
 import { useApp } from '../../shared/hooks/useApp';
 
 export const PAGE_ROWS = 30;
@@ -17,20 +17,24 @@ interface PageStart {
   previous?: PageStart;
 }
 
-/** `daySum` is set on the first item of each day. A row whose page is not in memory is null. */
-export type ListedItem = { item: Item; daySum?: number } | null;
+/** `daySum` is set on the first row of each day. A row whose page is not in memory is null. */
+export type ListedItem = (PageRow & { daySum?: number }) | null;
 
-/** The list's rows down to a little past `pageInView`. Only the pages around it are kept. */
-export function useItemPages(criteria: ItemCriteria, pageInView: number) {
+/**
+ * The list's rows down to a little past `pageInView`. Only the pages around it are kept. Clusters
+ * are folded but for the `opened` ones, and without that list none is.
+ */
+export function useItemPages(criteria: ItemCriteria, pageInView: number, opened?: Span[]) {
   const { store } = useApp();
   const query = useInfiniteQuery({
     queryKey: ['items', criteria],
     initialPageParam: { number: 0, after: null } as PageStart,
     async queryFn({ pageParam: { number, after } }) {
-      const page = await store.read(({ items }) => items.page(criteria, after, PAGE_ROWS));
-      const rows = page.rows.map(({ item }, nth) => {
+      const page = await store.read(({ items }) => items.page(criteria, after, PAGE_ROWS, opened));
+      const rows = page.rows.map((row, nth) => {
+        const { item } = row;
         const startsDay = item.day !== (page.rows[nth - 1]?.key ?? after)?.day;
-        return { item, daySum: startsDay ? page.daySums[item.day] : undefined };
+        return { ...row, daySum: startsDay ? page.daySums[item.day] : undefined };
       });
       return { number, rows, next: page.more ? page.rows.at(-1)?.key : undefined };
     },
@@ -54,7 +58,7 @@ export function useItemPages(criteria: ItemCriteria, pageInView: number) {
   const wantsNext = query.hasNextPage && last < pageInView + PAGES_AHEAD;
   useEffect(() => {
     if (isFetching || isError) return;
-    // Items may have come or gone since that page was dropped, so the others are joined to it anew.
+    // That page may now end at a different item, so the pages after it are read again from its end.
     if (wantsPrevious) void fetchPreviousPage().then(() => refetch());
     else if (wantsNext) void fetchNextPage();
   }, [
@@ -67,6 +71,13 @@ export function useItemPages(criteria: ItemCriteria, pageInView: number) {
     fetchPreviousPage,
     refetch,
   ]);
+
+  // Not in the key, because a new query would start again from the top of the list.
+  const readWith = useRef(opened);
+  useEffect(() => {
+    if (readWith.current !== opened) void refetch();
+    readWith.current = opened;
+  }, [opened, refetch]);
 
   const rows = useMemo(() => {
     const listed: ListedItem[] = [];

@@ -1,26 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { t } from 'i18next';
 import { useMemo } from 'react';
+import type { ItemCriteria } from '@/domain/itemFilter';
 import type { Item } from '@/domain/records';
-import { useDelete } from '../../shared/hooks/useDelete';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useDeleteItems } from '../../shared/items/useDeleteItems';
 import type { Selection } from './useSelection';
 
 /** What a row can do. It keeps its identity, so that rows do not render again for it. */
 export function useRowActions(toggle: Selection['toggle']) {
   const navigation = useNavigation();
-  const remove = useDelete('item');
+  const { store } = useApp();
+  const attempt = useAttempt({ overlap: true });
+  const remove = useDeleteItems();
   return useMemo(
     () => ({
       open: ({ id }: Item) => navigation.navigate('ItemEdit', { id }),
-      toggle: (item: Item) => toggle([item]),
-      /** Resolves to whether the item was deleted. */
-      async remove({ id, quantity }: Item) {
+      toggle: (criteria: ItemCriteria) =>
+        attempt(async () => toggle(await store.read(({ items }) => items.refs(criteria)))),
+      /** Resolves to whether they were deleted. */
+      async remove(criteria: ItemCriteria) {
         let done = false;
-        await remove([id], t('notices.deleted', { count: quantity }), () => (done = true));
+        await remove(criteria, () => (done = true));
         return done;
       },
     }),
-    [navigation, remove, toggle],
+    [attempt, navigation, remove, store, toggle],
   );
 }
 

@@ -1,26 +1,43 @@
 import { useCallback, useState } from 'react';
+import type { ItemCriteria } from '@/domain/itemFilter';
 import type { ItemRef } from '@/services/types/queries/items';
+import { useRead } from '../../shared/hooks/useRead';
 
-/** The quantity of each selected item, by id. */
-export type Selected = ReadonlyMap<string, number>;
+export type Selected = ReadonlyMap<string, ItemRef>;
 
-const entriesOf = (items: readonly ItemRef[]) =>
-  items.map(({ id, quantity }) => [id, quantity] as const);
+const entriesOf = (items: readonly ItemRef[]) => items.map((item) => [item.id, item] as const);
 
-/** `selected` is null while the list is not in its selecting mode. */
-export function useSelection() {
-  const [selected, setSelected] = useState<Selected | null>(null);
+let choices = 0;
+const chosen = (items: Selected) => ({ items, key: choices++ });
+
+/**
+ * `selected` is null while the list is not in its selecting mode. It is read again after every
+ * change, so its figures are current, and an item that has left the list has left it too.
+ */
+export function useSelection(criteria: ItemCriteria) {
+  const [choice, setChoice] = useState<ReturnType<typeof chosen> | null>(null);
+  const { data, isPlaceholderData } = useRead(
+    ['selection', choice?.key],
+    async ({ items }): Promise<Selected> => {
+      const ids = [...(choice?.items.keys() ?? [])];
+      return new Map(ids.length ? entriesOf(await items.refs({ ...criteria, ids })) : []);
+    },
+    { gcTime: 0 },
+  );
   return {
-    selected,
-    start: useCallback((items: readonly ItemRef[]) => setSelected(new Map(entriesOf(items))), []),
-    stop: useCallback(() => setSelected(null), []),
+    selected: choice && ((!isPlaceholderData && data) || choice.items),
+    start: useCallback(
+      (items: readonly ItemRef[]) => setChoice(chosen(new Map(entriesOf(items)))),
+      [],
+    ),
+    stop: useCallback(() => setChoice(null), []),
     /** Selects these items, or lets go of them if they all were selected. */
     toggle: useCallback(
       (items: readonly ItemRef[]) =>
-        setSelected((earlier) => {
-          const next = new Map([...(earlier ?? []), ...entriesOf(items)]);
-          if (next.size === earlier?.size) items.forEach(({ id }) => next.delete(id));
-          return next;
+        setChoice((earlier) => {
+          const next = new Map([...(earlier?.items ?? []), ...entriesOf(items)]);
+          if (next.size === earlier?.items.size) items.forEach(({ id }) => next.delete(id));
+          return chosen(next);
         }),
       [],
     ),

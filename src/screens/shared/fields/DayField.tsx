@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
-import { formatDay } from '@/i18n/format';
+import { formatDay, gregorianLocale } from '@/i18n/format';
 import { useColors } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import type { DayFieldProps } from './DayField.types';
@@ -39,6 +39,7 @@ export function DayField({ value, onChange, min, max, testID, ...frame }: DayFie
           <DateTimePicker
             {...picker}
             display="compact"
+            locale={gregorianLocale()}
             accessibilityLabel={frame.label}
             accentColor={colors.primary}
           />

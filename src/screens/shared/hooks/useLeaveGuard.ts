@@ -1,8 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useRef } from 'react';
 import { useConfirm } from '../ConfirmDialog';
 import { useUnloadWarning } from './useUnloadWarning';
+
+/** Marks a move by which another screen closes a form whose job it has ended. */
+export const withoutAsking = (action: NavigationAction) => ({ ...action, unasked: true });
 
 /** Asks before a form with changes is left. Returns a function that leaves without asking. */
 export function useLeaveGuard(hasChanges: boolean) {
@@ -14,6 +17,7 @@ export function useLeaveGuard(hasChanges: boolean) {
   usePreventRemove(hasChanges, async ({ data }) => {
     const leave =
       released.current ||
+      'unasked' in data.action ||
       (await confirm({
         title: t('common.discardTitle'),
         body: t('common.discardBody'),

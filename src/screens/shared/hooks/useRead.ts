@@ -7,12 +7,13 @@ import { useApp } from './useApp';
  * Reads from the database, and again after any change while the screen is in view. The key must
  * hold everything that the job depends on. A job must not resolve to undefined.
  */
-export function useRead<T>(queryKey: QueryKey, job: Job<T>) {
+export function useRead<T>(queryKey: QueryKey, job: Job<T>, options?: { gcTime: number }) {
   const { store } = useApp();
   return useQuery({
     queryKey,
     queryFn: () => store.read(job),
     subscribed: useInView(),
     placeholderData: keepPreviousData,
+    ...options,
   });
 }

@@ -5,9 +5,9 @@ import { ChoiceField } from '@/components/common/ChoiceField';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { categoryOf } from '@/domain/catalog';
 import type { LabelKind } from '@/domain/labelForm';
-import { useNewLabel } from '../../shared/catalog/useNewLabel';
-import { useCatalog } from '../../shared/hooks/useLiveState';
-import { categoryChoices } from '../../shared/logging/choices';
+import { useNewLabel } from './useNewLabel';
+import { useCatalog } from '../hooks/useLiveState';
+import { categoryChoices } from '../logging/choices';
 
 interface FieldProps<T> {
   value: T;

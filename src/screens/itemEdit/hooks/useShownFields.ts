@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { FIELDS_BY_LEVEL, filledFields, type ItemDraft } from '@/domain/itemForm';
+import { useLiveState } from '../../shared/hooks/useLiveState';
+
+/**
+ * The detail level's fields and each that holds something. One that has shown stays, so that it
+ * does not vanish as it is cleared. `showAll` is given while any is hidden.
+ */
+export function useShownFields(draft: ItemDraft, startsWithAll: boolean) {
+  const level = useLiveState(({ settings }) => settings.detailLevel);
+  const [shown, setShown] = useState(FIELDS_BY_LEVEL[startsWithAll ? 'full' : level]);
+  const missing = filledFields(draft).filter((field) => !shown.includes(field));
+  if (missing.length > 0) setShown([...shown, ...missing]);
+
+  const hidesAny = FIELDS_BY_LEVEL.full.some((field) => !shown.includes(field));
+  return { shown, showAll: hidesAny ? () => setShown(FIELDS_BY_LEVEL.full) : undefined };
+}

@@ -1,0 +1,47 @@
+import { t } from 'i18next';
+import { Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
+import type { Item } from '@/domain/records';
+import { Photo } from '../photos/Photo';
+import { RowCard, type RowControls } from './RowCard';
+
+interface Props extends RowControls {
+  item: Item;
+  catalog: Catalog;
+  /** When it left, in words. */
+  when: string;
+}
+
+export function itemTitle({ name, quantity }: Item) {
+  const shown = name ?? t('common.item');
+  return quantity > 1 ? `${shown} ${t('logging.quantity', { count: quantity })}` : shown;
+}
+
+/** Photos start after Home shows, so until then a row keeps the room for one. */
+export const RowPhoto = ({ name }: { name: string }) => (
+  <Suspense fallback={<View style={styles.photo} />}>
+    <Photo name={name} style={styles.photo} />
+  </Suspense>
+);
+
+export function ItemRow({ item, catalog, when, ...controls }: Props) {
+  const category = categoryOf(catalog, item.categoryId);
+  const photo = item.beforePhoto ?? item.afterPhoto;
+  return (
+    <RowCard
+      title={itemTitle(item)}
+      facts={[category?.name ?? t('common.uncategorised'), t(`outcomes.${item.outcome}`), when]}
+      tags={tagsOf(catalog, item.tagIds)}
+      color={category?.color}
+      factIcon={item.note ? 'document-text-outline' : undefined}
+      spoken={[item.note && t('items.hasNote'), photo && t('items.hasPhoto')].flatMap(
+        (words) => words || [],
+      )}
+      end={photo && <RowPhoto name={photo} />}
+      {...controls}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 44, height: 44, borderRadius: 10 } });
