@@ -32,9 +32,9 @@ export function linkingFor({ tabs, stack }: Screens): LinkingOptions<Routes> {
     },
     getActionFromState(state, config) {
       const { name = '', params } = findFocusedRoute(state) ?? {};
-      return FORMS.includes(name)
-        ? StackActions.push(name, params)
-        : getActionFromState(state, config);
+      // The library's type lists only the common actions, though it dispatches any.
+      const push = StackActions.push(name, params) as never;
+      return FORMS.includes(name) ? push : getActionFromState(state, config);
     },
     config: {
       path: BASE_PATH || undefined,

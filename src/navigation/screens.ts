@@ -5,6 +5,7 @@ import { ChallengesScreen } from '@/screens/challenges/ChallengesScreen';
 import { RunSummaryScreen } from '@/screens/challenges/RunSummaryScreen';
 import { DecideScreen } from '@/screens/decide/DecideScreen';
 import { KeptScreen } from '@/screens/decide/KeptScreen';
+import { DeletedScreen } from '@/screens/deleted/DeletedScreen';
 import { PileScreen } from '@/screens/home/PileScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
@@ -54,6 +55,7 @@ export const screens = {
     Picture: { path: 'progress/picture', get: () => PictureScreen },
     StartingCount: { path: 'progress/start', get: () => StartingCountScreen },
     JournalExport: { path: 'journal/export', get: () => JournalExportScreen },
+    Deleted: { path: 'settings/deleted', get: () => DeletedScreen },
     About: { path: 'settings/about', get: () => AboutScreen },
   },
 } satisfies Screens;

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { App } from '@/application/app';
 import type { Features } from '@/application/features';
+import { expireDeletedItems } from '@/application/items/deleted';
 import { openJournal } from '@/application/journal/journal';
 import { createJournalExport } from '@/application/journalExport/journalExport';
 import { openPhotos } from '@/application/photos/photos';
@@ -20,6 +21,9 @@ import { reopenAfterPick } from './reopenAfterPick';
 import { startSync } from './sync';
 
 export { screens } from '@/navigation/screens';
+
+/** Lets the first taps and the first sync go ahead. */
+const HOUSEKEEPING_DELAY_MS = 10_000;
 
 /** A phone that locks would suspend long work. */
 function keepAwakeDuring(name: string, status: Pick<StoreApi<{ phase: string }>, 'subscribe'>) {
@@ -42,6 +46,9 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   const photos = openPhotos(app, createPhotoFiles(), photoSource);
   const journal = openJournal(app);
   void reopenAfterPick(photos, journal, navigation);
+
+  // If this fails, the next start tries again.
+  app.clock.after(HOUSEKEEPING_DELAY_MS, () => void expireDeletedItems(app).catch(() => {}));
 
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
+import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { StartingCountRow } from '../shared/progress/StartingCountRow';
 import { Screen } from '../shared/Screen';
@@ -35,6 +36,13 @@ export function SettingsScreen() {
         title={t('decide.kept')}
         detail={t('settings.keptDetail')}
         onPress={() => navigation.navigate('Kept')}
+      />
+      <LinkRow
+        testID="settings-deleted"
+        icon="trash-bin-outline"
+        title={t('items.deleted.title')}
+        detail={t('items.deleted.detail', { count: DELETED_KEPT_DAYS })}
+        onPress={() => navigation.navigate('Deleted')}
       />
       <RemindersSection />
       <SyncSection />
