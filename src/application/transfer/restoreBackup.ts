@@ -19,6 +19,7 @@ import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { mergeIncoming } from '../incoming';
 import { authorOf } from '../journal/storeDraft';
+import { keepBackupWords } from '../journal/versions';
 import { reviseRecords } from '../records';
 import { type OnProgress, trackProgress } from './progress';
 
@@ -151,6 +152,9 @@ export async function restoreBackup(
         const records = await toMerge(tables, kind, part, app.clock.now());
         restored.merged += await mergeIncoming(tables, kind, records, 'backup');
         if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
+        if (kind === 'journal') {
+          await keepBackupWords(tables, part as JournalEntry[], app.clock.now());
+        }
         done += part.length;
       } while (parts.length > 0 && !app.store.hasWaitingJob());
     });

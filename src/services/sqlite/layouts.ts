@@ -1,3 +1,4 @@
+import { wholeText } from '@/domain/journal/content';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
 
@@ -72,7 +73,7 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
       textSeen: 'json',
       otherVersionOf: 'plain',
     },
-    search: ({ text }) => foldForSearch(text),
+    search: (entry) => foldForSearch(wholeText(entry)),
   },
   keep: {
     table: 'keeps',

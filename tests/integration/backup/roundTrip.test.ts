@@ -275,3 +275,35 @@ test('a restore that was cut short is reported at the next start', async () => {
   await app.restore(file);
   expect(await statusOnRestart()).toEqual({ phase: 'idle' });
 });
+
+test('a deleted entry’s photos and earlier words stay out of a backup, and come back from one', async () => {
+  const app = await openTransferApp();
+  await app.photos.write('bench.jpg', jpegOf('the workbench'));
+  const writer = openJournal(app).begin();
+  for (const words of [
+    { text: 'A secret that is cut soon after' },
+    { text: 'Bench', photos: ['bench.jpg'] },
+  ]) {
+    writer.edit(words);
+    await writer.flush();
+  }
+  const earlier = await app.backUp();
+  const textOf = (file) =>
+    Object.values(unzipSync(file))
+      .map((bytes) => strFromU8(bytes))
+      .join();
+  expect(textOf(earlier)).not.toContain('secret');
+  await writer.remove();
+  const later = await app.backUp();
+  expect(textOf(later)).not.toMatch(/Bench|workbench/);
+
+  const to = await openTransferApp();
+  await to.restore(later);
+  await to.restore(earlier);
+  expect(await to.photos.list()).toEqual([]);
+  await to.restore(earlier, { bringBack: true });
+  expect(await to.everything()).toMatchObject({
+    journal: [{ deleted: false, text: 'Bench', photos: ['bench.jpg'] }],
+    photos: { 'bench.jpg': [...jpegOf('the workbench')] },
+  });
+});

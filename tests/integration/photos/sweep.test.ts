@@ -1,7 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
+import { openJournal } from '@/application/journal/journal';
 import { openPhotos } from '@/application/photos/photos';
+import { erasePhotos } from '@/application/photos/sweep';
 import { deleteRecords, editRecords } from '@/application/records';
 import { settle } from '../../support/fakeDevice';
+import { addEntries } from '../../support/journalEntries';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { addItems, openTestApp } from '../../support/testApp';
 
@@ -56,6 +59,17 @@ test('the photo of a deleted item stays for its 30 days under Recently deleted, 
     expect(await startAt(time)).toEqual(['a.jpg']);
   }
   expect(await startAt('02-13T09:00')).toEqual([]);
+});
+
+test('an entry holds its photo, also while it is under Recently deleted', async () => {
+  const [{ id }] = await addEntries(app, [{ photos: ['a.jpg'] }]);
+  await startAt('10T10:00');
+  expect(await startAt('12T10:00')).toEqual(['a.jpg']);
+  await (await openJournal(app).open(id)).remove();
+  await startAt('14T10:00');
+  expect(await startAt('02-10T10:00')).toEqual(['a.jpg']);
+  await erasePhotos(app, disk, ['a.jpg']);
+  expect(await disk.list()).toEqual(['a.jpg']);
 });
 
 test.each([

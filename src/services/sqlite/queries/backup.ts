@@ -43,9 +43,7 @@ export function backupQueries(sql: Sql): BackupQueries {
       // The size is in kilobytes when it is negative, as the app and SQLite's default both set it.
       usualCache ??= (await sql.query<{ cache_size: number }>('PRAGMA cache_size'))[0]!.cache_size;
       const cache = usualCache - Math.ceil(records * CACHE_KB_PER_RECORD);
-      // Each statement copies the pages that it changes, by default to a temporary file.
-      const copies = records > 0 ? 'MEMORY' : 'DEFAULT';
-      await sql.script(`PRAGMA cache_size = ${cache}; PRAGMA temp_store = ${copies}`);
+      await sql.script(`PRAGMA cache_size = ${cache}`);
     },
 
     async stamps(kind, ids) {

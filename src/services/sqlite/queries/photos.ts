@@ -10,6 +10,7 @@ export const photoQueries = (sql: Sql): PhotoQueries => ({
        )
        SELECT value AS name FROM json_each(?)
        EXCEPT SELECT name FROM sync_photos WHERE uses > 0
+       EXCEPT SELECT name FROM journal_kept_photos
        EXCEPT SELECT beforePhoto FROM holders EXCEPT SELECT afterPhoto FROM holders`,
       [deletedSince, JSON.stringify(names)],
     );

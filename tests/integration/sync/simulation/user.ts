@@ -3,7 +3,7 @@ import * as challenges from '@/application/challenges/commands';
 import { saveKept } from '@/application/decide/kept';
 import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
-import { saveGoal } from '@/application/progress';
+import { saveGoal, saveStartingCount } from '@/application/progress';
 import { deleteRecords } from '@/application/records';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
@@ -22,6 +22,14 @@ async function write(writer, words) {
   writer?.edit(words);
   await writer?.flush();
 }
+
+async function takePhoto(app) {
+  const name = `${app.newId()}.jpg`;
+  await app.photoFiles.write(name, new TextEncoder().encode(name));
+  return name;
+}
+
+const photosIn = (writer) => writer?.state.getState().words.photos ?? [];
 
 const onEntry = (act) => async (world, device) => {
   const id = liveId(world, device, 'journal');
@@ -48,11 +56,8 @@ const labelDraft = ({ pick }) => ({
 export const USER = {
   tap: [4, (_, { app }) => void logOne(app)],
   tapAndUndo: [1, (_, { app }) => undoLog(app, logOne(app).id)],
-  async logPhoto({ word }, { app }) {
-    const name = `${app.newId()}.jpg`;
-    await app.photoFiles.write(name, new TextEncoder().encode(name));
-    await logItem(app, { name: word(), beforePhoto: name });
-  },
+  logPhoto: async ({ word }, { app }) =>
+    logItem(app, { name: word(), beforePhoto: await takePhoto(app) }),
   editItem: [
     4,
     async (world, device) => {
@@ -82,6 +87,16 @@ export const USER = {
     write(writer, { day: addDays(liveState(device).today, -pick([1, 2, 3])) }),
   ),
   setMood: [2, onEntry(({ pick }, _, writer) => write(writer, { mood: pick([1, 3, 5]) }))],
+  addPhoto: [
+    4,
+    onEntry(async (_, { app }, writer) =>
+      write(writer, { photos: [...photosIn(writer), await takePhoto(app)] }),
+    ),
+  ],
+  removePhoto: [
+    2,
+    onEntry((_, __, writer) => write(writer, { photos: photosIn(writer).slice(1) })),
+  ],
 
   newLabel: (world, { app }) =>
     createLabel(app, world.pick(['category', 'tag']), labelDraft(world)),
@@ -100,6 +115,9 @@ export const USER = {
     const { today } = liveState(device);
     return saveGoal(device.app, { target: pick([50, 500]), startDay: today, endDay: today });
   },
+  setStartingCount: ({ pick }, device) =>
+    saveStartingCount(device.app, { count: pick([40, 600]), day: liveState(device).today }),
+  deleteStartingCount: remove('startingCount', 'starting_counts'),
 
   startRun: [
     2,

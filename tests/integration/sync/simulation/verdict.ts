@@ -12,7 +12,14 @@ export function createDiary() {
   /** The text that each device last deleted from each entry. */
   const deleted = new Map();
 
+  /** Entries' photos, and those of them that the person removed or deleted while seeing them. */
+  const photos = { added: new Set(), removed: new Set() };
+
   function noteEntry(place, before, after) {
+    for (const name of after.photos ?? []) photos.added.add(name);
+    for (const name of before?.photos ?? []) {
+      if (!after.photos?.includes(name)) photos.removed.add(name);
+    }
     if (before && !before.deleted && (after.deleted || after.text !== before.text)) {
       bump(before.text, 1);
       deleted.set(place, before.text);
@@ -25,6 +32,7 @@ export function createDiary() {
   return {
     writes,
     wantedTexts: () => [...removals].filter(([, count]) => count === 0).map(([text]) => text),
+    wantedPhotos: () => [...photos.added].filter((name) => !photos.removed.has(name)),
     /** Takes a device's records from before and after one command. */
     note(deviceName, before, after) {
       for (const [key, json] of after) {
@@ -92,7 +100,10 @@ async function checkDevice({ name, app, disk }, live) {
   same(app.status(), { kind: 'synced' }, `${name}: status`);
   same(
     app.total(),
-    items.reduce((sum, { quantity }) => sum + quantity, 0),
+    [...items, ...live('startingCount.')].reduce(
+      (sum, one) => sum + (one.quantity ?? one.count),
+      0,
+    ),
     `${name}: total`,
   );
   const SUMS = { day_totals: 'day', outcome_totals: 'outcome', category_totals: 'categoryId' };
@@ -127,16 +138,21 @@ export async function checkWorld({ cloud, devices }, diary) {
       key.startsWith(kind) && !record.deleted ? record : [],
     );
   ok(
-    live('journal.').every(({ text, mood }) => text !== '' || mood !== null),
+    live('journal.').every(({ text, mood, photos }) => text !== '' || mood !== null || photos),
     'a blank entry',
   );
   const texts = live('journal.').map(({ text }) => text);
   for (const text of diary.wantedTexts()) ok(texts.includes(text), `journal lost “${text}”`);
+  const photos = photosInUse('journal', live('journal.'));
+  for (const name of diary.wantedPhotos()) ok(photos.includes(name), `journal lost ${name}`);
   for (const device of devices) await checkDevice(device, live);
   const countWith = (kind, field) => live(kind).filter((record) => record[field]).length;
   return {
     otherVersions: countWith('journal.', 'otherVersionOf'),
     pickUps: countWith('run.', 'pickUps'),
+    entryPhotos: photos.length,
+    startingCounts: live('startingCount.').length,
+    removedRuns: [...records].filter(([key, run]) => key.startsWith('run.') && run.deleted).length,
     unknownFields: countWith('', 'later'),
   };
 }
