@@ -4,20 +4,16 @@ import { addDays } from '@/domain/days';
 import { type GoalPlan, isWithin } from '@/domain/progress/goal';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import type { Tally } from '@/domain/progress/tally';
-import type { Item, StartingCount } from '@/domain/records';
+import type { StartingCount } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { Tables } from '@/services/types/store';
 import { readOpenRuns } from '../challenges/openRuns';
-
-const LAST_LOGGED = 5;
 
 export interface Snapshot {
   settings: Settings;
   catalog: Catalog;
   /** The goal's count for today is left to the live state, which knows when the day turns. */
   tally: Tally;
-  /** The last few items stored, whatever their date; newest first. Taps join once they pause. */
-  lastLogged: Item[];
 }
 
 const sumOf = (starts: readonly StartingCount[]) =>
@@ -47,21 +43,19 @@ export async function readSnapshot(tables: Tables, time: CurrentTime): Promise<S
     ([categories, tags]) => buildCatalog(categories, tags),
   );
   const readingStarts = records.live('startingCount');
-  const [settings, catalog, overall, starts, days, latest, lastLogged, goal, runs] =
-    await Promise.all([
-      tables.settings.read(),
-      readingCatalog,
-      // Tomorrow too: an item logged further east can be dated a day ahead of this device.
-      totals.overall(addDays(today, 1)),
-      readingStarts,
-      totals.byDay(addDays(today, -7), addDays(today, 7)),
-      totals.latestItems(SHEET_SIZE),
-      totals.lastLogged(LAST_LOGGED),
-      readGoal(tables, readingStarts),
-      readOpenRuns(tables, readingCatalog, time),
-    ]);
+  const [settings, catalog, overall, starts, days, latest, goal, runs] = await Promise.all([
+    tables.settings.read(),
+    readingCatalog,
+    // Tomorrow too: an item logged further east can be dated a day ahead of this device.
+    totals.overall(addDays(today, 1)),
+    readingStarts,
+    totals.byDay(addDays(today, -7), addDays(today, 7)),
+    totals.latestItems(SHEET_SIZE),
+    readGoal(tables, readingStarts),
+    readOpenRuns(tables, readingCatalog, time),
+  ]);
   const startingCount = sumOf(starts);
   const total = overall.total + startingCount;
   const tally = { total, startingCount, streak: overall.streak, days, latest, goal, runs };
-  return { settings, catalog, lastLogged, tally };
+  return { settings, catalog, tally };
 }

@@ -140,13 +140,6 @@ test('the chips apply to later taps, outlast a restart and clear at midnight', a
   expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
 });
 
-test('a pile for yesterday is among the last logged', async () => {
-  const app = await openTestApp();
-  for (let tap = 0; tap < 6; tap++) logOne(app);
-  const pile = await logItem(app, { day: '2027-01-05', quantity: 12 });
-  expect(app.liveState.getState().lastLogged[0]).toEqual(pile);
-});
-
 test('a damaged stash does not keep the app from opening', async () => {
   const app = await openTestApp();
   await logItem(app, {});

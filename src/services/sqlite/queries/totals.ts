@@ -43,11 +43,6 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
       [count],
     ),
 
-  lastLogged: (count) =>
-    selectRecords(sql, 'item', 'WHERE deleted = 0 ORDER BY createdAt DESC, seq DESC LIMIT ?', [
-      count,
-    ]),
-
   async bests() {
     const [streak] = await sql.query<Streak>(
       `SELECT start, (SELECT max(day) FROM day_totals WHERE day < next) AS "end"

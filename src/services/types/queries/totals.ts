@@ -25,7 +25,6 @@ export interface TotalQueries {
   byDay(from: Day, to: Day): Promise<DayTotals>;
   between(from: Day, to: Day): Promise<number>;
   latestItems(count: number): Promise<Item[]>;
-  lastLogged(count: number): Promise<Item[]>;
   bests(): Promise<{ streak: Streak | null; day: { day: Day; total: number } | null }>;
   positions(nths: readonly number[]): Promise<Position[]>;
   /** The items that hold `count` things, after the first `skip` from the start of a day. */
