@@ -8,8 +8,10 @@ import { fakeICloud } from '../../support/sync/fakeICloud';
 import { openSyncedApp, syncAll } from '../../support/sync/syncedApp';
 import { openTransferApp } from '../../support/transferApp';
 
+const RELEASES = readdirSync('tests/fixtures').filter((name) => /^\d/.test(name));
+
 // Each folder holds files as a release wrote them. They are never changed or made again.
-describe.each(readdirSync('tests/fixtures'))('what release %s wrote', (release) => {
+describe.each(RELEASES)('what release %s wrote', (release) => {
   const read = (name) => readFileSync(`tests/fixtures/${release}/${name}`);
   const { total, settings, photos, records } = JSON.parse(read('contents.json').toString());
 
