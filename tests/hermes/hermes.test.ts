@@ -102,3 +102,15 @@ test('on Hermes, a backup restores whole', () => {
   expect(onHermes.restored).toEqual(onHermes.saved);
   expect(onHermes.photo).toEqual([0xff, 0xd8, 1, 2]);
 });
+
+test('on Hermes, a spreadsheet reads alike in each encoding and as a workbook', () => {
+  const { lists, photo, totals } = onHermes.sheets;
+  expect(lists[0].map(({ day, name, quantity }) => [day, name, quantity])).toEqual([
+    ['2026-02-13', 'Café jug', 999],
+    ['2026-02-13', 'Café jug', 201],
+    ['2026-03-02', 'Rug', 3],
+  ]);
+  expect(lists).toEqual(Array(5).fill(lists[0]));
+  expect(photo).toEqual({ code: 'photo' });
+  expect(totals).toEqual([16, 0, 0]);
+});
