@@ -2,9 +2,12 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { saveSettings } from '@/application/app';
 import { createPhotoFiles } from '@/services/device/photoFiles';
+import { photoSource } from '@/services/device/photoSource';
+import { fakeDevice } from '../support/fakeDevice';
 import { renderPhone } from '../support/renderPhone';
 import { addItems, setPremium } from '../support/testApp';
 
@@ -40,7 +43,9 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: mockCached('original.heic') }] }),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    assets: [{ uri: mockCached('original.heic') }],
+  })),
 }));
 
 jest.mock('expo-camera', () => ({
@@ -84,7 +89,11 @@ test.each([
   const { sql } = await openForm();
   await addPhoto();
   await screen.findByTestId('beforePhoto-view');
-  expect(mockSaved).toEqual([{ width: 1200, height: 1600, format: 'jpeg' }]);
+  await screen.findByTestId('photo');
+  expect(mockSaved).toEqual([
+    { width: 1200, height: 1600, format: 'jpeg' },
+    { width: 480, height: 640, format: 'jpeg' },
+  ]);
   expect([inCache('original.heic').exists, inCache('small.jpg').exists]).toEqual([false, false]);
 
   fireEvent.press(screen.getByTestId('item-save'));
@@ -92,6 +101,9 @@ test.each([
   const [{ beforePhoto }] = await sql.query('SELECT beforePhoto FROM items');
   expect(await files.list()).toEqual([beforePhoto]);
   expect(await files.read(beforePhoto)).toEqual(JPEG);
+  expect(await files.small.list()).toEqual([beforePhoto]);
+  await files.remove(beforePhoto);
+  expect(await files.small.list()).toEqual([]);
 });
 
 test('Save waits for a photo that is being prepared', async () => {
@@ -135,7 +147,7 @@ test('a missing photo appears when it arrives', async () => {
   await screen.findByText('Not on this device yet');
   await files.write('late.jpg', JPEG);
   await act(() => jest.advanceTimersByTimeAsync(3000));
-  expect(await screen.findByTestId('afterPhoto-view')).toBeVisible();
+  expect(await screen.findByTestId('photo')).toBeVisible();
 });
 
 test('photos are found after the documents folder has moved', async () => {
@@ -151,4 +163,24 @@ test('photos are found after the documents folder has moved', async () => {
 test('a name that is a path is refused', async () => {
   await expect(files.write('../kept.jpg', JPEG)).rejects.toThrow();
   expect(new File(Paths.document, 'kept.jpg').exists).toBe(false);
+});
+
+test('a new entry gets its photo even when Android ends the app behind the picker', async () => {
+  const pending = jest.replaceProperty(photoSource, 'pendingPick', async () => [
+    mockCached('original.heic'),
+  ]);
+  const { stash } = fakeDevice();
+  launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  await renderPhone({ path: 'journal/entry?day=2027-01-02', seed: setPremium, stash });
+  fireEvent.press(await screen.findByTestId('journal-library'));
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({ selectionLimit: 4 });
+  screen.unmount();
+
+  const { sql } = await renderPhone({ seed: setPremium, stash });
+  await screen.findByTestId('journal-photo');
+  expect(await sql.query("SELECT day, extra ->> 'photos' AS photos FROM journal")).toEqual([
+    { day: '2027-01-02', photos: JSON.stringify(await files.list()) },
+  ]);
+  expect(stash.get('photo-picker')).toBeNull();
+  pending.restore();
 });

@@ -55,7 +55,10 @@ export const earlierVersions = async (
   now: number,
 ) => worthShowing(await journal.versions(id, keptSince(now)), current);
 
-/** After a backup's entries are merged: words that a later edit here has cut become earlier versions. */
+/**
+ * After a backup's entries are merged, words that a later edit here has cut become earlier versions.
+ * Resolves to how many did.
+ */
 export async function keepBackupWords(
   { journal, records }: Tables,
   entries: readonly JournalEntry[],
@@ -66,6 +69,7 @@ export async function keepBackupWords(
     entries.map(({ id }) => id),
   );
   const here = new Map(stored.map((entry) => [entry.id, entry]));
+  let kept = 0;
   for (const entry of entries) {
     const current = here.get(entry.id);
     const words = { ...contentOf(entry), photos: current?.photos ?? [] };
@@ -73,7 +77,9 @@ export async function keepBackupWords(
     const versions = await journal.versions(entry.id, keptSince(now));
     if (versions.some(({ text }) => text === words.text)) continue;
     await journal.keepVersion(entry.id, { ...words, keptAt: now, reason: 'whole' });
+    kept++;
   }
+  return kept;
 }
 
 /** A version goes a day after it is first found too old, so one start with a wrong clock erases nothing. */

@@ -91,6 +91,7 @@ export function createWriter(
   function follow(entry: JournalEntry | undefined) {
     if (removed) return;
     if (entry && !entry.deleted) {
+      const hadWords = hasWords(draft.base);
       if (offered) {
         [offered, draft] = [false, { ...draft, base: draft.words }];
         show({ interruption: null });
@@ -99,7 +100,7 @@ export function createWriter(
       draft = followEntry(draft, contentOf(entry));
       const replaced = draft.words.text !== text;
       visit.untouched ||= replaced;
-      const elsewhere = replaced && entry.textSeen[app.authorId] !== writtenAt(entry);
+      const elsewhere = replaced && hadWords && entry.textSeen[app.authorId] !== writtenAt(entry);
       show({
         otherVersionOf: entry.otherVersionOf,
         ...(hasWords(entry) && { emptied: false }),

@@ -39,7 +39,6 @@ export interface Photos {
   pick(origin: PickOrigin, most: number): Promise<string[]>;
   /** After the system ended the app during `pick`: its origin, and the photos that were chosen. */
   takePendingPick(): Promise<{ origin: PickOrigin; names: string[] } | null>;
-  recoverPick(): Promise<{ origin: ItemPick; photo?: string } | null>;
 }
 
 export function openPhotos(app: App, stored: DevicePhotoFiles, source: PhotoSource): Photos {
@@ -65,10 +64,6 @@ export function openPhotos(app: App, stored: DevicePhotoFiles, source: PhotoSour
     pick(origin, most) {
       remember([origin]);
       return source.pick(most).finally(() => remember([]));
-    },
-    async recoverPick() {
-      const { origin, names = [] } = (await this.takePendingPick()) ?? {};
-      return origin && 'slot' in origin ? { origin, photo: names[0] } : null;
     },
     async takePendingPick() {
       const [origin] = readStashed<PickOrigin>(app.stash, STASH_KEY);

@@ -15,6 +15,7 @@ import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
+import { DeletedChip } from './components/DeletedChip';
 import { EntryRow } from './components/EntryRow';
 import { JournalCalendar } from './components/JournalCalendar';
 import { ListChips } from './components/ListChips';
@@ -63,7 +64,9 @@ export function JournalScreen() {
 
   const header = (
     <View style={styles.header}>
-      {showsCalendar && <JournalCalendar start={upTo} onRead={jumpTo} onWrite={write} />}
+      {showsCalendar && (
+        <JournalCalendar start={upTo} hasEntries={hasEntries} onRead={jumpTo} onWrite={write} />
+      )}
       {hasEntries && (
         <>
           {!writable && <ReadOnlyNote />}
@@ -101,6 +104,7 @@ export function JournalScreen() {
         body={t('journal.emptyBody')}
       >
         {writable && <Button label={t('journal.writeFirst')} onPress={() => write()} />}
+        <DeletedChip />
       </EmptyMessage>
       {!writable && <PremiumOffer feature="journal" />}
     </>

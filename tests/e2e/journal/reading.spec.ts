@@ -30,14 +30,16 @@ test('entries by month, with search, a mood filter and the way to the oldest', a
     'January 2027',
     'December 2026',
   ]);
-  await expect(page.getByTestId('journal-trend')).toHaveAccessibleName(/Okay, Great$/);
 
   await page.getByTestId('journal-search').pressSequentially('cafe');
   await expect(rows).toHaveText([/The CAFÉ jug went/]);
+  await page.getByTestId('journal-moods').click();
+  await expect(page.getByTestId('journal-trend')).toHaveAccessibleName(/Okay, Great$/);
   await page.getByRole('radio', { name: 'Rough' }).click();
   await expect(page.getByText('No entries match')).toBeVisible();
   await page.getByRole('button', { name: 'Clear search' }).click();
   await expect(rows).toHaveText([/Shelf 61\./]);
+  await page.getByTestId('journal-moods').click();
   await page.getByRole('radio', { name: 'Rough' }).click();
 
   await expect(async () => {
@@ -48,7 +50,8 @@ test('entries by month, with search, a mood filter and the way to the oldest', a
 
 test('the list and the editor pass axe, and a link to nothing says so', async ({ app, page }) => {
   await app.open('/journal', { seed });
-  await page.getByTestId('journal-trend').waitFor();
+  await page.getByTestId('journal-open-calendar').click();
+  await page.getByTestId('journal-calendar').waitFor();
   await expectAccessible(page);
   await page.getByTestId('journal-row').first().click();
   await page.getByTestId('journal-items').waitFor();
@@ -58,4 +61,33 @@ test('the list and the editor pass axe, and a link to nothing says so', async ({
   await expect(page.getByText('This entry is no longer here')).toBeVisible();
   await page.getByRole('button', { name: 'Open the journal' }).click();
   await expect(page).toHaveURL('/journal');
+});
+
+test('the calendar jumps to a day and starts an entry on another', async ({ app, page }) => {
+  const rows = page.getByTestId('journal-row');
+  const calendar = page.getByTestId('journal-open-calendar');
+  await app.open('/journal', {
+    async seed(seeded) {
+      await seed(seeded);
+      await addEntries(seeded, [{ day: '2026-01-06', text: 'Opened the hall cupboard.' }]);
+    },
+  });
+  await expect(page.getByTestId('journal-year-ago')).toContainText('Opened the hall cupboard.');
+  await calendar.click();
+  await expect(page.getByTestId('journal-calendar-2027-01-06')).toHaveAccessibleName(/Great$/);
+  await expect(page.getByTestId('journal-calendar-2027-01-07')).toBeDisabled();
+  await page.getByRole('button', { name: 'Earlier month' }).click();
+  await page.getByTestId('journal-calendar-2026-12-02').click();
+  await expect(rows.first()).toContainText('Shelf 30.');
+
+  await calendar.click();
+  await page.getByRole('button', { name: 'A year earlier' }).click();
+  await page.getByTestId('journal-calendar-2025-12-24').click();
+  await page.getByTestId('journal-text').fill('The loft, at last.');
+  await page.getByTestId('back').click();
+  await page.getByTestId('journal-up-to').click();
+  await expect(rows.first()).toContainText('The CAFÉ jug went.');
+  expect(await app.rows("SELECT day FROM journal WHERE text LIKE 'The loft%'")).toEqual([
+    { day: '2025-12-24' },
+  ]);
 });

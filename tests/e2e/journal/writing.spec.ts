@@ -104,29 +104,63 @@ test('the date, the mood and the day’s items', async ({ app, page }) => {
   expect(await app.rows(LIVE)).toEqual([{ day: '2027-01-04', mood: 2, text: '' }]);
 });
 
-test('Revert, deleting and emptying can each be undone', async ({ app, page }) => {
-  const [text, row, undo] = ['journal-text', 'journal-row', 'toast-undo'].map((id) =>
-    page.getByTestId(id),
-  );
-  await app.open('/journal', withEntries({ text: 'First' }));
+test('an earlier version, a delete, an emptying and cleared text can each be taken back', async ({
+  app,
+  page,
+}) => {
+  const [text, row, undo, status] = [
+    'journal-text',
+    'journal-row',
+    'toast-undo',
+    'journal-status',
+  ].map((id) => page.getByTestId(id));
+  async function restoreLatest() {
+    await page.getByTestId('journal-versions').click();
+    await page.getByTestId('journal-version-restore').first().click();
+  }
+  await app.open('/journal', withEntries({ text: 'The first, and longer' }));
   await row.click();
   await text.fill('Second');
-  await page.getByTestId('journal-revert').click();
-  await expect(text).toHaveValue('First');
-  await undo.click();
+  await restoreLatest();
+  await expect(text).toHaveValue('The first, and longer');
+  const toast = await page.getByTestId('toast').boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual((await status.boundingBox()).y);
+  await restoreLatest();
   await expect(text).toHaveValue('Second');
 
   await page.getByTestId('journal-delete').click();
   await expect(page.getByText('A place for the rest of it')).toBeVisible();
   await undo.click();
-  await expect(row).toContainText('Second');
-
   await row.click();
+  await text.fill('Sec');
+  await expect(status).toHaveText('Saving…');
+  await expect(status).toHaveText('Saved');
   await text.fill('');
   await back(page);
   await expect(row).toHaveCount(0);
   await undo.click();
-  await expect(row).toContainText('Second');
+
+  await row.click();
+  await expect(text).toHaveValue('Sec');
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await text.fill('');
+  await back(page);
+  await expect(row).toContainText('A mood, and no words');
+  await row.click();
+  await undo.click();
+  await expect(text).toHaveValue('Sec');
+  await expect(page.getByTestId('journal-elsewhere')).toHaveCount(0);
+  expect(await app.rows(LIVE)).toEqual([{ day: '2027-01-06', mood: 4, text: 'Sec' }]);
+});
+
+test('a link with an id and a text returns to the entry that it made', async ({ app, page }) => {
+  const link = '/journal/entry?id=about-run&text=14%20items';
+  await app.open(link, withEntries());
+  await page.getByTestId('journal-text').fill('14 items, and the lamp');
+  await expect(page.getByTestId('journal-status')).toHaveText('Saved');
+  await page.goto(link);
+  await expect(page.getByTestId('journal-text')).toHaveValue('14 items, and the lamp');
+  expect(await app.rows(LIVE)).toHaveLength(1);
 });
 
 test('a failed save is shown, and the words stay until it works', async ({ app, page }) => {
@@ -135,6 +169,7 @@ test('a failed save is shown, and the words stay until it works', async ({ app, 
   await app.setStorageFull(true);
   await page.getByTestId('journal-text').fill('Precious');
   await expect(page.getByTestId('journal-failed')).toContainText('storage is full');
+  await expect(page.getByTestId('journal-failed')).toContainText('may be lost if the app closes');
   await expect(page.getByTestId('journal-text')).toHaveValue('Precious');
   await back(page);
   await expect(page.getByTestId('journal-row')).toContainText('Not saved yet');

@@ -38,10 +38,11 @@ export function withExif(jpeg) {
   return Buffer.concat([jpeg.subarray(0, 2), header, exif, jpeg.subarray(2)]);
 }
 
-/** The bytes, size and quarters of the picture that a slot shows. */
+/** The bytes, size and quarters of the picture that a slot shows full screen. */
 export async function readShown(page, slot) {
+  await page.getByTestId(`${slot}-view`).click();
   const { bytes, ...picture } = await page
-    .getByTestId(`${slot}-view`)
+    .getByTestId('photo-large')
     .locator('img')
     .evaluate(async ({ src }) => {
       const blob = await (await fetch(src)).blob();
@@ -58,6 +59,7 @@ export async function readShown(page, slot) {
       });
       return { width, height, quarters, bytes: [...new Uint8Array(await blob.arrayBuffer())] };
     });
+  await page.getByTestId('photo-close').click();
   return { ...picture, bytes: Buffer.from(bytes) };
 }
 

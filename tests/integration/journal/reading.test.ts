@@ -1,9 +1,15 @@
 import { expect, test } from 'vitest';
+import { openJournal } from '@/application/journal/journal';
 import { addDays } from '@/domain/days';
 import { searchTerms } from '@/domain/journal/search';
+import { inReadingOrder } from '@/domain/journal/split';
+import { loadTranslations } from '@/i18n';
+import { daySummaryText, tileColors } from '@/screens/journal/logic/day';
 import { listRows } from '@/screens/journal/logic/rows';
 import { addEntries } from '../../support/journalEntries';
 import { addItems, openTestApp } from '../../support/testApp';
+
+loadTranslations();
 
 const ALL = { terms: [], mood: null };
 
@@ -41,10 +47,9 @@ test('pages run newest first with no gap or repeat, also among entries of one mo
     page = await app.store.read(({ journal }) => journal.page(ALL, listed.at(-1) ?? null, 3));
   }
   expect(listed.map(({ id }) => id)).toEqual(entries.map(({ id }) => id).reverse());
-  expect(listRows(listed, [], ALL).flatMap(({ heading }) => heading ?? [])).toEqual([
-    '2027-01-04',
-    '2026-12-31',
-  ]);
+  expect(
+    listRows(listed, [], ALL).flatMap(({ heading, card }) => (heading ? card.day : [])),
+  ).toEqual(['2027-01-04', '2026-12-31']);
 });
 
 test('the trend is the latest moods in order, counting each entry once', async () => {
@@ -60,19 +65,62 @@ test('the trend is the latest moods in order, counting each entry once', async (
   expect(await app.store.read(({ journal }) => journal.moods(2))).toEqual([2, 5]);
 });
 
-test('a day shows its total and its categories', async () => {
+test('a day names a category for its total only when all its items were in it', async () => {
   const app = await openTestApp();
   await addItems(app, [
-    { quantity: 8, categoryId: 'category-kitchen' },
-    { name: 'Teapot' },
-    { day: '2027-01-05', categoryId: 'category-books' },
+    { quantity: 5, categoryId: 'category-kitchen' },
+    { quantity: 3, name: 'Teapot', afterPhoto: 'shelf.jpg' },
+    { day: '2027-01-05', quantity: 2, categoryId: 'category-books' },
+  ]);
+  const { catalog } = await app.settled();
+  const days = ['2027-01-06', '2027-01-05', '2027-01-01'];
+  const summaries = await app.store.read(({ journal }) => journal.daySummaries(days, 2));
+  expect(Object.keys(summaries).sort()).toEqual(['2027-01-05', '2027-01-06']);
+  const [today, yesterday] = days.map((day) => summaries[day]);
+  expect(daySummaryText(today, catalog)).toMatch(/^8 \w+ · 5 in Kitchen$/);
+  expect(daySummaryText(yesterday, catalog)).toMatch(/^2 \w+ · Books$/);
+  expect(today.pictured).toEqual([{ name: 'Teapot', beforePhoto: null, afterPhoto: 'shelf.jpg' }]);
+  const coloured = (most) =>
+    tileColors(today, catalog, most)
+      .map((color) => Number(!!color))
+      .join('');
+  expect([coloured(10), coloured(3)]).toEqual(['11111000', '110']);
+  expect(await app.store.read(({ journal }) => journal.itemNames(days[0], 3))).toEqual(['Teapot']);
+});
+
+test('the calendar has each day’s entries and its latest mood', async () => {
+  const app = await openTestApp();
+  await addEntries(app, [
+    { day: '2027-01-04', mood: 1, createdAt: 10 },
+    { day: '2027-01-04', mood: 4, createdAt: 20 },
+    { day: '2027-01-04', text: 'No mood', createdAt: 30 },
+    { day: '2027-01-05', text: 'Words' },
+    { day: '2027-01-06', mood: 3, deleted: true },
+    { day: '2026-12-31', mood: 3 },
   ]);
   expect(
-    await app.store.read(({ journal }) => journal.daySummaries(['2027-01-06', '2027-01-01'])),
-  ).toEqual({ '2027-01-06': { total: 9, categoryIds: ['category-kitchen'] } });
-  expect(await app.store.read(({ journal }) => journal.itemNames('2027-01-06', 3))).toEqual([
-    'Teapot',
+    await app.store.read(({ journal }) => journal.writtenDays('2027-01-01', '2027-01-31')),
+  ).toEqual([
+    { day: '2027-01-04', entries: 3, mood: 4 },
+    { day: '2027-01-05', entries: 1, mood: null },
   ]);
+});
+
+test('a text reads in order, however often its parts are split again', async () => {
+  const app = await openTestApp();
+  const journal = openJournal(app);
+  const parts = (...names) => names.map((name) => `${name} ${'word '.repeat(900)}\n\n`).join('');
+  await addEntries(app, [{ text: 'earlier', createdAt: app.clock.now() - 5000 }]);
+  const writer = journal.begin();
+  writer.edit({ text: parts('a', 'd', 'e') });
+  await writer.split();
+  writer.edit({ text: parts('a', 'b', 'c') });
+  await writer.split();
+
+  const listed = await app.store.read((tables) => tables.journal.page(ALL, null, 10));
+  const names = (entries) => entries.map(({ excerpt }) => excerpt.after.split(' ')[0]).join(' ');
+  expect(names(listed)).toBe('a b c d e earlier');
+  expect(names(inReadingOrder([...listed].reverse()))).toBe('earlier a b c d e');
 });
 
 test('no read sorts the journal or scans the items', async () => {
@@ -88,9 +136,15 @@ test('no read sorts the journal or scans the items', async () => {
     await journal.page(ALL, after, 10);
     await journal.page({ terms: ['a'], mood: 3 }, after, 10);
     await journal.moods(14);
-    await journal.daySummaries(['2027-01-01']);
+    await journal.daySummaries(['2027-01-01'], 2);
+    await journal.writtenDays('2027-01-01', '2027-01-31');
+    await journal.page({ ...ALL, upTo: '2026-01-01' }, null, 10);
+    await journal.versions('entry', 0, 1);
+    await journal.deleted(0, 10);
     await journal.itemNames('2027-01-01', 3);
   });
-  expect(steps.filter((step) => /TEMP B-TREE|SCAN items|SCAN journal$/.test(step))).toEqual([]);
+  expect(
+    steps.filter((step) => /TEMP B-TREE|SCAN items|SCAN journal(_versions)?$/.test(step)),
+  ).toEqual([]);
   expect(steps.join()).toMatch(/journal_by_date.*journal_by_mood.*items_by_category/);
 });

@@ -1,73 +1,32 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { mergeIncoming } from '@/application/incoming';
-import { openJournal } from '@/application/journal/journal';
 import { deleteRecords } from '@/application/records';
-import { storable } from '@/domain/journal/content';
+import { storable, wholeText } from '@/domain/journal/content';
 import { recordSchemas } from '@/domain/schemas/records';
 import { settle } from '../../support/fakeDevice';
-import { addEntries } from '../../support/journalEntries';
-import { failCommits, nodeSql } from '../../support/nodeSql';
-import { openTestApp } from '../../support/testApp';
-
-const LONG = `${'First part. '.repeat(400)}\n\n${'Second part. '.repeat(100)}`;
-
-/** An open page: on a stored entry with these fields, or else on a new one. */
-async function sitDown(fields = undefined) {
-  const app = await openTestApp();
-  const journal = openJournal(app);
-  const [entry] = fields ? await addEntries(app, [fields]) : [];
-  const writer = entry ? await journal.open(entry.id) : journal.begin();
-  const leave = writer.attach();
-  await settle();
-  return { app, journal, entry, writer, leave, page: writer.state.getState };
-}
-
-const live = (app) =>
-  app.sql.database.prepare('SELECT * FROM journal WHERE deleted = 0 ORDER BY seq').all();
-const texts = (app) => live(app).map(({ text }) => text);
-const stored = async (app, id) =>
-  (await app.store.read(({ records }) => records.get('journal', [id])))[0];
-
-/** The next run of an app that was killed this instant. Its open transaction is lost. */
-async function afterKill(app) {
-  if (app.sql.database.inTransaction) app.sql.database.exec('ROLLBACK');
-  const drafts = app.stash.get('journal-drafts');
-  const next = await openTestApp({ sql: nodeSql(app.sql.database.serialize()) });
-  next.stash.set('journal-drafts', drafts);
-  const journal = openJournal(next);
-  await settle();
-  return { next, journal };
-}
-
-async function changeElsewhere(app, id, changes) {
-  const entry = await stored(app, id);
-  const updatedAt = entry.updatedAt + 1;
-  const theirs = { ...entry, ...changes, updatedAt };
-  if ('text' in changes) theirs.textSeen = { ...entry.textSeen, other: updatedAt };
-  await app.write((tables) => mergeIncoming(tables, 'journal', [theirs], 'sync'));
-  await settle();
-}
+import { failCommits } from '../../support/nodeSql';
+import { afterKill, changeElsewhere, live, LONG, openEditor, save, stored, texts } from './editing';
 
 describe('saving', () => {
   test('typing without a pause is stored within half a second, as a valid record', async () => {
-    const { app, writer, page } = await sitDown();
+    const { app, writer, editor } = await openEditor();
     for (const text of ['a', 'ab', 'abc', 'abcd', 'abcde']) {
       writer.edit({ text });
       await app.clock.advance(100);
     }
     expect(texts(app)).toEqual(['abc']);
-    expect(page().status).toBe('saving');
+    expect(editor().status).toBe('saving');
     await app.clock.advance(400);
     const entry = recordSchemas.journal.parse(await stored(app, writer.id));
     expect(entry).toMatchObject({ text: 'abcde', day: '2027-01-06', mood: null });
     expect(entry.textSeen).toEqual({ [app.authorId]: entry.updatedAt });
-    expect(page().status).toBe('saved');
+    expect(editor().status).toBe('saved');
     expect(app.stash.get('journal-drafts')).toBeNull();
   });
 
   test('the rest of the app hears once, when typing pauses', async () => {
-    const { app, writer } = await sitDown();
+    const { app, writer } = await openEditor();
     let changes = 0;
     app.onChange(() => changes++);
     for (let key = 1; key <= 50; key++) {
@@ -80,7 +39,7 @@ describe('saving', () => {
   });
 
   test('opening and closing writes nothing', async () => {
-    const { app, entry, leave } = await sitDown({ text: 'As it was' });
+    const { app, entry, leave } = await openEditor({ text: 'As it was' });
     const statements = [];
     app.sql.before = (statement) => statements.push(statement);
     leave();
@@ -90,14 +49,14 @@ describe('saving', () => {
   });
 
   test('a change of mood is not a change of text', async () => {
-    const { app, entry, writer } = await sitDown({ text: 'Same' });
+    const { app, entry, writer } = await openEditor({ text: 'Same' });
     writer.edit({ mood: 4 });
     await writer.flush();
     expect(await stored(app, entry.id)).toMatchObject({ mood: 4, textSeen: entry.textSeen });
   });
 
   test('blanks and a date alone make no entry, and a mood alone does', async () => {
-    const { app, writer } = await sitDown();
+    const { app, writer } = await openEditor();
     writer.edit({ text: ' \n', day: '2027-01-02' });
     await writer.flush();
     expect(await stored(app, writer.id)).toBeUndefined();
@@ -107,20 +66,20 @@ describe('saving', () => {
   });
 
   test('an emptied entry is removed, and typing brings it back', async () => {
-    const { app, entry, writer, page } = await sitDown({ text: 'Gone soon' });
+    const { app, entry, writer, editor } = await openEditor({ text: 'Gone soon' });
     writer.edit({ text: '' });
     await writer.flush();
     await settle();
     expect(live(app)).toEqual([]);
-    expect(page()).toMatchObject({ status: 'blank', interruption: null });
+    expect(editor()).toMatchObject({ status: 'blank', interruption: null });
     writer.edit({ text: 'Back' });
     await writer.flush();
     expect(live(app)).toMatchObject([{ id: entry.id, text: 'Back' }]);
   });
 
   test('offered text is written only when it is accepted', async () => {
-    const { app, journal } = await sitDown();
-    const writer = journal.begin('14 items in ten minutes.');
+    const { app, journal } = await openEditor();
+    const writer = journal.begin({ text: '14 items in ten minutes.' });
     writer.attach();
     app.lifecycle.emit('left');
     await app.clock.advance(1000);
@@ -131,7 +90,7 @@ describe('saving', () => {
   });
 
   test('any text comes back exactly', async () => {
-    const { app, writer, page } = await sitDown({ text: 'x', mood: 3 });
+    const { app, writer, editor } = await openEditor({ text: 'x', mood: 3 });
     const examples: [string][] = [
       ['👨‍👩‍👧 שלום\n\n\n<b>"%_\\</b> '],
       ['{"a":1}'],
@@ -144,14 +103,14 @@ describe('saving', () => {
         await writer.flush();
         await settle();
         expect(texts(app)).toEqual([storable(text)]);
-        expect(page().interruption).toBeNull();
+        expect(editor().interruption).toBeNull();
       }),
       { examples },
     );
   });
 
   test('deleting keeps the latest words for Undo', async () => {
-    const { app, entry, writer, leave } = await sitDown({ text: 'One' });
+    const { app, entry, writer, leave } = await openEditor({ text: 'One' });
     writer.edit({ text: 'One, two' });
     const undo = await writer.remove();
     leave();
@@ -164,7 +123,7 @@ describe('saving', () => {
 
 describe('when things go wrong', () => {
   test('words typed just before the app is left survive its being killed', async () => {
-    const { app, writer } = await sitDown({ text: 'One' });
+    const { app, writer } = await openEditor({ text: 'One' });
     writer.edit({ text: 'One, two' });
     app.lifecycle.emit('left');
     const { next } = await afterKill(app);
@@ -173,7 +132,7 @@ describe('when things go wrong', () => {
   });
 
   test('a save that landed unheard is not mistaken for another version', async () => {
-    const { app, writer } = await sitDown({ text: 'One' });
+    const { app, writer } = await openEditor({ text: 'One' });
     let killed;
     app.sql.before = (statement) => {
       if (statement !== 'COMMIT' || killed) return;
@@ -190,42 +149,64 @@ describe('when things go wrong', () => {
     expect(texts((await afterKill(app)).next)).toEqual(['Three']);
   });
 
+  test('a draft that is older than its entry changes nothing, and revives nothing', async () => {
+    const { app, writer } = await openEditor();
+    const text = 'Two hundred and forty-four characters. '.repeat(7).slice(0, 244);
+    writer.edit({ text: text.slice(0, 38) });
+    app.lifecycle.emit('left');
+    const stale = app.stash.get('journal-drafts');
+    await app.clock.advance(100);
+    await save(app, writer, { text });
+    const { next } = await afterKill(app, stale);
+    expect([texts(next), next.stash.get('journal-drafts')]).toEqual([[text], null]);
+    await writer.remove();
+    expect(texts((await afterKill(app, stale)).next)).toEqual([]);
+  });
+
+  test('a draft that release 1.0.0 set aside is stored', async () => {
+    const { app, entry } = await openEditor({ text: 'Short' });
+    const base = { day: entry.day, mood: null, text: 'Short' };
+    const drafts = JSON.stringify([{ id: entry.id, base, words: { ...base, text: LONG } }]);
+    const { next } = await afterKill(app, drafts);
+    expect(wholeText(await stored(next, entry.id))).toBe(LONG);
+  });
+
   test('a failed save is shown, listed, and stored on the next run', async () => {
-    const { app, journal, writer, leave, page } = await sitDown();
+    const { app, journal, writer, leave, editor } = await openEditor();
     app.sql.before = failCommits;
     writer.edit({ text: 'Precious' });
     leave();
     await settle();
-    expect(page()).toMatchObject({ status: 'failed', safe: true, words: { text: 'Precious' } });
-    expect(journal.held.getState().drafts).toMatchObject([{ text: 'Precious', reason: 'failed' }]);
+    expect(editor()).toMatchObject({ status: 'failed', words: { text: 'Precious' } });
+    expect(journal.held.getState().drafts).toMatchObject([{ text: 'Precious' }]);
     expect(await journal.open(writer.id)).toBe(writer);
     expect(texts((await afterKill(app)).next)).toEqual(['Precious']);
   });
 
-  test('with no room anywhere, the page says so and saves once there is', async () => {
-    const { app, journal, writer, page } = await sitDown();
+  test('with no room anywhere, the editor says so and saves once there is', async () => {
+    const { app, journal, writer, editor } = await openEditor();
     const { set } = app.stash;
     app.sql.before = app.stash.set = () => failCommits('COMMIT');
     writer.edit({ text: 'Precious' });
     await writer.flush();
-    expect(page()).toMatchObject({ status: 'failed', safe: false });
+    expect(editor()).toMatchObject({ status: 'failed' });
     [app.sql.before, app.stash.set] = [undefined, set];
     await app.wakeAt('2027-01-06T11:00');
-    expect(page()).toMatchObject({ status: 'saved', safe: true });
+    expect(editor()).toMatchObject({ status: 'saved' });
     expect([texts(app), journal.held.getState().drafts]).toEqual([['Precious'], []]);
   });
 });
 
 describe('text over the limit', () => {
-  test('it outlives a restart whole, and continues in a second entry', async () => {
-    const { app, writer, page } = await sitDown({ text: 'Short', day: '2027-01-03' });
+  test('it is stored whole, outlives a restart, and continues in a second entry', async () => {
+    const { app, writer, editor } = await openEditor({ text: 'Short', day: '2027-01-03' });
     writer.edit({ text: LONG, mood: 5 });
     await app.clock.advance(500);
-    expect(page().status).toBe('tooLong');
-    expect(live(app)).toMatchObject([{ text: 'Short', mood: 5 }]);
+    expect([editor().status, app.stash.get('journal-drafts')]).toEqual(['saved', null]);
+    const entry = recordSchemas.journal.parse(await stored(app, writer.id));
+    expect([entry.text.length, wholeText(entry)]).toEqual([5000, LONG]);
 
     const { next, journal } = await afterKill(app);
-    expect(journal.held.getState().drafts).toMatchObject([{ text: LONG, reason: 'tooLong' }]);
     const sequelId = await (await journal.open(writer.id)).split();
     expect(live(next)).toMatchObject([
       { id: writer.id, day: '2027-01-03', mood: 5, text: `${'First part. '.repeat(400)}\n\n` },
@@ -235,32 +216,38 @@ describe('text over the limit', () => {
   });
 
   test('a split that fails changes nothing', async () => {
-    const { app, writer, page } = await sitDown();
+    const { app, writer, editor } = await openEditor();
     writer.edit({ text: LONG });
     app.sql.before = failCommits;
     await expect(writer.split()).rejects.toThrow('disk is full');
-    expect([page().words.text, live(app)]).toEqual([LONG, []]);
+    expect([editor().words.text, live(app)]).toEqual([LONG, []]);
   });
 
   test('deleting it can be undone', async () => {
-    const { app, journal, writer, leave } = await sitDown();
+    const { app, journal, writer, leave } = await openEditor();
     writer.edit({ text: LONG });
     const undo = await writer.remove();
     leave();
     await settle();
     expect([journal.held.getState().drafts, app.stash.get('journal-drafts')]).toEqual([[], null]);
     await undo();
-    expect(journal.held.getState().drafts).toMatchObject([{ text: LONG }]);
+    expect(wholeText(await stored(app, writer.id))).toBe(LONG);
+  });
+
+  test('a paste too large for one record is split at once', async () => {
+    const { app, writer, editor } = await openEditor();
+    await save(app, writer, { text: LONG.repeat(20) });
+    expect(texts(app).join('')).toBe(LONG.repeat(20));
+    expect(editor()).toMatchObject({ interruption: 'wasSplit', words: { text: texts(app)[0] } });
   });
 });
 
 describe('an entry that changes while it is open', () => {
-  test('an untouched page follows it, and so does Revert', async () => {
-    const { app, entry, page } = await sitDown({ text: 'Old' });
+  test('an untouched editor follows it', async () => {
+    const { app, entry, editor } = await openEditor({ text: 'Old' });
     await changeElsewhere(app, entry.id, { text: 'Theirs' });
-    expect(page()).toMatchObject({
+    expect(editor()).toMatchObject({
       words: { text: 'Theirs' },
-      opened: { text: 'Theirs' },
       interruption: 'changedElsewhere',
     });
     expect(texts(app)).toEqual(['Theirs']);
@@ -270,7 +257,7 @@ describe('an entry that changes while it is open', () => {
     ['a short edit', 'Mine', 'Mine'],
     ['an edit that was too long for a while', LONG, 'Mine'],
   ])('%s keeps their text as the other version', async (_name, first, last) => {
-    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+    const { app, entry, writer, editor } = await openEditor({ text: 'Old' });
     writer.edit({ text: first });
     await changeElsewhere(app, entry.id, { text: 'Theirs' });
     await writer.flush();
@@ -280,11 +267,11 @@ describe('an entry that changes while it is open', () => {
       { id: entry.id, text: 'Mine', otherVersionOf: null },
       { text: 'Theirs', otherVersionOf: entry.id },
     ]);
-    expect(page().interruption).toBe('keptOtherVersion');
+    expect(editor().interruption).toBe('keptOtherVersion');
   });
 
   test('saved words that a later edit never saw are kept too', async () => {
-    const { app, entry, writer } = await sitDown({ text: 'Old' });
+    const { app, entry, writer } = await openEditor({ text: 'Old' });
     writer.edit({ text: 'Mine' });
     await writer.flush();
     const updatedAt = app.clock.now() + 60_000;
@@ -297,20 +284,20 @@ describe('an entry that changes while it is open', () => {
   });
 
   test('their mood and my text make one entry', async () => {
-    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+    const { app, entry, writer, editor } = await openEditor({ text: 'Old' });
     writer.edit({ text: 'Mine' });
     await changeElsewhere(app, entry.id, { mood: 5 });
     await writer.flush();
     expect(live(app)).toMatchObject([{ text: 'Mine', mood: 5 }]);
-    expect(page().words.mood).toBe(5);
+    expect(editor().words.mood).toBe(5);
   });
 
-  test('a delete leaves the words on the page, to keep or not', async () => {
-    const { app, entry, writer, page } = await sitDown({ text: 'Old' });
+  test('a delete leaves the words on the editor, to keep or not', async () => {
+    const { app, entry, writer, editor } = await openEditor({ text: 'Old' });
     await deleteRecords(app, 'journal', [entry.id]);
     await writer.flush();
     await settle();
-    expect(page()).toMatchObject({ status: 'offered', interruption: 'deletedElsewhere' });
+    expect(editor()).toMatchObject({ status: 'offered', interruption: 'deletedElsewhere' });
     expect(live(app)).toEqual([]);
     writer.edit({});
     await writer.flush();
@@ -326,7 +313,7 @@ test('whatever the order of keys, pauses, failures and kills, the last words are
   );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 25 }), async (steps) => {
-      const { app, writer } = await sitDown({ text: 'a' });
+      const { app, writer } = await openEditor({ text: 'a' });
       const slow = () => new Promise((resolve) => app.clock.after(40, resolve));
       let last = 'a';
       for (const one of steps) {
@@ -340,8 +327,8 @@ test('whatever the order of keys, pauses, failures and kills, the last words are
   );
 });
 
-test('a page left blank past midnight is written on the new day', async () => {
-  const { app, writer } = await sitDown();
+test('an editor left blank past midnight is written on the new day', async () => {
+  const { app, writer } = await openEditor();
   await app.wakeAt('2027-01-08T09:00');
   writer.edit({ text: 'Now' });
   await writer.flush();
@@ -349,7 +336,7 @@ test('a page left blank past midnight is written on the new day', async () => {
 });
 
 test('a split makes no entry of blank lines', async () => {
-  const { app, writer } = await sitDown();
+  const { app, writer } = await openEditor();
   writer.edit({ text: `${'Word after word. '.repeat(294)}\n\n\n` });
   await writer.split();
   expect(texts(app)).toHaveLength(1);

@@ -13,6 +13,7 @@ import { formatDay } from '@/i18n/format';
 import { MonthGrid } from '../../shared/calendar/MonthGrid';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
+import { ExportDatesButton } from '../export/JournalExport';
 import { CalendarDay } from './CalendarDay';
 
 const STEPS = [
@@ -25,12 +26,13 @@ const STEPS = [
 interface Props {
   /** It opens on this day's month, or on today's. */
   start?: Day;
+  hasEntries: boolean;
   onRead(day: Day): void;
   onWrite(day: Day): void;
 }
 
 /** The days that have entries, with their moods. */
-export function JournalCalendar({ start, onRead, onWrite }: Props) {
+export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
   const thisMonth = monthStart(useToday());
   const [month, setMonth] = useState(start ? monthStart(start) : thisMonth);
   const { data, error, refetch } = useRead(['journal', 'month', month], async ({ journal }) => ({
@@ -81,6 +83,7 @@ export function JournalCalendar({ start, onRead, onWrite }: Props) {
       <Typography kind="caption" tone="muted">
         {t('journal.calendar.hint')}
       </Typography>
+      {hasEntries && <ExportDatesButton />}
     </Card>
   );
 }

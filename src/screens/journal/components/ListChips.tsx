@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { Chip, Chips } from '@/components/common/Chip';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
+import { JournalExportButton } from '../export/JournalExport';
 import { moodName } from '../logic/phrases';
+import { DeletedChip } from './DeletedChip';
 import { MoodDialog } from './MoodDialog';
 
 interface Props {
@@ -50,6 +52,8 @@ export function ListChips({ mood, upTo, onMood, onNewest, onWrite }: Props) {
         text={moodText}
         onPress={() => setChoosing(true)}
       />
+      <JournalExportButton />
+      <DeletedChip />
       {choosing && (
         <MoodDialog filter={mood} onFilter={onMood} onClose={() => setChoosing(false)} />
       )}

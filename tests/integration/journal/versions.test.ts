@@ -1,0 +1,182 @@
+import { describe, expect, test } from 'vitest';
+import {
+  deletedEntries,
+  eraseEntries,
+  restoreEntries,
+  undoEmptying,
+} from '@/application/journal/deleted';
+import { expireVersions, keepBackupWords } from '@/application/journal/versions';
+import { contentOf } from '@/domain/journal/content';
+import { settle } from '../../support/fakeDevice';
+import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
+import { failCommits } from '../../support/nodeSql';
+import {
+  changeElsewhere,
+  holdBackspace,
+  live,
+  openEditor,
+  save,
+  stored,
+  texts,
+  versionsOf,
+} from './editing';
+
+const OLD = 'The workbench went to a neighbour who will use it.';
+const MORE = `${OLD} I kept the plane and the small brass square.`;
+
+const versionTexts = async (app, writer) => (await versionsOf(app, writer)).map(({ text }) => text);
+const deleted = (app) => app.store.read((tables) => deletedEntries(tables, app.clock.now(), 50));
+
+describe('earlier versions', () => {
+  test('each visit keeps the entry as it found it, and fixing slips keeps nothing', async () => {
+    const { app, journal, writer, leave } = await openEditor({ text: OLD });
+    for (const text of [`${OLD} I kpet`, `${OLD} I k`, `${OLD} I kept teh`, MORE]) {
+      await save(app, writer, { text });
+    }
+    expect(await versionTexts(app, writer)).toEqual([OLD]);
+    leave();
+    const again = await journal.open(writer.id);
+    again.attach();
+    await save(app, again, { mood: 4 });
+    expect(await versionTexts(app, again)).toEqual([MORE, OLD]);
+    expect(await app.sql.query('SELECT seq FROM journal_versions')).toHaveLength(2);
+  });
+
+  test('a large cut keeps what it cut from, also when made a letter at a time', async () => {
+    const { app, writer } = await openEditor();
+    await save(app, writer, { text: MORE });
+    await holdBackspace(app, writer, 4);
+    await writer.flush();
+    expect(await versionTexts(app, writer)).toEqual([MORE]);
+  });
+
+  test('restoring one keeps what it replaces, and doing it twice changes nothing', async () => {
+    const { app, writer, editor } = await openEditor({ text: OLD, mood: 2, day: '2027-01-02' });
+    await save(app, writer, { text: `${OLD}!`, mood: 5, day: '2027-01-04' });
+    const [version] = await versionsOf(app, writer);
+    await writer.restore(version);
+    const restored = await stored(app, writer.id);
+    await writer.restore(version);
+    expect(await stored(app, writer.id)).toEqual(restored);
+    expect(live(app)).toMatchObject([{ text: OLD, mood: 2, day: '2027-01-02' }]);
+    expect(await versionsOf(app, writer)).toMatchObject([{ text: `${OLD}!`, mood: 5 }]);
+    expect(editor().interruption).toBeNull();
+  });
+
+  test('words that cannot be saved are not replaced by a version', async () => {
+    const { app, entry, writer, editor } = await openEditor({ text: OLD });
+    app.sql.before = failCommits;
+    writer.edit({ text: MORE });
+    await expect(writer.restore(contentOf(entry))).rejects.toThrow('disk is full');
+    expect(editor().words.text).toBe(MORE);
+  });
+
+  test('a backup’s words become a version, once, when a later edit has cut them', async () => {
+    const { app, entry, writer } = await openEditor({ text: OLD, mood: 3 });
+    await changeElsewhere(app, entry.id, { text: '' });
+    for (const _ of [1, 2])
+      await app.write((tables) => keepBackupWords(tables, [entry], app.clock.now()));
+    expect(await app.sql.query('SELECT text FROM journal_versions')).toEqual([{ text: OLD }]);
+    expect(await versionTexts(app, writer)).toEqual([OLD]);
+  });
+});
+
+describe('emptying an entry', () => {
+  test.each(['Shorter', OLD.slice(0, 13)])(
+    'Undo brings back the last saved state, “%s”',
+    async (text) => {
+      const { app, writer, editor, leave } = await openEditor({ text: OLD });
+      await save(app, writer, { text });
+      await save(app, writer, { day: '2027-01-03' });
+      writer.edit({ text: '' });
+      leave();
+      await settle();
+      expect([live(app), editor().emptied]).toEqual([[], true]);
+      await undoEmptying(app, writer.id);
+      const once = live(app);
+      await undoEmptying(app, writer.id);
+      expect(once).toMatchObject([{ text, day: '2027-01-03' }]);
+      expect(live(app)).toEqual(once);
+    },
+  );
+
+  test('with Backspace held down, Recently deleted has all of it', async () => {
+    const { app, writer } = await openEditor();
+    await save(app, writer, { text: MORE });
+    await holdBackspace(app, writer);
+    await writer.flush();
+    expect(await deleted(app)).toMatchObject([{ id: writer.id, text: MORE }]);
+  });
+
+  test('cleared text comes back beside its mood, also in an editor opened since', async () => {
+    const { app, journal, writer, leave } = await openEditor({ text: OLD, mood: 3 });
+    writer.edit({ text: '' });
+    leave();
+    await settle();
+    const again = await journal.open(writer.id);
+    again.attach();
+    await undoEmptying(app, writer.id);
+    await settle();
+    expect(again.state.getState()).toMatchObject({
+      words: { text: OLD, mood: 3 },
+      interruption: null,
+    });
+  });
+});
+
+describe('recently deleted', () => {
+  const pictured = { text: OLD, mood: 2, photos: ['b.jpg', 'a.jpg'] };
+
+  test('the tombstone has no words or photos, and a restore brings back all', async () => {
+    const { app, entry, writer } = await openEditor(pictured);
+    await writer.remove();
+    expect(contentOf(await stored(app, entry.id))).toMatchObject({
+      text: '',
+      mood: null,
+      photos: [],
+    });
+    expect(await deleted(app)).toMatchObject([{ id: entry.id, ...pictured }]);
+    expect([await restoreEntries(app, [entry.id]), await restoreEntries(app, [entry.id])]).toEqual([
+      1, 0,
+    ]);
+    expect(await stored(app, entry.id)).toMatchObject({ ...pictured, textSeen: entry.textSeen });
+    expect(await deleted(app)).toEqual([]);
+  });
+
+  test('a delete made on another device is kept here too', async () => {
+    const { app, entry } = await openEditor({ text: OLD });
+    await changeElsewhere(app, entry.id, { deleted: true, text: '' });
+    expect(await deleted(app)).toMatchObject([{ text: OLD }]);
+  });
+
+  test('deleting for good erases its words, versions and photos at once', async () => {
+    const { app, entry, writer } = await openEditor(pictured);
+    const files = createMemoryPhotoFiles();
+    for (const name of [...pictured.photos, 'other.jpg']) await files.write(name, Uint8Array.of(1));
+    await save(app, writer, { text: 'Shorter', photos: ['a.jpg'] });
+    await eraseEntries(app, files, [entry.id]);
+    expect(await versionTexts(app, writer)).toEqual([OLD]);
+    const undo = await writer.remove();
+    await eraseEntries(app, files, [entry.id]);
+    await undo();
+    expect([texts(app), await app.sql.query('SELECT 1 FROM journal_versions')]).toEqual([[], []]);
+    expect(await files.list()).toEqual(['other.jpg']);
+  });
+
+  test('it goes after 30 days, and one start with a wrong clock erases nothing', async () => {
+    const { app, writer } = await openEditor({ text: OLD });
+    await writer.remove();
+    async function keptAt(time) {
+      app.clock.set(time);
+      await expireVersions(app);
+      return [
+        (await deleted(app)).length,
+        (await app.sql.query('SELECT 1 FROM journal_versions')).length,
+      ];
+    }
+    expect(await keptAt('2030-01-06T10:00')).toEqual([0, 1]);
+    expect(await keptAt('2027-02-05T09:00')).toEqual([1, 1]);
+    expect(await keptAt('2027-02-05T11:00')).toEqual([0, 1]);
+    expect(await keptAt('2027-02-06T11:00')).toEqual([0, 0]);
+  });
+});
