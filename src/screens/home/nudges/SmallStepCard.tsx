@@ -1,11 +1,12 @@
 import { t } from 'i18next';
-import { memo, type ReactNode, Suspense } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { tickTask } from '@/application/challenges/commands';
 import type { LiveState } from '@/application/liveState/liveState';
 import { taskWords } from '@/application/nudges/notifications';
+import type { SmallSteps } from '@/application/nudges/smallSteps';
 import { announce } from '@/components/announce';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -16,7 +17,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
 import { type EventTask, taskOn } from '@/domain/nudges/asks';
 import { MIN_TOUCH_SIZE, space, type } from '@/theme';
-import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { FeaturesContext, useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import {
   useDeferredLiveState,
@@ -43,11 +44,13 @@ function Frame({ title, children }: { title: string; children: ReactNode }) {
 
 function TimerButton({ onStart }: Props) {
   const app = useApp();
-  const { twoMinutes } = useFeatures().nudges;
+  const twoMinutes = use(FeaturesContext)?.nudges.twoMinutes;
   const running = useTwoMinutes() !== null;
   const sprinting = useDeferredStoreValue(app.ticker, () => !!runInPlay(app, 'sprint'));
 
-  function start() {
+  function press() {
+    if (!twoMinutes) return;
+    if (running) return twoMinutes.stop();
     twoMinutes.start();
     announce(t('nudges.timerStarted'));
     onStart();
@@ -60,13 +63,12 @@ function TimerButton({ onStart }: Props) {
       icon={running ? 'stop-outline' : 'timer-outline'}
       label={t(running ? 'nudges.stopTimer' : 'nudges.twoMinutes')}
       disabled={sprinting}
-      onPress={running ? twoMinutes.stop : start}
+      onPress={press}
     />
   );
 }
 
-function Step({ onStart }: Props) {
-  const { steps } = useFeatures().nudges;
+function ChosenStep({ steps, onStart }: Props & { steps: SmallSteps }) {
   const { text, category } = useStoreValue(steps.state, (all) => all);
 
   function shuffle() {
@@ -87,6 +89,18 @@ function Step({ onStart }: Props) {
         onPress={shuffle}
         style={styles.shuffle}
       />
+      <TimerButton onStart={onStart} />
+    </Frame>
+  );
+}
+
+/** The steps arrive just after Home. Until then the card holds its place, so that nothing jumps. */
+function Step({ onStart }: Props) {
+  const steps = use(FeaturesContext)?.nudges.steps;
+  if (steps) return <ChosenStep steps={steps} onStart={onStart} />;
+  return (
+    <Frame title={t('nudges.step')}>
+      <View style={styles.twoLines} />
       <TimerButton onStart={onStart} />
     </Frame>
   );
@@ -130,14 +144,6 @@ function Task({ task, onStart }: Props & { task: EventTask }) {
   );
 }
 
-/** Holds the card's place until the steps arrive, so that nothing under it jumps. */
-const Waiting = () => (
-  <Frame title={t('nudges.step')}>
-    <View style={styles.twoLines} />
-    <Button disabled icon="timer-outline" label={t('nudges.twoMinutes')} onPress={() => {}} />
-  </Frame>
-);
-
 /** One thing to do now: today's task in a joined event, and otherwise a two-minute step. */
 export const SmallStepCard = memo(function SmallStepCard({ onStart }: Props) {
   const shown = useDeferredLiveState(({ settings }) => settings.smallSteps);
@@ -145,11 +151,7 @@ export const SmallStepCard = memo(function SmallStepCard({ onStart }: Props) {
     useShallow(({ tally, today }: LiveState) => taskOn(tally.runs, today)),
   );
   if (!shown) return null;
-  return (
-    <Suspense fallback={<Waiting />}>
-      {task ? <Task task={task} onStart={onStart} /> : <Step onStart={onStart} />}
-    </Suspense>
-  );
+  return task ? <Task task={task} onStart={onStart} /> : <Step onStart={onStart} />;
 });
 
 const styles = StyleSheet.create({
