@@ -26,6 +26,8 @@ export interface ItemFilter extends DayRange {
 export interface SearchWord {
   /** Folded for search. */
   text: string;
+  /** It is known to be in no name or note, so those need not be read. */
+  labelsOnly?: boolean;
   categoryIds: string[];
   tagIds: string[];
 }

@@ -55,12 +55,12 @@ test('taps are one row in Items, which opens, sorts and deletes as one', async (
 test('under Latest they open to a list that deletes them as one', async ({ app, page }) => {
   await app.open('/', { seed });
   await expect(page.getByRole('button', { name: /^Delete/ })).toHaveCount(0);
-  await shown(page, 'item-run').click();
+  await shown(page, 'latest-row').click();
   await expect(shown(page, 'item-row')).toHaveCount(14);
   await page.getByTestId('run-delete').click();
   await expect(page.getByTestId('total-all')).toHaveText('0');
   await page.getByTestId('toast-undo').click();
-  await expect(shown(page, 'item-run')).toContainText('14 things');
+  await expect(shown(page, 'latest-row')).toContainText('14 things');
 });
 
 test('deep in an opened cluster few rows are drawn, and an edit keeps the place', async ({

@@ -25,6 +25,7 @@ const LatestRow = memo(function LatestRow({ item, cluster }: FoldedItem) {
   const day = item.day === today ? undefined : dayName(item.day, today);
   return cluster ? (
     <ClusterRow
+      testID="latest-row"
       {...{ item, cluster, catalog }}
       when={day}
       end={<Icon name="chevron-forward" size={18} tone="muted" />}

@@ -79,6 +79,7 @@ export function ListCluster(props: Props) {
       >
         {(controls) => (
           <ClusterRow
+            testID="item-run"
             {...{ cluster, catalog, trailing }}
             item={open ? undefined : item}
             selected={selected ? checkedState(cluster, selected) : undefined}

@@ -30,7 +30,6 @@ export function ClusterRow({ cluster, item, catalog, when, ...controls }: Props)
   ];
   return (
     <RowCard
-      testID="item-run"
       title={t('items.cluster.things', { count: cluster.count })}
       facts={facts}
       tags={tagsOf(catalog, item?.tagIds ?? [])}

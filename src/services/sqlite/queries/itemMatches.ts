@@ -69,7 +69,7 @@ function walksOf({ ids, stored, runId, words, tagIds, outcome, category }: ItemC
   const word = words?.find((one) => !namesLabel(one)) ?? words?.[0];
   if (word) {
     return [
-      walk('text', [`search <> ''`], hasText(word.text)),
+      ...(word.labelsOnly ? [] : [walk('text', [`search <> ''`], hasText(word.text))]),
       ...(word.categoryIds.length ? [walk('category', hasCategory(word.categoryIds))] : []),
       ...tagWalks(word.tagIds),
     ];

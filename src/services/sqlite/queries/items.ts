@@ -27,16 +27,15 @@ export function itemQueries(sql: Sql): ItemQueries {
     return totalQueries(sql).between(day, day);
   }
 
-  /** Whether any item can match it. Most searches begin a word, which is one seek. */
-  async function isKnown(word: SearchWord) {
-    if (namesLabel(word)) return true;
+  /** Notes whether any item holds this text. Most searches begin a word, which is one seek. */
+  async function lookUp(word: SearchWord): Promise<SearchWord> {
     const [part = ''] = word.text.split(' ');
     const found = await sql.query(
       `SELECT 1 FROM item_words WHERE word BETWEEN ? AND ? || char(1114111)
        UNION ALL SELECT 1 FROM item_words WHERE instr(word, ?) LIMIT 1`,
       [part, part, part],
     );
-    return found.length > 0;
+    return { ...word, labelsOnly: found.length === 0 };
   }
 
   /** Reads the newest item of each cluster, which stands for it. */
@@ -78,9 +77,12 @@ export function itemQueries(sql: Sql): ItemQueries {
       return rowsOf(clusters.slice(0, count));
     },
 
-    async page(criteria, after, count, opened) {
-      const known = await Promise.all(criteria.words?.map(isKnown) ?? []);
-      if (known.includes(false)) return { rows: [], daySums: {}, more: false };
+    async page(asked, after, count, opened) {
+      const words = asked.words && (await Promise.all(asked.words.map(lookUp)));
+      if (words?.some((word) => word.labelsOnly && !namesLabel(word))) {
+        return { rows: [], daySums: {}, more: false };
+      }
+      const criteria = { ...asked, words };
 
       function read(from: ItemKey | null, size: number) {
         const { text, params } = matchingSeqs(criteria, { after: from, count: size });
