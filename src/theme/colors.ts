@@ -77,5 +77,5 @@ export const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.66)',
   pressed: 'rgba(226, 168, 119, 0.16)',
   uncategorised: '#C9975A',
-  faintTile: '#3A2C22',
+  faintTile: '#413226',
 };

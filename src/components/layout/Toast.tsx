@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, radius, space } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, space, useTextScale } from '@/theme';
 import { Button } from '../common/Button';
 import { Typography } from '../common/Typography';
 import { useDoubleTapGuard } from './DoubleTapGuard';
@@ -13,11 +13,13 @@ const SHORT_TEXT = 32;
 
 export function ToastButton(props: { label: string; onPress(): void; testID?: string }) {
   const guard = useDoubleTapGuard();
+  // With large text, two buttons only just share a line on a small phone.
+  const paddingHorizontal = useTextScale() > 1.5 ? space.xs : space.sm;
   function press() {
     guard();
     props.onPress();
   }
-  return <Button {...props} look="toast" onPress={press} style={styles.action} />;
+  return <Button {...props} look="toast" onPress={press} style={{ paddingHorizontal }} />;
 }
 
 /** Shown for as long as it is rendered. Its children are its buttons. */
@@ -37,7 +39,7 @@ export function Toast({ text, children }: { text: ReactNode; children?: ReactNod
         <Typography
           kind={isLong ? 'caption' : 'body'}
           tone="onToast"
-          maxFontSizeMultiplier={isLong ? 1.3 : 2}
+          maxFontSizeMultiplier={isLong ? 1.3 : 1.6}
           style={[styles.text, isLong && styles.long]}
         >
           {text}
@@ -62,6 +64,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   long: { flexBasis: 150 },
-  action: { paddingHorizontal: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -11,15 +11,15 @@ export interface Bout {
 }
 
 /**
- * The single things logged one after another up to `now`. The tally holds only a sheet's worth,
+ * The single things logged as they left, one after another, up to `now`. The tally holds only a sheet's worth,
  * so a longer bout is counted on from the `previous` one.
  */
 export function boutAt({ latest, total }: Tally, now: number, previous: Bout | null): Bout {
   let later = now;
-  const end = latest.findIndex(({ quantity, createdAt }) => {
+  const end = latest.findIndex(({ quantity, createdAt, removedAt }) => {
     const pause = Math.abs(later - createdAt);
     later = createdAt;
-    return quantity > 1 || pause > PAUSE_MS;
+    return quantity > 1 || removedAt !== createdAt || pause > PAUSE_MS;
   });
   const seen = end < 0 ? latest.length : end;
   const carried = seen === SHEET_SIZE && previous ? previous.count + total - previous.total : 0;

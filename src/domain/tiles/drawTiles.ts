@@ -68,7 +68,7 @@ function fillsOf(color: TileColor, second: boolean, tones: Tones, faint: TileSpe
   if (color === undefined) return faint && [faint[0], mix(faint[0], faint[1], 0.55)];
   const ground = color === null ? tones[second ? 1 : 0] : color;
   const shaded = mix(ground, SHADE, second && color !== null ? 0.16 : 0);
-  return [shaded, mix(shaded, CREAM, 0.52)];
+  return [shaded, mix(shaded, CREAM, 0.48)];
 }
 
 /** Tiles as a few SVG paths. Every fill is a `#RRGGBB` colour made here, so it is safe in markup. */

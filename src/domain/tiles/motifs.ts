@@ -26,7 +26,7 @@ const turned = (outline: readonly Point[], turns: number): readonly Point[] =>
 const MOTIFS = {
   leaf: [[[0, 0], [24, 24, 24], [0, 0, 24]]],
   ring: [quarterRing(11, 22)],
-  fan: [[[0, 0], [24, 0], [0, 24, 24]]],
+  fan: [[[0, 0], [19, 0], [0, 19, 19]]],
   ripple: [quarterRing(5, 11), quarterRing(17, 23)],
   arcs: [quarterRing(8, 16), turned(quarterRing(8, 16), 2)],
   triangle: [[[0, 0], [24, 0], [0, 24]]],
@@ -36,7 +36,7 @@ const MOTIFS = {
   hourglass: [[[0, 0], [24, 0], [12, 12]], [[0, 24], [12, 12], [24, 24]]],
   star: [[[12, 0], [24, 12, -12], [12, 24, -12], [0, 12, -12], [12, 0, -12]]],
   dot: [[[4, 12], [20, 12, 8], [4, 12, 8]]],
-  petal: [[[0, 0], [11, 0], [11, 22, 11], [0, 11, 11]]],
+  petal: [[[1, 1], [10, 1], [10, 19, 9], [1, 10, 9]]],
   kite: [[[0, 0], [18, 6], [24, 24], [6, 18]]],
 } satisfies Record<string, readonly (readonly Point[])[]>;
 

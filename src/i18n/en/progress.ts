@@ -75,7 +75,7 @@ export const progress = {
   },
   start: {
     title: 'Already started?',
-    offerDetail: 'Bring your count from paper or a spreadsheet',
+    offerDetail: 'Bring in what you have counted so far',
     counted: '{{count, number}} from before the app',
     before: 'Before the app',
     intro:

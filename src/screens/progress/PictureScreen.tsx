@@ -22,15 +22,14 @@ interface Progress {
 
 function WallPreview({ count, wall, since }: Progress) {
   const today = useToday();
-  const panels = usePanels(wall).map(({ colors, tileCount, index }) => ({
-    colors,
-    count: tileCount,
-    pattern: index,
-  }));
+  const panels = usePanels(wall).map(({ colors }) => colors);
   const caption = t('progress.picture.caption', { count });
   const scale = wall.unit > 1 && t('progress.picture.unit', { count: wall.unit });
   const footer = [datesText(since ?? today, today), scale].filter(Boolean).join(' · ');
-  return <PicturePreview layout={wallPicture({ count, caption, footer }, panels)} />;
+  const words = { count, caption, footer };
+  // The first few things are shown larger than a whole sheet would allow.
+  const layout = panels.length > 1 ? wallPicture(words, panels) : tilePicture({ ...words, colors: panels[0] ?? [], pattern: 0 });
+  return <PicturePreview layout={layout} />;
 }
 
 function ProgressPicture() {

@@ -59,7 +59,7 @@ export function FinishedSheet({ number, columns, lifted, card }: Props) {
 
 const useStyles = themed((colors) => ({
   fill: { flexGrow: 1 },
-  card: { borderWidth: 2, borderColor: colors.primary, paddingVertical: 9, paddingHorizontal: 11 },
+  card: { borderWidth: 2, borderColor: colors.primary, paddingHorizontal: 11 },
   line: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 }));

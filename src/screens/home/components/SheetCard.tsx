@@ -81,7 +81,8 @@ export const SheetCard = memo(function SheetCard({ columns }: { columns: number 
     // The figures are read out, and they change without this button rendering.
     'aria-label': undefined,
     onPress: () => navigation.navigate('Progress'),
-    style: styles.card,
+    // A sheet of more columns is one that has to be low.
+    style: [styles.card, columns > 20 && styles.low],
   };
   return finished ? (
     <FinishedSheet
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: space.md,
   },
+  low: { gap: 3, paddingVertical: 5 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   goal: { flexShrink: 1 },
   link: { marginLeft: 'auto', paddingLeft: space.xs },

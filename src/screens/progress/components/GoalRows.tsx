@@ -17,9 +17,10 @@ function whatIsLeft(goal: GoalProgress, today: Day) {
   const { share, perDay } = status;
   if (perDay === null)
     return t('progress.goal.lastDay', { count: goal.record.target - goal.count });
-  const todays = t('progress.goal.share', { done: goal.todayCount, share });
+  const done = goal.todayCount;
+  const todays = done < share ? t('progress.goal.share', { done, share }) : t('home.shareMet');
   // Before today's first thing, the days after would seem to owe today's share as well.
-  return goal.todayCount ? `${todays}. ${t('progress.goal.perDay', { count: perDay })}` : todays;
+  return done ? `${todays} · ${t('progress.goal.perDay', { count: perDay })}` : todays;
 }
 
 /** The way to set or change the goal, and to re-pace one that has fallen far behind. */

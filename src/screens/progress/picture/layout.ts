@@ -1,17 +1,17 @@
-import { fitSquares } from '@/domain/progress/wall';
-import { drawTiles, type TilePath, type TileSpec, tileSpan } from '@/domain/tiles/drawTiles';
+import { SHEET_SIZE } from '@/domain/progress/sheets';
+import { drawTiles, type TileColor, type TilePath, tileSpan } from '@/domain/tiles/drawTiles';
 import type { TilePicture } from '@/domain/tiles/pictureLink';
 import { formatNumber } from '@/i18n/format';
 import { light } from '@/theme/colors';
 import type { FontName } from '@/theme/fontFiles';
 
-/** In pixels. Four by five is what most apps show whole. */
-export const PICTURE = { width: 1440, height: 1800 } as const;
+/** In pixels. Three by four, as a phone's photos are. */
+export const PICTURE = { width: 1440, height: 1920 } as const;
 
 const MARGIN = 110;
-const TILES = { x: MARGIN, y: 490, width: PICTURE.width - 2 * MARGIN, height: 1110 };
+const TILES = { x: MARGIN, y: 490, side: PICTURE.width - 2 * MARGIN };
 const PANEL_GAP = 16;
-const LARGEST_TILE = 300;
+const FEWEST_COLUMNS = 4;
 /** A wide character's width as a share of its size. */
 const CHARACTER_WIDTH = 0.6;
 
@@ -50,7 +50,7 @@ function line(text: string, y: number, largest: number, font: FontName, fill: st
     text,
     x: MARGIN,
     y,
-    size: Math.min(largest, Math.floor(TILES.width / length)),
+    size: Math.min(largest, Math.floor(TILES.side / length)),
     font,
     fill,
   };
@@ -60,40 +60,36 @@ const framed = ({ count, caption, footer }: Words, blocks: PictureBlock[]): Pict
   background: light.hero,
   blocks,
   texts: [
-    line(formatNumber(count), 300, 250, 'Inter_700Bold', light.accent),
-    line(caption, 410, 76, 'Inter_600SemiBold', light.onHero),
-    line(footer, 1700, 54, 'Inter_400Regular', light.onHeroMuted),
+    line(formatNumber(count), 280, 240, 'Inter_700Bold', light.accent),
+    line(caption, 416, 76, 'Inter_600SemiBold', light.onHero),
+    line(footer, 1820, 54, 'Inter_400Regular', light.onHeroMuted),
   ].filter(({ text }) => text !== ''),
 });
 
-/** Squares in a grid that is centred in the tiles' area. */
-function gridOf(count: number, gap: number, largest = Infinity) {
-  const fitted = fitSquares(Math.max(1, count), TILES.width, TILES.height, gap);
-  // One column more fills the width, where the height would leave a strip bare.
-  const columns = Math.ceil((TILES.width + gap) / (Math.min(fitted.side, largest) + gap) - 0.01);
-  const step = (TILES.width + gap) / columns;
-  const y = TILES.y + (TILES.height + gap - Math.ceil(count / columns) * step) / 2;
-  return { columns, step, y };
+/** Whole rows of squares that are as wide as the tiles' area, and centred in its height. */
+function gridOf(count: number, gap: number, fewestColumns: number) {
+  const columns = Math.max(fewestColumns, Math.ceil(Math.sqrt(count)));
+  const rows = Math.max(1, Math.ceil(count / columns));
+  const step = (TILES.side + gap) / columns;
+  return { columns, places: rows * columns, step, y: TILES.y + ((columns - rows) * step) / 2 };
 }
 
-export function wallPicture(words: Words, panels: readonly Omit<TileSpec, 'columns'>[]) {
-  const alone = panels.length === 1;
-  const { columns, step, y } = alone
-    ? { columns: 1, step: TILES.height + PANEL_GAP, y: TILES.y }
-    : gridOf(panels.length, PANEL_GAP);
-  const blocks = panels.map((panel, index) => ({
+/** The last row is made up with faint panels. */
+export function wallPicture(words: Words, panels: readonly (readonly TileColor[])[]) {
+  const { columns, places, step, y } = gridOf(panels.length, PANEL_GAP, 1);
+  const blocks = Array.from({ length: places }, (_, index) => ({
     x: TILES.x + (index % columns) * step,
     y: y + Math.floor(index / columns) * step,
     scale: (step - PANEL_GAP) / tileSpan(10),
-    paths: drawTiles({ ...panel, columns: 10, faint: FAINT }).paths,
+    paths: drawTiles({ colors: panels[index] ?? [], count: SHEET_SIZE, columns: 10, pattern: index, faint: FAINT }).paths,
   }));
   return framed(words, blocks);
 }
 
-/** The last row is made up with faint tiles. */
+/** The square is made up with faint tiles. */
 export function tilePicture({ colors, pattern, tones, ...words }: TilePicture) {
-  const { columns, y } = gridOf(Math.max(1, colors.length), 0, LARGEST_TILE);
-  const count = Math.max(1, Math.ceil(colors.length / columns)) * columns;
+  const { columns } = gridOf(colors.length, 0, FEWEST_COLUMNS);
+  const count = columns * columns;
   const { paths, width } = drawTiles({ colors, pattern, tones, columns, count, faint: FAINT });
-  return framed(words, [{ x: TILES.x, y, scale: TILES.width / width, paths }]);
+  return framed(words, [{ x: TILES.x, y: TILES.y, scale: TILES.side / width, paths }]);
 }
