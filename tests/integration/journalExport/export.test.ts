@@ -1,0 +1,113 @@
+import { expect, test } from 'vitest';
+import { createJournalExport } from '@/application/journalExport/journalExport';
+import { addDays } from '@/domain/days';
+import { loadTranslations } from '@/i18n';
+import { journalPages } from '@/screens/journal/export/journalPages';
+import { addEntries } from '../../support/journalEntries';
+import { addItems } from '../../support/testApp';
+import { jpegOf, openTransferApp } from '../../support/transferApp';
+
+loadTranslations();
+
+/** No test here has premium. */
+async function open() {
+  const app = await openTransferApp();
+  const small = { read: async (name) => jpegOf(`small ${name}`) };
+  const { task, run } = createJournalExport(app, { files: app.photos, small }, app.files);
+  return Object.assign(app, {
+    task,
+    async exportJournal(choices = undefined) {
+      await run(journalPages, choices);
+      const page = app.files.handedOver.at(-1)?.bytes.toString() ?? '';
+      const all = (pattern) => [...page.matchAll(pattern)].map(([, found]) => found);
+      return {
+        page,
+        status: task.status.getState(),
+        words: all(/class="words" dir="auto">(.*?)<\/p>/gs),
+        photos: all(/base64,(.*?)"/g).map((data) =>
+          Buffer.from(data, 'base64').subarray(2).toString(),
+        ),
+        counts: all(/>([\d,]+) things? left/g),
+      };
+    },
+  });
+}
+
+test('entries come oldest first and whole, a split text in its order, with each day’s count once', async () => {
+  const app = await open();
+  await addItems(app, [
+    { day: '2026-12-31', quantity: 999 },
+    { day: '2026-12-31', quantity: 9 },
+    { quantity: 2 },
+  ]);
+  await addEntries(app, [
+    { text: 'Today', overflow: ' and more', mood: 5 },
+    { day: '2026-12-31', text: 'Part one', createdAt: 101 },
+    { day: '2026-12-31', text: 'Part two', createdAt: 100 },
+    { day: '2026-12-31', text: 'Morning', createdAt: 5 },
+    { day: '2027-01-02', text: 'Deleted', deleted: true },
+  ]);
+  const { page, status, words, counts } = await app.exportJournal();
+  expect(words).toEqual(['Morning', 'Part one', 'Part two', 'Today and more']);
+  expect(counts).toEqual(['1,010', '1,008', '2']);
+  expect(page).toMatch(/December 2026<\/h2>.*January 2027<\/h2>.*Great/s);
+  expect(status).toMatchObject({ entries: 4, fileName: 'declutter-journal-2027-01-06.html' });
+});
+
+test('a range holds both of its ends and nothing else', async () => {
+  const app = await open();
+  await addEntries(
+    app,
+    [1, 2, 3, 4].map((date) => ({ day: `2027-01-0${date}`, text: `${date}` })),
+  );
+  const { words } = await app.exportJournal({ range: { from: '2027-01-02', to: '2027-01-03' } });
+  expect(words).toEqual(['2', '3']);
+});
+
+test('photos come in the chosen size, and one that has not arrived is marked', async () => {
+  const app = await open();
+  await app.photos.write('a.jpg', jpegOf('bench'));
+  await addEntries(app, [{ photos: ['a.jpg', 'b.jpg'] }]);
+  const full = await app.exportJournal();
+  expect(full).toMatchObject({ photos: ['bench'], status: { missingPhotos: 1 } });
+  expect(full.page).toContain('This photo had not arrived yet');
+  expect((await app.exportJournal({ photoSize: 'small' })).photos).toEqual([
+    'small a.jpg',
+    'small b.jpg',
+  ]);
+  expect(await app.exportJournal({ photoSize: 'none' })).toMatchObject({
+    photos: [],
+    status: { missingPhotos: 0 },
+  });
+});
+
+async function openWithPhotos(count) {
+  const app = await open();
+  const names = Array.from({ length: count }, (_, index) => `${index}.jpg`);
+  for (const name of names) await app.photos.write(name, jpegOf('x'.repeat(30_000)));
+  await addEntries(
+    app,
+    names.map((name, index) => ({ day: addDays('2026-01-01', index), photos: [name] })),
+  );
+  return app;
+}
+
+test('each photo is written out before the next is read', async () => {
+  const app = await openWithPhotos(60);
+  const { read } = app.photos;
+  let [held, mostHeld] = [0, 0];
+  const files = { read: (name) => ((mostHeld = Math.max(mostHeld, ++held)), read(name)) };
+  app.files.beforeAppend = () => (held = 0);
+  await createJournalExport(app, { files, small: files }, app.files).run(journalPages);
+  expect([mostHeld, app.files.handedOver[0].bytes.length > 60 * 40_000]).toEqual([1, true]);
+});
+
+test('Stop, or full storage, leaves no file', async () => {
+  const app = await openWithPhotos(10);
+  const unsubscribe = app.task.status.subscribe(({ percent }) => percent >= 50 && app.task.stop());
+  expect((await app.exportJournal()).status.phase).toBe('stopped');
+  unsubscribe();
+  app.files.beforeAppend = () => Promise.reject(new Error('No space left on device'));
+  expect((await app.exportJournal()).status.phase).toBe('failed');
+  expect([app.files.handedOver.length, app.files.discarded.length]).toEqual([0, 2]);
+});
