@@ -81,7 +81,7 @@ function questionsOf(plan: Plan, accept = false) {
         ]),
     order &&
       !answers.order &&
-      t('spreadsheet.ask.order', order) +
+      t('spreadsheet.ask.order', { example: order.example }) +
         either(
           'order',
           order.choices.map((one) => [phrases.orderText(one), one.order]),

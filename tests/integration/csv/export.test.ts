@@ -104,7 +104,7 @@ test('any text reads back as it was written', async () => {
     notes.map((note) => ({ note })),
   );
   expect((await exported(app)).rows.map(({ note }) => note)).toEqual(
-    notes.map((note) => ('=+-@\t\r'.includes(note[0]) ? `'${note}` : note)),
+    notes.map((note) => (/^'*[-=+@\t\r]/.test(note) ? `'${note}` : note)),
   );
 });
 

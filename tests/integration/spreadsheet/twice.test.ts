@@ -187,7 +187,7 @@ test('taking back spares a label that is in use, and keeps a new photo in Recent
 
 test('taking back an export leaves the originals that a backup has brought since', async () => {
   const from = await openTransferApp();
-  await addItems(from, [{ name: 'Lamp' }]);
+  await addItems(from, [{ name: 'Lamp', day: '2026-03-01' }]);
   const app = withImporter(await openTransferApp());
   await app.import(await exported(from));
   await app.restore(await from.backUp());

@@ -43,7 +43,7 @@ export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
     order &&
       ask(
         'order',
-        t('spreadsheet.ask.order', order),
+        t('spreadsheet.ask.order', { example: order.example }),
         order.choices.map((choice) => ({ value: choice.order, label: orderText(choice) })),
       ),
     year &&
