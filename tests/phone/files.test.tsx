@@ -20,21 +20,38 @@ test('a cancelled picker stays in Settings; a workbook is imported and its copy 
   expect(screen.queryByTestId('import-choose')).toBeNull();
 
   const picked = new File(Paths.cache, 'copy');
-  picked.write(workbookOf({ Log: [['Date', 'Item', 'Qty'], [new Date('2026-02-13'), 'Café jug', 2]] }));
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri, name: 'Loft.xlsx' }] });
+  picked.write(
+    workbookOf({
+      Log: [
+        ['Date', 'Item', 'Qty'],
+        [new Date('2026-02-13'), 'Café jug', 2],
+      ],
+    }),
+  );
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: picked.uri, name: 'Loft.xlsx' }],
+  });
   fireEvent.press(row);
   expect(await find('import-summary')).toHaveTextContent(/Loft\.xlsx2 things/);
   expect(picked.exists).toBe(false);
   fireEvent.press(screen.getByTestId('import-confirm'));
   expect(await find('import-result')).toHaveTextContent('Imported 2 things.');
-  expect(await sql.query('SELECT name, day FROM items')).toEqual([{ name: 'Café jug', day: '2026-02-13' }]);
+  expect(await sql.query('SELECT name, day FROM items')).toEqual([
+    { name: 'Café jug', day: '2026-02-13' },
+  ]);
 });
 
 test('the journal goes to the share sheet as HTML', async () => {
-  await renderPhone({ path: 'journal', seed: (app) => addEntries(app, [{ text: 'Dad’s <bench>' }]) });
+  await renderPhone({
+    path: 'journal',
+    seed: (app) => addEntries(app, [{ text: 'Dad’s <bench>' }]),
+  });
   fireEvent.press(await find('journal-export'));
   await find('journal-export-result');
   const [address, options] = shareAsync.mock.lastCall;
   expect(options).toEqual({ mimeType: 'text/html', UTI: 'public.html' });
-  expect(Buffer.from(await new File(address).bytes()).toString()).toContain('Dad’s &#60;bench&#62;');
+  expect(Buffer.from(await new File(address).bytes()).toString()).toContain(
+    'Dad’s &#60;bench&#62;',
+  );
 });

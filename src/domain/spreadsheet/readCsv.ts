@@ -13,7 +13,8 @@ function dialectOf(text: string) {
   const guess = (part: string) => Papa.parse<string[]>(part, { skipEmptyLines: 'greedy' });
   const whole = guess(opening);
   const lines = opening.split(/[\r\n]+/, HEADING_SEARCH_ROWS).map(guess);
-  const { data, meta, errors } = lines[findHeadingRow(lines.map((line) => line.data[0] ?? []))] ?? whole;
+  const { data, meta, errors } =
+    lines[findHeadingRow(lines.map((line) => line.data[0] ?? []))] ?? whole;
   const oneColumn = data.length > 0 && errors.some(({ code }) => code === 'UndetectableDelimiter');
   return {
     // In a file of one column, a comma is part of the text.

@@ -22,7 +22,10 @@ async function seed(app) {
 
 /** Opens the file that a control downloads, from disk. */
 async function openDownload(page, testId, path) {
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId(testId).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId(testId).click(),
+  ]);
   await download.saveAs(path);
   const copy = await page.context().newPage();
   const requests = [];
@@ -31,21 +34,30 @@ async function openDownload(page, testId, path) {
   return { copy, requests };
 }
 
-test('without premium, the export holds every word and photo, and needs no network', async ({ app, page }, { outputDir }) => {
+test('without premium, the export holds every word and photo, and needs no network', async ({
+  app,
+  page,
+}, { outputDir }) => {
   await app.open('/journal', { seed });
   await storePhotos(page, ['bench.jpg'], { width: 800, height: 600 });
   const { copy, requests } = await openDownload(page, 'journal-export', `${outputDir}/all.html`);
   await copy.emulateMedia({ media: 'print' });
   expect(await copy.locator('.words').allInnerTexts()).toEqual(TEXTS);
   await expect(copy).toHaveTitle('A decluttering journal, 2 Nov 2026 to 6 Jan 2027');
-  await expect(copy.locator('article').nth(1)).toContainText(/30 Dec 2026.*Good.*8 things left the house.*had not arrived/s);
-  expect(await copy.locator('img').evaluateAll((all) => all.map((one) => one.naturalWidth))).toEqual([800]);
+  await expect(copy.locator('article').nth(1)).toContainText(
+    /30 Dec 2026.*Good.*8 things left the house.*had not arrived/s,
+  );
+  expect(
+    await copy.locator('img').evaluateAll((all) => all.map((one) => one.naturalWidth)),
+  ).toEqual([800]);
   expect(requests).toEqual([]);
   await copy.emulateMedia({ media: 'screen' });
   await expectAccessible(copy);
   await copy.close();
 
-  await expect(page.getByTestId('journal-export-result')).toContainText('with 3 entries. 1 photo has not arrived');
+  await expect(page.getByTestId('journal-export-result')).toContainText(
+    'with 3 entries. 1 photo has not arrived',
+  );
   await page.getByRole('radio', { name: 'Between two dates' }).click();
   await page.getByTestId('journal-export-to').fill('2026-10-01');
   await expect(page.getByTestId('journal-export-run')).toBeDisabled();

@@ -20,10 +20,16 @@ const LIST = Buffer.from(
   'latin1',
 );
 
-test('a list is asked about, corrected, imported, and taken back after a reload', async ({ app, page }) => {
+test('a list is asked about, corrected, imported, and taken back after a reload', async ({
+  app,
+  page,
+}) => {
   await app.open('/settings');
   await choose(page, 'import-sheet', 'clear-out.csv', LIST);
-  const [summary, confirm] = [page.getByTestId('import-summary'), page.getByTestId('import-confirm')];
+  const [summary, confirm] = [
+    page.getByTestId('import-summary'),
+    page.getByTestId('import-confirm'),
+  ];
   await expect(summary).toContainText('Answer below');
   await expect(confirm).toBeDisabled();
   await page.getByRole('radio', { name: '3 Apr 2026' }).click();
@@ -31,7 +37,9 @@ test('a list is asked about, corrected, imported, and taken back after a reload'
   await page.getByTestId('import-column').filter({ hasText: 'Stück' }).click();
   await page.getByRole('radio', { name: 'Quantity' }).click();
   await expect(summary).toContainText('3 thingsFrom 3 Apr 2026 to 5 Apr 2026New categories: Loft.');
-  await expect(page.getByTestId('import-left-out').first()).toHaveText('A row of totalsRow 6: Total, 3');
+  await expect(page.getByTestId('import-left-out').first()).toHaveText(
+    'A row of totalsRow 6: Total, 3',
+  );
   await expectAccessible(page);
 
   await confirm.click();
@@ -48,7 +56,10 @@ test('a list is asked about, corrected, imported, and taken back after a reload'
   await expect(page.getByTestId('total-all')).toHaveText('0');
 });
 
-test('a photo is named, a workbook comes in once, and leaving a preview writes nothing', async ({ app, page }) => {
+test('a photo is named, a workbook comes in once, and leaving a preview writes nothing', async ({
+  app,
+  page,
+}) => {
   const workbook = readFileSync('tests/fixtures/sheets/list.xlsx');
   await app.open('/settings');
   await choose(page, 'import-sheet', 'list.csv', readFileSync('public/icons/icon-192.png'));
