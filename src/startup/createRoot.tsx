@@ -8,7 +8,7 @@ import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { loadTranslations } from '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
-import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
+import { AppContext, FeaturesContext, FeaturesPromiseContext } from '@/screens/shared/hooks/useApp';
 import { loadFonts } from '@/theme/fonts';
 import { launch, type Setup } from './launch';
 import { useScreens } from './loadFeatures';
@@ -24,7 +24,8 @@ const Crashed = ({ error, resetErrorBoundary }: FallbackProps) => (
 
 /** Starts the app, and returns its root component. */
 export function createRoot(setup: Setup) {
-  const { state, queries, navigation, features, startFeatures, retry } = launch(setup);
+  const { state, queries, navigation, features, featuresPromise, startFeatures, retry } =
+    launch(setup);
   void SplashScreen.preventAutoHideAsync();
   loadTranslations();
   const fonts = createStore(() => ({ loaded: false }));
@@ -37,7 +38,7 @@ export function createRoot(setup: Setup) {
     useEffect(() => {
       if (!app) return;
       SplashScreen.hide();
-      return app.clock.after(FEATURES_DELAY_MS, () => void startFeatures(app));
+      return app.clock.after(FEATURES_DELAY_MS, () => startFeatures(app));
     }, [app]);
     return (
       <AppContext value={app}>
@@ -61,11 +62,13 @@ export function createRoot(setup: Setup) {
     if (!useStore(fonts).loaded) return null;
     return (
       <ThemeRoot>
-        <ErrorBoundary FallbackComponent={Crashed}>
-          {(current.phase === 'opening' || app) && <Running app={app} />}
-          {current.phase === 'openElsewhere' && <OpenElsewhere />}
-          {current.phase === 'failed' && <StartupError error={current.error} onRetry={retry} />}
-        </ErrorBoundary>
+        <FeaturesPromiseContext value={featuresPromise}>
+          <ErrorBoundary FallbackComponent={Crashed}>
+            {(current.phase === 'opening' || app) && <Running app={app} />}
+            {current.phase === 'openElsewhere' && <OpenElsewhere />}
+            {current.phase === 'failed' && <StartupError error={current.error} onRetry={retry} />}
+          </ErrorBoundary>
+        </FeaturesPromiseContext>
       </ThemeRoot>
     );
   };

@@ -47,8 +47,21 @@ export function launch({ device, connect, restart }: Setup) {
   });
   const navigation = createNavigationRef();
   const features = createStore<Features | null>(() => null);
-  let starting: Promise<void> | undefined;
-  const startFeatures = (app: App) =>
-    (starting ??= loadFeatures().then((start) => features.setState(start(app, navigation), true)));
-  return { state, queries, navigation, features, startFeatures, retry: restart ?? open };
+  let startFeatures!: (app: App) => void;
+  const featuresPromise = new Promise<App>((resolve) => (startFeatures = resolve)).then(
+    async (app) => {
+      const started = (await loadFeatures())(app, navigation);
+      features.setState(started, true);
+      return started;
+    },
+  );
+  return {
+    state,
+    queries,
+    navigation,
+    features,
+    featuresPromise,
+    startFeatures,
+    retry: restart ?? open,
+  };
 }
