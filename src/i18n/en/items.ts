@@ -40,7 +40,7 @@ export const items = {
     delete_one: 'Delete it',
     delete_other: 'Delete all {{count, number}}',
   },
-  pile: { nameExample: 'Bag of baby clothes' },
+  pile: { nameExample: 'Baby clothes' },
   filters: {
     any: 'Any',
     tag: 'Tag',

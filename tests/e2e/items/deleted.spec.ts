@@ -2,6 +2,7 @@ import { deleteItems } from '@/application/items/deleted';
 import { addItems, setPremium } from '../../support/testApp';
 import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
+import { drawJpeg } from '../photos/pictures';
 import { shown } from './helpers';
 
 test('items and an entry are restored or erased from Recently deleted', async ({ app, page }) => {
@@ -21,9 +22,6 @@ test('items and an entry are restored or erased from Recently deleted', async ({
   await shown(page, 'back').click();
   await page.getByTestId('journal-row').click();
   await page.getByTestId('journal-delete').click();
-  await page.getByTestId('dialog-confirm').or(page.getByTestId('toast-undo')).waitFor();
-  if (await page.getByTestId('dialog-confirm').count())
-    await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('toast-undo').waitFor();
 
   await page.goto('/items');
@@ -31,7 +29,7 @@ test('items and an entry are restored or erased from Recently deleted', async ({
   await expect(page).toHaveURL(/\/settings\/deleted$/);
   const rows = page.getByTestId('deleted-row');
   await expect(rows).toHaveText([
-    /30 days leftThe loft is done/,
+    /30 days left.*The loft is done/,
     /Diary/,
     /Coats ×30.*26 days left/,
   ]);
@@ -52,4 +50,35 @@ test('items and an entry are restored or erased from Recently deleted', async ({
     { name: null },
     { name: 'The loft is done.' },
   ]);
+});
+
+test('a photo shows on its row, in its form at any level, and after a restore', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items/edit', { seed: setPremium });
+  await page.getByTestId('item-more-fields').click();
+  const chooser = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: /library|choose/i })
+    .first()
+    .click();
+  const buffer = await drawJpeg(page, 400, 300);
+  await (await chooser).setFiles({ name: 'shelf.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByTestId('photo').waitFor();
+  await page.getByTestId('item-save').click();
+  const row = page.getByTestId('latest-row');
+  await row.click();
+  await expect(shown(page, 'photo')).toHaveCount(1);
+  await page.getByTestId('item-delete').click();
+  await page.getByTestId('dialog-confirm').click();
+  await page.getByTestId('toast-undo').waitFor();
+
+  await page.goto('/settings/deleted');
+  await expect(page.getByTestId('deleted-row').getByTestId('photo')).toBeVisible();
+  await page.getByTestId('deleted-restore').click();
+  await page.getByText('Nothing deleted lately').waitFor();
+  await page.goto('/');
+  await expect(row.getByTestId('photo')).toBeVisible();
+  await expect(row).toHaveAccessibleName(/has a photo$/);
 });

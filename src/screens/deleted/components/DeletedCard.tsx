@@ -43,9 +43,16 @@ export function DeletedCard({ deleted, onRestore, onErase }: Props) {
     <Card testID="deleted-row" role="group" aria-label={title} style={styles.card}>
       <View style={styles.top}>
         <View accessible style={styles.words}>
-          <Typography kind="label">{title}</Typography>
+          <View style={styles.title}>
+            <Typography kind="label" style={styles.fitted}>
+              {title}
+            </Typography>
+            <Typography kind="caption" tone="muted" style={styles.fitted}>
+              {t('items.deleted.left', { count: left })}
+            </Typography>
+          </View>
           <Typography kind="caption" tone="muted">
-            {[...facts, t('items.deleted.left', { count: left })].join(' · ')}
+            {facts.join(' · ')}
           </Typography>
           {!!text && <Typography numberOfLines={3}>{text}</Typography>}
         </View>
@@ -74,5 +81,13 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
   top: { flexDirection: 'row', gap: space.md },
   words: { flex: 1, gap: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  fitted: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import { Suspense } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
+import { FeaturesContext } from '../hooks/useApp';
 import { Photo } from '../photos/Photo';
 import { RowCard, type RowControls } from './RowCard';
 
@@ -19,11 +20,8 @@ export function itemTitle({ name, quantity }: Item) {
 }
 
 /** Photos start after Home shows, so until then a row keeps the room for one. */
-export const RowPhoto = ({ name }: { name: string }) => (
-  <Suspense fallback={<View style={styles.photo} />}>
-    <Photo name={name} style={styles.photo} />
-  </Suspense>
-);
+export const RowPhoto = ({ name }: { name: string }) =>
+  use(FeaturesContext) ? <Photo name={name} style={styles.photo} /> : <View style={styles.photo} />;
 
 export function ItemRow({ item, catalog, when, ...controls }: Props) {
   const category = categoryOf(catalog, item.categoryId);
