@@ -37,6 +37,10 @@ function runOnHermes(recorded) {
     write: false,
     tsconfig: 'tsconfig.json',
     conditions: ['react-native'],
+    // As in Metro, a package's `react-native` field wins over code that needs a browser.
+    platform: 'neutral',
+    mainFields: ['react-native', 'module', 'main'],
+    external: ['fs', 'stream'],
   }).outputFiles;
   const { code } = transformSync(bundle.text, {
     filename: 'scenario.js',
