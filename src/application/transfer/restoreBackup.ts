@@ -36,7 +36,7 @@ const TRANSACTIONS = 20;
 const partsPerTransaction = (records: number) => Math.ceil(records / PART_RECORDS / TRANSACTIONS);
 
 export interface Restored {
-  /** Records added or replaced by a newer version. */
+  /** Records added or replaced by a newer version, and entries given an earlier version. */
   merged: number;
   broughtBack: number;
   photos: number;
@@ -153,7 +153,7 @@ export async function restoreBackup(
         restored.merged += await mergeIncoming(tables, kind, records, 'backup');
         if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
         if (kind === 'journal') {
-          await keepBackupWords(tables, part as JournalEntry[], app.clock.now());
+          restored.merged += await keepBackupWords(tables, part as JournalEntry[], app.clock.now());
         }
         done += part.length;
       } while (parts.length > 0 && !app.store.hasWaitingJob());

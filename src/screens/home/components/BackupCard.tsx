@@ -83,12 +83,10 @@ function WhenDue() {
   const { clock } = useApp();
   const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
   const firstLoggedAt = useRead(['firstLoggedAt'], ({ backup }) => backup.firstLoggedAt()).data;
+  // Not deferred: a card that outlived a new backup would use up the next mention.
+  const lastBackup = useLiveState(({ settings }) => settings.lastBackup);
   const due = useDeferredLiveState((state) =>
-    isBackupDue(
-      thingsSinceBackup(state),
-      state.settings.lastBackup?.at ?? firstLoggedAt ?? null,
-      clock.now(),
-    ),
+    isBackupDue(thingsSinceBackup(state), lastBackup?.at ?? firstLoggedAt ?? null, clock.now()),
   );
   return onlyCopy && due && <Mention />;
 }
