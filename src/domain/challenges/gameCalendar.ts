@@ -17,24 +17,30 @@ export function unitePickUps(a: readonly PickUp[] = [], b: readonly PickUp[] = [
  * Where each of the game's days lies, in calendar days since its start. `totals` is counted the
  * same way.
  *
- * A pick-up moves its day, and all after it, to its date. It is passed over once late items have
- * met that day where it was, unless that would take back a day that has been met since.
+ * A pick-up moves its day, and all after it, to its date. Late items, or another device, may have
+ * met that day elsewhere. Then the calendar with the most days met in a row stands, and of two
+ * that are level the one without the pick-up, so that a full repair makes the game official again.
  */
 export function gameCalendar({ startDay, pickUps = [] }: Run, totals: readonly number[]): number[] {
-  const moves = pickUps.map(({ day, date }) => ({ day, to: daysBetween(startDay, date) }));
-  return moves.reduce(
-    (places, { day, to }, index) => {
-      // No date may serve two days.
-      if (to <= (places[day - 2] ?? -1)) return places;
-      const moved = places.map((place, at) => (at + 1 < day ? place : to + at + 1 - day));
+  const isMet = (place: number, index: number) => (totals[place] ?? 0) > index;
+  const metInARow = (places: number[]) =>
+    [...places, -1].findIndex((place, index) => !isMet(place, index));
 
-      const nextMove = moves[index + 1]?.to ?? Infinity;
-      const firstUnmet = (calendar: number[]) =>
-        calendar.findIndex((place, at) => place >= nextMove || (totals[place] ?? 0) <= at) + 1 ||
-        GAME_DAYS + 1;
-      const unmoved = firstUnmet(places);
-      return unmoved > day && unmoved >= firstUnmet(moved) ? places : moved;
-    },
-    Array.from({ length: GAME_DAYS }, (_, at) => at),
-  );
+  let best = Array.from({ length: GAME_DAYS }, (_, index) => index);
+  const calendars = [best];
+  for (const { day, date } of pickUps) {
+    const to = daysBetween(startDay, date);
+    const [earlierDays] = [best, ...calendars]
+      // No date may serve two days.
+      .filter((places) => (places[day - 2] ?? -1) < to)
+      .map((places) => places.slice(0, day - 1))
+      .sort((a, b) => metInARow(b) - metInARow(a));
+    if (!earlierDays) continue;
+
+    const moved = best.map((_, index) => earlierDays[index] ?? to + index - earlierDays.length);
+    calendars.push(moved);
+    const [met, metIfMoved] = [metInARow(best), metInARow(moved)];
+    if (metIfMoved > met || (metIfMoved === met && met < day)) best = moved;
+  }
+  return best;
 }

@@ -5,6 +5,7 @@ import { type App, saveSettings } from '@/application/app';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
+import { watchWrongClock } from '@/application/challenges/watchWrongClock';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
 import type { SyncLoop } from '@/application/sync/loop';
 import { announce } from '@/components/announce';
@@ -62,6 +63,7 @@ export function watchChallenges(
     announce(t(`challenges.sprint.${cue}`));
     endings.look();
   });
+  watchWrongClock(app);
   endings.look();
 
   return function holdSummaries() {

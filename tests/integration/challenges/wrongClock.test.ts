@@ -10,8 +10,10 @@ import {
   tickTask,
 } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
+import { watchWrongClock } from '@/application/challenges/watchWrongClock';
 import { logOne } from '@/application/logging';
 import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
+import { addDays } from '@/domain/days';
 import {
   attackKitchen,
   finishSprint,
@@ -20,7 +22,7 @@ import {
   runStatus,
   storedRun,
 } from '../../support/challenges';
-import { openTestApp } from '../../support/testApp';
+import { addItems, openTestApp } from '../../support/testApp';
 
 const RIGHT = '2027-01-06T10:05';
 const liveTypes = (app) => currentRuns(app).flatMap(({ live, type }) => (live ? type : []));
@@ -85,6 +87,30 @@ test('a sprint that a fast clock ended runs again, and one that it began collect
   await app.wakeAt(RIGHT);
   logOne(app);
   expect(runStatus(app, 'sprint')).toMatchObject({ run: { id }, live: true, count: 2 });
+});
+
+test('a game replaced under a clock five days fast plays on past that date, on both devices', async () => {
+  const [app, pad] = [await openTestApp(), await openTestApp()];
+  await playGame(app, '2027-01-04', [1, 2, 3]);
+  await app.wakeAt('2027-01-11T10:00');
+  await startGame(app);
+  await receive(pad, app);
+  for (const device of [app, pad]) {
+    watchWrongClock(device);
+    await device.wakeAt(RIGHT);
+    await device.clock.advance(2000);
+    await device.wakeAt('2027-01-11T12:00');
+  }
+  await addItems(
+    app,
+    [4, 5, 6, 7].map((day) => ({ quantity: day, day: addDays('2027-01-03', day) })),
+  );
+  await receive(pad, app);
+  await receive(app, pad);
+  for (const device of [app, pad]) {
+    expect(currentRuns(device)).toMatchObject([{ state: 'active', day: 8, count: 28 }]);
+    expect(await device.store.read(({ runs }) => runs.past(null, 9))).toEqual([]);
+  }
 });
 
 test('a clock that is set back changes nothing for good', async () => {

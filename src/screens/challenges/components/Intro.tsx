@@ -18,7 +18,8 @@ import { RunHistory } from './RunHistory';
 
 export function Rules({ rules }: { rules: [IconName, string][] }) {
   return (
-    <Card style={styles.rules}>
+    // A start screen may have no control in its scrolling part, and a keyboard needs a stop there.
+    <Card tabIndex={0} role="group" aria-label={t('challenges.howItWorks')} style={styles.rules}>
       <Heading inCard title={t('challenges.howItWorks')} />
       {rules.map(([icon, text]) => (
         <View key={icon} style={styles.rule}>

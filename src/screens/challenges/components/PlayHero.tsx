@@ -15,13 +15,16 @@ interface Props {
   below: string;
   /** The headline is good news. */
   won?: boolean;
+  /** In place of the hero card's own colour. */
+  ground?: string;
   categoryId?: string;
   spokenCount?(): string;
   children?: ReactNode;
 }
 
 /** The +1 with three lines beside it. It stays where it is however they wrap. */
-export function PlayHero({ fraction, above, headline, below, won, children, ...button }: Props) {
+export function PlayHero(props: Props) {
+  const { fraction, above, headline, below, won, ground, children, ...button } = props;
   const { innerWidth } = useColumn();
   const size = Math.min(168, Math.round(innerWidth * 0.42));
   const room = innerWidth - size - 3 * space.lg;
@@ -30,7 +33,7 @@ export function PlayHero({ fraction, above, headline, below, won, children, ...b
   // The headline can grow only as far as its room, and the other lines must not outgrow it.
   const kind = 20 * textScale > headlineSize ? 'caption' : 'body';
   return (
-    <Card hero style={styles.hero}>
+    <Card hero style={[styles.hero, !!ground && { backgroundColor: ground }]}>
       <View style={styles.row}>
         <View>
           <LogButton size={size} fraction={fraction} {...button} />

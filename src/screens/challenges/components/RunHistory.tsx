@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
+import { useColumn } from '@/components/layout/useColumn';
 import type { RunType } from '@/domain/challenges/counts';
 import type { Run } from '@/domain/records';
 import { formatDay, formatNumber } from '@/i18n/format';
@@ -20,11 +21,15 @@ interface Props {
 /** The last few results of a type as bars. Nothing shows until there is an earlier one. */
 export function RunHistory({ type, current }: Props) {
   const styles = useStyles();
-  const room = useTextScale() > 1.3 ? 3 : 6;
+  const textScale = useTextScale();
+  const { innerWidth } = useColumn();
+  const room = textScale > 1.3 ? 3 : 6;
   const earlier = useRecentRuns(type, current);
   if (earlier.length === 0) return null;
 
   const runs = (current ? [...earlier, current] : earlier).slice(-room);
+  // Every date breaks or none does, so that the bars stand on one line.
+  const narrow = innerWidth / runs.length < 72 * textScale;
   const highest = Math.max(1, ...runs.map(({ result }) => result ?? 0));
   return (
     <Card testID="run-history">
@@ -36,11 +41,17 @@ export function RunHistory({ type, current }: Props) {
           const label = t('common.labelled', { label: date, value: formatNumber(result) });
           const height = Math.max(3, (TALLEST * result) / highest);
           return (
-            <View key={run.id} accessible role="img" aria-label={label} style={styles.column}>
+            <View
+              key={run.id}
+              accessible
+              role="img"
+              aria-label={label}
+              style={[styles.column, { maxWidth: 80 * textScale }]}
+            >
               <Typography kind="captionStrong">{formatNumber(result)}</Typography>
               <View style={[styles.bar, run === runs.at(-1) && styles.latest, { height }]} />
               <Typography kind="caption" tone="muted" centered style={styles.date}>
-                {date.replace(' ', '\n')}
+                {narrow ? date.replace(' ', '\n') : date}
               </Typography>
             </View>
           );
@@ -52,13 +63,15 @@ export function RunHistory({ type, current }: Props) {
 
 const useStyles = themed((colors) => ({
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: space.sm },
-  column: { flex: 1, maxWidth: 88, alignItems: 'center', gap: 2 },
+  column: { flex: 1, alignItems: 'center', gap: 2 },
   bar: {
     alignSelf: 'stretch',
     borderTopLeftRadius: 6,
     borderTopRightRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.cardBorder,
   },
-  latest: { backgroundColor: colors.primary },
+  latest: { borderColor: colors.primary, backgroundColor: colors.primary },
   date: { maxWidth: '100%' },
 }));

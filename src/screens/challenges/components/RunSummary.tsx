@@ -39,9 +39,11 @@ export function RunSummary({ run, status, onDone }: Props) {
   const best = useBests()?.[type] ?? 0;
   const otherBest = useBests(id)?.[type];
   const count = run.result ?? 0;
+  const { colors, pattern, tones } = tiles;
   const picture = {
-    ...tiles,
-    colors: tiles.colors.filter((color) => color !== undefined),
+    colors,
+    pattern,
+    tones,
     count,
     caption: view.pictureCaption(run),
     footer: formatDay(run.startDay),

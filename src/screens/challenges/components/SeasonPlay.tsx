@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { Tiles } from '@/components/common/Tiles';
 import type { SeasonStatus } from '@/domain/challenges/season';
+import { eventLook } from '../../shared/challenges/eventLook';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
 import { taskTiles, withColumns } from '../logic/runTiles';
@@ -15,10 +16,11 @@ interface Props {
 }
 
 /** Reads today's count itself, so that a tap does not draw the tasks again. */
-function SeasonHero({ status: { day, length, count, taskCount, fraction } }: Props) {
+function SeasonHero({ status: { run, day, length, count, taskCount, fraction } }: Props) {
   const items = useLiveState((liveState) => liveState.tally.days[liveState.today] ?? 0);
   return (
     <PlayHero
+      ground={eventLook(run.eventId).ground}
       fraction={fraction}
       above={
         day > length

@@ -9,11 +9,12 @@ export const MOST_TILES = 500;
 /** Tiles whose number of columns follows from how many they are. */
 export type RunTiles = Omit<TileSpec, 'columns'>;
 
-/** Rows of ten, and once there are many a block twice as wide as high: 31 by 15 for the game. */
-export const withColumns = (tiles: RunTiles): TileSpec => ({
-  ...tiles,
-  columns: Math.max(10, Math.ceil(Math.sqrt(2.06 * (tiles.count ?? tiles.colors.length)))),
-});
+/** Rows of seven or ten, and for many a block twice as wide as high: 31 by 15 for the game. */
+export function withColumns(tiles: RunTiles): TileSpec {
+  const count = tiles.count ?? tiles.colors.length;
+  const fewest = count > 10 && count <= 14 ? 7 : 10;
+  return { ...tiles, columns: Math.max(fewest, Math.ceil(Math.sqrt(2.06 * count))) };
+}
 
 /** `won` tiles, then faint ones up to `target`. */
 export function countTiles(won: number, target: number, pattern: number, color: TileColor = null) {

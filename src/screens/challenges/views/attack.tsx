@@ -4,10 +4,11 @@ import { useCallback, useState } from 'react';
 import { repeatAttack } from '@/application/challenges/commands';
 import { LinkRow } from '@/components/common/LinkRow';
 import { categoryOf } from '@/domain/catalog';
-import { formatDay } from '@/i18n/format';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { Screen } from '../../shared/Screen';
 import { AttackPlanner } from '../components/AttackPlanner';
 import { AttackPlay } from '../components/AttackPlay';
+import { FigureTiles } from '../components/FigureTiles';
 import { countTiles, patternOfRun } from '../logic/runTiles';
 import { newBestText, pair, runName } from '../logic/runWords';
 import type { ChallengeView } from './types';
@@ -48,12 +49,20 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     );
   },
 
-  Summary({ run, status, journalRow }) {
+  Summary({ run, status, best, journalRow }) {
     const navigation = useNavigation();
     const { categoryId } = run;
     const day = status?.failedOn;
     return (
       <>
+        {best > 0 && (
+          <FigureTiles
+            tiles={[
+              { label: t('challenges.summary.target'), value: formatNumber(run.target ?? 0) },
+              { label: t('challenges.summary.best'), value: formatNumber(best) },
+            ]}
+          />
+        )}
         {day && categoryId && (
           <LinkRow
             testID="attack-repair"

@@ -64,14 +64,6 @@ export const sprintView: ChallengeView<'sprint'> = {
     const count = run.result ?? 0;
     return (
       <>
-        {run.state === 'completed' && (
-          <FigureTiles
-            tiles={[
-              { label: t('challenges.summary.pace'), value: formatNumber(itemsPerMinute(count)) },
-              { label: t('challenges.summary.best'), value: formatNumber(best) },
-            ]}
-          />
-        )}
         {shares?.map((share) => (
           <LinkRow
             key={share.id}
@@ -83,6 +75,14 @@ export const sprintView: ChallengeView<'sprint'> = {
           />
         ))}
         {journalRow}
+        {run.state === 'completed' && (
+          <FigureTiles
+            tiles={[
+              { label: t('challenges.summary.pace'), value: formatNumber(itemsPerMinute(count)) },
+              { label: t('challenges.summary.best'), value: formatNumber(best) },
+            ]}
+          />
+        )}
       </>
     );
   },
