@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { type ComponentType, memo, type ReactNode, use, useMemo } from 'react';
+import { type ComponentType, memo, type ReactNode, use, useMemo, useRef } from 'react';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { InViewContext } from '@/components/layout/inView';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -69,12 +69,19 @@ interface Props {
 
 export const Navigation = memo(function Navigation({ screens, navigationRef }: Props) {
   const guard = useDoubleTapGuard();
+  const shownKey = useRef<string>(undefined);
+  function guardNewScreen() {
+    const before = shownKey.current;
+    shownKey.current = navigationRef.getCurrentRoute()?.key;
+    if (before && before !== shownKey.current) guard();
+  }
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={themeOf(useColors())}
       linking={useMemo(() => linkingFor(screens), [screens])}
-      onStateChange={() => guard()}
+      onReady={guardNewScreen}
+      onStateChange={guardNewScreen}
       onUnhandledAction={screens.onMissing}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
