@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import type { ImportResult } from '@/application/spreadsheet/importer';
 import type { TaskStatus } from '@/application/transfer/task';
 import { Button } from '@/components/common/Button';
@@ -29,6 +30,10 @@ export function ImportScreen() {
   useUnloadWarning(working);
   useEffect(() => navigation.addListener('beforeRemove', importer.discard), [navigation, importer]);
 
+  const scroll = useRef<ScrollView>(null);
+  const previewing = preview !== null;
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [previewing]);
+
   const report = (
     <TaskReport
       task={importer.task}
@@ -51,7 +56,7 @@ export function ImportScreen() {
   );
 
   return (
-    <Screen title={t('spreadsheet.title')} footer={footer}>
+    <Screen title={t('spreadsheet.title')} footer={footer} scrollRef={scroll}>
       {preview ? (
         <PlanPreview {...preview} onAnswer={importer.answer} />
       ) : (

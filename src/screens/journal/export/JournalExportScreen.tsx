@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import {
   type JournalExported,
@@ -48,6 +48,8 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   const [photoSize, setPhotoSize] = useState<PhotoSize>('full');
   const working = useStoreValue(journalExport.task.status, ({ phase }) => phase === 'working');
   useUnloadWarning(working);
+  useEffect(() => journalExport.task.clear, [journalExport]);
+  const scroll = useRef<ScrollView>(null);
   const drafts = useStoreValue(journal.held, (held) => held.drafts.length);
   const { data: all } = useRead(['journalOutline'], (tables) =>
     tables.journalExport.outline(ALL_DAYS.from, ALL_DAYS.to),
@@ -65,21 +67,24 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   ].join(' · ');
   const nothing = t(range ? 'journalExport.nothing' : 'journalExport.empty');
 
+  function exportChosen() {
+    scroll.current?.scrollTo({ y: 0 });
+    void journalExport.run(journalPages, { range, photoSize });
+  }
+
   const footer = (
-    <>
-      <TaskReport task={journalExport.task} describe={describe} testID="journal-export-result" />
-      <Button
-        testID="journal-export-run"
-        icon="share-outline"
-        label={t('journalExport.confirm')}
-        disabled={working || chosen.length === 0}
-        onPress={() => void journalExport.run(journalPages, { range, photoSize })}
-      />
-    </>
+    <Button
+      testID="journal-export-run"
+      icon="share-outline"
+      label={t('journalExport.confirm')}
+      disabled={working || chosen.length === 0}
+      onPress={exportChosen}
+    />
   );
 
   return (
-    <Screen title={t('journalExport.title')} footer={footer}>
+    <Screen title={t('journalExport.title')} footer={footer} scrollRef={scroll}>
+      <TaskReport task={journalExport.task} describe={describe} testID="journal-export-result" />
       <Typography tone="muted">{t('journalExport.about')}</Typography>
       <Card style={styles.form}>
         <ChoiceField

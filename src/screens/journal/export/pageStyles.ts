@@ -28,7 +28,7 @@ svg { display: block; }
 h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -0.02em; }
 .cover p { margin-top: 6px; color: var(--onHeroMuted); }
 .cover svg { margin-top: 20px; }
-.cover .total { margin-top: 12px; color: var(--accent); font-size: 1.375rem; font-weight: 700; }
+.cover .total { margin-top: 12px; color: var(--accent); font-size: 1.375rem; font-weight: 700; line-height: 1.3; }
 nav { margin-top: 16px; }
 nav p { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; margin-top: 6px; }
 nav b { width: 3em; }
@@ -49,7 +49,6 @@ h3 { flex: 1 1 auto; font-size: 1rem; }
 .photos > img:only-child { max-width: 100%; }
 .missing { width: 50%; padding: 40px 12px; border: 1px dashed var(--muted); color: var(--muted); font-size: 0.875rem; text-align: center; }
 footer { margin-top: 32px; text-align: center; }
-@media screen { article { content-visibility: auto; contain-intrinsic-size: auto 240px; } }
 @page { margin: 18mm 16mm 20mm; @bottom-center { content: counter(page); color: ${light.muted}; font: 9pt sans-serif; } }
 @media print {
   :root { color-scheme: light; }
