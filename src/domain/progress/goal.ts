@@ -22,7 +22,6 @@ export type GoalStatus =
       phase: 'running';
       /** Items ahead of (positive) or behind (negative) an even pace. */
       lead: number;
-      /** What was left as today began, spread over the days left. It stays put all day. */
       share: number;
       /** Items a day, after today, that reach the target. Null on the last day. */
       perDay: number | null;
@@ -48,7 +47,15 @@ export function leadOn(goal: GoalPlan, count: number, today: Day) {
   return Math.min(0, count - dueLastNight) + Math.max(0, count - dueTonight);
 }
 
-export function goalStatus({ record, count, todayCount }: GoalProgress, today: Day): GoalStatus {
+/** What was left as today began, spread over the days left. It stays put all day. */
+export const todaysShare = ({ record, count, todayCount }: GoalProgress, today: Day) =>
+  Math.max(
+    0,
+    Math.ceil((record.target - count + todayCount) / (daysBetween(today, record.endDay) + 1)),
+  );
+
+export function goalStatus(goal: GoalProgress, today: Day): GoalStatus {
+  const { record, count } = goal;
   if (count >= record.target) return { phase: 'reached' };
   if (today > record.endDay) return { phase: 'ended' };
   const left = record.target - count;
@@ -56,7 +63,7 @@ export function goalStatus({ record, count, todayCount }: GoalProgress, today: D
   return {
     phase: 'running',
     lead: leadOn(record, count, today),
-    share: Math.ceil((left + todayCount) / (daysAfter + 1)),
+    share: todaysShare(goal, today),
     perDay: daysAfter > 0 ? Math.ceil(left / daysAfter) : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import { goalStatus } from './goal';
+import { isWithin, todaysShare } from './goal';
 import type { Tally } from './tally';
 
 const FIRST_MARKS = [5, 10, 25, 50];
@@ -7,7 +7,8 @@ const FIRST_MARKS = [5, 10, 25, 50];
 const LONGEST_LAP = 100;
 
 export interface DailyTarget {
-  kind: 'share' | 'mark';
+  /** A `bonus` counts the things beyond today's share. */
+  kind: 'share' | 'bonus' | 'mark';
   done: number;
   target: number;
   /** How full the ring is on this lap. */
@@ -27,11 +28,14 @@ function inLaps(kind: DailyTarget['kind'], done: number, target: number): DailyT
 
 /** What Home's ring shows without a challenge: today's share of the goal, then a near mark. */
 export function dailyTarget({ goal, days }: Tally, today: Day): DailyTarget {
-  const status = goal && goal.record.startDay <= today && goalStatus(goal, today);
-  if (status && status.phase === 'running' && goal.todayCount <= status.share) {
-    return inLaps('share', goal.todayCount, status.share);
-  }
   const done = days[today] ?? 0;
-  const mark = FIRST_MARKS.find((one) => one >= done);
-  return inLaps('mark', done, mark ?? Math.ceil(done / LONGEST_LAP) * LONGEST_LAP);
+  const share = goal && isWithin(goal.record, today) ? todaysShare(goal, today) : 0;
+  if (share > 0 && done <= share) return inLaps('share', done, share);
+  const beyond = done - share;
+  const mark = FIRST_MARKS.find((one) => one >= beyond);
+  return inLaps(
+    share > 0 ? 'bonus' : 'mark',
+    beyond,
+    mark ?? Math.ceil(beyond / LONGEST_LAP) * LONGEST_LAP,
+  );
 }

@@ -11,6 +11,7 @@ export const home = {
   share: 'Today’s share',
   shareMet: 'Today’s share is done',
   shareInLaps: 'Today’s share · lap {{lap, number}} of {{laps, number}}',
+  bonus: 'Beyond today’s share',
   mark: 'Make it {{count, number}} today',
   markMet: '{{count, number}} today. Nicely done',
   countForAttack: 'Count my taps for {{category}}',

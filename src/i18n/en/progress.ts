@@ -38,7 +38,7 @@ export const progress = {
     heading: 'Your goal',
     offer: 'Set a personal goal',
     offerDetail: 'A number and a date, at your own pace',
-    offerTitle: 'Off to a good start. Fancy a goal?',
+    offerTitle: 'Fancy a goal to aim for?',
     notNow: 'Not now',
     own: 'My own',
     orOwn: 'Or your own',

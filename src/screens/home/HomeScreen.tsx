@@ -1,6 +1,9 @@
 import { t } from 'i18next';
 import { useCallback, useDeferredValue, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { isBackAfterBreak } from '@/application/nudges/welcome';
+import { useApp } from '../shared/hooks/useApp';
+import { useDeferredLiveState } from '../shared/hooks/useLiveState';
 import { Screen } from '../shared/Screen';
 import { BackupCard } from './components/BackupCard';
 import { HeaderLinks } from './components/HeaderLinks';
@@ -19,6 +22,9 @@ import { WelcomeBackCard } from './nudges/WelcomeBackCard';
 export function HomeScreen() {
   const { order, ringSize, chipsBeside, sheetColumns, slotHeight } = useHomeLayout();
   const welcomes = useWelcomeBack();
+  const { calendar } = useApp();
+  // The first day back asks for one thing, so other offers wait.
+  const isBack = useDeferredLiveState((state) => isBackAfterBreak(state, calendar));
   // What lies below the +1 is built after the first frame.
   const settled = useDeferredValue(true, false);
   const scroll = useRef<ScrollView>(null);
@@ -47,10 +53,10 @@ export function HomeScreen() {
       {settled && (
         <>
           <WaitingGameCard />
-          <StartOffer />
-          <GoalOffer />
+          {!isBack && <StartOffer />}
+          {!isBack && <GoalOffer />}
           <SmallStepCard onStart={showRing} />
-          <BackupCard />
+          {!isBack && <BackupCard />}
           <LatestItems />
         </>
       )}

@@ -51,7 +51,7 @@ for (const [width, height] of [
   [375, 667],
   [390, 844],
 ]) {
-  test(`at ${width}x${height} the +1 is in view, never moves and is never covered`, async ({
+  test(`at ${width}x${height} the +1 is in view, never moves, and nothing that it changes is covered`, async ({
     app,
     page,
   }) => {
@@ -61,12 +61,20 @@ for (const [width, height] of [
     const box = await button.boundingBox();
     await page.getByTestId('chip-category').click();
     await page.getByRole('radio', { name: 'Paperwork' }).press('Enter');
+    await page.getByTestId('chip-outcome').press('Enter');
+    await page.getByRole('radio', { name: 'Thrown away' }).press('Enter');
+    await expect(page.getByTestId('add-pile')).toHaveText('Add a pile');
     await app.tap(10);
     await expect(page.getByTestId('milestone')).toContainText('10 things');
     await app.tap();
     await expectTotals(page, 11, 11, 11);
     expect(await button.boundingBox()).toEqual(box);
-    expect((await page.getByTestId('toast').boundingBox()).y).toBeGreaterThan(box.y + box.height);
+    await expect(page.getByTestId('toast')).toContainText('11 in a row');
+    const toast = await page.getByTestId('toast').boundingBox();
+    for (const id of ['log-one', 'total-all', 'ring-target', 'sheet-tiles']) {
+      const { y, height: tall } = await page.getByTestId(id).boundingBox();
+      expect(y + tall, id).toBeLessThan(toast.y);
+    }
   });
 }
 
@@ -86,15 +94,19 @@ test('the toast undoes the newest tap', async ({ app, page }) => {
   await expectTotals(page, 1, 1, 1);
 });
 
-test('midnight clears today and the chips without a reload', async ({ app, page }) => {
+test('midnight clears today without a reload, and the chips last until the bout is over', async ({
+  app,
+  page,
+}) => {
   await app.open('/', { now: '2027-01-06T23:50' });
   await page.getByTestId('chip-outcome').click();
   await page.getByRole('radio', { name: 'Donated' }).click();
   await app.tap(3);
   await expect(page.getByTestId('chip-outcome')).toHaveText('Donated');
-  await expect(page.getByTestId('latest-row').first()).toContainText('Donated');
   await app.setTime('2027-01-07T00:00:01');
   await expectTotals(page, 0, 3, 3);
+  await expect(page.getByTestId('chip-outcome')).toHaveText('Donated');
+  await app.setTime('2027-01-07T02:00');
   await expect(page.getByTestId('chip-outcome')).toHaveText('Outcome');
 });
 
@@ -132,9 +144,28 @@ test('a pile refuses a bad number, keeps the rest, and is logged for yesterday',
   await expectTotals(page, 0, 12, 12);
 });
 
-test('a delete on Home can be undone after another tap', async ({ app, page }) => {
+test('a tap that comes just too late for the toast presses nothing beneath it', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap();
+  const { x, y, width, height } = await page.getByTestId('toast-details').boundingBox();
+  const beneath = await page.waitForFunction(
+    ([left, top]) =>
+      !document.querySelector('[data-testid="toast"]') &&
+      document.elementFromPoint(left, top).outerHTML,
+    [x + width / 2, y + height / 2],
+  );
+  expect(await beneath.jsonValue()).toContain('toast-shield');
+  await expect(page.getByTestId('toast-shield')).toHaveCount(0);
+});
+
+test('a delete can be undone on Home after another tap', async ({ app, page }) => {
   await app.open('/', { seed: (a) => addItems(a, [{ name: 'Lamp', quantity: 4 }]) });
-  await page.getByRole('button', { name: 'Delete Lamp' }).click();
+  await page.getByTestId('latest-row').click();
+  await page.getByTestId('item-delete').click();
+  await page.getByTestId('dialog-confirm').click();
   await expectTotals(page, 0, 0, 0);
   await app.tap();
   await page.getByTestId('toast-undo-earlier').click();
@@ -162,35 +193,6 @@ test('taps on full storage are reported, not counted, and kept through a reload'
   await app.tap();
   await page.reload();
   await expectTotals(page, 3, 3, 3);
-});
-
-test('the mosaic opens Progress, where a goal can be set', async ({ app, page }) => {
-  const history = [
-    { day: '2026-12-20', quantity: 30 },
-    { day: '2026-12-21', quantity: 80 },
-    { day: '2026-12-22', quantity: 1 },
-    { day: '2027-01-05', quantity: 40 },
-  ];
-  await app.open('/', { seed: (a) => addItems(a, history) });
-  await expect(page.getByTestId('mosaic')).toContainText('Your 2nd hundred49 to go');
-  await expect(page.getByTestId('ring-target')).toContainText('151 of 250');
-  await page.getByTestId('mosaic').click();
-  await expect(page.getByTestId('streak-current')).toHaveText('1');
-  await expect(page.getByTestId('streak-best')).toHaveText('3');
-  await expect(page.getByTestId('best-day')).toHaveText('80');
-  await expect(page.getByTestId('milestone-row')).toContainText([
-    /100 items21 Dec/,
-    /50 items21 Dec/,
-    /25 items20 Dec/,
-    /10 items20 Dec/,
-  ]);
-  await expect(page.getByTestId('sheet')).toHaveText(['Your 1st hundred21 Dec 2026']);
-
-  await page.getByTestId('goal-set').click();
-  await page.getByTestId('goal-save').click();
-  await expect(page.getByRole('button', { name: /2,027 items by 31 Dec 2027/ })).toContainText(
-    /40 of 2,027.*6 ahead · 6 a day/,
-  );
 });
 
 test('Retry saves a pile as it stands by then, and the taps that were waiting', async ({

@@ -8,6 +8,7 @@ import { useNudgeTarget } from '../nudges/useNudgeTarget';
 
 function titleOf({ kind, done, target, lap, laps }: DailyTarget) {
   if (kind === 'mark') return t(done === target ? 'home.markMet' : 'home.mark', { count: target });
+  if (kind === 'bonus') return t('home.bonus');
   if (done === target) return t('home.shareMet');
   return laps > 1 ? t('home.shareInLaps', { lap, laps }) : t('home.share');
 }

@@ -1,0 +1,151 @@
+import { readFileSync } from 'node:fs';
+import { createLabel } from '@/application/catalog/commands';
+import { saveGoal } from '@/application/progress';
+import { attackKitchen, KITCHEN, playGame } from '../../support/challenges';
+import { addItems } from '../../support/testApp';
+import { expectAccessible } from '../axe';
+import { expect, test } from '../fixtures';
+
+const HISTORY = [
+  { day: '2026-12-20', quantity: 30, name: 'Jam jars', categoryId: KITCHEN },
+  { day: '2026-12-21', quantity: 80 },
+  { day: '2026-12-22', quantity: 1 },
+  { day: '2027-01-05', quantity: 88 },
+];
+
+test('a tap finishes a sheet, which joins the wall and opens with its items', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { seed: (a) => addItems(a, HISTORY) });
+  await expect(page.getByTestId('mosaic')).toContainText('Your 2nd hundred1 to go');
+  const button = await page.getByTestId('log-one').boundingBox();
+  await app.tap();
+  await expect(page.getByTestId('mosaic')).toContainText('2nd hundred, doneIn 17 days');
+  await expect(page.locator('body > [aria-live]')).toHaveText('2nd hundred, done');
+  expect(await page.getByTestId('log-one').boundingBox()).toEqual(button);
+  await app.tap();
+  await expect(page.getByTestId('ring-target')).toContainText('2 of 5');
+  await expect(page.getByTestId('mosaic')).toContainText('Your 3rd hundred99 to go');
+
+  await page.getByTestId('mosaic').click();
+  await expect(page.getByTestId('streak-best')).toHaveText('3');
+  await expect(page.getByTestId('best-day')).toHaveText('88');
+  await expect(page.getByTestId('milestone-row').first()).toContainText('100 things21 Dec');
+  await expect(page.getByTestId('color-key')).toHaveText('KitchenUncategorised');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Your 1st hundred' }).press('Enter');
+  await expect(page.getByTestId('sheet-large')).toContainText('20 Dec to 21 Dec 2026');
+  await expect(page.getByTestId('sheet-item')).toContainText(['Jam jars ×30Kitchen', '80 things']);
+  await expectAccessible(page);
+});
+
+test('a starting count and a one-tap goal fill the wall, and its picture downloads', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { now: '2027-04-10T10:00' });
+  await page.getByTestId('starting-count').click();
+  await page.getByTestId('start-count').fill('6.5');
+  await page.getByTestId('start-save').click();
+  await expect(page.getByRole('main').getByText(/Enter a whole number/)).toBeVisible();
+  await page.getByTestId('start-count').fill('600');
+  await page.getByTestId('start-save').click();
+  await page.getByTestId('goal-preset-year').click();
+  await app.tap(5);
+  await expect(page.getByTestId('goal-line')).toHaveText('605 of 2,027 · 49 ahead');
+  await expect(page.getByTestId('ring-target')).toHaveText('Today’s share5 of 6');
+  await expect(page.getByTestId('goal-offer')).toHaveCount(0);
+
+  await page.getByTestId('mosaic').click();
+  await expect(page.getByTestId('best-day')).toHaveText('5');
+  await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('pace-mark')).toBeVisible();
+  await page.getByTestId('share-picture').click();
+  await expect(page.getByTestId('picture')).toHaveAccessibleName(
+    '605 things have left my home 1 Jan to 10 Apr 2027',
+  );
+  const downloading = page.waitForEvent('download');
+  await page.getByTestId('share-save').click();
+  const png = readFileSync(await (await downloading).path());
+  expect([png.toString('latin1', 1, 4), png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([
+    'PNG',
+    1440,
+    1920,
+  ]);
+
+  await page.evaluate(() => (HTMLCanvasElement.prototype.toBlob = (done) => done(null)));
+  await page.getByTestId('share-save').click();
+  await expect(page.getByRole('main').getByText(/could not draw it/)).toBeVisible();
+});
+
+test('a goal of a million fits the screen, zooms in to a sheet, and can be re-paced', async ({
+  app,
+  page,
+}) => {
+  await app.open('/progress', {
+    seed: async (a) => {
+      await addItems(a, HISTORY);
+      await saveGoal(a, { target: 1_000_000, startDay: '2026-12-01', endDay: '2027-12-31' });
+    },
+  });
+  await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
+  await page.getByTestId('goal-repace').click();
+  await expect(page.getByTestId('goal-pace')).toContainText('Right on pace');
+  await page.getByRole('button', { name: 'Things 1 to 100,000' }).click();
+  await page.getByRole('button', { name: 'Things 1 to 10,000' }).click();
+  await page.getByRole('button', { name: 'Things 1 to 1,000' }).click();
+  await page.getByRole('button', { name: 'Your 2nd hundred' }).click();
+  await expect(page.getByTestId('sheet-large')).toContainText('1 to go');
+});
+
+test('changing only the end of an ended goal makes the same goal longer', async ({ app, page }) => {
+  await app.open('/progress/goal', {
+    now: '2027-01-20T10:00',
+    seed: (a) => saveGoal(a, { target: 100, startDay: '2027-01-06', endDay: '2027-01-15' }),
+  });
+  await page.getByLabel('Until').fill('2027-02-28');
+  await page.getByTestId('goal-save').click();
+  await expect(page.getByTestId('goal-line')).toHaveText('0 of 100');
+  expect(await app.rows('SELECT target, startDay, endDay FROM goals')).toEqual([
+    { target: 100, startDay: '2027-01-06', endDay: '2027-02-28' },
+  ]);
+});
+
+test('after midnight, one tap counts for yesterday, and Settings can move the day’s end', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { now: '2027-01-06T00:40', seed: (a) => playGame(a, '2027-01-04', [1]) });
+  await app.tap(2);
+  await page.getByTestId('count-for-yesterday').click();
+  await expect(page.getByTestId('total-today')).toHaveText('0');
+  await expect(page.getByTestId('ring-target')).toContainText('0 of 3');
+  await page.getByTestId('tab-settings').click();
+  await page.getByTestId('settings-day-end').click();
+  await page.getByTestId('day-end-3').click();
+  await page.getByTestId('tab-home').click();
+  await expect(page.getByTestId('total-today')).toHaveText('2');
+  await expect(page.getByTestId('ring-target')).toContainText('2 of 2');
+});
+
+test('one tap sets the chips for the attack, and they can carry a tag', async ({ app, page }) => {
+  await app.open('/', {
+    seed: async (a) => {
+      await attackKitchen(a);
+      await createLabel(a, 'tag', { name: 'Garage', color: '#74802C' });
+    },
+  });
+  await page.getByTestId('count-for-attack').click();
+  await page.getByTestId('chip-category').click();
+  await page.getByRole('radio', { name: 'Garage' }).click();
+  await expect(page.getByTestId('chip-category')).toHaveText('Kitchen · Garage');
+  await app.tap();
+  await expect(page.getByTestId('ring-target')).toContainText('1 of 5');
+  await expect(page.getByTestId('log-rim')).toHaveCSS('border-top-color', 'rgb(192, 88, 58)');
+  await page.getByTestId('ring-target').click();
+  await page.getByTestId('log-one').click({ delay: 700 });
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('total-today')).toHaveText('2');
+  expect(await app.rows('SELECT count(*) AS n FROM item_tags')).toEqual([{ n: 2 }]);
+});

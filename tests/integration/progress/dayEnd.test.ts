@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+import { saveSettings } from '@/application/app';
+import { createLabel } from '@/application/catalog/commands';
+import { logOne, presetsOn, setPresets } from '@/application/logging';
+import { countForYesterday } from '@/application/progress';
+import { createCalendar, offsetFromDate } from '@/domain/calendar';
+import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
+import { currentStreak } from '@/domain/progress/streak';
+import { playGame, runStatus } from '../../support/challenges';
+import { addItems, openTestApp } from '../../support/testApp';
+
+const KIDS = { categoryId: 'category-kids', outcome: 'donated' };
+
+function isOffered(app) {
+  const { tally, today } = app.liveState.getState();
+  return (
+    isSmallHours(app.calendar, app.clock.now()) && wouldHelpYesterday(tally, today, app.clock.now())
+  );
+}
+
+async function twoTapsAfterMidnight(dayEndHour) {
+  const app = await openTestApp({ now: '2027-01-06T00:40' });
+  await saveSettings(app, { dayEndHour });
+  await playGame(app, '2027-01-04', [1]);
+  logOne(app);
+  logOne(app);
+  await app.settled();
+  return app;
+}
+
+function expectDayTwoMet(app) {
+  const { tally, today } = app.liveState.getState();
+  expect(tally.days).toEqual({ '2027-01-04': 1, '2027-01-05': 2 });
+  expect(runStatus(app, 'minimalist30')).toMatchObject({ state: 'active', marks: { 1: 'met' } });
+  expect([currentStreak(tally.streak, today), isOffered(app)]).toEqual([2, false]);
+}
+
+test('with a day that ends at 3, taps at 00:40 are on the day before, also after a restart', async () => {
+  const app = await (await twoTapsAfterMidnight(3)).restart();
+  expect(app.liveState.getState().today).toBe('2027-01-05');
+  expectDayTwoMet(app);
+  await saveSettings(app, { dayEndHour: 0 });
+  expect(app.liveState.getState().today).toBe('2027-01-06');
+  expectDayTwoMet(app);
+});
+
+test('with a day that ends at midnight, one tap counts them for yesterday, and Undo moves them back', async () => {
+  const app = await twoTapsAfterMidnight(0);
+  expect([runStatus(app, 'minimalist30').state, isOffered(app)]).toEqual(['failed', true]);
+  await countForYesterday(app);
+  expectDayTwoMet(app);
+  await app.notices.state.getState().notices.at(-1).undo();
+  expect(app.liveState.getState().tally.days).toEqual({ '2027-01-04': 1, '2027-01-06': 2 });
+});
+
+test('yesterday is offered only in the night, and only when it would help', async () => {
+  const app = await openTestApp({ now: '2027-01-06T00:40' });
+  await playGame(app, '2027-01-03', [1, 2, 1]);
+  logOne(app);
+  expect(isOffered(app)).toBe(false);
+  logOne(app);
+  expect(isOffered(app)).toBe(true);
+  await app.wakeAt('2027-01-06T07:00');
+  expect(isOffered(app)).toBe(false);
+
+  const streaking = await openTestApp({ now: '2027-01-06T00:40' });
+  await addItems(streaking, [{ day: '2027-01-04' }, {}]);
+  expect(isOffered(streaking)).toBe(true);
+});
+
+test('chips set at 23:56 last as long as the bout, and a later tap does not bring them back', async () => {
+  const app = await openTestApp({ now: '2027-01-06T23:56' });
+  await setPresets(app, KIDS);
+  for (const time of ['00:01', '01:50', '03:40']) {
+    await app.wakeAt(`2027-01-07T${time}`);
+    expect(logOne(app)).toMatchObject(KIDS);
+    await app.settled();
+  }
+  await app.wakeAt('2027-01-07T05:40');
+  expect(presetsOn(app.liveState.getState(), app.today()).categoryId).toBeNull();
+  logOne(app);
+  await app.settled();
+  expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
+});
+
+test('chips last all day, and can carry a tag', async () => {
+  const app = await openTestApp();
+  const { id } = await createLabel(app, 'tag', { name: 'Garage', color: '#74802C' });
+  await setPresets(app, { tagId: id });
+  await app.wakeAt('2027-01-06T22:00');
+  expect(logOne(app).tagIds).toEqual([id]);
+});
+
+test('a late day end follows the clocks, and an item moved to a day stays in it', () => {
+  process.env.TZ = 'America/New_York';
+  const calendar = createCalendar(offsetFromDate, () => 3);
+  const at = (time) => new Date(time).getTime();
+  expect(calendar.dayOf(at('2027-03-14T01:59'))).toBe('2027-03-13');
+  expect(calendar.startOf('2027-03-14')).toBe(at('2027-03-14T01:59') + 60_000);
+  expect(calendar.momentAt('2027-03-10', 60)).toBe(at('2027-03-11T01:00'));
+  expect(calendar.moveToDay(at('2027-03-20T00:40'), '2027-03-10', Infinity)).toBe(
+    at('2027-03-11T00:40'),
+  );
+});

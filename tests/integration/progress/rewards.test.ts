@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+import { editItem } from '@/application/items/commands';
+import { logItem, logOne, undoLog } from '@/application/logging';
+import { repaceGoal, saveGoal, saveStartingCount, startGoal } from '@/application/progress';
+import { readAchievements, readGoalWall } from '@/application/wall';
+import { goalStatus, needsRepacing } from '@/domain/progress/goal';
+import { goalPresets } from '@/domain/progress/goalPresets';
+import { currentStreak } from '@/domain/progress/streak';
+import { KITCHEN } from '../../support/challenges';
+import { addItems, openTestApp } from '../../support/testApp';
+
+const YEAR = { target: 2027, startDay: '2027-01-01', endDay: '2027-12-31' };
+const tallyOf = (app) => app.liveState.getState().tally;
+const cheerOf = (app) => app.notices.state.getState().cheer;
+const inARow = (app) => app.notices.state.getState().bout?.count;
+const tap = (app, times) => Array.from({ length: times }, () => logOne(app)).at(-1);
+const undoNewest = (app) => app.notices.state.getState().notices.at(-1).undo();
+
+test('a starting count of 600 is in the total and the goal, and in no day or best', async () => {
+  const app = await openTestApp({ now: '2027-04-10T10:00' });
+  await saveStartingCount(app, { count: 600, day: '2027-01-01' });
+  await saveGoal(app, YEAR);
+  expect(cheerOf(app)).toBeNull();
+  tap(app, 5);
+  const { tally, today } = await app.settled();
+  const { day, milestones } = await app.store.read((tables) => readAchievements(tables, tally));
+  expect(tally).toMatchObject({ total: 605, days: { '2027-04-10': 5 }, goal: { count: 605 } });
+  expect([day.total, currentStreak(tally.streak, today)]).toEqual([5, 1]);
+  expect(milestones.at(-1)).toEqual({ count: 500, day: null });
+});
+
+test('the toast counts a bout, past a sheet’s worth and through an Undo, until a pause', async () => {
+  const app = await openTestApp();
+  await addItems(app, [{ day: '2027-01-05' }]);
+  tap(app, 9);
+  expect(inARow(app)).toBe(9);
+  await undoLog(app, tap(app, 111).id);
+  tap(app, 1);
+  expect(inARow(app)).toBe(120);
+  await app.wakeAt('2027-01-06T10:11');
+  tap(app, 1);
+  expect(inARow(app)).toBe(1);
+});
+
+test('a finished sheet and a reached goal are celebrated, and the next tap counts', async () => {
+  const app = await openTestApp();
+  await saveGoal(app, { ...YEAR, target: 200 });
+  await addItems(app, [{ quantity: 199 }]);
+  expect(cheerOf(app)).toBeNull();
+  tap(app, 2);
+  expect([cheerOf(app), tallyOf(app).total]).toEqual([{ sheet: 2, goal: 200 }, 201]);
+  await app.clock.advance(3000);
+  expect(cheerOf(app)).toBeNull();
+});
+
+test('a milestone passed by an edit is celebrated, and Undo ends a celebration', async () => {
+  const app = await openTestApp();
+  const { id } = await logItem(app, {});
+  await editItem(app, id, { quantity: 24 });
+  expect(cheerOf(app)).toEqual({ milestone: 10 });
+  const last = tap(app, 1);
+  expect(cheerOf(app)).toEqual({ milestone: 25 });
+  await undoLog(app, last.id);
+  expect(cheerOf(app)).toBeNull();
+});
+
+test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
+  'no preset opens behind on %s',
+  async (today) => {
+    for (const preset of goalPresets(today)) {
+      const app = await openTestApp({ now: `${today}T10:00` });
+      await startGoal(app, preset);
+      expect(goalStatus(tallyOf(app).goal, today).lead).toBe(0);
+      await undoNewest(app);
+      expect(tallyOf(app).goal).toBeNull();
+    }
+  },
+);
+
+test('a goal that uses no fresh start is stored without one', async () => {
+  const app = await openTestApp();
+  await startGoal(app, goalPresets(app.today())[1]);
+  expect(await app.sql.query('SELECT extra FROM goals')).toEqual([{ extra: null }]);
+});
+
+test('re-pacing clears the debt, outlasts a restart and can be undone', async () => {
+  const app = await openTestApp({ now: '2027-03-02T10:00' });
+  await saveGoal(app, { ...YEAR, target: 365 });
+  await addItems(app, [{ day: '2027-01-10', quantity: 10 }]);
+  expect(needsRepacing(tallyOf(app).goal, app.today())).toBe(true);
+  await repaceGoal(app);
+  await undoNewest(app);
+  expect(goalStatus(tallyOf(app).goal, app.today()).lead).toBe(-50);
+  await repaceGoal(app);
+  const { goal } = tallyOf(await app.restart());
+  expect(goal).toMatchObject({ count: 10, record: { target: 365, endDay: '2028-02-19' } });
+  expect(goalStatus(goal, '2027-03-02')).toMatchObject({ lead: 0, share: 1 });
+});
+
+test('a goal’s wall holds its own things only, on the sheets that Home showed', async () => {
+  const app = await openTestApp({ now: '2027-02-10T10:00' });
+  await saveGoal(app, { target: 100, startDay: '2027-01-01', endDay: '2027-01-31' });
+  await addItems(app, [
+    { day: '2026-12-31', quantity: 130 },
+    { day: '2027-01-20', quantity: 3, categoryId: KITCHEN },
+    { quantity: 50 },
+  ]);
+  const tally = tallyOf(app);
+  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal, tally))).toMatchObject({
+    categoryIds: [KITCHEN, KITCHEN, KITCHEN],
+    panels: [
+      { index: 1, firstTile: 30, tileCount: 100 },
+      { index: 2, firstTile: 0, tileCount: 30 },
+    ],
+  });
+});
+
+test('a goal of a million is coloured from the sums of each month', async () => {
+  const app = await openTestApp({ now: '2027-02-10T10:00' });
+  await saveGoal(app, { ...YEAR, target: 1_000_000 });
+  const piles = (details) => Array(4).fill({ quantity: 500, ...details });
+  await addItems(app, [...piles({ day: '2027-01-20', categoryId: KITCHEN }), ...piles({}), {}]);
+  const tally = tallyOf(app);
+  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal, tally))).toMatchObject({
+    unit: 1000,
+    categoryIds: [KITCHEN, KITCHEN, null, null, null],
+  });
+});
