@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
@@ -23,7 +23,7 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
   const styles = useStyles();
   const swipeable = useRef<Swipeable>(null);
   // A mouse reports the end of a drag as a press too.
-  const dragged = useRef(false);
+  const [dragged, setDragged] = useState(false);
 
   async function swiped() {
     if (!(await onDelete())) swipeable.current?.close();
@@ -37,8 +37,8 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
       overshootRight={false}
       useNativeAnimations={Platform.OS !== 'web'}
       containerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => (dragged.current = true)}
-      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
+      onSwipeableClose={() => setDragged(false)}
       onSwipeableWillOpen={swiped}
       renderRightActions={() => (
         <View style={styles.behind}>
@@ -47,8 +47,8 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
       )}
     >
       {children({
-        onPress: () => !dragged.current && presses.onPress(),
-        onLongPress: () => !dragged.current && presses.onLongPress(),
+        onPress: () => !dragged && presses.onPress(),
+        onLongPress: () => !dragged && presses.onLongPress(),
         accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
         onAccessibilityAction: ({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete(),
