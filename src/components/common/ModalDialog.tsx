@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
@@ -30,6 +30,8 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
   useEffect(() => {
     if (!inView) onClose();
   }, [inView, onClose]);
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <Modal
       transparent
@@ -44,6 +46,10 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
             <View style={styles.frame}>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
+                // Words that overflow can be scrolled by keyboard only if their frame takes focus.
+                tabIndex={contentHeight > frameHeight + 1 ? 0 : undefined}
+                onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
                 contentContainerStyle={styles.content}
               >
                 <Typography kind="title" role="heading">

@@ -51,11 +51,7 @@ export function BackupSection() {
         />
         <TaskReport task={transfer.backup} describe={backupResultText} testID="backup-result" />
       </Card>
-      {browser && (
-        <Card>
-          <BrowserStatus browser={browser} />
-        </Card>
-      )}
+      {browser && <BrowserStatus browser={browser} />}
       {findings && inView && (
         <RestoreQuestion
           findings={findings}

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { useFeatures } from '@/screens/shared/hooks/useApp';
@@ -52,7 +53,7 @@ export function BackupAge() {
 export function BrowserStatus({ browser }: { browser: NonNullable<BrowserWatch> }) {
   const { storage, installed, offline, updateWaiting } = useStoreValue(browser, (all) => all);
   return (
-    <>
+    <Card style={styles.card}>
       {storage === 'refused' && (
         <StatusLine
           testID="storage-refused"
@@ -75,11 +76,12 @@ export function BrowserStatus({ browser }: { browser: NonNullable<BrowserWatch> 
           detail={t('transfer.browser.updateDetail')}
         />
       )}
-    </>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.lg },
   line: { flexDirection: 'row', gap: space.md },
   text: { flex: 1 },
 });
