@@ -4,7 +4,7 @@ export const nudges = {
   stillGone_other: 'All {{count, number}} things are still gone.',
   begunAgain: 'You have begun again.',
   gameWaits: 'Your game is waiting at day {{day, number}}.',
-  goalCanMove: 'Your goal can start afresh from today.',
+  goalCanMove: 'Your goal can start afresh.',
   oneIsPlenty: 'One thing is plenty for today.',
   repace: 'Re-pace goal',
   notNow: 'Not now',

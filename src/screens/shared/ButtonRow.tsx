@@ -5,10 +5,16 @@ import { MIN_TOUCH_SIZE, space } from '@/theme';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
+interface Props {
+  buttons: readonly (ButtonProps | false)[];
+  /** For a card of fixed height: the words wrap instead of the row. */
+  neverStack?: boolean;
+}
+
 /** A card's choices side by side, the main one first. They stack when their words need the room. */
-export function ButtonRow({ buttons }: { buttons: readonly (ButtonProps | false | null)[] }) {
+export function ButtonRow({ buttons, neverStack }: Props) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !neverStack && styles.stackable]}>
       {buttons
         .filter((button) => !!button)
         .map((button, index) => (
@@ -24,6 +30,7 @@ export function ButtonRow({ buttons }: { buttons: readonly (ButtonProps | false 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  stackable: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: space.sm },
 });

@@ -5,13 +5,22 @@ import { closeWelcome } from '@/application/nudges/welcome';
 import { repaceGoal } from '@/application/progress';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
-import { space } from '@/theme';
+import { useColumn } from '@/components/layout/useColumn';
+import { squaresOf } from '@/domain/progress/sheets';
+import { space, useTextScale } from '@/theme';
 import { ButtonRow } from '../../shared/ButtonRow';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
+import { useTileColor } from '../../shared/progress/useTileColor';
+import { useHomeLayout } from '../hooks/useHomeLayout';
 import { gameOf, goalIsBehind, loggedToday } from './useWelcomeBack';
+
+const TILE_COLUMNS = 20;
+/** The width at which the greeting still takes two lines, at the usual text size. */
+const ROOMY_WIDTH = 320;
 
 /** Greets someone who has been away. It names what was done, and never what was missed. */
 export function WelcomeBackCard() {
@@ -23,6 +32,12 @@ export function WelcomeBackCard() {
   const behind = goalIsBehind(state);
   const offers = [day, behind].filter(Boolean).length;
   const count = state.tally.total;
+  const tiles = squaresOf(state.tally.latest, 0, 2 * TILE_COLUMNS).map(useTileColor());
+  // Above the +1 the card has a fixed height, which it must not outgrow.
+  const fixed = useHomeLayout().slotHeight !== undefined;
+  const scale = useTextScale();
+  const narrow = useColumn().innerWidth < ROOMY_WIDTH;
+  const tight = fixed && (scale > 1 || narrow);
 
   const close = () => attempt(() => closeWelcome(app));
   const take = (offer: () => Promise<unknown>) => () =>
@@ -38,15 +53,18 @@ export function WelcomeBackCard() {
   const notNow = { testID: 'welcome-close', label: t('nudges.notNow'), onPress: close };
 
   return (
-    <Card testID="welcome-back" style={styles.card}>
+    <Card testID="welcome-back" style={[styles.card, tight && styles.tight]}>
       <View style={styles.words}>
         <Typography kind="title" role="heading" aria-level={2} style={styles.title}>
           {t('nudges.welcome')}
         </Typography>
-        <Typography tone="muted">{count ? `${past} ${next}` : next}</Typography>
+        <Typography kind={tight ? 'caption' : 'body'} tone="muted">
+          {count ? `${past} ${next}` : next}
+        </Typography>
       </View>
       {offers > 0 && (
         <ButtonRow
+          neverStack={fixed}
           buttons={[
             !!day && {
               testID: 'welcome-pick-up',
@@ -62,6 +80,9 @@ export function WelcomeBackCard() {
           ]}
         />
       )}
+      {offers === 0 && count > 0 && (
+        <Tiles colors={tiles} columns={TILE_COLUMNS} pattern={0} style={styles.tiles} />
+      )}
       {offers !== 1 && <IconButton look="bare" icon="close" style={styles.close} {...notNow} />}
     </Card>
   );
@@ -69,6 +90,8 @@ export function WelcomeBackCard() {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', paddingVertical: 10 },
+  tight: { paddingVertical: space.xs },
+  tiles: { maxWidth: 360 },
   words: { gap: 2 },
   title: { marginRight: space.xl },
   close: { position: 'absolute', top: 2, right: 2 },
