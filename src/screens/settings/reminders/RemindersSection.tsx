@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Typography } from '@/components/common/Typography';
+import { space } from '@/theme';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useLiveState } from '../../shared/hooks/useLiveState';
@@ -46,7 +47,7 @@ export function RemindersSection() {
   return (
     <>
       <Heading title={t('reminders.heading')} />
-      <Card>
+      <Card style={{ gap: space.lg }}>
         <SwitchRow
           testID="settings-small-step"
           label={t('nudges.stepSwitch')}
