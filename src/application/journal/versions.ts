@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/domain/days';
 import { contentOf, type EntryContent, hasWords, sameContent } from '@/domain/journal/content';
+import { without } from '@/domain/journal/photos';
 import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
 import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
 import type { JournalEntry } from '@/domain/records';
@@ -30,8 +31,8 @@ export async function keepVersion(
 ) {
   if (!untouched && holdsAll(after, before)) return;
   const [latest] = await journal.versions(id, keptSince(now), 1);
-  const alreadyKept =
-    latest?.day === before.day && latest.mood === before.mood && holdsAll(latest, before);
+  const atStake = { ...before, photos: without(before.photos, after.photos) };
+  const alreadyKept = latest && holdsAll(latest, atStake);
   const whole = untouched || (isLargeCut(before, after) && (paused || !alreadyKept));
   if (!whole && alreadyKept) return;
   if (

@@ -47,13 +47,13 @@ export const journal = {
     short: 'Versions',
     title: 'Earlier versions',
     about:
-      'This entry as it was before each editing visit and each large cut. Versions stay on this device for {{days, number}} days.',
+      'An entry is kept as it was before each editing visit and each large cut, on this device, for {{days, number}} days.',
     none: 'There are no earlier versions yet.',
-    until: 'Until {{time}} · {{day}}',
+    until: '{{day}}, until {{time}}',
     dated: 'Dated {{day}}',
     readAll: 'Read it all',
     restore: 'Restore this version',
-    restored: 'Restored. What it replaced is under Versions.',
+    restored: 'Restored. What it replaced is now an earlier version.',
   },
 
   mood: 'Mood',

@@ -32,7 +32,7 @@ test('photos alone make an entry: four at most, small in the list and whole when
   await page.getByTestId('journal-camera').click();
   await expect(page.getByTestId('toast')).toContainText('An entry holds 4 photos');
 
-  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect.poll(() => widthsIn(row)).toEqual([640, 640, 640, 640]);
   await row.click();
   await photos.nth(1).click();
@@ -49,7 +49,7 @@ test('photos alone make an entry: four at most, small in the list and whole when
   await page.getByTestId('journal-delete').click();
   await page.getByTestId('journal-deleted').click();
   await page.getByTestId('deleted-restore').click();
-  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(row.locator('img')).toHaveCount(4);
 });
 

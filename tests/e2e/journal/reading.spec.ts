@@ -84,7 +84,7 @@ test('the calendar jumps to a day and starts an entry on another', async ({ app,
   await page.getByRole('button', { name: 'A year earlier' }).click();
   await page.getByTestId('journal-calendar-2025-12-24').click();
   await page.getByTestId('journal-text').fill('The loft, at last.');
-  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByTestId('journal-up-to').click();
   await expect(rows.first()).toContainText('The CAFÉ jug went.');
   expect(await app.rows("SELECT day FROM journal WHERE text LIKE 'The loft%'")).toEqual([

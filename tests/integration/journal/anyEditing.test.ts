@@ -53,7 +53,8 @@ async function leave(world) {
   world.writer = null;
   detach();
   await writer.flush();
-  if (writer.state.getState().emptied) world.undo = () => undoEmptying(app, ID);
+  const { emptied, words } = writer.state.getState();
+  if (emptied) world.undo = () => undoEmptying(app, ID, words);
 }
 
 /** Each is unlike every other, and long enough that losing it is a large cut. */

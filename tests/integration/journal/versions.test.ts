@@ -92,9 +92,9 @@ describe('emptying an entry', () => {
       leave();
       await settle();
       expect([live(app), editor().emptied]).toEqual([[], true]);
-      await undoEmptying(app, writer.id);
+      await undoEmptying(app, writer.id, writer.state.getState().words);
       const once = live(app);
-      await undoEmptying(app, writer.id);
+      await undoEmptying(app, writer.id, writer.state.getState().words);
       expect(once).toMatchObject([{ text, day: '2027-01-03' }]);
       expect(live(app)).toEqual(once);
     },
@@ -115,7 +115,7 @@ describe('emptying an entry', () => {
     await settle();
     const again = await journal.open(writer.id);
     again.attach();
-    await undoEmptying(app, writer.id);
+    await undoEmptying(app, writer.id, writer.state.getState().words);
     await settle();
     expect(again.state.getState()).toMatchObject({
       words: { text: OLD, mood: 3 },

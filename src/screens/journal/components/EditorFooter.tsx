@@ -4,11 +4,15 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Writer } from '@/application/journal/writer.types';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
-import { space } from '@/theme';
+import { useColumn } from '@/components/layout/useColumn';
+import { space, useTextScale } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
 import type { EntryPhotoControls } from '../hooks/useEntryPhotos';
 import { SaveLine } from './SaveLine';
 import { VersionsDialog } from './VersionsDialog';
+
+/** The width, at the usual text size, that fits the save line beside a named button. */
+const ROOMY_WIDTH = 320;
 
 interface Props {
   writer: Writer;
@@ -19,6 +23,7 @@ interface Props {
 /** Stays above the keyboard and under any toast. */
 export function EditorFooter({ writer, writable, photos }: Props) {
   const [showsVersions, setShowsVersions] = useState(false);
+  const roomy = useColumn().innerWidth / useTextScale() >= ROOMY_WIDTH;
   const hasPast = useEditorState(
     writer,
     ({ status, emptied }) => emptied || (status !== 'blank' && status !== 'offered'),
@@ -38,7 +43,8 @@ export function EditorFooter({ writer, writable, photos }: Props) {
           <Chip
             testID="journal-versions"
             label={t('journal.versions.title')}
-            text={t('journal.versions.short')}
+            icon="time-outline"
+            text={roomy ? t('journal.versions.short') : ''}
             onPress={showVersions}
           />
         )}

@@ -10,11 +10,15 @@ import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
 import { monthEnd, monthStart } from '@/domain/insights/periods';
 import { formatDay } from '@/i18n/format';
+import { space, useTextScale } from '@/theme';
 import { MonthGrid } from '../../shared/calendar/MonthGrid';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { ExportDatesButton } from '../export/JournalExport';
 import { CalendarDay } from './CalendarDay';
+
+/** A fixed width, so that the arrows stay under the thumb whatever the month's name. */
+const TITLE_WIDTH = 90;
 
 const STEPS = [
   ['earlierYear', 'play-back-outline', -12],
@@ -33,6 +37,7 @@ interface Props {
 
 /** The days that have entries, with their moods. */
 export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
+  const textScale = useTextScale();
   const thisMonth = monthStart(useToday());
   const [month, setMonth] = useState(start ? monthStart(start) : thisMonth);
   const { data, error, refetch } = useRead(['journal', 'month', month], async ({ journal }) => ({
@@ -51,7 +56,11 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
   return (
     <Card testID="journal-calendar">
       <View style={styles.pager}>
-        <Typography kind="label" testID="journal-month" style={styles.title}>
+        <Typography
+          kind="label"
+          testID="journal-month"
+          style={[styles.title, { flexBasis: TITLE_WIDTH * textScale }]}
+        >
           {formatDay(data.month, 'month')}
         </Typography>
         <View style={styles.steps}>
@@ -90,7 +99,6 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  // A fixed share, so that the arrows stay under the thumb whatever the month's name.
-  title: { flexGrow: 1, flexBasis: 80, minWidth: '30%' },
-  steps: { flexDirection: 'row', marginRight: -8 },
+  title: { flexGrow: 1 },
+  steps: { flexDirection: 'row', marginRight: -space.sm },
 });

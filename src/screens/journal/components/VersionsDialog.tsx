@@ -79,9 +79,6 @@ export function VersionsDialog({ writer, writable, onClose }: Props) {
 
   return (
     <ModalDialog title={t('journal.versions.title')} onClose={onClose}>
-      <Typography kind="caption" tone="muted">
-        {t('journal.versions.about', { days: DELETED_KEPT_DAYS })}
-      </Typography>
       {(!data || error) && <LoadingView error={error} onRetry={refetch} />}
       {data?.length === 0 && <Typography>{t('journal.versions.none')}</Typography>}
       {data?.map((version) => (
@@ -91,6 +88,9 @@ export function VersionsDialog({ writer, writable, onClose }: Props) {
           onRestore={writable ? () => restore(version) : undefined}
         />
       ))}
+      <Typography kind="caption" tone="muted">
+        {t('journal.versions.about', { days: DELETED_KEPT_DAYS })}
+      </Typography>
     </ModalDialog>
   );
 }

@@ -30,7 +30,7 @@ async function closeEditor(app: App, writer: Writer) {
   const { emptied, words } = writer.state.getState();
   if (!emptied || writer.isAttached()) return;
   const text = t(isBlank(words) ? 'journal.emptied' : 'journal.cleared');
-  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, writer.id) });
+  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, writer.id, words) });
 }
 
 /** Ties a writer to its screen, from opening the entry to leaving it. */

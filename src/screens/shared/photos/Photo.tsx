@@ -63,6 +63,12 @@ export function Photo({ name, whole = false, explained = whole, label, style }: 
 
 const useStyles = themed((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.page },
-  absent: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  absent: {
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   reason: { paddingHorizontal: space.sm },
 }));
