@@ -14,7 +14,7 @@ const SHORT_TEXT = 32;
 export function ToastButton(props: { label: string; onPress(): void; testID?: string }) {
   const guard = useDoubleTapGuard();
   // With large text, two buttons only just share a line on a small phone.
-  const paddingHorizontal = useTextScale() > 1.5 ? space.xs : space.sm;
+  const paddingHorizontal = useTextScale() > 1.5 ? 6 : space.sm;
   function press() {
     guard();
     props.onPress();
@@ -64,5 +64,11 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   long: { flexBasis: 150 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
+  actions: {
+    columnGap: space.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+  },
 });

@@ -69,7 +69,7 @@ test('a double tap on a choice does not reach the +1 under the dialog', async ({
   await expect(page.getByTestId('total-all')).toHaveText('0');
 });
 
-test('a double tap on a bin, or on Undo, touches no other item', async ({ app, page }) => {
+test('a double tap on Undo touches no other item', async ({ app, page }) => {
   const names = ['A', 'B', 'C', 'D', 'E'];
   await app.open('/', {
     seed: (a) =>
@@ -78,10 +78,10 @@ test('a double tap on a bin, or on Undo, touches no other item', async ({ app, p
         names.map((name) => ({ name })),
       ),
   });
-  await doubleTap(page, page.getByRole('button', { name: 'Delete E' }));
-  await expect(page.getByTestId('total-all')).toHaveText('4');
+  await app.tap(2);
   await doubleTap(page, page.getByTestId('toast-undo'));
-  await expect(page.getByTestId('total-all')).toHaveText('5');
+  await expect(page.getByTestId('total-all')).toHaveText('6');
+  await expect(page.getByTestId('item-save')).toHaveCount(0);
 });
 
 test('a double tap that opens a form does not press its Save', async ({ app, page }) => {

@@ -61,6 +61,7 @@ for (const [width, height] of [
     const box = await button.boundingBox();
     await page.getByTestId('chip-category').click();
     await page.getByRole('radio', { name: 'Paperwork' }).press('Enter');
+    await expect(page.getByRole('radio')).toHaveCount(0);
     await page.getByTestId('chip-outcome').press('Enter');
     await page.getByRole('radio', { name: 'Thrown away' }).press('Enter');
     await expect(page.getByTestId('add-pile')).toHaveText('Add a pile');
