@@ -2,6 +2,7 @@ import { logItem } from '@/application/logging';
 import { deleteRecords } from '@/application/records';
 import { attackKitchen, KITCHEN } from '../../support/challenges';
 import { expect, test } from '../fixtures';
+import { waitForWrites } from './helpers';
 
 test('a plan is checked at each field, then played to a win', async ({ app, page }) => {
   await app.open('/challenges/attack');
@@ -29,7 +30,7 @@ test('a plan is checked at each field, then played to a win', async ({ app, page
   await app.tap();
   await page.getByTestId('summary-done').click();
   await expect(page.getByTestId('past-run')).toContainText('5 of 5 items · Completed');
-  await page.getByText('Personal bests').waitFor();
+  await waitForWrites(page);
   expect(await app.rows('SELECT state, result, categoryName FROM runs')).toEqual([
     { state: 'completed', result: 5, categoryName: 'Kitchen' },
   ]);

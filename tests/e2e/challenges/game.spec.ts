@@ -1,6 +1,7 @@
 import { addDays } from '@/domain/days';
 import { playGame, upTo } from '../../support/challenges';
 import { expect, test } from '../fixtures';
+import { waitForWrites } from './helpers';
 
 const expectDay = (page, day, mark) =>
   expect(page.getByTestId(`game-day-${day}`)).toHaveAccessibleName(
@@ -40,7 +41,7 @@ test('a whole game is 465 items', async ({ app, page }) => {
   await expect(page.getByText('Thirty days, every one met')).toBeVisible();
   await page.getByTestId('summary-done').click();
   await expect(page.getByTestId('past-run')).toContainText('465 of 465 items · Completed');
-  await page.getByText('Personal bests').waitFor();
+  await waitForWrites(page);
   expect(
     await app.rows('SELECT state, result, (SELECT count(*) FROM items) AS items FROM runs'),
   ).toEqual([{ state: 'completed', result: 465, items: 465 }]);

@@ -4,6 +4,7 @@ import { editRecords } from '@/application/records';
 import { at, finishSprint } from '../../support/challenges';
 import { setPremium } from '../../support/testApp';
 import { expect, test } from '../fixtures';
+import { waitForWrites } from './helpers';
 
 const sprintOf = async (app, quantity) => {
   const run = await startSprint(app);
@@ -30,6 +31,7 @@ test('four items, then eleven minutes away: the summary shows 4, once', async ({
   await page.getByTestId('tab-challenges').click();
   await expect(page.getByTestId('start-sprint')).toContainText('Your best is 4 items');
   await expect(page.getByTestId('past-run')).toContainText('4 items · Completed');
+  await waitForWrites(page);
   expect(await app.rows('SELECT state, result, endsAt - startedAt AS ms FROM runs')).toEqual([
     { state: 'completed', result: 4, ms: 600_000 },
   ]);
