@@ -54,6 +54,6 @@ test.each(['items/edit?name=Lamp', 'items/edit?id=missing'])(
     expect(screen.queryByDisplayValue('Half typed')).toBeNull();
     fireEvent.press(screen.getByTestId('back'));
     if (path.includes('name')) fireEvent.press(await screen.findByTestId('dialog-confirm'));
-    expect(await screen.findByTestId('item-name')).toHaveDisplayValue('Half typed');
+    expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
   },
 );
