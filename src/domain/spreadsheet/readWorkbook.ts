@@ -1,4 +1,5 @@
-import { strFromU8, strToU8, zipSync } from 'fflate';
+import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
+import { zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { utcDayOf } from '../days';
 import type { ByteSource } from '../transfer/bytes';
@@ -55,9 +56,10 @@ async function repack(source: ByteSource, entries: readonly ZipEntry[], pause: P
   for (const entry of needed) {
     const bytes = (await unpack(source, entry)) ?? refuseSheet({ code: 'damaged' });
     await pause((total.bytes += bytes.length) / size / 2);
-    const xml = strFromU8(bytes);
+    // A character for each byte is enough to find markup, and far quicker on a phone.
+    const xml = isomorphicDecode(bytes);
     parts[entry.name] = xml.includes(' t="e"')
-      ? strToU8(xml.replace(ERROR_CELL, '$1"str"'))
+      ? isomorphicEncode(xml.replace(ERROR_CELL, '$1"str"'))
       : bytes;
     const { rows, cells } = measure(xml);
     checkLimit('rows', (total.rows += rows) - HEADING_SEARCH_ROWS);
