@@ -9,6 +9,12 @@ import { ALL_DAYS, type DayRange, writeJournal } from './writeJournal';
 export const PHOTO_SIZES = ['full', 'small', 'none'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
+/** At full size, more than this make a file of over 100 MB, which not every browser opens. */
+const MOST_FULL_PHOTOS = 200;
+
+export const suggestedPhotoSize = (photos: number): PhotoSize =>
+  photos > MOST_FULL_PHOTOS ? 'small' : 'full';
+
 export interface JournalExported {
   phase: 'exported';
   fileName: string;
@@ -32,13 +38,13 @@ export function createJournalExport(
   const readers = { full: photos.files.read, small: photos.small.read, none: null };
   return {
     task,
-    run: (pages, { range, photoSize = 'full' } = {}) =>
+    run: (pages, { range, photoSize } = {}) =>
       task.run('exportingJournal', async (onProgress) => {
         const name = `declutter-journal-${range ? `${range.from}-to-${range.to}` : app.today()}.html`;
         const options = {
           range: range ?? ALL_DAYS,
           pages,
-          readPhoto: readers[photoSize],
+          readerFor: (count: number) => readers[photoSize ?? suggestedPhotoSize(count)],
           onProgress,
         };
         const [written, { fileName }] = await handOver(files, name, 'html', (sink) =>

@@ -26,8 +26,8 @@ export const ALL_DAYS: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 interface Options {
   range: DayRange;
   pages: JournalPages;
-  /** Null leaves photos out. */
-  readPhoto: ((name: string) => Promise<Uint8Array | null>) | null;
+  /** How to read a photo when the entries have so many. Null leaves them out. */
+  readerFor(photos: number): ((name: string) => Promise<Uint8Array | null>) | null;
   onProgress: OnProgress;
 }
 
@@ -53,7 +53,7 @@ const monthOf = (day: Day | undefined) => day?.slice(0, 7);
  * time, however long the journal is.
  */
 export async function writeJournal(app: App, sink: ByteSink, options: Options) {
-  const { range, pages, readPhoto, onProgress } = options;
+  const { range, pages, readerFor, onProgress } = options;
   const { catalog } = app.liveState.getState();
   const rest = createRest();
   const write = (markup: string) => sink(strToU8(markup)).then(rest);
@@ -63,7 +63,9 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
   );
   const days = outline.map(({ day }) => day);
   const [first = app.today(), last = first] = [days[0], days.at(-1)];
-  const photos = readPhoto ? outline.reduce((sum, entry) => sum + entry.photos, 0) : 0;
+  const held = outline.reduce((sum, entry) => sum + entry.photos, 0);
+  const readPhoto = readerFor(held);
+  const photos = readPhoto ? held : 0;
   const advance = trackProgress(outline.length * ENTRY_WEIGHT, photos, onProgress);
   const span = { from: first, to: last };
   await write(

@@ -102,6 +102,12 @@ test('each photo is written out before the next is read', async () => {
   expect([mostHeld, app.files.handedOver[0].bytes.length > 60 * 40_000]).toEqual([1, true]);
 });
 
+test('past 200 photos the small ones are used, unless the user chooses', async () => {
+  const app = await openWithPhotos(201);
+  expect((await app.exportJournal()).photos[0]).toBe('small 0.jpg');
+  expect((await app.exportJournal({ photoSize: 'full' })).photos[0]).toHaveLength(30_000);
+});
+
 test('Stop, or full storage, leaves no file', async () => {
   const app = await openWithPhotos(10);
   const unsubscribe = app.task.status.subscribe(({ percent }) => percent >= 50 && app.task.stop());

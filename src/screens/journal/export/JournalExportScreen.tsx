@@ -7,6 +7,7 @@ import {
   type JournalExported,
   PHOTO_SIZES,
   type PhotoSize,
+  suggestedPhotoSize,
 } from '@/application/journalExport/journalExport';
 import { ALL_DAYS, type DayRange } from '@/application/journalExport/writeJournal';
 import type { TaskStatus } from '@/application/transfer/task';
@@ -45,7 +46,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   const today = useToday();
   const [between, setBetween] = useState(!!route.params?.dates);
   const [typed, setTyped] = useState<Partial<DayRange>>({});
-  const [photoSize, setPhotoSize] = useState<PhotoSize>('full');
+  const [photoSize, setPhotoSize] = useState<PhotoSize>();
   const working = useStoreValue(journalExport.task.status, ({ phase }) => phase === 'working');
   useUnloadWarning(working);
   useEffect(() => journalExport.task.clear, [journalExport]);
@@ -121,7 +122,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
               value,
               label: t(`journalExport.sizes.${value}`),
             }))}
-            value={photoSize}
+            value={photoSize ?? suggestedPhotoSize(photos)}
             onChange={setPhotoSize}
           />
         )}
