@@ -74,7 +74,7 @@ describe('earlier versions', () => {
   test('a backup’s words become a version, once, when a later edit has cut them', async () => {
     const { app, entry, writer } = await openEditor({ text: OLD, mood: 3 });
     await changeElsewhere(app, entry.id, { text: '' });
-    for (const _ of [1, 2])
+    for (let restores = 0; restores < 2; restores++)
       await app.write((tables) => keepBackupWords(tables, [entry], app.clock.now()));
     expect(await app.sql.query('SELECT text FROM journal_versions')).toEqual([{ text: OLD }]);
     expect(await versionTexts(app, writer)).toEqual([OLD]);
