@@ -127,8 +127,21 @@ async function main() {
     console.error(`Left out. ${phrases.reasonText(row.reason)}. ${phrases.rowText(row)}`);
   }
   if (plan.things === 0) stop(`${t('spreadsheet.result.nothing')}.`);
-  const items = plan.entries.map(({ day, name, quantity, category, outcome, tags, note }) =>
-    JSON.stringify({ day, name, quantity, category, outcome, tags, note }),
+  if (plan.undated.things > 0) {
+    console.error(`${t('spreadsheet.ask.undated', { count: plan.undated.things })}.`);
+  }
+  // The day that the preview suggests is not the file's, so it is printed only once chosen.
+  const chosen = answers.undated !== undefined;
+  const items = plan.entries.map(({ day, dated, name, quantity, category, outcome, tags, note }) =>
+    JSON.stringify({
+      day: dated || chosen ? day : null,
+      name,
+      quantity,
+      category,
+      outcome,
+      tags,
+      note,
+    }),
   );
   console.log(`[\n${items.join(',\n')}\n]`);
 }

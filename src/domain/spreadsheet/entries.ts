@@ -1,4 +1,4 @@
-import type { Day } from '../days';
+import { addDays, type Day } from '../days';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
 import { wordKey } from './headings';
@@ -58,6 +58,8 @@ export async function readEntries(
 ) {
   const idOf = createRowIds(table.ownExport);
   const hasQuantities = table.columnsOf('quantity').length > 0;
+  // An item logged further east can be a day ahead of this device.
+  const lastDay = table.ownExport ? addDays(today, 1) : today;
   const entries: Entry[] = [];
   const leftOut: LeftOut[] = [];
   let [sum, bareDates] = [0, 0];
@@ -70,7 +72,7 @@ export async function readEntries(
     const day = date ? spellings.day(date) : null;
     // Moments before 1970 cannot be stored, and the first day is how a zero prints.
     if (date && !(day && day > '1970-01-01')) return 'badDate';
-    if (day && day > today) return 'futureDate';
+    if (day && day > lastDay) return 'futureDate';
     const quantity = figure ? spellings.quantity(figure) : 1;
     if (quantity === null) return 'badQuantity';
     if (quantity === 0) return 'zero';

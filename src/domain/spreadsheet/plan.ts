@@ -1,4 +1,4 @@
-import type { Day } from '../days';
+import { addDays, type Day } from '../days';
 import { dayUpTo } from '../forms';
 import { LIMITS } from '../limits';
 import { lengthOf } from '../text';
@@ -23,7 +23,7 @@ const emptyPlan = (answers: Answers, today: Day): Plan => ({
   leftOut: [],
   things: 0,
   span: null,
-  undated: { things: 0, day: today, anyDated: false },
+  undated: { things: 0, choice: 'startingCount', day: today, anyDated: false },
   startingCountId: '',
   bareDates: 0,
   newLabels: { category: [], tag: [] },
@@ -32,8 +32,15 @@ const emptyPlan = (answers: Answers, today: Day): Plan => ({
 
 /** Gives the rows with no date the day that the user chose, if any. */
 async function placeUndated(plan: Plan, entries: readonly Entry[], today: Day, pause: Pause) {
-  const earliest = entries.reduce((first, { day }) => (day && day < first ? day : first), today);
-  const { undated = 'startingCount', undatedDay = earliest } = plan.answers;
+  const yesterday = addDays(today, -1);
+  const earliest = entries.reduce(
+    (first, { day }) => (day && day < first ? day : first),
+    yesterday,
+  );
+  const anyDated = entries.some(({ dated }) => dated);
+  // A starting count keeps no names, and a list with no dates would be left with nothing else.
+  const suggested = !anyDated && entries.some(({ name }) => name) ? 'day' : 'startingCount';
+  const { undated = suggested, undatedDay = earliest } = plan.answers;
   const fingerprint = createFingerprint();
   let above = undatedDay;
   await eachInTurn(entries, pause, (entry) => {
@@ -41,7 +48,7 @@ async function placeUndated(plan: Plan, entries: readonly Entry[], today: Day, p
     fingerprint.add(entry.id);
     if (undated !== 'startingCount') entry.day = undated === 'day' ? undatedDay : above;
   });
-  plan.undated = { things: 0, day: undatedDay, anyDated: entries.some(({ dated }) => dated) };
+  plan.undated = { things: 0, choice: undated, day: undatedDay, anyDated };
   plan.startingCountId = `import-${fingerprint.read()}`;
 }
 
@@ -111,7 +118,7 @@ export async function planImport(
       },
     );
   }
-  if ((answers.undated ?? 'startingCount') === 'startingCount') {
+  if (plan.undated.choice === 'startingCount') {
     checkLimit('startingCount', plan.undated.things);
   }
   // A browser lets any date be typed. The rest stands, so that the question stays in view.

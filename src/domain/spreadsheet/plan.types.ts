@@ -6,6 +6,7 @@ import type { DateOrder, OrderQuestion } from './dates';
 import type { DecimalMark } from './quantities';
 
 export const UNDATED_CHOICES = ['startingCount', 'day', 'rowAbove'] as const;
+type UndatedChoice = (typeof UNDATED_CHOICES)[number];
 
 /** What the user has chosen in the preview. */
 export interface Answers {
@@ -17,7 +18,7 @@ export interface Answers {
   decimal?: DecimalMark;
   /** By the `key` of the question. */
   outcomes?: Record<string, Outcome>;
-  undated?: (typeof UNDATED_CHOICES)[number];
+  undated?: UndatedChoice;
   /** The day for rows with no date, or on which their starting count began. */
   undatedDay?: Day;
   /** Leaves out rows that hold a date and nothing else, as in a tally drawn up in advance. */
@@ -98,8 +99,8 @@ export interface Plan {
   leftOut: LeftOut[];
   things: number;
   span: [first: Day, last: Day] | null;
-  /** The things in rows with no date, and the day that stands in. */
-  undated: { things: number; day: Day; anyDated: boolean };
+  /** The things in rows with no date, and what becomes of them, by the answers or else by suggestion. */
+  undated: { things: number; choice: UndatedChoice; day: Day; anyDated: boolean };
   /** The record that entries with no day add up to. */
   startingCountId: string;
   bareDates: number;

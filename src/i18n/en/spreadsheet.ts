@@ -23,6 +23,8 @@ export const spreadsheet = {
     day: 'On {{day}}',
     span: 'From {{first}} to {{last}}',
     startingCount: '{{things}} will join your starting count.',
+    undated_one: '{{count, number}} has no date in the file. Check its date below.',
+    undated_other: '{{count, number}} have no date in the file. Check their date below.',
     leftOut_one: '{{count, number}} row is left out.',
     leftOut_other: '{{count, number}} rows are left out.',
     newCategories: 'New categories: {{list}}.',

@@ -33,11 +33,11 @@ test('a titled list in Windows-1252 goes into Kitchen, and Donated is suggested'
     'My clear-out\n\nItem;Qty;Room;Where to\nCafé jug;2;kitchen;Charity shop\n',
     'latin1',
   );
-  const plan = await app.import(file, { undated: 'day', undatedDay: '2026-12-01' });
+  const plan = await app.import(file);
   expect(plan.questions.outcomes).toMatchObject([{ text: 'Charity shop', outcome: 'donated' }]);
   expect(plan.newLabels.category).toEqual([]);
   expect(await app.shown()).toMatchObject([
-    { name: 'Café jug', quantity: 2, category: 'Kitchen', outcome: 'donated', day: '2026-12-01' },
+    { name: 'Café jug', quantity: 2, category: 'Kitchen', outcome: 'donated', day: '2027-01-05' },
   ]);
   const other = await app.preview('Item,Where to\nLamp,Charity shop', {
     outcomes: { charityshop: 'sold' },
@@ -118,6 +118,12 @@ test('rows with no date become the starting count, or take a date', async () => 
     '01-02',
   ]);
   expect(await days({ undated: 'day', undatedDay: '2027-01-07' })).toEqual([]);
+});
+
+test('counts with neither names nor dates are a starting count', async () => {
+  const app = await openImportApp();
+  await app.import('Room,Count\nLoft,1200\nShed,30');
+  expect(app.liveState.getState().tally).toMatchObject({ total: 1230, startingCount: 1230 });
 });
 
 test('a free user’s tags past the fifth are named, and kept in the note', async () => {

@@ -23,14 +23,15 @@ function spanText([first, last]: NonNullable<Plan['span']>) {
 }
 
 function detailsOf(plan: Plan, atTagLimit: boolean) {
-  const { span, undated, answers, leftOut, newLabels, inNotes } = plan;
+  const { span, undated, leftOut, newLabels, inNotes } = plan;
   if (plan.waiting) {
     const needsColumn = plan.columns.length > 0 && !isEnough(plan.columns);
     return [t(needsColumn ? 'spreadsheet.result.needsColumn' : 'spreadsheet.result.waiting')];
   }
-  const counted = (answers.undated ?? 'startingCount') === 'startingCount' && undated.things > 0;
+  const counted = undated.choice === 'startingCount' && undated.things > 0;
   return [
     span && spanText(span),
+    !counted && undated.things > 0 && t('spreadsheet.result.undated', { count: undated.things }),
     counted && t('spreadsheet.result.startingCount', { things: thingsText(undated.things) }),
     newLabels.category.length > 0 &&
       t('spreadsheet.result.newCategories', listOf(newLabels.category)),
