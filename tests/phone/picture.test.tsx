@@ -3,13 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio } from 'react-native';
-import svgModule from 'react-native-svg/src/fabric/NativeSvgViewModule';
+import svgModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 import { renderPhone } from '../support/renderPhone';
 import { addItems } from '../support/testApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 // As RNSVGSvgViewModule.mm: it calls back with base64, or with nothing when it cannot draw.
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   __esModule: true,
   default: { toDataURL: jest.fn() },
 }));

@@ -64,6 +64,7 @@ for (const [width, height] of [
     await expect(page.getByRole('radio')).toHaveCount(0);
     await page.getByTestId('chip-outcome').press('Enter');
     await page.getByRole('radio', { name: 'Thrown away' }).press('Enter');
+    await expect(page.getByRole('radio')).toHaveCount(0);
     await expect(page.getByTestId('add-pile')).toHaveText('Add a pile');
     await app.tap(10);
     await expect(page.getByTestId('milestone')).toContainText('10 things');
