@@ -62,7 +62,7 @@ export function ImportScreen() {
       ) : (
         <>
           <Card>
-            <Typography tone="muted">{t('spreadsheet.about')}</Typography>
+            {phase === 'idle' && <Typography tone="muted">{t('spreadsheet.about')}</Typography>}
             <Button
               testID="import-choose"
               look={phase === 'imported' ? 'outline' : 'primary'}
