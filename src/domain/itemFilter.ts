@@ -1,8 +1,6 @@
-import * as z from 'zod';
 import type { Span } from './clusters';
 import { type Catalog, categoryOf, tagsOf } from './catalog';
 import type { Day } from './days';
-import { checkForm, dayField, rule } from './forms';
 import type { Outcome } from './outcomes';
 import { foldForSearch } from './text';
 
@@ -76,13 +74,3 @@ export const criteriaOf = (
 
 export const narrows = (criteria: ItemCriteria) =>
   Object.values(criteria).some((part) => part !== undefined);
-
-export const checkDayRange = (range: DayRange) =>
-  checkForm(
-    z
-      .object({ from: dayField.optional(), to: dayField.optional() })
-      .superRefine(
-        rule(({ from, to }) => !!from && !!to && to < from && { code: 'endsBeforeStart' }, 'to'),
-      ),
-    range,
-  );

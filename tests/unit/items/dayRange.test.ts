@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { checkDayRange } from '@/domain/itemFilter';
+import { checkDayRange } from '@/domain/dayRangeForm';
 
 test('a date range may be open at either end, but not reversed or half typed', () => {
   expect(checkDayRange({}).ok).toBe(true);
