@@ -35,14 +35,15 @@ export const reminders = {
   dailyDetail: 'Never on a day that is already done. It fades if you ignore three.',
   time: 'Time',
   sprint: 'When a sprint ends',
-  sprintDetail: 'If the app is closed',
+  sprintDetail: 'Get a notification if the app is closed',
   notInBrowser: 'A browser has no reminders. The phone app can remind you once a day.',
   refused:
     'Notifications are turned off for this app, so it cannot remind you. You can allow them in your phone’s Settings.',
   openSettings: 'Open Settings',
   failed: 'Your phone did not accept the reminders. The app will try again when you next open it.',
   offerTitle: 'Would a daily reminder help?',
-  offerBody: 'One a day, and never on a day that is already done.',
+  offerBody:
+    'One a day, and never on a day that is already done. You will also hear when a sprint ends with the app closed.',
   accept: 'Remind me',
   decline: 'No, thanks',
   accepted: 'Reminder set for {{time}}. You can change it in Settings.',

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { saveSettings } from '@/application/app';
-import type { ReminderKind, Reminders } from '@/application/nudges/reminders';
+import type { Reminders } from '@/application/nudges/reminders';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { SwitchRow } from '@/components/common/SwitchRow';
@@ -10,31 +10,16 @@ import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { ReminderProblem } from '../../shared/reminders/ReminderProblem';
+import { ReminderSwitch } from '../../shared/reminders/ReminderSwitch';
 import { ReminderTimeField } from '../../shared/reminders/ReminderTimeField';
 
 function ReminderSwitches({ reminders }: { reminders: Reminders }) {
-  const app = useApp();
-  const attempt = useAttempt({ overlap: true });
-  const { dailyReminder, sprintReminder } = useLiveState(({ settings }) => settings);
-  const change = (kind: ReminderKind) => (on: boolean) =>
-    attempt(() => (on ? reminders.turnOn([kind]) : saveSettings(app, { [kind]: false })));
+  const daily = useLiveState(({ settings }) => settings.dailyReminder);
   return (
     <>
-      <SwitchRow
-        testID="reminder-daily"
-        label={t('reminders.daily')}
-        detail={t('reminders.dailyDetail')}
-        value={dailyReminder}
-        onChange={change('dailyReminder')}
-      />
-      {dailyReminder && <ReminderTimeField />}
-      <SwitchRow
-        testID="reminder-sprint"
-        label={t('reminders.sprint')}
-        detail={t('reminders.sprintDetail')}
-        value={sprintReminder}
-        onChange={change('sprintReminder')}
-      />
+      <ReminderSwitch kind="dailyReminder" reminders={reminders} />
+      {daily && <ReminderTimeField />}
+      <ReminderSwitch kind="sprintReminder" reminders={reminders} />
       <ReminderProblem reminders={reminders} />
     </>
   );
