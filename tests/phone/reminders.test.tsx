@@ -147,6 +147,15 @@ test('a sprint that ends with the app closed notifies, and the tap opens one sum
   expect(waiting()).not.toContain('sprint');
 });
 
+test('a sprint’s start screen offers its notification alone', async () => {
+  await renderPhone({ path: 'challenges/sprint' });
+  await flip('reminder-sprint', true);
+  fireEvent.press(screen.getByTestId('challenge-start'));
+  await pass();
+  await pass();
+  expect(waiting()).toEqual(['sprint']);
+});
+
 test('a phone that refuses to schedule is reported, and asked again', async () => {
   const schedule = jest.spyOn(nativeModules.scheduler, 'scheduleNotificationAsync');
   schedule.mockRejectedValue(new Error('Failed to schedule notification'));
