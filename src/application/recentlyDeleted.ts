@@ -1,4 +1,5 @@
-import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
+import { keepIdOf } from '@/domain/decide';
+import { DELETED_KEPT_MS, nextDeletionClock } from '@/domain/recentlyDeleted';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { DeletedItems } from '@/services/types/queries/items';
 import type { DeletedEntry } from '@/services/types/queries/journalVersions';
@@ -7,14 +8,21 @@ import type { App } from './app';
 import { eraseDeletedItems, restoreItems } from './items/deleted';
 import { deletedEntries, eraseEntries, restoreEntries } from './journal/deleted';
 
-export type Deleted = { deletedAt: number } & (DeletedItems | { entry: DeletedEntry });
+/** `kept` marks an item that the Decision Helper took off the count. */
+export type Deleted =
+  (DeletedItems & { kept: boolean }) | { entry: DeletedEntry; deletedAt: number };
 
 /** Items and journal entries together, the last deletion first. */
 export async function readDeleted(tables: Tables, now: number, count: number): Promise<Deleted[]> {
   const items = await tables.items.deleted(now - DELETED_KEPT_MS, count);
   const entries = await deletedEntries(tables, now, count);
+  const keeps = await tables.records.get(
+    'keep',
+    items.map(({ item }) => keepIdOf(item.id)),
+  );
+  const keepIds = new Set(keeps.flatMap(({ id, deleted }) => (deleted ? [] : id)));
   return [
-    ...items.map((one) => ({ ...one, deletedAt: one.item.updatedAt })),
+    ...items.map((one) => ({ ...one, kept: keepIds.has(keepIdOf(one.item.id)) })),
     ...entries.map((entry) => ({ entry, deletedAt: entry.deletedAt })),
   ]
     .sort((a, b) => b.deletedAt - a.deletedAt)
@@ -23,6 +31,8 @@ export async function readDeleted(tables: Tables, now: number, count: number): P
 
 export const readAllDeleted = (app: App) =>
   app.store.read((tables) => readDeleted(tables, app.clock.now(), Number.MAX_SAFE_INTEGER));
+
+export const isKept = (deleted: Deleted) => 'kept' in deleted && deleted.kept;
 
 const itemIdsOf = (all: readonly Deleted[]) => all.flatMap((one) => ('ids' in one ? one.ids : []));
 const entryIdsOf = (all: readonly Deleted[]) =>
@@ -36,4 +46,13 @@ export async function restoreDeleted(app: App, deleted: readonly Deleted[]) {
 export async function eraseDeleted(app: App, files: PhotoFiles, deleted: readonly Deleted[]) {
   await eraseDeletedItems(app, files, itemIdsOf(deleted));
   await eraseEntries(app, files, entryIdsOf(deleted));
+}
+
+/** Call at each start and resume, ahead of sync. The clock is only ever changed in between. */
+export async function noteTimeForDeletions({ store, clock }: App) {
+  const next = nextDeletionClock(
+    await store.read(({ items }) => items.deletionClock()),
+    clock.now(),
+  );
+  if (next) await store.write(({ items }) => items.setDeletionClock(next));
 }

@@ -40,3 +40,5 @@ export function advise(answers: readonly boolean[]): Advice {
 
 /** A logged item has one decision at most, on every device. Ids are up to 100 characters long. */
 export const keepIdOf = (itemId: string) => `keep-${itemId.slice(-95)}`;
+
+export const belongsToItem = (keepId: string) => keepId.startsWith(keepIdOf(''));

@@ -25,6 +25,9 @@ export const DEFAULT_DETAILS: Omit<ItemDetails, 'day'> = {
  */
 export const ERASED = { ...DEFAULT_DETAILS, createdAt: 0, deleted: true };
 
+export const isBareTap = ({ quantity, name, note, beforePhoto, afterPhoto }: Item) =>
+  quantity === 1 && !(name ?? note ?? beforePhoto ?? afterPhoto);
+
 export const isErased = (item: Item) => item.deleted && item.createdAt === ERASED.createdAt;
 
 export const thingsIn = (items: readonly Pick<Item, 'quantity'>[]) =>

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { keepIdOf } from '@/domain/decide';
+import { belongsToItem, keepIdOf } from '@/domain/decide';
 import { checkForm, textField } from '@/domain/forms';
 import { isErased } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
@@ -21,8 +21,9 @@ interface Logged {
 }
 
 /**
- * Saves a decision in place of any earlier one about the same item or name. `label` has been
- * checked, and may be empty. Returns a function that takes all of it back.
+ * Saves a decision in place of any earlier one about the same thing: the same item or, for things
+ * never logged, the same name. `label` has been checked, and may be empty. Returns a function that
+ * takes all of it back.
  */
 export async function saveKept(app: App, label: string, answers: boolean[], logged?: Logged) {
   const id = logged ? keepIdOf(logged.id) : app.newId();
@@ -30,8 +31,10 @@ export async function saveKept(app: App, label: string, answers: boolean[], logg
 
   const earlier = await app.write(async (tables) => {
     const now = app.clock.now();
-    const replaced = (await tables.records.live('keep')).filter(
-      (other) => other.id === id || (label && nameKey(other.label) === nameKey(label)),
+    const replaced = (await tables.records.live('keep')).filter((other) =>
+      logged
+        ? other.id === id
+        : label && !belongsToItem(other.id) && nameKey(other.label) === nameKey(label),
     );
     const replacedIds = replaced.map((other) => other.id);
     await reviseRecords(tables, 'keep', replacedIds, () => ({ deleted: true }), now);

@@ -133,6 +133,16 @@ test('Keep states the number, closes the form, and has one card, which Undo take
     await page.getByTestId('back').click();
     await expect(page.getByTestId('total-all')).toHaveText(total);
   }
+
+  await app.tap();
+  await page.getByTestId('toast-details').click();
+  await page.getByTestId('item-delete').click();
+  await page.getByTestId('dialog-confirm').click();
+  await page.getByText('Item deleted').first().waitFor();
+  await page.goto('/settings/deleted');
+  await page.getByTestId('restore-all').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('deleted-row')).toHaveText([/Shelf ×12.*Kept/]);
 });
 
 test('edits to an item that stays counted are not dropped unasked', async ({ app, page }) => {

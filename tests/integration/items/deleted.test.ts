@@ -2,7 +2,15 @@ import { expect, test } from 'vitest';
 import { readKept, saveKept } from '@/application/decide/kept';
 import { deleteItems, expireDeletedItems } from '@/application/items/deleted';
 import { logOne, undoLog } from '@/application/logging';
-import { eraseDeleted, readAllDeleted, restoreDeleted } from '@/application/recentlyDeleted';
+import { mergeIncoming } from '@/application/incoming';
+import { deleteRecords } from '@/application/records';
+import {
+  eraseDeleted,
+  noteTimeForDeletions,
+  readAllDeleted,
+  restoreDeleted,
+} from '@/application/recentlyDeleted';
+import { addEntries } from '../../support/journalEntries';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { addItems, openTestApp } from '../../support/testApp';
 
@@ -10,7 +18,7 @@ const VASE = { id: 'vase', name: 'Heirloom vase', note: 'Secret', beforePhoto: '
 const ANSWERS = [true, true, false, true];
 
 const listed = async (app) =>
-  (await readAllDeleted(app)).map(({ item, ids }) => item.name ?? ids.length);
+  (await readAllDeleted(app)).map(({ item, ids, entry }) => entry?.text ?? item.name ?? ids.length);
 const total = (app) => app.liveState.getState().tally.total;
 const kept = async (app) => (await app.store.read(readKept)).map(({ label }) => label);
 const storedText = async (app) =>
@@ -92,4 +100,72 @@ test('restoring a thing that was kept takes its decision away', async () => {
   await saveKept(app, 'Plates', ANSWERS, { id: 'plates', uncount: true });
   await restoreDeleted(app, await readAllDeleted(app));
   expect([total(app), await kept(app)]).toEqual([12, []]);
+});
+
+test('two logged things of one name keep a decision each, and are listed as kept', async () => {
+  const app = await openTestApp();
+  const items = await addItems(app, [{ name: 'Lamp' }, { name: 'lamp' }, { name: 'Gone' }]);
+  await saveKept(app, 'LAMP', ANSWERS);
+  for (const { id, name } of items.slice(0, 2))
+    await saveKept(app, name, ANSWERS, { id, uncount: true });
+  await saveKept(app, 'LaMp', ANSWERS);
+  await deleteItems(app, {});
+  expect((await kept(app)).sort()).toEqual(['LaMp', 'Lamp', 'lamp']);
+  expect((await readAllDeleted(app)).map((one) => one.kept)).toEqual([false, true, true]);
+});
+
+test('taking back an item that holds more than a tap leaves it in Recently deleted', async () => {
+  const app = await openTestApp();
+  for (const { id } of await addItems(app, [VASE, { name: null, quantity: 30 }]))
+    await undoLog(app, id);
+  expect([total(app), await listed(app)]).toEqual([0, [1, 'Heirloom vase']]);
+});
+
+/** An item and an entry from 1 November, and a way to open the app at other times. */
+async function withOldThings() {
+  const app = await openTestApp({ now: '2026-11-01T10:00' });
+  const [item] = await addItems(app, [VASE]);
+  const [entry] = await addEntries(app, [{ text: 'Words' }]);
+  async function openAt(...times) {
+    for (const time of times) {
+      await app.wakeAt(`${time}T10:00`);
+      await noteTimeForDeletions(app);
+      await expireDeletedItems(app);
+    }
+    return (await listed(app)).sort();
+  }
+  const deleteBoth = () =>
+    deleteItems(app, {}).then(() => deleteRecords(app, 'journal', [entry.id]));
+  await openAt('2026-11-01');
+  return { app, item, entry, openAt, deleteBoth };
+}
+
+const BOTH = ['Heirloom vase', 'Words'];
+
+test('what is deleted with the clock behind has its 30 days from when it is put right', async () => {
+  const { openAt, deleteBoth } = await withOldThings();
+  await openAt('2026-01-06');
+  await deleteBoth();
+  expect(await openAt('2027-01-06', '2027-01-08', '2027-02-04')).toEqual(BOTH);
+  expect(await openAt('2027-02-06')).toEqual([]);
+});
+
+test('what is deleted with the clock ahead does not stay for years', async () => {
+  const { openAt, deleteBoth } = await withOldThings();
+  await openAt('2030-01-06');
+  await deleteBoth();
+  expect(await openAt('2027-01-06', '2027-02-06')).toEqual(BOTH);
+  expect(await openAt('2027-03-09')).toEqual([]);
+});
+
+test('a deletion that arrives months late has its 30 days here', async () => {
+  const { app, item, entry, openAt } = await withOldThings();
+  await openAt('2027-03-01');
+  const tombstone = (record) => [{ ...record, deleted: true, updatedAt: record.updatedAt + 1 }];
+  await app.write(async (tables) => {
+    await mergeIncoming(tables, 'item', tombstone(item), 'sync');
+    await tables.records.put('journal', tombstone({ ...entry, text: '' }), 'sent');
+  });
+  expect(await openAt('2027-03-03', '2027-03-30')).toEqual(BOTH);
+  expect(await openAt('2027-04-02')).toEqual([]);
 });

@@ -17,12 +17,12 @@ function describe(deleted: Deleted, catalog: Catalog) {
     const { day, text, photos } = deleted.entry;
     return { title: t('items.deleted.entry'), facts: [formatDay(day)], text, photo: photos[0] };
   }
-  const { item, ids } = deleted;
+  const { item, ids, kept } = deleted;
   return {
     title: ids.length > 1 ? t('items.cluster.things', { count: ids.length }) : itemTitle(item),
     facts: [
       categoryOf(catalog, item.categoryId)?.name ?? t('common.uncategorised'),
-      t(`outcomes.${item.outcome}`),
+      t(kept ? 'items.deleted.kept' : `outcomes.${item.outcome}`),
       formatDay(item.day),
     ],
     text: item.note,

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import {
   type Deleted,
   eraseDeleted,
+  isKept,
   readAllDeleted,
   restoreDeleted,
 } from '@/application/recentlyDeleted';
@@ -10,7 +11,7 @@ import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 
-/** Each acts on one row, or without one on everything that is there. */
+/** Each acts on one row, or without one on everything there. Restore all leaves what was kept. */
 export function useDeletedActions() {
   const app = useApp();
   const { photos } = useFeatures();
@@ -29,7 +30,10 @@ export function useDeletedActions() {
       if (!row && !(await confirm(question))) return;
       await attempt(async () => {
         guard();
-        await restoreDeleted(app, await meant(row));
+        await restoreDeleted(
+          app,
+          (await meant(row)).filter((one) => row || !isKept(one)),
+        );
         app.notices.show({ kind: 'info', text: t('items.deleted.restored') });
       });
     },

@@ -1,38 +1,59 @@
+import type { DeletionClock } from '@/domain/recentlyDeleted';
 import type { Item } from '@/domain/records';
-import type { ItemQueries } from '../../types/queries/items';
+import type { DeletedItemQueries } from '../../types/queries/items';
 import type { Sql } from '../sql';
 import { LOOK } from './itemClusters';
 import { recordJson } from './records';
 
-const DELETED = 'items INDEXED BY items_by_deletion WHERE deleted = 1 AND createdAt <> 0';
+const DELETED = 'deleted_items CROSS JOIN items USING (seq)';
+const LAST_FIRST = 'ORDER BY deletedAt DESC, updatedAt DESC, last DESC';
 
-export const deletedItemQueries = (
-  sql: Sql,
-): Pick<ItemQueries, 'deleted' | 'anyDeleted' | 'expired'> => ({
+/** Later than any moment, so that a deletion stays listed until it is given its time. */
+const UNDATED = 8.64e15;
+
+export const deletedItemQueries = (sql: Sql): DeletedItemQueries => ({
   async deleted(since, count) {
-    const rows = await sql.query<{ record: string; ids: string }>(
-      `SELECT ${recordJson('item')} AS record, ids FROM (
-         SELECT max(seq) AS last, updatedAt AS deletedAt, json_group_array(id) AS ids
-         FROM ${DELETED} AND updatedAt >= ?
-         GROUP BY updatedAt, day, ifnull(${LOOK}, seq) ORDER BY deletedAt DESC, last DESC LIMIT ?
-       ) CROSS JOIN items ON seq = last ORDER BY deletedAt DESC, last DESC`,
+    const rows = await sql.query<{ record: string; ids: string; deletedAt: number }>(
+      `SELECT ${recordJson('item')} AS record, ids, deletedAt FROM (
+         SELECT max(seq) AS last, deletedAt, json_group_array(id) AS ids
+         FROM ${DELETED} WHERE deletedAt >= ?
+         GROUP BY deletedAt, updatedAt, day, ifnull(${LOOK}, seq) ${LAST_FIRST} LIMIT ?
+       ) CROSS JOIN items ON seq = last ${LAST_FIRST}`,
       [since, count],
     );
-    return rows.map(({ record, ids }) => ({
+    return rows.map(({ record, ids, deletedAt }) => ({
       item: JSON.parse(record) as Item,
       ids: JSON.parse(ids) as string[],
+      deletedAt,
     }));
   },
 
   anyDeleted: async (since) =>
-    (await sql.query(`SELECT 1 FROM ${DELETED} AND updatedAt >= ? LIMIT 1`, [since])).length > 0,
+    (await sql.query('SELECT 1 FROM deleted_items WHERE deletedAt >= ? LIMIT 1', [since])).length >
+    0,
 
   async expired(before, count) {
     const rows = await sql.query<{ id: string }>(
-      `SELECT id FROM ${DELETED} AND updatedAt < ?
+      `SELECT id FROM ${DELETED} WHERE deletedAt < ?
        AND coalesce(name, note, beforePhoto, afterPhoto) IS NOT NULL LIMIT ?`,
       [before, count],
     );
     return rows.map(({ id }) => id);
+  },
+
+  async deletionClock() {
+    const [row] = await sql.query<DeletionClock>('SELECT latest, behindSince FROM deletion_clock');
+    return row!;
+  },
+
+  async setDeletionClock({ latest, behindSince }) {
+    const values = [latest, behindSince, behindSince === null ? latest : UNDATED];
+    await sql.query('UPDATE deletion_clock SET latest = ?, behindSince = ?, earliest = ?', values);
+    if (behindSince !== null) return;
+    await sql.query('UPDATE deleted_items SET deletedAt = ? WHERE deletedAt > ?', [latest, latest]);
+    await sql.query(
+      "UPDATE journal_versions SET keptAt = ? WHERE reason = 'deleted' AND keptAt > ?",
+      [latest, latest],
+    );
   },
 });

@@ -1,6 +1,7 @@
 import type { Cluster, ItemKey, Span } from '@/domain/clusters';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import type { DayTotals } from '@/domain/progress/tally';
+import type { DeletionClock } from '@/domain/recentlyDeleted';
 import type { Item } from '@/domain/records';
 
 /** One item, or with `cluster` the newest of several that are folded into one row. */
@@ -30,10 +31,23 @@ export type ItemRef = Pick<Item, 'id' | 'quantity' | 'tagIds'> & ItemKey;
 export interface DeletedItems {
   item: Item;
   ids: string[];
+  /** When their days in Recently deleted began on this device. */
+  deletedAt: number;
+}
+
+export interface DeletedItemQueries {
+  /** What was deleted from `since` on and not erased; the last deletion first. */
+  deleted(since: number, count: number): Promise<DeletedItems[]>;
+  anyDeleted(since: number): Promise<boolean>;
+  /** The ids of items deleted before `before` that still hold words or photos. */
+  expired(before: number, count: number): Promise<string[]>;
+  deletionClock(): Promise<DeletionClock>;
+  /** Once it is not behind, deleted items and entries that are undated or ahead of it take its time. */
+  setDeletionClock(clock: DeletionClock): Promise<void>;
 }
 
 /** Finding items. Deleted ones match no criteria. */
-export interface ItemQueries {
+export interface ItemQueries extends DeletedItemQueries {
   /**
    * The matches that follow `after`, or the first ones when it is null. Given `opened`, each cluster
    * outside those spans is one row.
@@ -50,9 +64,4 @@ export interface ItemQueries {
   refs(criteria: ItemCriteria): Promise<ItemRef[]>;
   /** The sum of quantity over every match. */
   sum(criteria: ItemCriteria): Promise<number>;
-  /** What was deleted from `since` on and not erased; the last deletion first. */
-  deleted(since: number, count: number): Promise<DeletedItems[]>;
-  anyDeleted(since: number): Promise<boolean>;
-  /** The ids of items deleted before `before` that still hold words or photos. */
-  expired(before: number, count: number): Promise<string[]>;
 }

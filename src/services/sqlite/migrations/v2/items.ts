@@ -1,3 +1,5 @@
+import { deletions } from './deletions';
+
 // The text is split by making a JSON list of it.
 const wordsOf = (search: string) =>
   `json_each('[' || replace(json_quote(${search}), ' ', '","') || ']')`;
@@ -26,5 +28,4 @@ END;
 
 DROP INDEX items_by_logging;
 CREATE INDEX items_by_storing ON items (seq) WHERE deleted = 0;
-CREATE INDEX items_by_deletion ON items (updatedAt) WHERE deleted = 1 AND createdAt <> 0;
-`;
+${deletions}`;

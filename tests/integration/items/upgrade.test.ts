@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readAllDeleted } from '@/application/recentlyDeleted';
 import { criteriaOf } from '@/domain/itemFilter';
 import { MIGRATIONS } from '@/services/sqlite/migrations';
 import { nodeSql } from '../../support/nodeSql';
@@ -31,4 +32,16 @@ test('what 1.0.0 stored is found by the new rules', async () => {
     ['grandmas', 'tshirt', '한글'].map((word) => ({ word, uses: 2100 })),
   );
   expect(await sql.query('SELECT id FROM items WHERE unsent OR updatedAt > 1')).toEqual([]);
+});
+
+test('a tap that 1.0.0 took back is not listed as deleted, and a pile that it deleted is', async () => {
+  const sql = nodeSql();
+  await sql.script(`${MIGRATIONS[0]}; PRAGMA user_version = 1`);
+  await sql.query(
+    `INSERT INTO items (id, updatedAt, deleted, unsent, quantity, day, removedAt, createdAt, outcome, tagIds, search)
+     SELECT key, ?, 1, 0, value, '2027-01-05', 1, 1, 'sold', '[]', '' FROM json_each('{"tap": 1, "pile": 30}')`,
+    [Date.parse('2027-01-05')],
+  );
+  const app = await openTestApp({ sql, now: '2027-01-06T10:00' });
+  expect((await readAllDeleted(app)).flatMap(({ ids }) => ids)).toEqual(['pile']);
 });
