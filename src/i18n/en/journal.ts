@@ -86,6 +86,9 @@ export const journal = {
   cleared: 'Text cleared',
   goneTitle: 'This entry is no longer here',
   goneBody: 'It may have been deleted, here or on another device.',
+  restorableTitle: 'This entry was emptied or deleted',
+  restorableBody: 'It is under Recently deleted, and you can have it back.',
+  restore: 'Restore',
   openJournal: 'Open the journal',
 
   tooLong_one: 'This is {{count, number}} character over the limit of {{limit, number}}.',

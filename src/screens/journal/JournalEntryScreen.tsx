@@ -1,17 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { Button } from '@/components/common/Button';
-import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
-import { useStackNavigation } from '../routes';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { Editor } from './components/Editor';
+import { GoneEntry } from './components/GoneEntry';
 import { type EntryParams, useWriter } from './hooks/useWriter';
 
 export function JournalEntryScreen({ route }: StaticScreenProps<EntryParams | undefined>) {
-  const navigation = useStackNavigation();
   const writable = useIsPremium();
   const { writer, error, retry } = useWriter(route.params, writable);
   const locked = !writable && !route.params?.id;
@@ -22,13 +19,7 @@ export function JournalEntryScreen({ route }: StaticScreenProps<EntryParams | un
       {locked ? (
         <PremiumOffer feature="journal" />
       ) : writer === null ? (
-        <EmptyMessage
-          icon="book-outline"
-          title={t('journal.goneTitle')}
-          body={t('journal.goneBody')}
-        >
-          <Button label={t('journal.openJournal')} onPress={() => navigation.popTo('Journal')} />
-        </EmptyMessage>
+        <GoneEntry id={String(route.params?.id)} onRestored={retry} />
       ) : (
         <LoadingView error={error} onRetry={retry} />
       )}

@@ -198,3 +198,14 @@ test('a long paste outlives a restart and continues in a second entry', async ({
   await expect(text).toHaveValue(second);
   expect(await app.rows(LIVE)).toMatchObject([{ text: first }, { text: second }]);
 });
+
+test('an entry that was emptied before a reload is offered back', async ({ app, page }) => {
+  const text = page.getByTestId('journal-text');
+  await app.open('/journal/entry?id=bench', withEntries({ id: 'bench', text: 'The workbench.' }));
+  await text.fill('');
+  await expect(page.getByTestId('journal-versions')).toBeVisible();
+  await expect(page.getByTestId('journal-status')).toHaveText('Saves as you type');
+  await page.reload();
+  await page.getByTestId('journal-restore').click();
+  await expect(text).toHaveValue('The workbench.');
+});

@@ -1,0 +1,42 @@
+import { t } from 'i18next';
+import { restoreEntries } from '@/application/journal/deleted';
+import { Button } from '@/components/common/Button';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { LoadingView } from '@/components/common/LoadingView';
+import { useStackNavigation } from '../../routes';
+import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import { useRead } from '../../shared/hooks/useRead';
+
+/** Where a link leads to no entry. One that is under Recently deleted can be restored from here. */
+export function GoneEntry({ id, onRestored }: { id: string; onRestored(): void }) {
+  const app = useApp();
+  const navigation = useStackNavigation();
+  const attempt = useAttempt();
+  const { data, error, refetch } = useRead(['journal', 'deleted', id], ({ journal }) =>
+    journal.deletedAmong([id]),
+  );
+  if (!data) return <LoadingView error={error} onRetry={refetch} />;
+
+  const words = data.length > 0 ? 'restorable' : 'gone';
+  return (
+    <EmptyMessage
+      icon="book-outline"
+      title={t(`journal.${words}Title`)}
+      body={t(`journal.${words}Body`)}
+    >
+      {words === 'restorable' && (
+        <Button
+          testID="journal-restore"
+          label={t('journal.restore')}
+          onPress={() => attempt(() => restoreEntries(app, [id]).then(onRestored))}
+        />
+      )}
+      <Button
+        look={words === 'gone' ? 'primary' : 'outline'}
+        label={t('journal.openJournal')}
+        onPress={() => navigation.popTo('Journal')}
+      />
+    </EmptyMessage>
+  );
+}
