@@ -8,7 +8,7 @@ import type { Item } from '@/domain/records';
 import type { TapPresets } from '@/domain/settings';
 import { type App, saveSettings } from './app';
 import { celebrate } from './cheers';
-import { eraseItems } from './items/erase';
+import { takeBackItem } from './items/takeBack';
 import type { LiveState } from './liveState/liveState';
 import { editRecords } from './records';
 
@@ -90,6 +90,6 @@ export async function undoLog(app: App, itemId: string) {
   if (await app.taps.cancel(itemId)) return null;
   const [item] = await app.store.read(({ records }) => records.get('item', [itemId]));
   if (!item || item.deleted) return null;
-  await eraseItems(app, [itemId]);
+  await takeBackItem(app, itemId);
   return () => editRecords(app, 'item', [itemId], () => item);
 }
