@@ -33,7 +33,7 @@ test('the CSV goes to the share sheet', async () => {
 test('a shared backup restores on another phone, and the picked copy is removed', async () => {
   await renderPhone({ path: 'settings', seed });
   fireEvent.press(await find('backup-save'));
-  await find('backup-result');
+  await find('backup-was-saved');
   const picked = new File(Paths.cache, 'picked');
   picked.write(await lastShared().bytes());
   screen.unmount();
@@ -46,6 +46,18 @@ test('a shared backup restores on another phone, and the picked copy is removed'
   expect(await find('backup-result')).toHaveTextContent('Restored 1 record.');
   expect(await sql.query('SELECT name FROM items')).toEqual([{ name: 'Café' }]);
   expect(picked.exists).toBe(false);
+});
+
+test('a shared backup counts only once the user says that it was saved', async () => {
+  await renderPhone({ path: 'settings', seed });
+  fireEvent.press(await find('backup-save'));
+  fireEvent.press(await find('backup-not-saved'));
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByTestId('backup-save'));
+  fireEvent.press(await find('backup-was-saved'));
+  expect(await screen.findByText('Last backup: today')).toBeOnTheScreen();
+  expect(screen.getByTestId('backup-result')).toHaveTextContent(/Made declutter-backup/);
 });
 
 test('a cancelled picker does nothing, and a foreign file is named as such', async () => {

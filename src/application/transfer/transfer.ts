@@ -9,7 +9,7 @@ import { handOver } from './handOver';
 import { type BackupReport, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
-import { noteBackup, thingsLogged } from './secondCopy';
+import { type LastBackup, noteBackup, thingsLogged } from './secondCopy';
 import { createTask, type Task } from './task';
 
 /** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
@@ -21,8 +21,16 @@ export interface Exported {
   rows: number;
 }
 
+interface Saved {
+  phase: 'saved';
+  fileName: string;
+  photosLeftOut: number;
+}
+
 export type BackupResult =
-  | { phase: 'saved'; fileName: string; photosLeftOut: number; shared: boolean }
+  | Saved
+  /** A share sheet does not say whether it kept the file, so this waits for `confirmSaved` or `decline`. */
+  | { phase: 'shared'; saved: Saved; begun: LastBackup }
   /** The file is sound, and waits for `restore` or `decline`. */
   | { phase: 'found'; findings: BackupReport }
   | { phase: 'restored'; restored: Restored };
@@ -33,6 +41,7 @@ export interface Transfer {
   backup: Omit<Task<BackupResult>, 'run'>;
   exportCsv(): Promise<void>;
   saveBackup(): Promise<void>;
+  confirmSaved(): Promise<void>;
   /** Opens the file picker and checks the whole file, without changing anything. */
   chooseBackup(): Promise<void>;
   restore(options: { bringBack: boolean }): Promise<void>;
@@ -78,12 +87,21 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
       backup.run('saving', async (onProgress) => {
         const name = backupFileName(app.today());
         const begun = { at: app.clock.now(), things: thingsLogged(app.liveState.getState()) };
-        const [photosLeftOut, delivery] = await handOver(files, name, 'zip', (sink) =>
+        const [photosLeftOut, { fileName, shared }] = await handOver(files, name, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );
+        const saved: Saved = { phase: 'saved', fileName, photosLeftOut };
+        if (shared) return { phase: 'shared', saved, begun };
         await noteBackup(app, begun);
-        return { phase: 'saved', photosLeftOut, ...delivery };
+        return saved;
       }),
+
+    async confirmSaved() {
+      const status = backup.status.getState();
+      if (status.phase !== 'shared') return;
+      backup.status.setState(status.saved, true);
+      await noteBackup(app, status.begun);
+    },
 
     async chooseBackup() {
       const file = await files.pick().catch(async (error: unknown) => {

@@ -58,7 +58,9 @@ export const transfer = {
     save: 'Save a backup',
     restore: 'Restore from a backup',
     saved: 'Made {{fileName}}.',
-    keptIfShared: 'It is kept only if you saved or sent it.',
+    wasItSaved: 'Did you save or send {{fileName}}?',
+    itWas: 'Yes, it is saved',
+    itWasNot: 'No',
     draftsLeftOut_one:
       'A journal draft is not an entry yet, so a backup would leave it out. Open it in the journal first.',
     draftsLeftOut_other:

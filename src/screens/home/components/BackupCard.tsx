@@ -22,6 +22,7 @@ import {
 import { useRead } from '../../shared/hooks/useRead';
 import { backupResultText } from '../../shared/transfer/backupResultText';
 import { useBackupAge } from '../../shared/transfer/useBackupAge';
+import { WasItSaved } from '../../shared/transfer/WasItSaved';
 
 function Mention() {
   const app = useApp();
@@ -40,8 +41,8 @@ function Mention() {
   }, [app, inView, isFirstSight, today]);
 
   // The card goes once there is a backup, so a toast gives the result.
-  async function save() {
-    await transfer.saveBackup();
+  async function report(work: Promise<void>) {
+    await work;
     const status = transfer.backup.status.getState();
     const text =
       status.phase === 'failed'
@@ -72,9 +73,10 @@ function Mention() {
           look="plain"
           label={t('transfer.backup.save')}
           disabled={percent !== null}
-          onPress={save}
+          onPress={() => report(transfer.saveBackup())}
         />
       </View>
+      <WasItSaved onSaved={() => report(transfer.confirmSaved())} />
     </Card>
   );
 }

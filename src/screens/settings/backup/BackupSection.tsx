@@ -9,6 +9,7 @@ import { useStoreValue } from '../../shared/hooks/useLiveState';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { backupResultText } from '../../shared/transfer/backupResultText';
 import { TaskReport } from '../../shared/transfer/TaskReport';
+import { WasItSaved } from '../../shared/transfer/WasItSaved';
 import { RestoreQuestion } from './components/RestoreQuestion';
 import { BackupAge, BrowserStatus } from './components/SecondCopy';
 
@@ -49,6 +50,7 @@ export function BackupSection() {
           disabled={working}
           onPress={transfer.chooseBackup}
         />
+        <WasItSaved onSaved={transfer.confirmSaved} />
         <TaskReport task={transfer.backup} describe={backupResultText} testID="backup-result" />
       </Card>
       {browser && <BrowserStatus browser={browser} />}

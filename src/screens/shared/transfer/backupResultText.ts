@@ -9,7 +9,6 @@ export function backupResultText(status: TaskStatus<BackupResult>): string | und
     const { fileName, photosLeftOut: count } = status;
     return sentences([
       t('transfer.backup.saved', { fileName }),
-      status.shared && t('transfer.backup.keptIfShared'),
       count > 0 && t('transfer.backup.photosLeftOut', { count }),
     ]);
   }

@@ -8,6 +8,9 @@ const ALL_ROWS = RECORD_KINDS.map(
   (kind) => `(SELECT coalesce(max(seq), 0) FROM ${LAYOUTS[kind].table})`,
 ).join(' + ');
 
+const firstStored = (table: string) =>
+  `SELECT * FROM (SELECT createdAt FROM ${table} WHERE deleted = 0 ORDER BY seq LIMIT 1)`;
+
 /** A record's share of the index of ids, and of the pages that a transaction writes beside it. */
 const CACHE_KB_PER_RECORD = 0.1;
 
@@ -28,7 +31,10 @@ export function backupQueries(sql: Sql): BackupQueries {
       ),
 
     firstLoggedAt: () =>
-      selectJson('json_quote(createdAt)', 'FROM items WHERE deleted = 0 ORDER BY seq LIMIT 1'),
+      selectJson(
+        'json_quote(min(createdAt))',
+        `FROM (${firstStored('items')} UNION ALL ${firstStored('journal')})`,
+      ),
 
     page(kind, after, limit) {
       const { table } = LAYOUTS[kind];

@@ -12,7 +12,7 @@ export interface Stamp {
 export interface BackupQueries {
   /** Roughly how many records and photos a backup would hold, for its progress. */
   sizeUp(): Promise<{ records: number; photos: number }>;
-  /** When the first item that is still here was logged, or null when there is none. */
+  /** When the first item or entry that is still here was made, or null when there is none. */
   firstLoggedAt(): Promise<number | null>;
   /** The next records after a position, tombstones included, and the position of the last. */
   page<K extends RecordKind>(
