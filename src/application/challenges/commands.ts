@@ -22,6 +22,7 @@ import type { App } from '../app';
 import { undoLog } from '../logging';
 import { deleteRecords, reviseRecords } from '../records';
 import { readOpenRuns } from './openRuns';
+import { noteOwnSprint } from './watchWrongClock';
 
 type OpenRun = RunStatus & { duplicateIds: string[] };
 
@@ -91,6 +92,7 @@ export function startRun(
       Object.assign(run, uniteTicks(run, earlier));
     }
     await tables.records.put('run', [run]);
+    if (run.endsAt !== null) noteOwnSprint(app, run);
     return run;
   });
 }

@@ -1,5 +1,4 @@
 import type { RunType } from '@/domain/challenges/counts';
-import type { GameStatus } from '@/domain/challenges/game';
 import { isInPlay, statusOf } from '@/domain/challenges/status';
 import type { App } from '../app';
 
@@ -12,9 +11,3 @@ export function currentRuns({ liveState, clock }: App) {
 /** The live run of a type, or one whose player has yet to say whether to go on. */
 export const runInPlay = (app: App, type: RunType) =>
   currentRuns(app).find((status) => status.type === type && isInPlay(status))?.run;
-
-/** The game that can be picked up today, however long ago it lapsed. */
-export const gameToPickUp = (app: App) =>
-  currentRuns(app).find(
-    (status): status is GameStatus => status.type === 'minimalist30' && status.resumeDay !== null,
-  );

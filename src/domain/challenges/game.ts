@@ -31,6 +31,10 @@ export interface GameStatus extends BaseStatus {
 export const daysMarked = (marks: readonly GameMark[], mark: GameMark) =>
   GAME_DAY_NUMBERS.filter((day) => marks[day - 1] === mark);
 
+/** How many days that were met would be played again after picking up. */
+export const daysToReplay = ({ marks, resumeDay }: GameStatus) =>
+  daysMarked(marks, 'met').filter((day) => day > (resumeDay ?? GAME_DAYS)).length;
+
 function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
   const { run, superseded } = counts;
   const places = gameCalendar(run, counts.dayCounts);
@@ -59,7 +63,9 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
   const failedOn = failed ? dates[scoredDays - 1] : undefined;
 
   const canContinue = halted && !superseded;
-  const undecided = canContinue && (run.failureSeen ?? '') < (failedOn ?? '');
+  const unseen = (run.failureSeen ?? '') < (failedOn ?? '');
+  // A game that was kept going can be picked up until its summary is dismissed.
+  const resumable = unseen && (canContinue || (keptGoing && !lastDayMet && !superseded));
   return {
     type: 'minimalist30',
     run,
@@ -83,8 +89,8 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
     dates,
     dayCounts,
     marks,
-    resumeDay: undecided || (keptGoing && !lastDayMet && !superseded) ? firstMiss : null,
-    canKeepGoing: undecided && (!over || lastDayMet),
+    resumeDay: resumable ? firstMiss : null,
+    canKeepGoing: resumable && halted && (!over || lastDayMet),
   };
 }
 

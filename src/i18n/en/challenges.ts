@@ -132,8 +132,10 @@ export const challenges = {
       'The day that you met after it will be played again. Its items still count in your totals.',
     replayBody_other:
       'The {{count, number}} days that you met after it will be played again. Their items still count in your totals.',
-    repairBody:
-      'Only forgot to log? Day {{day, number}} has {{count, number}} of {{day, number}}. Filling in what was missed keeps the game official.',
+    repairBody: 'Only forgot to log? Day {{day, number}} has {{count, number}} of {{day, number}}.',
+    repairOfficial: 'Filling in every missed day makes the game official again.',
+    carryOnBody: 'Keep going, unofficially, and every day that you have met stays met.',
+    reopenHint: 'Leaving this summary ends the game for good',
     slippedNotice: 'A day of your 30-Day Game slipped by. You can pick it up in Challenges.',
     pickUp: 'Pick up at day {{day, number}}',
     carryOn: 'Keep going from day {{day, number}}',

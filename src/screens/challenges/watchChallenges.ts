@@ -11,6 +11,8 @@ import type { SyncLoop } from '@/application/sync/loop';
 import { announce } from '@/components/announce';
 import type { RunStatus } from '@/domain/challenges/rules';
 import { awaitsChoice } from '@/domain/challenges/status';
+import { daysBetween } from '@/domain/days';
+import { BREAK_DAYS } from '@/domain/nudges/welcome';
 import type { WakeLock } from '@/services/types/wakeLock';
 import type { NavigationRef, Routes, TabName } from '../routes';
 
@@ -29,6 +31,14 @@ function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: bool
   if (!quiet) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
   // If this cannot be saved, the miss is only mentioned again.
   saveSettings(app, { missMentioned }).catch(() => {});
+}
+
+/** Nobody is greeted with what ran out while they were away. It waits under Past challenges. */
+function endedInAbsence(app: App, { state, run }: RunStatus) {
+  const longAgo = run.endDay !== null && daysBetween(run.endDay, app.today()) > BREAK_DAYS;
+  return (
+    state === 'failed' && (longAgo || isBackAfterBreak(app.liveState.getState(), app.calendar))
+  );
 }
 
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
@@ -55,6 +65,7 @@ export function watchChallenges(
     if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
 
     if (awaitsChoice(status)) mentionMiss(app, status, onOwnScreen || route.name === 'Challenges');
+    else if (endedInAbsence(app, status)) return false;
     else navigation.dispatch(StackActions.push('RunSummary', { id }));
     return true;
   });

@@ -1,5 +1,6 @@
+import { joinEvent } from '@/application/challenges/commands';
 import { addDays } from '@/domain/days';
-import { playGame, upTo } from '../../support/challenges';
+import { at, attackKitchen, playGame, upTo } from '../../support/challenges';
 import { expect, test } from '../fixtures';
 import { waitForWrites } from './helpers';
 
@@ -55,8 +56,14 @@ test('after a miss, one tap goes on unofficially to the end', async ({ app, page
   await page.getByTestId('game-continue').click();
   await expect(page.getByText('Day 3 · Unofficial')).toBeVisible();
   await app.setTime('2027-02-03T08:00');
+  await page.getByTestId('challenge-summary').click();
+  await expect(page.getByTestId('summary-pick-up')).toContainText('Pick up at day 2');
   await expect(page.getByTestId('summary-verdict')).toContainText('Finished unofficially');
   await expect(page.getByTestId('summary-count')).toHaveText('2');
+  await page.getByTestId('summary-done').click();
+  await page.getByTestId('tab-home').click();
+  await expect(page.getByTestId('welcome-back')).toBeVisible();
+  await expect(page.getByText('waiting at day 2')).toHaveCount(0);
 });
 
 test('starting again asks before it abandons the running game', async ({ app, page }) => {
@@ -104,4 +111,45 @@ test('a repair fills in what the day lacks, and the card follows', async ({ app,
   await page.getByTestId('game-repair').click();
   await page.getByTestId('pile-save').click();
   await expectDay(page, 8, 'met, 8 of 8');
+});
+
+test('picking up asks before it undoes days that were met, on Home too', async ({ app, page }) => {
+  const seed = (seeded) =>
+    at(seeded, '2027-01-15T20:00', () =>
+      playGame(seeded, '2027-01-01', [1, 2, 2, ...upTo(15).slice(3)]),
+    );
+  await app.open('/', { now: '2027-01-25T10:00', seed });
+  await page.getByTestId('welcome-pick-up').click();
+  await expect(page.getByRole('dialog')).toContainText('The 12 days that you met after it');
+  await page.getByTestId('dialog-cancel').click();
+  await expect(page.getByTestId('welcome-pick-up')).toBeVisible();
+
+  await app.open('/challenges/game', { now: '2027-01-25T10:00' });
+  const card = page.getByTestId('game-missed');
+  await expect(card).toContainText('The 119 things you cleared');
+  await expect(card.getByRole('button')).toHaveText([/^Keep going/, /^Add items/, /^Pick up/]);
+  await page.getByTestId('game-pick-up').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expectDay(page, 3, 'today');
+
+  await app.setTime('2027-01-26T10:00');
+  await expect(card).toContainText('Day 3 has 0 of 3');
+  await expect(card).not.toContainText('official again');
+});
+
+test('what ran out during a month away does not open over the welcome', async ({ app, page }) => {
+  const seed = (seeded) =>
+    at(seeded, '2027-01-06T10:00', async () => {
+      await attackKitchen(seeded, 5, '2027-01-12');
+      await joinEvent(seeded);
+    });
+  await app.open('/', { now: '2027-03-02T10:00', seed });
+  await page.waitForTimeout(2500);
+  await expect(page.getByTestId('welcome-back')).toBeVisible();
+
+  await app.open('/challenges', { now: '2027-03-03T10:00' });
+  await expect(page.getByTestId('past-run')).toHaveCount(2);
+  await page.getByTestId('season-about').click();
+  await page.waitForTimeout(1500);
+  await expect(page.getByTestId('challenge-start')).toHaveText('Join');
 });

@@ -6,7 +6,7 @@ import {
   startGame,
   stopGame,
 } from '@/application/challenges/commands';
-import { gameToPickUp } from '@/application/challenges/currentRuns';
+import { currentRuns } from '@/application/challenges/currentRuns';
 import { gameItems } from '@/application/challenges/wonItems';
 import { logOne } from '@/application/logging';
 import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
@@ -16,6 +16,7 @@ import { KITCHEN, playGame, receive, runStatus, storedRun, upTo } from '../../su
 import { addItems, openTestApp } from '../../support/testApp';
 
 const game = (app) => runStatus(app, 'minimalist30');
+const gameToPickUp = (app) => currentRuns(app).find(({ resumeDay }) => resumeDay);
 const log = (app, day, quantity) => addItems(app, [{ day, quantity }]);
 
 /** Days 1 to 3 were met from 1 January. */
@@ -80,12 +81,16 @@ test('the offer ends with stopping or with another game, and not with a look', a
   expect([gameToPickUp(old.app), game(old.app).run.id]).toEqual([undefined, started.id]);
 });
 
-test('a game that was kept going can be picked up too, also after its thirty days', async () => {
+test('a game that was kept going can be picked up too, until its summary is dismissed', async () => {
   const { app, id } = await lapsedGame('2027-01-05T10:00');
   await continueUnofficially(app, id);
   await app.wakeAt('2027-03-01T10:00');
   expect(isSummaryDue(game(app))).toBe(true);
-  await dismissSummary(app, id);
+  const copy = await openTestApp({ now: '2027-03-01T10:00' });
+  await receive(copy, app);
+  await dismissSummary(copy, id);
+  expect(gameToPickUp(copy)).toBeUndefined();
+
   await pickUpGame(app, id);
   expect(game(app)).toMatchObject({ live: true, day: 4 });
   await app.wakeAt('2027-03-02T10:00');

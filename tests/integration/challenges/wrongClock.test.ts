@@ -113,6 +113,25 @@ test('a game replaced under a clock five days fast plays on past that date, on b
   }
 });
 
+test('a sprint begun under a fast clock does not come back, and a slow device stops none', async () => {
+  const app = await openTestApp({ now: '2027-01-07T10:00' });
+  const slow = await openTestApp();
+  const { id } = await startSprint(app);
+  await addItems(app, [{}]);
+  await receive(slow, app);
+  for (const device of [app, slow]) watchWrongClock(device);
+  await slow.clock.advance(2000);
+  expect(await storedRun(slow, id)).toMatchObject({ closedAt: null, deleted: false });
+
+  await app.wakeAt(RIGHT);
+  await receive(slow, app);
+  for (const device of [app, slow]) {
+    await device.wakeAt('2027-01-07T10:01');
+    expect(currentRuns(device)).toEqual([]);
+  }
+  expect(app.liveState.getState().tally.total).toBe(1);
+});
+
 test('a clock that is set back changes nothing for good', async () => {
   const app = await openTestApp();
   await finishSprint(app, '2027-01-05T10:00', 4);

@@ -11,8 +11,9 @@ import { awaitsChoice } from '@/domain/challenges/status';
 import { formatDay } from '@/i18n/format';
 import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
+import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { usePickUp, useStartRun, useStopGame } from '../hooks/useRunActions';
+import { useStartRun, useStopGame } from '../hooks/useRunActions';
 import { gameDayText } from '../logic/runWords';
 import { GameDays } from './GameDays';
 import { JournalRow } from './JournalRow';
@@ -47,7 +48,7 @@ function GameHero({ status }: { status: GameStatus }) {
 function isLapsed(status: GameStatus) {
   const { run, day, marks, dates } = status;
   const gap = marks[day - 2] === 'missed' && marks[day - 3] === 'missed';
-  return awaitsChoice(status) || (gap && (run.failureSeen ?? '') < (dates[day - 2] ?? ''));
+  return !status.live || (gap && (run.failureSeen ?? '') < (dates[day - 2] ?? ''));
 }
 
 const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
@@ -114,7 +115,7 @@ export function GamePlay({ status }: { status: GameStatus }) {
       {status.resumeDay !== null && isLapsed(status) && (
         <PickUpCard status={status} day={status.resumeDay} />
       )}
-      {!awaitsChoice(status) && <GameHero status={status} />}
+      {(status.live || status.resumeDay === null) && <GameHero status={status} />}
       <GameBoard status={useDeferredValue(status)} />
     </>
   );

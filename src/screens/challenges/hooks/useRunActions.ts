@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import type { App } from '@/application/app';
-import { abandonRun, pickUpGame, removeRun, stopGame } from '@/application/challenges/commands';
+import { abandonRun, removeRun, stopGame } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RunType } from '@/domain/challenges/counts';
-import { daysMarked, type GameStatus } from '@/domain/challenges/game';
 import type { Run } from '@/domain/records';
-import { type ConfirmOptions, useConfirm } from '../../shared/ConfirmDialog';
+import { useConfirmedWrite } from '../../shared/challenges/useConfirmedWrite';
+import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { runName } from '../logic/runWords';
@@ -43,16 +43,6 @@ export function useStartRun(type: RunType) {
   );
 }
 
-/** Asks a question, and writes only after a yes. */
-function useConfirmedWrite() {
-  const app = useApp();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
-  return async (question: ConfirmOptions | null, write: (app: App) => Promise<unknown>) => {
-    if (!question || (await confirm(question))) await attempt(() => write(app));
-  };
-}
-
 export function useGiveUp() {
   const confirmed = useConfirmedWrite();
   return (run: Run) =>
@@ -80,27 +70,6 @@ export function useStopGame() {
       },
       (app) => stopGame(app, run.id).then(then),
     );
-}
-
-/** Picks a game up. It asks first only where days that were met would be played again. */
-export function usePickUp() {
-  const confirmed = useConfirmedWrite();
-  const guard = useDoubleTapGuard();
-  return ({ run, marks, resumeDay }: GameStatus) => {
-    const day = resumeDay ?? 1;
-    const count = run.unofficial ? daysMarked(marks, 'met').filter((met) => met > day).length : 0;
-    const question = {
-      title: t('challenges.game.replayTitle', { day }),
-      body: t('challenges.game.replayBody', { count }),
-      confirm: t('challenges.game.pickUp', { day }),
-    };
-    return confirmed(count > 0 ? question : null, async (app) => {
-      // The +1 is about to take the button's place.
-      guard();
-      await pickUpGame(app, run.id);
-      app.haptics.play('tap');
-    });
-  };
 }
 
 export function useRemoveRun() {

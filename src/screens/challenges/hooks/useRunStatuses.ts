@@ -12,7 +12,10 @@ export function useRunStatuses() {
   return useMemo(() => runs.map((counts) => statusOf(counts, moment)), [runs, moment]);
 }
 
-/** The run that a type's own screen shows. It stays until its summary has been seen. */
+/**
+ * The run that a type's own screen shows. It stays until its summary has been seen, so that
+ * Start never appears under a tapping thumb, unless it ran out at the end of its last day.
+ */
 export function useCurrentRun<T extends RunType>(type: T): StatusOf<T> | undefined {
   const counts = useLiveState((liveState) =>
     liveState.tally.runs.filter(({ run }) => run.type === type).at(-1),
@@ -20,6 +23,7 @@ export function useCurrentRun<T extends RunType>(type: T): StatusOf<T> | undefin
   const moment = useCurrentTime(counts ? [counts] : []);
   return useMemo(() => {
     const status = counts && (statusOf(counts, moment) as StatusOf<T>);
-    return status && (isInPlay(status) || isSummaryDue(status)) ? status : undefined;
+    const ranOut = status?.state === 'failed' && status.run.endDay !== null;
+    return status && (isInPlay(status) || (isSummaryDue(status) && !ranOut)) ? status : undefined;
   }, [counts, moment]);
 }

@@ -2,10 +2,12 @@ import { t } from 'i18next';
 import { startGame } from '@/application/challenges/commands';
 import { gameItems } from '@/application/challenges/wonItems';
 import { Heading } from '@/components/common/Heading';
+import { LinkRow } from '@/components/common/LinkRow';
 import { GAME_DAY_NUMBERS, GAME_DAYS, GAME_ITEMS } from '@/domain/challenges/game';
 import { awaitsChoice } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { formatNumber } from '@/i18n/format';
+import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { Screen } from '../../shared/Screen';
 import { FigureTiles } from '../components/FigureTiles';
@@ -13,7 +15,6 @@ import { GameDays } from '../components/GameDays';
 import { GameGrid } from '../components/GameGrid';
 import { GamePlay } from '../components/GamePlay';
 import { IntroScreen } from '../components/Intro';
-import { PickUpCard } from '../components/PickUpCard';
 import { countTiles, patternOfRun } from '../logic/runTiles';
 import { dateRange, gameDayText, pair, waitingText } from '../logic/runWords';
 import type { ChallengeView } from './types';
@@ -77,12 +78,21 @@ export const gameView: ChallengeView<'minimalist30'> = {
     ),
 
   Summary({ run, status, best, journalRow }) {
+    const pickUp = usePickUp();
     const met = run.completedDays;
     const daysMet = `${formatNumber(met.length)}/${formatNumber(GAME_DAYS)}`;
     const marks = GAME_DAY_NUMBERS.map((day) => (met.includes(day) ? 'met' : 'unplayed'));
     return (
       <>
-        {status?.resumeDay && <PickUpCard status={status} day={status.resumeDay} />}
+        {status?.resumeDay && (
+          <LinkRow
+            testID="summary-pick-up"
+            icon="play-outline"
+            title={t('challenges.game.pickUp', { day: status.resumeDay })}
+            detail={awaitsChoice(status) ? undefined : t('challenges.game.reopenHint')}
+            onPress={() => pickUp(status)}
+          />
+        )}
         <FigureTiles
           tiles={[
             { label: t('challenges.summary.daysMet'), value: daysMet },

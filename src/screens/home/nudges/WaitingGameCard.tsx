@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { pickUpGame } from '@/application/challenges/commands';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
 import { awaitsChoice } from '@/domain/challenges/status';
 import { ButtonRow } from '../../shared/ButtonRow';
+import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { gameOf, useWelcomeBack } from './useWelcomeBack';
 
 /** Stays until the user picks the game up, keeps going or stops. The welcome speaks for it while that shows. */
 export function WaitingGameCard() {
   const app = useApp();
-  const attempt = useAttempt();
+  const pickUp = usePickUp();
   const navigation = useNavigation();
   const welcoming = useWelcomeBack();
   const day = useDeferredLiveState((state) => {
@@ -23,9 +22,9 @@ export function WaitingGameCard() {
   });
   if (!day || welcoming) return null;
 
-  async function pickUp() {
+  async function pickUpNow() {
     const game = gameOf(app.liveState.getState());
-    if (game) await pickUpGame(app, game.run.id);
+    if (game) await pickUp(game);
   }
 
   return (
@@ -37,7 +36,7 @@ export function WaitingGameCard() {
           {
             testID: 'waiting-pick-up',
             label: t('challenges.game.pickUp', { day }),
-            onPress: () => attempt(pickUp),
+            onPress: pickUpNow,
           },
           {
             testID: 'waiting-choices',

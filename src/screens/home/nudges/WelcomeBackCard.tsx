@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { pickUpGame } from '@/application/challenges/commands';
 import { closeWelcome } from '@/application/nudges/welcome';
 import { repaceGoal } from '@/application/progress';
 import { Card } from '@/components/common/Card';
@@ -11,6 +10,7 @@ import { useColumn } from '@/components/layout/useColumn';
 import { squaresOf } from '@/domain/progress/sheets';
 import { space, useTextScale } from '@/theme';
 import { ButtonRow } from '../../shared/ButtonRow';
+import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
@@ -26,6 +26,7 @@ const ROOMY_WIDTH = 320;
 export function WelcomeBackCard() {
   const app = useApp();
   const attempt = useAttempt();
+  const pickUp = usePickUp();
   const state = useDeferredLiveState((all) => all);
   const game = gameOf(state);
   const day = game?.resumeDay;
@@ -40,11 +41,8 @@ export function WelcomeBackCard() {
   const tight = fixed && (scale > 1 || narrow);
 
   const close = () => attempt(() => closeWelcome(app));
-  const take = (offer: () => Promise<unknown>) => () =>
-    attempt(async () => {
-      await offer();
-      if (offers === 1) await closeWelcome(app);
-    });
+  const closeIfAnswered = async () => offers === 1 && closeWelcome(app);
+  const repace = () => attempt(() => repaceGoal(app).then(closeIfAnswered));
 
   const past = loggedToday(state) ? t('nudges.begunAgain') : t('nudges.stillGone', { count });
   const next = day
@@ -69,12 +67,12 @@ export function WelcomeBackCard() {
             !!day && {
               testID: 'welcome-pick-up',
               label: t('challenges.game.pickUp', { day }),
-              onPress: take(() => pickUpGame(app, game.run.id)),
+              onPress: () => pickUp(game, closeIfAnswered),
             },
             behind && {
               testID: 'welcome-repace',
               label: t('nudges.repace'),
-              onPress: take(() => repaceGoal(app)),
+              onPress: repace,
             },
             offers === 1 && notNow,
           ]}

@@ -1,0 +1,14 @@
+import type { App } from '@/application/app';
+import { type ConfirmOptions, useConfirm } from '../ConfirmDialog';
+import { useApp } from '../hooks/useApp';
+import { useAttempt } from '../hooks/useAttempt';
+
+/** Asks a question, if there is one, and writes only after a yes. */
+export function useConfirmedWrite() {
+  const app = useApp();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  return async (question: ConfirmOptions | null, write: (app: App) => Promise<unknown>) => {
+    if (!question || (await confirm(question))) await attempt(() => write(app));
+  };
+}
