@@ -1,7 +1,8 @@
 import { mergeRecords } from '@/domain/merge/merge';
 import { isSame } from '@/domain/merge/order';
-import type { RecordKind, RecordOf } from '@/domain/records';
+import type { JournalEntry, RecordKind, RecordOf } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
+import { keepBeforeMerge } from './journal/versions';
 
 /**
  * Merges valid records from elsewhere into the database, inside the caller's transaction, and
@@ -37,6 +38,9 @@ export async function mergeIncoming<K extends RecordKind>(
     const ours = before.get(id);
     if (ours && isSame(ours, record)) unchanged[mark].push(id);
     else changed[mark].push(record);
+    if (ours && kind === 'journal') {
+      await keepBeforeMerge(tables, ours as JournalEntry, record as JournalEntry);
+    }
   }
   for (const mark of ['sent', 'unsent'] as const) {
     await tables.records.put(kind, changed[mark], mark);

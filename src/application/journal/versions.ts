@@ -54,7 +54,25 @@ export const earlierVersions = async (
   id: string,
   current: EntryContent,
   now: number,
-) => worthShowing(await journal.versions(id, keptSince(now)), current);
+) =>
+  worthShowing(await journal.versions(id, keptSince(now)), current).map((version) => ({
+    ...version,
+    // Another device's clock may be ahead, and a deletion may have no time yet.
+    keptAt: Math.min(version.keptAt, now),
+  }));
+
+/** Keeps an entry as it stands here, before a merge from another device or a backup cuts it. */
+export async function keepBeforeMerge(
+  { journal, items }: Tables,
+  ours: JournalEntry,
+  merged: JournalEntry,
+) {
+  // The database itself keeps what a delete takes.
+  if (ours.deleted || merged.deleted || !isLargeCut(contentOf(ours), contentOf(merged))) return;
+  // As for a deletion, the days count from when it reached this device, however old the edit is.
+  const keptAt = Math.max(merged.updatedAt, (await items.deletionClock()).latest);
+  await journal.keepVersion(ours.id, { ...contentOf(ours), keptAt, reason: 'whole' });
+}
 
 /**
  * After a backup's entries are merged, words that a later edit here has cut become earlier versions.

@@ -71,9 +71,35 @@ describe('earlier versions', () => {
     expect(editor().words.text).toBe(MORE);
   });
 
+  test('a large cut from another device keeps a version, however late it arrives', async () => {
+    const { app, entry, writer } = await openEditor({
+      text: MORE,
+      mood: 3,
+      updatedAt: 5,
+      textSeen: { pad: 5 },
+    });
+    await app.write(({ items }) =>
+      items.setDeletionClock({ latest: app.clock.now(), behindSince: null }),
+    );
+    await changeElsewhere(app, entry.id, { text: `${MORE}!` });
+    await changeElsewhere(app, entry.id, { text: MORE });
+    expect(await versionTexts(app, writer)).toEqual([]);
+    await changeElsewhere(app, entry.id, { text: '' });
+    expect(await versionsOf(app, writer)).toMatchObject([{ text: MORE, mood: 3 }]);
+  });
+
+  test('an entry emptied while the clock is behind has versions with real times', async () => {
+    const { app, writer } = await openEditor({ text: OLD });
+    const now = app.clock.now();
+    await app.write(({ items }) => items.setDeletionClock({ latest: now + 1e9, behindSince: now }));
+    await save(app, writer, { text: '' });
+    expect(await versionsOf(app, writer)).toMatchObject([{ text: OLD, keptAt: app.clock.now() }]);
+  });
+
   test('a backup’s words become a version, once, when a later edit has cut them', async () => {
     const { app, entry, writer } = await openEditor({ text: OLD, mood: 3 });
-    await changeElsewhere(app, entry.id, { text: '' });
+    await app.write(({ records }) => records.put('journal', [{ ...entry, text: '' }]));
+    await settle();
     for (let restores = 0; restores < 2; restores++)
       await app.write((tables) => keepBackupWords(tables, [entry], app.clock.now()));
     expect(await app.sql.query('SELECT text FROM journal_versions')).toEqual([{ text: OLD }]);

@@ -1,3 +1,5 @@
+import { DELETED_HERE_AT } from './deletions';
+
 // `journal_versions` and `journal_steps` stay on this device. A tombstone has no words, so the first
 // trigger keeps them, whether the delete was made here or arrived by sync.
 export const journal = `
@@ -19,11 +21,12 @@ CREATE VIEW journal_kept_photos AS SELECT value AS name FROM journal_versions, j
 
 CREATE TRIGGER journal_deleted AFTER UPDATE OF deleted ON journal WHEN new.deleted > old.deleted BEGIN
   INSERT INTO journal_versions (entryId, reason, keptAt, day, mood, photos, textSeen, text)
-  VALUES (old.id, 'deleted', new.updatedAt, old.day, old.mood, coalesce(old.extra ->> 'photos', '[]'),
+  VALUES (old.id, 'deleted', ${DELETED_HERE_AT}, old.day, old.mood, coalesce(old.extra ->> 'photos', '[]'),
     old.textSeen, old.text || coalesce(old.extra ->> 'overflow', ''));
 END;
 CREATE TRIGGER journal_revived AFTER UPDATE OF deleted ON journal WHEN new.deleted < old.deleted BEGIN
-  UPDATE journal_versions SET reason = 'whole' WHERE entryId = old.id AND reason = 'deleted';
+  UPDATE journal_versions SET reason = 'whole', keptAt = min(keptAt, new.updatedAt)
+  WHERE entryId = old.id AND reason = 'deleted';
 END;
 
 CREATE TABLE journal_steps (entryId TEXT PRIMARY KEY, step INTEGER NOT NULL) WITHOUT ROWID;
