@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/days';
 import type { JournalEntry } from '@/domain/records';
 import type { TileColor } from '@/domain/tiles/drawTiles';
+import type { DaySummary } from '@/services/types/queries/journal';
 
 /** What left the house, and the colours of its first tiles. */
 export interface Things {
@@ -18,14 +19,21 @@ export interface Cover {
   months: Day[];
 }
 
+export interface PhotoGroup {
+  start: string;
+  /** The JPEG is null when it is not on this device. */
+  photos: { name: string; markup(jpeg: Uint8Array | null): string }[];
+  end: string;
+}
+
 /** The parts of the file, as markup, in the order in which they are written. */
 export interface JournalPages {
   cover(cover: Cover): string;
   month(day: Day): string;
   /** `things` is given for a day's first entry. */
-  entryStart(entry: JournalEntry, photos: number, things: Things | null): string;
-  /** The JPEG is null when it is not on this device. */
-  photo(jpeg: Uint8Array | null, number: number, day: Day): string;
-  entryEnd(photos: number): string;
+  entryStart(entry: JournalEntry, things: Things | null): string;
+  /** The entry's own photos, then those of the day's items. Empty groups are allowed. */
+  photoGroups(entry: JournalEntry, day: DaySummary | undefined): PhotoGroup[];
+  entryEnd: string;
   end(today: Day): string;
 }

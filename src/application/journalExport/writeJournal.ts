@@ -6,10 +6,11 @@ import { SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { createRest } from '@/domain/rest';
 import { isJpeg } from '@/domain/transfer/backupFormat';
 import type { ByteSink } from '@/domain/transfer/bytes';
+import type { OutlinedEntry } from '@/services/types/queries/journalExport';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from '../transfer/progress';
-import type { JournalPages, Things } from './pages.types';
+import type { JournalPages, PhotoGroup, Things } from './pages.types';
 
 const PAGE_ENTRIES = 25;
 const DAY_TILES = 40;
@@ -46,6 +47,14 @@ async function readThings(
   return { total, colors };
 }
 
+/** A day's item photos are shown once, with its first entry. */
+export const countPhotos = (outline: readonly OutlinedEntry[]) =>
+  outline.reduce(
+    (sum, { day, photos, dayPhotos }, index) =>
+      sum + photos + (day === outline[index - 1]?.day ? 0 : dayPhotos),
+    0,
+  );
+
 const monthOf = (day: Day | undefined) => day?.slice(0, 7);
 
 /**
@@ -63,7 +72,7 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
   );
   const days = outline.map(({ day }) => day);
   const [first = app.today(), last = first] = [days[0], days.at(-1)];
-  const held = outline.reduce((sum, entry) => sum + entry.photos, 0);
+  const held = countPhotos(outline);
   const readPhoto = readerFor(held);
   const photos = readPhoto ? held : 0;
   const advance = trackProgress(outline.length * ENTRY_WEIGHT, photos, onProgress);
@@ -80,6 +89,19 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
   );
 
   const written = { entries: 0, missingPhotos: 0 };
+  async function writePhotos(group: PhotoGroup) {
+    if (!readPhoto || group.photos.length === 0) return;
+    await write(group.start);
+    for (const { name, markup } of group.photos) {
+      const bytes = await readPhoto(name);
+      const jpeg = bytes && isJpeg(bytes) ? bytes : null;
+      if (!jpeg) written.missingPhotos++;
+      await write(markup(jpeg));
+      advance({ photos: 1 });
+    }
+    await write(group.end);
+  }
+
   let previous: Day | undefined;
   for (let at = 0; at < outline.length; at += PAGE_ENTRIES) {
     const page = outline.slice(at, at + PAGE_ENTRIES);
@@ -98,21 +120,18 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
         ),
       ]),
     );
-    for (const [index, { id, day }] of page.entries()) {
+    for (const [index, { id, day, dayPhotos }] of page.entries()) {
       const entry = stored.find((one) => one.id === id && !one.deleted);
       if (!entry) continue;
-      const names = (readPhoto && entry.photos) || [];
       const month = monthOf(day) === monthOf(previous) ? '' : pages.month(day);
+      const pictured = readPhoto && dayPhotos > 0 && day !== previous;
       previous = day;
-      await write(month + pages.entryStart(entry, names.length, things[index] ?? null));
-      for (const [position, name] of names.entries()) {
-        const bytes = await readPhoto?.(name);
-        const jpeg = bytes && isJpeg(bytes) ? bytes : null;
-        if (!jpeg) written.missingPhotos++;
-        await write(pages.photo(jpeg, position + 1, entry.day));
-        advance({ photos: 1 });
-      }
-      await write(pages.entryEnd(names.length));
+      await write(month + pages.entryStart(entry, things[index] ?? null));
+      const summaries = pictured
+        ? await app.store.read(({ journal }) => journal.daySummaries([day], dayPhotos))
+        : {};
+      for (const group of pages.photoGroups(entry, summaries[day])) await writePhotos(group);
+      await write(pages.entryEnd);
       written.entries++;
       advance({ records: ENTRY_WEIGHT });
     }

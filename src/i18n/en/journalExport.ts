@@ -18,7 +18,11 @@ export const journalExport = {
   empty: 'There are no entries to export yet.',
   draftsLeftOut_one: 'A draft is not an entry yet, and will be left out.',
   draftsLeftOut_other: '{{count, number}} drafts are not entries yet, and will be left out.',
+  exportAll: 'Export all',
+  exportAllEntries: 'Export all entries',
   confirm: 'Export',
+  ready: 'Your copy is ready',
+  another: 'Make another copy',
   done: 'Made {{fileName}}, with {{entries}}.',
   missing_one: '{{count, number}} photo has not arrived on this device yet. Its place is marked.',
   missing_other:

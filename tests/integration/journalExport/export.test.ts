@@ -81,6 +81,21 @@ test('photos come in the chosen size, and one that has not arrived is marked', a
   });
 });
 
+test('the before and after photos of a day’s items are shown once, with their names', async () => {
+  const app = await open();
+  for (const name of ['own', 'full', 'bare', 'other'])
+    await app.photos.write(`${name}.jpg`, jpegOf(name));
+  await addItems(app, [
+    { name: '<Shed>', beforePhoto: 'full.jpg', afterPhoto: 'bare.jpg' },
+    { day: '2027-01-01', beforePhoto: 'other.jpg' },
+  ]);
+  await addEntries(app, [{ photos: ['own.jpg'] }, { text: 'Later' }]);
+  const { page, photos } = await app.exportJournal();
+  expect(photos).toEqual(['own', 'full', 'bare']);
+  expect(page).toMatch(/2 entries · 3 photos.*Before photo · &#60;Shed.*After photo/s);
+  expect((await app.exportJournal({ photoSize: 'none' })).page).not.toContain('<figure>');
+});
+
 async function openWithPhotos(count) {
   const app = await open();
   const names = Array.from({ length: count }, (_, index) => `${index}.jpg`);

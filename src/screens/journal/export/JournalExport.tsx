@@ -17,8 +17,8 @@ export function JournalExportButton() {
     <Chip
       testID="journal-export"
       icon="share-outline"
-      label={t('journalExport.title')}
-      text={t('journalExport.confirm')}
+      label={t('journalExport.exportAllEntries')}
+      text={t('journalExport.exportAll')}
       onPress={exportAll}
     />
   );

@@ -9,11 +9,13 @@ import {
   type PhotoSize,
   suggestedPhotoSize,
 } from '@/application/journalExport/journalExport';
-import { ALL_DAYS, type DayRange } from '@/application/journalExport/writeJournal';
+import { ALL_DAYS, countPhotos, type DayRange } from '@/application/journalExport/writeJournal';
 import type { TaskStatus } from '@/application/transfer/task';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
+import { Heading } from '@/components/common/Heading';
+import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { checkForm, dayField, rule } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
@@ -47,7 +49,8 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   const [between, setBetween] = useState(!!route.params?.dates);
   const [typed, setTyped] = useState<Partial<DayRange>>({});
   const [photoSize, setPhotoSize] = useState<PhotoSize>();
-  const working = useStoreValue(journalExport.task.status, ({ phase }) => phase === 'working');
+  const phase = useStoreValue(journalExport.task.status, (status) => status.phase);
+  const [working, exported] = [phase === 'working', phase === 'exported'];
   useUnloadWarning(working);
   useEffect(() => journalExport.task.clear, [journalExport]);
   const scroll = useRef<ScrollView>(null);
@@ -61,7 +64,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   const problems = checked && !checked.ok ? checked.problems : undefined;
   const { from, to } = range ?? ALL_DAYS;
   const chosen = (!problems && all?.filter(({ day }) => day >= from && day <= to)) || [];
-  const photos = chosen.reduce((sum, entry) => sum + entry.photos, 0);
+  const photos = countPhotos(chosen);
   const counts = [
     t('journalExport.entries', { count: chosen.length }),
     ...(photos > 0 ? [t('journalExport.photos', { count: photos })] : []),
@@ -77,7 +80,8 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
     <Button
       testID="journal-export-run"
       icon="share-outline"
-      label={t('journalExport.confirm')}
+      look={exported ? 'outline' : 'primary'}
+      label={t(exported ? 'journalExport.another' : 'journalExport.confirm')}
       disabled={working || chosen.length === 0}
       onPress={exportChosen}
     />
@@ -85,8 +89,17 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
 
   return (
     <Screen title={t('journalExport.title')} footer={footer} scrollRef={scroll}>
-      <TaskReport task={journalExport.task} describe={describe} testID="journal-export-result" />
-      <Typography tone="muted">{t('journalExport.about')}</Typography>
+      <Card style={exported && styles.result}>
+        {exported && (
+          <>
+            <Icon name="checkmark-circle" size={44} tone="success" />
+            <Typography kind="title">{t('journalExport.ready')}</Typography>
+          </>
+        )}
+        <TaskReport task={journalExport.task} describe={describe} testID="journal-export-result" />
+        <Typography tone="muted">{t('journalExport.about')}</Typography>
+      </Card>
+      {exported && <Heading title={t('journalExport.another')} />}
       <Card style={styles.form}>
         <ChoiceField
           label={t('journalExport.which')}
@@ -136,4 +149,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.lg } });
+const styles = StyleSheet.create({
+  result: { paddingVertical: space.xl },
+  form: { gap: space.lg },
+});

@@ -5,11 +5,15 @@ import { type Day, daysBetween } from '@/domain/days';
 import { type Mood, wholeText } from '@/domain/journal/content';
 import { tilesMarkup } from '@/domain/tiles/drawTiles';
 import { formatDay } from '@/i18n/format';
+import { dayPhotos } from '../logic/day';
 import { MOOD_FACES } from '../logic/moodFaces';
 import { PAGE_STYLES } from './pageStyles';
 
 const TILES_ACROSS = 20;
-const TILE_POINTS = 16;
+const DAY_TILE_POINTS = 16;
+const COVER_TILE_POINTS = 32;
+/** Shorter entries are printed whole. A longer one would leave most of a page blank before it. */
+const LONG_TEXT = 1200;
 /** Nothing in the file can run or reach the network, whatever the entries hold. */
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
@@ -21,6 +25,11 @@ const markup = (parts: TemplateStringsArray, ...values: (string | number)[]) =>
 
 const thingsText = ({ total }: Things) => t('journalExport.page.things', { count: total });
 const anchorOf = (day: Day) => `month-${day.slice(0, 7)}`;
+
+function tileStrip({ colors }: Things, pattern: number, tilePoints: number) {
+  const columns = Math.min(colors.length, TILES_ACROSS);
+  return `<div class="tiles" style="width:${columns * tilePoints}px">${tilesMarkup({ colors, columns, pattern })}</div>`;
+}
 
 /** Links to the months, a line for each year. */
 function contents(months: readonly Day[]) {
@@ -53,8 +62,7 @@ function cover({ first, last, entries, photos, things, months }: Cover) {
     `<style>${PAGE_STYLES}</style></head><body>`,
     markup`<header class="cover"><h1>${title}</h1><p>${span}</p><p>${counts.join(' · ')}</p>`,
     things.total > 0
-      ? tilesMarkup({ colors: things.colors, columns: TILES_ACROSS, pattern: 0 }) +
-        markup`<p class="total">${thingsText(things)}</p>`
+      ? tileStrip(things, 0, COVER_TILE_POINTS) + markup`<p class="total">${thingsText(things)}</p>`
       : '',
     '</header>',
     contents(months),
@@ -66,38 +74,58 @@ const moodMarkup = (mood: Mood) =>
   markup`<span class="mood"><svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="10.5"/><path d="${MOOD_FACES[mood]}"/></svg>${t(`journal.moods.level${mood}`)}</span>`;
 
 function dayMarkup(day: Day, things: Things) {
-  const { colors } = things;
-  const columns = Math.min(colors.length, TILES_ACROSS);
-  const tiles = tilesMarkup({ colors, columns, pattern: Math.abs(daysBetween('2000-01-01', day)) });
-  const strip = `<div style="width:${columns * TILE_POINTS}px;max-width:100%">${tiles}</div>`;
+  const strip = tileStrip(things, Math.abs(daysBetween('2000-01-01', day)), DAY_TILE_POINTS);
   return `<div class="things">${strip}${escaped(thingsText(things))}</div>`;
 }
+
+const photoMarkup = (jpeg: Uint8Array | null, description: string) =>
+  jpeg
+    ? markup`<img decoding="async" alt="${description}"` +
+      ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
+    : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`;
 
 /** The journal as a page that needs no script, font or network. */
 export const journalPages: JournalPages = {
   cover,
   month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
-  entryStart(entry, photos, things) {
+  entryStart(entry, things) {
     const { day, mood, otherVersionOf } = entry;
     const words = wholeText(entry).replace(/^\n+|\s+$/g, '');
     return [
-      markup`\n<article><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
+      markup`\n<article class="${words.length > LONG_TEXT ? 'long' : 'short'}"><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
       otherVersionOf && markup`<span class="other">${t('journal.otherVersion')}</span>`,
       mood && moodMarkup(mood as Mood),
       '</header>',
       things?.total && dayMarkup(day, things),
       words && markup`<p class="words" dir="auto">${words}</p>`,
-      photos && '<div class="photos">',
     ]
       .filter(Boolean)
       .join('');
   },
-  photo: (jpeg, number, day) =>
-    jpeg
-      ? markup`<img decoding="async" alt="${t('journalExport.page.photo', { number, day: formatDay(day) })}"` +
-        ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
-      : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`,
-  entryEnd: (photos) => `${photos ? '</div>' : ''}</article>`,
+  photoGroups: ({ day, photos = [] }, summary) => [
+    {
+      start: '<div class="photos">',
+      photos: photos.map((name, index) => ({
+        name,
+        markup: (jpeg) =>
+          photoMarkup(
+            jpeg,
+            t('journalExport.page.photo', { number: index + 1, day: formatDay(day) }),
+          ),
+      })),
+      end: '</div>',
+    },
+    {
+      start: '<div class="day-photos">',
+      photos: (summary ? dayPhotos(summary) : []).map(({ name, title }) => ({
+        name,
+        markup: (jpeg) =>
+          `<figure>${photoMarkup(jpeg, '')}<figcaption dir="auto">${escaped(title)}</figcaption></figure>`,
+      })),
+      end: '</div>',
+    },
+  ],
+  entryEnd: '</article>',
   end: (today) =>
     markup`\n</main><footer>${t('journalExport.page.made', { day: formatDay(today), app: t('common.appName') })}</footer></body></html>\n`,
 };

@@ -5,6 +5,8 @@ export interface OutlinedEntry {
   day: Day;
   createdAt: number;
   photos: number;
+  /** The before and after photos of its day's items. */
+  dayPhotos: number;
 }
 
 export interface JournalExportQueries {
