@@ -6,6 +6,7 @@ import { openJournal } from '@/application/journal/journal';
 import { createJournalExport } from '@/application/journalExport/journalExport';
 import { openPhotos } from '@/application/photos/photos';
 import { createPremium } from '@/application/premium/premium';
+import { noteTimeForDeletions } from '@/application/recentlyDeleted';
 import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
@@ -36,6 +37,11 @@ function keepAwakeDuring(name: string, status: Pick<StoreApi<{ phase: string }>,
 }
 
 export function startFeatures(app: App, navigation: NavigationRef): Features {
+  // Ahead of sync, which can bring deletions. If it fails, they count from the time noted before.
+  const noteTime = () => void noteTimeForDeletions(app).catch(() => {});
+  noteTime();
+  app.lifecycle.on('resumed', noteTime);
+
   const premium = createPremium(app, chooseBilling(app));
   // If the answer cannot be saved, the stored entitlement stands until the next check.
   const checkPremium = () => void premium.check().catch(() => {});

@@ -6,7 +6,8 @@ export const photoQueries = (sql: Sql): PhotoQueries => ({
     const rows = await sql.query<{ name: string }>(
       `WITH holders AS MATERIALIZED (
          SELECT beforePhoto, afterPhoto FROM items
-         WHERE (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL) AND deleted = 1 AND updatedAt >= ?
+         WHERE (beforePhoto IS NOT NULL OR afterPhoto IS NOT NULL) AND deleted = 1
+           AND (SELECT deletedAt FROM deleted_items WHERE seq = items.seq) >= ?
        )
        SELECT value AS name FROM json_each(?)
        EXCEPT SELECT name FROM sync_photos WHERE uses > 0
