@@ -6,6 +6,7 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { itemsPerMinute } from '@/domain/challenges/sprint';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
+import { SprintReminderOffer } from '../../shared/reminders/SprintReminderOffer';
 import { Screen } from '../../shared/Screen';
 import { FigureTiles } from '../components/FigureTiles';
 import { IntroScreen } from '../components/Intro';
@@ -55,7 +56,9 @@ export const sprintView: ChallengeView<'sprint'> = {
           ['pulse-outline', t('challenges.sprint.rules.buzz')],
           ['albums-outline', t('challenges.sprint.rules.sort')],
         ]}
-      />
+      >
+        <SprintReminderOffer />
+      </IntroScreen>
     ),
 
   Summary({ run, best, journalRow }) {
