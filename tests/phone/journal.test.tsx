@@ -16,7 +16,7 @@ const seed = (premium) => async (app) => {
 
 test('an entry opens from the list, and is set aside the moment the app is left', async () => {
   const { sql, device } = await renderPhone({ path: 'journal', seed: seed(true) });
-  await screen.findByText('9 items · Kitchen');
+  await screen.findByText('9 things · Kitchen');
   fireEvent.press(screen.getByText('The cupboard closes.'));
   fireEvent.changeText(await screen.findByTestId('journal-text'), 'It closes at last.');
   act(() => device.lifecycle.emit('left'));
@@ -37,7 +37,7 @@ test('the keyboard folds the details into one line, and Done puts it away', asyn
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   fireEvent.press(screen.getByTestId('journal-done'));
   expect(dismiss).toHaveBeenCalled();
-  expect(await screen.findByText('9 items')).toBeTruthy();
+  expect(await screen.findByText('9 things')).toBeTruthy();
 });
 
 test('without premium an entry can be read and not changed', async () => {

@@ -184,3 +184,25 @@ test('a new entry gets its photo even when Android ends the app behind the picke
   expect(stash.get('photo-picker')).toBeNull();
   pending.restore();
 });
+
+test('each chosen photo is stored at once, and a bad one is reported even after leaving', async () => {
+  let refuse;
+  const toJpeg = jest
+    .spyOn(photoSource, 'toJpeg')
+    .mockResolvedValueOnce(JPEG)
+    .mockReturnValueOnce(new Promise((_, reject) => (refuse = reject)));
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: 'good' }, { uri: 'bad' }] });
+  const { sql } = await renderPhone({ path: 'journal/entry', seed: setPremium });
+  fireEvent.press(await screen.findByTestId('journal-library'));
+  await screen.findByTestId('journal-photo');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await sql.query('SELECT id FROM journal')).toHaveLength(1);
+  expect(screen.getByTestId('journal-status')).toHaveTextContent('Saving…');
+
+  fireEvent.press(screen.getByTestId('journal-done'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByTestId('journal-text')).toBeNull();
+  refuse(new Error('Not a picture'));
+  await screen.findByText(/could not be read as a photo/);
+  toJpeg.mockRestore();
+});

@@ -64,7 +64,8 @@ function withEdits(theirs: EntryContent, base: EntryContent, words: EntryContent
   const pick = <Field extends keyof EntryContent>(field: Field) =>
     words[field] === base[field] ? theirs[field] : words[field];
   const kept = without(theirs.photos, without(base.photos, words.photos));
-  const photos = [...new Set([...kept, ...without(words.photos, base.photos)])];
+  const combined = [...new Set([...kept, ...without(words.photos, base.photos)])];
+  const photos = theirs.photos.join() === base.photos.join() ? words.photos : combined;
   return { day: pick('day'), mood: pick('mood'), text: pick('text'), photos };
 }
 

@@ -24,11 +24,14 @@ export const photoFields = (photos: readonly string[], stamps: Stamps): PhotoFie
 /** The fields of an entry once it has these photos. Each change gets a later stamp than the last. */
 export function withPhotos(entry: PhotoFields, wanted: readonly string[], now: number) {
   const { photos = [] } = entry;
-  const [added, removed] = [without(wanted, photos), without(photos, wanted)];
+  // Stamps also give the order, so from the first photo that is out of place each gets a new one.
+  const staying = photos.filter((name) => wanted.includes(name));
+  const firstMoved = wanted.findIndex((name, place) => name !== staying[place]);
+  const changed = [...without(photos, wanted), ...(firstMoved < 0 ? [] : wanted.slice(firstMoved))];
   const stamps = { ...entry.photoStamps };
   let stamp = Math.max(0, ...Object.values(stamps));
-  for (const name of [...removed, ...added]) stamps[name] = stamp = nextStamp(stamp, now);
-  return photoFields([...without(photos, removed), ...added], stamps);
+  for (const name of changed) stamps[name] = stamp = nextStamp(stamp, now);
+  return photoFields(wanted, stamps);
 }
 
 /** Each photo follows the later of its two changes, so adding on two devices at once keeps all. */

@@ -47,14 +47,17 @@ function unfoldedIndex(text: string, foldedIndex: number): number {
 }
 
 export function excerptOf(source: string, [term]: readonly string[]): Excerpt {
-  const text = source.replace(/\s+/g, ' ').trim();
+  // Paragraphs stay apart, since each can run in its own direction.
+  const text = source.trim().replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '));
   const at = term ? foldForSearch(text).indexOf(term) : -1;
   const [start, end] =
     term && at >= 0 ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)] : [0, 0];
-  const lead = text.slice(whole(text, Math.max(0, start - LEAD)), start);
+  const paragraph = text.slice(text.lastIndexOf('\n', start) + 1, start);
+  const lead = paragraph.slice(whole(paragraph, Math.max(0, paragraph.length - LEAD)));
+  const fromWord = lead === paragraph ? lead : lead.slice(lead.indexOf(' ') + 1);
   const stop = whole(text, end + LENGTH);
   return {
-    before: lead.length < start ? `…${lead.slice(lead.indexOf(' ') + 1)}` : lead,
+    before: lead.length < start ? `…${fromWord}` : lead,
     match: text.slice(start, end),
     after: text.slice(end, stop) + (stop < text.length ? '…' : ''),
   };

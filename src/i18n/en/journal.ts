@@ -14,6 +14,8 @@ export const journal = {
   sections: { drafts: 'Drafts', yearAgo: 'A year ago today' },
   tooLongTag: 'Too long for one entry',
   notSavedTag: 'Not saved yet',
+  things_one: '{{count, number}} thing',
+  things_other: '{{count, number}} things',
   inCategory: '{{count, number}} in {{name}}',
   deletedLink: 'Recently deleted',
 
@@ -29,6 +31,7 @@ export const journal = {
     noEntry: 'No entry. Write one',
     upTo: 'Up to {{day}}',
     toNewest: 'Up to {{day}}. Back to the newest',
+    later: 'Later: {{day}}',
     writeOnDay: 'Write on this day',
   },
 
@@ -40,7 +43,7 @@ export const journal = {
   choosePhotos: 'Choose photos from your library',
   photosFull: 'An entry holds {{limit, number}} photos. Open one to remove it.',
   removePhoto: 'Remove this photo',
-  photoRemoved: 'Photo removed. Earlier versions still have it.',
+  photoRemoved: 'Photo removed',
   morePhotos: '+{{count, number}}',
 
   versions: {
@@ -68,8 +71,8 @@ export const journal = {
   entry: 'Entry',
   text: 'Your entry',
   changeDate: 'Change the date',
-  itemsLeft_one: '{{count, number}} item left the house',
-  itemsLeft_other: '{{count, number}} items left the house',
+  itemsLeft_one: '{{count, number}} thing left the house',
+  itemsLeft_other: '{{count, number}} things left the house',
   status: {
     blank: 'Saves as you type',
     offered: 'Not kept yet',

@@ -11,13 +11,14 @@ import type { Day } from '@/domain/days';
 import { searchTerms } from '@/domain/journal/search';
 import { space } from '@/theme';
 import { useStackNavigation } from '../routes';
-import { useIsPremium } from '../shared/hooks/useLiveState';
+import { useIsPremium, useToday } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
 import { DeletedChip } from './components/DeletedChip';
 import { EntryRow } from './components/EntryRow';
 import { JournalCalendar } from './components/JournalCalendar';
+import { LaterDay } from './components/LaterDay';
 import { ListChips } from './components/ListChips';
 import { ReadOnlyNote } from './components/ReadOnlyNote';
 import { useEntries } from './hooks/useEntries';
@@ -30,6 +31,7 @@ export function JournalScreen() {
   const navigation = useStackNavigation();
   const column = useColumn();
   const writable = useIsPremium();
+  const today = useToday();
   const gate = usePremiumGate();
   const [search, setSearch] = useState('');
   const [mood, setMood] = useState<number | null>(null);
@@ -41,8 +43,6 @@ export function JournalScreen() {
 
   const narrowed = !!answered && isNarrowed(answered);
   const hasEntries = rows.length > 0 || narrowed || search !== '' || isNarrowed(filter);
-  const write = (day?: Day) =>
-    gate('journal', () => navigation.navigate('JournalEntry', day ? { day } : undefined));
   // A screen that opens under the search's keyboard would not be told to make room for it.
   useEffect(() => navigation.addListener('blur', Keyboard.dismiss), [navigation]);
   const showAll = () => {
@@ -56,11 +56,19 @@ export function JournalScreen() {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function jumpTo(day: Day) {
+  /** With no day, this is the top of the whole list. */
+  function jumpTo(day?: Day) {
     showAll();
     setUpTo(day);
     showCalendar(false);
   }
+
+  const write = (day?: Day) =>
+    gate('journal', () => {
+      // So that the new entry is in view on the way back.
+      jumpTo(day === today ? undefined : day);
+      navigation.navigate('JournalEntry', day ? { day } : undefined);
+    });
 
   const header = (
     <View style={styles.header}>
@@ -83,6 +91,7 @@ export function JournalScreen() {
             onNewest={() => setUpTo(undefined)}
             onWrite={write}
           />
+          {upTo && <LaterDay after={upTo} onPress={setUpTo} />}
         </>
       )}
     </View>

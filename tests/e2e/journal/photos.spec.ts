@@ -42,6 +42,10 @@ test('photos alone make an entry: four at most, small in the list and whole when
   await expectAccessible(page);
   await page.getByTestId('journal-photo-remove').click();
   await expect(photos).toHaveCount(3);
+  await page.getByTestId('toast-undo').click();
+  await expect(photos).toHaveCount(4);
+  await photos.first().click();
+  await page.getByTestId('journal-photo-remove').click();
 
   await page.getByTestId('journal-camera').click();
   await page.getByTestId('photo-shutter').click();

@@ -96,7 +96,7 @@ test('the date, the mood and the day’s items', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toContainText('That date is in the future');
   await page.getByTestId('journal-day-field').fill('2027-01-04');
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('journal-items')).toContainText('3 items left the house');
+  await expect(page.getByTestId('journal-items')).toContainText('3 things left the house');
   await expect(page.getByTestId('journal-status')).toHaveText('Saved');
   await page.getByTestId('journal-items').click();
   await expect(page.getByRole('main')).toContainText('Teapot');

@@ -82,3 +82,11 @@ test('the order and grouping of merges never change the photos', () => {
     { seed: 2027 },
   );
 });
+
+test('a photo that is put back keeps its place, also after a merge', () => {
+  const all = edited(first, by('phone', 5), { photos: ['z.jpg', 'b.jpg', 'a.jpg'] });
+  const removed = edited(all, by('phone', 6), { photos: ['z.jpg', 'a.jpg'] });
+  const draft = { id: 'entry', step: 1, base: contentOf(removed), words: contentOf(all) };
+  const { entry } = applyDraft(draft, removed, by('phone', 7));
+  expect([entry.photos, merged(entry, removed).photos]).toEqual([all.photos, all.photos]);
+});

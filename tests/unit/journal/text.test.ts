@@ -45,8 +45,12 @@ describe('splitting', () => {
 });
 
 describe('excerpts', () => {
-  test('without a search, it is the opening on one line', () => {
-    expect(excerptOf('\n One\n\ntwo ', [])).toEqual({ before: '', match: '', after: 'One two' });
+  test('without a search, it is the opening, with a line for each paragraph', () => {
+    expect(excerptOf('\n One\n\ntwo ', [])).toEqual({ before: '', match: '', after: 'One\ntwo' });
+  });
+
+  test('a match is shown from its own paragraph, so that it stays in view', () => {
+    expect(excerptOf('a\nb\nc\nthe old teapot', ['teapot']).before).toBe('…the old ');
   });
 
   test.each([

@@ -82,7 +82,7 @@ export function DayChip({ day }: { day: Day }) {
         testID="journal-day-items"
         icon="cube-outline"
         label={t('journal.itemsLeft', { count })}
-        text={t('common.items', { count })}
+        text={t('journal.things', { count })}
         onPress={show}
       />
       {open && (

@@ -37,7 +37,7 @@ export function EditorFooter({ writer, writable, photos }: Props) {
 
   return (
     <View style={styles.footer}>
-      <SaveLine writer={writer} />
+      <SaveLine writer={writer} addingPhotos={photos.preparing} />
       <View style={styles.tools}>
         {hasPast && (
           <Chip

@@ -8,6 +8,7 @@ import { Typography } from '@/components/common/Typography';
 import { isBlank } from '@/domain/journal/content';
 import { radius, space, themed, type, useColors } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
+import { OWN_DIRECTION } from '../logic/direction';
 
 /** The words of an entry that cannot be edited. */
 export function ReadOnlyEntry({ writer }: { writer: Writer }) {
@@ -103,6 +104,7 @@ const useStyles = themed((colors) => ({
   margins: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   field: {
     ...type.body,
+    ...OWN_DIRECTION,
     flex: 1,
     minHeight: 0,
     color: colors.text,

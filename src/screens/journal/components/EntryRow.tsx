@@ -11,6 +11,7 @@ import { dayName } from '@/i18n/phrases';
 import { radius, space, themed, type } from '@/theme';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { dayPhotos, daySummaryText } from '../logic/day';
+import { OWN_DIRECTION } from '../logic/direction';
 import { moodName } from '../logic/phrases';
 import type { EntryListRow } from '../logic/rows';
 import { DayTiles } from './DayTiles';
@@ -73,7 +74,7 @@ export const EntryRow = memo(function EntryRow({ card, heading, section, opensDa
         {other && <Fact icon="copy-outline" text={other} />}
         {photos.length > 0 && <RowPhotos photos={photos} />}
         {(text !== '' || own.length === 0) && (
-          <Typography numberOfLines={3} tone={text ? 'text' : 'muted'}>
+          <Typography numberOfLines={3} style={OWN_DIRECTION} tone={text ? 'text' : 'muted'}>
             {text ? before : t('journal.moodOnly')}
             {match ? <Text style={styles.match}>{match}</Text> : null}
             {after}

@@ -7,10 +7,11 @@ import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Typography } from '@/components/common/Typography';
+import { useColumn } from '@/components/layout/useColumn';
 import type { Day } from '@/domain/days';
 import { monthEnd, monthStart } from '@/domain/insights/periods';
 import { formatDay } from '@/i18n/format';
-import { space, useTextScale } from '@/theme';
+import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
 import { MonthGrid } from '../../shared/calendar/MonthGrid';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
@@ -19,6 +20,8 @@ import { CalendarDay } from './CalendarDay';
 
 /** A fixed width, so that the arrows stay under the thumb whatever the month's name. */
 const TITLE_WIDTH = 90;
+
+const LEAST_WIDTH = 7 * MIN_TOUCH_SIZE + 2;
 
 const STEPS = [
   ['earlierYear', 'play-back-outline', -12],
@@ -38,6 +41,8 @@ interface Props {
 /** The days that have entries, with their moods. */
 export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
   const textScale = useTextScale();
+  // On a narrow phone the card takes some of the gutter, so that each day stays a thumb wide.
+  const overhang = Math.max(0, (LEAST_WIDTH - useColumn().innerWidth) / 2);
   const thisMonth = monthStart(useToday());
   const [month, setMonth] = useState(start ? monthStart(start) : thisMonth);
   const { data, error, refetch } = useRead(['journal', 'month', month], async ({ journal }) => ({
@@ -54,7 +59,7 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
   }
 
   return (
-    <Card testID="journal-calendar">
+    <Card testID="journal-calendar" style={{ marginHorizontal: -overhang }}>
       <View style={styles.pager}>
         <Typography
           kind="label"

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import { radius, space } from '@/theme';
 import { Photo } from '../../shared/photos/Photo';
 import { PhotoViewer, type TitledPhoto } from '../../shared/photos/PhotoViewer';
 
 interface Props {
   /** `label` is what a screen reader says for the small photo, if not its title. */
-  photos: readonly (TitledPhoto & { label?: string })[];
+  photos: readonly (TitledPhoto & { label?: string; caption?: string })[];
   size: number;
   testID: string;
   actions?(name: string, close: () => void): ReactNode;
@@ -27,9 +28,14 @@ export function PhotoStrip({ photos, size, testID, actions, children }: Props) {
 
   return (
     <View style={styles.strip}>
-      {photos.map(({ name, title, label = title }, index) => (
+      {photos.map(({ name, title, label = title, caption }, index) => (
         <Tappable key={name} testID={testID} label={label} onPress={() => view(index)}>
           <Photo name={name} style={[styles.photo, { width: size, height: size }]} />
+          {caption && (
+            <Typography kind="caption" tone="muted">
+              {caption}
+            </Typography>
+          )}
         </Tappable>
       ))}
       {children}

@@ -20,8 +20,14 @@ const MARKS: Record<SaveStatus, [IconName, ColorName]> = {
   failed: ['alert-circle', 'danger'],
 };
 
-function Status({ writer }: { writer: Writer }) {
-  const [status, setStatus] = useState(writer.state.getState().status);
+interface Props {
+  writer: Writer;
+  /** Chosen photos are still on their way into the entry. */
+  addingPhotos: boolean;
+}
+
+function Status({ writer, addingPhotos }: Props) {
+  const [settled, setStatus] = useState(writer.state.getState().status);
   useEffect(() => {
     let settling: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = writer.state.subscribe((state, before) => {
@@ -35,6 +41,7 @@ function Status({ writer }: { writer: Writer }) {
       unsubscribe();
     };
   }, [writer]);
+  const status = addingPhotos && settled !== 'failed' ? 'saving' : settled;
   const [icon, tone] = MARKS[status];
   return (
     <View style={styles.status}>
@@ -65,10 +72,10 @@ function Counter({ writer }: { writer: Writer }) {
 }
 
 /** Whether the entry is saved, and how near the limit it is. */
-export const SaveLine = memo(function SaveLine({ writer }: { writer: Writer }) {
+export const SaveLine = memo(function SaveLine({ writer, addingPhotos }: Props) {
   return (
     <View style={styles.line}>
-      <Status writer={writer} />
+      <Status writer={writer} addingPhotos={addingPhotos} />
       <Counter writer={writer} />
     </View>
   );

@@ -20,6 +20,7 @@ import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { useEditorState } from '../hooks/useEditorState';
+import { OWN_DIRECTION } from '../logic/direction';
 import { moodName } from '../logic/phrases';
 import { RowPhotos } from './RowPhotos';
 
@@ -39,7 +40,11 @@ function VersionCard({ version, onRestore }: { version: Version; onRestore?(): v
         {mood !== null && ` · ${moodName(mood)}`}
       </Typography>
       {photos.length > 0 && <RowPhotos photos={photos.map((name) => ({ name }))} />}
-      {hasWords(version) && <Typography selectable>{whole ? text : opening}</Typography>}
+      {hasWords(version) && (
+        <Typography selectable style={OWN_DIRECTION}>
+          {whole ? text : opening}
+        </Typography>
+      )}
       {!whole && (
         <Button look="plain" label={t('journal.versions.readAll')} onPress={() => setWhole(true)} />
       )}

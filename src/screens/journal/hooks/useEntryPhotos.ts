@@ -20,10 +20,10 @@ export function useEntryPhotos(writer: Writer) {
 
   function save(photos: string[]) {
     writer.edit({ photos });
-    void writer.flush();
+    return writer.flush();
   }
 
-  const intake = usePhotoIntake<null>((name) => save([...words().photos, name]));
+  const intake = usePhotoIntake<null>((name) => void save([...words().photos, name]));
   const room = MOST_ENTRY_PHOTOS - names.length;
 
   /** With no room left, a button says why instead of going grey. */
@@ -44,9 +44,16 @@ export function useEntryPhotos(writer: Writer) {
       intake.openLibrary(null, { entryId: writer.id, day, text }, room);
     }),
     remove(name: string) {
-      save(words().photos.filter((other) => other !== name));
+      const place = words().photos.indexOf(name);
+      void save(words().photos.filter((other) => other !== name));
+
       intake.close();
-      notices.show({ kind: 'info', text: t('journal.photoRemoved') });
+      async function undo() {
+        const { photos } = words();
+        if (!photos.includes(name))
+          await save([...photos.slice(0, place), name, ...photos.slice(place)]);
+      }
+      notices.show({ kind: 'undo', text: t('journal.photoRemoved'), undo });
     },
   };
 }

@@ -26,9 +26,9 @@ export function categoryNames(summary: DaySummary, catalog: Catalog): string {
   return names.slice(0, CATEGORIES_NAMED).join(', ') + (names.length > CATEGORIES_NAMED ? '…' : '');
 }
 
-/** "9 items · Kitchen, Books" */
+/** "9 things · Kitchen, Books" */
 export const daySummaryText = (summary: DaySummary, catalog: Catalog) =>
-  [t('common.items', { count: summary.total }), categoryNames(summary, catalog)]
+  [t('journal.things', { count: summary.total }), categoryNames(summary, catalog)]
     .filter(Boolean)
     .join(' · ');
 

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { t } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
 import type { PickOrigin } from '@/application/photos/photos';
-import { useFeatures } from '../hooks/useApp';
+import { useApp, useFeatures } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
+import { useUnloadWarning } from '../hooks/useUnloadWarning';
 
 type Problem = 'unreadable' | 'cameraFailed' | 'tooMany';
 
@@ -19,11 +21,22 @@ export type PhotoIntake<Target> = ReturnType<typeof usePhotoIntake<Target>>;
  */
 export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) => void) {
   const { source, add, pick } = useFeatures().photos;
+  const { notices } = useApp();
   const attempt = useAttempt();
   const [step, setStep] = useState<Step<Target>>({ name: 'idle' });
   const asking = useRef(false);
+  const onScreen = useRef(true);
 
-  const end = (problem?: Problem) => setStep({ name: 'idle', problem });
+  useUnloadWarning(step.name === 'preparing');
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+
+  function end(problem?: Problem) {
+    setStep({ name: 'idle', problem });
+    if (problem && !onScreen.current) notices.show({ kind: 'info', text: t(`photos.${problem}`) });
+  }
 
   /** A double tap must not open two of the system's prompts or pickers. */
   function askOnce(ask: () => Promise<unknown>, problem: Problem) {
@@ -34,23 +47,29 @@ export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) =
       .finally(() => (asking.current = false));
   }
 
-  async function accept(target: Target, addresses: readonly string[], most = 1) {
-    setStep({ name: 'preparing', target });
+  /** Each photo is stored as soon as it is ready. After a failure, Retry carries on from that one. */
+  function accept(target: Target, addresses: readonly string[], most = 1) {
+    const waiting = [...addresses];
+    let room = most;
+    let ready: Uint8Array | null = null;
     let problem: Problem | undefined;
-    const jpegs: Uint8Array[] = [];
-    for (const address of addresses) {
-      if (jpegs.length === most) problem = 'tooMany';
-      else
-        await source.toJpeg(address).then(
-          (jpeg) => jpegs.push(jpeg),
-          () => (problem = 'unreadable'),
-        );
-    }
-    // Each leaves the list once it is stored, so that Retry adds none twice.
-    await attempt(async () => {
-      for (; jpegs[0]; jpegs.shift()) onAdded(await add(jpegs[0]), target);
+    return attempt(async () => {
+      setStep({ name: 'preparing', target });
+      try {
+        for (; waiting[0] && room > 0; waiting.shift()) {
+          ready ??= await source.toJpeg(waiting[0]).catch(() => null);
+          if (!ready) {
+            problem = 'unreadable';
+            continue;
+          }
+          onAdded(await add(ready), target);
+          [ready, room] = [null, room - 1];
+        }
+        if (waiting.length > 0) problem ??= 'tooMany';
+      } finally {
+        end(problem);
+      }
     });
-    end(problem);
   }
 
   return {

@@ -69,6 +69,14 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
       [from, to],
     ),
 
+  async dayAfter(day) {
+    const [row] = await sql.query<{ day: Day | null }>(
+      'SELECT min(day) AS day FROM journal WHERE deleted = 0 AND day > ?',
+      [day],
+    );
+    return row?.day ?? null;
+  },
+
   createdBefore: (day, moment) =>
     selectRecords(
       sql,

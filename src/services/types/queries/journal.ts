@@ -41,6 +41,8 @@ export interface JournalQueries extends VersionQueries {
   moods(count: number): Promise<number[]>;
   /** The days in a range that have entries. */
   writtenDays(from: Day, to: Day): Promise<WrittenDay[]>;
+  /** The first day after this one that has entries. */
+  dayAfter(day: Day): Promise<Day | null>;
   /** A day's entries that were created before a moment, newest first. */
   createdBefore(day: Day, moment: number): Promise<JournalEntry[]>;
   /** Days with no items are left out. */
