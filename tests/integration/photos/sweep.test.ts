@@ -115,5 +115,6 @@ test('the sweep reads only the items that have photos', async () => {
   const plan = app.sql.database.prepare(`EXPLAIN QUERY PLAN ${statement}`).all(0, '[]');
   expect(plan.map(({ detail }) => detail).filter((step) => /items/.test(step))).toEqual([
     expect.stringContaining('COVERING INDEX items_with_photos'),
+    expect.stringContaining('deleted_items USING INTEGER PRIMARY KEY'),
   ]);
 });
