@@ -56,7 +56,7 @@ export function HomeScreen() {
           {!isBack && <StartOffer />}
           {!isBack && <GoalOffer />}
           <SmallStepCard onStart={showRing} />
-          {!isBack && <BackupCard />}
+          {!welcomes && <BackupCard />}
           <LatestItems />
         </>
       )}

@@ -38,6 +38,10 @@ test('Home mentions a backup at 200 things, on that day only, and again a month 
 
   await reopenAt('2027-02-06T11:00');
   await goHome();
+  // It waits only for the welcome, or someone who comes once a month would never see it.
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  await expect(hint).toBeHidden();
+  await app.tap();
   await expect(hint).toContainText('Last backup: 30 days ago');
   const download = page.waitForEvent('download');
   await page.getByTestId('backup-hint-save').click();
@@ -47,6 +51,7 @@ test('Home mentions a backup at 200 things, on that day only, and again a month 
 
   await reopenAt('2027-03-09T11:00');
   await goHome();
+  await app.tap();
   await page.getByTestId('backup-hint-dismiss').click();
   await expect(hint).toBeHidden();
 });
