@@ -6,7 +6,7 @@ import { boutAt } from '@/domain/progress/bout';
 import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { TapPresets } from '@/domain/settings';
-import { type App, saveSettings } from './app';
+import type { App } from './app';
 import { celebrate } from './cheers';
 import { takeBackItem } from './items/takeBack';
 import type { LiveState } from './liveState/liveState';
@@ -26,16 +26,17 @@ export function presetsOn({ settings, catalog, presetsInUse }: LiveState, day: D
 }
 
 /** By the clock itself, since the live state can be a tick behind it. */
-function presetsNow(app: App) {
-  const state = app.liveState.getState();
-  const presetsInUse = areInUse(state.settings.tapPresets, app.clock.now());
-  return presetsOn({ ...state, presetsInUse }, app.today());
+function presetsNow(app: App, settings = app.liveState.getState().settings) {
+  const presetsInUse = areInUse(settings.tapPresets, app.clock.now());
+  return presetsOn({ ...app.liveState.getState(), settings, presetsInUse }, app.today());
 }
 
-export function setPresets(app: App, changes: Partial<TapPresets>) {
-  const tapPresets = { ...presetsNow(app), ...changes, day: app.today(), usedAt: app.clock.now() };
-  return saveSettings(app, { tapPresets });
-}
+/** Builds on the stored chips, so that a change which is still being saved is not lost. */
+export const setPresets = (app: App, changes: Partial<TapPresets>) =>
+  app.write(async ({ settings }) => {
+    const presets = { ...presetsNow(app, await settings.read()), ...changes };
+    await settings.save({ tapPresets: { ...presets, day: app.today(), usedAt: app.clock.now() } });
+  });
 
 /** A tap keeps the chips through the end of the day. If this is not stored, the next tap tries. */
 function notePresetsUsed(app: App) {

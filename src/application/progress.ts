@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { addDays, type Day } from '@/domain/days';
 import { GOAL_ID, type GoalPlan, leadOn, repaced } from '@/domain/progress/goal';
+import { dateOnClocks } from '@/domain/progress/lateNight';
 import type { Changes, RecordOf, StartingCount } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 import type { Tables } from '@/services/types/store';
@@ -70,9 +71,9 @@ export const saveStartingCount = (app: App, start: Pick<StartingCount, 'count' |
     upsert(tables, 'startingCount', OWN_START_ID, { ...start, deleted: false }, app.clock.now()),
   );
 
-/** Moves all of today's items to the day before. They keep their times, so they come last in it. */
+/** Moves the items dated since midnight to the day before. They keep their times, so come last in it. */
 export async function countForYesterday(app: App) {
-  const today = app.today();
+  const today = dateOnClocks(app.calendar, app.clock.now());
   const redate = (day: Day) => () => ({ day });
   const moved = await celebrating(app, () =>
     app.write(async (tables) => {

@@ -1,31 +1,60 @@
-import type { Day } from '@/domain/days';
+import { addDays, type Day } from '@/domain/days';
 import type { GoalProgress } from '@/domain/progress/goal';
 import { milestonesReached } from '@/domain/progress/milestones';
 import type { Tally } from '@/domain/progress/tally';
 import { planWall, type Span, spanOfPanel, stretchOfEachTile } from '@/domain/progress/wall';
 import type { Tables } from '@/services/types/store';
 
-/** History runs from the starting count, which has no items, on through the items by date. */
+const LAST_DAY = '9999-12-31';
+
+/** A wall runs from the starting count, which has no items, on through the items by date. */
 export type Counts = Pick<Tally, 'total' | 'startingCount'>;
 
+/** The things that a wall lays out from its first tile: all of them, or only a goal's. */
+export type WallScope = Counts | { total: number; startDay: Day; endDay: Day };
+
+export const scopeOfGoal = ({ record: { startDay, endDay }, count }: GoalProgress): WallScope => ({
+  total: count,
+  startDay,
+  endDay,
+});
+
+/** A scope's part of the starting count, its days, and the things logged before those days. */
+async function readBounds({ totals }: Tables, scope: WallScope) {
+  if ('startingCount' in scope) return { ...scope, startDay: '', endDay: LAST_DAY, earlier: 0 };
+  const [logged, earlier] = await Promise.all([
+    totals.between(scope.startDay, scope.endDay),
+    totals.between('', addDays(scope.startDay, -1)),
+  ]);
+  return { ...scope, startingCount: Math.max(0, scope.total - logged), earlier };
+}
+
+type Bounds = Awaited<ReturnType<typeof readBounds>>;
+
 /** The items that hold a span's things, and the place at which the first of them begins. */
-async function readItemsIn({ totals }: Tables, { from, to }: Span, { startingCount }: Counts) {
-  const first = Math.max(from, startingCount) - startingCount;
-  const count = to - startingCount - first;
-  const [position] = count > 0 ? await totals.positions([first + 1]) : [];
+async function readItemsIn({ totals }: Tables, { from, to }: Span, bounds: Bounds) {
+  const { startingCount, earlier } = bounds;
+  const firstPlace = Math.max(from, startingCount);
+  const first = firstPlace - startingCount + earlier;
+  const [position] = to > firstPlace ? await totals.positions([first + 1]) : [];
   if (!position) return { squares: [], start: startingCount };
-  const squares = await totals.squaresFrom(position.day, first - position.before, count);
-  return { squares, start: startingCount + position.before + (squares[0]?.before ?? 0) };
+  const skip = first - position.before;
+  const squares = await totals.squaresFrom(position.day, skip, to - firstPlace);
+  return { squares, start: firstPlace - skip + (squares[0]?.before ?? 0) };
 }
 
 /** A wall's plan, and the category of each filled tile, from the first panel's first tile. */
-export async function readWall(tables: Tables, span: Span, counts: Counts) {
+export async function readWall(tables: Tables, span: Span, scope: WallScope) {
   const plan = planWall(span);
-  const filled = { from: span.from, to: Math.min(span.to, counts.total) };
+  const bounds = await readBounds(tables, scope);
+  const filled = { from: span.from, to: Math.min(span.to, scope.total) };
   const { squares, start } =
     plan.unit === 1
-      ? await readItemsIn(tables, filled, counts)
-      : { squares: await tables.totals.byMonthAndCategory(), start: counts.startingCount };
+      ? await readItemsIn(tables, filled, bounds)
+      : {
+          squares: await tables.totals.byMonthAndCategory(bounds.startDay, bounds.endDay),
+          start: bounds.startingCount,
+        };
   const stretches = [{ quantity: start, categoryId: null }, ...squares];
   const tiles = stretchOfEachTile(stretches, 0, filled, plan.unit);
   return { ...plan, categoryIds: tiles.map(({ categoryId }) => categoryId) };
@@ -33,29 +62,21 @@ export async function readWall(tables: Tables, span: Span, counts: Counts) {
 
 export type WallData = Awaited<ReturnType<typeof readWall>>;
 
-/** Where a goal lies in history: it ends with the things of its last day so far. */
-export async function readGoalWall(
-  tables: Tables,
-  { record, count }: GoalProgress,
-  counts: Counts,
-) {
-  const end = counts.startingCount + (await tables.totals.between('', record.endDay));
-  const from = Math.max(0, end - count);
-  const span = { from, to: from + Math.max(count, record.target) };
-  return readWall(tables, span, { ...counts, total: end });
-}
+export const readGoalWall = (tables: Tables, goal: GoalProgress) =>
+  readWall(tables, { from: 0, to: Math.max(goal.count, goal.record.target) }, scopeOfGoal(goal));
 
 /** One sheet: a category for each of its things, its items, and the days that they span. */
-export async function readSheet(tables: Tables, number: number, counts: Counts) {
+export async function readSheet(tables: Tables, number: number, scope: WallScope) {
+  const bounds = await readBounds(tables, scope);
   const span = spanOfPanel(number - 1, 1);
-  const filled = { from: span.from, to: Math.min(span.to, counts.total) };
-  const { squares, start } = await readItemsIn(tables, filled, counts);
+  const filled = { from: span.from, to: Math.min(span.to, scope.total) };
+  const { squares, start } = await readItemsIn(tables, filled, bounds);
   const stretches = [{ quantity: start, categoryId: null }, ...squares];
   const [first, last] = [squares[0]?.day, squares.at(-1)?.day];
   return {
     categoryIds: stretchOfEachTile(stretches, 0, filled, 1).map(({ categoryId }) => categoryId),
     itemIds: squares.map(({ id }) => id),
-    fromStart: Math.max(0, Math.min(filled.to, counts.startingCount) - filled.from),
+    fromStart: Math.max(0, Math.min(filled.to, bounds.startingCount) - filled.from),
     days: first && last ? { first, last } : null,
   };
 }

@@ -2,24 +2,32 @@ import { type Calendar, HOUR_MS } from '../calendar';
 import { daysMarked } from '../challenges/game';
 import { RULES, type RunStatus } from '../challenges/rules';
 import { statusOf } from '../challenges/status';
-import { addDays, type Day, DAY_MS } from '../days';
+import { addDays, DAY_MS, utcDayOf } from '../days';
 import { isWithin } from './goal';
 import type { Tally } from './tally';
 
 const MORNING_HOUR = 6;
 
-/** Today has only just begun, and it is still night. */
+/** The date that clocks show. It is a day ahead of today until a late day end has passed. */
+export const dateOnClocks = (calendar: Calendar, now: number) => utcDayOf(calendar.localTime(now));
+
 export const isSmallHours = (calendar: Calendar, now: number) =>
-  calendar.localTime(now) % DAY_MS < MORNING_HOUR * HOUR_MS &&
-  now - calendar.startOf(calendar.dayOf(now)) < MORNING_HOUR * HOUR_MS;
+  calendar.localTime(now) % DAY_MS < MORNING_HOUR * HOUR_MS;
 
 const gameDaysMet = (status: RunStatus) =>
   status.type === 'minimalist30' ? daysMarked(status.marks, 'met').length : 0;
 
-/** Whether today's things, counted for yesterday, would save a streak, a challenge or a goal. */
-export function wouldHelpYesterday({ days, latest, runs, goal }: Tally, today: Day, now: number) {
+/** Whether the things dated since midnight, counted for the day before, would save anything. */
+export function wouldHelpYesterday(
+  { days, latest, runs, goal }: Tally,
+  calendar: Calendar,
+  now: number,
+) {
+  const today = dateOnClocks(calendar, now);
   const count = days[today] ?? 0;
   if (count === 0) return false;
+  // They were logged before the day's end was moved, and now lie in a day that has not begun.
+  if (today > calendar.dayOf(now)) return true;
   const yesterday = addDays(today, -1);
   if (!days[yesterday] && days[addDays(today, -2)]) return true;
 

@@ -1,6 +1,7 @@
 export const progress = {
   title: 'Progress',
   sheet: 'Your {{nth, ordinal}} hundred',
+  goalSheet: 'Goal’s {{nth, ordinal}} hundred',
   sheetDone: '{{nth, ordinal}} hundred, done',
   sheetJoins: 'It joins your wall',
   sheetTook_one: 'In one day · it joins your wall',
@@ -46,6 +47,7 @@ export const progress = {
     replace: 'Or start a new one',
     presets: {
       year: '{{target, number}} in {{year}}',
+      thousand: '1,000 in a year',
       daily: 'One a day',
       month: '100 this month',
       thirtyDays: '100 in 30 days',

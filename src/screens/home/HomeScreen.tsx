@@ -4,8 +4,10 @@ import { type ScrollView, View } from 'react-native';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
 import { useApp } from '../shared/hooks/useApp';
 import { useDeferredLiveState } from '../shared/hooks/useLiveState';
+import { CountForYesterday } from '../shared/logging/CountForYesterday';
 import { Screen } from '../shared/Screen';
 import { BackupCard } from './components/BackupCard';
+import { CountForAttack } from './components/CountForAttack';
 import { HeaderLinks } from './components/HeaderLinks';
 import { Hero } from './components/Hero';
 import { LatestItems } from './components/LatestItems';
@@ -52,6 +54,9 @@ export function HomeScreen() {
       {parts[order]}
       {settled && (
         <>
+          {/* In a low hero these would push the sheet under the toast. */}
+          {chipsBeside && <CountForAttack onPage />}
+          {chipsBeside && <CountForYesterday onPage />}
           <WaitingGameCard />
           {!isBack && <StartOffer />}
           {!isBack && <GoalOffer />}

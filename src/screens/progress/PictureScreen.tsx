@@ -8,6 +8,7 @@ import { unpackPicture } from '@/domain/tiles/pictureLink';
 import { useToday } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
+import { StillToCome } from './components/StillToCome';
 import { datesText } from './datesText';
 import { useCounts } from './hooks/useCounts';
 import { usePanels } from './hooks/usePanels';
@@ -28,7 +29,10 @@ function WallPreview({ count, wall, since }: Progress) {
   const footer = [datesText(since ?? today, today), scale].filter(Boolean).join(' · ');
   const words = { count, caption, footer };
   // The first few things are shown larger than a whole sheet would allow.
-  const layout = panels.length > 1 ? wallPicture(words, panels) : tilePicture({ ...words, colors: panels[0] ?? [], pattern: 0 });
+  const layout =
+    panels.length > 1
+      ? wallPicture(words, panels)
+      : tilePicture({ ...words, colors: panels[0] ?? [], pattern: 0 });
   return <PicturePreview layout={layout} />;
 }
 
@@ -50,6 +54,8 @@ function ProgressPicture() {
 /** `picture` comes from `packPicture`. Without it, the picture is of all progress so far. */
 export function PictureScreen({ route }: StaticScreenProps<{ picture: string } | undefined>) {
   const picture = unpackPicture(String(route.params?.picture));
+  const { total } = useCounts();
+  if (!picture && total === 0) return <StillToCome />;
   return (
     <Screen title={t('progress.picture.title')}>
       {picture ? <PicturePreview layout={tilePicture(picture)} /> : <ProgressPicture />}

@@ -25,7 +25,7 @@ export function ProgressScreen() {
     readAchievements(tables, counts),
   );
   return (
-    <Screen title={t('progress.title')} actions={<SharePictureButton />}>
+    <Screen title={t('progress.title')} actions={counts.total > 0 && <SharePictureButton />}>
       {goal && (shown === 'goal' || !hasOthers) ? <GoalWall goal={goal} /> : <AllSheetsWall />}
       {hasOthers && (
         <Chips role="radiogroup" aria-label={t('progress.wall.show')}>

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import type { WallScope } from '@/application/wall';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -8,7 +9,6 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Tiles } from '@/components/common/Tiles';
 import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
-import { sheetName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useStackNavigation } from '../routes';
 import { useSheet } from '../shared/progress/useSheet';
@@ -17,11 +17,12 @@ import { ColorKey } from './components/ColorKey';
 import { SheetItems } from './components/SheetItems';
 import { StillToCome } from './components/StillToCome';
 import { datesText } from './datesText';
-import { useCounts } from './hooks/useCounts';
+import { useWallScope, type WallOf } from './hooks/useCounts';
+import { sheetTitle } from './sheetTitle';
 
-function Sheet({ number }: { number: number }) {
+function Sheet({ number, scope }: { number: number; scope: WallScope }) {
   const navigation = useStackNavigation();
-  const { data, colors, error, refetch } = useSheet(number);
+  const { data, colors, error, refetch } = useSheet(number, scope);
   if (!data || !colors) return <LoadingView error={error} onRetry={refetch} />;
   const left = SHEET_SIZE - colors.length;
   return (
@@ -51,16 +52,18 @@ function Sheet({ number }: { number: number }) {
 }
 
 /** One hundred, large, with its dates and its items. */
-export function SheetScreen({ route }: StaticScreenProps<{ number: number }>) {
+export function SheetScreen({ route }: StaticScreenProps<{ number: number; of?: WallOf }>) {
   const navigation = useStackNavigation();
   const number = Number(route.params?.number);
-  const { total } = useCounts();
+  const of = route.params?.of;
+  const scope = useWallScope(of);
+  const { total } = scope;
   const last = total && currentSheet(total).number;
   if (!Number.isInteger(number) || number < 1 || number > last) return <StillToCome />;
   const turn = (by: number) => () => navigation.setParams({ number: number + by });
   return (
     <Screen
-      title={sheetName(number)}
+      title={sheetTitle(number, of)}
       footer={
         last > 1 && (
           <View style={styles.pager}>
@@ -82,7 +85,7 @@ export function SheetScreen({ route }: StaticScreenProps<{ number: number }>) {
         )
       }
     >
-      <Sheet key={number} number={number} />
+      <Sheet key={number} number={number} scope={scope} />
     </Screen>
   );
 }

@@ -7,17 +7,21 @@ import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
 import { StillToCome } from './components/StillToCome';
 import { WallCard } from './components/WallCard';
-import { useCounts } from './hooks/useCounts';
+import { useWallScope, type WallOf } from './hooks/useCounts';
 
-function WallPart({ from, to }: Span) {
-  const counts = useCounts();
-  const { data, error, refetch } = useRead(['wallPart', from, to, counts], (tables) =>
-    readWall(tables, { from, to }, counts),
+function WallPart({ from, to, of }: Span & { of: WallOf }) {
+  const scope = useWallScope(of);
+  const { data, error, refetch } = useRead(['wallPart', from, to, scope], (tables) =>
+    readWall(tables, { from, to }, scope),
   );
   return (
     <Screen title={t('progress.wall.title')}>
       {data ? (
-        <WallCard title={t('progress.wall.part', { first: from + 1, last: to })} wall={data} />
+        <WallCard
+          title={t('progress.wall.part', { first: from + 1, last: to })}
+          wall={data}
+          of={of}
+        />
       ) : (
         <LoadingView error={error} onRetry={refetch} />
       )}
@@ -26,9 +30,12 @@ function WallPart({ from, to }: Span) {
 }
 
 /** One panel of a large wall, ten times closer. */
-export function WallPartScreen({ route }: StaticScreenProps<{ from: number; to: number }>) {
+export function WallPartScreen({
+  route,
+}: StaticScreenProps<{ from: number; to: number; of?: WallOf }>) {
   const [from, to] = [Number(route.params?.from), Number(route.params?.to)];
-  const { total } = useCounts();
+  const of = route.params?.of;
+  const { total } = useWallScope(of);
   const isSpan = [from, to].every(Number.isSafeInteger) && from >= 0 && from < Math.min(to, total);
-  return isSpan ? <WallPart from={from} to={to} /> : <StillToCome />;
+  return isSpan ? <WallPart from={from} to={to} of={of} /> : <StillToCome />;
 }

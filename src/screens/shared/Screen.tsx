@@ -69,7 +69,7 @@ export function Screen(props: Props) {
         </View>
         {footer && <View style={[column.style, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
-      {inView && <CheerBanner skipsSheet={props.showsSheet} />}
+      <CheerBanner skipsSheet={props.showsSheet} narrow={pushed} />
     </View>
   );
 }

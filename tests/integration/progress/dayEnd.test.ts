@@ -12,9 +12,10 @@ import { addItems, openTestApp } from '../../support/testApp';
 const KIDS = { categoryId: 'category-kids', outcome: 'donated' };
 
 function isOffered(app) {
-  const { tally, today } = app.liveState.getState();
+  const { tally } = app.liveState.getState();
   return (
-    isSmallHours(app.calendar, app.clock.now()) && wouldHelpYesterday(tally, today, app.clock.now())
+    isSmallHours(app.calendar, app.clock.now()) &&
+    wouldHelpYesterday(tally, app.calendar, app.clock.now())
   );
 }
 
@@ -53,6 +54,14 @@ test('with a day that ends at midnight, one tap counts them for yesterday, and U
   expect(app.liveState.getState().tally.days).toEqual({ '2027-01-04': 1, '2027-01-06': 2 });
 });
 
+test('taps made just before the day’s end is moved can still be counted for the day before', async () => {
+  const app = await twoTapsAfterMidnight(0);
+  await saveSettings(app, { dayEndHour: 3 });
+  expect(isOffered(app)).toBe(true);
+  await countForYesterday(app);
+  expectDayTwoMet(app);
+});
+
 test('yesterday is offered only in the night, and only when it would help', async () => {
   const app = await openTestApp({ now: '2027-01-06T00:40' });
   await playGame(app, '2027-01-03', [1, 2, 1]);
@@ -81,6 +90,15 @@ test('chips set at 23:56 last as long as the bout, and a later tap does not brin
   logOne(app);
   await app.settled();
   expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
+});
+
+test('two quick changes to the chips both hold', async () => {
+  const app = await openTestApp();
+  await Promise.all([
+    setPresets(app, { categoryId: KIDS.categoryId }),
+    setPresets(app, { outcome: 'donated' }),
+  ]);
+  expect(logOne(app)).toMatchObject(KIDS);
 });
 
 test('chips last all day, and can carry a tag', async () => {

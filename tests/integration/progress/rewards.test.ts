@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
 import { repaceGoal, saveGoal, saveStartingCount, startGoal } from '@/application/progress';
-import { readAchievements, readGoalWall } from '@/application/wall';
+import { readAchievements, readGoalWall, readSheet, scopeOfGoal } from '@/application/wall';
 import { goalStatus, needsRepacing } from '@/domain/progress/goal';
-import { goalPresets } from '@/domain/progress/goalPresets';
+import { calendarYear, goalPresets } from '@/domain/progress/goalPresets';
 import { currentStreak } from '@/domain/progress/streak';
 import { KITCHEN } from '../../support/challenges';
 import { addItems, openTestApp } from '../../support/testApp';
@@ -67,7 +67,7 @@ test('a milestone passed by an edit is celebrated, and Undo ends a celebration',
 test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
   'no preset opens behind on %s',
   async (today) => {
-    for (const preset of goalPresets(today)) {
+    for (const preset of [calendarYear(today), ...goalPresets(today, 0)]) {
       const app = await openTestApp({ now: `${today}T10:00` });
       await startGoal(app, preset);
       expect(goalStatus(tallyOf(app).goal, today).lead).toBe(0);
@@ -79,7 +79,7 @@ test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
 
 test('a goal that uses no fresh start is stored without one', async () => {
   const app = await openTestApp();
-  await startGoal(app, goalPresets(app.today())[1]);
+  await startGoal(app, goalPresets(app.today(), 0)[1]);
   expect(await app.sql.query('SELECT extra FROM goals')).toEqual([{ extra: null }]);
 });
 
@@ -97,7 +97,7 @@ test('re-pacing clears the debt, outlasts a restart and can be undone', async ()
   expect(goalStatus(goal, '2027-03-02')).toMatchObject({ lead: 0, share: 1 });
 });
 
-test('a goal’s wall holds its own things only, on the sheets that Home showed', async () => {
+test('a goal’s wall holds its own things only, from its own first tile', async () => {
   const app = await openTestApp({ now: '2027-02-10T10:00' });
   await saveGoal(app, { target: 100, startDay: '2027-01-01', endDay: '2027-01-31' });
   await addItems(app, [
@@ -106,12 +106,9 @@ test('a goal’s wall holds its own things only, on the sheets that Home showed'
     { quantity: 50 },
   ]);
   const tally = tallyOf(app);
-  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal, tally))).toMatchObject({
+  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal))).toMatchObject({
     categoryIds: [KITCHEN, KITCHEN, KITCHEN],
-    panels: [
-      { index: 1, firstTile: 30, tileCount: 100 },
-      { index: 2, firstTile: 0, tileCount: 30 },
-    ],
+    panels: [{ index: 0, firstTile: 0, tileCount: 100 }],
   });
 });
 
@@ -121,8 +118,29 @@ test('a goal of a million is coloured from the sums of each month', async () => 
   const piles = (details) => Array(4).fill({ quantity: 500, ...details });
   await addItems(app, [...piles({ day: '2027-01-20', categoryId: KITCHEN }), ...piles({}), {}]);
   const tally = tallyOf(app);
-  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal, tally))).toMatchObject({
+  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal))).toMatchObject({
     unit: 1000,
     categoryIds: [KITCHEN, KITCHEN, null, null, null],
   });
 });
+
+test.each([2027, 20_270])(
+  'a goal of %i leaves out earlier items, and keeps its starting count',
+  async (target) => {
+    const app = await openTestApp({ now: '2027-02-10T10:00' });
+    await saveGoal(app, { ...YEAR, target, startDay: '2026-12-21' });
+    await saveStartingCount(app, { count: 600, day: '2027-01-01' });
+    await addItems(app, [
+      { day: '2026-12-20', quantity: 150, categoryId: KITCHEN },
+      { quantity: 5, categoryId: 'category-books' },
+    ]);
+    const { goal } = tallyOf(app);
+    const { unit, categoryIds } = await app.store.read((tables) => readGoalWall(tables, goal));
+    expect(categoryIds).toEqual([
+      ...Array(600 / unit).fill(null),
+      ...Array(Math.ceil(5 / unit)).fill('category-books'),
+    ]);
+    const sheet = await app.store.read((tables) => readSheet(tables, 7, scopeOfGoal(goal)));
+    expect(sheet).toMatchObject({ categoryIds: { length: 5 }, days: { first: '2027-02-10' } });
+  },
+);

@@ -4,7 +4,7 @@ import { saveSettings } from '@/application/app';
 import { logItem, logOne } from '@/application/logging';
 import { saveGoal, saveStartingCount } from '@/application/progress';
 import { deleteRecords, editRecords } from '@/application/records';
-import { readAchievements, readSheet, readWall } from '@/application/wall';
+import { readAchievements, readGoalWall, readSheet, readWall } from '@/application/wall';
 import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/outcomes';
 import { milestonesReached } from '@/domain/progress/milestones';
@@ -136,6 +136,9 @@ test('kept sums, streaks, milestones and sheets equal a recount after any mix of
         readWall(tables, allSheets(tally.total), tally),
       );
       expect(wall.categoryIds).toEqual(colours);
+      const goalWall = await app.store.read((tables) => readGoalWall(tables, tally.goal));
+      const inGoal = squares.filter(({ day }) => (day ?? start.day) >= GOAL.startDay);
+      expect(goalWall.categoryIds).toEqual(inGoal.map(({ categoryId }) => categoryId));
     }),
   );
 });

@@ -33,12 +33,20 @@ test('365 by 31 December, with 2 before the 30th and 181 on it, leaves 182 a day
 });
 
 test('the presets count from today, except the calendar year', () => {
-  expect(goalPresets('2027-04-10')).toEqual([
+  expect(goalPresets('2027-04-10', 0)).toEqual([
     { name: 'year', target: 2027, startDay: '2027-01-01', endDay: '2027-12-31' },
     { name: 'daily', target: 365, startDay: '2027-04-10', endDay: '2028-04-08' },
     { name: 'month', target: 100, startDay: '2027-04-10', endDay: '2027-04-30' },
   ]);
-  expect(goalPresets('2027-04-29')[2]).toMatchObject({ name: 'thirtyDays', endDay: '2027-05-28' });
+  expect(goalPresets('2027-04-29', 0)[2]).toMatchObject({
+    name: 'thirtyDays',
+    endDay: '2027-05-28',
+  });
+});
+
+test('the year’s number is offered only while it is within reach', () => {
+  expect(goalPresets('2027-12-20', 30)[0]).toMatchObject({ target: 1000, endDay: '2028-12-18' });
+  expect(goalPresets('2027-12-20', 1950)[0].name).toBe('year');
 });
 
 const running = fc

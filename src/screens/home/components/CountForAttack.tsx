@@ -17,13 +17,14 @@ function missedCategory(state: LiveState, now: number) {
   return category && category.id !== presetsOn(state, today).categoryId ? category : undefined;
 }
 
-export function CountForAttack() {
+export function CountForAttack({ onPage }: { onPage?: boolean }) {
   const app = useApp();
   const category = useDeferredLiveState((state) => missedCategory(state, app.clock.now()));
   return (
     category && (
       <HeroAction
         testID="count-for-attack"
+        onPage={onPage}
         icon="locate-outline"
         label={t('home.countForAttack', { category: category.name })}
         work={() => setPresets(app, { categoryId: category.id })}

@@ -7,7 +7,9 @@ import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { KeyframeView } from '@/components/motion/KeyframeView';
 import { daysBetween } from '@/domain/days';
+import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { motionMs, themed } from '@/theme';
+import { useLiveState } from '../../shared/hooks/useLiveState';
 import { useSheet } from '../../shared/progress/useSheet';
 import { useSheetColors } from '../hooks/useSheetColors';
 
@@ -25,7 +27,9 @@ interface Props {
 export function FinishedSheet({ number, columns, lifted, card }: Props) {
   const styles = useStyles();
   const recent = useSheetColors(number);
-  const { data, colors } = useSheet(number);
+  const startingCount = useLiveState(({ tally }) => tally.startingCount);
+  // Things past its end change nothing in it, so later taps do not read it again.
+  const { data, colors } = useSheet(number, { total: number * SHEET_SIZE, startingCount });
   const days = data?.days && !data.fromStart && daysBetween(data.days.first, data.days.last) + 1;
   return (
     <KeyframeView

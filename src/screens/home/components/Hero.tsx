@@ -16,6 +16,9 @@ import type { RingTarget } from '../../shared/logging/ringTarget';
 import { useRingTarget } from '../hooks/useRingTarget';
 import { CountForAttack } from './CountForAttack';
 
+/** The most that the chips and their gap take beside the ring. */
+const BESIDE_WIDTH = 208;
+
 /** As tall whatever it says, so that the +1 under it never moves. */
 function useCaptionStyle() {
   const scale = Math.min(useTextScale(), 2);
@@ -60,9 +63,13 @@ function Caption({ title, detail, fraction, onPress }: RingTarget) {
   );
 }
 
-function FirstItemPointer() {
+/** With the chips beside the ring, the arrow comes first, so that it is still over the +1. */
+function FirstItemPointer({ ringSize, chipsBeside }: Props) {
+  const overRing = { maxWidth: ringSize + BESIDE_WIDTH, paddingLeft: ringSize / 3 };
   return (
-    <View style={[useCaptionStyle(), styles.pointer]}>
+    <View
+      style={[useCaptionStyle(), styles.pointer, chipsBeside && [styles.pointerBeside, overRing]]}
+    >
       <Typography kind="label" tone="onHero" centered style={styles.title}>
         {t('home.firstItem')}
       </Typography>
@@ -81,7 +88,11 @@ function RingAndButton({ ringSize, chipsBeside, chips }: Props & { chips: ReactN
   const target = useRingTarget();
   return (
     <>
-      {target ? <Caption {...target} /> : <FirstItemPointer />}
+      {target ? (
+        <Caption {...target} />
+      ) : (
+        <FirstItemPointer ringSize={ringSize} chipsBeside={chipsBeside} />
+      )}
       <View style={chipsBeside ? styles.beside : styles.under}>
         <LogButton holdForDetails size={ringSize} fraction={target?.fraction ?? 0} />
         {chips}
@@ -103,8 +114,8 @@ export const Hero = memo(function Hero(props: Props) {
   return (
     <Card hero style={styles.hero}>
       <RingAndButton {...props} chips={<PresetChips stacked={props.chipsBeside} extra={pile} />} />
-      <CountForAttack />
-      <CountForYesterday />
+      {!props.chipsBeside && <CountForAttack />}
+      {!props.chipsBeside && <CountForYesterday />}
     </Card>
   );
 });
@@ -120,13 +131,19 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column', justifyContent: 'center' },
   pointer: { flexDirection: 'row', justifyContent: 'center' },
+  pointerBeside: {
+    width: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row-reverse',
+    justifyContent: 'flex-end',
+  },
   title: { flexShrink: 1, maxWidth: '100%' },
   detail: { flexShrink: 0 },
   under: { gap: space.sm },
   beside: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
+    justifyContent: 'center',
     gap: space.sm,
   },
 });

@@ -23,8 +23,8 @@ export function AllSheetsWall() {
 export function GoalWall({ goal }: { goal: GoalProgress }) {
   const counts = useCounts();
   const status = goalStatus(goal, useToday());
-  const { data, error, refetch } = useRead(['goalWall', goal, counts], (tables) =>
-    readGoalWall(tables, goal, counts),
+  const { data, error, refetch } = useRead(['goalWall', goal], (tables) =>
+    readGoalWall(tables, goal),
   );
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
   const running = status.phase === 'running';
@@ -33,7 +33,9 @@ export function GoalWall({ goal }: { goal: GoalProgress }) {
       title={goalName(goal.record)}
       aside={t('progress.soFar', { count: goal.count })}
       wall={data}
-      mark={running ? data.from + Math.max(0, goal.count - status.lead - 1) : undefined}
+      // A goal that holds everything has the same sheets as Home.
+      of={goal.count < counts.total ? 'goal' : undefined}
+      mark={running ? Math.max(0, goal.count - status.lead - 1) : undefined}
     >
       <Typography testID="goal-pace" kind="caption" tone="muted">
         <Typography kind="captionStrong">

@@ -8,10 +8,11 @@ import { Tiles } from '@/components/common/Tiles';
 import { useColumn } from '@/components/layout/useColumn';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { fitSquares, spanOfPanel } from '@/domain/progress/wall';
-import { sheetName } from '@/i18n/phrases';
 import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
 import { useStackNavigation } from '../../routes';
+import type { WallOf } from '../hooks/useCounts';
 import { type ColoredPanel, usePanels } from '../hooks/usePanels';
+import { sheetTitle } from '../sheetTitle';
 
 const GAP = 4;
 /** The header, and the card's heading, pace and colour key. */
@@ -41,9 +42,10 @@ interface PanelProps {
   side: number;
   /** The tile that the mark is on. */
   marked?: number;
+  of: WallOf;
 }
 
-const WallPanel = memo(function WallPanel({ panel, unit, side, marked }: PanelProps) {
+const WallPanel = memo(function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { index, colors, firstTile, tileCount } = panel;
@@ -75,12 +77,14 @@ const WallPanel = memo(function WallPanel({ panel, unit, side, marked }: PanelPr
     <Tappable
       testID="sheet"
       label={
-        unit === 1 ? sheetName(index + 1) : t('progress.wall.part', { first: from + 1, last: to })
+        unit === 1
+          ? sheetTitle(index + 1, of)
+          : t('progress.wall.part', { first: from + 1, last: to })
       }
       onPress={() =>
         unit === 1
-          ? navigation.push('Sheet', { number: index + 1 })
-          : navigation.push('WallPart', { from, to })
+          ? navigation.push('Sheet', { number: index + 1, of })
+          : navigation.push('WallPart', { from, to, of })
       }
       style={box}
     >
@@ -90,7 +94,7 @@ const WallPanel = memo(function WallPanel({ panel, unit, side, marked }: PanelPr
 });
 
 /** A span of history as panels of tiles. `mark` circles the thing at that place. */
-export function Wall({ wall, mark }: { wall: WallData; mark?: number }) {
+export function Wall({ wall, mark, of }: { wall: WallData; mark?: number; of: WallOf }) {
   const styles = useStyles();
   const panels = usePanels(wall);
   const side = usePanelSide(panels.length);
@@ -103,6 +107,7 @@ export function Wall({ wall, mark }: { wall: WallData; mark?: number }) {
           panel={panel}
           unit={wall.unit}
           side={side}
+          of={of}
           marked={
             Math.floor(markedTile / SHEET_SIZE) === panel.index
               ? markedTile % SHEET_SIZE

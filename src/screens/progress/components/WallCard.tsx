@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
 import { space } from '@/theme';
+import type { WallOf } from '../hooks/useCounts';
 import { ColorKey } from './ColorKey';
 import { Wall } from './Wall';
 
@@ -14,6 +15,7 @@ interface Props {
   aside?: string;
   wall: WallData;
   mark?: number;
+  of?: WallOf;
   /** A line under the tiles. */
   children?: ReactNode;
 }
@@ -23,11 +25,11 @@ function hintFor({ categoryIds, unit }: WallData) {
   return t(categoryIds.length ? 'progress.wall.open' : 'progress.wall.empty');
 }
 
-export function WallCard({ title, aside, wall, mark, children }: Props) {
+export function WallCard({ title, aside, wall, mark, of, children }: Props) {
   return (
     <Card testID="wall" style={styles.card}>
       <Heading inCard title={title} aside={aside} />
-      <Wall wall={wall} mark={mark} />
+      <Wall wall={wall} mark={mark} of={of} />
       {children}
       <ColorKey categoryIds={wall.categoryIds} />
       <Typography kind="caption" tone="muted">

@@ -81,7 +81,13 @@ export function wallPicture(words: Words, panels: readonly (readonly TileColor[]
     x: TILES.x + (index % columns) * step,
     y: y + Math.floor(index / columns) * step,
     scale: (step - PANEL_GAP) / tileSpan(10),
-    paths: drawTiles({ colors: panels[index] ?? [], count: SHEET_SIZE, columns: 10, pattern: index, faint: FAINT }).paths,
+    paths: drawTiles({
+      colors: panels[index] ?? [],
+      count: SHEET_SIZE,
+      columns: 10,
+      pattern: index,
+      faint: FAINT,
+    }).paths,
   }));
   return framed(words, blocks);
 }

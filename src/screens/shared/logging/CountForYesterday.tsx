@@ -5,15 +5,16 @@ import { useApp } from '../hooks/useApp';
 import { useDeferredLiveState, useStoreValue } from '../hooks/useLiveState';
 import { HeroAction } from './HeroAction';
 
-function Offer() {
+function Offer({ onPage }: { onPage?: boolean }) {
   const app = useApp();
-  const helps = useDeferredLiveState(({ tally, today }) =>
-    wouldHelpYesterday(tally, today, app.clock.now()),
+  const helps = useDeferredLiveState(({ tally }) =>
+    wouldHelpYesterday(tally, app.calendar, app.clock.now()),
   );
   return (
     helps && (
       <HeroAction
         testID="count-for-yesterday"
+        onPage={onPage}
         icon="moon-outline"
         label={t('home.countForYesterday')}
         work={() => countForYesterday(app)}
@@ -23,7 +24,9 @@ function Offer() {
 }
 
 /** For a hero card. It shows in the night after a day has ended, and only when it would help. */
-export function CountForYesterday() {
+export function CountForYesterday({ onPage }: { onPage?: boolean }) {
   const { ticker, calendar } = useApp();
-  return useStoreValue(ticker, ({ now }) => isSmallHours(calendar, now)) && <Offer />;
+  return (
+    useStoreValue(ticker, ({ now }) => isSmallHours(calendar, now)) && <Offer onPage={onPage} />
+  );
 }

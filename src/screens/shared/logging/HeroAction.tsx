@@ -9,18 +9,27 @@ interface Props {
   label: string;
   icon: IconName;
   testID: string;
+  /** It stands on the page, where the hero has no room for it. */
+  onPage?: boolean;
   work(): Promise<unknown>;
 }
 
 /** A one-tap offer at the foot of a hero card, where it cannot move the +1. It goes once taken. */
-export function HeroAction({ work, ...button }: Props) {
+export function HeroAction({ work, onPage, ...button }: Props) {
   const attempt = useAttempt({ overlap: true });
   const guard = useDoubleTapGuard();
   function press() {
     guard();
     void attempt(work);
   }
-  return <Button {...button} look="heroOutline" onPress={press} style={styles.button} />;
+  return (
+    <Button
+      {...button}
+      look={onPage ? 'primary' : 'heroOutline'}
+      onPress={press}
+      style={!onPage && styles.button}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ button: { minHeight: 44, marginTop: space.sm } });

@@ -46,7 +46,8 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, ext
 
   function chip(which: 'category' | 'outcome', name: string | undefined) {
     const holdsTag = (which === 'outcome') === !!outcomeOnly;
-    const value = [name, holdsTag && tag?.name].filter(Boolean).join(' · ');
+    // The tag comes first: if the words are cut, the category still has its colour.
+    const value = [holdsTag && tag?.name, name].filter(Boolean).join(' · ');
     return (
       <Chip
         onHero
@@ -58,7 +59,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, ext
         text={value || t(`common.${which}`)}
         selected={value !== ''}
         color={which === 'category' ? category?.color : undefined}
-        icon={holdsTag && tag && !name ? 'pricetag-outline' : undefined}
+        icon={holdsTag && tag ? 'pricetag-outline' : undefined}
         onPress={() => setChoosing(which)}
         style={holdsTag && !stacked && styles.shrinking}
       />

@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/components/announce';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
+import { useInView } from '@/components/layout/inView';
 import { Confetti } from '@/components/motion/Confetti';
 import { KeyframeView } from '@/components/motion/KeyframeView';
 import type { Cheer } from '@/domain/progress/cheers';
-import { motionMs, radius, space, themed } from '@/theme';
+import { MIN_TOUCH_SIZE, motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useDeferredStoreValue } from '../hooks/useLiveState';
 import { Emblem } from '../progress/Emblem';
@@ -23,7 +24,13 @@ const newsOf = ({ goal, milestone, sheet }: Cheer) =>
     sheet && t('progress.sheetDone', { nth: sheet }),
   ].filter((news) => typeof news === 'string');
 
-function Celebration({ cheer, skipsSheet }: { cheer: Cheer; skipsSheet?: boolean }) {
+interface Props {
+  skipsSheet?: boolean;
+  /** Leaves the buttons at both ends of the header in view. */
+  narrow?: boolean;
+}
+
+function Celebration({ cheer, skipsSheet, narrow }: Props & { cheer: Cheer }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { goal, milestone } = cheer;
@@ -31,7 +38,7 @@ function Celebration({ cheer, skipsSheet }: { cheer: Cheer; skipsSheet?: boolean
   const spoken = news.join('. ');
   useEffect(() => announce(spoken), [spoken]);
   return (
-    <View style={[styles.stage, { top }]}>
+    <View style={[styles.stage, { top }, narrow && styles.narrow]}>
       <Confetti />
       {(goal ?? milestone ?? !skipsSheet) && (
         <KeyframeView
@@ -54,10 +61,16 @@ function Celebration({ cheer, skipsSheet }: { cheer: Cheer; skipsSheet?: boolean
   );
 }
 
-/** The larger celebration. Touches pass through it, so the next tap is never blocked. */
-export const CheerBanner = memo(function CheerBanner({ skipsSheet }: { skipsSheet?: boolean }) {
-  const cheer = useDeferredStoreValue(useApp().notices.state, (state) => state.cheer);
-  return cheer && <Celebration key={JSON.stringify(cheer)} cheer={cheer} skipsSheet={skipsSheet} />;
+/** The larger celebration. Touches pass through it, and it ends when another screen is opened. */
+export const CheerBanner = memo(function CheerBanner(props: Props) {
+  const { state } = useApp().notices;
+  const cheer = useDeferredStoreValue(state, (now) => now.cheer);
+  const inView = useInView();
+  // A form that closes is gone before this, so what it achieved shows on the screen behind it.
+  useEffect(() => {
+    if (!inView) state.setState({ cheer: null });
+  }, [inView, state]);
+  return inView && cheer && <Celebration key={JSON.stringify(cheer)} cheer={cheer} {...props} />;
 });
 
 const useStyles = themed((colors) => ({
@@ -70,6 +83,7 @@ const useStyles = themed((colors) => ({
     padding: space.xs,
     pointerEvents: 'none',
   },
+  narrow: { paddingHorizontal: space.xl + MIN_TOUCH_SIZE },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

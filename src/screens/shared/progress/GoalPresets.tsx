@@ -1,12 +1,14 @@
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
+import { readGoalCount } from '@/application/liveState/snapshot';
 import { startGoal } from '@/application/progress';
 import { Chip, Chips } from '@/components/common/Chip';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
-import { type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
+import { calendarYear, type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
 import { useToday } from '../hooks/useLiveState';
+import { useRead } from '../hooks/useRead';
 
 /** Goals that start with one tap. */
 export function GoalPresets({ onStarted }: { onStarted?(): void }) {
@@ -14,6 +16,9 @@ export function GoalPresets({ onStarted }: { onStarted?(): void }) {
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
   const today = useToday();
+  const { data: thisYear = 0 } = useRead(['thisYear', today], async (tables) =>
+    readGoalCount(tables, calendarYear(today), await tables.records.live('startingCount')),
+  );
 
   function start(preset: GoalPreset) {
     guard();
@@ -22,7 +27,7 @@ export function GoalPresets({ onStarted }: { onStarted?(): void }) {
 
   return (
     <Chips style={styles.chips}>
-      {goalPresets(today).map((preset) => (
+      {goalPresets(today, thisYear).map((preset) => (
         <Chip
           key={preset.name}
           testID={`goal-preset-${preset.name}`}

@@ -86,9 +86,17 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
       [day, skip + count, skip, skip + count],
     ),
 
-  byMonthAndCategory: () =>
-    sql.query<Stretch>(
-      `SELECT nullif(categoryId, '') AS categoryId, total AS quantity FROM month_totals
-       ORDER BY month, month_totals.categoryId`,
-    ),
+  // The months at either end may lie partly outside, so those two are summed from their items.
+  byMonthAndCategory(from, to) {
+    const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
+    const partOf = `SELECT substr(day, 1, 7), coalesce(categoryId, ''), sum(quantity) FROM items
+       WHERE deleted = 0 AND day BETWEEN max(?, ? || '-01') AND min(?, ? || '-31') GROUP BY 1, 2`;
+    return sql.query<Stretch>(
+      `SELECT nullif(category, '') AS categoryId, total AS quantity FROM (
+         SELECT month, categoryId AS category, total FROM month_totals WHERE month > ? AND month < ?
+         UNION ${partOf} UNION ${partOf}
+       ) ORDER BY month, category`,
+      [first, last, from, first, to, first, from, last, to, last],
+    );
+  },
 });

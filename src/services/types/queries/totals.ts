@@ -29,6 +29,6 @@ export interface TotalQueries {
   positions(nths: readonly number[]): Promise<Position[]>;
   /** The items that hold `count` things, after the first `skip` from the start of a day. */
   squaresFrom(day: Day, skip: number, count: number): Promise<Square[]>;
-  /** Oldest month first. */
-  byMonthAndCategory(): Promise<Stretch[]>;
+  /** Oldest month first, and both ends included. */
+  byMonthAndCategory(from: Day, to: Day): Promise<Stretch[]>;
 }
