@@ -6,14 +6,19 @@ import { destinationWords } from '@/application/spreadsheet/destination';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { buildCatalog } from '@/domain/catalog';
 import { planImport } from '@/domain/spreadsheet/plan';
-import type { Answers, Destination, Plan } from '@/domain/spreadsheet/plan.types';
+import {
+  type Answers,
+  type Destination,
+  type Plan,
+  UNDATED_CHOICES,
+} from '@/domain/spreadsheet/plan.types';
 import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
 import { loadTranslations } from '@/i18n';
 import * as phrases from '@/i18n/spreadsheetPhrases';
 import { basics } from '@/services/sqlite/migrations/v1/basics';
 
 const USAGE = `Usage: npm run -s read-sheet -- FILE [--accept] [--answers JSON] [--premium]
-  --accept    take the suggested columns and outcomes
+  --accept    take the suggested columns, outcomes and dates from above
   --answers   answer the other questions, as in '{"order":"dayFirst"}'
   --premium   allow more than five tags`;
 
@@ -58,6 +63,7 @@ function freshInstall(premium: boolean): Destination {
     catalog: buildCatalog(categories, []),
     premium,
     findItems: async () => new Map(),
+    importedOn: async () => [],
     hasStartingCount: async () => false,
     words: destinationWords(),
   };
@@ -66,7 +72,9 @@ function freshInstall(premium: boolean): Destination {
 /** What the preview would ask, each with the option that answers it. */
 function questionsOf(plan: Plan, accept = false) {
   const { answers, questions, columns } = plan;
-  const { sheet, order, year, decimal, outcomes } = questions;
+  const { sheet, months, order, year, decimal, outcomes } = questions;
+  const { things, choice } = plan.undated;
+  const unplaced = !choice || (choice === 'rowAbove' ? !answers.undated && !accept : plan.waiting);
   const either = (key: keyof Answers, choices: [string, unknown][]) =>
     choices
       .map(([label, value]) => `\n  ${label}: --answers '${JSON.stringify({ [key]: value })}'`)
@@ -79,6 +87,21 @@ function questionsOf(plan: Plan, accept = false) {
           ...sheet.choices.map(({ name, index }): [string, unknown] => [name, index]),
           ...(sheet.all ? [[t('spreadsheet.ask.allSheets'), 'all'] as [string, unknown]] : []),
         ]),
+    months &&
+      !answers.months &&
+      t('spreadsheet.ask.months', months) +
+        either(
+          'months',
+          phrases.monthChoices(months).map(({ label, value }) => [label, value]),
+        ),
+    things > 0 &&
+      unplaced &&
+      `${t('spreadsheet.ask.undated', { count: things })}.` +
+        either(
+          'undated',
+          UNDATED_CHOICES.map((one) => [t(`spreadsheet.ask.undatedChoices.${one}`), one]),
+        ) +
+        '\n  A date to pick goes in the same object, as "undatedDay":"2026-01-31".',
     order &&
       !answers.order &&
       t('spreadsheet.ask.order', { example: order.example }) +
@@ -127,21 +150,13 @@ async function main() {
     console.error(`Left out. ${phrases.reasonText(row.reason)}. ${phrases.rowText(row)}`);
   }
   if (plan.things === 0) stop(`${t('spreadsheet.result.nothing')}.`);
-  if (plan.undated.things > 0) {
-    console.error(`${t('spreadsheet.ask.undated', { count: plan.undated.things })}.`);
+  if (plan.undated.things > 0 && plan.undated.choice === 'startingCount') {
+    console.error(
+      t('spreadsheet.result.startingCount', { things: phrases.thingsText(plan.undated.things) }),
+    );
   }
-  // The day that the preview suggests is not the file's, so it is printed only once chosen.
-  const chosen = answers.undated !== undefined;
-  const items = plan.entries.map(({ day, dated, name, quantity, category, outcome, tags, note }) =>
-    JSON.stringify({
-      day: dated || chosen ? day : null,
-      name,
-      quantity,
-      category,
-      outcome,
-      tags,
-      note,
-    }),
+  const items = plan.entries.map(({ day, name, quantity, category, outcome, tags, note }) =>
+    JSON.stringify({ day, name, quantity, category, outcome, tags, note }),
   );
   console.log(`[\n${items.join(',\n')}\n]`);
 }

@@ -68,8 +68,8 @@ export const columnText = (column: Column) =>
     field: fieldText(column.field),
   });
 
-export const orderText = ({ order, day }: OrderQuestion['choices'][number]) =>
-  day ? formatDay(day) : t(`spreadsheet.ask.orders.${order}`);
+export const orderText = ({ order, day, lacksYear }: OrderQuestion['choices'][number]) =>
+  day ? formatDay(day, lacksYear ? 'dayMonth' : 'full') : t(`spreadsheet.ask.orders.${order}`);
 
 /** "1.200" as "1200" or "1.2", with no grouping that could be misread in turn. */
 export const decimalText = (example: string, mark: DecimalMark) =>
@@ -80,5 +80,10 @@ export const decimalText = (example: string, mark: DecimalMark) =>
         .replace(',', '.'),
     ),
   );
+
+export const monthChoices = ({ mayBeDay }: { mayBeDay: boolean }) =>
+  (['first', 'days', 'skip'] as const)
+    .filter((value) => value !== 'days' || mayBeDay)
+    .map((value) => ({ value, label: t(`spreadsheet.ask.monthChoices.${value}`) }));
 
 export const thingsText = (count: number) => t('spreadsheet.things', { count });

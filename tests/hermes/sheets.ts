@@ -39,6 +39,7 @@ export async function importSheets(app, exported) {
     catalog: app.liveState.getState().catalog,
     premium: false,
     findItems: (ids) => app.store.read(({ imports }) => imports.findItems(ids)),
+    importedOn: (days) => app.store.read(({ imports }) => imports.importedOn(days)),
     hasStartingCount: async () => false,
     words: { uncategorised: 'Uncategorised', inNote: (_, names) => names },
   };

@@ -18,6 +18,7 @@ export function destinationOf({ liveState, store, today }: App): Destination {
     catalog,
     premium: settings.entitlement.premium,
     findItems: (ids) => store.read(({ imports }) => imports.findItems(ids)),
+    importedOn: (days) => store.read(({ imports }) => imports.importedOn(days)),
     async hasStartingCount(id) {
       const [record] = await store.read(({ records }) => records.get('startingCount', [id]));
       return !!record && !record.deleted;

@@ -1,8 +1,9 @@
 import { CSV_HEADINGS } from '../transfer/csv';
 import { looksLikeDate } from './dates';
 import { findHeadingRow, type Meaning, meaningOf, wordKey } from './headings';
+import { firstOfMonth } from './partialDates';
 import { isQuantity } from './quantities';
-import type { Sheet } from './sheet';
+import { isFilled, type Sheet } from './sheet';
 
 /** What the user can say that a column holds. */
 export const FIELDS = ['name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const;
@@ -18,6 +19,8 @@ export interface Column {
   examples: string[];
   /** Null leaves the column out. */
   field: Field | null;
+  /** Its heading could be an outcome or a category, so it can be one of several quantities. */
+  isPart: boolean;
 }
 
 export interface Layout {
@@ -34,11 +37,14 @@ export interface Layout {
 const SAMPLE_CELLS = 40;
 const MOST_COLUMNS = 60;
 
+/** Figures under these headings may be things, so they are never passed over without a word. */
+const COUNTING: Meaning[] = ['quantity', 'things', 'tallied', 'amount'];
+
 type Contents = 'dates' | 'numbering' | 'numbers' | 'text';
 
 function contentsOf(sample: readonly string[]): Contents {
   const most = (test: (cell: string) => boolean) => sample.filter(test).length * 2 >= sample.length;
-  if (most(looksLikeDate)) return 'dates';
+  if (most((cell) => looksLikeDate(firstOfMonth(cell) ?? cell))) return 'dates';
   if (sample.length > 2 && sample.every((cell, row) => cell === `${row + 1}`)) return 'numbering';
   return most(isQuantity) ? 'numbers' : 'text';
 }
@@ -63,7 +69,9 @@ function assignFields(columns: readonly Candidate[]) {
   for (const field of ['id', ...FIELDS] as const) assign(field, field);
   assign('date', 'day', 'dates');
   assign('date', 'things', 'dates');
+  assign('date', 'tallied', 'dates');
   assign('name', 'things', 'text');
+  if (!has('name') && !has('quantity')) assign('name', 'tallied', 'text');
   assign('name', 'description');
   assign('note', 'description');
   assign('category', 'place');
@@ -72,7 +80,18 @@ function assignFields(columns: readonly Candidate[]) {
   assign('quantity', 'things', ...counts);
   assign('quantity', 'number', 'numbers');
 
+  // A tally can have a column for each outcome or category. A lone one beside a total is not that.
+  const parts = columns.filter(
+    ({ isPart, field, contents }) => isPart && !field && counts.includes(contents),
+  );
+  const isBreakdown =
+    !has('name') &&
+    !has('quantity') &&
+    (parts.length > 1 || !columns.some(({ meaning }) => meaning === 'amount'));
+  if (isBreakdown) for (const part of parts) part.field = 'quantity';
+
   const guessed = [
+    isBreakdown && parts.some(({ meaning }) => !meaning),
     assign('date', undefined, 'dates'),
     assign('quantity', 'amount', ...counts),
     !has('name') && assign('quantity', undefined, ...counts),
@@ -82,8 +101,10 @@ function assignFields(columns: readonly Candidate[]) {
   if (columns.every(({ heading }) => !heading)) assign('name', undefined, 'text');
   const passedOver = ({ field, meaning, contents }: Candidate) =>
     !field &&
-    contents === 'numbers' &&
-    (meaning === 'things' || meaning === 'quantity' || (!meaning && !has('quantity')));
+    counts.includes(contents) &&
+    (meaning
+      ? COUNTING.includes(meaning) && !(meaning === 'amount' && has('name'))
+      : !has('quantity'));
   return guessed.includes(true) || columns.some(passedOver) || !isEnough(columns);
 }
 
@@ -93,7 +114,10 @@ export const isEnough = (columns: readonly Column[]) =>
 
 /** The changes that give a column a field, taking it from any column that had it alone. */
 export function reassign(columns: readonly Column[], index: number, field: Field | null) {
-  const displaced = columns.filter((other) => other.field === field && !takesMany(field));
+  const joins = field === 'quantity' && columns.some((one) => one.index === index && one.isPart);
+  const displaced = columns.filter(
+    (other) => other.field === field && !takesMany(field) && !(joins && other.isPart),
+  );
   return { ...Object.fromEntries(displaced.map((other) => [other.index, null])), [index]: field };
 }
 
@@ -116,9 +140,13 @@ export function layoutOf(sheets: readonly Sheet[]): Layout {
     const heading = headings[index] ?? '';
     const examples = [...new Set(sample)].slice(0, 3);
     const [meaning, contents] = [meaningOf(heading), contentsOf(sample)];
-    return { index, heading, examples, field: null, meaning, contents };
+    const isPart = heading !== '' && (!meaning || meaning === 'tallied');
+    return { index, heading, examples, isPart, field: null, meaning, contents };
   });
-  const unsure = assignFields(candidates);
+  // One known word under other rows may be just another row of a list with no headings.
+  const loneHeading =
+    headings.filter(Boolean).length === 1 && sheets[0]?.rows.findIndex(isFilled) !== headingRow;
+  const unsure = assignFields(candidates) || loneHeading;
   const keys = headings.map(wordKey);
   return {
     headingRow,
@@ -127,7 +155,3 @@ export function layoutOf(sheets: readonly Sheet[]): Layout {
     ownExport: CSV_HEADINGS.every((heading) => keys.includes(heading)),
   };
 }
-
-/** Equal for sheets that have the same headings in the same places. */
-export const headingsKey = ({ rows }: Sheet) =>
-  (rows[findHeadingRow(rows)] ?? []).map(wordKey).join().replace(/,+$/, '');

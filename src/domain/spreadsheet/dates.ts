@@ -84,7 +84,8 @@ export function readDate(cell: string, year: number): Readings {
   };
 }
 
-const LEAP_YEAR = 2000;
+/** Stands in for a missing year, since every day of the calendar is in it. */
+export const LEAP_YEAR = 2000;
 const isReadable = (readings: Readings) => DATE_ORDERS.some((order) => readings[order]);
 
 export const looksLikeDate = (cell: string) => isReadable(readDate(cell, LEAP_YEAR));
@@ -93,7 +94,7 @@ export const looksLikeDate = (cell: string) => isReadable(readDate(cell, LEAP_YE
 export interface OrderQuestion {
   example: string;
   /** What the example is under each order. Null when it is no date that way. */
-  choices: { order: DateOrder; day: Day | null }[];
+  choices: { order: DateOrder; day: Day | null; lacksYear: boolean }[];
 }
 
 /** The one order that reads every date of a file, or the question that settles it. */
@@ -108,7 +109,10 @@ export function settleOrder(dates: ReadonlyMap<string, Readings>): DateOrder | O
   const shown = differing.find(([, days]) => orders.every((one) => days[one])) ?? differing[0];
   if (!shown) return first;
   const [example, days] = shown;
-  return { example, choices: orders.map((order) => ({ order, day: days[order] })) };
+  return {
+    example,
+    choices: orders.map((order) => ({ order, day: days[order], lacksYear: days.lacksYear })),
+  };
 }
 
 const needsYearFirst = ([, { dayFirst, monthFirst }]: [string, Readings]) =>

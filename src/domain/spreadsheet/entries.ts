@@ -1,31 +1,16 @@
 import { addDays, type Day } from '../days';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
-import { wordKey } from './headings';
 import { createRowIds } from './ids';
+import { readOutcome } from './outcomeWords';
 import type { Answers, Entry, LeftOut, Reason, Source } from './plan.types';
 import { checkLimit, eachInTurn, type Pause } from './sheet';
 import type { Spellings } from './spellings';
 import type { Table } from './table';
+import { createTotalsCheck } from './totals';
 
 /** A larger figure in one row is a mistake, such as a bar code. */
 export const LARGEST_QUANTITY = 100_000;
-
-const PERIOD =
-  '(grand|sub|running|overall|(dai|week|month|year)ly|week|month|year|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]{0,6}';
-const TOTAL = new RegExp(
-  `^(${PERIOD})?\\d*(totals?|sum|summe|gesamt|totaal|totale)(items|things|count|qty|sofar|(for)?${PERIOD})?\\d*$`,
-);
-const MAYBE_TOTAL = /tota|sum|gesamt/i;
-
-function isTotal({ columns, ownExport, cell }: Table, source: Source) {
-  if (ownExport && cell(source, 'id') && cell(source, 'date')) return false;
-  return columns.some(({ index, field }) => {
-    const text = source.cells[index] ?? '';
-    const isLabel = field !== 'note' || !(cell(source, 'name') || cell(source, 'date'));
-    return isLabel && MAYBE_TOTAL.test(text) && TOTAL.test(wordKey(text));
-  });
-}
 
 /** A name over the limit is shortened, and kept whole in the note. */
 function wordsOf(table: Table, source: Source) {
@@ -49,70 +34,100 @@ const tagsOf = (table: Table, source: Source) =>
     .map((tag) => tag.trim())
     .filter(Boolean);
 
+/** What a quantity column's heading says of its things, as "Sold" or "Kitchen" does. */
+function partsOf(table: Table) {
+  const columns = table.columnsOf('quantity');
+  const byOutcome = columns.some(({ heading, isPart }) => isPart && readOutcome(heading).certain);
+  return columns.map((column) => {
+    const { outcome } = readOutcome(column.heading);
+    const isOutcome = byOutcome && outcome !== 'undecided';
+    return {
+      column,
+      outcome: isOutcome ? outcome : null,
+      category: !isOutcome && column.isPart && columns.length > 1 ? column.heading : null,
+    };
+  });
+}
+
 /** Turns each row into items, or gives the reason to leave it out. */
 export async function readEntries(
   table: Table,
   spellings: Spellings,
-  { today, skipBareDates }: { today: Day } & Pick<Answers, 'skipBareDates'>,
+  { today, countBareDates }: { today: Day } & Pick<Answers, 'countBareDates'>,
   pause: Pause,
 ) {
   const idOf = createRowIds(table.ownExport);
-  const hasQuantities = table.columnsOf('quantity').length > 0;
+  const totals = createTotalsCheck(table);
+  const parts = partsOf(table);
   // An item logged further east can be a day ahead of this device.
   const lastDay = table.ownExport ? addDays(today, 1) : today;
   const entries: Entry[] = [];
   const leftOut: LeftOut[] = [];
-  let [sum, bareDates] = [0, 0];
+  let bareDates = 0;
 
-  function read(source: Source): Reason | undefined {
-    if (isTotal(table, source)) return 'total';
-    const [date, figure] = [table.cell(source, 'date'), table.cell(source, 'quantity')];
-    const words = wordsOf(table, source);
-    if (!date && !figure && !words.name) return 'nothing';
-    const day = date ? spellings.day(date) : null;
-    // Moments before 1970 cannot be stored, and the first day is how a zero prints.
-    if (date && !(day && day > '1970-01-01')) return 'badDate';
-    if (day && day > lastDay) return 'futureDate';
-    const quantity = figure ? spellings.quantity(figure) : 1;
-    if (quantity === null) return 'badQuantity';
-    if (quantity === 0) return 'zero';
-    if (quantity > LARGEST_QUANTITY) return 'hugeQuantity';
-
-    const filled = source.cells.filter(Boolean).length;
-    const [first] = entries;
-    const isBareSum = !date && !words.name && quantity === sum && entries.length > 1;
-    if (isBareSum && (first?.name || first?.dated)) return 'total';
-    if (hasQuantities && date && filled === 1) {
-      bareDates++;
-      if (skipBareDates) return 'bareDate';
-    }
-
-    const category = table.cell(source, 'category') || null;
+  function addEntries(
+    source: Source,
+    day: Day | null,
+    quantity: number,
+    part?: (typeof parts)[number],
+  ) {
+    const { name, note } = wordsOf(table, source);
+    const category = table.cell(source, 'category') || part?.category || null;
     const { key, outcome } = spellings.outcome(table.cell(source, 'outcome'));
+    const headed = key === 'undecided' ? part?.outcome : null;
     const tags = tagsOf(table, source);
-    const id = idOf(table.cell(source, 'id'), day ?? '', () => [
+    const written = table.cell(source, 'id');
+    const id = idOf(written, day ?? '', () => [
       quantity,
-      key,
-      ...[words.name, category, tags.join(';'), words.note].map((text) =>
+      headed ?? key,
+      ...[name, category, tags.join(';'), note].map((text) =>
         text ? nameKey(text).replace(/\s+/g, ' ') : '',
       ),
     ]);
-    for (let rest = quantity, part = 1; rest > 0; rest -= LIMITS.quantity, part++) {
+    for (let rest = quantity, piece = 1; rest > 0; rest -= LIMITS.quantity, piece++) {
       entries.push({
-        id: part === 1 ? id : `${id}-part${part}`,
+        id: piece === 1 ? id : `${id}-part${piece}`,
+        exported: id === written,
         source,
         day,
         dated: day !== null,
-        name: words.name,
+        name,
         quantity: Math.min(rest, LIMITS.quantity),
         category,
-        outcome,
+        outcome: headed ?? outcome,
         tags,
-        note: words.note,
+        note,
       });
     }
     checkLimit('items', entries.length);
-    sum += quantity;
+  }
+
+  function read(source: Source): Reason | undefined {
+    const [date, name] = [table.cell(source, 'date'), table.cell(source, 'name')];
+    const figures = parts.flatMap((part) => {
+      const text = table.textOf(source, part.column);
+      return text ? { part, quantity: spellings.quantity(text) ?? NaN } : [];
+    });
+    const written = figures.length
+      ? figures.reduce((sum, { quantity }) => sum + quantity, 0)
+      : null;
+    if (totals.isTotal(source, written)) return 'total';
+    if (!date && !name && written === null) return 'nothing';
+    const day = date ? spellings.day(source) : null;
+    // Moments before 1970 cannot be stored, and the first day is how a zero prints.
+    if (date && !(day && day > '1970-01-01')) return 'badDate';
+    if (day && day > lastDay) return 'futureDate';
+    const quantity = written ?? 1;
+    if (Number.isNaN(quantity)) return 'badQuantity';
+    if (quantity === 0) return 'zero';
+    if (quantity > LARGEST_QUANTITY) return 'hugeQuantity';
+    if (parts.length > 0 && written === null && !name) {
+      bareDates++;
+      if (!countBareDates) return 'bareDate';
+    }
+    if (written === null) addEntries(source, day, 1);
+    for (const figure of figures) addEntries(source, day, figure.quantity, figure.part);
+    totals.count(source, quantity);
     return undefined;
   }
 

@@ -10,8 +10,8 @@ export const wordKey = (text: string) =>
     '',
   );
 
-const THINGS = '(?:item|thing|object|article|piece)s?';
-const GONE =
+export const THINGS = '(?:item|thing|object|article|piece)s?';
+export const GONE =
   '(?:removed|decluttered|cleared|gone|out|letgo|purged|discarded|donated|today|perday|logged)';
 const oneOf = (words: string) => new RegExp(`^(?:${words.trim().split(/\s+/).join('|')})$`);
 
@@ -31,8 +31,10 @@ const MEANINGS = {
     disposition method action result status decision how whathappened.*`),
   tags: oneOf('tags? labels? keywords?'),
   note: oneOf('notes? comments? remarks? memo why reason story notiz(?:en)? notas?'),
-  /** A date, unless it is a weekday or the number of a day in a challenge. */
-  day: oneOf('day'),
+  /** A date, unless it is a weekday, a month's name or the number of a day in a challenge. */
+  day: oneOf('day month'),
+  /** How many things had this outcome. */
+  tallied: oneOf(`(?:${THINGS})?(?:donated|sold|recycled|trashed|thrown(?:away|out))`),
   /** A name in a list, and a quantity in a tally. */
   things: oneOf(`(?:${THINGS}|stuff)${GONE}? ${GONE}(?:${THINGS})?`),
   /** A quantity, unless it numbers the rows. */
@@ -46,7 +48,7 @@ const MEANINGS = {
   /** Figures that are never a quantity. */
   other:
     oneOf(`.*(?:price|value|cost|weight|running|cumulative|sofar|todate|remaining).* goal target
-    year month week weekday time minutes size row index`),
+    year week weekday time minutes size row index`),
 };
 
 export type Meaning = keyof typeof MEANINGS;
@@ -64,15 +66,17 @@ export function meaningOf(heading: string): Meaning | undefined {
 
 /** The first of the rows with the most known headings, or -1. A row with a figure in it is data. */
 export function findHeadingRow(rows: readonly (readonly string[])[]): number {
-  let [best, bestScore, filledAbove] = [-1, 0, 0];
+  let [best, bestScore, filledAbove, widestAbove] = [-1, 0, 0, 0];
   for (const [index, cells] of rows.entries()) {
     const filled = cells.filter(Boolean);
     if (filled.length === 0) continue;
     const known = [...new Set(filled.map(meaningOf))].filter((meaning) => meaning !== undefined);
     const weight = known.reduce((sum, meaning) => sum + (VAGUE.includes(meaning) ? 0.5 : 1), 0);
     const figures = filled.filter((cell) => /^\d[\d\s.,:/-]*$/.test(cell)).length;
-    // Far down a list, a lone "Notes" or "Total" is one of its rows.
-    const score = known.length === 1 && filledAbove > 3 ? 0 : weight - figures;
+    // In a list, "Stuff" or "Notes" is one of the rows. A heading stands apart from what is above.
+    const standsApart = filled.length > widestAbove || !rows[index - 1]?.some(Boolean);
+    const score = known.length === 1 && !(standsApart && filledAbove <= 3) ? 0 : weight - figures;
+    widestAbove = Math.max(widestAbove, filled.length);
     if (score > bestScore) [best, bestScore] = [index, score];
     if (++filledAbove === HEADING_SEARCH_ROWS) break;
   }

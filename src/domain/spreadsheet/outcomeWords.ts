@@ -20,7 +20,7 @@ const WORDS: [Outcome, certain: RegExp, likely: RegExp][] = [
 
 /** The outcome that a cell names, or the best guess at it. */
 export function readOutcome(cell: string): { outcome: Outcome; certain: boolean } {
-  const key = wordKey(cell);
+  const key = wordKey(cell).replace(/^(items?|things?)/, '');
   const [named] = WORDS.find(([, certain]) => certain.test(key)) ?? [];
   const [likely = 'undecided'] = WORDS.find(([, , hint]) => hint.test(key)) ?? [];
   return { outcome: named ?? likely, certain: !!named };

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog';
 import type { Day } from '../days';
 import type { Outcome } from '../outcomes';
+import type { Item } from '../records';
 import type { Column, Field } from './columns';
 import type { DateOrder, OrderQuestion } from './dates';
 import type { DecimalMark } from './quantities';
@@ -21,16 +22,23 @@ export interface Answers {
   undated?: UndatedChoice;
   /** The day for rows with no date, or on which their starting count began. */
   undatedDay?: Day;
-  /** Leaves out rows that hold a date and nothing else, as in a tally drawn up in advance. */
-  skipBareDates?: boolean;
+  /** Counts 1 for a date with no name and a blank quantity. In a tally that is a day of nothing. */
+  countBareDates?: boolean;
+  /** For cells such as "Feb-26": the month's first day, a day with no year, or left out. */
+  months?: 'first' | 'days' | 'skip';
+  /** Adds rows that are equal to ones imported before. */
+  addEqual?: boolean;
+  /** Leaves out rows that look like edits of ones imported before. */
+  skipEdited?: boolean;
 }
 
 /** What the file leaves open. A question stays here once answered, so that it can be changed. */
 export interface Questions {
-  /** `all` is offered when the sheets have the same headings. */
+  /** `all` is offered when more than one has headings. */
   sheet?: { choices: { index: number; name: string }[]; all: boolean };
   order?: OrderQuestion;
   year?: { example: string };
+  months?: { example: string; mayBeDay: boolean };
   decimal?: { example: string };
   /** `outcome` is the answer, or else the suggestion. */
   outcomes: { key: string; text: string; outcome: Outcome }[];
@@ -50,6 +58,7 @@ export const REASONS = [
   'total',
   'title',
   'headings',
+  'edited',
   'deletedHere',
   'alreadyHere',
 ] as const;
@@ -69,6 +78,8 @@ export interface LeftOut extends Source {
 /** An item to add. Its category and tags are names, since some do not exist yet. */
 export interface Entry {
   id: string;
+  /** The id is the file's own. */
+  exported: boolean;
   source: Source;
   /** Null joins the starting count. */
   day: Day | null;
@@ -100,10 +111,12 @@ export interface Plan {
   things: number;
   span: [first: Day, last: Day] | null;
   /** The things in rows with no date, and what becomes of them, by the answers or else by suggestion. */
-  undated: { things: number; choice: UndatedChoice; day: Day; anyDated: boolean };
+  undated: { things: number; choice?: UndatedChoice; day: Day; anyDated: boolean };
   /** The record that entries with no day add up to. */
   startingCountId: string;
   bareDates: number;
+  equalRows: number;
+  editedRows: number;
   newLabels: Labels;
   /** Names that cannot become labels, and are written in their items' notes. */
   inNotes: Labels;
@@ -118,6 +131,7 @@ export interface Destination {
   premium: boolean;
   /** Those of these items that must not be added. */
   findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
+  importedOn(days: readonly Day[]): Promise<Pick<Item, 'id' | 'day' | 'name'>[]>;
   hasStartingCount(id: string): Promise<boolean>;
   words: { uncategorised: string; inNote(kind: keyof Labels, names: string): string };
 }

@@ -1,5 +1,6 @@
 import { unescapeCell } from '../transfer/csv';
-import { type Column, type Field, headingsKey, isEnough, layoutOf } from './columns';
+import { alignSheets } from './alignSheets';
+import { type Column, type Field, isEnough, layoutOf } from './columns';
 import { findHeadingRow } from './headings';
 import type { Answers, LeftOut, Questions, Source } from './plan.types';
 import { checkLimit, isFilled, type Sheet } from './sheet';
@@ -10,13 +11,12 @@ export function chooseSheets(sheets: readonly Sheet[], answer: Answers['sheet'])
   const headed = all.filter(({ rows }) => findHeadingRow(rows) >= 0);
   const usable = headed.filter((sheet) => all.length === 1 || isEnough(layoutOf([sheet]).columns));
   const likely = usable.length > 0 ? usable : all;
-  const alike = usable.length > 1 && new Set(usable.map(headingsKey)).size === 1;
   const question: Questions['sheet'] =
     all.length > 1
-      ? { choices: all.map(({ index, name }) => ({ index, name })), all: alike }
+      ? { choices: all.map(({ index, name }) => ({ index, name })), all: usable.length > 1 }
       : undefined;
   const sheet = answer ?? (likely.length === 1 ? likely[0]?.index : undefined);
-  const chosen = sheet === 'all' ? usable : all.filter(({ index }) => index === sheet);
+  const chosen = sheet === 'all' ? alignSheets(usable) : all.filter(({ index }) => index === sheet);
   return { question, sheet, chosen };
 }
 

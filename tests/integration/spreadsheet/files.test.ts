@@ -83,7 +83,9 @@ test('rows with line breaks are read whole across the pieces of a long file', as
 });
 
 test('a plain list needs no headings, and keeps its commas', async () => {
-  const plan = await preview('BMX bike\nCups, blue\nLamp\nRug\nNotes\n');
+  const plan = await preview('BMX bike\nCups, blue\nLamp\nRug\nNotes\n', {
+    undated: 'startingCount',
+  });
   expect(plan.entries.map(({ name }) => name)).toEqual([
     'BMX bike',
     'Cups, blue',
@@ -138,10 +140,12 @@ describe('dates', () => {
     expect(reasonsOf(await dated(cells, { order: 'dayFirst' }))).toEqual({ 3: 'badDate' });
   });
 
-  test('a missing year is asked for, and a month alone is no date', async () => {
+  test('a missing year is asked for, and a month alone can be left out', async () => {
     expect((await dated(['13-Feb'])).questions.year).toEqual({ example: '13-Feb' });
     expect((await dated(['13-Feb'], { year: 2025 })).span[0]).toBe('2025-02-13');
-    expect(reasonsOf(await dated(['Feb 2026', '2026-02', '2026', 'soon']))).toEqual({
+    expect(
+      reasonsOf(await dated(['Feb 2026', '2026-02', '2026', 'soon'], { months: 'skip' })),
+    ).toEqual({
       2: 'badDate',
       3: 'badDate',
       4: 'badDate',
@@ -152,7 +156,7 @@ describe('dates', () => {
 
 describe('quantities', () => {
   const counted = (cells, answers) =>
-    preview(`Item;Qty\n${cells.map((cell) => `Lamp;${cell}`).join('\n')}`, answers);
+    preview(`Date;Qty\n${cells.map((cell) => `2026-01-02;${cell}`).join('\n')}`, answers);
 
   test.each([
     [['1,200', '3.0'], 1203],

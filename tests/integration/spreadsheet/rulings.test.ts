@@ -33,13 +33,18 @@ test('a titled list in Windows-1252 goes into Kitchen, and Donated is suggested'
     'My clear-out\n\nItem;Qty;Room;Where to\nCafé jug;2;kitchen;Charity shop\n',
     'latin1',
   );
-  const plan = await app.import(file);
+  expect(await app.preview(file)).toMatchObject({
+    waiting: true,
+    undated: { things: 2, choice: undefined },
+  });
+  expect((await app.preview(file, { undated: 'day' })).waiting).toBe(true);
+  const plan = await app.import(file, { undated: 'day', undatedDay: '2027-01-05' });
   expect(plan.questions.outcomes).toMatchObject([{ text: 'Charity shop', outcome: 'donated' }]);
   expect(plan.newLabels.category).toEqual([]);
   expect(await app.shown()).toMatchObject([
     { name: 'Café jug', quantity: 2, category: 'Kitchen', outcome: 'donated', day: '2027-01-05' },
   ]);
-  const other = await app.preview('Item,Where to\nLamp,Charity shop', {
+  const other = await app.preview('Date,Item,Where to\n2026-01-01,Lamp,Charity shop', {
     outcomes: { charityshop: 'sold' },
   });
   expect(other.entries[0].outcome).toBe('sold');
@@ -93,14 +98,16 @@ test('a preview writes nothing, and names new categories and each row left out',
 });
 
 test('a sum with no label is left out too', async () => {
-  const plan = await (await openImportApp()).preview('Item,Qty\nCups,2\nPlates,3\n,5');
+  const plan = await (
+    await openImportApp()
+  ).preview('Item,Qty\nCups,2\nPlates,3\n,5', { undated: 'startingCount' });
   expect([plan.things, reasonsOf(plan)]).toEqual([5, { 4: 'total' }]);
 });
 
 test('rows with no date become the starting count, or take a date', async () => {
   const file = 'Date,Item,Qty,Room\n2026-03-01,Lamp,1,\n,Cups,6,Loft\n2026-03-04,Rug,1,\n,Hat,1,';
   const app = await openImportApp();
-  await app.import(file);
+  await app.import(file, { undated: 'startingCount' });
   expect(app.liveState.getState().tally).toMatchObject({ total: 9, startingCount: 7 });
   expect(app.liveState.getState().catalog.categories).toHaveLength(6);
   expect(await app.sql.query('SELECT count, day FROM starting_counts')).toEqual([
@@ -110,7 +117,7 @@ test('rows with no date become the starting count, or take a date', async () => 
   const other = await openImportApp();
   const days = async (answers) =>
     (await other.preview(file, answers)).entries.map(({ day }) => day.slice(5));
-  expect(await days({ undated: 'rowAbove' })).toEqual(['03-01', '03-01', '03-04', '03-04']);
+  expect(await days({})).toEqual(['03-01', '03-01', '03-04', '03-04']);
   expect(await days({ undated: 'day', undatedDay: '2026-01-02' })).toEqual([
     '03-01',
     '01-02',
@@ -159,9 +166,9 @@ test('each column can be corrected', async () => {
   expect(await app.shown()).toMatchObject([{ quantity: 3, note: 'Price: 12\nNote: Brass' }]);
 });
 
-test('days left blank in a tally count as 1, unless the user leaves them out', async () => {
+test('days left blank in a tally are nothing, unless the user counts them', async () => {
   const app = await openImportApp();
   const file = 'Day,Count\n2026-03-01,5\n2026-03-02,';
-  expect(await app.preview(file)).toMatchObject({ things: 6, bareDates: 1 });
-  expect(await app.preview(file, { skipBareDates: true })).toMatchObject({ things: 5 });
+  expect(await app.preview(file)).toMatchObject({ things: 5, bareDates: 1 });
+  expect(await app.preview(file, { countBareDates: true })).toMatchObject({ things: 6 });
 });

@@ -5,7 +5,7 @@ import { type Choice, ChoiceField } from '@/components/common/ChoiceField';
 import { Heading } from '@/components/common/Heading';
 import { OUTCOMES } from '@/domain/outcomes';
 import type { Answers } from '@/domain/spreadsheet/plan.types';
-import { decimalText, orderText, shortCell } from '@/i18n/spreadsheetPhrases';
+import { decimalText, monthChoices, orderText, shortCell } from '@/i18n/spreadsheetPhrases';
 import { space } from '@/theme';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { FirstFew } from './FirstFew';
@@ -14,10 +14,16 @@ import { UndatedQuestion } from './UndatedQuestion';
 
 const YEARS_OFFERED = 6;
 
+const either = (no: string, yes: string) => [
+  { value: false, label: no },
+  { value: true, label: yes },
+];
+
 /** Whatever the file leaves open. */
 export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
   const thisYear = Number(useToday().slice(0, 4));
-  const { sheet, order, year, decimal, outcomes } = plan.questions;
+  const { sheet, months, order, year, decimal, outcomes } = plan.questions;
+  const [skip, add] = [t('spreadsheet.ask.skip'), t('spreadsheet.ask.addAnyway')];
 
   const ask = <K extends keyof Answers>(
     key: K,
@@ -40,6 +46,7 @@ export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
         ...sheet.choices.map(({ index, name }) => ({ value: index, label: name })),
         ...(sheet.all ? [{ value: 'all' as const, label: t('spreadsheet.ask.allSheets') }] : []),
       ]),
+    months && ask('months', t('spreadsheet.ask.months', months), monthChoices(months)),
     order &&
       ask(
         'order',
@@ -67,12 +74,23 @@ export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
     plan.undated.things > 0 && <UndatedQuestion key="undated" {...{ plan, answers, onAnswer }} />,
     plan.bareDates > 0 &&
       ask(
-        'skipBareDates',
+        'countBareDates',
         t('spreadsheet.ask.bareDates', { count: plan.bareDates }),
-        [
-          { value: false, label: t('spreadsheet.ask.countAsOne') },
-          { value: true, label: t('spreadsheet.ask.skip') },
-        ],
+        either(skip, t('spreadsheet.ask.countAsOne')),
+        false,
+      ),
+    plan.equalRows > 0 &&
+      ask(
+        'addEqual',
+        t('spreadsheet.ask.equal', { count: plan.equalRows }),
+        either(skip, add),
+        false,
+      ),
+    plan.editedRows > 0 &&
+      ask(
+        'skipEdited',
+        t('spreadsheet.ask.edited', { count: plan.editedRows }),
+        either(add, skip),
         false,
       ),
     outcomes.length > 0 && (

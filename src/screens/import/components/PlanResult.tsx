@@ -42,6 +42,9 @@ function detailsOf(plan: Plan, atTagLimit: boolean) {
       (atTagLimit
         ? t('spreadsheet.result.tagsPastLimit', { ...listOf(inNotes.tag), limit: LIMITS.freeTags })
         : t('spreadsheet.result.tagsInNotes', listOf(inNotes.tag))),
+    plan.editedRows > 0 &&
+      !plan.answers.skipEdited &&
+      t('spreadsheet.result.edited', { count: plan.editedRows }),
     leftOut.length > 0 && t('spreadsheet.result.leftOut', { count: leftOut.length }),
   ].filter((line) => typeof line === 'string');
 }

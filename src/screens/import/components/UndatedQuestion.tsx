@@ -30,7 +30,7 @@ export function UndatedQuestion({ plan, answers, onAnswer }: AnswerProps) {
           onAnswer({ undated: value, ...(!checked.ok && { undatedDay: undefined }) })
         }
       />
-      {undated !== 'rowAbove' && (
+      {undated && undated !== 'rowAbove' && (
         <DayField
           testID="import-day"
           label={t(counted ? 'spreadsheet.ask.began' : 'common.date')}

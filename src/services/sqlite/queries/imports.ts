@@ -69,6 +69,12 @@ export const importQueries = (sql: Sql): ImportQueries => ({
     return new Map(JSON.parse(row?.found ?? '[]') as []);
   },
 
+  importedOn: (days) =>
+    sql.query(
+      `SELECT id, day, name FROM items WHERE deleted = 0 AND day ${IN_LIST} AND +id GLOB 'import-*'`,
+      [JSON.stringify(days)],
+    ),
+
   async unused(kind, ids) {
     const rows = await sql.query<{ value: string }>(
       `SELECT value FROM json_each(?) WHERE NOT EXISTS (${USES[kind]})`,

@@ -1,4 +1,4 @@
-import type { Presence } from '@/domain/spreadsheet/plan.types';
+import type { Destination, Presence } from '@/domain/spreadsheet/plan.types';
 
 export interface PastImport {
   id: number;
@@ -30,6 +30,8 @@ export interface ImportQueries {
   forget(id: number): Promise<void>;
   /** Ids that are items, in Recently deleted or in a starting count. An erased item is none of these. */
   findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
+  /** The items on these days that were imported from rows with no id. */
+  importedOn: Destination['importedOn'];
   /** Those of these categories or tags that no item or challenge has. */
   unused(kind: 'category' | 'tag', ids: readonly string[]): Promise<string[]>;
 }

@@ -1,0 +1,111 @@
+import { expect, test } from 'vitest';
+import { reassign } from '@/domain/spreadsheet/columns';
+import { openImportApp, reasonsOf } from '../../support/importApp';
+import { workbookOf } from '../../support/workbook';
+
+const COUNTED = { undated: 'startingCount' };
+const lines = (text) => text.replaceAll(' / ', '\n');
+const preview = async (text, answers = undefined) =>
+  (await openImportApp()).preview(lines(text), answers);
+const column = ({ entries }, field) => entries.map((entry) => entry[field]);
+
+test('a tally with a column for each outcome or category loses nothing', async () => {
+  const outcomes = await preview(
+    'Date,Donated,Sold,Binned,Total / 2026-02-13,4,2,1,7 / 2026-02-14,3,0,5,8 / ,7,2,6,15',
+  );
+  expect([outcomes.things, reasonsOf(outcomes)]).toEqual([15, { 4: 'total' }]);
+  expect(column(outcomes, 'outcome')).toEqual(['donated', 'sold', 'trashed', 'donated', 'trashed']);
+  expect(reassign(outcomes.columns, 4, 'quantity')).toEqual({
+    1: null,
+    2: null,
+    3: null,
+    4: 'quantity',
+  });
+
+  const rooms = await preview('Date,kitchen,Loft / 2026-02-13,4, / 2026-02-14,3,5');
+  expect(column(rooms, 'category')).toEqual(['Kitchen', 'Kitchen', 'Loft']);
+  expect(rooms).toMatchObject({ things: 12, unsureOfColumns: true });
+  expect(await preview('Date,Items,Sold / 2026-02-13,4,1')).toMatchObject({
+    things: 4,
+    unsureOfColumns: true,
+  });
+});
+
+test.each([
+  'Item,Qty / Cups,2 / Plates,3 / Total decluttered,5',
+  'Item,Qty / Cups,2 / Plates,3 / Total items removed,6',
+  'Item,Qty / Cups,2 / Plates,3 / My spring total,5',
+  'Date,Item,Qty / 2026-02-13,Cups,2 / 2026-02-13,Plates,3 / ,Altogether,5',
+])('the last row is a total in %s', async (file) => {
+  expect(reasonsOf(await preview(file, COUNTED))).toEqual({ 4: 'total' });
+});
+
+test('a thing whose quantity happens to be the sum is still a thing', async () => {
+  expect(
+    (await preview('Item,Qty / Cups,2 / Plates,3 / Forks,5 / Total Gym,1', COUNTED)).things,
+  ).toBe(11);
+});
+
+test.each([
+  ['30 Dec / 31 Dec / 1 Jan / 2 Jan', 2025, ['2025-12-30', '2026-01-02']],
+  ['2 Jan / 1 Jan / 31 Dec / 30 Dec', 2026, ['2025-12-30', '2026-01-02']],
+  ['30 Dec / 29 Feb', 2023, ['2023-12-30', '2024-02-29']],
+  ['10 Jan / 15 Nov', 2026, ['2026-01-10', '2026-11-15']],
+  ['3 Mar / 1 Feb / 9 Nov / 2 Jan / 5 May', 2026, ['2026-01-02', '2026-11-09']],
+])('%s, from %i', async (dates, year, span) => {
+  expect((await preview(`Date / ${dates}`, { year })).span).toEqual(span);
+});
+
+test('a month alone is asked about', async () => {
+  const file = 'Month,Items / Jan 2026,4 / Feb-26,5';
+  expect(await preview(file)).toMatchObject({
+    waiting: true,
+    questions: { months: { example: 'Jan 2026' } },
+  });
+  expect(column(await preview(file, { months: 'first' }), 'day')).toEqual([
+    '2026-01-01',
+    '2026-02-01',
+  ]);
+  expect(column(await preview('Date / Feb-26', { months: 'days', year: 2025 }), 'day')).toEqual([
+    '2025-02-26',
+  ]);
+});
+
+test('a word in the middle of a list is not its heading', async () => {
+  expect((await preview('Lamp / Rug / Box / Stuff / Hat', COUNTED)).things).toBe(5);
+});
+
+test('sheets with different columns can be imported together', async () => {
+  const file = workbookOf({
+    Loft: [
+      ['Date', 'Item', 'Qty'],
+      ['2026-02-13', 'Cups', 6],
+    ],
+    Shed: [['Shed'], ['Name', 'When'], ['Saw', '2026-02-14']],
+  });
+  const plan = await (await openImportApp()).preview(file, { sheet: 'all' });
+  expect(plan.entries).toMatchObject([
+    { day: '2026-02-13', name: 'Cups', quantity: 6 },
+    { day: '2026-02-14', name: 'Saw', quantity: 1 },
+  ]);
+});
+
+test('a row equal to one of another file can be added anyway, and the file is then known', async () => {
+  const app = await openImportApp();
+  await app.import(lines('Item,Qty / Books,10 / Shirts,5'), COUNTED);
+  const second = lines('Item,Qty / Books,10 / Toys,3');
+  expect(await app.preview(second, COUNTED)).toMatchObject({ things: 3, equalRows: 1 });
+  await app.import(second, { ...COUNTED, addEqual: true });
+  await app.import(second, COUNTED);
+  expect(app.total()).toBe(28);
+});
+
+test('a row that was edited since its import is pointed out, and can be left out', async () => {
+  const app = await openImportApp();
+  await app.import(lines('Date,Item,Note / 2026-02-13,Lamp, / 2026-02-13,Rug,'));
+  const edited = lines(
+    'Date,Item,Note / 2026-02-13,Lamp,Brass / 2026-02-13,Rug, / 2026-02-13,Rug,Red',
+  );
+  expect(await app.preview(edited)).toMatchObject({ things: 2, editedRows: 1 });
+  expect(column(await app.preview(edited, { skipEdited: true }), 'name')).toEqual(['Rug']);
+});
