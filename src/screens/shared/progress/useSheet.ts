@@ -1,5 +1,4 @@
 import { readSheet, type WallScope } from '@/application/wall';
-import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { useRead } from '../hooks/useRead';
 import { useTileColor } from './useTileColor';
 
