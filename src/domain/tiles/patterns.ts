@@ -30,7 +30,7 @@ export const PATTERNS: readonly Pattern[] = [
   { motif: 'arcs', turn: scattered, tone: rows },
   { motif: 'petal', turn: inward, tone: blocks },
   { motif: 'band', turn: inward, tone: columnPairs },
-  { motif: 'fan', turn: (row, column) => 2 + (column + row) % 2, tone: rows },
+  { motif: 'fan', turn: (row, column) => 2 + ((column + row) % 2), tone: rows },
   { motif: (row, column) => ((row + column) % 2 ? 'dot' : 'star'), turn: () => 0, tone: checks },
   { motif: 'elbow', turn: inward, tone: blocks },
   { motif: 'ripple', turn: inward, tone: blocks },

@@ -286,6 +286,9 @@ test('scrolling back up a long list meets every item, also those logged meanwhil
     await expect(async () => {
       const texts = await rows(page).allTextContents();
       texts.forEach((text) => met.add(/Thing \d+|Newest/.exec(text)[0]));
+      // Later pages are read again just after an earlier one, so a gap between them must close.
+      const numbers = texts.flatMap((text) => /Thing (\d+)/.exec(text)?.[1] ?? []).map(Number);
+      expect(numbers.slice(1).filter((number, nth) => numbers[nth] - number === 2)).toEqual([]);
       await list.evaluate((element, by) => (element.scrollTop += by), step);
       expect(met).toContain(name);
     }).toPass({ intervals: [80], timeout: 90_000 });
