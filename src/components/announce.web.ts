@@ -5,7 +5,7 @@ region.style.cssText =
 document.body.append(region);
 
 /** Later than the frame that shows the change, and the last of a quick series only. */
-const SETTLE_MS = 150;
+const SETTLE_MS = 350;
 let speaking: ReturnType<typeof setTimeout> | undefined;
 
 export function announce(message: string | (() => string)) {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { radius, SELF_CONTAINED, space, themed, useTextScale } from '@/theme';
@@ -10,28 +10,41 @@ const FIGURE_SIZE = 28;
 /** A bold digit's width as a share of its size. */
 const DIGIT_WIDTH = 0.62;
 
-interface Props {
-  value: number;
-  label: string;
-  note?: string;
-  testID?: string;
-}
+const useFullSize = () => FIGURE_SIZE * Math.min(useTextScale(), 1.5);
+const lineHeightOf = (size: number) => Math.round(size * 1.15);
 
-/** One of three figures in a row. A long number shrinks to fit, and the tile keeps its height. */
-export const CountTile = memo(function CountTile({ value, label, note, testID }: Props) {
+/** A tile's number. A long one shrinks to fit. */
+export function TileFigure({ value, testID }: { value: number; testID?: string }) {
   const styles = useStyles();
-  const fullSize = FIGURE_SIZE * Math.min(useTextScale(), 1.5);
+  const fullSize = useFullSize();
   const room = (useColumn().innerWidth - 2 * space.sm) / 3 - space.sm;
   const text = formatNumber(value);
   const size = Math.min(fullSize, Math.floor(room / (text.length * DIGIT_WIDTH)));
-  const lineHeight = Math.round(fullSize * 1.15);
+  return (
+    <Figure
+      testID={testID}
+      size={size}
+      style={[styles.figure, { lineHeight: lineHeightOf(fullSize) }]}
+    >
+      {text}
+    </Figure>
+  );
+}
+
+interface Props {
+  label: string;
+  note?: string;
+  /** A `TileFigure`, which can change without the tile rendering. */
+  children: ReactNode;
+}
+
+/** One of three figures in a row. It keeps its height whatever the number. */
+export function CountTile({ label, note, children }: Props) {
+  const styles = useStyles();
+  const height = lineHeightOf(useFullSize());
   return (
     <View accessible style={styles.tile}>
-      <View style={[styles.slot, { height: lineHeight }]}>
-        <Figure testID={testID} size={size} style={[styles.figure, { lineHeight }]}>
-          {text}
-        </Figure>
-      </View>
+      <View style={[styles.slot, { height }]}>{children}</View>
       <Typography
         kind="caption"
         tone="muted"
@@ -43,7 +56,7 @@ export const CountTile = memo(function CountTile({ value, label, note, testID }:
       </Typography>
     </View>
   );
-});
+}
 
 export const TILE_ROW = { flexDirection: 'row', gap: space.sm } as const;
 

@@ -12,7 +12,8 @@ import { motionMs, themed } from '@/theme';
 /** The newest tile is drawn this many times its size and shrunk, so that it is sharp at its largest. */
 const ZOOM = 3.2;
 const AT_REST = 1.35 / ZOOM;
-const ARRIVE = { scale: [AT_REST, 1, 1, 0.85, AT_REST], rotate: [0, -10, -8, -4, 0] };
+/** Short, because a tap that lands during an animation is painted a frame later. */
+const ARRIVE = { scale: [1, 1, 1, 0.85, AT_REST], rotate: [-10, -10, -8, -4, 0] };
 const NONE: TileColor[] = [];
 
 interface Props {
@@ -39,12 +40,7 @@ function NewestTile({ colors, columns, pattern, ref }: Props & { ref: Ref<Keyfra
     height: `${((TILE_SIZE * ZOOM) / height) * 100}%`,
   } as const;
   return (
-    <KeyframeView
-      ref={ref}
-      frames={ARRIVE}
-      durationMs={motionMs.arrive}
-      style={[styles.newest, box]}
-    >
+    <KeyframeView ref={ref} frames={ARRIVE} durationMs={motionMs.pop} style={[styles.newest, box]}>
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${TILE_SIZE} ${TILE_SIZE}`}>
         <TilePaths paths={drawTiles({ colors, columns, pattern, from: index }).paths} />
       </Svg>

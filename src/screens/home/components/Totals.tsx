@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
 import type { LiveState } from '@/application/liveState/liveState';
-import { CountTile, TILE_ROW } from '@/components/common/CountTile';
+import { CountTile, TILE_ROW, TileFigure } from '@/components/common/CountTile';
 import { startOfWeek } from '@/domain/days';
 import { weekTotal } from '@/domain/progress/tally';
 import { useLiveState } from '../../shared/hooks/useLiveState';
@@ -11,16 +11,22 @@ const week = ({ tally, today: day, weekStart }: LiveState) =>
   weekTotal(tally.days, startOfWeek(day, weekStart));
 const allTime = ({ tally }: LiveState) => tally.total;
 
-function LiveTile({ select, ...tile }: { select: typeof today; label: string; testID: string }) {
-  return <CountTile value={useLiveState(select)} {...tile} />;
+function LiveFigure({ select, testID }: { select: typeof today; testID: string }) {
+  return <TileFigure value={useLiveState(select)} testID={testID} />;
 }
 
 export function Totals() {
   return (
     <View style={TILE_ROW}>
-      <LiveTile testID="total-today" label={t('home.today')} select={today} />
-      <LiveTile testID="total-week" label={t('home.week')} select={week} />
-      <LiveTile testID="total-all" label={t('home.allTime')} select={allTime} />
+      <CountTile label={t('home.today')}>
+        <LiveFigure testID="total-today" select={today} />
+      </CountTile>
+      <CountTile label={t('home.week')}>
+        <LiveFigure testID="total-week" select={week} />
+      </CountTile>
+      <CountTile label={t('home.allTime')}>
+        <LiveFigure testID="total-all" select={allTime} />
+      </CountTile>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
-import { CountTile, TILE_ROW } from '@/components/common/CountTile';
+import { CountTile, TILE_ROW, TileFigure } from '@/components/common/CountTile';
 import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
 import { currentStreak, type Streak, streakLength } from '@/domain/progress/streak';
@@ -18,14 +18,15 @@ export function Bests({ streak, day }: Props) {
   return (
     <>
       <View style={TILE_ROW}>
-        <CountTile testID="streak-current" value={current} label={t('progress.currentStreak')} />
-        <CountTile testID="streak-best" value={best} label={t('progress.bestStreak')} />
-        <CountTile
-          testID="best-day"
-          value={day?.total ?? 0}
-          label={t('progress.bestDay')}
-          note={day ? formatDay(day.day) : undefined}
-        />
+        <CountTile label={t('progress.currentStreak')}>
+          <TileFigure testID="streak-current" value={current} />
+        </CountTile>
+        <CountTile label={t('progress.bestStreak')}>
+          <TileFigure testID="streak-best" value={best} />
+        </CountTile>
+        <CountTile label={t('progress.bestDay')} note={day ? formatDay(day.day) : undefined}>
+          <TileFigure testID="best-day" value={day?.total ?? 0} />
+        </CountTile>
       </View>
       {current === 0 && (
         <Typography kind="caption" tone="muted" centered>
