@@ -1,7 +1,8 @@
-import { startTransition, useEffect, useReducer, useSyncExternalStore } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { LiveState } from '@/application/liveState/liveState';
 import { useInView } from '@/components/layout/inView';
+import { afterPaint, cancelAfterPaint } from './afterPaint';
 import { useApp } from './useApp';
 
 const ignore = () => () => {};
@@ -28,10 +29,14 @@ export function useDeferredStoreValue<S, T>(store: StoreApi<S>, select: (state: 
   useEffect(() => {
     if (!inView) return;
     const check = () => {
-      if (!Object.is(select(store.getState()), value)) startTransition(renderAgain);
+      if (!Object.is(select(store.getState()), value)) renderAgain();
     };
     check();
-    return store.subscribe(check);
+    const unsubscribe = store.subscribe(() => afterPaint(check));
+    return () => {
+      unsubscribe();
+      cancelAfterPaint(check);
+    };
   });
   return value;
 }
