@@ -1,9 +1,9 @@
-import Constants from 'expo-constants';
 import { t } from 'i18next';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
 import { Screen } from '../shared/Screen';
+import manifest from '../../../app.json';
 
 /** The cards take focus, so that a keyboard can scroll a page that has no controls. */
 export function AboutScreen() {
@@ -15,7 +15,7 @@ export function AboutScreen() {
         </Typography>
         <Typography tone="onHero">{t('settings.tagline')}</Typography>
         <Typography kind="caption" tone="onHeroMuted" selectable>
-          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+          {t('settings.version', { version: manifest.expo.version })}
         </Typography>
       </Card>
       <Heading title={t('settings.privacy')} />

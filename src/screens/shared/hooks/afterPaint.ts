@@ -1,3 +1,5 @@
+import { afterFrame } from './afterFrame';
+
 const waiting = new Set<() => void>();
 
 function runWaiting() {
@@ -11,7 +13,7 @@ function runWaiting() {
  * it in one pass. A transition would be cut into slices, each of which waits behind a frame.
  */
 export function afterPaint(work: () => void) {
-  if (waiting.size === 0) requestAnimationFrame(() => setTimeout(runWaiting));
+  if (waiting.size === 0) afterFrame(runWaiting);
   waiting.add(work);
 }
 

@@ -1,0 +1,3 @@
+/** Calls back once the next frame has been drawn. */
+export const afterFrame = (callback: () => void) =>
+  void requestAnimationFrame(() => setTimeout(callback));
