@@ -37,6 +37,8 @@ test('half a second after typing, the page can be killed', async ({ app, page, c
   await app.open('/journal/entry', withEntries());
   await page.getByTestId('journal-text').pressSequentially('Not a word lost');
   await page.clock.runFor(500);
+  // Skipping ahead starts the save, but leaves it none of the 200 ms that it would really have.
+  await page.waitForTimeout(200);
   // With scripts off the page hears nothing of its closing, as when its process is killed.
   const cdp = await context.newCDPSession(page);
   await cdp.send('Emulation.setScriptExecutionDisabled', { value: true });
