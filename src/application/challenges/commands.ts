@@ -14,7 +14,7 @@ import {
   isInPlay,
   statusOf,
 } from '@/domain/challenges/status';
-import { isFromFuture } from '@/domain/challenges/wrongClock';
+import { isFromFuture } from '@/domain/clockSlack';
 import { addDays, daysBetween } from '@/domain/days';
 import type { Changes, Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';

@@ -1,4 +1,5 @@
-import { isFromFuture, openAt } from '@/domain/challenges/wrongClock';
+import { isFromFuture } from '@/domain/clockSlack';
+import { openAt } from '@/domain/challenges/wrongClock';
 import type { Run } from '@/domain/records';
 import type { App } from '../app';
 import { reviseRecords } from '../records';

@@ -1,6 +1,6 @@
 import { buildCatalog, type Label } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
-import { DEFAULT_DETAILS, isErased } from '@/domain/items';
+import { DEFAULT_DETAILS, isErased, thingsIn } from '@/domain/items';
 import { freshColor, type LabelKind, labelsOf } from '@/domain/labelForm';
 import type { Item } from '@/domain/records';
 import type { Entry, Plan } from '@/domain/spreadsheet/plan.types';
@@ -17,9 +17,6 @@ const BATCH_ITEMS = 1000;
  * what was edited or deleted here, and an exported item gives way to its original.
  */
 const stampOver = (tombstone?: { updatedAt: number }) => (tombstone?.updatedAt ?? 0) + 1;
-
-const sumOf = (list: readonly { quantity: number }[]) =>
-  list.reduce((sum, { quantity }) => sum + quantity, 0);
 
 /** Makes the labels that are missing, and returns a function that gives a name's id. */
 async function addLabels(app: App, tables: Tables, importId: number, kind: LabelKind, plan: Plan) {
@@ -54,7 +51,7 @@ async function addStartingCount({ records, imports }: Tables, importId: number, 
   const id = plan.startingCountId;
   const [stored] = await records.get('startingCount', [id]);
   if (entries.length === 0 || (stored && !stored.deleted)) return 0;
-  const [count, updatedAt] = [sumOf(entries), stampOver(stored)];
+  const [count, updatedAt] = [thingsIn(entries), stampOver(stored)];
   await records.put('startingCount', [
     { id, updatedAt, deleted: false, count, day: plan.undated.day },
   ]);
@@ -126,10 +123,10 @@ export const applyPlan = (app: App, fileName: string, plan: Plan, pause: Pause) 
         await records.put('item', items);
         await imports.addBatch(importId, {
           kind: 'item',
-          things: sumOf(items),
+          things: thingsIn(items),
           stamps: items.map(({ id, updatedAt, createdAt }) => [id, updatedAt, createdAt]),
         });
-        return sumOf(items);
+        return thingsIn(items);
       });
       if (at + BATCH_ITEMS < plan.entries.length)
         await pause((at + BATCH_ITEMS) / plan.entries.length);

@@ -13,7 +13,8 @@ import {
 } from '@/domain/records';
 import { countRecords, isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
-import { isFromFuture, recordsToMerge } from '@/domain/transfer/restoreRules';
+import { isFromFuture } from '@/domain/clockSlack';
+import { recordsToMerge } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
@@ -84,7 +85,7 @@ async function toMerge<K extends RecordKind>(
   part: readonly RecordOf<K>[],
   now: number,
 ) {
-  const ids = part.filter((record) => isFromFuture(record, now)).map(({ id }) => id);
+  const ids = part.filter((record) => isFromFuture(record.updatedAt, now)).map(({ id }) => id);
   return ids.length ? recordsToMerge(kind, part, await records.get(kind, ids), now) : part;
 }
 

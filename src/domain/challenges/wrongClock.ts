@@ -1,11 +1,7 @@
+import { isFromFuture } from '../clockSlack';
 import { addDays } from '../days';
 import type { Run } from '../records';
 import type { CurrentTime } from './counts';
-
-/** Two devices whose clocks are right differ by less than this. */
-const CLOCK_SLACK_MS = 60_000;
-
-export const isFromFuture = (moment: number, now: number) => moment > now + CLOCK_SLACK_MS;
 
 /** It was closed because its time seemed to be up, rather than by its items or by giving up. */
 const endedByClock = ({ state, endsAt }: Run, now: number) =>

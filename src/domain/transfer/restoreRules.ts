@@ -1,11 +1,6 @@
+import { isFromFuture } from '../clockSlack';
 import { mergeRecords } from '../merge/merge';
 import type { JournalEntry, RecordKind, RecordOf } from '../records';
-
-/** Two clocks that are both right can differ by this much. */
-const CLOCK_SLACK_MS = 60_000;
-
-export const isFromFuture = ({ updatedAt }: { updatedAt: number }, now: number) =>
-  updatedAt > now + CLOCK_SLACK_MS;
 
 /**
  * Whether a backup's record would replace an edit here only because it is stamped in the future.
@@ -19,7 +14,7 @@ export const winsByWrongClock = (
   ours !== undefined &&
   ours.updatedAt > 0 &&
   theirs.updatedAt > ours.updatedAt &&
-  isFromFuture(theirs, now);
+  isFromFuture(theirs.updatedAt, now);
 
 /** The backup's words as an entry of their own, unless the entry here has seen them. */
 function unseenWords(theirs: JournalEntry, ours: JournalEntry): JournalEntry[] {
