@@ -24,8 +24,6 @@ export interface ItemFilter extends DayRange {
 export interface SearchWord {
   /** Folded for search. */
   text: string;
-  /** It is known to be in no name or note, so those need not be read. */
-  labelsOnly?: boolean;
   categoryIds: string[];
   tagIds: string[];
 }
@@ -57,9 +55,6 @@ function wordsOf(search: string, { categories, tags }: Catalog) {
     return { text, categoryIds: named(categories), tagIds: named(tags) };
   });
 }
-
-export const namesLabel = ({ categoryIds, tagIds }: SearchWord) =>
-  categoryIds.length + tagIds.length > 0;
 
 /** A chosen category or tag that has since been deleted no longer filters. */
 export const criteriaOf = (

@@ -24,7 +24,8 @@ const kept = async (app) => (await app.store.read(readKept)).map(({ label }) => 
 const storedText = async (app) =>
   JSON.stringify([
     await app.sql.query('SELECT * FROM items'),
-    await app.sql.query('SELECT * FROM item_words'),
+    await app.sql.query('SELECT * FROM words'),
+    await app.sql.query('SELECT * FROM word_parts'),
   ]);
 
 test('a deleted item comes back whole for 30 days, and bare taps come back as one', async () => {
@@ -62,7 +63,7 @@ test('Delete for good erases the words and photos, and a late Undo brings nothin
 
   expect([total(app), await listed(app), await files.list()]).toEqual([1, [], []]);
   expect(await storedText(app)).not.toMatch(/heirloom|secret|jpg/i);
-  expect(await app.sql.query('SELECT word FROM item_words')).toEqual([
+  expect(await app.sql.query('SELECT word FROM words ORDER BY word')).toEqual([
     { word: 'glass' },
     { word: 'vase' },
   ]);

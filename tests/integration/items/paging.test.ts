@@ -96,7 +96,13 @@ test('paging gives what a naive filter gives, in order, with each day summed onc
           await records.put('item', items);
         });
         const sumOf = (list) => list.reduce((sum, { quantity }) => sum + quantity, 0);
-        for (const filter of [{}, ...filters]) {
+        for (const filter of [
+          {},
+          { tagId: 'a2' },
+          { tagId: 'b' },
+          { categoryId: null },
+          ...filters,
+        ]) {
           const expected = items
             .filter((item) => passes(item, filter))
             .reverse()
@@ -169,7 +175,7 @@ test('search reads notes, and follows an edit', async () => {
 test('any part of any text finds its item, also after a rename', async () => {
   const app = await openTestApp();
   const [{ id }] = await addItems(app, [{}]);
-  const unit = fc.constantFrom(...'an É"\\,[]\n\t%🧦 ');
+  const unit = fc.constantFrom(...'an É"\\,[]\n\t\0%🧦 ', 'u0000');
   await fc.assert(
     fc.asyncProperty(
       fc.array(unit, { minLength: 1, maxLength: 99, size: 'max' }),
@@ -205,13 +211,16 @@ test.each([
   [{ outcome: 'sold' }, 'items_by_outcome (outcome=? AND categoryId=? AND'],
   [{ outcome: 'sold', category: ['b'] }, 'items_by_outcome (outcome=? AND categoryId=? AND'],
   [{ tagIds: ['b'] }, 'PRIMARY KEY (tagId=? AND'],
-  [{ words: [word('mug')] }, 'items_by_text'],
+  [{ words: [word('mug')] }, 'PRIMARY KEY (wordId=? AND'],
+  [{ words: [word('shelf')] }, 'items_by_text'],
   [{ words: [word('kit', { categoryIds: ['b'] })] }, 'items_by_category (categoryId=? AND'],
   [{ words: [word('gift', { tagIds: ['b'] })] }, 'PRIMARY KEY (tagId=? AND'],
   [{ runId: 'run' }, 'items_by_run (challengeRunId=?'],
 ])('a later page of %j seeks in an index', async (criteria, index) => {
   const app = await openTestApp();
-  await addItems(app, [{ name: 'mug' }]);
+  await addItems(app, [
+    { name: 'mug', note: Array.from({ length: 201 }, (_, n) => `shelf${n}`).join(' ') },
+  ]);
   const { query } = app.sql;
   const plan = [];
   app.sql.query = async (statement, params) => {
@@ -224,5 +233,7 @@ test.each([
     items.page(criteria, { day: DAYS[2], removedAt: 1, seq: 1 }, 10),
   );
   expect(plan.join('\n')).toContain(index);
-  expect(plan.filter((step) => /^SCAN (items|item_tags)\b/.test(step))).toEqual([]);
+  expect(
+    plan.filter((step) => /^SCAN (items|item_tags|item_words|words|word_parts)\b/.test(step)),
+  ).toEqual([]);
 });

@@ -13,7 +13,7 @@ test('what 1.0.0 stored is found by the new rules', async () => {
   await sql.query(
     `WITH RECURSIVE n(nth) AS (SELECT 1 UNION ALL SELECT nth + 1 FROM n WHERE nth < 2100)
      INSERT INTO items (id, updatedAt, deleted, unsent, quantity, day, removedAt, createdAt, outcome, tagIds, name, search)
-     SELECT nth, 1, 0, 0, 1, '2027-01-05', 1, 1, 'sold', '[]', 'Grandma’s T-shirt 한글', ? FROM n`,
+     SELECT nth, 1, 0, 0, 1, '2027-01-05', 1, 1, 'sold', '["gift"]', 'Grandma’s T-shirt 한글', ? FROM n`,
     [AS_FOLDED_BEFORE],
   );
   await sql.query(
@@ -25,10 +25,13 @@ test('what 1.0.0 stored is found by the new rules', async () => {
   const app = await openTestApp({ sql });
   const criteria = criteriaOf({ search: 'grandmas tshirt 한' }, app.liveState.getState().catalog);
   expect(await app.store.read(({ items }) => items.sum(criteria))).toBe(2100);
+  expect(await app.store.read(({ items }) => items.sum({ tagIds: ['gift'] }))).toBe(2100);
   expect(await sql.query('SELECT search FROM journal')).toEqual([
     { search: 'grandmas tshirt 한글' },
   ]);
-  expect(await sql.query('SELECT * FROM item_words')).toEqual(
+  const uses = `SELECT word, count(seq) AS uses FROM words LEFT JOIN item_words ON wordId = id
+    GROUP BY word ORDER BY word`;
+  expect(await sql.query(uses)).toEqual(
     ['grandmas', 'tshirt', '한글'].map((word) => ({ word, uses: 2100 })),
   );
   expect(await sql.query('SELECT id FROM items WHERE unsent OR updatedAt > 1')).toEqual([]);

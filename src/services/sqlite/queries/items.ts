@@ -1,41 +1,37 @@
 import { type Cluster, type ItemKey, spans } from '@/domain/clusters';
 import type { Day } from '@/domain/days';
-import { type ItemCriteria, namesLabel, type SearchWord } from '@/domain/itemFilter';
+import { type ItemCriteria, narrows } from '@/domain/itemFilter';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { ItemQueries, ItemRef, PageRow } from '../../types/queries/items';
 import type { Sql } from '../sql';
 import { OUTLINE, type Outline, readClusters } from './itemClusters';
-import { matchingSeqs, NEWEST_FIRST } from './itemMatches';
+import { keptSum, matchingSeqs, NEWEST_FIRST } from './itemMatches';
 import { deletedItemQueries } from './itemsDeleted';
+import { chooseWalks, type Walk } from './itemWalks';
 import { recordJson } from './records';
 import { totalQueries } from './totals';
 
+type Total = { total: number | null };
+
 export function itemQueries(sql: Sql): ItemQueries {
-  function select<Row>(columns: string, criteria: ItemCriteria) {
-    const { text, params } = matchingSeqs(criteria);
-    return sql.query<Row>(`SELECT ${columns} FROM items WHERE seq IN (${text})`, params);
+  async function select<Row>(columns: string, criteria: ItemCriteria, walks?: Walk[]) {
+    const [seqs, ...params] = matchingSeqs(walks ?? (await chooseWalks(sql, criteria)), criteria);
+    return sql.query<Row>(`SELECT ${columns} FROM items WHERE seq IN (${seqs})`, params);
   }
 
-  async function sum(criteria: ItemCriteria) {
-    const [row] = await select<{ total: number | null }>('sum(quantity) AS total', criteria);
+  async function sum(criteria: ItemCriteria, walks?: Walk[]) {
+    const [row] = await select<Total>('sum(quantity) AS total', criteria, walks);
     return row?.total ?? 0;
   }
 
-  async function sumOfDay({ from: _from, to: _to, ...rest }: ItemCriteria, day: Day) {
-    if (Object.values(rest).some(Boolean)) return sum({ ...rest, from: day, to: day });
+  async function sumOfDay(
+    { from: _from, to: _to, ...rest }: ItemCriteria,
+    walks: Walk[],
+    day: Day,
+  ) {
+    if (narrows(rest)) return sum({ ...rest, from: day, to: day }, walks);
     return totalQueries(sql).between(day, day);
-  }
-
-  /** Notes whether any item holds this text. Most searches begin a word, which is one seek. */
-  async function lookUp(word: SearchWord): Promise<SearchWord> {
-    const [part = ''] = word.text.split(' ');
-    const found = await sql.query(
-      `SELECT 1 FROM item_words WHERE word BETWEEN ? AND ? || char(1114111)
-       UNION ALL SELECT 1 FROM item_words WHERE instr(word, ?) LIMIT 1`,
-      [part, part, part],
-    );
-    return { ...word, labelsOnly: found.length === 0 };
   }
 
   /** Reads the newest item of each cluster, which stands for it. */
@@ -54,7 +50,13 @@ export function itemQueries(sql: Sql): ItemQueries {
 
   return {
     ...deletedItemQueries(sql),
-    sum,
+
+    async sum(criteria) {
+      const [kept, ...params] = keptSum(criteria) ?? [];
+      if (!kept) return sum(criteria);
+      const [row] = await sql.query<Total>(kept, params);
+      return row?.total ?? 0;
+    },
 
     async refs(criteria) {
       // As one text, which a browser's worker hands over far sooner than thousands of rows.
@@ -77,17 +79,14 @@ export function itemQueries(sql: Sql): ItemQueries {
       return rowsOf(clusters.slice(0, count));
     },
 
-    async page(asked, after, count, opened) {
-      const words = asked.words && (await Promise.all(asked.words.map(lookUp)));
-      if (words?.some((word) => word.labelsOnly && !namesLabel(word))) {
-        return { rows: [], daySums: {}, more: false };
-      }
-      const criteria = { ...asked, words };
+    async page(criteria, after, count, opened) {
+      const walks = await chooseWalks(sql, criteria);
+      if (walks.length === 0) return { rows: [], daySums: {}, more: false };
 
       function read(from: ItemKey | null, size: number) {
-        const { text, params } = matchingSeqs(criteria, { after: from, count: size });
+        const [seqs, ...params] = matchingSeqs(walks, criteria, { after: from, count: size });
         return sql.query<Outline>(
-          `SELECT ${OUTLINE} FROM items WHERE seq IN (${text}) ${NEWEST_FIRST} LIMIT ?`,
+          `SELECT ${OUTLINE} FROM items WHERE seq IN (${seqs}) ${NEWEST_FIRST} LIMIT ?`,
           [...params, size],
         );
       }
@@ -100,7 +99,7 @@ export function itemQueries(sql: Sql): ItemQueries {
         if (newest.day !== after?.day) daySums[newest.day] = (daySums[newest.day] ?? 0) + things;
       }
       if (next && next.newest.day in daySums) {
-        daySums[next.newest.day] = await sumOfDay(criteria, next.newest.day);
+        daySums[next.newest.day] = await sumOfDay(criteria, walks, next.newest.day);
       }
 
       const rows = await rowsOf(clusters);
@@ -108,7 +107,7 @@ export function itemQueries(sql: Sql): ItemQueries {
         const inside = rows.filter(({ key }) => spans(span, key));
         for (const row of inside) row.opened = span;
         if (inside[0] && !(after && spans(span, after))) {
-          inside[0].cluster = { ...span, count: await sum({ ...criteria, span }) };
+          inside[0].cluster = { ...span, count: await sum({ ...criteria, span }, walks) };
         }
       }
       return { rows, daySums, more: !!next };
