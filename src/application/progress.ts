@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { addDays, type Day } from '@/domain/days';
 import { GOAL_ID, type GoalPlan, leadOn, repaced } from '@/domain/progress/goal';
 import { dateOnClocks } from '@/domain/progress/lateNight';
-import type { Changes, RecordOf, StartingCount } from '@/domain/records';
+import { type Changes, type RecordOf, revise, type StartingCount } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 import type { Tables } from '@/services/types/store';
 import type { App } from './app';
@@ -22,8 +22,10 @@ async function upsert<K extends 'goal' | 'startingCount'>(
   now: number,
 ) {
   const [stored] = await tables.records.get(kind, [id]);
-  if (stored) await reviseRecords(tables, kind, [id], () => fields as Changes<RecordOf<K>>, now);
-  else await tables.records.put(kind, [{ id, updatedAt: now, ...fields } as RecordOf<K>]);
+  const record = stored
+    ? revise(stored, fields as Changes<RecordOf<K>>, now)
+    : ({ id, updatedAt: now, ...fields } as RecordOf<K>);
+  if (record) await tables.records.put(kind, [record]);
   return stored;
 }
 

@@ -146,6 +146,15 @@ test('a cluster of 5,000 is counted by SQLite, with only a few of its taps read'
   expect(rowsRead).toBeLessThan(50);
 });
 
+test.each([5, 25, 300])('a page of clusters of %i takes at most four statements', async (count) => {
+  const app = await openWith(itemsOf(Array(40).fill({ pause: 2 * CLUSTER_PAUSE_MS, count })));
+  let statements = 0;
+  app.sql.before = () => statements++;
+  const { rows } = await app.store.read(({ items }) => items.page({}, null, 30, []));
+  expect(rows.map(({ cluster }) => cluster.count)).toEqual(Array(30).fill(count));
+  expect(statements).toBeLessThanOrEqual(4);
+});
+
 test('deleting a cluster takes only its own taps, and Undo brings back the same ones', async () => {
   const app = await openWith(
     itemsOf([

@@ -7,6 +7,7 @@ import {
   spans,
 } from '@/domain/clusters';
 import type { Sql } from '../sql';
+import { type Clause, joined } from './clauses';
 
 /** All that a bare tap says, as text. Null for a pile, and for an item with words or photos. */
 export const LOOK = `iif(quantity = 1 AND coalesce(name, note, beforePhoto, afterPhoto) IS NULL,
@@ -26,69 +27,97 @@ interface Listing {
   order: keyof typeof ORDERS;
   /** The next items of the list. Items that look the same must all be in it, or none of them. */
   read(after: ItemKey | null, count: number): Promise<Outline[]>;
+  /** The list leaves no item out. */
+  isWhole: boolean;
   /** Where items stay apart. Without it, nothing is folded. */
   opened?: readonly Span[];
 }
 
+/** Items in a row that are known to fold together, or one item. */
+type Stretch = Cluster & Pick<Outline, 'look'>;
+
 /** Enough to pass many short clusters in one query, and few enough to cost nothing in a long one. */
 const LATER_READ = 200;
 
+const keyJson = (row: string) =>
+  `json_object('day', ${row}.day, 'removedAt', ${row}.removedAt, 'seq', ${row}.seq)`;
+
+const isOutside = ({ newest, oldest }: Span): Clause => [
+  'AND NOT (day = ? AND (removedAt BETWEEN ? AND ? OR head.removedAt BETWEEN ? AND ?))',
+  ...[newest.day, oldest.removedAt, newest.removedAt, oldest.removedAt, newest.removedAt],
+];
+
 /**
- * Takes into a cluster the taps that look the same, directly follow it and are within one pause of
- * its end. SQLite counts them, so none of them is read.
+ * The next `count` stretches of all items. Each is a `head`, with the taps that look the same,
+ * directly follow it and are within one pause of it. SQLite counts those, so none of them is read.
  */
-async function extend(sql: Sql, { order, opened = [] }: Listing, cluster: Cluster, look: string) {
+async function readStretches(
+  sql: Sql,
+  { order, opened = [] }: Listing,
+  after: ItemKey,
+  count: number,
+) {
   const columns = ORDERS[order];
   const source = `items INDEXED BY items_by_${order} WHERE deleted = 0`;
-  const keyIs = (sign: string) => `(${columns.join()}) ${sign} (${columns.map(() => '?').join()})`;
-  const valuesOf = (key?: ItemKey) => (key ? columns.map((column) => key[column]) : []);
-  const end = cluster.oldest;
-  const openedBelow = opened
-    .filter(({ newest }) => newest.day === end.day && newest.removedAt <= end.removedAt)
-    .map(({ newest }) => newest.removedAt + 1);
-  const earliest = Math.max(end.removedAt - CLUSTER_PAUSE_MS, ...openedBelow);
+  const keyOf = (row: string) => `(${columns.map((column) => `${row}.${column}`).join()})`;
+  const below = (row: string) => `SELECT seq FROM ${source} AND ${keyOf('items')} < ${keyOf(row)}`;
+  const first = `ORDER BY ${columns.join(' DESC, ')} DESC LIMIT 1`;
+  const between = `${source} AND ${keyOf('items')} <= ${keyOf('head')}
+    AND ${keyOf('items')} > (${columns.map((column) => `ifnull(stop.${column}, -1)`).join()})`;
+  const [outsideOpened, ...spanParams] = joined(opened.map(isOutside), ' ');
 
-  const [stop] = await sql.query<ItemKey>(
-    `SELECT day, removedAt, seq FROM ${source} AND ${keyIs('<')}
-     AND NOT (day = ? AND removedAt BETWEEN ? AND ? AND ${LOOK} IS ?)
-     ORDER BY ${columns.join(' DESC, ')} DESC LIMIT 1`,
-    [...valuesOf(end), end.day, earliest, end.removedAt, look],
+  const rows = await sql.query<{ stretch: string }>(
+    `WITH RECURSIVE steps (headSeq, headLook, stopSeq) AS (
+       SELECT NULL, NULL, (${below('last')} ${first}) FROM items AS last WHERE seq = ?
+       UNION ALL
+       SELECT seq, look, (${below('head')} AND (
+         day = head.day AND removedAt BETWEEN head.removedAt - ${CLUSTER_PAUSE_MS} AND head.removedAt
+         AND ${LOOK} = look ${outsideOpened}) IS NOT 1 ${first})
+       FROM steps CROSS JOIN (SELECT *, ${LOOK} AS look FROM items) AS head ON seq = stopSeq
+       LIMIT ? OFFSET 1
+     )
+     SELECT json_object(
+       'look', headLook,
+       'count', head.quantity - 1 + (SELECT count(*) FROM ${between}),
+       'newest', ${keyJson('head')},
+       'oldest', json((SELECT ${keyJson('items')} FROM ${between} ORDER BY ${columns.join()} LIMIT 1))
+     ) AS stretch
+     FROM steps CROSS JOIN items AS head ON head.seq = headSeq
+     LEFT JOIN items AS stop ON stop.seq = stopSeq`,
+    [after.seq, ...spanParams, count],
   );
-  const between = `${source} AND ${keyIs('<')} ${stop ? `AND ${keyIs('>')}` : ''}`;
-  const bounds = [...valuesOf(end), ...valuesOf(stop)];
-  const [rest] = await sql.query<ItemKey & { count: number }>(
-    `SELECT day, removedAt, seq, (SELECT count(*) FROM ${between}) AS count
-     FROM ${between} ORDER BY ${columns.join()} LIMIT 1`,
-    [...bounds, ...bounds],
-  );
-  if (!rest) return;
-  const { count, ...oldest } = rest;
-  Object.assign(cluster, { count: cluster.count + count, oldest });
+  return rows.map(({ stretch }) => JSON.parse(stretch) as Stretch);
 }
 
 async function readAll(sql: Sql, list: Listing, after: ItemKey | null, count: number) {
-  const clusters: Cluster[] = [];
-  let lastLook: string | null = null;
-  for (let size = count + 1; ; size = Math.max(size, LATER_READ)) {
+  const clusters: Stretch[] = [];
+
+  function add(stretch: Stretch, mayStartRow: boolean) {
+    const last = clusters.at(-1);
+    const look = list.opened?.every((span) => !spans(span, stretch.newest)) ? stretch.look : null;
+    if (last && look && look === last.look && followsOn(last.oldest, stretch.newest)) {
+      Object.assign(last, { count: last.count + stretch.count, oldest: stretch.oldest });
+    } else if (mayStartRow) clusters.push({ ...stretch, look });
+  }
+
+  for (let size = count + 1; clusters.length <= count; size = Math.max(size, LATER_READ)) {
     const outlines = await list.read(clusters.at(-1)?.oldest ?? after, size);
     for (const { quantity, look, ...key } of outlines) {
-      const last = clusters.at(-1);
-      const ownLook = list.opened?.every((span) => !spans(span, key)) ? look : null;
-      if (last && ownLook && ownLook === lastLook && followsOn(last.oldest, key)) {
-        Object.assign(last, { count: last.count + quantity, oldest: key });
-      } else if (clusters.push({ count: quantity, newest: key, oldest: key }) > count)
-        return clusters;
-      lastLook = ownLook;
+      add({ count: quantity, look, newest: key, oldest: key }, true);
     }
     const last = clusters.at(-1);
-    if (!last || outlines.length < size) return clusters;
-    if (lastLook) await extend(sql, list, last, lastLook);
+    if (!last || outlines.length < size || clusters.length > count) break;
+    // A filter may leave out any stretch but one that carries the last row on.
+    const wanted = list.isWhole ? count + 2 - clusters.length : 1;
+    if (!list.isWhole && !last.look) continue;
+    for (const one of await readStretches(sql, list, last.oldest, wanted)) add(one, list.isWhole);
   }
+  return clusters.slice(0, count + 1);
 }
 
 /** Folding two taps would hide them both to save one row. */
 const splitPair = ({ count, newest, oldest }: Cluster): Cluster[] =>
-  count === 2 && newest !== oldest
+  count === 2 && newest.seq !== oldest.seq
     ? [newest, oldest].map((key) => ({ count: 1, newest: key, oldest: key }))
     : [{ count, newest, oldest }];
 

@@ -75,7 +75,12 @@ export function itemQueries(sql: Sql): ItemQueries {
            WHERE deleted = 0 AND seq < ? ORDER BY seq DESC LIMIT ?`,
           [after?.seq ?? Number.MAX_SAFE_INTEGER, size],
         );
-      const clusters = await readClusters(sql, { order: 'storing', read, opened: [] }, null, count);
+      const clusters = await readClusters(
+        sql,
+        { order: 'storing', read, isWhole: true, opened: [] },
+        null,
+        count,
+      );
       return rowsOf(clusters.slice(0, count));
     },
 
@@ -90,7 +95,13 @@ export function itemQueries(sql: Sql): ItemQueries {
           [...params, size],
         );
       }
-      const clusters = await readClusters(sql, { order: 'date', read, opened }, after, count);
+      const isWhole = !narrows(criteria);
+      const clusters = await readClusters(
+        sql,
+        { order: 'date', read, isWhole, opened },
+        after,
+        count,
+      );
       // One row more than the page shows whether the list, and its last day, go on.
       const [next] = clusters.splice(count);
 

@@ -5,7 +5,7 @@ import { addDays } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import type { RunQueries } from '../../types/queries/runs';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
-import { selectRecords } from './records';
+import { recordJson, selectRecords } from './records';
 
 /** Time zones span 26 hours, so an item logged after a start can be dated two days before it. */
 const ZONE_SPAN_DAYS = 2;
@@ -59,16 +59,12 @@ export function runQueries(sql: Sql): RunQueries {
     (await sql.query<Row>(statement, params))[0] as Row;
 
   async function selectClosed(clauses: string, params: SqlValue[]) {
-    const runs = await selectRecords(sql, 'run', `WHERE ${CLOSED} AND ${clauses}`, params);
-    const sprintIds = runs.filter(({ type }) => type === 'sprint').map(({ id }) => id);
-    const counts = await sql.query<{ id: string; count: number }>(
-      `SELECT id, ${SPRINT_COUNT} AS count FROM runs WHERE id ${IN_LIST}`,
-      [JSON.stringify(sprintIds)],
+    const rows = await sql.query<{ record: string; count: number }>(
+      `SELECT ${recordJson('run')} AS record, iif(type = 'sprint', ${SPRINT_COUNT}, result) AS count
+       FROM runs WHERE ${CLOSED} AND ${clauses}`,
+      params,
     );
-    return runs.map((run) => ({
-      ...run,
-      result: counts.find(({ id }) => id === run.id)?.count ?? run.result,
-    }));
+    return rows.map(({ record, count }) => ({ ...(JSON.parse(record) as Run), result: count }));
   }
 
   return {

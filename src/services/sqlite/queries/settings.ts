@@ -10,11 +10,9 @@ export const settingQueries = (sql: Sql): SettingQueries => ({
   },
 
   async save(changes) {
-    for (const [key, value] of Object.entries(changes)) {
-      await sql.query(
-        'INSERT INTO settings VALUES (?, ?) ON CONFLICT (key) DO UPDATE SET value = excluded.value',
-        [key, JSON.stringify(value)],
-      );
-    }
+    await sql.query(
+      `INSERT OR REPLACE INTO settings SELECT value ->> 0, value -> 1 FROM json_each(?)`,
+      [JSON.stringify(Object.entries(changes))],
+    );
   },
 });

@@ -44,15 +44,16 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
     ),
 
   async bests() {
-    const [streak] = await sql.query<Streak>(
-      `SELECT start, (SELECT max(day) FROM day_totals WHERE day < next) AS "end"
-       FROM (SELECT day AS start, lead(day, 1, 'never') OVER (ORDER BY day) AS next FROM streak_starts)
-       ORDER BY julianday("end") - julianday(start) DESC, start DESC LIMIT 1`,
+    const [row] = await sql.query<Streak & { day: Day; total: number }>(
+      `SELECT * FROM (
+         SELECT start, (SELECT max(day) FROM day_totals WHERE day < next) AS "end"
+         FROM (SELECT day AS start, lead(day, 1, 'never') OVER (ORDER BY day) AS next FROM streak_starts)
+         ORDER BY julianday("end") - julianday(start) DESC, start DESC LIMIT 1
+       ), (SELECT day, total FROM day_totals ORDER BY total DESC, day LIMIT 1)`,
     );
-    const [day] = await sql.query<{ day: Day; total: number }>(
-      'SELECT day, total FROM day_totals ORDER BY total DESC, day LIMIT 1',
-    );
-    return { streak: streak ?? null, day: day ?? null };
+    if (!row) return { streak: null, day: null };
+    const { day, total, ...streak } = row;
+    return { streak, day: { day, total } };
   },
 
   // Finds the month first, so that only a few dozen sums are added up however long history is.
