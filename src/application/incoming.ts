@@ -43,7 +43,7 @@ export async function mergeIncoming<K extends RecordKind>(
     }
   }
   for (const mark of ['sent', 'unsent'] as const) {
-    await tables.records.put(kind, changed[mark], mark);
+    await tables.records.put(kind, changed[mark], mark, 'elsewhere');
     if (source === 'sync') await tables.sync.mark(kind, unchanged[mark], mark);
   }
 

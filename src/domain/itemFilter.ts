@@ -37,7 +37,7 @@ export interface ItemCriteria extends DayRange {
   tagIds?: string[];
   runId?: string;
   span?: Span;
-  /** By `seq`: the first and the last that were stored. */
+  /** The `seq` of two items. It matches those, and all that were logged between them. */
   stored?: [number, number];
   ids?: string[];
 }

@@ -120,7 +120,7 @@ export const applyPlan = (app: App, fileName: string, plan: Plan, pause: Pause) 
             ? itemOf(entry, entry.day, stampOver(here))
             : [];
         });
-        await records.put('item', items);
+        await records.put('item', items, 'unsent', 'elsewhere');
         await imports.addBatch(importId, {
           kind: 'item',
           things: thingsIn(items),

@@ -1,6 +1,7 @@
 import { wholeText } from '@/domain/journal/content';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
+import type { Origin } from '../types/store';
 
 /** `plain` is stored as it is, `flag` as 0 or 1, and `json` as text. */
 type Encoding = 'plain' | 'flag' | 'json';
@@ -11,6 +12,21 @@ export interface Layout<R> {
   columns: { [Field in keyof R]: Encoding };
   /** Fills the table's `search` column. */
   search?(record: R): string;
+  /** SQL for columns that are set when a row is first stored, given the SQL for each field. */
+  setOnce?(valueOf: (field: keyof R) => string, origin: Origin): Record<string, string>;
+}
+
+const lastLogged = (column: string) =>
+  `(SELECT ${column} FROM items WHERE deleted = 0 ORDER BY loggedAt DESC, seq DESC LIMIT 1)`;
+
+/**
+ * An item logged here follows all others, whatever the clock says. One from elsewhere does so too
+ * if it is newer than the last of them, and otherwise takes the place of its own time.
+ */
+function loggedAt(createdAt: string, origin: Origin) {
+  const last = `max(${createdAt}, ifnull(${lastLogged('loggedAt')} + 1, 0))`;
+  if (origin === 'here') return last;
+  return `iif(${createdAt} <= ${lastLogged('createdAt')}, ${createdAt}, ${last})`;
 }
 
 const tracked = { id: 'plain', updatedAt: 'plain', deleted: 'flag' } as const;
@@ -34,6 +50,7 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
       createdAt: 'plain',
     },
     search: ({ name, note }) => foldForSearch([name, note].filter(Boolean).join('\n')),
+    setOnce: (valueOf, origin) => ({ loggedAt: loggedAt(valueOf('createdAt'), origin) }),
   },
   category: {
     table: 'categories',

@@ -11,6 +11,9 @@ import type { RunQueries } from './queries/runs';
 import type { SyncQueries } from './queries/sync';
 import type { TotalQueries } from './queries/totals';
 
+/** `elsewhere` is another device, a backup or an imported file. */
+export type Origin = 'here' | 'elsewhere';
+
 /** Reading and writing whole records of any kind. */
 export interface RecordQueries {
   /** Includes tombstones; ids that are not stored are left out. */
@@ -22,6 +25,7 @@ export interface RecordQueries {
     kind: K,
     records: readonly RecordOf<K>[],
     mark?: 'unsent' | 'sent',
+    origin?: Origin,
   ): Promise<void>;
 }
 

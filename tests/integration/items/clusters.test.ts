@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { mergeIncoming } from '@/application/incoming';
 import { deleteItems } from '@/application/items/deleted';
 import { logOne } from '@/application/logging';
 import { CLUSTER_PAUSE_MS } from '@/domain/clusters';
 import { newItem } from '@/domain/items';
 import { calendar } from '../../support/fakeDevice';
+import { openImportApp } from '../../support/importApp';
 import { openTestApp } from '../../support/testApp';
 
 const START = new Date('2027-01-01T20:00').getTime();
@@ -179,4 +181,32 @@ test('Latest follows the order of logging after a clock that was ahead', async (
   await app.settled();
   const latest = await app.store.read(({ items }) => items.latest(5));
   expect(latest.map(({ item }) => item.name)).toEqual(['new', 'e', 'd', 'c', 'b']);
+});
+
+test('imported, restored and synced items take their own places in Latest', async () => {
+  const app = await openImportApp({ now: '2028-01-06T10:00' });
+  const arrive = (name, time, source) =>
+    app.write((tables) =>
+      mergeIncoming(tables, 'item', [newItem(name, Date.parse(time), calendar, { name })], source),
+    );
+  const names = async () =>
+    (await app.store.read(({ items }) => items.latest(9))).map(({ item }) => item.name);
+  logOne(app, { name: 'ahead' });
+  await app.wakeAt('2027-01-06T10:00');
+  logOne(app, { name: 'tapped' });
+  await app.import('date,name\n2026-03-01,imported');
+  await arrive('restored', '2026-06-01T10:00', 'backup');
+  await arrive('synced', '2027-01-06T10:01', 'sync');
+  expect(await names()).toEqual(['synced', 'tapped', 'ahead', 'restored', 'imported']);
+});
+
+test('a cluster of Latest holds its own taps, whatever was stored between them', async () => {
+  const taps = itemsOf([{ count: 4 }]);
+  const old = newItem('old', START - 9 * CLUSTER_PAUSE_MS, calendar, { name: 'Old' });
+  const app = await openTestApp();
+  await app.write((tables) => mergeIncoming(tables, 'item', [taps[3], old, ...taps], 'sync'));
+  const [{ cluster }] = await app.store.read(({ items }) => items.latest(5));
+  const stored = [cluster.oldest.seq, cluster.newest.seq];
+  const refs = await app.store.read(({ items }) => items.refs({ stored }));
+  expect([cluster.count, refs.map(({ id }) => id).sort()]).toEqual([4, taps.map(({ id }) => id)]);
 });

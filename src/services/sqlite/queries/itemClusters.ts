@@ -20,7 +20,7 @@ export type Outline = ItemKey & { quantity: number; look: string | null };
 
 const ORDERS = {
   date: ['day', 'removedAt', 'seq'],
-  storing: ['seq'],
+  logging: ['loggedAt', 'seq'],
 } as const;
 
 interface Listing {

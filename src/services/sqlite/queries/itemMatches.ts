@@ -33,9 +33,15 @@ const keyIs = (sign: string, { day, removedAt, seq }: ItemKey): Clause => [
   ...[day, removedAt, seq],
 ];
 
+/** Compares an item's place in the order of logging with that of the item with this `seq`. */
+export const loggedIs = (sign: string, seq: number): Clause => [
+  `(loggedAt, seq) ${sign} (SELECT loggedAt, seq FROM items WHERE seq = ?)`,
+  seq,
+];
+
 /** Where in the list an item must be. */
 function placeClauses({ stored, span, from, to }: ItemCriteria, after: ItemKey | null) {
-  const clauses: Clause[] = stored ? [['seq BETWEEN ? AND ?', ...stored]] : [];
+  const clauses = stored ? [loggedIs('>=', stored[0]), loggedIs('<=', stored[1])] : [];
   // A span is part of a list, so it lies within that list's days.
   if (span) return [...clauses, keyIs('>=', span.oldest), keyIs('<=', span.newest)];
   if (from) clauses.push(['day >= ?', from]);

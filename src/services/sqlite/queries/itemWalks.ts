@@ -101,7 +101,7 @@ function lengthOf(walks: Walk[]): Clause {
 export async function chooseWalks(sql: Sql, criteria: ItemCriteria): Promise<Walk[]> {
   const { ids, stored, runId, words, tagIds, outcome, category } = criteria;
   if (ids) return [{ from: 'items', seek: [isIn('id', ids)] }];
-  if (stored) return [walk('storing')];
+  if (stored) return [walk('logging')];
   if (runId) return [walk('run')];
   const choices = words?.length ? await wordWalks(sql, words) : [];
   if (choices.some((walks) => walks.length === 0)) return [];

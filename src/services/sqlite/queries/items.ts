@@ -5,8 +5,9 @@ import type { DayTotals } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { ItemQueries, ItemRef, PageRow } from '../../types/queries/items';
 import type { Sql } from '../sql';
+import type { Clause } from './clauses';
 import { OUTLINE, type Outline, readClusters } from './itemClusters';
-import { keptSum, matchingSeqs, NEWEST_FIRST } from './itemMatches';
+import { keptSum, loggedIs, matchingSeqs, NEWEST_FIRST } from './itemMatches';
 import { deletedItemQueries } from './itemsDeleted';
 import { chooseWalks, type Walk } from './itemWalks';
 import { recordJson } from './records';
@@ -69,15 +70,17 @@ export function itemQueries(sql: Sql): ItemQueries {
     },
 
     async latest(count) {
-      const read = (after: ItemKey | null, size: number) =>
-        sql.query<Outline>(
-          `SELECT ${OUTLINE} FROM items INDEXED BY items_by_storing
-           WHERE deleted = 0 AND seq < ? ORDER BY seq DESC LIMIT ?`,
-          [after?.seq ?? Number.MAX_SAFE_INTEGER, size],
+      function read(after: ItemKey | null, size: number) {
+        const [follows, ...params]: Clause = after ? loggedIs('<', after.seq) : ['true'];
+        return sql.query<Outline>(
+          `SELECT ${OUTLINE} FROM items INDEXED BY items_by_logging
+           WHERE deleted = 0 AND ${follows} ORDER BY loggedAt DESC, seq DESC LIMIT ?`,
+          [...params, size],
         );
+      }
       const clusters = await readClusters(
         sql,
-        { order: 'storing', read, isWhole: true, opened: [] },
+        { order: 'logging', read, isWhole: true, opened: [] },
         null,
         count,
       );

@@ -51,9 +51,9 @@ export const recordQueries = (sql: Sql): RecordQueries => ({
 
   live: (kind) => selectRecords(sql, kind, 'WHERE deleted = 0'),
 
-  async put(kind, records, mark = 'unsent') {
+  async put(kind, records, mark = 'unsent', origin = 'here') {
     if (records.length === 0) return;
-    const { table, columns, search } = LAYOUTS[kind];
+    const { table, columns, search, setOnce } = LAYOUTS[kind];
     const fields = Object.keys(columns) as (keyof RecordOf<typeof kind> & string)[];
     const withColumn = new Set<string>(fields);
     const names = [...fields, 'extra', 'unsent', ...(search ? ['search'] : [])];
@@ -63,11 +63,13 @@ export const recordQueries = (sql: Sql): RecordQueries => ({
       mark === 'unsent',
       search?.(record),
     ]);
+    const valueOf = (name: PropertyKey) => `value ->> ${names.indexOf(String(name))}`;
+    const once = setOnce?.(valueOf, origin) ?? {};
     // `->>` turns booleans into 0 or 1 and lists into text. An upsert, unlike INSERT OR REPLACE,
     // fires the update triggers that keep the totals right.
     await sql.query(
-      `INSERT INTO ${table} (${names.join(', ')})
-       SELECT ${names.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+      `INSERT INTO ${table} (${[...names, ...Object.keys(once)].join(', ')})
+       SELECT ${[...names.map(valueOf), ...Object.values(once)].join(', ')} FROM json_each(?) WHERE true
        ON CONFLICT (id) DO UPDATE SET ${names
          .filter((name) => name !== 'id')
          .map((name) => `${name} = excluded.${name}`)

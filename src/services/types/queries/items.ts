@@ -58,7 +58,7 @@ export interface ItemQueries extends DeletedItemQueries {
     count: number,
     opened?: readonly Span[],
   ): Promise<ItemPage>;
-  /** The last rows stored, whatever their dates and whatever the clock said; newest first. */
+  /** The last rows logged, whatever their dates and whatever the clock said; newest first. */
   latest(count: number): Promise<FoldedItem[]>;
   /** Every match. Only for criteria that keep it small, such as a day or a sprint. */
   refs(criteria: ItemCriteria): Promise<ItemRef[]>;

@@ -1,6 +1,9 @@
 import { deletions } from './deletions';
 
+// `loggedAt` orders Home's Latest. It is `createdAt`, corrected for a clock that has gone back.
 export const items = `
 DROP INDEX items_by_logging;
-CREATE INDEX items_by_storing ON items (seq) WHERE deleted = 0;
+ALTER TABLE items ADD COLUMN loggedAt INTEGER NOT NULL DEFAULT 0;
+UPDATE items SET loggedAt = createdAt;
+CREATE INDEX items_by_logging ON items (loggedAt) WHERE deleted = 0;
 ${deletions}`;
