@@ -1,5 +1,5 @@
 import { keepIdOf } from '@/domain/decide';
-import { DELETED_KEPT_MS, nextDeletionClock } from '@/domain/recentlyDeleted';
+import { keptSince, nextDeletionClock } from '@/domain/recentlyDeleted';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { DeletedItems } from '@/services/types/queries/items';
 import type { DeletedEntry } from '@/services/types/queries/journalVersions';
@@ -14,7 +14,7 @@ export type Deleted =
 
 /** Items and journal entries together, the last deletion first. */
 export async function readDeleted(tables: Tables, now: number, count: number): Promise<Deleted[]> {
-  const items = await tables.items.deleted(now - DELETED_KEPT_MS, count);
+  const items = await tables.items.deleted(keptSince(now), count);
   const entries = await deletedEntries(tables, now, count);
   const keeps = await tables.records.get(
     'keep',

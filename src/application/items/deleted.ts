@@ -1,16 +1,14 @@
-import { DAY_MS } from '@/domain/days';
 import { keepIdOf } from '@/domain/decide';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import { ERASED, isErased, thingsIn } from '@/domain/items';
-import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
 import { photosOf } from '@/domain/recordPhotos';
 import type { Item } from '@/domain/records';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { App } from '../app';
+import { erasableBefore } from '../expiry';
 import { erasePhotos } from '../photos/sweep';
 import { editRecords, markDeleted, reviseRecords } from '../records';
 
-const STASH_KEY = 'deleted-items-seen';
 const EXPIRY_BATCH = 500;
 
 /** Returns how many things are counted again. A thing that has left after all is no longer kept. */
@@ -47,18 +45,13 @@ export async function eraseDeletedItems(app: App, files: PhotoFiles, ids: readon
   await erasePhotos(app, files, photos);
 }
 
-/**
- * Erases the words of items whose days in Recently deleted are over. It goes by the time of an
- * earlier day's start, so that opening the app with the clock ahead erases nothing.
- */
+/** Erases the words of items whose days in Recently deleted are over. */
 export async function expireDeletedItems(app: App) {
-  const now = app.clock.now();
-  const seen = Math.min(Number(app.stash.get(STASH_KEY) ?? now) || now, now);
-  if (seen < now && now - seen < DAY_MS) return;
-  app.stash.set(STASH_KEY, String(now));
-  for (let more = seen < now; more;) {
+  const before = erasableBefore(app);
+  if (before === null) return;
+  for (let more = true; more;) {
     more = await app.store.write(async (tables) => {
-      const ids = await tables.items.expired(seen - DELETED_KEPT_MS, EXPIRY_BATCH);
+      const ids = await tables.items.expired(before, EXPIRY_BATCH);
       // Stamped just after the deletion, so that a restore on another device still wins.
       await reviseRecords(tables, 'item', ids, () => ERASED, 0);
       return ids.length === EXPIRY_BATCH;

@@ -1,11 +1,12 @@
 import { contentOf, type EntryContent, hasWords, isBlank } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
+import { keptSince } from '@/domain/recentlyDeleted';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { erasePhotos } from '../photos/sweep';
 import { authorOf } from './storeDraft';
-import { keptSince, lastWithWords } from './versions';
+import { lastWithWords } from './versions';
 
 /** What is under Recently deleted, the latest deletion first. */
 export const deletedEntries = ({ journal }: Tables, now: number, count: number) =>

@@ -1,11 +1,11 @@
-import { DAY_MS } from '@/domain/days';
 import { contentOf, type EntryContent, hasWords, sameContent } from '@/domain/journal/content';
 import { without } from '@/domain/journal/photos';
 import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
-import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
+import { keptSince } from '@/domain/recentlyDeleted';
 import type { JournalEntry } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
+import { erasableBefore } from '../expiry';
 
 /** Where a save falls in a visit to the editor. */
 export interface Visit {
@@ -15,8 +15,6 @@ export interface Visit {
   /** The stored entry was left alone for long enough to be shown as saved. */
   paused: boolean;
 }
-
-export const keptSince = (now: number) => now - DELETED_KEPT_MS;
 
 /**
  * Keeps an entry as it stands before a save that would lose something. While a key is held down,
@@ -101,9 +99,8 @@ export async function keepBackupWords(
   return kept;
 }
 
-/** A version goes a day after it is first found too old, so one start with a wrong clock erases nothing. */
-export async function expireVersions({ store, clock }: App) {
-  const now = clock.now();
-  if (!(await store.read(({ journal }) => journal.hasExpired(keptSince(now))))) return;
-  await store.write(({ journal }) => journal.expire(keptSince(now), now, now - DAY_MS));
+/** Erases the earlier versions and deleted entries whose days are over. */
+export async function expireVersions(app: App) {
+  const before = erasableBefore(app);
+  if (before !== null) await app.store.write(({ journal }) => journal.expire(before));
 }

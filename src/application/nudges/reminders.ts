@@ -28,8 +28,7 @@ export interface Reminders {
 /** Keeps the phone's waiting notifications equal to the plan. */
 export function startReminders(app: App, notifier: Notifier, steps: SmallSteps): Reminders {
   const state: Reminders['state'] = createStore(() => ({ problem: null }));
-  const stashed = readStashed<HandedOver>(app.stash, HANDED_OVER_KEY);
-  let handedOver = Array.isArray(stashed) ? stashed.filter(Boolean) : [];
+  let handedOver = readStashed<HandedOver>(app.stash, HANDED_OVER_KEY);
   /** What the phone is known to hold. Null when that has to be made sure of. */
   let held: string | null = null;
   /** Asked for and refused. They are switched on if the user comes back with permission. */

@@ -29,8 +29,7 @@ export interface SmallSteps {
 /** The steps shown are kept in the stash, so that opening Home writes nothing to the database. */
 export function openSmallSteps(app: App, book: StepBook): SmallSteps {
   const textOf = (shown?: ShownStep) => (shown && book[shown.topic]?.steps[shown.index]) ?? '';
-  const stashed = readStashed<ShownStep>(app.stash, LOG_KEY);
-  let log: StepLog = Array.isArray(stashed) ? stashed.filter(textOf) : [];
+  let log: StepLog = readStashed<ShownStep>(app.stash, LOG_KEY).filter(textOf);
   const state: SmallSteps['state'] = createStore(() => ({ text: '', category: null }));
 
   /** The chip leads, and then a running attack. */

@@ -140,9 +140,12 @@ test('the chips apply to later taps, outlast a restart and clear overnight', asy
   expect(logOne(app)).toMatchObject({ categoryId: null, outcome: 'undecided' });
 });
 
-test('a damaged stash does not keep the app from opening', async () => {
-  const app = await openTestApp();
-  await logItem(app, {});
-  app.stash.set('taps', '[{"id":');
-  expect(total(await app.restart())).toBe(1);
-});
+test.each(['[{"id":', 'null', '[null]'])(
+  'a stash of %s does not keep the app from opening',
+  async (damaged) => {
+    const app = await openTestApp();
+    await logItem(app, {});
+    app.stash.set('taps', damaged);
+    expect(total(await app.restart())).toBe(1);
+  },
+);

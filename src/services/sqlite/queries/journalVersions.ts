@@ -56,21 +56,8 @@ export function versionQueries(sql: Sql): VersionQueries {
       return [...new Set(rows.flatMap(({ photos }) => JSON.parse(photos) as string[]))];
     },
 
-    async hasExpired(before) {
-      const rows = await sql.query(
-        'SELECT 1 FROM journal_versions WHERE keptAt < ? OR expiredAt IS NOT NULL LIMIT 1',
-        [before],
-      );
-      return rows.length > 0;
-    },
-
-    async expire(before, now, markedBefore) {
-      await sql.query(
-        `UPDATE journal_versions SET expiredAt = iif(keptAt < ?, min(coalesce(expiredAt, ?), ?), NULL)
-         WHERE keptAt < ? OR expiredAt IS NOT NULL`,
-        [before, now, now, before],
-      );
-      await sql.query('DELETE FROM journal_versions WHERE expiredAt <= ?', [markedBefore]);
+    async expire(before) {
+      await sql.query('DELETE FROM journal_versions WHERE keptAt < ?', [before]);
     },
 
     async steps(ids) {

@@ -20,10 +20,8 @@ export interface VersionQueries {
   deletedAmong(ids: readonly string[]): Promise<DeletedEntry[]>;
   /** Drops every version of those entries that are deleted, and returns the photos that they named. */
   forget(ids: readonly string[]): Promise<string[]>;
-  /** Whether `expire` has anything to do. */
-  hasExpired(before: number): Promise<boolean>;
-  /** Marks the versions kept before a moment, and drops those of them marked before `markedBefore`. */
-  expire(before: number, now: number, markedBefore: number): Promise<void>;
+  /** Drops the versions kept before a moment. */
+  expire(before: number): Promise<void>;
   /** The last `Draft.step` that was stored for each entry. */
   steps(ids: readonly string[]): Promise<Partial<Record<string, number>>>;
   saveStep(id: string, step: number): Promise<void>;

@@ -8,7 +8,6 @@ CREATE TABLE journal_versions (
   entryId TEXT NOT NULL,
   reason TEXT NOT NULL,
   keptAt INTEGER NOT NULL,
-  expiredAt INTEGER,
   day TEXT NOT NULL,
   mood INTEGER,
   photos TEXT NOT NULL,
