@@ -1,8 +1,13 @@
 import { mergeRecords } from '@/domain/merge/merge';
 import { isSame } from '@/domain/merge/order';
-import type { JournalEntry, RecordKind, RecordOf } from '@/domain/records';
+import type { RecordKind, RecordOf } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import { keepBeforeMerge } from './journal/versions';
+
+/** For kinds with earlier versions: keeps the version here before a merge replaces it. */
+const KEEP_REPLACED: {
+  [K in RecordKind]?: (tables: Tables, ours: RecordOf<K>, merged: RecordOf<K>) => Promise<void>;
+} = { journal: keepBeforeMerge };
 
 /**
  * Merges valid records from elsewhere into the database, inside the caller's transaction, and
@@ -38,9 +43,7 @@ export async function mergeIncoming<K extends RecordKind>(
     const ours = before.get(id);
     if (ours && isSame(ours, record)) unchanged[mark].push(id);
     else changed[mark].push(record);
-    if (ours && kind === 'journal') {
-      await keepBeforeMerge(tables, ours as JournalEntry, record as JournalEntry);
-    }
+    if (ours) await KEEP_REPLACED[kind]?.(tables, ours, record);
   }
   for (const mark of ['sent', 'unsent'] as const) {
     await tables.records.put(kind, changed[mark], mark, 'elsewhere');

@@ -4,8 +4,8 @@ import type { Pause } from '@/domain/spreadsheet/sheet';
 import type { ImportBatch, PastImport } from '@/services/types/queries/imports';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
+import { inSteps } from '../inSteps';
 import { reviseRecords } from '../records';
-import { inSteps } from './inSteps';
 
 function removalOf(
   item: Item,

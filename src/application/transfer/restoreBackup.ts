@@ -1,33 +1,21 @@
-import { isErased } from '@/domain/items';
-import { contentOf } from '@/domain/journal/content';
-import { rewrite } from '@/domain/journal/draft';
 import { mergeRecords } from '@/domain/merge/merge';
 import { photosInUse } from '@/domain/recordPhotos';
-import {
-  type Changes,
-  type Item,
-  type JournalEntry,
-  RECORD_KINDS,
-  type RecordKind,
-  type RecordOf,
-} from '@/domain/records';
+import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
 import { countRecords, isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import { isFromFuture } from '@/domain/clockSlack';
-import { recordsToMerge } from '@/domain/transfer/restoreRules';
+import { broughtBack, recordsToMerge } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
-import type { Tables } from '@/services/types/store';
+import type { Store, Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { mergeIncoming } from '../incoming';
+import { inSteps } from '../inSteps';
 import { authorOf } from '../journal/storeDraft';
 import { keepBackupWords } from '../journal/versions';
-import { reviseRecords } from '../records';
 import { type OnProgress, trackProgress } from './progress';
 
 /** Runs come last: one that arrived before its items would show as failed in the meantime. */
 const RESTORE_ORDER: RecordKind[] = [...RECORD_KINDS.filter((kind) => kind !== 'run'), 'run'];
-/** Screens catch up this often while a restore runs. */
-const REFRESH_MS = 2000;
 
 /**
  * Random ids make every transaction rewrite most of the index of ids. The work therefore stays in
@@ -35,6 +23,11 @@ const REFRESH_MS = 2000;
  */
 const TRANSACTIONS = 20;
 const partsPerTransaction = (records: number) => Math.ceil(records / PART_RECORDS / TRANSACTIONS);
+
+/** For kinds with earlier versions: keeps what lost the merge, and resolves to how many it kept. */
+const KEEP_LOSERS: {
+  [K in RecordKind]?: (tables: Tables, part: RecordOf<K>[], now: number) => Promise<number>;
+} = { journal: keepBackupWords };
 
 export interface Restored {
   /** Records added or replaced by a newer version, and entries given an earlier version. */
@@ -49,10 +42,6 @@ interface Options {
   onProgress: OnProgress;
 }
 
-/**
- * Keeps the fields as they are here, so that an edit made before the deletion survives. A deleted
- * journal entry or an erased item has nothing left here, and takes all from the backup.
- */
 async function undelete<K extends RecordKind>(
   app: App,
   tables: Tables,
@@ -62,19 +51,10 @@ async function undelete<K extends RecordKind>(
   const live = new Map(records.filter(({ deleted }) => !deleted).map((one) => [one.id, one]));
   const stamps = await tables.backup.stamps(kind, [...live.keys()]);
   const ids = [...live.keys()].filter((id) => stamps.get(id)?.deleted);
-  if (kind === 'journal') {
-    const entries = (await tables.records.get('journal', ids)).flatMap(
-      (stored) =>
-        rewrite(stored, contentOf(live.get(stored.id) as JournalEntry), authorOf(app)) ?? [],
-    );
-    await tables.records.put('journal', entries);
-  } else {
-    const edit = (here: RecordOf<K>) =>
-      (kind === 'item' && isErased(here as Item)
-        ? { ...live.get(here.id), updatedAt: here.updatedAt }
-        : { deleted: false }) as Changes<RecordOf<K>>;
-    await reviseRecords(tables, kind, ids, edit, app.clock.now());
-  }
+  const revived = (await tables.records.get(kind, ids)).flatMap(
+    (here) => broughtBack(kind, here, live.get(here.id)!, authorOf(app)) ?? [],
+  );
+  await tables.records.put(kind, revived);
   return ids.length;
 }
 
@@ -106,9 +86,9 @@ async function photosAfterMerge<K extends RecordKind>(
     return [record, ...rescued];
   });
   const mergedIds = new Set(merged.map(({ id }) => id));
-  const broughtBack = bringBack ? pictured.filter(({ id }) => storedById.get(id)?.deleted) : [];
+  const returning = bringBack ? pictured.filter(({ id }) => storedById.get(id)?.deleted) : [];
   return [
-    ...photosInUse(kind, [...merged, ...broughtBack]),
+    ...photosInUse(kind, [...merged, ...returning]),
     // A file that is missing here is mended also where the version here stays.
     ...photosInUse(
       kind,
@@ -130,7 +110,6 @@ export async function restoreBackup(
   const { manifest } = backup;
   const advance = trackProgress(countRecords(manifest.records), manifest.photos.length, onProgress);
   const restored: Restored = { merged: 0, broughtBack: 0, photos: 0 };
-  let refreshedAt = app.clock.now();
 
   async function writePhotos(names: readonly string[]) {
     for (const name of new Set(names)) {
@@ -145,43 +124,44 @@ export async function restoreBackup(
   }
 
   /** Takes parts off the list into one transaction, which ends early for a tap or a screen. */
-  async function commit<K extends RecordKind>(kind: K, parts: RecordOf<K>[][]) {
+  async function commit<K extends RecordKind>(
+    step: Store['write'],
+    kind: K,
+    parts: RecordOf<K>[][],
+  ) {
     let done = 0;
-    await app.store.write(async (tables) => {
+    await step(async (tables) => {
       do {
         const part = parts.shift() ?? [];
         const records = await toMerge(tables, kind, part, app.clock.now());
         restored.merged += await mergeIncoming(tables, kind, records, 'backup');
         if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
-        if (kind === 'journal') {
-          restored.merged += await keepBackupWords(tables, part as JournalEntry[], app.clock.now());
-        }
+        restored.merged += (await KEEP_LOSERS[kind]?.(tables, part, app.clock.now())) ?? 0;
         done += part.length;
       } while (parts.length > 0 && !app.store.hasWaitingJob());
     });
     advance({ records: done });
-    if (app.clock.now() - refreshedAt < REFRESH_MS) return;
-    await app.changed();
-    refreshedAt = app.clock.now();
   }
 
-  async function restoreKind<K extends RecordKind>(kind: K) {
+  async function restoreKind<K extends RecordKind>(step: Store['write'], kind: K) {
     const batchSize = partsPerTransaction(manifest.records[kind] ?? 0);
     const batch: RecordOf<K>[][] = [];
     await backup.eachPart(kind, async (part) => {
       await writePhotos(await photosAfterMerge(app, kind, part, bringBack));
-      if (batch.push(part) >= batchSize) await commit(kind, batch);
+      if (batch.push(part) >= batchSize) await commit(step, kind, batch);
     });
-    while (batch.length > 0) await commit(kind, batch);
+    while (batch.length > 0) await commit(step, kind, batch);
   }
 
   const makeRoomFor = (records: number) =>
     app.store.read(({ backup }) => backup.makeRoomFor(records));
-  try {
-    await makeRoomFor(countRecords(manifest.records));
-    for (const kind of RESTORE_ORDER) await restoreKind(kind);
-  } finally {
-    await makeRoomFor(0).finally(app.changed);
-  }
+  await inSteps(app, async (step) => {
+    try {
+      await makeRoomFor(countRecords(manifest.records));
+      for (const kind of RESTORE_ORDER) await restoreKind(step, kind);
+    } finally {
+      await makeRoomFor(0);
+    }
+  });
   return restored;
 }

@@ -1,6 +1,15 @@
 import { isFromFuture } from '../clockSlack';
+import { isErased } from '../items';
+import { contentOf } from '../journal/content';
+import { type Author, rewrite } from '../journal/draft';
 import { mergeRecords } from '../merge/merge';
-import type { JournalEntry, RecordKind, RecordOf } from '../records';
+import {
+  type Changes,
+  type JournalEntry,
+  type RecordKind,
+  type RecordOf,
+  revise,
+} from '../records';
 
 /**
  * Whether a backup's record would replace an edit here only because it is stamped in the future.
@@ -8,20 +17,40 @@ import type { JournalEntry, RecordKind, RecordOf } from '../records';
  */
 export const winsByWrongClock = (
   theirs: { updatedAt: number },
-  ours: { updatedAt: number } | undefined,
+  ours: { updatedAt: number },
   now: number,
-) =>
-  ours !== undefined &&
-  ours.updatedAt > 0 &&
-  theirs.updatedAt > ours.updatedAt &&
-  isFromFuture(theirs.updatedAt, now);
+) => ours.updatedAt > 0 && theirs.updatedAt > ours.updatedAt && isFromFuture(theirs.updatedAt, now);
 
 /** The backup's words as an entry of their own, unless the entry here has seen them. */
 function unseenWords(theirs: JournalEntry, ours: JournalEntry): JournalEntry[] {
+  // For an entry deleted here, the restore offers to bring it back instead.
+  if (ours.deleted) return [];
   const later = theirs.updatedAt + 1;
   const winner = { ...ours, updatedAt: later, textSeen: { ...ours.textSeen, restore: later } };
   return mergeRecords('journal', winner, theirs).rescued;
 }
+
+interface RestoreRules<R> {
+  /** New records that save something of one that a wrong clock keeps out. */
+  rescue?(theirs: R, ours: R): R[];
+  /** For a kind whose deletion can leave too little here to come back from. */
+  bringBack?(ours: R, theirs: R, author: Author): R | null;
+}
+
+const RULES: { [K in RecordKind]?: RestoreRules<RecordOf<K>> } = {
+  item: {
+    bringBack: (ours, theirs, { now }) =>
+      revise(
+        ours,
+        isErased(ours) ? { ...theirs, updatedAt: ours.updatedAt } : { deleted: false },
+        now,
+      ),
+  },
+  journal: {
+    rescue: unseenWords,
+    bringBack: (ours, theirs, author) => rewrite(ours, contentOf(theirs), author),
+  },
+};
 
 /** What a restore merges of a backup's records, given the stored ones with the same ids. */
 export function recordsToMerge<K extends RecordKind>(
@@ -33,9 +62,19 @@ export function recordsToMerge<K extends RecordKind>(
   const storedById = new Map(stored.map((record) => [record.id, record]));
   return records.flatMap((theirs) => {
     const ours = storedById.get(theirs.id);
-    if (!winsByWrongClock(theirs, ours, now)) return [theirs];
-    // For an entry deleted here, the restore offers to bring it back instead.
-    if (kind !== 'journal' || ours?.deleted) return [];
-    return unseenWords(theirs as JournalEntry, ours as JournalEntry) as RecordOf<K>[];
+    if (!ours || !winsByWrongClock(theirs, ours, now)) return [theirs];
+    return RULES[kind]?.rescue?.(theirs, ours) ?? [];
   });
+}
+
+/** A record deleted here, live again. It keeps its fields if it can, so that an edit made before the deletion survives. */
+export function broughtBack<K extends RecordKind>(
+  kind: K,
+  ours: RecordOf<K>,
+  theirs: RecordOf<K>,
+  author: Author,
+) {
+  const rules: RestoreRules<RecordOf<K>> | undefined = RULES[kind];
+  if (rules?.bringBack) return rules.bringBack(ours, theirs, author);
+  return revise(ours, { deleted: false } as Changes<RecordOf<K>>, author.now);
 }

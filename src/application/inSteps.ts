@@ -1,5 +1,5 @@
 import type { Store } from '@/services/types/store';
-import type { App } from '../app';
+import type { App } from './app';
 
 /** Screens catch up this often meanwhile. */
 const REFRESH_MS = 2000;
