@@ -1,11 +1,15 @@
-import { addDays, type Day } from '@/domain/days';
+import { addDays, type Day, LAST_DAY } from '@/domain/days';
 import type { GoalProgress } from '@/domain/progress/goal';
 import { milestonesReached } from '@/domain/progress/milestones';
 import type { Tally } from '@/domain/progress/tally';
-import { planWall, type Span, spanOfPanel, stretchOfEachTile } from '@/domain/progress/wall';
+import {
+  planWall,
+  type Span,
+  spanOfPanel,
+  type Stretch,
+  stretchOfEachTile,
+} from '@/domain/progress/wall';
 import type { Tables } from '@/services/types/store';
-
-const LAST_DAY = '9999-12-31';
 
 /** A wall runs from the starting count, which has no items, on through the items by date. */
 export type Counts = Pick<Tally, 'total' | 'startingCount'>;
@@ -43,6 +47,12 @@ async function readItemsIn({ totals }: Tables, { from, to }: Span, bounds: Bound
   return { squares, start: firstPlace - skip + (squares[0]?.before ?? 0) };
 }
 
+/** Whatever lies before `start`, where the stretches begin, has no category. */
+const tileCategories = (stretches: readonly Stretch[], start: number, filled: Span, unit: number) =>
+  stretchOfEachTile([{ quantity: start, categoryId: null }, ...stretches], filled, unit).map(
+    ({ categoryId }) => categoryId,
+  );
+
 /** A wall's plan, and the category of each filled tile, from the first panel's first tile. */
 export async function readWall(tables: Tables, span: Span, scope: WallScope) {
   const plan = planWall(span);
@@ -55,9 +65,7 @@ export async function readWall(tables: Tables, span: Span, scope: WallScope) {
           squares: await tables.totals.byMonthAndCategory(bounds.startDay, bounds.endDay),
           start: bounds.startingCount,
         };
-  const stretches = [{ quantity: start, categoryId: null }, ...squares];
-  const tiles = stretchOfEachTile(stretches, 0, filled, plan.unit);
-  return { ...plan, categoryIds: tiles.map(({ categoryId }) => categoryId) };
+  return { ...plan, categoryIds: tileCategories(squares, start, filled, plan.unit) };
 }
 
 export type WallData = Awaited<ReturnType<typeof readWall>>;
@@ -71,10 +79,9 @@ export async function readSheet(tables: Tables, number: number, scope: WallScope
   const span = spanOfPanel(number - 1, 1);
   const filled = { from: span.from, to: Math.min(span.to, scope.total) };
   const { squares, start } = await readItemsIn(tables, filled, bounds);
-  const stretches = [{ quantity: start, categoryId: null }, ...squares];
   const [first, last] = [squares[0]?.day, squares.at(-1)?.day];
   return {
-    categoryIds: stretchOfEachTile(stretches, 0, filled, 1).map(({ categoryId }) => categoryId),
+    categoryIds: tileCategories(squares, start, filled, 1),
     itemIds: squares.map(({ id }) => id),
     fromStart: Math.max(0, Math.min(filled.to, bounds.startingCount) - filled.from),
     days: first && last ? { first, last } : null,

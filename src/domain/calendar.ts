@@ -12,8 +12,6 @@ export interface Calendar {
   dayOf(moment: number): Day;
   /** When clocks read `minutes` past midnight during that day: a small hour is in its last night. */
   momentAt(day: Day, minutes: number): number;
-  /** The first moment that counts for a day. */
-  startOf(day: Day): number;
   /** The moment shifted so that, read as UTC, it gives the local time. */
   localTime(moment: number): number;
   /** What a date picker needs to open on that day. */
@@ -47,7 +45,6 @@ export function createCalendar(offsetAt: UtcOffset, dayEndHour = () => 0): Calen
     localTime,
     dayOf: (moment) => utcDayOf(localTime(moment) - dayEnd()),
     momentAt: (day, minutes) => during(day, minutes * MINUTE_MS),
-    startOf: (day) => momentOf(day, dayEnd()),
     noonOf: (day) => momentOf(day, DAY_MS / 2),
     moveToDay: (moment, day, now) => Math.min(during(day, localTime(moment) % DAY_MS), now),
   };

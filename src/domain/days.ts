@@ -4,6 +4,10 @@ export type Day = string;
 /** 0 is Sunday, as in `Date.getDay`. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
+/** The first day that has no moment before 1970, which could not be stored, and the last of all. */
+export const FIRST_DAY = '1970-01-02';
+export const LAST_DAY = '9999-12-31';
+
 export const DAY_MS = 86_400_000;
 
 /** Midnight UTC of a day. UTC has no clock changes, so calendar arithmetic is exact there. */

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Day, isDay } from './days';
+import { type Day, FIRST_DAY, isDay } from './days';
 import { LIMITS } from './limits';
 import { parseWholeNumber } from './numbers';
 import { lengthOf } from './text';
@@ -50,9 +50,6 @@ export const textField = (limit: number) =>
     .superRefine(
       rule((text) => lengthOf(text) > limit && { code: 'tooLong', limit, length: lengthOf(text) }),
     );
-
-/** Moments before 1970 cannot be stored. */
-const FIRST_DAY = '1970-01-02';
 
 export const dayField = z
   .string()

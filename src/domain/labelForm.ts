@@ -8,7 +8,7 @@ export type LabelKind = 'category' | 'tag';
 export type LabelDraft = Pick<Label, 'name' | 'color'>;
 
 const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060]*$/;
-const NAME_LIMIT = { category: LIMITS.categoryName, tag: LIMITS.tagName };
+export const NAME_LIMIT = { category: LIMITS.categoryName, tag: LIMITS.tagName };
 
 export const labelsOf = (catalog: Catalog, kind: LabelKind): Label[] =>
   kind === 'category' ? catalog.categories : catalog.tags;

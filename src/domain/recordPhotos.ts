@@ -1,8 +1,9 @@
+import { PHOTO_SLOTS } from './photos';
 import type { RecordKind, RecordOf } from './records';
 
 /** Where each kind of record names its photos. The triggers on `sync_photos` count the same. */
 const PHOTO_FIELDS: { [K in RecordKind]?: readonly string[] } = {
-  item: ['beforePhoto', 'afterPhoto'],
+  item: PHOTO_SLOTS,
   journal: ['photos'],
 };
 

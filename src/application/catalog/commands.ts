@@ -1,21 +1,28 @@
-import { buildCatalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
 import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
+import type { Tag } from '@/domain/records';
 import { common } from '@/i18n/en/common';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { abandonAttacksOn } from '../challenges/commands';
 import { reviseRecords } from '../records';
+import { readCatalog } from './readCatalog';
 
 export type LabelResult =
   | { status: 'saved'; id: string }
   | { status: 'refused'; problem: Problem | undefined }
   | { status: 'tagLimit' };
 
-/** Read inside the transaction, so that two saves at once cannot both pass a check. */
-const readCatalog = async ({ records }: Tables) =>
-  buildCatalog(await records.live('category'), await records.live('tag'));
+/** Stores new labels. Categories go after those in the catalog. */
+export function putLabels({ records }: Tables, catalog: Catalog, kind: LabelKind, labels: Tag[]) {
+  if (kind === 'tag') return records.put('tag', labels);
+  const next = (catalog.categories.at(-1)?.sortOrder ?? -1) + 1;
+  const categories = labels.map((label, at) => ({ ...label, sortOrder: next + at }));
+  return records.put('category', categories);
+}
 
+/** It is checked inside the transaction, so that two saves at once cannot both pass. */
 export const createLabel = (app: App, kind: LabelKind, draft: LabelDraft) =>
   app.write(async (tables): Promise<LabelResult> => {
     const catalog = await readCatalog(tables);
@@ -32,9 +39,7 @@ export const createLabel = (app: App, kind: LabelKind, draft: LabelDraft) =>
       updatedAt: app.clock.now(),
       deleted: false,
     };
-    const sortOrder = (catalog.categories.at(-1)?.sortOrder ?? -1) + 1;
-    if (kind === 'tag') await tables.records.put('tag', [record]);
-    else await tables.records.put('category', [{ ...record, sortOrder }]);
+    await putLabels(tables, catalog, kind, [record]);
     return { status: 'saved', id: record.id };
   });
 

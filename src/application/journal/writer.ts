@@ -10,6 +10,7 @@ import {
 import { type Draft, followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
 import { writtenAt } from '@/domain/merge/journal';
+import { createQueue } from '@/domain/queue';
 import type { JournalEntry } from '@/domain/records';
 import type { App } from '../app';
 import { restoreEntries } from './deleted';
@@ -38,13 +39,14 @@ export function createWriter(
 ): Writer {
   const { id } = draft;
   const newVisit = (): Visit => ({ startedAt: app.clock.now(), untouched: true, paused: true });
+  // One step at a time, so that each starts from what the last one stored.
+  const enqueue = createQueue();
   let visit = newVisit();
   let savedAt = -Infinity;
   let failure: { error: unknown } | null = null;
   let removed = false;
   let hasUnnotifiedSave = false;
   let screens = 0;
-  let line: Promise<unknown> = Promise.resolve();
   let cancelSave: (() => void) | undefined;
   let cancelNotify: (() => void) | undefined;
 
@@ -72,13 +74,6 @@ export function createWriter(
   function showAndStash() {
     show();
     stashDraft(writer);
-  }
-
-  /** One step at a time, so that each starts from what the last one stored. */
-  function enqueue<T>(step: () => Promise<T>): Promise<T> {
-    const result = line.then(step);
-    line = result.catch(() => {});
-    return result;
   }
 
   async function notifyApp() {

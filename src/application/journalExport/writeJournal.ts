@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { type Catalog, categoryOf } from '@/domain/catalog';
-import type { Day } from '@/domain/days';
+import { type Day, LAST_DAY } from '@/domain/days';
 import { inReadingOrder } from '@/domain/journal/split';
 import { SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { createRest } from '@/domain/rest';
@@ -22,7 +22,7 @@ export interface DayRange {
   to: Day;
 }
 
-export const ALL_DAYS: DayRange = { from: '0000-01-01', to: '9999-12-31' };
+export const ALL_DAYS: DayRange = { from: '0000-01-01', to: LAST_DAY };
 
 interface Options {
   range: DayRange;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type DailyReminder, planReminders } from '@/domain/nudges/reminderPlan';
+import { createQueue } from '@/domain/queue';
 import type { Settings } from '@/domain/settings';
 import type { Notifier } from '@/services/types/notifier';
 import { createAlarm } from '../alarm';
@@ -33,7 +34,7 @@ export function startReminders(app: App, notifier: Notifier, steps: SmallSteps):
   let held: string | null = null;
   /** Asked for and refused. They are switched on if the user comes back with permission. */
   let awaited: readonly ReminderKind[] = [];
-  let line = Promise.resolve();
+  const enqueue = createQueue();
 
   const switchOn = (kinds: readonly ReminderKind[]) =>
     saveSettings(app, Object.fromEntries(kinds.map((kind) => [kind, true])));
@@ -72,11 +73,9 @@ export function startReminders(app: App, notifier: Notifier, steps: SmallSteps):
 
   function refresh() {
     soon.clear();
-    line = line
-      .then(update)
+    return enqueue(update)
       .catch(() => 'failed' as const)
       .then((problem) => state.setState({ problem }));
-    return line;
   }
 
   function opened() {

@@ -1,3 +1,4 @@
+import { createQueue } from '@/domain/queue';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { PhotoSource } from '@/services/types/photoSource';
 
@@ -10,7 +11,7 @@ export interface SmallPhotos {
 
 export function smallPhotos(full: PhotoFiles, small: PhotoFiles, source: PhotoSource): SmallPhotos {
   // One at a time, so that a fast scroll does not hold many full photos in memory.
-  let line: Promise<unknown> = Promise.resolve();
+  const enqueue = createQueue();
 
   async function make(name: string) {
     const address = !(await small.has(name)) && (await full.address(name));
@@ -20,8 +21,7 @@ export function smallPhotos(full: PhotoFiles, small: PhotoFiles, source: PhotoSo
   /** Where no small version can be made or stored, the photo itself serves. */
   async function filesFor(name: string, signal?: AbortSignal) {
     if (await small.has(name)) return small;
-    line = line.then(() => (signal?.aborted ? undefined : make(name))).catch(() => {});
-    await line;
+    await enqueue(() => (signal?.aborted ? undefined : make(name))).catch(() => {});
     return (await small.has(name)) ? small : full;
   }
 

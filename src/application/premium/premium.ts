@@ -1,3 +1,4 @@
+import { createQueue } from '@/domain/queue';
 import type { Billing, BillingFailure, Ownership, Price } from '@/services/types/billing';
 import { type App, saveSettings } from '../app';
 
@@ -15,14 +16,14 @@ export interface Premium {
 export function createPremium(app: App, billing: Billing): Premium {
   /** Counts answers, so that a slow check cannot undo a purchase made while it ran. */
   let answers = 0;
-  let line = Promise.resolve();
+  const enqueue = createQueue();
 
   function record(ownership: Ownership) {
     answers++;
     const premium = ownership === 'owned';
     const saved = saveSettings(app, { entitlement: { premium, verifiedAt: app.clock.now() } });
     // One at a time, since a purchase is reported twice and should be finished once.
-    const finish = () => void (line = line.then(billing.finishPurchases));
+    const finish = () => void enqueue(billing.finishPurchases);
     return premium ? saved.then(finish) : saved;
   }
 

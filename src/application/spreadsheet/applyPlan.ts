@@ -1,4 +1,4 @@
-import { buildCatalog, type Label } from '@/domain/catalog';
+import type { Label } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
 import { DEFAULT_DETAILS, isErased, thingsIn } from '@/domain/items';
 import { freshColor, type LabelKind, labelsOf } from '@/domain/labelForm';
@@ -8,7 +8,9 @@ import type { Pause } from '@/domain/spreadsheet/sheet';
 import { nameKey } from '@/domain/text';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { inSteps } from './inSteps';
+import { putLabels } from '../catalog/commands';
+import { readCatalog } from '../catalog/readCatalog';
+import { inSteps } from '../inSteps';
 
 const BATCH_ITEMS = 1000;
 
@@ -20,8 +22,7 @@ const stampOver = (tombstone?: { updatedAt: number }) => (tombstone?.updatedAt ?
 
 /** Makes the labels that are missing, and returns a function that gives a name's id. */
 async function addLabels(app: App, tables: Tables, importId: number, kind: LabelKind, plan: Plan) {
-  const { records, imports } = tables;
-  const catalog = buildCatalog(await records.live('category'), await records.live('tag'));
+  const catalog = await readCatalog(tables);
   const labels: Label[] = [...labelsOf(catalog, kind)];
   const known = labels.length;
   const ids = new Map(labels.map(({ name, id }) => [nameKey(name), id]));
@@ -31,14 +32,8 @@ async function addLabels(app: App, tables: Tables, importId: number, kind: Label
     ids.set(nameKey(name), id);
   }
   const added = labels.slice(known).map(({ ids: _ids, ...record }) => record);
-  const next = (catalog.categories.at(-1)?.sortOrder ?? -1) + 1;
-  if (kind === 'tag') await records.put('tag', added);
-  else
-    await records.put(
-      'category',
-      added.map((one, at) => ({ ...one, sortOrder: next + at })),
-    );
-  await imports.addBatch(importId, {
+  await putLabels(tables, catalog, kind, added);
+  await tables.imports.addBatch(importId, {
     kind,
     things: 0,
     stamps: added.map((one) => [one.id, one.updatedAt]),

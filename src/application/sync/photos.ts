@@ -1,10 +1,11 @@
+import { DAY_MS } from '@/domain/days';
 import type { SyncPhoto } from '@/services/types/queries/sync';
 import { failedWith } from '@/services/types/syncStore';
 import type { Session } from './session';
 
 const PAGE = 50;
 /** An unused photo stays this long, for a device that is still offline with an edit of its item. */
-const UNUSED_MS = 30 * 24 * 3_600_000;
+const UNUSED_MS = 30 * DAY_MS;
 /** After this many errors in a row the cause is not one photo, so the rest wait. */
 const MAX_FAILURES = 10;
 

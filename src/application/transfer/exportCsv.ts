@@ -1,9 +1,9 @@
 import { strToU8 } from 'fflate';
-import { buildCatalog } from '@/domain/catalog';
 import type { ByteSink } from '@/domain/transfer/bytes';
 import { CSV_START, csvRecords } from '@/domain/transfer/csv';
 import { common } from '@/i18n/en/common';
 import type { App } from '../app';
+import { readCatalog } from '../catalog/readCatalog';
 import { type OnProgress, trackProgress } from './progress';
 
 const PAGE_ITEMS = 1000;
@@ -18,14 +18,13 @@ export async function writeCsv({ store }: App, sink: ByteSink, onProgress: OnPro
   let rows = 0;
   await sink(strToU8(CSV_START));
   for (let at = 0; at < positions.length; at += PAGE_ITEMS) {
-    const [items, categories, tags] = await store.read(({ backup, records }) =>
+    const [items, catalog] = await store.read((tables) =>
       Promise.all([
-        backup.itemsAt(positions.slice(at, at + PAGE_ITEMS)),
-        records.live('category'),
-        records.live('tag'),
+        tables.backup.itemsAt(positions.slice(at, at + PAGE_ITEMS)),
+        readCatalog(tables),
       ]),
     );
-    await sink(strToU8(csvRecords(items, buildCatalog(categories, tags), common.uncategorised)));
+    await sink(strToU8(csvRecords(items, catalog, common.uncategorised)));
     rows += items.length;
     advance({ records: items.length });
   }

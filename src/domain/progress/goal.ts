@@ -1,4 +1,4 @@
-import { addDays, type Day, daysBetween } from '../days';
+import { addDays, type Day, daysBetween, LAST_DAY } from '../days';
 import type { Goal } from '../records';
 
 /** There is one goal, with the same id on every device. */
@@ -81,6 +81,6 @@ export function repaced({ record, count, todayCount }: GoalProgress, today: Day)
   const { items, days } = evenPace(record);
   const pace = { day: today, count: count - todayCount };
   const daysNeeded = Math.max(1, Math.ceil(((target - pace.count) * days) / items));
-  const endDay = addDays(today, Math.min(daysNeeded - 1, daysBetween(today, '9999-12-31')));
+  const endDay = addDays(today, Math.min(daysNeeded - 1, daysBetween(today, LAST_DAY)));
   return { target, startDay, endDay, pace };
 }

@@ -60,18 +60,17 @@ export interface Stretch {
 
 /**
  * The stretch that each tile of a filled span shows, from the tile that holds `span.from`. The
- * stretches begin at the place `start`. A tile of many things shows the first of them.
+ * stretches begin at place 0. A tile of many things shows the first of them.
  */
 export function stretchOfEachTile<T extends Stretch>(
   stretches: readonly T[],
-  start: number,
   { from, to }: Span,
   unit: number,
 ): T[] {
   const tiles: T[] = [];
   const firstTile = Math.floor(from / unit);
   const nextPlace = () => Math.max(from, (firstTile + tiles.length) * unit);
-  let end = start;
+  let end = 0;
   for (const stretch of stretches) {
     end += stretch.quantity;
     while (nextPlace() < Math.min(end, to)) tiles.push(stretch);

@@ -2,7 +2,7 @@ import { addDays, type Day, isDay } from '../days';
 import { withWesternDigits } from '../numbers';
 import { foldForSearch } from '../text';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** How month names begin in English, German, French, Spanish, Italian, Dutch and Portuguese. */

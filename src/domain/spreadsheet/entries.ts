@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../days';
+import { addDays, type Day, FIRST_DAY } from '../days';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
 import { createRowIds } from './ids';
@@ -114,8 +114,7 @@ export async function readEntries(
     if (totals.isTotal(source, written)) return 'total';
     if (!date && !name && written === null) return 'nothing';
     const day = date ? spellings.day(source) : null;
-    // Moments before 1970 cannot be stored, and the first day is how a zero prints.
-    if (date && !(day && day > '1970-01-01')) return 'badDate';
+    if (date && !(day && day >= FIRST_DAY)) return 'badDate';
     if (day && day > lastDay) return 'futureDate';
     const quantity = written ?? 1;
     if (Number.isNaN(quantity)) return 'badQuantity';

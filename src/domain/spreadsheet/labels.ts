@@ -1,11 +1,10 @@
-import { type LabelKind, labelsOf } from '../labelForm';
+import { type LabelKind, labelsOf, NAME_LIMIT } from '../labelForm';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
 import type { Destination, Entry, Labels } from './plan.types';
 
 /** A column with more different names than this is free text, and would swamp every picker. */
 const MOST_NEW_LABELS = 200;
-const NAME_LIMIT = { category: LIMITS.categoryName, tag: LIMITS.tagName };
 
 /** Matches the names in a file to categories and tags, in the order in which it is given them. */
 export function createLabelling({ catalog, premium, words }: Destination, ownExport: boolean) {

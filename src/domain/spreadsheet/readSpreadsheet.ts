@@ -1,5 +1,5 @@
 import { filetypeinfo } from 'magic-bytes.js';
-import { MANIFEST_PATH } from '../transfer/backupFormat';
+import { isManifest } from '../transfer/backupFormat';
 import type { ByteSource } from '../transfer/bytes';
 import { RefusedBackup } from '../transfer/refusal';
 import { listZip } from '../transfer/zipReader';
@@ -20,8 +20,7 @@ const MARKUP = /^\s*(\{\s*["\\]|\[\s*[{["]|<[?!a-z]|%PDF)/i;
 async function readArchive(source: ByteSource, pause: Pause) {
   const entries = await listZip(source);
   const holds = (pattern: RegExp) => entries.some(({ name }) => pattern.test(name));
-  if (entries.some(({ name }) => `/${name}`.endsWith(`/${MANIFEST_PATH}`)))
-    refuseSheet({ code: 'backup' });
+  if (entries.some(isManifest)) refuseSheet({ code: 'backup' });
   if (holds(/^(content\.xml|Index\/.*\.iwa|xl\/workbook\.bin)$/)) {
     refuseSheet({ code: 'otherSpreadsheet' });
   }

@@ -28,6 +28,8 @@ export const fitsVersion1 = <K extends RecordKind>(kind: K, record: RecordOf<K>)
   Object.keys(record).length === VERSION_1_FIELDS[kind];
 
 export const MANIFEST_PATH = 'backup.json';
+/** In any folder, since zipping a backup again adds one. */
+export const isManifest = ({ name }: { name: string }) => `/${name}`.endsWith(`/${MANIFEST_PATH}`);
 export const partPath = (kind: RecordKind, number: number) => `records/${kind}-${number}.json`;
 export const photoPath = (name: string) => `photos/${name}`;
 

@@ -5,6 +5,7 @@ import {
   countRecords,
   envelopeSchema,
   isJpeg,
+  isManifest,
   type Manifest,
   MANIFEST_PATH,
   manifestSchema,
@@ -36,11 +37,9 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-/** The files in the manifest's folder, by their path inside it. Zipping again adds such a folder. */
+/** The files in the manifest's folder, by their path inside it. */
 function filesOfBackup(entries: readonly ZipEntry[]): Map<string, ZipEntry> {
-  const [manifest, another] = entries.filter(({ name }) =>
-    `/${name}`.endsWith(`/${MANIFEST_PATH}`),
-  );
+  const [manifest, another] = entries.filter(isManifest);
   if (!manifest) refuse({ code: 'foreign' });
   if (another) refuse({ code: 'several' });
   const folder = manifest.name.slice(0, -MANIFEST_PATH.length);

@@ -40,11 +40,7 @@ interface RestoreRules<R> {
 const RULES: { [K in RecordKind]?: RestoreRules<RecordOf<K>> } = {
   item: {
     bringBack: (ours, theirs, { now }) =>
-      revise(
-        ours,
-        isErased(ours) ? { ...theirs, updatedAt: ours.updatedAt } : { deleted: false },
-        now,
-      ),
+      revise(ours, isErased(ours) ? theirs : { deleted: false }, now),
   },
   journal: {
     rescue: unseenWords,

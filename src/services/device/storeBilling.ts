@@ -1,4 +1,5 @@
 import type * as ExpoIap from 'expo-iap';
+import { withTimeLimit } from '../timeLimit';
 import type { Billing, BillingFailure } from '../types/billing';
 import type { Clock } from '../types/device';
 
@@ -56,10 +57,7 @@ export function createStoreBilling(iap: StoreLibrary, onApple: boolean, clock: C
   let connection: Promise<unknown> | undefined;
 
   const inTime = <T>(call: Promise<T>) =>
-    new Promise<T>((resolve, reject) => {
-      const cancel = clock.after(TIMEOUT_MS, () => reject({ code: 'service-timeout' }));
-      void call.then(resolve, reject).finally(cancel);
-    });
+    withTimeLimit(clock, TIMEOUT_MS, call, () => ({ code: 'service-timeout' }));
 
   async function connect() {
     if (!listening) {

@@ -1,15 +1,12 @@
 import type { ByName, CloudError, Reply } from '../../../modules/icloud-records/types';
+import { withTimeLimit } from '../timeLimit';
 import type { Clock } from '../types/device';
 import { SyncError } from '../types/syncStore';
 import { toSyncError } from './errors';
 
 /** Offline, CloudKit can wait for ever. A save that lands after the limit is still conditional. */
-export function within<T>(clock: Clock, limitMs: number, call: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const cancel = clock.after(limitMs, () => reject(new SyncError('unreachable', 'timedOut')));
-    void call.then(resolve, reject).finally(cancel);
-  });
-}
+export const within = <T>(clock: Clock, limitMs: number, call: Promise<T>) =>
+  withTimeLimit(clock, limitMs, call, () => new SyncError('unreachable', 'timedOut'));
 
 export function valueOf<T>(reply: Reply<T>): T {
   if ('error' in reply) throw toSyncError(reply.error);

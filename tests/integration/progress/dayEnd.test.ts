@@ -114,7 +114,7 @@ test('a late day end follows the clocks, and an item moved to a day stays in it'
   const calendar = createCalendar(offsetFromDate, () => 3);
   const at = (time) => new Date(time).getTime();
   expect(calendar.dayOf(at('2027-03-14T01:59'))).toBe('2027-03-13');
-  expect(calendar.startOf('2027-03-14')).toBe(at('2027-03-14T01:59') + 60_000);
+  expect(calendar.dayOf(at('2027-03-14T01:59') + 60_000)).toBe('2027-03-14');
   expect(calendar.momentAt('2027-03-10', 60)).toBe(at('2027-03-11T01:00'));
   expect(calendar.moveToDay(at('2027-03-20T00:40'), '2027-03-10', Infinity)).toBe(
     at('2027-03-11T00:40'),

@@ -49,7 +49,7 @@ test('a wall of any span has 42 panels at most, and a tile for all of it', () =>
 
 test('a tile of ten things shows the first of them that is in the span', () => {
   const [a, b, c] = [{ quantity: 14 }, { quantity: 3 }, { quantity: 20 }];
-  expect(stretchOfEachTile([a, b, c], 0, { from: 15, to: 31 }, 10)).toEqual([b, c, c]);
+  expect(stretchOfEachTile([a, b, c], { from: 15, to: 31 }, 10)).toEqual([b, c, c]);
 });
 
 test('a picture survives its link, and a link that holds anything else is refused', () => {

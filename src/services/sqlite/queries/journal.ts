@@ -6,7 +6,8 @@ import type {
   ListedEntry,
   WrittenDay,
 } from '../../types/queries/journal';
-import { IN_LIST, type Sql, type SqlValue } from '../sql';
+import { IN_LIST, type Sql } from '../sql';
+import { type Clause, joined } from './clauses';
 import { versionQueries } from './journalVersions';
 import { selectRecords } from './records';
 
@@ -26,7 +27,7 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
   ...versionQueries(sql),
 
   async page({ terms, mood, upTo }, after, count) {
-    const conditions: [string, ...SqlValue[]][] = [['deleted = 0']];
+    const conditions: Clause[] = [['deleted = 0']];
     if (mood !== null) conditions.push(['mood = ?', mood]);
     // With both bounds on the day, SQLite may start from the wrong one.
     if (upTo && !after) conditions.push(['day <= ?', upTo]);
@@ -34,13 +35,14 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
       conditions.push(['(day, createdAt, seq) < (?, ?, ?)', after.day, after.createdAt, after.seq]);
     }
     for (const term of new Set(terms)) conditions.push(['instr(search, ?) > 0', term]);
+    const [where, ...params] = joined(conditions, ' AND ');
     const rows = await sql.query<ListedRow>(
       `SELECT id, day, createdAt, seq, mood, otherVersionOf,
               coalesce(extra ->> 'photos', '[]') AS photos, extra ->> 'overflow' IS NOT NULL AS tooLong,
               ${terms.length ? WHOLE : OPENING} AS shown
-       FROM journal WHERE ${conditions.map(([clause]) => clause).join(' AND ')}
+       FROM journal WHERE ${where}
        ${NEWEST_FIRST} LIMIT ?`,
-      [...conditions.flatMap(([, ...params]) => params), count],
+      [...params, count],
     );
     return rows.map(({ shown, photos, tooLong, ...entry }) => ({
       ...entry,

@@ -1,7 +1,7 @@
 import { GAME_DAYS } from '@/domain/challenges/game';
 import { RULES, RUN_TYPES } from '@/domain/challenges/rules';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import { addDays } from '@/domain/days';
+import { addDays, LAST_DAY } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import type { RunQueries } from '../../types/queries/runs';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
@@ -128,7 +128,7 @@ export function runQueries(sql: Sql): RunQueries {
         [
           JSON.stringify(categoryIds),
           addDays(startDay, -ZONE_SPAN_DAYS),
-          endDay ?? '9999-12-31',
+          endDay ?? LAST_DAY,
           startedAt,
           startDay,
           startedAt,
