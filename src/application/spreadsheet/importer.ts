@@ -7,6 +7,7 @@ import { type Pause, type Sheet, stage } from '@/domain/spreadsheet/sheet';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { PastImport } from '@/services/types/queries/imports';
 import type { App } from '../app';
+import { withoutSummaries } from '../challenges/endings';
 import { createTask, type Task, type TaskStep } from '../transfer/task';
 import { applyPlan } from './applyPlan';
 import { destinationOf } from './destination';
@@ -100,7 +101,9 @@ export function createImporter(app: App, files: FileExchange): Importer {
         show(null);
         return {
           phase: 'imported',
-          things: await applyPlan(app, shown.fileName, shown.plan, pause),
+          things: await withoutSummaries(app, () =>
+            applyPlan(app, shown.fileName, shown.plan, pause),
+          ),
         };
       });
     },

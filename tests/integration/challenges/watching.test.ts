@@ -3,7 +3,8 @@ import { abandonRun, dismissSummary, startSprint } from '@/application/challenge
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
 import { logOne, undoLog } from '@/application/logging';
-import { attackKitchen, KITCHEN, startAllFour } from '../../support/challenges';
+import { attackKitchen, KITCHEN, runStatus, startAllFour } from '../../support/challenges';
+import { openImportApp, withImporter } from '../../support/importApp';
 import { openTestApp } from '../../support/testApp';
 
 async function followedSprint() {
@@ -52,6 +53,28 @@ test('an ending is offered once the taps pause, and again only if it is reopened
   logOne(app, { categoryId: KITCHEN });
   await app.clock.advance(5000);
   expect(shown).toEqual([6, 5]);
+});
+
+test('a run that an import completes opens no summary, until it is completed by hand', async () => {
+  const shown = [];
+  const watch = (one) => watchEndings(one, ({ count }) => shown.push(count) > 0);
+  let app = await openImportApp();
+  const { stop } = watch(app);
+  await attackKitchen(app);
+  await app.wakeAt('2027-01-07T10:00');
+  await app.import('date,quantity,category\n2027-01-07,5,Kitchen');
+  await app.clock.advance(5000);
+  stop();
+  app = withImporter(await app.restart());
+  watch(app);
+  await app.clock.advance(5000);
+  expect([runStatus(app, 'categoryAttack').state, shown]).toEqual(['completed', []]);
+
+  await app.takeBack();
+  await app.clock.advance(1000);
+  logOne(app, { categoryId: KITCHEN, quantity: 5 });
+  await app.clock.advance(5000);
+  expect(shown).toEqual([5]);
 });
 
 test('history pages by key, through runs that share a start', async () => {
