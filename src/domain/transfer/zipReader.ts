@@ -109,25 +109,33 @@ export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
 }
 
 /** Null when the bytes are not a deflate stream, or hold more than `size`. */
-function inflate(packed: Uint8Array, size: number): Uint8Array | null {
+async function inflate(packed: Uint8Array, size: number, rest?: () => Promise<void>) {
   const bytes = new Uint8Array(size);
   let filled = 0;
   const inflater = new Inflate((piece) => {
     bytes.set(piece, filled);
     filled += piece.length;
   });
-  try {
-    for (let at = 0; at < packed.length; at += INFLATE_STEP) {
+  for (let at = 0; at < packed.length; at += INFLATE_STEP) {
+    try {
       inflater.push(packed.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= packed.length);
+    } catch {
+      return null;
     }
-    return bytes;
-  } catch {
-    return null;
+    await rest?.();
   }
+  return bytes;
 }
 
-/** A file's bytes, or null when they do not match its checksum. The caller limits its size. */
-export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Uint8Array | null> {
+/**
+ * A file's bytes, or null when they do not match its checksum. The caller limits its size. `rest` is
+ * awaited often meanwhile.
+ */
+export async function unpack(
+  source: ByteSource,
+  entry: ZipEntry,
+  rest?: () => Promise<void>,
+): Promise<Uint8Array | null> {
   if (entry.encrypted) refuse({ code: 'locked' });
   if (entry.compression !== STORED && entry.compression !== DEFLATED) refuse({ code: 'packing' });
 
@@ -135,6 +143,6 @@ export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Uint8
   if (u32(0) !== SIGNATURE.file) return null;
   const start = entry.offset + LENGTH.file + u16(26) + u16(28);
   const packed = await readExactly(source, start, entry.packedSize);
-  const bytes = entry.compression === STORED ? packed : inflate(packed, entry.size);
+  const bytes = entry.compression === STORED ? packed : await inflate(packed, entry.size, rest);
   return bytes && checksum(bytes) === entry.crc ? bytes : null;
 }
