@@ -16,17 +16,17 @@ export interface Layout<R> {
   setOnce?(valueOf: (field: keyof R) => string, origin: Origin): Record<string, string>;
 }
 
-const lastLogged = (column: string) =>
-  `(SELECT ${column} FROM items WHERE deleted = 0 ORDER BY loggedAt DESC, seq DESC LIMIT 1)`;
+const LAST_LOGGED_AT = '(SELECT max(loggedAt) FROM items WHERE deleted = 0)';
+const LAST_CREATED_AT = `(SELECT createdAt FROM items WHERE deleted = 0 AND loggedAt = ${LAST_LOGGED_AT} ORDER BY seq DESC LIMIT 1)`;
 
 /**
  * An item logged here follows all others, whatever the clock says. One from elsewhere does so too
  * if it is newer than the last of them, and otherwise takes the place of its own time.
  */
 function loggedAt(createdAt: string, origin: Origin) {
-  const last = `max(${createdAt}, ifnull(${lastLogged('loggedAt')} + 1, 0))`;
+  const last = `max(${createdAt}, ifnull(${LAST_LOGGED_AT} + 1, 0))`;
   if (origin === 'here') return last;
-  return `iif(${createdAt} <= ${lastLogged('createdAt')}, ${createdAt}, ${last})`;
+  return `iif(${createdAt} <= ${LAST_CREATED_AT}, ${createdAt}, ${last})`;
 }
 
 const tracked = { id: 'plain', updatedAt: 'plain', deleted: 'flag' } as const;
