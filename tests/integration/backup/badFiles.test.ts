@@ -146,7 +146,7 @@ test('a flipped byte anywhere is refused, or costs at most a photo that it names
     }
   }
   expect(refused).toBeGreaterThan(good.length / 2);
-}, 60_000);
+});
 
 test.each([
   ['zipped again', () => rezip((files) => files, { level: 9 })],

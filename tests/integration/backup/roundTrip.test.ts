@@ -52,7 +52,7 @@ test('restoring into an empty app gives the same records, and twice changes noth
       expect(await to.everything()).toEqual(restored);
     }),
   );
-}, 60_000);
+});
 
 test('the file is a plain ZIP without settings or the entitlement', async () => {
   const { app } = await appWithHistory(1001);
@@ -237,7 +237,7 @@ test('a long history takes twenty transactions, and one ends early for a tap', a
     { seq: 1001 },
   ]);
   expect(cacheSize()).toBe(usualCache);
-}, 60_000);
+});
 
 test('a deleted entry’s words are in no later backup, and an earlier one brings them back', async () => {
   const app = await openTransferApp();

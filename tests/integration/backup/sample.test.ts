@@ -25,20 +25,16 @@ test('the sample restores as COUNT items of the ten years before today', async (
   const today = calendar.dayOf(Date.now());
   const { item: items } = await app.everything();
   expect(items.filter(({ day }) => day < today && day >= addDays(today, -3653))).toHaveLength(1234);
-}, 60_000);
+});
 
 test.each([
   [['10'], 'COUNT and FILE are both needed'],
   [['1,000', 'a.zip'], 'COUNT must be a whole number'],
   [['10', 'a.zip', 'x'], 'SEED must be a whole number'],
   [['10', 'nowhere/a.zip'], 'Could not write'],
-])(
-  'the arguments %j get a message and no file',
-  (args, message) => {
-    const { folder, status, stderr } = sample(...args);
-    expect(status).not.toBe(0);
-    expect(stderr).toContain(message);
-    expect(readdirSync(folder)).toEqual([]);
-  },
-  60_000,
-);
+])('the arguments %j get a message and no file', (args, message) => {
+  const { folder, status, stderr } = sample(...args);
+  expect(status).not.toBe(0);
+  expect(stderr).toContain(message);
+  expect(readdirSync(folder)).toEqual([]);
+});

@@ -131,7 +131,7 @@ test('pages fold as the whole list would, filtered or opened, and Latest agrees'
     ),
     { numRuns: 40 },
   );
-}, 120_000);
+});
 
 test('a cluster of 5,000 is counted by SQLite, with only a few of its taps read', async () => {
   const app = await openWith(itemsOf([{ count: 5000, step: 500 }]));

@@ -119,7 +119,7 @@ test('paging gives what a naive filter gives, in order, with each day summed onc
       },
     ),
   );
-}, 120_000);
+});
 
 const NAMES = [
   'Café crème',

@@ -34,8 +34,8 @@ test('read-sheet says what the app would ask and exits 1, then prints the items 
       note: null,
     },
   ]);
-}, 120_000);
+});
 
 test('read-sheet names a file that the app would refuse', () => {
   expect(readSheet('')).toMatchObject({ status: 1, stderr: expect.stringMatching(/is empty/) });
-}, 120_000);
+});

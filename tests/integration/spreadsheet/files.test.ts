@@ -224,7 +224,7 @@ describe('a file that cannot be imported', () => {
     expect(await refusal(`Qty\n${'1\n'.repeat(500_001)}`)).toMatch(/more than 500,000 rows/);
     const rows = Array.from({ length: 500_100 }, (_, index) => cellAt('A', index + 1));
     expect(await refusal(workbookOf({ A: rows.join('') }, { level: 1 }))).toMatch(/500,000 rows/);
-  }, 120_000);
+  });
 
   test('a workbook that unpacks to far more than its size', async () => {
     expect(await refusal(workbookOf({ A: ' '.repeat(12_000_000) }))).toMatch(/unpacks to far more/);

@@ -23,7 +23,7 @@ test('an archive can hold more than 65,535 files', async () => {
   const entries = await listZip(source);
   expect(entries).toHaveLength(66_000);
   expect(Buffer.from(await unpack(source, entries.at(-1))).toString()).toBe('file 65999');
-}, 60_000);
+});
 
 test('a file that starts beyond 4 GB is found through its ZIP64 field', async () => {
   const START = 5e9;
