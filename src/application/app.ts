@@ -5,6 +5,7 @@ import type { Settings } from '@/domain/settings';
 import type { Device } from '@/services/types/device';
 import type { Job, Store } from '@/services/types/store';
 import { createAlarm } from './alarm';
+import { createIdleQueue, type IdleQueue } from './idle';
 import { type LiveState, openLiveState } from './liveState/liveState';
 import { createNotices, type Notices } from './notices';
 import { openTapQueue, type TapQueue } from './tapQueue';
@@ -27,6 +28,7 @@ export interface App extends Device {
   ticker: StoreApi<{ now: number }>;
   taps: TapQueue;
   notices: Notices;
+  idle: IdleQueue;
   /** One transaction. When it resolves, the live state already shows the change. */
   write<T>(job: Job<T>): Promise<T>;
   /** Refreshes the live state and tells listeners, after writes made through `store`. */
@@ -70,7 +72,11 @@ export async function openApp(store: Store, device: Device): Promise<App> {
   }
   tick();
 
+  const idle = createIdleQueue(clock);
   const subscriptions = [
+    liveState.state.subscribe(
+      ({ tally }, before) => tally.total === before.tally.total || idle.postpone(),
+    ),
     lifecycle.on('left', taps.stash),
     lifecycle.on('resumed', tick),
     lifecycle.on('resumed', taps.retry),
@@ -86,6 +92,7 @@ export async function openApp(store: Store, device: Device): Promise<App> {
     ticker,
     taps,
     notices: createNotices(clock),
+    idle,
     changed,
     async write(job) {
       // Taps that storage refused earlier go in first, so that the job counts them.

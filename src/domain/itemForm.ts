@@ -57,12 +57,18 @@ export function filledFields(draft: ItemDraft) {
   return FIELDS_BY_LEVEL.full.filter((field) => field in filled);
 }
 
+const partialForm = (today: Day) => itemForm(today).partial();
+/** Building it takes far longer than a check, and a form is checked at every key. */
+let built: { today: Day; form: ReturnType<typeof partialForm> } | undefined;
+
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be
  * edited for as long as its date is left alone.
  */
-export const checkItem = (fields: Partial<ItemDraft>, today: Day): Checked<Partial<ItemDetails>> =>
-  checkForm(itemForm(today).partial(), fields);
+export function checkItem(fields: Partial<ItemDraft>, today: Day): Checked<Partial<ItemDetails>> {
+  if (built?.today !== today) built = { today, form: partialForm(today) };
+  return checkForm(built.form, fields);
+}
 
 /** What edited details change in a stored item. A new date keeps the time of day. */
 export const itemChanges = (

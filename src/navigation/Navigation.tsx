@@ -1,26 +1,22 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
-  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { type ComponentType, memo, type ReactNode, use, useMemo, useRef } from 'react';
+import { type ComponentProps, type ComponentType, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
-import { InViewContext } from '@/components/layout/inView';
-import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { Routes } from '@/screens/routes';
-import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { type Colors, useColors } from '@/theme';
 import { dark } from '@/theme/colors';
 import { oncePerScheme } from '@/theme/useColors';
 import { linkingFor } from './linking';
-import { TabBar } from './TabBar';
+import { FocusFrame, ScreenLayout } from './ScreenLayout';
+import { Tabs } from './Tabs';
 import type { Screens } from './types';
 
-const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 export const createNavigationRef = createNavigationContainerRef<Routes>;
@@ -31,43 +27,25 @@ const themeOf = oncePerScheme((colors: Colors) => ({
   colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
 }));
 
-interface LayoutProps {
-  route: { name: string };
-  children: ReactNode;
-}
-
-/** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
-function ScreenLayout({ route, children, fallback }: LayoutProps & Pick<Screens, 'fallback'>) {
-  const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
-  return <InViewContext value={useIsFocused()}>{ready ? children : fallback}</InViewContext>;
-}
-
-const layoutWith = (fallback?: ReactNode) =>
-  function layout({ route, children }: LayoutProps) {
-    return <ScreenLayout {...{ route, children, fallback }} />;
-  };
-
-const NO_HEADER = { headerShown: false };
-
-const Tabs = ({ tabs, fallback }: Screens) => (
-  <Tab.Navigator
-    backBehavior="history"
-    tabBar={(props) => <TabBar {...props} />}
-    screenOptions={NO_HEADER}
-  >
-    <Tab.Screen name="Home" layout={layoutWith()} component={HomeScreen} />
-    {Object.entries(tabs).map(([name, get]) => (
-      <Tab.Screen key={name} name={name} layout={layoutWith(fallback)} getComponent={get} />
-    ))}
-  </Tab.Navigator>
+const layout = ({ route, children }: ComponentProps<typeof ScreenLayout>) => (
+  <ScreenLayout route={route}>{children}</ScreenLayout>
 );
+
+/**
+ * In a browser a covered screen would be taken out of the page, and laid out anew on the way back.
+ * Under a see-through one it stays, and `FocusFrame` hides it.
+ */
+const STACK_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 interface Props {
   screens: Screens;
   navigationRef: ReturnType<typeof createNavigationRef>;
 }
 
-export const Navigation = memo(function Navigation({ screens, navigationRef }: Props) {
+export function Navigation({ screens, navigationRef }: Props) {
   const guard = useDoubleTapGuard();
   const shownKey = useRef<string>(undefined);
   function guardNewScreen() {
@@ -79,23 +57,29 @@ export const Navigation = memo(function Navigation({ screens, navigationRef }: P
     <NavigationContainer
       ref={navigationRef}
       theme={themeOf(useColors())}
-      linking={useMemo(() => linkingFor(screens), [screens])}
+      linking={linkingFor(screens)}
       onReady={guardNewScreen}
       onStateChange={guardNewScreen}
       onUnhandledAction={screens.onMissing}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
-        <Stack.Screen name="Tabs">{() => <Tabs {...screens} />}</Stack.Screen>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs">
+          {() => (
+            <FocusFrame>
+              <Tabs {...screens} />
+            </FocusFrame>
+          )}
+        </Stack.Screen>
         {Object.entries(screens.stack).map(([name, { get }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            layout={layoutWith()}
+            layout={layout}
             getComponent={get as () => ComponentType}
           />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
+}

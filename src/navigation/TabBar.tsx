@@ -14,46 +14,60 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  routeKey: string;
+  selected: boolean;
+}
+
+function TabButton({ name, routeKey, selected, navigation }: TabProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   // Labels grow with the user's text size only as far as five of them fit side by side.
   const fontSize = Math.min(11.5 * useTextScale(), Math.min(width, COLUMN) / 30);
+  function press() {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return (
+    <Tappable
+      role="tab"
+      testID={`tab-${name.toLowerCase()}`}
+      label={t(`tabs.${name}`)}
+      aria-selected={selected}
+      onPress={press}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, selected && styles.pillOn]}>
+        <Icon
+          name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
+          tone={selected ? 'primary' : 'muted'}
+        />
+      </View>
+      <Text
+        allowFontScaling={false}
+        style={[styles.label, selected && styles.labelOn, { fontSize }]}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   return (
     <View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name: routeName }, index) => {
-          const name = routeName as TabName;
-          const selected = index === state.index;
-          const press = () => {
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            navigation.navigate(name);
-          };
-          return (
-            <Tappable
-              key={key}
-              role="tab"
-              testID={`tab-${name.toLowerCase()}`}
-              label={t(`tabs.${name}`)}
-              aria-selected={selected}
-              onPress={press}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, selected && styles.pillOn]}>
-                <Icon
-                  name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
-                  tone={selected ? 'primary' : 'muted'}
-                />
-              </View>
-              <Text
-                allowFontScaling={false}
-                style={[styles.label, selected && styles.labelOn, { fontSize }]}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            routeKey={key}
+            name={name as TabName}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import { PileScreen } from '@/screens/home/PileScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ItemEditScreen } from '@/screens/itemEdit/ItemEditScreen';
+import { itemInLinks } from '@/screens/itemEdit/params';
 import { ItemGroupScreen } from '@/screens/items/ItemGroupScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { JournalExportScreen } from '@/screens/journal/export/JournalExportScreen';
@@ -39,7 +40,7 @@ export const screens = {
     Progress: { path: 'progress', get: () => ProgressScreen },
     Goal: { path: 'progress/goal', get: () => GoalScreen },
     Pile: { path: 'pile', get: () => PileScreen },
-    ItemEdit: { path: 'items/edit', get: () => ItemEditScreen },
+    ItemEdit: { path: 'items/edit', get: () => ItemEditScreen, ...itemInLinks },
     ItemGroup: { path: 'items/group', get: () => ItemGroupScreen },
     Catalog: { path: 'settings/categories', get: () => CatalogScreen },
     Challenge: { path: 'challenges/:type', get: () => ChallengeScreen, ...typeInLinks },

@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { loadTranslations } from '@/i18n';
@@ -28,8 +28,6 @@ export function createRoot(setup: Setup) {
     launch(setup);
   void SplashScreen.preventAutoHideAsync();
   loadTranslations();
-  const fonts = createStore(() => ({ loaded: false }));
-  void loadFonts().then(() => fonts.setState({ loaded: true }));
 
   function Running({ app }: { app: App | null }) {
     const screens = useScreens(app, navigation);
@@ -58,8 +56,10 @@ export function createRoot(setup: Setup) {
   return function Root() {
     const current = useStore(state);
     const app = current.phase === 'ready' ? current.app : null;
+    const [hasFonts, setHasFonts] = useState(false);
+    useEffect(() => void loadFonts().then(() => setHasFonts(true)), []);
     // iOS keeps the fallback font for any text that it measures before the real one has loaded.
-    if (!useStore(fonts).loaded) return null;
+    if (!hasFonts) return null;
     return (
       <ThemeRoot>
         <FeaturesPromiseContext value={featuresPromise}>

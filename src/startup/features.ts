@@ -9,6 +9,7 @@ import { createPremium } from '@/application/premium/premium';
 import { noteTimeForDeletions } from '@/application/recentlyDeleted';
 import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
+import { checkItem } from '@/domain/itemForm';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
 import type { NavigationRef } from '@/screens/routes';
 import { createFileExchange } from '@/services/device/fileExchange';
@@ -55,6 +56,9 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
 
   // If this fails, the next start tries again.
   app.clock.after(HOUSEKEEPING_DELAY_MS, () => void expireDeletedItems(app).catch(() => {}));
+
+  // Loading the form's rules would be the slowest part of its first opening.
+  app.idle.add(() => checkItem({}, app.today()));
 
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);

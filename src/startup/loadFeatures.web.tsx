@@ -1,6 +1,6 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { LoadingView } from '@/components/common/LoadingView';
@@ -44,13 +44,12 @@ export function useScreens(app: App | null, navigation: NavigationRef): Screens 
     if (screens && missed.current) navigation.dispatch(missed.current);
   }, [screens, navigation]);
 
+  // Not `app` itself, whose arrival would build the navigators again.
   const failedIn = error && app;
-  const standIns = useMemo(() => {
-    function onMissing(action: NavigationAction) {
-      missed.current = action;
-      failedIn?.notices.show({ kind: 'info', text: t('startup.downloadFailed') });
-    }
-    return { tabs, stack: {}, fallback: <Downloading />, onMissing };
-  }, [failedIn]);
+  function onMissing(action: NavigationAction) {
+    missed.current = action;
+    failedIn?.notices.show({ kind: 'info', text: t('startup.downloadFailed') });
+  }
+  const standIns = { tabs, stack: {}, fallback: <Downloading />, onMissing };
   return screens ?? (opensOnHome || error ? standIns : null);
 }

@@ -14,3 +14,9 @@ export const gutterFor = (windowWidth: number) => (windowWidth < 360 ? space.md 
 
 /** For a box of fixed size: tells a browser that a change inside it moves nothing outside. */
 export const SELF_CONTAINED: object = Platform.select({ web: { contain: 'strict' }, default: {} });
+
+/** Tells a browser to keep a screen's layout, but not to paint it or let the Tab key into it. */
+export const OUT_OF_VIEW: object = Platform.select({
+  web: { contentVisibility: 'hidden' },
+  default: {},
+});

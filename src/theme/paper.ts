@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, dark } from './colors';
 import { fontStack } from './fonts';
@@ -9,6 +10,8 @@ export const paperTheme = oncePerScheme((colors: Colors): MD3Theme => {
   return {
     ...DefaultTheme,
     dark: colors === dark,
+    // In a browser, Paper's fades would render on every frame, on the thread that takes the taps.
+    animation: { scale: Platform.OS === 'web' ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: fontStack('Inter_400Regular'), fontWeight: '400', letterSpacing: 0 },
     }),

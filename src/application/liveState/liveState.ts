@@ -12,9 +12,13 @@ import { readSnapshot, type Snapshot } from './snapshot';
 export interface LiveState extends Snapshot {
   today: Day;
   weekStart: Weekday;
+  /** Replaced when the time zone or the end of the day changes, so that times on screen follow. */
+  calendar: Calendar & { utcOffset: number; dayEndHour: number };
   /** The chips were tapped with or changed lately, so a new day does not clear them. */
   presetsInUse: boolean;
 }
+
+export const loggedToday = ({ tally, today }: LiveState) => tally.days[today] ?? 0;
 
 /**
  * What any screen can read without waiting: the last snapshot of the database, plus the taps made
@@ -65,6 +69,7 @@ export async function openLiveState(
   let stale = false;
   let lastTick = clock.now();
 
+  const utcOffset = () => region.utcOffset(clock.now());
   const presetsInUse = () => areInUse(stored.settings.tapPresets, clock.now());
 
   function current(): LiveState {
@@ -76,6 +81,7 @@ export async function openLiveState(
       today: day,
       weekStart: stored.settings.weekStart ?? region.weekStart(),
       presetsInUse: presetsInUse(),
+      calendar: { ...calendar, utcOffset: utcOffset(), dayEndHour },
     };
   }
   const state = createStore(current);
@@ -133,7 +139,8 @@ export async function openLiveState(
       if (clock.now() < lastTick) stale = true;
       lastTick = clock.now();
       const shown = state.getState();
-      if (!stale && shown.today === today() && shown.presetsInUse === presetsInUse()) return;
+      const sameDay = shown.today === today() && shown.calendar.utcOffset === utcOffset();
+      if (!stale && sameDay && shown.presetsInUse === presetsInUse()) return;
       publish();
       void refresh();
     },

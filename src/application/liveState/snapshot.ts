@@ -1,4 +1,4 @@
-import { buildCatalog, type Catalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/catalog';
 import type { CurrentTime } from '@/domain/challenges/counts';
 import { addDays } from '@/domain/days';
 import { type GoalPlan, isWithin } from '@/domain/progress/goal';
@@ -7,6 +7,7 @@ import type { Tally } from '@/domain/progress/tally';
 import type { StartingCount } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { Tables } from '@/services/types/store';
+import { readCatalog } from '../catalog/readCatalog';
 import { readOpenRuns } from '../challenges/openRuns';
 
 export interface Snapshot {
@@ -39,9 +40,7 @@ async function readGoal(tables: Tables, starts: Promise<StartingCount[]>): Promi
 export async function readSnapshot(tables: Tables, time: CurrentTime): Promise<Snapshot> {
   const { today } = time;
   const { records, totals } = tables;
-  const readingCatalog = Promise.all([records.live('category'), records.live('tag')]).then(
-    ([categories, tags]) => buildCatalog(categories, tags),
-  );
+  const readingCatalog = readCatalog(tables);
   const readingStarts = records.live('startingCount');
   const [settings, catalog, overall, starts, days, latest, goal, runs] = await Promise.all([
     tables.settings.read(),

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
 import { KeyframeView } from '../motion/KeyframeView';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** The round +1. Only its face moves, so the next tap always lands. */
-export const PlusOne = memo(function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
+export function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
   const styles = useStyles();
   const face = useRef<KeyframeHandle>(null);
   const halo = useRef<KeyframeHandle>(null);
@@ -68,7 +68,7 @@ export const PlusOne = memo(function PlusOne({ size, color, onPress, onLongPress
       </KeyframeView>
     </Pressable>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   button: { borderRadius: radius.round, userSelect: 'none', touchAction: 'manipulation' },

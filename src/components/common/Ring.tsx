@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useColors } from '@/theme';
@@ -6,7 +5,7 @@ import { useColors } from '@/theme';
 export const ringWidth = (size: number) => Math.max(7, Math.round(size / 21));
 
 /** Progress as a ring on a hero card. It is decoration: put the figures beside it in words. */
-export const Ring = memo(function Ring({ size, fraction }: { size: number; fraction: number }) {
+export function Ring({ size, fraction }: { size: number; fraction: number }) {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -21,4 +20,4 @@ export const Ring = memo(function Ring({ size, fraction }: { size: number; fract
       />
     </View>
   );
-});
+}

@@ -1,12 +1,11 @@
-import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { drawTiles, type TilePath, type TileSpec } from '@/domain/tiles/drawTiles';
 import { useColors } from '@/theme';
 
-const Layer = memo(function Layer({ fill, d }: TilePath) {
+function Layer({ fill, d }: TilePath) {
   return <Path d={d} fill={fill} />;
-});
+}
 
 /** For use inside an `Svg`. A path that did not change is not drawn again. */
 export function TilePaths({ paths }: { paths: readonly TilePath[] }) {

@@ -1,21 +1,14 @@
-import {
-  createContext,
-  type ReactNode,
-  use,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** A change that comes later than this after a touch was not made by it. */
 const TOUCH_EXPIRY_MS = 1500;
 
 const GUARDS = {
-  doubleTap: { reach: 28, ms: 350 },
+  /** Never raised under a press that is still down, which in a browser it would swallow. */
+  doubleTap: { reach: 28, ms: 350, underPress: false },
   /** For a thumb that is still tapping +1. It stays up until the taps pause. */
-  tapping: { reach: 140, ms: 1000 },
+  tapping: { reach: 140, ms: 1000, underPress: true },
 };
 type Kind = keyof typeof GUARDS;
 
@@ -33,15 +26,16 @@ const GuardContext = createContext((_kind?: Kind) => {});
 export const useDoubleTapGuard = () => use(GuardContext);
 
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const lastTap = useRef<Spot & { at: number }>(null);
+  const lastTap = useRef<Spot & { at: number; down: boolean }>(null);
   const [guarded, setGuarded] = useState<(Spot & { kind: Kind }) | null>(null);
 
-  const guard = useCallback((kind: Kind = 'doubleTap') => {
+  const guard = (kind: Kind = 'doubleTap') => {
     const spot = lastTap.current;
     if (!spot || performance.now() - spot.at > TOUCH_EXPIRY_MS) return;
+    if (spot.down && !GUARDS[kind].underPress) return;
     lastTap.current = null;
     setGuarded({ ...spot, kind });
-  }, []);
+  };
 
   useEffect(() => {
     if (!guarded) return;
@@ -49,18 +43,20 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [guarded]);
 
-  function note({ nativeEvent: { pageX, pageY } }: { nativeEvent: Spot }) {
+  function note({ pageX, pageY }: Spot, down: boolean) {
     // A browser's touch event has no position of its own; its pointer event does.
-    if (pageX !== undefined) lastTap.current = { pageX, pageY, at: performance.now() };
+    if (pageX !== undefined) lastTap.current = { pageX, pageY, down, at: performance.now() };
   }
-
-  // In a browser, a guard raised under a press that is still down would swallow it.
-  const forget = () => (lastTap.current = null);
 
   const reach = guarded ? GUARDS[guarded.kind].reach : 0;
   return (
     <GuardContext value={guard}>
-      <View style={styles.fill} onPointerDown={forget} onPointerUp={note} onTouchStart={note}>
+      <View
+        style={styles.fill}
+        onPointerDown={({ nativeEvent }) => note(nativeEvent, true)}
+        onPointerUp={({ nativeEvent }) => note(nativeEvent, false)}
+        onTouchStart={({ nativeEvent }) => note(nativeEvent, false)}
+      >
         {children}
         {guarded && (
           <View

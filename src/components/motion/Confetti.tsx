@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL_COLORS } from '@/domain/catalog';
 import { motionMs } from '@/theme';
@@ -23,7 +22,7 @@ const PIECES = Array.from({ length: COUNT }, (_, index) => {
 });
 
 /** Mosaic squares that burst once from the middle of the parent. Touches pass through. */
-export const Confetti = memo(function Confetti() {
+export function Confetti() {
   return (
     <View aria-hidden style={styles.stage}>
       {PIECES.map(({ style, frames }, index) => (
@@ -37,7 +36,7 @@ export const Confetti = memo(function Confetti() {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   stage: { position: 'absolute', left: '50%', top: '50%', pointerEvents: 'none' },

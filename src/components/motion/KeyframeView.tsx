@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { EASE_OUT } from '@/theme';
 import type { Frames, KeyframeViewProps } from './types';
@@ -26,6 +26,13 @@ function animatedStyle(progress: Animated.Value, { opacity, ...moves }: Frames) 
   };
 }
 
+function play(progress: Animated.Value, duration: number) {
+  if (reduceMotion) return;
+  progress.setValue(0);
+  const easing = Easing.bezier(...EASE_OUT);
+  Animated.timing(progress, { toValue: 1, duration, easing, useNativeDriver: true }).start();
+}
+
 /** A short animation that runs off the JavaScript thread, and not at all under reduced motion. */
 export function KeyframeView({
   frames,
@@ -36,25 +43,10 @@ export function KeyframeView({
   children,
 }: KeyframeViewProps) {
   const [progress] = useState(() => new Animated.Value(playOnMount && !reduceMotion ? 0 : 1));
-  const moving = useMemo(() => animatedStyle(progress, frames), [progress, frames]);
-  const handle = useMemo(
-    () => ({
-      play() {
-        if (reduceMotion) return;
-        progress.setValue(0);
-        Animated.timing(progress, {
-          toValue: 1,
-          duration: durationMs,
-          easing: Easing.bezier(...EASE_OUT),
-          useNativeDriver: true,
-        }).start();
-      },
-    }),
-    [progress, durationMs],
-  );
-  useImperativeHandle(ref, () => handle, [handle]);
+  const moving = animatedStyle(progress, frames);
+  useImperativeHandle(ref, () => ({ play: () => play(progress, durationMs) }));
   useEffect(() => {
-    if (playOnMount) handle.play();
-  }, [playOnMount, handle]);
+    if (playOnMount) play(progress, durationMs);
+  }, [playOnMount, progress, durationMs]);
   return <Animated.View style={[style, moving]}>{children}</Animated.View>;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { EASE_OUT } from '@/theme';
 import type { Frames, KeyframeViewProps } from './types';
@@ -32,6 +32,15 @@ function keyframesOf(frames: Frames) {
   });
 }
 
+const running = new WeakMap<View, Animation>();
+
+function play(view: View | null, keyframes: Keyframe[], duration: number) {
+  if (!view || reduceMotion.matches) return;
+  running.get(view)?.cancel();
+  const timing = { duration, easing: `cubic-bezier(${EASE_OUT.join()})` };
+  running.set(view, (view as unknown as HTMLElement).animate(keyframes, timing));
+}
+
 /** The browser's compositor runs this; React Native's Animated would render on every frame. */
 export function KeyframeView({
   frames,
@@ -42,19 +51,14 @@ export function KeyframeView({
   children,
 }: KeyframeViewProps) {
   const view = useRef<View>(null);
-  const running = useRef<Animation>(undefined);
-  const keyframes = useMemo(() => keyframesOf(frames), [frames]);
-  const start = useCallback(() => {
-    if (reduceMotion.matches) return;
-    running.current?.cancel();
-    const timing = { duration: durationMs, easing: `cubic-bezier(${EASE_OUT.join()})` };
-    running.current = (view.current as HTMLElement | null)?.animate(keyframes, timing);
-  }, [keyframes, durationMs]);
+  const keyframes = keyframesOf(frames);
   // From a timer, so that the frame which answers a tap is painted first.
-  useImperativeHandle(ref, () => ({ play: () => void setTimeout(start) }), [start]);
+  useImperativeHandle(ref, () => ({
+    play: () => void setTimeout(() => play(view.current, keyframes, durationMs)),
+  }));
   useEffect(() => {
-    if (playOnMount) start();
-  }, [playOnMount, start]);
+    if (playOnMount) play(view.current, keyframes, durationMs);
+  }, [playOnMount, keyframes, durationMs]);
   return (
     <View ref={view} style={[style, OWN_LAYER, keyframes.at(-1)]}>
       {children}

@@ -11,7 +11,7 @@ export interface KeyframeHandle {
 }
 
 export interface KeyframeViewProps {
-  /** Must keep its identity between renders. The view rests at the last frame. */
+  /** The view rests at the last frame. */
   frames: Frames;
   durationMs: number;
   playOnMount?: boolean;

@@ -27,7 +27,7 @@ function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: bool
   const missMentioned = `${run.id} ${failedOn}`;
   if (app.liveState.getState().settings.missMentioned === missMentioned) return;
   // After a break, Home's greeting speaks of the game, and more kindly.
-  const quiet = alreadyInView || isBackAfterBreak(app.liveState.getState(), app.calendar);
+  const quiet = alreadyInView || isBackAfterBreak(app.liveState.getState());
   if (!quiet) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
   // If this cannot be saved, the miss is only mentioned again.
   saveSettings(app, { missMentioned }).catch(() => {});
@@ -36,9 +36,7 @@ function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: bool
 /** Nobody is greeted with what ran out while they were away. It waits under Past challenges. */
 function endedInAbsence(app: App, { state, run }: RunStatus) {
   const longAgo = run.endDay !== null && daysBetween(run.endDay, app.today()) > BREAK_DAYS;
-  return (
-    state === 'failed' && (longAgo || isBackAfterBreak(app.liveState.getState(), app.calendar))
-  );
+  return state === 'failed' && (longAgo || isBackAfterBreak(app.liveState.getState()));
 }
 
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */

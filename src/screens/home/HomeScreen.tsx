@@ -1,7 +1,9 @@
 import { t } from 'i18next';
-import { useCallback, useDeferredValue, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
+import { useInView } from '@/components/layout/inView';
 import { useApp } from '../shared/hooks/useApp';
 import { useDeferredLiveState } from '../shared/hooks/useLiveState';
 import { CountForYesterday } from '../shared/logging/CountForYesterday';
@@ -24,13 +26,14 @@ import { WelcomeBackCard } from './nudges/WelcomeBackCard';
 export function HomeScreen() {
   const { order, ringSize, chipsBeside, sheetColumns, slotHeight } = useHomeLayout();
   const welcomes = useWelcomeBack();
-  const { calendar } = useApp();
+  const { idle } = useApp();
+  const inView = useInView();
+  // Elsewhere the user may be typing or scrolling, which the queue would not hear of.
+  useEffect(() => (inView ? idle.allow() : undefined), [inView, idle]);
   // The first day back asks for one thing, so other offers wait.
-  const isBack = useDeferredLiveState((state) => isBackAfterBreak(state, calendar));
-  // What lies below the +1 is built after the first frame.
-  const settled = useDeferredValue(true, false);
+  const isBack = useDeferredLiveState(isBackAfterBreak);
   const scroll = useRef<ScrollView>(null);
-  const showRing = useCallback(() => scroll.current?.scrollTo({ y: 0 }), []);
+  const showRing = () => scroll.current?.scrollTo({ y: 0 });
 
   const totals = <Totals key="totals" />;
   const hero = <Hero key="hero" ringSize={ringSize} chipsBeside={chipsBeside} />;
@@ -52,19 +55,17 @@ export function HomeScreen() {
       showsSheet={order !== 'heroFirst' && !welcomes}
     >
       {parts[order]}
-      {settled && (
-        <>
-          {/* In a low hero these would push the sheet under the toast. */}
-          {chipsBeside && <CountForAttack onPage />}
-          {chipsBeside && <CountForYesterday onPage />}
-          <WaitingGameCard />
-          {!isBack && <StartOffer />}
-          {!isBack && <GoalOffer />}
-          <SmallStepCard onStart={showRing} />
-          {!welcomes && <BackupCard />}
-          <LatestItems />
-        </>
-      )}
+      <BelowTheFold>
+        {/* In a low hero these would push the sheet under the toast. */}
+        {chipsBeside && <CountForAttack onPage />}
+        {chipsBeside && <CountForYesterday onPage />}
+        <WaitingGameCard />
+        {!isBack && <StartOffer />}
+        {!isBack && <GoalOffer />}
+        <SmallStepCard onStart={showRing} />
+        {!welcomes && <BackupCard />}
+        <LatestItems />
+      </BelowTheFold>
     </Screen>
   );
 }

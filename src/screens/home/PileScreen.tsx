@@ -8,6 +8,7 @@ import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
 import { TextField } from '@/components/common/TextField';
 import { Typography } from '@/components/common/Typography';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { type Day, isDay } from '@/domain/days';
 import { quantityField } from '@/domain/forms';
 import { checkItem } from '@/domain/itemForm';
@@ -88,7 +89,9 @@ export function PileScreen({
         value={draft.outcome}
         onChange={(outcome) => change({ outcome })}
       />
-      <TagsField value={draft.tagIds} onChange={(tagIds) => change({ tagIds })} />
+      <BelowTheFold>
+        <TagsField value={draft.tagIds} onChange={(tagIds) => change({ tagIds })} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -16,6 +16,6 @@ export function ItemEditScreen({
   return id === undefined ? (
     <NewItem prefill={params ?? {}} />
   ) : (
-    <StoredItem key={String(id)} id={String(id)} />
+    <StoredItem key={String(id)} id={String(id)} shown={params?.shown} />
   );
 }

@@ -16,7 +16,8 @@ export function ItemGroupScreen({ route }: StaticScreenProps<Params>) {
   const [first, last] = [Number(cluster.first), Number(cluster.last)];
   if (isDay(day)) return <DayItems key={day} day={day} />;
   if (typeof runId === 'string' && runId) return <SprintItems key={runId} runId={runId} />;
-  if (first <= last) return <ClusterItems key={`${first} ${last}`} first={first} last={last} />;
+  if (Number.isInteger(first) && Number.isInteger(last))
+    return <ClusterItems key={`${first} ${last}`} first={first} last={last} />;
   return (
     <Screen title={t('tabs.Items')}>
       <EmptyMessage

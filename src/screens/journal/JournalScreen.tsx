@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -38,7 +38,7 @@ export function JournalScreen() {
   const [upTo, setUpTo] = useState<Day>();
   const [showsCalendar, setShowsCalendar] = useState(false);
   const list = useRef<FlatList>(null);
-  const filter = useMemo(() => ({ terms: searchTerms(search), mood, upTo }), [search, mood, upTo]);
+  const filter = { terms: searchTerms(search), mood, upTo };
   const { rows, answered, error, retry, readMore } = useEntries(filter);
 
   const narrowed = !!answered && isNarrowed(answered);
@@ -148,7 +148,8 @@ export function JournalScreen() {
         data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
-        initialNumToRender={6}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
         windowSize={7}
         onEndReached={readMore}
         onEndReachedThreshold={1}

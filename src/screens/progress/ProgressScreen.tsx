@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { readAchievements } from '@/application/wall';
 import { Chip, Chips } from '@/components/common/Chip';
 import { LoadingView } from '@/components/common/LoadingView';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { useLiveState } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { SharePictureButton } from '../shared/progress/SharePictureButton';
@@ -44,8 +45,10 @@ export function ProgressScreen() {
         <>
           <GoalRows goal={goal} />
           <Bests streak={data.streak} day={data.day} />
-          <Milestones total={counts.total} reached={data.milestones} />
-          <StartingCountRow />
+          <BelowTheFold>
+            <Milestones total={counts.total} reached={data.milestones} />
+            <StartingCountRow />
+          </BelowTheFold>
         </>
       ) : (
         <LoadingView error={error} onRetry={refetch} />

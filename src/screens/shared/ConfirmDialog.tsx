@@ -3,7 +3,6 @@ import {
   type Dispatch,
   type ReactNode,
   type SetStateAction,
-  useCallback,
   useContext,
   useEffect,
   useRef,
@@ -34,22 +33,19 @@ export function useConfirm() {
   const asked = useRef<Open>(null);
   const inView = useInView();
   useEffect(() => (inView ? () => asked.current?.resolve(false) : undefined), [inView]);
-  return useCallback(
-    (options: ConfirmOptions) =>
-      new Promise<boolean>((settle) => {
-        const open: Open = {
-          ...options,
-          resolve(yes) {
-            setOpen((current) => (current === open ? null : current));
-            settle(yes);
-          },
-        };
-        asked.current?.resolve(false);
-        asked.current = open;
-        setOpen(open);
-      }),
-    [setOpen],
-  );
+  return (options: ConfirmOptions) =>
+    new Promise<boolean>((settle) => {
+      const open: Open = {
+        ...options,
+        resolve(yes) {
+          setOpen((current) => (current === open ? null : current));
+          settle(yes);
+        },
+      };
+      asked.current?.resolve(false);
+      asked.current = open;
+      setOpen(open);
+    });
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {

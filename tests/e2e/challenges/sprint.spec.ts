@@ -99,6 +99,22 @@ test.describe('on a small phone', () => {
     for (let tap = 0; tap < 8; tap++) await tapLow();
     await expect(page.getByTestId('summary-count')).toBeVisible();
   });
+
+  test('late taps leave a summary that opened under the finger', async ({ app, page }) => {
+    await app.open('/challenges/sprint', { seed: startSprint });
+    const button = page.getByTestId('log-one');
+    await expect.poll(async () => (await button.boundingBox()).width).toBeGreaterThan(170);
+    const box = await button.boundingBox();
+    const low = [box.x + box.width / 2, box.y + box.height * 0.75];
+    await page.mouse.move(...low);
+    await page.mouse.down();
+    await app.setTime('2027-01-06T10:10:01');
+    await page.waitForURL(/summary/);
+    await page.mouse.up();
+    await page.mouse.click(...low);
+    await page.waitForTimeout(500);
+    await expect(page).toHaveURL(/summary/);
+  });
 });
 
 test('giving up asks first and keeps the items', async ({ app, page }) => {

@@ -37,6 +37,8 @@ test('three weeks away: nothing is owed, +1 stays put, and the game and the goal
   await page.getByTestId('welcome-repace').click();
   await expect(welcome).toBeHidden();
   await expect(page.getByRole('main')).not.toContainText('behind');
+  // Playwright scrolls to a button whenever its first try at a click is intercepted.
+  await page.getByTestId('total-today').evaluate((node) => node.scrollIntoView({ block: 'end' }));
   await expect.poll(() => page.getByTestId('log-one').boundingBox()).toEqual(place);
 });
 

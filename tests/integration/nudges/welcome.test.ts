@@ -7,7 +7,7 @@ import { addItems, openTestApp } from '../../support/testApp';
 
 async function isBackAt(app, time) {
   await app.wakeAt(time);
-  return isBackAfterBreak(await app.settled(), app.calendar);
+  return isBackAfterBreak(await app.settled());
 }
 
 async function loggedOnThe6th() {

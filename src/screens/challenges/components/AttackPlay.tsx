@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { Button } from '@/components/common/Button';
 import { Typography } from '@/components/common/Typography';
 import type { AttackStatus } from '@/domain/challenges/attack';
@@ -21,11 +21,10 @@ function stageOf(fraction: number) {
 
 interface Props {
   status: AttackStatus;
-  /** Must keep its identity. */
   onPlanAnother(): void;
 }
 
-const AttackDetails = memo(function AttackDetails({ status, onPlanAnother }: Props) {
+function AttackDetails({ status, onPlanAnother }: Props) {
   const { run, count, pace, fraction, live } = status;
   return (
     <>
@@ -58,7 +57,7 @@ const AttackDetails = memo(function AttackDetails({ status, onPlanAnother }: Pro
       <RunExit run={run} live={live} />
     </>
   );
-});
+}
 
 /** What is under the +1 follows a frame behind, so that a tap's count paints first. */
 export function AttackPlay({ status, onPlanAnother }: Props) {

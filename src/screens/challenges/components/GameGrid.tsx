@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Figure } from '@/components/common/Figure';
 import { Icon } from '@/components/common/Icon';
@@ -29,7 +29,7 @@ interface CellProps {
   onOpen?(day: number): void;
 }
 
-const Cell = memo(function Cell(props: CellProps) {
+function Cell(props: CellProps) {
   const { day, mark, count, current, quiet, preview, onOpen } = props;
   const styles = useStyles();
   const scale = Math.min(useTextScale(), 1.4);
@@ -67,7 +67,7 @@ const Cell = memo(function Cell(props: CellProps) {
       {face}
     </View>
   );
-});
+}
 
 interface Props {
   marks: readonly CellMark[];
@@ -75,7 +75,6 @@ interface Props {
   today?: number;
   /** Shows a game that has not been started. */
   preview?: boolean;
-  /** Must keep its identity. */
   onOpen?(day: number): void;
 }
 

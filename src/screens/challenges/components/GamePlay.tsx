@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { startGame } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -51,7 +51,7 @@ function isLapsed(status: GameStatus) {
   return !status.live || (gap && (run.failureSeen ?? '') < (dates[day - 2] ?? ''));
 }
 
-const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
+function GameBoard({ status }: { status: GameStatus }) {
   const navigation = useNavigation();
   const start = useStartRun('minimalist30');
   const stop = useStopGame();
@@ -106,7 +106,7 @@ const GameBoard = memo(function GameBoard({ status }: { status: GameStatus }) {
       )}
     </>
   );
-});
+}
 
 /** The board follows a frame behind, so that a tap's count paints first. */
 export function GamePlay({ status }: { status: GameStatus }) {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Tappable } from '@/components/common/Tappable';
@@ -16,7 +15,7 @@ interface Props {
 }
 
 /** Gives up a live run, or opens the summary of one that has ended. */
-export const RunExit = memo(function RunExit({ run, live, onHero }: Props) {
+export function RunExit({ run, live, onHero }: Props) {
   const navigation = useNavigation();
   const giveUp = useGiveUp();
   const button = {
@@ -32,7 +31,7 @@ export const RunExit = memo(function RunExit({ run, live, onHero }: Props) {
       </Typography>
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   onHero: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.lg },

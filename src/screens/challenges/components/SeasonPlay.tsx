@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { loggedToday } from '@/application/liveState/liveState';
 import { Heading } from '@/components/common/Heading';
 import { Tiles } from '@/components/common/Tiles';
 import type { SeasonStatus } from '@/domain/challenges/season';
@@ -17,7 +18,7 @@ interface Props {
 
 /** Reads today's count itself, so that a tap does not draw the tasks again. */
 function SeasonHero({ status: { run, day, length, count, taskCount, fraction } }: Props) {
-  const items = useLiveState((liveState) => liveState.tally.days[liveState.today] ?? 0);
+  const items = useLiveState(loggedToday);
   return (
     <PlayHero
       ground={eventLook(run.eventId).ground}

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { undoSprintTap } from '@/application/challenges/commands';
 import { Card } from '@/components/common/Card';
@@ -35,29 +35,25 @@ export function SprintArena({ status }: { status: SprintStatus }) {
   const { run, count, best, live } = status;
   const size = Math.min(LARGEST_BUTTON, room, column.innerWidth - 2 * space.lg);
 
-  const spokenCount = useSpokenCount(
-    run.id,
-    useCallback((counts) => t('challenges.sprint.spoken', { count: counts.count }), []),
+  const spokenCount = useSpokenCount(run.id, (counts) =>
+    t('challenges.sprint.spoken', { count: counts.count }),
   );
   const canUndo = count > 0;
-  const undo = useCallback(
-    () => (
-      <Chip
-        onHero
-        testID="sprint-undo"
-        label={t('challenges.sprint.undo')}
-        disabled={!canUndo}
-        onPress={() =>
-          attempt(async () => {
-            const taken = await undoSprintTap(app, run.id);
-            if (!taken) return;
-            const text = t('notices.deleted', { count: taken.item.quantity });
-            app.notices.show({ kind: 'undo', text, undo: taken.restore });
-          })
-        }
-      />
-    ),
-    [app, attempt, run.id, canUndo],
+  const undo = (
+    <Chip
+      onHero
+      testID="sprint-undo"
+      label={t('challenges.sprint.undo')}
+      disabled={!canUndo}
+      onPress={() =>
+        attempt(async () => {
+          const taken = await undoSprintTap(app, run.id);
+          if (!taken) return;
+          const text = t('notices.deleted', { count: taken.item.quantity });
+          app.notices.show({ kind: 'undo', text, undo: taken.restore });
+        })
+      }
+    />
   );
 
   let aim: string = t('challenges.sprint.noBest');
@@ -99,7 +95,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
             <LogButton size={size} fraction={status.fraction} spokenCount={spokenCount} />
           </View>
         </View>
-        <PresetChips extra={undo} />
+        <PresetChips>{undo}</PresetChips>
         <View style={styles.toastRoom}>
           <RunExit onHero run={run} live={live} />
         </View>

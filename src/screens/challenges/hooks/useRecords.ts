@@ -4,6 +4,7 @@ import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
 import { asClosed, canBeBest, isInPlay } from '@/domain/challenges/status';
 import type { Run } from '@/domain/records';
+import { useCatchUp } from '@/screens/shared/hooks/useCatchUp';
 import type { RunKey } from '@/services/types/queries/runs';
 import { useApp } from '../../shared/hooks/useApp';
 import { useToday } from '../../shared/hooks/useLiveState';
@@ -45,7 +46,7 @@ export function useRecentRuns(type: RunType, before?: Run): Run[] {
 
 export function usePastRuns() {
   const { store } = useApp();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['runs', 'past'],
     // One more than a page tells whether another page follows.
     queryFn: ({ pageParam }) => store.read(({ runs }) => runs.past(pageParam, PAGE_SIZE + 1)),
@@ -54,6 +55,8 @@ export function usePastRuns() {
     select: ({ pages }) => pages.flatMap((page) => page.slice(0, PAGE_SIZE)),
     subscribed: useInView(),
   });
+  useCatchUp(query);
+  return query;
 }
 
 /** The event in season, or else the next one. */

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
-import { useCallback } from 'react';
 import type { App } from '@/application/app';
 import { abandonRun, removeRun, stopGame } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RunType } from '@/domain/challenges/counts';
 import type { Run } from '@/domain/records';
-import { useConfirmedWrite } from '../../shared/challenges/useConfirmedWrite';
+import { useConfirmedWrite } from '../../shared/hooks/useConfirmedWrite';
 import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
@@ -20,27 +19,24 @@ export function useStartRun(type: RunType) {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
-  return useCallback(
-    (start: StartCommand, then?: () => void) =>
-      attempt(async () => {
-        const current = runInPlay(app, type);
-        const agreed =
-          !current ||
-          (await confirm({
-            title: t('challenges.giveUp.replaceTitle', { name: runName(current) }),
-            body: t('challenges.giveUp.replaceBody'),
-            confirm: t('challenges.giveUp.replace'),
-            cancel: t('challenges.giveUp.cancel'),
-            danger: true,
-          }));
-        if (!agreed) return;
-        guard();
-        await start(app, current?.id);
-        app.haptics.play('tap');
-        then?.();
-      }),
-    [app, confirm, attempt, guard, type],
-  );
+  return (start: StartCommand, then?: () => void) =>
+    attempt(async () => {
+      const current = runInPlay(app, type);
+      const agreed =
+        !current ||
+        (await confirm({
+          title: t('challenges.giveUp.replaceTitle', { name: runName(current) }),
+          body: t('challenges.giveUp.replaceBody'),
+          confirm: t('challenges.giveUp.replace'),
+          cancel: t('challenges.giveUp.cancel'),
+          danger: true,
+        }));
+      if (!agreed) return;
+      guard();
+      await start(app, current?.id);
+      app.haptics.play('tap');
+      then?.();
+    });
 }
 
 export function useGiveUp() {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { RunType } from '@/domain/challenges/counts';
 import type { StatusOf } from '@/domain/challenges/rules';
 import { isInPlay, isSummaryDue, statusOf } from '@/domain/challenges/status';
@@ -9,7 +8,7 @@ import { useLiveState } from '../../shared/hooks/useLiveState';
 export function useRunStatuses() {
   const runs = useLiveState((liveState) => liveState.tally.runs);
   const moment = useCurrentTime(runs);
-  return useMemo(() => runs.map((counts) => statusOf(counts, moment)), [runs, moment]);
+  return runs.map((counts) => statusOf(counts, moment));
 }
 
 /**
@@ -21,9 +20,7 @@ export function useCurrentRun<T extends RunType>(type: T): StatusOf<T> | undefin
     liveState.tally.runs.filter(({ run }) => run.type === type).at(-1),
   );
   const moment = useCurrentTime(counts ? [counts] : []);
-  return useMemo(() => {
-    const status = counts && (statusOf(counts, moment) as StatusOf<T>);
-    const ranOut = status?.state === 'failed' && status.run.endDay !== null;
-    return status && (isInPlay(status) || (isSummaryDue(status) && !ranOut)) ? status : undefined;
-  }, [counts, moment]);
+  const status = counts && (statusOf(counts, moment) as StatusOf<T>);
+  const ranOut = status?.state === 'failed' && status.run.endDay !== null;
+  return status && (isInPlay(status) || (isSummaryDue(status) && !ranOut)) ? status : undefined;
 }

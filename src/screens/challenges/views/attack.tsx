@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { repeatAttack } from '@/application/challenges/commands';
 import { LinkRow } from '@/components/common/LinkRow';
 import { categoryOf } from '@/domain/catalog';
@@ -38,7 +38,7 @@ export const attackView: ChallengeView<'categoryAttack'> = {
 
   Screen({ status }) {
     const [planning, setPlanning] = useState(false);
-    const plan = useCallback(() => setPlanning(true), []);
+    const plan = () => setPlanning(true);
     const stopPlanning = () => setPlanning(false);
     return !status || planning ? (
       <AttackPlanner onCancel={status && stopPlanning} onStarted={stopPlanning} />

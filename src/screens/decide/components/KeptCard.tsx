@@ -7,11 +7,11 @@ import { advise } from '@/domain/decide';
 import type { KeepDecision } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
-import { useApp } from '../../shared/hooks/useApp';
+import { useCalendar } from '../../shared/hooks/useLiveState';
 import { Reasons } from './Reasons';
 
 export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDelete(): void }) {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const name = decision.label || t('decide.unnamed');
   return (
     <Card testID="kept-row">

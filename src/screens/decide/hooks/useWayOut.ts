@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { Leaning } from '@/domain/decide';
 import { type Routes, useStackNavigation } from '../../routes';
 import { withoutAsking } from '../../shared/hooks/useLeaveGuard';
@@ -18,23 +18,20 @@ export function useWayOut() {
   const [below] = useState(() => navigation.getState().routes.slice(0, -1));
   const form = below.at(-1)?.name === 'ItemEdit' ? below.at(-1) : undefined;
 
-  const leaveWith = useCallback(
-    ({ choice, name, stillCounted }: Decision) => {
-      if (choice === 'letGo') {
-        return navigation.dispatch(
-          form
-            ? StackActions.popTo('ItemEdit', { name }, { merge: true })
-            : StackActions.replace('ItemEdit', { name }),
-        );
-      }
-      // Keep ends the job, so the form closes too.
-      if (form) navigation.pop();
-      const fromKept = below.at(form ? -2 : -1)?.name === 'Kept';
-      const action = fromKept ? StackActions.popTo('Kept') : StackActions.replace('Kept');
-      navigation.dispatch(stillCounted ? action : withoutAsking(action));
-    },
-    [below, form, navigation],
-  );
+  const leaveWith = ({ choice, name, stillCounted }: Decision) => {
+    if (choice === 'letGo') {
+      return navigation.dispatch(
+        form
+          ? StackActions.popTo('ItemEdit', { name }, { merge: true })
+          : StackActions.replace('ItemEdit', { name }),
+      );
+    }
+    // Keep ends the job, so the form closes too.
+    if (form) navigation.pop();
+    const fromKept = below.at(form ? -2 : -1)?.name === 'Kept';
+    const action = fromKept ? StackActions.popTo('Kept') : StackActions.replace('Kept');
+    navigation.dispatch(stillCounted ? action : withoutAsking(action));
+  };
 
   const id = (form?.params as Routes['ItemEdit'])?.id;
   return { itemId: id === undefined ? undefined : String(id), leaveWith };

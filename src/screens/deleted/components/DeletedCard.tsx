@@ -9,7 +9,7 @@ import { daysLeft } from '@/domain/recentlyDeleted';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
-import { useCatalog } from '../../shared/hooks/useLiveState';
+import { useCatalog, useStoreValue } from '../../shared/hooks/useLiveState';
 import { itemTitle, RowPhoto } from '../../shared/items/ItemRow';
 
 function describe(deleted: Deleted, catalog: Catalog) {
@@ -38,7 +38,7 @@ interface Props {
 
 export function DeletedCard({ deleted, onRestore, onErase }: Props) {
   const { title, facts, text, photo } = describe(deleted, useCatalog());
-  const left = daysLeft(deleted.deletedAt, useApp().clock.now());
+  const left = useStoreValue(useApp().ticker, ({ now }) => daysLeft(deleted.deletedAt, now));
   return (
     <Card testID="deleted-row" role="group" aria-label={title} style={styles.card}>
       <View style={styles.top}>

@@ -1,4 +1,4 @@
-import { memo, type Ref, useEffect, useRef } from 'react';
+import { type Ref, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { TilePaths, Tiles } from '@/components/common/Tiles';
@@ -22,9 +22,9 @@ interface Props {
   pattern: number;
 }
 
-const TilesToCome = memo(function TilesToCome({ columns, pattern }: Omit<Props, 'colors'>) {
+function TilesToCome({ columns, pattern }: Omit<Props, 'colors'>) {
   return <Tiles colors={NONE} count={SHEET_SIZE} columns={columns} pattern={pattern} />;
-});
+}
 
 /** Stands a little proud of the rest, which marks it under reduced motion too. */
 function NewestTile({ colors, columns, pattern, ref }: Props & { ref: Ref<KeyframeHandle> }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
@@ -101,9 +101,9 @@ function RingAndButton({ ringSize, chipsBeside, chips }: Props & { chips: ReactN
   );
 }
 
-export const Hero = memo(function Hero(props: Props) {
+export function Hero(props: Props) {
   const navigation = useNavigation();
-  const pile = () => (
+  const pile = (
     <Chip
       onHero
       testID="add-pile"
@@ -113,12 +113,15 @@ export const Hero = memo(function Hero(props: Props) {
   );
   return (
     <Card hero style={styles.hero}>
-      <RingAndButton {...props} chips={<PresetChips stacked={props.chipsBeside} extra={pile} />} />
+      <RingAndButton
+        {...props}
+        chips={<PresetChips stacked={props.chipsBeside}>{pile}</PresetChips>}
+      />
       {!props.chipsBeside && <CountForAttack />}
       {!props.chipsBeside && <CountForYesterday />}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   hero: { gap: 0, paddingTop: 0, paddingHorizontal: space.sm, paddingBottom: 10 },

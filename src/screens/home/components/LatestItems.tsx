@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
@@ -8,8 +7,7 @@ import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import type { FoldedItem } from '@/services/types/queries/items';
 import { space } from '@/theme';
-import { useApp } from '../../shared/hooks/useApp';
-import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
+import { useCalendar, useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { ClusterRow } from '../../shared/items/ClusterRow';
 import { ItemRow } from '../../shared/items/ItemRow';
@@ -17,9 +15,9 @@ import { ItemRow } from '../../shared/items/ItemRow';
 const ROWS = 5;
 
 /** It only opens. Toasts lie over these rows, so a tap that just misses one must destroy nothing. */
-const LatestRow = memo(function LatestRow({ item, cluster }: FoldedItem) {
+function LatestRow({ item, cluster }: FoldedItem) {
   const navigation = useNavigation();
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const catalog = useCatalog();
   const today = useToday();
   const day = item.day === today ? undefined : dayName(item.day, today);
@@ -38,10 +36,10 @@ const LatestRow = memo(function LatestRow({ item, cluster }: FoldedItem) {
       testID="latest-row"
       {...{ item, catalog }}
       when={day ?? formatTime(item.removedAt, calendar)}
-      onPress={() => navigation.navigate('ItemEdit', { id: item.id })}
+      onPress={() => navigation.navigate('ItemEdit', { id: item.id, shown: item })}
     />
   );
-});
+}
 
 /** Taps join once they pause, so that nothing here is on a tap's path. */
 export function LatestItems() {

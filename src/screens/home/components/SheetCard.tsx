@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -40,7 +39,7 @@ function GoalLine() {
   );
 }
 
-const Footer = memo(function Footer() {
+function Footer() {
   const hasGoal = useDeferredLiveState(({ tally }) => tally.goal !== null);
   return (
     <View style={styles.footer}>
@@ -51,11 +50,11 @@ const Footer = memo(function Footer() {
       <Icon name="chevron-forward" size={14} />
     </View>
   );
-});
+}
 
 function CurrentSheet({ number, columns }: { number: number; columns: number }) {
   const colors = useSheetColors(number);
-  const title = useMemo(() => sheetName(number), [number]);
+  const title = sheetName(number);
   const left = t('progress.toGo', { count: SHEET_SIZE - colors.length });
   return (
     <>
@@ -67,7 +66,7 @@ function CurrentSheet({ number, columns }: { number: number; columns: number }) 
 }
 
 /** The sheet being filled, which opens Progress. A finished one stays for as long as its cheer. */
-export const SheetCard = memo(function SheetCard({ columns }: { columns: number }) {
+export function SheetCard({ columns }: { columns: number }) {
   const navigation = useNavigation();
   const number = useDeferredLiveState(({ tally }) => currentSheet(tally.total).number);
   const isFull = useDeferredLiveState(
@@ -97,7 +96,7 @@ export const SheetCard = memo(function SheetCard({ columns }: { columns: number 
       <CurrentSheet number={number} columns={columns} />
     </TappableCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {

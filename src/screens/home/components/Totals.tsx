@@ -1,17 +1,16 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
-import type { LiveState } from '@/application/liveState/liveState';
+import { type LiveState, loggedToday } from '@/application/liveState/liveState';
 import { CountTile, TILE_ROW, TileFigure } from '@/components/common/CountTile';
 import { startOfWeek } from '@/domain/days';
 import { weekTotal } from '@/domain/progress/tally';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 
-const today = ({ tally, today: day }: LiveState) => tally.days[day] ?? 0;
-const week = ({ tally, today: day, weekStart }: LiveState) =>
-  weekTotal(tally.days, startOfWeek(day, weekStart));
+const week = ({ tally, today, weekStart }: LiveState) =>
+  weekTotal(tally.days, startOfWeek(today, weekStart));
 const allTime = ({ tally }: LiveState) => tally.total;
 
-function LiveFigure({ select, testID }: { select: typeof today; testID: string }) {
+function LiveFigure({ select, testID }: { select: typeof allTime; testID: string }) {
   return <TileFigure value={useLiveState(select)} testID={testID} />;
 }
 
@@ -19,7 +18,7 @@ export function Totals() {
   return (
     <View style={TILE_ROW}>
       <CountTile label={t('home.today')}>
-        <LiveFigure testID="total-today" select={today} />
+        <LiveFigure testID="total-today" select={loggedToday} />
       </CountTile>
       <CountTile label={t('home.week')}>
         <LiveFigure testID="total-week" select={week} />

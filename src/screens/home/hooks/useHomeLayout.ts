@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumn } from '@/components/layout/useColumn';
@@ -33,23 +32,21 @@ export function useHomeLayout(): HomeLayout {
   const { top, bottom } = useSafeAreaInsets();
   const width = useColumn().innerWidth;
   const scale = useTextScale();
-  return useMemo(() => {
-    if (scale > 1.15) {
-      const ringSize = ringWithin(height * 0.28);
-      return { order: 'heroFirst', ringSize, chipsBeside: false, sheetColumns: 20 };
-    }
-    const room = height - top - bottom - FRAME_HEIGHT;
-    const slotHeight = Math.max(SLOT_HEIGHT, Math.ceil(34 + 36 * scale + (width - 26) / 4));
-    const spare = room - slotHeight;
-    if (spare - CHIPS_HEIGHT >= RING.min) {
-      const ringSize = ringWithin(spare - CHIPS_HEIGHT);
-      return { order: 'heroLast', ringSize, chipsBeside: false, sheetColumns: 20, slotHeight };
-    }
-    return {
-      order: room >= RING.min ? 'heroSecond' : 'heroFirst',
-      ringSize: ringWithin(Math.min(spare, width - CHIPS_WIDTH)),
-      chipsBeside: true,
-      sheetColumns: spare >= RING.min - 24 ? 20 : 25,
-    };
-  }, [height, top, bottom, width, scale]);
+  if (scale > 1.15) {
+    const ringSize = ringWithin(height * 0.28);
+    return { order: 'heroFirst', ringSize, chipsBeside: false, sheetColumns: 20 };
+  }
+  const room = height - top - bottom - FRAME_HEIGHT;
+  const slotHeight = Math.max(SLOT_HEIGHT, Math.ceil(34 + 36 * scale + (width - 26) / 4));
+  const spare = room - slotHeight;
+  if (spare - CHIPS_HEIGHT >= RING.min) {
+    const ringSize = ringWithin(spare - CHIPS_HEIGHT);
+    return { order: 'heroLast', ringSize, chipsBeside: false, sheetColumns: 20, slotHeight };
+  }
+  return {
+    order: room >= RING.min ? 'heroSecond' : 'heroFirst',
+    ringSize: ringWithin(Math.min(spare, width - CHIPS_WIDTH)),
+    chipsBeside: true,
+    sheetColumns: spare >= RING.min - 24 ? 20 : 25,
+  };
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, type ReactNode, use } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { runInPlay } from '@/application/challenges/currentRuns';
@@ -145,14 +145,14 @@ function Task({ task, onStart }: Props & { task: EventTask }) {
 }
 
 /** One thing to do now: today's task in a joined event, and otherwise a two-minute step. */
-export const SmallStepCard = memo(function SmallStepCard({ onStart }: Props) {
+export function SmallStepCard({ onStart }: Props) {
   const shown = useDeferredLiveState(({ settings }) => settings.smallSteps);
   const task = useDeferredLiveState(
     useShallow(({ tally, today }: LiveState) => taskOn(tally.runs, today)),
   );
   if (!shown) return null;
   return task ? <Task task={task} onStart={onStart} /> : <Step onStart={onStart} />;
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import { loggedToday } from '@/application/liveState/liveState';
 import { closeWelcome } from '@/application/nudges/welcome';
 import { repaceGoal } from '@/application/progress';
 import { Card } from '@/components/common/Card';
@@ -16,7 +17,7 @@ import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { useTileColor } from '../../shared/progress/useTileColor';
 import { useHomeLayout } from '../hooks/useHomeLayout';
-import { gameOf, goalIsBehind, loggedToday } from './useWelcomeBack';
+import { gameOf, goalIsBehind } from './useWelcomeBack';
 
 const TILE_COLUMNS = 20;
 /** The width at which the greeting still takes two lines, at the usual text size. */
@@ -33,7 +34,8 @@ export function WelcomeBackCard() {
   const behind = goalIsBehind(state);
   const offers = [day, behind].filter(Boolean).length;
   const count = state.tally.total;
-  const tiles = squaresOf(state.tally.latest, 0, 2 * TILE_COLUMNS).map(useTileColor());
+  const colorOf = useTileColor();
+  const tiles = squaresOf(state.tally.latest, 0, 2 * TILE_COLUMNS).map(colorOf);
   // Above the +1 the card has a fixed height, which it must not outgrow.
   const fixed = useHomeLayout().slotHeight !== undefined;
   const scale = useTextScale();

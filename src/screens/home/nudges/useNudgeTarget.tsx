@@ -1,14 +1,14 @@
 import { t } from 'i18next';
+import { loggedToday } from '@/application/liveState/liveState';
 import { thingsDuring, TWO_MINUTES_SECONDS } from '@/application/nudges/twoMinutes';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
 import { secondsLeft } from '@/domain/challenges/sprint';
 import { Countdown } from '../../shared/challenges/Countdown';
 import { useSprintClock } from '../../shared/challenges/useSprintClock';
-import { useApp } from '../../shared/hooks/useApp';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import type { RingTarget } from '../../shared/logging/ringTarget';
 import { useTwoMinutes } from './useTwoMinutes';
-import { gameOf, loggedToday } from './useWelcomeBack';
+import { gameOf } from './useWelcomeBack';
 
 function useTwoMinutesTarget(): RingTarget | null {
   const countdown = useTwoMinutes();
@@ -27,10 +27,9 @@ function useTwoMinutesTarget(): RingTarget | null {
 
 /** The first day back asks for one thing, unless the user has just taken on more. */
 function useOneThingTarget(): RingTarget | null {
-  const { calendar } = useApp();
   const done = useDeferredLiveState((state) => {
     const count = loggedToday(state);
-    if (count > 1 || !isBackAfterBreak(state, calendar)) return null;
+    if (count > 1 || !isBackAfterBreak(state)) return null;
     const game = gameOf(state);
     const pickedUp = game?.live && !game.resumeDay;
     const started = state.tally.runs.some(({ run }) => run.startDay === state.today);

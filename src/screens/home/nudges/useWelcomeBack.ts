@@ -1,23 +1,19 @@
-import type { LiveState } from '@/application/liveState/liveState';
+import { type LiveState, loggedToday } from '@/application/liveState/liveState';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
 import { statusOn } from '@/domain/nudges/asks';
 import { needsRepacing } from '@/domain/progress/goal';
-import { useApp } from '../../shared/hooks/useApp';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 
 export const gameOf = ({ tally, today }: LiveState) => statusOn(tally.runs, 'minimalist30', today);
-
-export const loggedToday = ({ tally, today }: LiveState) => tally.days[today] ?? 0;
 
 export const goalIsBehind = ({ tally, today }: LiveState) => needsRepacing(tally.goal, today);
 
 /** The card gives the tiles their place back at the first tap, unless it still has something to offer. */
 export function useWelcomeBack(): boolean {
-  const { calendar } = useApp();
   return useDeferredLiveState(
     (state) =>
       state.settings.welcomeClosedOn !== state.today &&
-      isBackAfterBreak(state, calendar) &&
+      isBackAfterBreak(state) &&
       (loggedToday(state) === 0 || !!gameOf(state)?.resumeDay || goalIsBehind(state)),
   );
 }

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { Chip, Chips } from '@/components/common/Chip';
+import { ChoiceDialog } from '@/components/common/ChoiceDialog';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
-import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
 import { type Column, type Field, FIELDS, reassign } from '@/domain/spreadsheet/columns';
 import { columnName, columnText, fieldText, shortCell } from '@/i18n/spreadsheetPhrases';
@@ -15,11 +14,9 @@ export function ColumnList({ plan, answers, onAnswer }: AnswerProps) {
   if (plan.columns.length === 0) return null;
 
   function choose({ index }: Column, field: Field | null) {
-    setOpen(null);
     onAnswer({ fields: { ...answers.fields, ...reassign(plan.columns, index, field) } });
   }
 
-  const question = open ? t('spreadsheet.columns.question', { heading: columnName(open) }) : '';
   return (
     <>
       <Heading title={t('spreadsheet.columns.heading')} />
@@ -39,19 +36,13 @@ export function ColumnList({ plan, answers, onAnswer }: AnswerProps) {
           />
         ))}
       {open && (
-        <ModalDialog title={question} onClose={() => setOpen(null)}>
-          <Chips role="radiogroup" aria-label={question}>
-            {[...FIELDS, null].map((field) => (
-              <Chip
-                key={String(field)}
-                role="radio"
-                label={fieldText(field)}
-                selected={field === open.field}
-                onPress={() => choose(open, field)}
-              />
-            ))}
-          </Chips>
-        </ModalDialog>
+        <ChoiceDialog
+          title={t('spreadsheet.columns.question', { heading: columnName(open) })}
+          choices={[...FIELDS, null].map((value) => ({ value, label: fieldText(value) }))}
+          value={open.field}
+          onChange={(field) => choose(open, field)}
+          onClose={() => setOpen(null)}
+        />
       )}
     </>
   );

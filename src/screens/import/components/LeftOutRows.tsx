@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useMemo } from 'react';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
@@ -9,14 +8,10 @@ import { FirstFew } from './FirstFew';
 
 /** Each row that will not be added, under its reason. */
 export function LeftOutRows({ rows }: { rows: readonly LeftOut[] }) {
-  const groups = useMemo(
-    () =>
-      REASONS.map((reason) => ({
-        reason,
-        list: rows.filter((row) => row.reason === reason),
-      })).filter(({ list }) => list.length > 0),
-    [rows],
-  );
+  const groups = REASONS.map((reason) => ({
+    reason,
+    list: rows.filter((row) => row.reason === reason),
+  })).filter(({ list }) => list.length > 0);
   if (rows.length === 0) return null;
   return (
     <>

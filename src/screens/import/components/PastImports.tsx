@@ -7,11 +7,11 @@ import { formatDay } from '@/i18n/format';
 import { thingsText } from '@/i18n/spreadsheetPhrases';
 import type { PastImport } from '@/services/types/queries/imports';
 import { useConfirm } from '../../shared/ConfirmDialog';
-import { useApp } from '../../shared/hooks/useApp';
+import { useCalendar } from '../../shared/hooks/useLiveState';
 import { usePastImports } from '../../shared/spreadsheet/usePastImports';
 
 export function PastImports({ onTakeBack }: { onTakeBack(past: PastImport): void }) {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const confirm = useConfirm();
   const imports = usePastImports();
 

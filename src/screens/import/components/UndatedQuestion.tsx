@@ -11,7 +11,8 @@ import type { AnswerProps } from './types';
 export function UndatedQuestion({ plan, answers, onAnswer }: AnswerProps) {
   const today = useToday();
   const { things, anyDated } = plan.undated;
-  const { undated = plan.undated.choice, undatedDay = plan.undated.day } = answers;
+  const undated = answers.undated ?? plan.undated.choice;
+  const undatedDay = answers.undatedDay ?? plan.undated.day;
   const checked = checkForm(z.object({ day: dayUpTo(today) }), { day: undatedDay });
   const counted = undated === 'startingCount';
   return (

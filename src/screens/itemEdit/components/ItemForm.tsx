@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
 import { logItem } from '@/application/logging';
 import { Button } from '@/components/common/Button';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
@@ -87,7 +88,9 @@ export function ItemForm({ base, item }: Props) {
           onPress={showAll}
         />
       )}
-      <ItemLinks name={draft.name.trim()} />
+      <BelowTheFold>
+        <ItemLinks name={draft.name.trim()} />
+      </BelowTheFold>
     </Screen>
   );
 }

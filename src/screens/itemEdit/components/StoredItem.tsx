@@ -10,15 +10,16 @@ import { useRead } from '../../shared/hooks/useRead';
 import { Screen } from '../../shared/Screen';
 import { ItemForm } from './ItemForm';
 
-export function StoredItem({ id }: { id: string }) {
+export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
   // Keyed by this visit, so that the form never opens on a copy cached by an earlier one.
   const { data, error, refetch } = useRead(['item', id, useRoute().key], ({ records }) =>
     records.get('item', [id]),
   );
   // Once open, the form stays open, so a delete that syncs in cannot take the user's typing.
-  const [item, setItem] = useState<Item>();
+  const [lastRead, setLastRead] = useState<Item>();
   const stored = data?.[0];
-  if (stored && !stored.deleted && stored !== item) setItem(stored);
+  if (stored && !stored.deleted && stored !== lastRead) setLastRead(stored);
+  const item = lastRead ?? (data || error ? undefined : shown);
 
   if (item) return <ItemForm item={item} base={draftOf(item)} />;
   return (

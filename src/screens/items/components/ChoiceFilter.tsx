@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { Chip, Chips } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
+import { ChoiceDialog } from '@/components/common/ChoiceDialog';
 import type { Choice } from '@/components/common/ChoiceField';
-import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
 
 interface Props<T> {
@@ -22,6 +22,10 @@ export function ChoiceFilter<T>({ label, choices, value, onChange, emptyText, te
   const [open, setOpen] = useState(false);
   const any: Choice<undefined> = { value: undefined, label: t('items.filters.any') };
   const chosen = choices.find((choice) => choice.value === value);
+  const offered = [any, ...choices].map((choice) => ({
+    ...choice,
+    testID: `${testID}-${choice === any ? 'any' : (choice.value ?? 'none')}`,
+  }));
   return (
     <>
       <Chip
@@ -32,28 +36,15 @@ export function ChoiceFilter<T>({ label, choices, value, onChange, emptyText, te
         onPress={() => setOpen(true)}
       />
       {open && (
-        <ModalDialog title={label} onClose={() => setOpen(false)}>
-          {choices.length === 0 ? (
-            <Typography tone="muted">{emptyText}</Typography>
-          ) : (
-            <Chips role="radiogroup" aria-label={label}>
-              {[any, ...choices].map((choice) => (
-                <Chip
-                  key={String(choice.value)}
-                  testID={`${testID}-${choice === any ? 'any' : (choice.value ?? 'none')}`}
-                  role="radio"
-                  label={choice.label}
-                  color={choice.color}
-                  selected={choice === (chosen ?? any)}
-                  onPress={() => {
-                    setOpen(false);
-                    onChange(choice.value);
-                  }}
-                />
-              ))}
-            </Chips>
-          )}
-        </ModalDialog>
+        <ChoiceDialog<T | undefined>
+          title={label}
+          choices={choices.length > 0 ? offered : []}
+          value={chosen?.value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        >
+          {choices.length === 0 && <Typography tone="muted">{emptyText}</Typography>}
+        </ChoiceDialog>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { DELETED_KEPT_MS } from '@/domain/recentlyDeleted';
+import { keptSince } from '@/domain/recentlyDeleted';
 import { useApp } from '../../shared/hooks/useApp';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
@@ -11,7 +11,7 @@ export function DeletedLink() {
   const navigation = useNavigation();
   const { clock } = useApp();
   const { data } = useRead(['anyDeleted', useToday()], ({ items }) =>
-    items.anyDeleted(clock.now() - DELETED_KEPT_MS),
+    items.anyDeleted(keptSince(clock.now())),
   );
   if (!data) return null;
   return (

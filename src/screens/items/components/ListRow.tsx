@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import type { Catalog } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
-import { useApp } from '../../shared/hooks/useApp';
+import { useCalendar } from '../../shared/hooks/useLiveState';
 import { ItemRow } from '../../shared/items/ItemRow';
 import type { RowActions } from '../hooks/useRowActions';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -15,8 +14,8 @@ interface Props {
   actions: RowActions;
 }
 
-export const ListRow = memo(function ListRow({ item, catalog, selected, actions }: Props) {
-  const when = formatTime(item.removedAt, useApp().calendar);
+export function ListRow({ item, catalog, selected, actions }: Props) {
+  const when = formatTime(item.removedAt, useCalendar());
   const selecting = selected !== undefined;
   const itself = { ids: [item.id] };
   const toggle = () => actions.toggle(itself);
@@ -32,4 +31,4 @@ export const ListRow = memo(function ListRow({ item, catalog, selected, actions 
       )}
     </SwipeToDelete>
   );
-});
+}

@@ -1,13 +1,21 @@
 import { t } from 'i18next';
-import { type ReactNode, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { type ReactNode, useState } from 'react';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  PanGestureHandler,
+  type PanGestureHandlerStateChangeEvent,
+  State,
+} from 'react-native-gesture-handler';
 import { Icon } from '@/components/common/Icon';
-import { radius, space, themed } from '@/theme';
+import { motionMs, radius, space, themed } from '@/theme';
 import type { RowControls } from '../../shared/items/RowCard';
 
 /** How far a row must be dragged for letting go to delete it. */
 const SWIPE_DISTANCE = 80;
+/** A flick counts as far as it would get in this many seconds more. */
+const FLICK_SECONDS = 0.05;
+const SIDEWAYS: [number, number] = [-10, 10];
+const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 interface Props {
   enabled: boolean;
@@ -18,49 +26,67 @@ interface Props {
   children(controls: RowControls): ReactNode;
 }
 
-/** A row that a swipe deletes, and so does a screen reader's action. */
+/**
+ * A row that a swipe deletes, and so does a screen reader's action. The library's `Swipeable` would
+ * measure itself twice and draw what lies behind it, in every row.
+ */
 export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props) {
   const styles = useStyles();
-  const swipeable = useRef<Swipeable>(null);
+  const { width } = useWindowDimensions();
+  const [offset] = useState(() => new Animated.Value(0));
   // A mouse reports the end of a drag as a press too.
   const [dragged, setDragged] = useState(false);
+  const slideTo = (toValue: number) =>
+    Animated.timing(offset, { toValue, duration: motionMs.pop, ...DRIVER });
 
-  async function swiped() {
-    if (!(await onDelete())) swipeable.current?.close();
+  async function follow({ nativeEvent }: PanGestureHandlerStateChangeEvent) {
+    const { state, oldState, translationX, velocityX } = nativeEvent;
+    if (state === State.ACTIVE) setDragged(true);
+    if (oldState !== State.ACTIVE) return;
+    if (state === State.END && translationX + FLICK_SECONDS * velocityX < -SWIPE_DISTANCE) {
+      slideTo(-width).start();
+      if (await onDelete()) return;
+    }
+    slideTo(0).start(({ finished }) => finished && setDragged(false));
   }
 
+  const translateX = offset.interpolate({
+    inputRange: [-1, 0],
+    outputRange: [-1, 0],
+    extrapolateRight: 'clamp',
+  });
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={enabled}
-      rightThreshold={SWIPE_DISTANCE}
-      overshootRight={false}
-      useNativeAnimations={Platform.OS !== 'web'}
-      containerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setDragged(true)}
-      onSwipeableClose={() => setDragged(false)}
-      onSwipeableWillOpen={swiped}
-      renderRightActions={() => (
+    <View style={styles.row}>
+      {dragged && (
         <View style={styles.behind}>
           <Icon name="trash-outline" tone="card" />
         </View>
       )}
-    >
-      {children({
-        onPress: () => !dragged && presses.onPress(),
-        onLongPress: () => !dragged && presses.onLongPress(),
-        accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
-        onAccessibilityAction: ({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete(),
-      })}
-    </Swipeable>
+      <PanGestureHandler
+        enabled={enabled}
+        activeOffsetX={SIDEWAYS}
+        touchAction="pan-y"
+        onGestureEvent={Animated.event([{ nativeEvent: { translationX: offset } }], DRIVER)}
+        onHandlerStateChange={follow}
+      >
+        <Animated.View style={{ transform: [{ translateX }] }}>
+          {children({
+            onPress: () => !dragged && presses.onPress(),
+            onLongPress: () => !dragged && presses.onLongPress(),
+            accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
+            onAccessibilityAction: ({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' && onDelete(),
+          })}
+        </Animated.View>
+      </PanGestureHandler>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  row: { marginBottom: space.sm, borderRadius: radius.row, overflow: 'visible' },
+  row: { marginBottom: space.sm },
   behind: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.xl,

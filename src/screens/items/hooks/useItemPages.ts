@@ -1,8 +1,9 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useInView } from '@/components/layout/inView';
 import type { ItemKey, Span } from '@/domain/clusters';
 import type { ItemCriteria } from '@/domain/itemFilter';
+import { useCatchUp } from '@/screens/shared/hooks/useCatchUp';
 import type { PageRow } from '@/services/types/queries/items';
 import { useApp } from '../../shared/hooks/useApp';
 
@@ -36,7 +37,7 @@ export function useItemPages(criteria: ItemCriteria, pageInView: number, opened?
         const startsDay = item.day !== (page.rows[nth - 1]?.key ?? after)?.day;
         return { ...row, daySum: startsDay ? page.daySums[item.day] : undefined };
       });
-      return { number, rows, next: page.more ? page.rows.at(-1)?.key : undefined };
+      return { criteria, number, rows, next: page.more ? page.rows.at(-1)?.key : undefined };
     },
     getNextPageParam: ({ next, number }, _, previous) =>
       next && { number: number + 1, after: next, previous },
@@ -52,6 +53,7 @@ export function useItemPages(criteria: ItemCriteria, pageInView: number, opened?
     gcTime: 0,
   });
 
+  useCatchUp(query);
   const { data, isFetching, isError, fetchNextPage, fetchPreviousPage, refetch } = query;
   const [first = 0, last = 0] = [data?.pages[0]?.number, data?.pages.at(-1)?.number];
   const wantsPrevious = query.hasPreviousPage && first >= pageInView;
@@ -79,13 +81,13 @@ export function useItemPages(criteria: ItemCriteria, pageInView: number, opened?
     readWith.current = opened;
   }, [opened, refetch]);
 
-  const rows = useMemo(() => {
-    const listed: ListedItem[] = [];
-    for (const page of data?.pages ?? []) {
-      while (listed.length < page.number * PAGE_ROWS) listed.push(null);
-      listed.push(...page.rows);
-    }
-    return listed;
-  }, [data]);
-  return { rows, loaded: !!data, error: query.error, retry: refetch };
+  const rows: ListedItem[] = [];
+  for (const page of data?.pages ?? []) {
+    while (rows.length < page.number * PAGE_ROWS) rows.push(null);
+    rows.push(...page.rows);
+  }
+
+  /** The criteria that the rows answer, which trail those asked for while they are being read. */
+  const answered = data && JSON.stringify(data.pages[0]?.criteria);
+  return { rows, answered, error: query.error, retry: refetch };
 }

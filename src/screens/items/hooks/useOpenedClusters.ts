@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { type Span, spans } from '@/domain/clusters';
 
 const NONE: Span[] = [];
@@ -8,11 +8,11 @@ export function useOpenedClusters(listKey: string) {
   const [state, setState] = useState({ listKey, opened: NONE });
   if (state.listKey !== listKey) setState({ listKey, opened: NONE });
 
-  const setOpen = useCallback(({ newest, oldest }: Span, open: boolean) => {
+  const setOpen = ({ newest, oldest }: Span, open: boolean) => {
     setState((earlier) => {
       const others = earlier.opened.filter((span) => !spans(span, newest));
       return { ...earlier, opened: open ? [...others, { newest, oldest }] : others };
     });
-  }, []);
+  };
   return { opened: state.opened, setOpen };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import type { ItemRef } from '@/services/types/queries/items';
 import { useRead } from '../../shared/hooks/useRead';
@@ -26,21 +26,15 @@ export function useSelection(criteria: ItemCriteria) {
   );
   return {
     selected: choice && ((!isPlaceholderData && data) || choice.items),
-    start: useCallback(
-      (items: readonly ItemRef[]) => setChoice(chosen(new Map(entriesOf(items)))),
-      [],
-    ),
-    stop: useCallback(() => setChoice(null), []),
+    start: (items: readonly ItemRef[]) => setChoice(chosen(new Map(entriesOf(items)))),
+    stop: () => setChoice(null),
     /** Selects these items, or lets go of them if they all were selected. */
-    toggle: useCallback(
-      (items: readonly ItemRef[]) =>
-        setChoice((earlier) => {
-          const next = new Map([...(earlier?.items ?? []), ...entriesOf(items)]);
-          if (next.size === earlier?.items.size) items.forEach(({ id }) => next.delete(id));
-          return chosen(next);
-        }),
-      [],
-    ),
+    toggle: (items: readonly ItemRef[]) =>
+      setChoice((earlier) => {
+        const next = new Map([...(earlier?.items ?? []), ...entriesOf(items)]);
+        if (next.size === earlier?.items.size) items.forEach(({ id }) => next.delete(id));
+        return chosen(next);
+      }),
   };
 }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -30,7 +29,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-export const EntryRow = memo(function EntryRow({ card, heading, section, opensDay }: EntryListRow) {
+export function EntryRow({ card, heading, section, opensDay }: EntryListRow) {
   const styles = useStyles();
   const navigation = useNavigation();
   const catalog = useCatalog();
@@ -91,7 +90,7 @@ export const EntryRow = memo(function EntryRow({ card, heading, section, opensDa
       </TappableCard>
     </View>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   row: { gap: space.sm, paddingTop: space.sm },

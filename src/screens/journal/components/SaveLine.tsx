@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type SaveStatus, SETTLE_MS, type Writer } from '@/application/journal/writer.types';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -72,14 +72,14 @@ function Counter({ writer }: { writer: Writer }) {
 }
 
 /** Whether the entry is saved, and how near the limit it is. */
-export const SaveLine = memo(function SaveLine({ writer, addingPhotos }: Props) {
+export function SaveLine({ writer, addingPhotos }: Props) {
   return (
     <View style={styles.line}>
       <Status writer={writer} addingPhotos={addingPhotos} />
       <Counter writer={writer} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },

@@ -17,7 +17,7 @@ import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { useToday } from '../../shared/hooks/useLiveState';
+import { useCalendar, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { useEditorState } from '../hooks/useEditorState';
 import { OWN_DIRECTION } from '../logic/direction';
@@ -25,7 +25,7 @@ import { moodName } from '../logic/phrases';
 import { RowPhotos } from './RowPhotos';
 
 function VersionCard({ version, onRestore }: { version: Version; onRestore?(): void }) {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const { keptAt, day, mood, text, photos } = version;
   const keptOn = dayName(calendar.dayOf(keptAt), useToday());
   const opening = excerptOf(text, []).after;

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
-import * as z from 'zod';
 import {
   type JournalExported,
   PHOTO_SIZES,
@@ -17,7 +16,7 @@ import { ChoiceField } from '@/components/common/ChoiceField';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
-import { checkForm, dayField, rule } from '@/domain/forms';
+import { checkDayRange } from '@/domain/dayRangeForm';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { DayField } from '../../shared/fields/DayField';
@@ -28,10 +27,6 @@ import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { Screen } from '../../shared/Screen';
 import { TaskReport } from '../../shared/transfer/TaskReport';
 import { journalPages } from './journalPages';
-
-const rangeForm = z
-  .object({ from: dayField, to: dayField })
-  .superRefine(rule(({ from, to }) => to < from && { code: 'endsBeforeStart' }, 'to'));
 
 function describe(status: TaskStatus<JournalExported>) {
   if (status.phase !== 'exported') return undefined;
@@ -60,7 +55,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   );
 
   const range = between ? { from: all?.[0]?.day ?? today, to: today, ...typed } : undefined;
-  const checked = range && checkForm(rangeForm, range);
+  const checked = range && checkDayRange(range);
   const problems = checked && !checked.ok ? checked.problems : undefined;
   const { from, to } = range ?? ALL_DAYS;
   const chosen = (!problems && all?.filter(({ day }) => day >= from && day <= to)) || [];

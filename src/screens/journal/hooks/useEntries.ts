@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useInView } from '@/components/layout/inView';
 import type { Day } from '@/domain/days';
 import type { JournalFilter } from '@/domain/journal/search';
@@ -49,9 +49,11 @@ export function useEntries(filter: JournalFilter) {
 
   const pages = query.data?.pages;
   const first = pages?.[0];
-  const rows = useMemo(
-    () => listRows(pages?.flatMap(({ cards }) => cards) ?? [], drafts, filter, pages?.[0]?.yearAgo),
-    [pages, drafts, filter],
+  const rows = listRows(
+    pages?.flatMap(({ cards }) => cards) ?? [],
+    drafts,
+    filter,
+    pages?.[0]?.yearAgo,
   );
 
   // The list reports its end once, and that can be while the pages are being read again.

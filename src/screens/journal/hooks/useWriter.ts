@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { Writer } from '@/application/journal/writer.types';
 import { isDay } from '@/domain/days';
 import { id as idSchema } from '@/domain/schemas/fields';
-import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { useFeatures } from '../../shared/hooks/useApp';
+import { useToday } from '../../shared/hooks/useLiveState';
 
 /**
  * `id` opens that entry. `text` and `day` start a new one, unless `id` names one that exists, so
@@ -15,10 +16,10 @@ const single = (param: unknown) => (typeof param === 'string' ? param : undefine
 
 /** The writer for the screen's params: undefined while it is read, and null if the entry is gone. */
 export function useWriter(params: EntryParams | undefined, writable: boolean) {
-  const { today } = useApp();
+  const today = useToday();
   const { journal } = useFeatures();
   const [id, text] = [single(params?.id), single(params?.text)];
-  const day = isDay(params?.day) && params.day <= today() ? params.day : undefined;
+  const day = isDay(params?.day) && params.day <= today ? params.day : undefined;
   const [found, setFound] = useState<{ writer?: Writer | null; error?: unknown }>({});
   const [tries, setTries] = useState(0);
   const shownId = useRef<string>(undefined);

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { Dot } from '@/components/common/Dot';
 import { LinkRow } from '@/components/common/LinkRow';
 import { LoadingView } from '@/components/common/LoadingView';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { categoryOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { dayName } from '@/i18n/phrases';
@@ -30,7 +31,8 @@ function linesOf(items: readonly Item[]) {
   return lines;
 }
 
-function LineRow({ first: { id, name, day, categoryId }, quantity, items }: Line) {
+function LineRow({ first, quantity, items }: Line) {
+  const { id, name, day, categoryId } = first;
   const navigation = useNavigation();
   const category = categoryOf(useCatalog(), categoryId);
   const { uncategorised } = useColors();
@@ -44,7 +46,7 @@ function LineRow({ first: { id, name, day, categoryId }, quantity, items }: Line
       onPress={() =>
         items > 1
           ? navigation.navigate('ItemGroup', { day })
-          : navigation.navigate('ItemEdit', { id })
+          : navigation.navigate('ItemEdit', { id, shown: first })
       }
     />
   );
@@ -57,5 +59,11 @@ export function SheetItems({ ids }: { ids: string[] }) {
     return linesOf(ids.flatMap((id) => byId.get(id) ?? []));
   });
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
-  return data.map((line) => <LineRow key={line.first.id} {...line} />);
+  return (
+    <BelowTheFold>
+      {data.map((line) => (
+        <LineRow key={line.first.id} {...line} />
+      ))}
+    </BelowTheFold>
+  );
 }

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { WallData } from '@/application/wall';
@@ -45,7 +44,7 @@ interface PanelProps {
   of: WallOf;
 }
 
-const WallPanel = memo(function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
+function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { index, colors, firstTile, tileCount } = panel;
@@ -91,7 +90,7 @@ const WallPanel = memo(function WallPanel({ panel, unit, side, marked, of }: Pan
       {tiles}
     </Tappable>
   );
-});
+}
 
 /** A span of history as panels of tiles. `mark` circles the thing at that place. */
 export function Wall({ wall, mark, of }: { wall: WallData; mark?: number; of: WallOf }) {

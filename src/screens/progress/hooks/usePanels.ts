@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { WallData } from '@/application/wall';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import type { Panel } from '@/domain/progress/wall';
@@ -13,12 +12,10 @@ export interface ColoredPanel extends Panel {
 /** Deals a wall's filled tiles out to its panels. */
 export function usePanels({ panels, categoryIds }: WallData): ColoredPanel[] {
   const colorOf = useTileColor();
-  return useMemo(() => {
-    const blank = Array.from<TileColor>({ length: panels[0]?.firstTile ?? 0 });
-    const tiles = [...blank, ...categoryIds.map((categoryId) => colorOf({ categoryId }))];
-    return panels.map((panel, at) => ({
-      ...panel,
-      colors: tiles.slice(at * SHEET_SIZE, (at + 1) * SHEET_SIZE),
-    }));
-  }, [panels, categoryIds, colorOf]);
+  const blank = Array.from<TileColor>({ length: panels[0]?.firstTile ?? 0 });
+  const tiles = [...blank, ...categoryIds.map((categoryId) => colorOf({ categoryId }))];
+  return panels.map((panel, at) => ({
+    ...panel,
+    colors: tiles.slice(at * SHEET_SIZE, (at + 1) * SHEET_SIZE),
+  }));
 }

@@ -42,9 +42,8 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
       const text = t('progress.picture.failed', { cause: causeText(error) });
       setFailure(text);
       announce(text);
-    } finally {
-      setWorking(false);
     }
+    setWorking(false);
   }
 
   return (

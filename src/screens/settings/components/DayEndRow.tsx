@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { saveSettings } from '@/application/app';
-import { Chip, Chips } from '@/components/common/Chip';
+import { ChoiceDialog } from '@/components/common/ChoiceDialog';
 import { LinkRow } from '@/components/common/LinkRow';
-import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
 import { createCalendar, DAY_END_HOURS, HOUR_MS } from '@/domain/calendar';
 import { formatTime } from '@/i18n/format';
@@ -22,11 +21,6 @@ export function DayEndRow() {
   const chosen = useLiveState(({ settings }) => settings.dayEndHour);
   const [open, setOpen] = useState(false);
 
-  function choose(dayEndHour: number) {
-    setOpen(false);
-    void attempt(() => saveSettings(app, { dayEndHour }));
-  }
-
   const title = t('home.dayEnd.title');
   return (
     <>
@@ -38,21 +32,19 @@ export function DayEndRow() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <ModalDialog title={title} onClose={() => setOpen(false)}>
+        <ChoiceDialog
+          title={title}
+          choices={DAY_END_HOURS.map((hour) => ({
+            value: hour,
+            label: nameOf(hour),
+            testID: `day-end-${hour}`,
+          }))}
+          value={chosen}
+          onChange={(dayEndHour) => attempt(() => saveSettings(app, { dayEndHour }))}
+          onClose={() => setOpen(false)}
+        >
           <Typography tone="muted">{t('home.dayEnd.hint')}</Typography>
-          <Chips role="radiogroup" aria-label={title}>
-            {DAY_END_HOURS.map((hour) => (
-              <Chip
-                key={hour}
-                testID={`day-end-${hour}`}
-                role="radio"
-                label={nameOf(hour)}
-                selected={hour === chosen}
-                onPress={() => choose(hour)}
-              />
-            ))}
-          </Chips>
-        </ModalDialog>
+        </ChoiceDialog>
       )}
     </>
   );

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { saveSettings } from '@/application/app';
-import { Chip, Chips } from '@/components/common/Chip';
+import { ChoiceDialog } from '@/components/common/ChoiceDialog';
 import { LinkRow } from '@/components/common/LinkRow';
-import { ModalDialog } from '@/components/common/ModalDialog';
 import { startOfWeek, type Weekday } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
 import { useApp } from '../../shared/hooks/useApp';
@@ -25,11 +24,6 @@ export function WeekStartRow() {
     return choice === null ? t('settings.deviceWeek', { day }) : day;
   }
 
-  function choose(weekStart: Weekday | null) {
-    setOpen(false);
-    void attempt(() => saveSettings(app, { weekStart }));
-  }
-
   const title = t('settings.weekStart');
   return (
     <>
@@ -41,19 +35,13 @@ export function WeekStartRow() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <ModalDialog title={title} onClose={() => setOpen(false)}>
-          <Chips role="radiogroup" aria-label={title}>
-            {CHOICES.map((choice) => (
-              <Chip
-                key={String(choice)}
-                role="radio"
-                label={nameOf(choice)}
-                selected={choice === chosen}
-                onPress={() => choose(choice)}
-              />
-            ))}
-          </Chips>
-        </ModalDialog>
+        <ChoiceDialog
+          title={title}
+          choices={CHOICES.map((value) => ({ value, label: nameOf(value) }))}
+          value={chosen}
+          onChange={(weekStart) => attempt(() => saveSettings(app, { weekStart }))}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { saveSettings } from '@/application/app';
 import type { PauseCause } from '@/application/sync/exchange';
 import type { SyncStatus } from '@/application/sync/status';
@@ -8,12 +7,18 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { Typography } from '@/components/common/Typography';
 import { useConfirm } from '@/screens/shared/ConfirmDialog';
 import { useApp, useFeatures } from '@/screens/shared/hooks/useApp';
 import { useAttempt } from '@/screens/shared/hooks/useAttempt';
-import { useLiveState, useStoreValue, useToday } from '@/screens/shared/hooks/useLiveState';
-import { type ColorName, MIN_TOUCH_SIZE, space } from '@/theme';
+import {
+  useCalendar,
+  useLiveState,
+  useStoreValue,
+  useToday,
+} from '@/screens/shared/hooks/useLiveState';
+import { type ColorName, space } from '@/theme';
 import { statusText } from './statusText';
 
 const MARKS: Record<SyncStatus['kind'], [IconName, ColorName]> = {
@@ -36,7 +41,7 @@ export function SyncSection() {
   const attempt = useAttempt({ overlap: true });
   const state = useStoreValue(sync.state, (all) => all);
   const { syncEnabled, lastSyncAt } = useLiveState((liveState) => liveState.settings);
-  const { title, lines } = statusText(state, lastSyncAt, useToday(), app.calendar);
+  const { title, lines } = statusText(state, lastSyncAt, useToday(), useCalendar());
   const { status } = state;
   const [icon, tone] = MARKS[status.kind];
 
@@ -55,18 +60,12 @@ export function SyncSection() {
       <Heading title={t('sync.heading')} />
       <Card>
         {status.kind !== 'unavailable' && (
-          <View style={styles.toggle}>
-            <Typography kind="label" style={styles.text} aria-hidden>
-              {t('sync.toggle')}
-            </Typography>
-            <Switch
-              testID="sync-toggle"
-              aria-label={t('sync.toggle')}
-              hitSlop={space.sm}
-              value={syncEnabled}
-              onValueChange={(on) => attempt(() => saveSettings(app, { syncEnabled: on }))}
-            />
-          </View>
+          <SwitchRow
+            testID="sync-toggle"
+            label={t('sync.toggle')}
+            value={syncEnabled}
+            onChange={(on) => attempt(() => saveSettings(app, { syncEnabled: on }))}
+          />
         )}
         <View style={styles.status} accessible aria-live="polite">
           <Icon name={icon} tone={tone} />
@@ -93,7 +92,6 @@ export function SyncSection() {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TOUCH_SIZE },
   status: { flexDirection: 'row', gap: space.md },
   text: { flex: 1 },
 });

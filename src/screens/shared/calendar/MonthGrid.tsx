@@ -24,7 +24,8 @@ function WeekdayNames({ dayWidth }: { dayWidth: number }) {
   const scale = useTextScale();
   const first = useLiveState((liveState) => startOfWeek(liveState.today, liveState.weekStart));
   const names = Array.from({ length: 7 }, (_, n) => formatDay(addDays(first, n), 'weekdayOnly'));
-  const fontSize = Math.min(...names.map((name) => fittedSize(name, dayWidth - 8, 13 * scale)));
+  const sizes = names.map((name) => fittedSize(name, dayWidth - 8, 13 * scale));
+  const fontSize = Math.min(...sizes);
   return (
     <View aria-hidden testID="weekday-names" style={styles.weekdays}>
       {names.map((name, place) => (

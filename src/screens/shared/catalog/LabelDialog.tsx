@@ -29,23 +29,24 @@ export function LabelDialog({ kind, label, onSaved, onClose }: Props) {
   const [error, setError] = useState<string>();
   const saving = useRef(false);
 
+  async function write() {
+    const result = await (label
+      ? editLabel(app, kind, label, { name, color })
+      : createLabel(app, kind, { name, color }));
+    if (result.status === 'refused') return setError(problemText(result.problem));
+    onClose();
+    if (result.status === 'saved') onSaved?.(result.id);
+    else gate('tags');
+  }
+
   async function save() {
     if (saving.current) return;
     if (name === label?.name && color === label.color) return onClose();
     saving.current = true;
-    try {
-      const result = await (label
-        ? editLabel(app, kind, label, { name, color })
-        : createLabel(app, kind, { name, color }));
-      if (result.status === 'refused') return setError(problemText(result.problem));
-      onClose();
-      if (result.status === 'saved') onSaved?.(result.id);
-      else gate('tags');
-    } catch (failure) {
-      setError(t('notices.notSaved', { cause: causeText(failure) }));
-    } finally {
-      saving.current = false;
-    }
+    await write().catch((failure) =>
+      setError(t('notices.notSaved', { cause: causeText(failure) })),
+    );
+    saving.current = false;
   }
 
   return (

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { pickUpGame } from '@/application/challenges/commands';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { daysToReplay, type GameStatus } from '@/domain/challenges/game';
-import { useConfirmedWrite } from './useConfirmedWrite';
+import { useConfirmedWrite } from '../hooks/useConfirmedWrite';
 
 /** Picks a game up. It asks first when days that were met would have to be played again. */
 export function usePickUp() {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useInView } from '@/components/layout/inView';
 import type { CurrentTime, RunCounts } from '@/domain/challenges/counts';
 import { useApp } from '../hooks/useApp';
@@ -11,25 +11,22 @@ import { useToday } from '../hooks/useLiveState';
 export function useSprintClock(endsAt: number | undefined, select: (now: number) => number) {
   const { clock, ticker } = useApp();
   const inView = useInView();
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      if (!inView || endsAt === undefined) return () => {};
-      let cancel: (() => void) | undefined;
-      const wait = () => {
-        notify();
-        const left = endsAt - clock.now();
-        if (left > 0) cancel = clock.after(left % 1000 || 1000, wait);
-      };
-      wait();
-      // The app's own tick covers a resume and a change of clock.
-      const unsubscribe = ticker.subscribe(notify);
-      return () => {
-        cancel?.();
-        unsubscribe();
-      };
-    },
-    [clock, ticker, inView, endsAt],
-  );
+  const subscribe = (notify: () => void) => {
+    if (!inView || endsAt === undefined) return () => {};
+    let cancel: (() => void) | undefined;
+    const wait = () => {
+      notify();
+      const left = endsAt - clock.now();
+      if (left > 0) cancel = clock.after(left % 1000 || 1000, wait);
+    };
+    wait();
+    // The app's own tick covers a resume and a change of clock.
+    const unsubscribe = ticker.subscribe(notify);
+    return () => {
+      cancel?.();
+      unsubscribe();
+    };
+  };
   return useSyncExternalStore(subscribe, () => select(clock.now()));
 }
 
@@ -40,5 +37,5 @@ export function useCurrentTime(runs: readonly RunCounts[]): CurrentTime {
   const now = useSprintClock(ends.at(-1), (time) =>
     Math.max(0, ...ends.filter((end) => end <= time)),
   );
-  return useMemo(() => ({ now, today }), [now, today]);
+  return { now, today };
 }

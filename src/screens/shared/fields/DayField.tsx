@@ -8,7 +8,7 @@ import { Typography } from '@/components/common/Typography';
 import type { Day } from '@/domain/days';
 import { formatDay, gregorianLocale } from '@/i18n/format';
 import { useColors } from '@/theme';
-import { useApp } from '../hooks/useApp';
+import { useCalendar, useToday } from '../hooks/useLiveState';
 import type { DayFieldProps } from './DayField.types';
 
 /**
@@ -16,13 +16,14 @@ import type { DayFieldProps } from './DayField.types';
  * needs about 330 points, which a dialog or a small phone does not have.
  */
 export function DayField({ value, onChange, min, max, testID, ...frame }: DayFieldProps) {
-  const { calendar, today } = useApp();
+  const calendar = useCalendar();
+  const today = useToday();
   const box = useInputStyles();
   const colors = useColors();
   const style = [box.box, styles.row, !!frame.error && box.invalid];
 
   const noonOf = (day: Day) => new Date(calendar.noonOf(day));
-  const opensOn = value || min || max || today();
+  const opensOn = value || min || max || today;
   const picker = {
     mode: 'date' as const,
     value: noonOf(opensOn),

@@ -1,5 +1,28 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
+import type { Notices } from '@/application/notices';
 import { useApp } from './useApp';
+
+function createAttempt(notices: Notices, overlap: boolean) {
+  let busy = false;
+  let retry: (() => void) | undefined;
+  const dropRetry = () =>
+    notices.dismiss((one) => one.kind === 'failed' && !!retry && one.retry === retry);
+
+  async function attempt(work: () => Promise<unknown>): Promise<void> {
+    if (busy && !overlap) return;
+    busy = true;
+    dropRetry();
+    try {
+      await work();
+    } catch (error) {
+      retry = () => void attempt(work);
+      notices.show({ kind: 'failed', error, retry });
+    } finally {
+      busy = false;
+    }
+  }
+  return { attempt, dropRetry };
+}
 
 /**
  * Runs a write. A failure is shown with a Retry button, and what follows the write inside `work`
@@ -8,30 +31,8 @@ import { useApp } from './useApp';
  */
 export function useAttempt({ overlap = false } = {}) {
   const { notices } = useApp();
-  const busy = useRef(false);
-  const lastRetry = useRef<() => void>(null);
-
+  const [{ attempt, dropRetry }] = useState(() => createAttempt(notices, overlap));
   // Retry repeats the work as it was, so it must not outlive the form that it came from.
-  const dropRetry = useCallback(
-    () => notices.dismiss((one) => one.kind === 'failed' && one.retry === lastRetry.current),
-    [notices],
-  );
   useEffect(() => (overlap ? undefined : dropRetry), [overlap, dropRetry]);
-
-  return useCallback(
-    async function attempt(work: () => Promise<unknown>): Promise<void> {
-      if (busy.current && !overlap) return;
-      busy.current = true;
-      dropRetry();
-      try {
-        await work();
-      } catch (error) {
-        lastRetry.current = () => void attempt(work);
-        notices.show({ kind: 'failed', error, retry: lastRetry.current });
-      } finally {
-        busy.current = false;
-      }
-    },
-    [notices, overlap, dropRetry],
-  );
+  return attempt;
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { deleteRecords } from '@/application/records';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RecordKind } from '@/domain/records';
@@ -10,14 +9,11 @@ export function useDelete(kind: RecordKind) {
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const guard = useDoubleTapGuard();
-  return useCallback(
-    (ids: readonly string[], text: string, then?: () => void) =>
-      attempt(async () => {
-        guard();
-        const undo = await deleteRecords(app, kind, ids);
-        if (undo) app.notices.show({ kind: 'undo', text, undo });
-        then?.();
-      }),
-    [app, attempt, guard, kind],
-  );
+  return (ids: readonly string[], text: string, then?: () => void) =>
+    attempt(async () => {
+      guard();
+      const undo = await deleteRecords(app, kind, ids);
+      if (undo) app.notices.show({ kind: 'undo', text, undo });
+      then?.();
+    });
 }

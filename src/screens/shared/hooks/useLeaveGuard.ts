@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useConfirm } from '../ConfirmDialog';
 import { useUnloadWarning } from './useUnloadWarning';
 
@@ -28,8 +28,8 @@ export function useLeaveGuard(hasChanges: boolean) {
     if (leave) navigation.dispatch(data.action);
   });
 
-  return useCallback(() => {
+  return () => {
     released.current = true;
     if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
+  };
 }

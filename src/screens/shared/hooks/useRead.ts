@@ -2,6 +2,7 @@ import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query
 import { useInView } from '@/components/layout/inView';
 import type { Job } from '@/services/types/store';
 import { useApp } from './useApp';
+import { useCatchUp } from './useCatchUp';
 
 /**
  * Reads from the database, and again after any change while the screen is in view. The key must
@@ -9,11 +10,13 @@ import { useApp } from './useApp';
  */
 export function useRead<T>(queryKey: QueryKey, job: Job<T>, options?: { gcTime: number }) {
   const { store } = useApp();
-  return useQuery({
+  const query = useQuery({
     queryKey,
     queryFn: () => store.read(job),
     subscribed: useInView(),
     placeholderData: keepPreviousData,
     ...options,
   });
+  useCatchUp(query);
+  return query;
 }

@@ -4,7 +4,7 @@ import type { Cluster } from '@/domain/clusters';
 import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
-import { useApp } from '../hooks/useApp';
+import { useCalendar } from '../hooks/useLiveState';
 import { RowCard, type RowControls } from './RowCard';
 
 interface Props extends RowControls {
@@ -19,7 +19,7 @@ interface Props extends RowControls {
 
 /** "14 things, 8:31 to 8:49". It names a category or an outcome only once the taps have one. */
 export function ClusterRow({ cluster, item, catalog, when, ...controls }: Props) {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const category = categoryOf(catalog, item?.categoryId);
   const from = formatTime(cluster.oldest.removedAt, calendar);
   const to = formatTime(cluster.newest.removedAt, calendar);

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useCallback } from 'react';
 import { deleteItems } from '@/application/items/deleted';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { ItemCriteria } from '@/domain/itemFilter';
@@ -11,14 +10,11 @@ export function useDeleteItems() {
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const guard = useDoubleTapGuard();
-  return useCallback(
-    (criteria: ItemCriteria, then?: () => void) =>
-      attempt(async () => {
-        guard();
-        const { count, undo } = await deleteItems(app, criteria);
-        if (count) app.notices.show({ kind: 'undo', text: t('notices.deleted', { count }), undo });
-        then?.();
-      }),
-    [app, attempt, guard],
-  );
+  return (criteria: ItemCriteria, then?: () => void) =>
+    attempt(async () => {
+      guard();
+      const { count, undo } = await deleteItems(app, criteria);
+      if (count) app.notices.show({ kind: 'undo', text: t('notices.deleted', { count }), undo });
+      then?.();
+    });
 }

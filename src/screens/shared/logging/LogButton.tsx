@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { logOne, presetsOn } from '@/application/logging';
 import { announce } from '@/components/announce';
@@ -19,7 +18,7 @@ interface Props {
   categoryId?: string;
   /** A long press opens the item form. Without this, a press of any length counts one. */
   holdForDetails?: boolean;
-  /** What a screen reader hears after a tap, when not today's count. Must keep its identity. */
+  /** What a screen reader hears after a tap, when not today's count. */
   spokenCount?(): string;
 }
 
@@ -32,7 +31,7 @@ export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCo
       categoryOf(state.catalog, categoryId ?? presetsOn(state, state.today).categoryId)?.color,
   );
 
-  const press = useCallback(() => {
+  const press = () => {
     const { day } = logOne(app, categoryId ? { categoryId } : {});
     function today() {
       const count = app.liveState.getState().tally.days[day] ?? 0;
@@ -43,9 +42,9 @@ export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCo
         : news;
     }
     announce(spokenCount ?? today);
-  }, [app, categoryId, spokenCount]);
+  };
 
-  const longPress = useCallback(() => navigation.navigate('ItemEdit', {}), [navigation]);
+  const longPress = () => navigation.navigate('ItemEdit', {});
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>

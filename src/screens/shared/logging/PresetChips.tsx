@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { presetsOn, setPresets } from '@/application/logging';
@@ -21,15 +21,15 @@ interface Props {
   outcomeOnly?: boolean;
   /** In a column, for standing beside the +1. */
   stacked?: boolean;
-  /** Another chip for the same line, which may be small when the line is `crowded`. */
-  extra?(crowded: boolean): ReactNode;
+  /** Another chip for the same line. */
+  children?: ReactNode;
 }
 
 /**
  * The chips beside a +1, on a hero card. They give the taps that follow a category and an outcome.
  * A tag shares the category's chip, so that the line stays short.
  */
-export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, extra }: Props) {
+export function PresetChips({ outcomeOnly, stacked, children }: Props) {
   const app = useApp();
   const attempt = useAttempt();
   const catalog = useCatalog();
@@ -70,7 +70,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, ext
     <View style={stacked ? styles.column : [styles.line, wraps && styles.wrapping]}>
       {!outcomeOnly && chip('category', category?.name)}
       {chip('outcome', outcome ? t(`outcomes.${outcome}`) : undefined)}
-      {extra?.(!wraps && !!(category ?? tag) && !!outcome)}
+      {children}
       {choosing && (
         <ModalDialog title={t('logging.nextTaps')} onClose={() => setChoosing(null)}>
           {choosing === 'category' ? (
@@ -102,7 +102,7 @@ export const PresetChips = memo(function PresetChips({ outcomeOnly, stacked, ext
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'center', gap: 6, rowGap: space.sm },

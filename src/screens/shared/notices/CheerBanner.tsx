@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, useEffect } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/components/announce';
@@ -62,7 +62,7 @@ function Celebration({ cheer, skipsSheet, narrow }: Props & { cheer: Cheer }) {
 }
 
 /** The larger celebration. Touches pass through it, and it ends when another screen is opened. */
-export const CheerBanner = memo(function CheerBanner(props: Props) {
+export function CheerBanner(props: Props) {
   const { state } = useApp().notices;
   const cheer = useDeferredStoreValue(state, (now) => now.cheer);
   const inView = useInView();
@@ -71,7 +71,7 @@ export const CheerBanner = memo(function CheerBanner(props: Props) {
     if (!inView) state.setState({ cheer: null });
   }, [inView, state]);
   return inView && cheer && <Celebration key={JSON.stringify(cheer)} cheer={cheer} {...props} />;
-});
+}
 
 const useStyles = themed((colors) => ({
   stage: {

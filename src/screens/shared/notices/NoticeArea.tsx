@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
@@ -10,7 +10,7 @@ import { FailedToast, LoggedToast, SpokenToast, UndoToast, UnsavedTapsToast } fr
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
  * displaced moves over the header for the rest of its time, clear of the counts and the +1.
  */
-export const NoticeArea = memo(function NoticeArea({ lift = 0 }: { lift?: number }) {
+export function NoticeArea({ lift = 0 }: { lift?: number }) {
   const { notices, taps } = useApp();
   const column = useColumn();
   const list = useDeferredStoreValue(notices.state, (state) => state.notices);
@@ -45,7 +45,7 @@ export const NoticeArea = memo(function NoticeArea({ lift = 0 }: { lift?: number
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', pointerEvents: 'box-none' },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { memo, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { undoLog } from '@/application/logging';
 import type { Notice } from '@/application/notices';
 import { announce } from '@/components/announce';
@@ -23,8 +23,8 @@ function LoggedText({ quantity }: { quantity: number }) {
   return count > 1 ? t('home.inARow', { count }) : t('notices.logged', { count: quantity });
 }
 
-/** Looks up the newest item only when pressed, so that further taps render only its words. */
-export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: number }) {
+/** Looks up the newest item only when pressed, so that further taps change only its words. */
+export function LoggedToast({ quantity }: { quantity: number }) {
   const app = useApp();
   const navigation = useNavigation();
   const attempt = useAttempt({ overlap: true });
@@ -36,6 +36,10 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
     act(notice.itemId);
   };
 
+  function addDetails(id: string) {
+    const shown = app.liveState.getState().tally.latest.find((item) => item.id === id);
+    navigation.navigate('ItemEdit', { id, shown });
+  }
   return (
     <Toast text={<LoggedText quantity={quantity} />}>
       <ToastButton
@@ -46,11 +50,11 @@ export const LoggedToast = memo(function LoggedToast({ quantity }: { quantity: n
       <ToastButton
         testID="toast-details"
         label={t('notices.addDetails')}
-        onPress={withNewest((id) => navigation.navigate('ItemEdit', { id }))}
+        onPress={withNewest(addDetails)}
       />
     </Toast>
   );
-});
+}
 
 export function UndoToast({ notice, testID }: { notice: NoticeOf<'undo'>; testID: string }) {
   const { notices } = useApp();

@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/common/Tappable';
 import { radius, space, themed } from '@/theme';
@@ -8,6 +8,20 @@ import { FullScreen } from './FullScreen';
 
 const FIRST_FRAME_TRIES = 30;
 const FIRST_FRAME_WAIT_MS = 100;
+
+/** A browser reports its camera ready before the first frame, so an early press waits for it. */
+async function capture(
+  camera: RefObject<CameraView | null>,
+  triesLeft = FIRST_FRAME_TRIES,
+): Promise<string | undefined> {
+  try {
+    return (await camera.current?.takePictureAsync())?.uri;
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || !triesLeft) return;
+    await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_WAIT_MS));
+    return capture(camera, triesLeft - 1);
+  }
+}
 
 interface Props {
   title: string;
@@ -21,20 +35,9 @@ export function Viewfinder({ title, onTaken, onFailed, onClose }: Props) {
   const camera = useRef<CameraView>(null);
   const [phase, setPhase] = useState<'starting' | 'ready' | 'taking'>('starting');
 
-  /** A browser reports its camera ready before the first frame, so an early press waits for it. */
-  async function capture(triesLeft = FIRST_FRAME_TRIES): Promise<string | undefined> {
-    try {
-      return (await camera.current?.takePictureAsync())?.uri;
-    } catch (error) {
-      if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || !triesLeft) return;
-      await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_WAIT_MS));
-      return capture(triesLeft - 1);
-    }
-  }
-
   async function take() {
     setPhase('taking');
-    const address = await capture();
+    const address = await capture(camera);
     // Closed in the meantime: the user no longer wants it.
     if (!camera.current) return;
     if (address) onTaken(address);

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import type { PickOrigin } from '@/application/photos/photos';
+import type { Photos } from '@/application/photos/photos';
 import { useApp, useFeatures } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
 import { useUnloadWarning } from '../hooks/useUnloadWarning';
@@ -13,6 +14,35 @@ type Step<Target> =
   | { name: 'preparing'; target: Target }
   | { name: 'denied' };
 
+/** Stores each photo as soon as it is ready. Called again after a failure, it carries on from that one. */
+function photoStorer(
+  { source, add }: Photos,
+  addresses: readonly string[],
+  most: number,
+  onAdded: (name: string) => void,
+) {
+  const waiting = [...addresses];
+  let room = most;
+  let ready: Uint8Array | null = null;
+  let problem: Problem | undefined;
+  return async (onEnd: (problem?: Problem) => void) => {
+    try {
+      for (; waiting[0] && room > 0; waiting.shift()) {
+        ready ??= await source.toJpeg(waiting[0]).catch(() => null);
+        if (!ready) {
+          problem = 'unreadable';
+          continue;
+        }
+        onAdded(await add(ready));
+        [ready, room] = [null, room - 1];
+      }
+      if (waiting.length > 0) problem ??= 'tooMany';
+    } finally {
+      onEnd(problem);
+    }
+  };
+}
+
 export type PhotoIntake<Target> = ReturnType<typeof usePhotoIntake<Target>>;
 
 /**
@@ -20,7 +50,8 @@ export type PhotoIntake<Target> = ReturnType<typeof usePhotoIntake<Target>>;
  * says what a photo is for. Render `IntakeDialogs` with the result.
  */
 export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) => void) {
-  const { source, add, pick } = useFeatures().photos;
+  const { photos } = useFeatures();
+  const { source, pick } = photos;
   const { notices } = useApp();
   const attempt = useAttempt();
   const [step, setStep] = useState<Step<Target>>({ name: 'idle' });
@@ -47,28 +78,11 @@ export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) =
       .finally(() => (asking.current = false));
   }
 
-  /** Each photo is stored as soon as it is ready. After a failure, Retry carries on from that one. */
   function accept(target: Target, addresses: readonly string[], most = 1) {
-    const waiting = [...addresses];
-    let room = most;
-    let ready: Uint8Array | null = null;
-    let problem: Problem | undefined;
-    return attempt(async () => {
+    const store = photoStorer(photos, addresses, most, (name) => onAdded(name, target));
+    return attempt(() => {
       setStep({ name: 'preparing', target });
-      try {
-        for (; waiting[0] && room > 0; waiting.shift()) {
-          ready ??= await source.toJpeg(waiting[0]).catch(() => null);
-          if (!ready) {
-            problem = 'unreadable';
-            continue;
-          }
-          onAdded(await add(ready), target);
-          [ready, room] = [null, room - 1];
-        }
-        if (waiting.length > 0) problem ??= 'tooMany';
-      } finally {
-        end(problem);
-      }
+      return store(end);
     });
   }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useApp } from '../hooks/useApp';
 import type { PremiumFeature } from './features';
 
@@ -11,17 +11,14 @@ export function usePremiumGate() {
   const { liveState } = useApp();
   const navigation = useNavigation();
   const stopWaiting = useRef<() => void>(null);
-  return useCallback(
-    (feature: PremiumFeature, proceed?: () => void) => {
-      const unlocked = () => liveState.getState().settings.entitlement.premium;
+  return (feature: PremiumFeature, proceed?: () => void) => {
+    const unlocked = () => liveState.getState().settings.entitlement.premium;
+    stopWaiting.current?.();
+    if (unlocked()) return proceed?.();
+    stopWaiting.current = navigation.addListener('focus', () => {
       stopWaiting.current?.();
-      if (unlocked()) return proceed?.();
-      stopWaiting.current = navigation.addListener('focus', () => {
-        stopWaiting.current?.();
-        if (unlocked()) proceed?.();
-      });
-      navigation.navigate('Upgrade', { feature });
-    },
-    [liveState, navigation],
-  );
+      if (unlocked()) proceed?.();
+    });
+    navigation.navigate('Upgrade', { feature });
+  };
 }

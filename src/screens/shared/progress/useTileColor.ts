@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { categoryOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { useCatalog } from '../hooks/useLiveState';
@@ -6,8 +5,6 @@ import { useCatalog } from '../hooks/useLiveState';
 /** The colour of an item's tiles: its category's, or null for the pattern's own warm tones. */
 export function useTileColor() {
   const catalog = useCatalog();
-  return useCallback(
-    ({ categoryId }: Pick<Item, 'categoryId'>) => categoryOf(catalog, categoryId)?.color ?? null,
-    [catalog],
-  );
+  return ({ categoryId }: Pick<Item, 'categoryId'>) =>
+    categoryOf(catalog, categoryId)?.color ?? null;
 }

@@ -4,12 +4,13 @@ import type { Reminders } from '@/application/nudges/reminders';
 import { Card } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
 import type { Run } from '@/domain/records';
+import { formatTime } from '@/i18n/format';
 import { ButtonRow } from '../ButtonRow';
 import { useApp, useFeatures } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
 import { useLiveState } from '../hooks/useLiveState';
 import { ReminderProblem } from './ReminderProblem';
-import { ReminderTimeField, reminderTimeText } from './ReminderTimeField';
+import { reminderMoment, ReminderTimeField } from './ReminderTimeField';
 
 /** On the first day of a game or an event, until it is answered. */
 export function ReminderOffer({ run }: { run: Run }) {
@@ -31,7 +32,7 @@ export function ReminderOffer({ run }: { run: Run }) {
 
   async function accept({ turnOn }: Reminders) {
     if (!(await turnOn(['dailyReminder', 'sprintReminder']))) return;
-    const time = reminderTimeText(app, app.liveState.getState().settings.reminderMinute);
+    const time = formatTime(reminderMoment(app.liveState.getState()), app.calendar);
     app.notices.show({ kind: 'info', text: t('reminders.accepted', { time }) });
   }
 

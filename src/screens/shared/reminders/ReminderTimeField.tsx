@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { t } from 'i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { type App, saveSettings } from '@/application/app';
+import { saveSettings } from '@/application/app';
+import type { LiveState } from '@/application/liveState/liveState';
 import { Button } from '@/components/common/Button';
 import { Typography } from '@/components/common/Typography';
 import { DAY_MS } from '@/domain/days';
@@ -9,25 +10,23 @@ import { formatTime } from '@/i18n/format';
 import { MIN_TOUCH_SIZE, space, useColors } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
-import { useLiveState } from '../hooks/useLiveState';
+import { useCalendar, useLiveState } from '../hooks/useLiveState';
 
-const reminderMoment = ({ calendar, today }: App, minute: number) =>
-  calendar.momentAt(today(), minute);
-
-export const reminderTimeText = (app: App, minute: number) =>
-  formatTime(reminderMoment(app, minute), app.calendar);
+export const reminderMoment = ({ calendar, today, settings }: LiveState) =>
+  calendar.momentAt(today, settings.reminderMinute);
 
 /** The system's time picker: a popover on iOS and a dialog on Android. A change is saved at once. */
 export function ReminderTimeField() {
   const app = useApp();
   const colors = useColors();
   const attempt = useAttempt({ overlap: true });
-  const minute = useLiveState(({ settings }) => settings.reminderMinute);
+  const calendar = useCalendar();
+  const moment = useLiveState(reminderMoment);
   const picker = {
     mode: 'time' as const,
-    value: new Date(reminderMoment(app, minute)),
+    value: new Date(moment),
     onValueChange(_event: unknown, date: Date) {
-      const reminderMinute = Math.floor((app.calendar.localTime(date.getTime()) % DAY_MS) / 60_000);
+      const reminderMinute = Math.floor((calendar.localTime(date.getTime()) % DAY_MS) / 60_000);
       void attempt(() => saveSettings(app, { reminderMinute }));
     },
   };
@@ -47,7 +46,7 @@ export function ReminderTimeField() {
           look="outline"
           icon="time-outline"
           testID="reminder-time"
-          label={reminderTimeText(app, minute)}
+          label={formatTime(moment, calendar)}
           onPress={() => DateTimePickerAndroid.open(picker)}
         />
       )}

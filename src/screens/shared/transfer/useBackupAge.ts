@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 import { daysBetween } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
-import { useApp } from '../hooks/useApp';
-import { useLiveState, useToday } from '../hooks/useLiveState';
+import { useCalendar, useLiveState, useToday } from '../hooks/useLiveState';
 
 /** "Last backup: 12 days ago". One dated in the future has no age, so it shows its date. */
 export function useBackupAge() {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const today = useToday();
   const at = useLiveState(({ settings }) => settings.lastBackup?.at ?? null);
   if (at === null) return { hasBackup: false, title: t('transfer.secondCopy.never') };

@@ -8,7 +8,7 @@ import { Typography } from '@/components/common/Typography';
 import { RECORD_KINDS } from '@/domain/records';
 import { countRecords } from '@/domain/transfer/backupFormat';
 import { formatDay, formatTime } from '@/i18n/format';
-import { useApp } from '@/screens/shared/hooks/useApp';
+import { useCalendar } from '@/screens/shared/hooks/useLiveState';
 import { space } from '@/theme';
 
 const LISTED = [
@@ -52,7 +52,7 @@ function LostPhotos({ count, first }: BackupReport['lostPhotos']) {
 }
 
 export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
-  const { calendar } = useApp();
+  const calendar = useCalendar();
   const [bringBack, setBringBack] = useState(false);
   const { createdAt } = findings;
   const listOf = (amounts: BackupReport['holds']) =>

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
+import { InViewContext } from '@/components/layout/inView';
+import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
+import { OUT_OF_VIEW } from '@/theme';
+
+interface Props {
+  route: { name: string };
+  children: ReactNode;
+  fallback?: ReactNode;
+}
+
+/** Hides a screen that is covered or behind another tab. */
+export function FocusFrame({ children }: { children: ReactNode }) {
+  return <View style={[styles.fill, !useIsFocused() && OUT_OF_VIEW]}>{children}</View>;
+}
+
+/** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
+export function ScreenLayout({ route, children, fallback }: Props) {
+  const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
+  const focused = useIsFocused();
+  const [inView] = useState(() => createStore(() => focused));
+  useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
+  return (
+    <FocusFrame>
+      <InViewContext value={inView}>{ready ? children : fallback}</InViewContext>
+    </FocusFrame>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,52 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../shared/hooks/useLiveState';
+import type { ListedItem } from '../hooks/useItemPages';
+import { DayHeading } from './DayHeading';
+import { CLUSTER_INDENT, ListCluster } from './ListCluster';
+import { ListRow } from './ListRow';
+
+type Row = NonNullable<ListedItem>;
+
+interface Props extends Omit<ComponentProps<typeof ListCluster>, 'cluster' | 'item' | 'open'> {
+  row: Row;
+  onMeasured(row: Row, height: number): void;
+}
+
+/** One place in the list: an item or a cluster, under its day's heading when it is the day's first. */
+export function ListEntry(props: Props) {
+  const { row, criteria, catalog, selected, actions, onOpen, onSort, onMeasured } = props;
+  const today = useToday();
+  const { item, cluster, daySum } = row;
+  const open = !!row.opened;
+  const selectDay = () => actions.toggle({ ...criteria, from: item.day, to: item.day });
+  return (
+    <View onLayout={({ nativeEvent }) => onMeasured(row, nativeEvent.layout.height)}>
+      {!!daySum && (
+        <DayHeading
+          day={item.day}
+          today={today}
+          sum={daySum}
+          onSelect={selected ? selectDay : undefined}
+        />
+      )}
+      {cluster && (
+        <ListCluster
+          {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }}
+        />
+      )}
+      {(open || !cluster) && (
+        <View style={open && styles.inCluster}>
+          <ListRow
+            item={item}
+            catalog={catalog}
+            actions={actions}
+            selected={selected?.has(item.id)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ inCluster: { marginLeft: CLUSTER_INDENT } });
