@@ -7,6 +7,12 @@ import { fakeDevice } from './fakeDevice';
 import { nodeSql } from './nodeSql';
 import { openTestApp } from './testApp';
 
+/** Lets time pass a frame at a time, so that React commits as it goes. */
+export async function pass(ms) {
+  for (let passed = 0; passed < ms; passed += 16)
+    await act(() => jest.advanceTimersByTimeAsync(16));
+}
+
 /**
  * Renders the whole app as on an iPhone, opened by a link to `path`, under Jest's fake timers.
  * `seed` is given an app on the same database first. Other options replace parts of the device.
