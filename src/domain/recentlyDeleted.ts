@@ -3,7 +3,7 @@ import { DAY_MS } from './days';
 
 /** How long a deleted item or entry can be brought back. */
 export const DELETED_KEPT_DAYS = 30;
-export const DELETED_KEPT_MS = DELETED_KEPT_DAYS * DAY_MS;
+const DELETED_KEPT_MS = DELETED_KEPT_DAYS * DAY_MS;
 
 /** The earliest deletion that can still be brought back. */
 export const keptSince = (now: number) => now - DELETED_KEPT_MS;

@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -19,7 +20,9 @@ export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
   const [lastRead, setLastRead] = useState<Item>();
   const stored = data?.[0];
   if (stored && !stored.deleted && stored !== lastRead) setLastRead(stored);
-  const item = lastRead ?? (data || error ? undefined : shown);
+  const known = lastRead ?? (data || error ? undefined : shown);
+  // A stored copy that equals the row's renders nothing again.
+  const item = replaceEqualDeep(shown, known);
 
   if (item) return <ItemForm item={item} base={draftOf(item)} />;
   return (

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
-import type { PickOrigin , Photos } from '@/application/photos/photos';
+import type { PickOrigin, Photos } from '@/application/photos/photos';
 import { useApp, useFeatures } from '../hooks/useApp';
 import { useAttempt } from '../hooks/useAttempt';
 import { useUnloadWarning } from '../hooks/useUnloadWarning';
