@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { type ComponentPropsWithRef, type ReactNode, use, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
-import { InViewContext } from '@/components/layout/inView';
+import { InViewContext, IsTabContext } from '@/components/layout/inView';
+import { useFocusScope } from '@/components/layout/useFocusScope';
 import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { OUT_OF_VIEW } from '@/theme';
 
@@ -13,18 +14,19 @@ interface Props {
 }
 
 /** Hides a screen that is covered or behind another tab. */
-export function FocusFrame({ children }: { children: ReactNode }) {
-  return <View style={[styles.fill, !useIsFocused() && OUT_OF_VIEW]}>{children}</View>;
+export function FocusFrame(props: ComponentPropsWithRef<typeof View>) {
+  return <View style={[styles.fill, !useIsFocused() && OUT_OF_VIEW]} {...props} />;
 }
 
 /** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
 export function ScreenLayout({ route, children, fallback }: Props) {
   const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
+  const scope = useFocusScope();
   const focused = useIsFocused();
   const [inView] = useState(() => createStore(() => focused));
   useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
   return (
-    <FocusFrame>
+    <FocusFrame ref={use(IsTabContext) ? undefined : scope}>
       <InViewContext value={inView}>{ready ? children : fallback}</InViewContext>
     </FocusFrame>
   );

@@ -25,7 +25,7 @@ export function LinkRow(props: Props) {
   return (
     <List.Item
       role="button"
-      aria-label={detail ? `${title}. ${detail}` : title}
+      aria-label={detail ? `${title.replace(/[^.?!]$/, '$&.')} ${detail}` : title}
       testID={props.testID}
       borderless
       disabled={disabled}

@@ -5,6 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
 import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
 import { useInView } from '../layout/inView';
+import { useFocusScope } from '../layout/useFocusScope';
 import { Button } from './Button';
 import { Typography } from './Typography';
 
@@ -30,6 +31,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
   useEffect(() => {
     if (!inView) onClose();
   }, [inView, onClose]);
+  const scope = useFocusScope('[aria-checked="true"]');
   const [frameHeight, setFrameHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   return (
@@ -43,7 +45,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
-            <View style={styles.frame}>
+            <View ref={scope} style={styles.frame}>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 // Words that overflow can be scrolled by keyboard only if their frame takes focus.

@@ -11,7 +11,7 @@ import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
 import { space } from '@/theme';
 import { useApp } from '../shared/hooks/useApp';
 import { useToday } from '../shared/hooks/useLiveState';
-import { useRead } from '../shared/hooks/useRead';
+import { UNCACHED, useRead } from '../shared/hooks/useRead';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
 import { DeletedCard } from './components/DeletedCard';
 import { useDeletedActions } from './hooks/useDeletedActions';
@@ -27,7 +27,7 @@ export function DeletedScreen() {
   const { data, error, refetch } = useRead(
     ['deleted', count, useToday()],
     (tables) => readDeleted(tables, clock.now(), count),
-    { gcTime: 0 },
+    UNCACHED,
   );
   const rows = error ? [] : (data ?? []);
   const intro = t('items.deleted.intro', { count: DELETED_KEPT_DAYS });

@@ -15,7 +15,7 @@ import { useApp } from '../shared/hooks/useApp';
 import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
 import { useToday } from '../shared/hooks/useLiveState';
-import { useRead } from '../shared/hooks/useRead';
+import { UNCACHED, useRead } from '../shared/hooks/useRead';
 import { useSave } from '../shared/hooks/useSave';
 import { Screen } from '../shared/Screen';
 import { ImportRow } from '../shared/spreadsheet/ImportRow';
@@ -76,11 +76,12 @@ function StartingCountForm({ starts }: { starts: StartingCount[] }) {
 }
 
 export function StartingCountScreen() {
-  const { data, error, refetch, isFetchedAfterMount } = useRead(['startingCounts'], ({ records }) =>
-    records.live('startingCount'),
+  const { data, error, refetch } = useRead(
+    ['startingCounts'],
+    ({ records }) => records.live('startingCount'),
+    UNCACHED,
   );
-  // The form takes its values once, so it waits for fresh ones.
-  if (data && isFetchedAfterMount) return <StartingCountForm starts={data} />;
+  if (data) return <StartingCountForm starts={data} />;
   return (
     <Screen title={t('progress.start.title')}>
       <LoadingView error={error} onRetry={refetch} />

@@ -45,6 +45,12 @@ function clippedText() {
   return texts.filter(isClipped).map((node) => node.textContent);
 }
 
+/** Runs in the page: what the Tab key would stop at though it is hidden from a screen reader. */
+const hiddenTabStops = () =>
+  [...document.querySelectorAll('[aria-hidden="true"] [tabindex="0"]')]
+    .filter((node) => node.checkVisibility() && !node.closest('[inert]'))
+    .map((node) => `hidden tab stop: ${node.outerHTML.slice(0, 80)}`);
+
 for (const [colorScheme, full] of [
   ['light', true],
   ['dark', true],
@@ -55,7 +61,11 @@ for (const [colorScheme, full] of [
     page,
   }) => {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    expect(await faultsOn(app, page, { full }, () => seriousFaults(page))).toEqual([]);
+    const inspect = async () => [
+      ...(await seriousFaults(page)),
+      ...(await page.evaluate(hiddenTabStops)),
+    ];
+    expect(await faultsOn(app, page, { full }, inspect)).toEqual([]);
   });
 }
 

@@ -10,6 +10,7 @@ import { formatNumber } from '@/i18n/format';
 import { space, useColors, useTextScale } from '@/theme';
 import { useCatalog } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
+import { Decoration } from './Decoration';
 
 const RADIUS = 84;
 
@@ -68,7 +69,7 @@ export function CategoryPie() {
   }
   return (
     <Card testID="category-pie" style={styles.card}>
-      <View aria-hidden style={styles.pie}>
+      <Decoration style={styles.pie}>
         <PieChart
           data={slices.map(({ color, value }) => ({ color, value }))}
           donut
@@ -79,7 +80,7 @@ export function CategoryPie() {
           strokeColor={colors.card}
           strokeWidth={2}
         />
-      </View>
+      </Decoration>
       <View role="list" style={styles.legend}>
         {slices.map((slice, place) => (
           <LegendLine key={place} {...slice} whole={whole} />
@@ -91,7 +92,7 @@ export function CategoryPie() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
-  pie: { flexGrow: 1, alignItems: 'center', pointerEvents: 'none' },
+  pie: { flexGrow: 1, alignItems: 'center' },
   legend: { flexGrow: 3, flexShrink: 1, flexBasis: 280, gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },

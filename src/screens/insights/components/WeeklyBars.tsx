@@ -13,6 +13,7 @@ import { formatDay, formatNumber } from '@/i18n/format';
 import { space, themed, useColors, useTextScale } from '@/theme';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
+import { Decoration } from './Decoration';
 import { PeriodPager } from './PeriodPager';
 
 /** Room for "12,345" over "28 Dec" at the usual text size. */
@@ -29,7 +30,7 @@ function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
   const gap = slot * 0.36;
   const tallest = Math.max(1, ...weeks.map(({ total }) => total));
   return (
-    <View aria-hidden style={[styles.bars, { paddingLeft: gap / 2 }]}>
+    <Decoration style={[styles.bars, { paddingLeft: gap / 2 }]}>
       <BarChart
         // A quiet week beside a huge one still shows as a sliver.
         data={weeks.map(({ total }) => ({ value: total && Math.max(total / tallest, 0.02) }))}
@@ -49,12 +50,10 @@ function Bars({ weeks, width }: { weeks: Week[]; width: number }) {
         yAxisThickness={0}
         yAxisLabelWidth={0}
         hideAxesAndRules
-        // Without this the chart wraps itself in a button, which would take keyboard focus.
-        pointerConfig={{}}
         disablePress
         disableScroll
       />
-    </View>
+    </Decoration>
   );
 }
 
@@ -116,7 +115,6 @@ export function WeeklyBars() {
 
 const useStyles = themed((colors) => ({
   bars: {
-    pointerEvents: 'none',
     overflow: 'hidden',
     borderBottomWidth: 1,
     borderColor: colors.outline,

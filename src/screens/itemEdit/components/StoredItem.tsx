@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -7,14 +6,15 @@ import { LoadingView } from '@/components/common/LoadingView';
 import { draftOf } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
-import { useRead } from '../../shared/hooks/useRead';
+import { UNCACHED, useRead } from '../../shared/hooks/useRead';
 import { Screen } from '../../shared/Screen';
 import { ItemForm } from './ItemForm';
 
 export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
-  // Keyed by this visit, so that the form never opens on a copy cached by an earlier one.
-  const { data, error, refetch } = useRead(['item', id, useRoute().key], ({ records }) =>
-    records.get('item', [id]),
+  const { data, error, refetch } = useRead(
+    ['item', id],
+    ({ records }) => records.get('item', [id]),
+    UNCACHED,
   );
   // Once open, the form stays open, so a delete that syncs in cannot take the user's typing.
   const [lastRead, setLastRead] = useState<Item>();

@@ -1,19 +1,15 @@
-import { useRoute } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
-import { useRead } from '../../shared/hooks/useRead';
+import { UNCACHED, useRead } from '../../shared/hooks/useRead';
 import { useSelection } from '../hooks/useSelection';
 import { ListScreen } from './ListScreen';
 
 /** Opens with every item of the sprint selected, so that one step sorts them all. */
 export function SprintItems({ runId }: { runId: string }) {
   const selection = useSelection({ runId });
-  // Keyed by this visit, so that the selection never starts from what an earlier one cached.
-  const all = useRead(['sprintItems', runId, useRoute().key], ({ items }) =>
-    items.refs({ runId }),
-  ).data;
+  const all = useRead(['sprintItems', runId], ({ items }) => items.refs({ runId }), UNCACHED).data;
   const [opened, setOpened] = useState(false);
   if (all && !opened) {
     setOpened(true);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ItemCriteria } from '@/domain/itemFilter';
 import type { ItemRef } from '@/services/types/queries/items';
-import { useRead } from '../../shared/hooks/useRead';
+import { UNCACHED, useRead } from '../../shared/hooks/useRead';
 
 export type Selected = ReadonlyMap<string, ItemRef>;
 
@@ -22,7 +22,7 @@ export function useSelection(criteria: ItemCriteria) {
       const ids = [...(choice?.items.keys() ?? [])];
       return new Map(ids.length ? entriesOf(await items.refs({ ...criteria, ids })) : []);
     },
-    { gcTime: 0 },
+    UNCACHED,
   );
   return {
     selected: choice && ((!isPlaceholderData && data) || choice.items),
