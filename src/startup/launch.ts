@@ -26,12 +26,18 @@ export function launch({ device, connect, restart }: Setup) {
   const enter = (next: Launch) => state.setState(next, true);
   let sql: Sql | undefined;
 
+  function readAgain() {
+    // A hidden list that is part of the way through its pages would end up marked as fresh.
+    void queries.cancelQueries({ type: 'inactive' });
+    void queries.invalidateQueries();
+  }
+
   async function open() {
     enter({ phase: 'opening' });
     try {
       sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
       const app = await openApp(await openStore(sql), device);
-      app.onChange(() => void queries.invalidateQueries());
+      app.onChange(readAgain);
       enter({ phase: 'ready', app });
     } catch (error) {
       enter({ phase: 'failed', error });

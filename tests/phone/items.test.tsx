@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderPhone } from '../support/renderPhone';
+import { pass, renderPhone } from '../support/renderPhone';
 import { addItems } from '../support/testApp';
 
 const seed = (app) =>
@@ -30,4 +30,22 @@ test('a long press selects an item of a day, which is then sorted', async () => 
   fireEvent.press(await screen.findByRole('radio', { name: 'Books' }));
   fireEvent.press(screen.getByTestId('dialog-confirm'));
   await screen.findByText(/^Books · Undecided/);
+});
+
+test('an Undo between two pages of the hidden list’s read is not missed', async () => {
+  const books = Array.from({ length: 200 }, (_, nth) => ({ name: `Book ${nth}` }));
+  const { sql } = await renderPhone({ seed: (app) => addItems(app, books) });
+  await pass(2000);
+  fireEvent.press(screen.getByTestId('log-one'));
+  await pass(2000);
+  let release;
+  sql.before = (statement) =>
+    statement.includes('AS look') && !release && new Promise((resolve) => (release = resolve));
+  await pass(1000);
+  fireEvent.press(screen.getByTestId('toast-undo'));
+  release();
+  await pass(300);
+  fireEvent.press(screen.getByTestId('tab-items'));
+  await pass(1000);
+  expect(screen.getAllByTestId('day-heading')[0]).toHaveTextContent(/200 items/);
 });

@@ -13,9 +13,11 @@ export function ItemEditScreen({
   useEffect(() => notices.dismiss(({ kind }) => kind === 'logged'), [notices]);
 
   const id = params?.id;
+  // A link can give only text here.
+  const shown = params?.shown?.id === id ? params?.shown : undefined;
   return id === undefined ? (
     <NewItem prefill={params ?? {}} />
   ) : (
-    <StoredItem key={String(id)} id={String(id)} shown={params?.shown} />
+    <StoredItem key={String(id)} id={String(id)} shown={shown} />
   );
 }

@@ -15,7 +15,4 @@ export type ItemEditParams = {
 };
 
 /** React Navigation leaves a param out of the address when it reads as this. */
-export const itemInLinks = {
-  stringify: { shown: () => 'undefined' },
-  parse: { shown: () => undefined },
-};
+export const itemInLinks = { stringify: { shown: () => 'undefined' } };

@@ -95,6 +95,29 @@ test('a mouse swipe deletes, and Undo from another tab restores the item', async
   expect(await app.rows('SELECT id, deleted FROM items')).toEqual([{ id: 'mug', deleted: 0 }]);
 });
 
+test('a swiped row is back in place after an Undo that the hidden list did not see', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items', { seed });
+  const place = await rows(page).first().boundingBox();
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      Worker.prototype.postMessage = post;
+      window.release = () => post.apply(this, message);
+    };
+  });
+  await dragByMouse(page, rows(page).first(), 200);
+  await page.getByTestId('tab-insights').click();
+  await page.evaluate(() => window.release());
+  await page.getByTestId('toast-undo').click();
+  await expect(page.getByTestId('insights-total')).toHaveText('7');
+  await page.getByTestId('tab-items').click();
+  await expectRows(page, 'Scarf', 'Kite', 'Café jug', 'Atlas');
+  await expect.poll(() => rows(page).first().boundingBox()).toEqual(place);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 

@@ -22,6 +22,7 @@ export function ListRow({ item, catalog, selected, actions }: Props) {
   return (
     <SwipeToDelete
       enabled={!selecting}
+      version={item.updatedAt}
       onDelete={() => actions.remove(itself)}
       onPress={selecting ? toggle : () => actions.open(item)}
       onLongPress={toggle}

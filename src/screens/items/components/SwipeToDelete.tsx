@@ -19,6 +19,8 @@ const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 interface Props {
   enabled: boolean;
+  /** Changes when its item is stored again, as by an Undo that a hidden list sees only afterwards. */
+  version: number;
   /** Resolves to whether it was deleted. */
   onDelete(): Promise<boolean>;
   onPress(): void;
@@ -30,12 +32,18 @@ interface Props {
  * A row that a swipe deletes, and so does a screen reader's action. The library's `Swipeable` would
  * measure itself twice and draw what lies behind it, in every row.
  */
-export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props) {
+export function SwipeToDelete({ enabled, version, onDelete, children, ...presses }: Props) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const [offset] = useState(() => new Animated.Value(0));
+  const [offset, setOffset] = useState(() => new Animated.Value(0));
   // A mouse reports the end of a drag as a press too.
   const [dragged, setDragged] = useState(false);
+  const [shownVersion, setShownVersion] = useState(version);
+  if (version !== shownVersion) {
+    setShownVersion(version);
+    setOffset(new Animated.Value(0));
+    setDragged(false);
+  }
   const slideTo = (toValue: number) =>
     Animated.timing(offset, { toValue, duration: motionMs.pop, ...DRIVER });
 
