@@ -1,4 +1,5 @@
 import type { Clock } from '@/services/types/device';
+import { createAlarm } from './alarm';
 
 const WAIT_MS = {
   /** Longer than most gaps in a bout of taps. */
@@ -25,15 +26,16 @@ export function createIdleQueue(clock: Clock): IdleQueue {
   const jobs = new Set<IdleJob>();
   let allowed = false;
   let running = false;
-  let cancelWait: (() => void) | undefined;
+  const alarm = createAlarm(clock, runNext);
+  /** A wait that has already begun stands. */
+  const wait = (ms: number) => allowed && alarm.set(ms);
 
-  function wait(ms: number) {
-    cancelWait?.();
-    cancelWait = allowed ? clock.after(ms, runNext) : undefined;
+  function waitAnew(ms: number) {
+    alarm.clear();
+    wait(ms);
   }
 
   async function runNext() {
-    cancelWait = undefined;
     const [job] = jobs;
     if (!job || running) return;
     jobs.delete(job);
@@ -43,22 +45,22 @@ export function createIdleQueue(clock: Clock): IdleQueue {
       .then(job)
       .catch(() => {});
     running = false;
-    if (!cancelWait) wait(WAIT_MS.betweenJobs);
+    wait(WAIT_MS.betweenJobs);
   }
 
   return {
     add(job) {
       jobs.add(job);
-      if (!cancelWait) wait(WAIT_MS.betweenJobs);
+      wait(WAIT_MS.betweenJobs);
       return () => void jobs.delete(job);
     },
-    postpone: () => wait(WAIT_MS.afterTap),
+    postpone: () => waitAnew(WAIT_MS.afterTap),
     allow() {
       allowed = true;
-      wait(WAIT_MS.afterAllow);
+      waitAnew(WAIT_MS.afterAllow);
       return () => {
         allowed = false;
-        cancelWait?.();
+        alarm.clear();
       };
     },
   };

@@ -1,3 +1,4 @@
+import { createQueue } from '@/domain/queue';
 import { NewerDatabaseError, type Store, type Tables } from '../types/store';
 import { MIGRATIONS } from './migrations';
 import { refoldSearch } from './migrations/refoldSearch';
@@ -47,13 +48,17 @@ export async function openStore(sql: Sql): Promise<Store> {
   };
 
   // One connection cannot keep overlapping transactions apart, so all work waits in one line.
-  let line: Promise<unknown> = Promise.resolve();
+  const inLine = createQueue();
   let jobs = 0;
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
     jobs++;
-    const result = line.then(work);
-    line = result.catch(() => {}).then(() => jobs--);
-    return result;
+    return inLine(async () => {
+      try {
+        return await work();
+      } finally {
+        jobs--;
+      }
+    });
   }
 
   return {
