@@ -24,7 +24,19 @@ const MAY_IMPORT = {
 };
 const LAYERS = [...Object.keys(MAY_IMPORT), 'startup'];
 
+/** The folders of `application`. Each may import only those before it. */
+const APPLICATION =
+  `liveState photos items challenges catalog decide progress insights journal deleted
+  nudges sync transfer spreadsheet journalExport`
+    .split(/\s+/)
+    .map((name) => `application/${name}`);
+
 const zones = [
+  ...APPLICATION.slice(1).map((folder, index) => ({
+    target: src([...APPLICATION.slice(0, index + 1), 'application/!(features).ts']),
+    from: src([folder]),
+    message: 'Imports within application follow the order of APPLICATION in eslint.config.js.',
+  })),
   ...Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
     target: src([layer]),
     from: src(LAYERS.filter((other) => other !== layer && !allowed.includes(other))),

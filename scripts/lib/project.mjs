@@ -1,5 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
@@ -20,12 +21,26 @@ export function run(command, args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Runs a command that an installed package provides. */
-export function runTool(packageName, args, options) {
+function scriptOf(packageName) {
   const folder = join(root, 'node_modules', packageName);
   const { bin } = createRequire(import.meta.url)(join(folder, 'package.json'));
   const script = typeof bin === 'string' ? bin : (bin[packageName] ?? Object.values(bin)[0]);
-  run(process.execPath, [join(folder, script), ...args], options);
+  return join(folder, script);
+}
+
+/** Runs a command that an installed package provides. */
+export const runTool = (packageName, args, options) =>
+  run(process.execPath, [scriptOf(packageName), ...args], options);
+
+/** Runs several packages' commands at once, given the arguments for each. */
+export async function runTools(argsByPackage) {
+  const exits = Object.entries(argsByPackage).map(([name, args]) =>
+    once(
+      spawn(process.execPath, [scriptOf(name), ...args], { cwd: root, stdio: 'inherit' }),
+      'exit',
+    ),
+  );
+  if ((await Promise.all(exits)).some(([status]) => status !== 0)) process.exit(1);
 }
 
 export const runExpo = (args, { env, ...options } = {}) =>

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { destinationWords } from '@/application/spreadsheet/destination';
+import { destinationPhrases } from '@/application/spreadsheet/destination';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { buildCatalog } from '@/domain/catalog';
 import { planImport } from '@/domain/spreadsheet/plan';
@@ -65,14 +65,14 @@ function freshInstall(premium: boolean): Destination {
     findItems: async () => new Map(),
     importedOn: async () => [],
     hasStartingCount: async () => false,
-    words: destinationWords(),
+    phrases: destinationPhrases(),
   };
 }
 
 /** What the preview would ask, each with the option that answers it. */
 function questionsOf(plan: Plan, accept = false) {
   const { answers, questions, columns } = plan;
-  const { sheet, months, order, year, decimal, outcomes } = questions;
+  const { worksheet, months, order, year, decimal, outcomes } = questions;
   const { things, choice } = plan.undated;
   const unplaced = !choice || (choice === 'rowAbove' ? !answers.undated && !accept : plan.waiting);
   const either = (key: keyof Answers, choices: [string, unknown][]) =>
@@ -80,12 +80,12 @@ function questionsOf(plan: Plan, accept = false) {
       .map(([label, value]) => `\n  ${label}: --answers '${JSON.stringify({ [key]: value })}'`)
       .join('');
   return [
-    sheet &&
-      answers.sheet === undefined &&
+    worksheet &&
+      answers.worksheet === undefined &&
       t('spreadsheet.ask.sheet') +
-        either('sheet', [
-          ...sheet.choices.map(({ name, index }): [string, unknown] => [name, index]),
-          ...(sheet.all ? [[t('spreadsheet.ask.allSheets'), 'all'] as [string, unknown]] : []),
+        either('worksheet', [
+          ...worksheet.choices.map(({ name, index }): [string, unknown] => [name, index]),
+          ...(worksheet.all ? [[t('spreadsheet.ask.allSheets'), 'all'] as [string, unknown]] : []),
         ]),
     months &&
       !answers.months &&
@@ -141,8 +141,8 @@ async function main() {
     return buffer.subarray(0, bytesRead);
   }
   const pause = async () => {};
-  const sheets = await readSpreadsheet({ size, read }, pause).finally(() => file.close());
-  const plan = await planImport(sheets, answers, freshInstall(premium), pause);
+  const worksheets = await readSpreadsheet({ size, read }, pause).finally(() => file.close());
+  const plan = await planImport(worksheets, answers, freshInstall(premium), pause);
 
   const questions = questionsOf(plan, accept);
   if (questions.length > 0) stop(questions.join('\n'));

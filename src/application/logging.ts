@@ -1,14 +1,15 @@
 import { categoryOf, tagsOf } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
-import { type ItemDetails, newItem } from '@/domain/items';
+import type { ItemDetails } from '@/domain/itemFields';
+import { newItem } from '@/domain/items';
 import { areInUse, detailsOf } from '@/domain/presets';
 import { boutAt } from '@/domain/progress/bout';
 import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
+import { removal } from '@/domain/reversal';
 import type { TapPresets } from '@/domain/settings';
 import type { App } from './app';
 import { celebrate } from './cheers';
-import { takeBackItem } from './items/takeBack';
 import type { LiveState } from './liveState/liveState';
 import { editRecords } from './records';
 
@@ -85,12 +86,9 @@ export async function logItem(app: App, details: Partial<ItemDetails>): Promise<
   return item;
 }
 
-/** Takes back a logged item, whether or not it has reached the database. Returns the way back, if any. */
+/** Takes back a logged item, whether or not it has reached the database. */
 export async function undoLog(app: App, itemId: string) {
   app.notices.dismiss((notice) => notice.kind === 'logged' && notice.itemId === itemId);
-  if (await app.taps.cancel(itemId)) return null;
-  const [item] = await app.store.read(({ records }) => records.get('item', [itemId]));
-  if (!item || item.deleted) return null;
-  await takeBackItem(app, itemId);
-  return () => editRecords(app, 'item', [itemId], () => item);
+  if (await app.taps.cancel(itemId)) return;
+  await editRecords(app, 'item', [itemId], (item) => (item.deleted ? {} : removal('item', item)));
 }

@@ -26,25 +26,21 @@ export const editRecords = <K extends RecordKind>(
   edit: Edit<K>,
 ) => app.write((tables) => reviseRecords(tables, kind, ids, edit, app.clock.now()));
 
-const mark =
-  <K extends RecordKind>(deleted: boolean): Edit<K> =>
-  () =>
-    ({ deleted }) as Changes<RecordOf<K>>;
+/** Writes a record that has a fixed id, over any that is stored. */
+export async function upsert<K extends RecordKind>(
+  { records }: Tables,
+  kind: K,
+  id: string,
+  fields: Omit<RecordOf<K>, 'id' | 'updatedAt'>,
+  now: number,
+) {
+  const [stored] = await records.get(kind, [id]);
+  const record = stored
+    ? revise(stored, fields as Changes<RecordOf<K>>, now)
+    : ({ id, updatedAt: now, ...fields } as RecordOf<K>);
+  if (record) await records.put(kind, [record]);
+}
 
 /** Leaves tombstones, and returns those that were not deleted already. */
-export async function markDeleted<K extends RecordKind>(app: App, kind: K, ids: readonly string[]) {
-  const removed = await editRecords(app, kind, ids, mark<K>(true));
-  const gone = new Set(removed.map(({ id }) => id));
-  app.notices.dismiss((notice) => notice.kind === 'logged' && gone.has(notice.itemId));
-  return removed;
-}
-
-/** Deletes records, and returns a function that brings the same ones back, if there were any. */
-export async function deleteRecords<K extends RecordKind>(
-  app: App,
-  kind: K,
-  ids: readonly string[],
-) {
-  const removed = (await markDeleted(app, kind, ids)).map(({ id }) => id);
-  return removed.length ? () => editRecords(app, kind, removed, mark<K>(false)) : null;
-}
+export const deleteRecords = <K extends RecordKind>(app: App, kind: K, ids: readonly string[]) =>
+  editRecords(app, kind, ids, () => ({ deleted: true }) as Changes<RecordOf<K>>);

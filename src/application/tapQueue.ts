@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
-import type { Store } from '@/services/types/store';
 import type { LiveStateStore } from './liveState/liveState';
 import { readStashed, writeStashed } from './stashed';
+import type { Writes } from './writes';
 
 const STASH_KEY = 'taps';
 const RETRY_DELAYS_MS = [50, 250];
@@ -21,10 +21,9 @@ export interface TapQueue {
 }
 
 export async function openTapQueue(
-  store: Store,
+  { writeInBackground, showWrites }: Writes,
   liveState: LiveStateStore,
   device: Device,
-  onSaved: () => void,
 ): Promise<TapQueue> {
   const failure: TapQueue['failure'] = createStore(() => null);
   let waiting = readStashed<Item>(device.stash, STASH_KEY);
@@ -47,7 +46,7 @@ export async function openTapQueue(
   async function write() {
     let batch: Item[] | undefined;
     try {
-      await store.write(async ({ records }) => {
+      await writeInBackground(async ({ records }) => {
         writeQueued = false;
         batch = [...waiting];
         // A tap brought back from the stash may have been stored after all, and edited since.
@@ -73,7 +72,6 @@ export async function openTapQueue(
       waiting.forEach(liveState.show);
     }
     if (stashed) stash();
-    onSaved();
   }
 
   function drain() {
@@ -85,7 +83,7 @@ export async function openTapQueue(
   if (stashed) {
     drain();
     await lastWrite;
-    await liveState.refresh();
+    await showWrites();
   }
   return {
     failure,

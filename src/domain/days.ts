@@ -31,3 +31,6 @@ export const daysBetween = (from: Day, to: Day) =>
 
 export const startOfWeek = (day: Day, firstDay: Weekday): Day =>
   addDays(day, -((utcDateOf(day).getUTCDay() - firstDay + 7) % 7));
+
+export const earlierDay = (a: Day, b: Day) => (a < b ? a : b);
+export const laterDay = (a: Day, b: Day) => (a > b ? a : b);

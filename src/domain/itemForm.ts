@@ -2,33 +2,38 @@ import * as z from 'zod';
 import type { Calendar } from './calendar';
 import type { Day } from './days';
 import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
-import { DEFAULT_DETAILS, type ItemDetails } from './items';
-import { LIMITS } from './limits';
+import {
+  ITEM_FIELD_NAMES,
+  ITEM_FIELDS,
+  TEXT_FIELDS,
+  type FieldOfType,
+  type ItemDetails,
+  type ItemField,
+} from './itemFields';
+import { DEFAULT_DETAILS } from './items';
 import type { Changes, Item } from './records';
 import { itemSchema } from './schemas/item';
-import type { DetailLevel } from './settings';
+import { DETAIL_LEVELS, type DetailLevel } from './settings';
 
-const optionalText = (limit: number) => textField(limit).transform((text) => text || null);
-const { categoryId, outcome, tagIds, beforePhoto, afterPhoto } = itemSchema.shape;
+/** These stand in a form as typed. */
+type TypedField = FieldOfType<'text' | 'count'>;
+const TYPED_FIELDS: TypedField[] = [...TEXT_FIELDS, 'quantity'];
 
-const itemForm = (today: Day) =>
-  z.object({
-    name: optionalText(LIMITS.itemName),
-    quantity: quantityField,
-    note: optionalText(LIMITS.itemNote),
-    day: dayUpTo(today),
-    ...{ categoryId, outcome, tagIds, beforePhoto, afterPhoto },
-  } satisfies { [Field in keyof ItemDetails]: z.ZodType<ItemDetails[Field]> });
+/** An item's details as they stand in a form. */
+export type ItemDraft = Omit<ItemDetails, TypedField> & Record<TypedField, string>;
 
-/** An item's details as they stand in a form, where text and numbers are as typed. */
-export type ItemDraft = z.input<ReturnType<typeof itemForm>>;
+function ruleOf(field: ItemField, today: Day): z.ZodType {
+  const { type, blank, limit = Infinity } = ITEM_FIELDS[field];
+  if (type === 'text') return textField(limit).transform((text) => text || blank);
+  if (type === 'count') return quantityField;
+  return type === 'day' ? dayUpTo(today) : itemSchema.shape[field];
+}
 
-export const draftOf = (item: ItemDetails): ItemDraft => ({
-  ...item,
-  name: item.name ?? '',
-  quantity: String(item.quantity),
-  note: item.note ?? '',
-});
+export const draftOf = (item: ItemDetails) =>
+  ({
+    ...item,
+    ...Object.fromEntries(TYPED_FIELDS.map((field) => [field, String(item[field] ?? '')])),
+  }) as unknown as ItemDraft;
 
 const comparable = (value: unknown) => (Array.isArray(value) ? [...value].sort().join() : value);
 
@@ -40,24 +45,21 @@ export const differing = (base: ItemDraft, edits: Partial<ItemDraft>): Partial<I
     ),
   );
 
-type Field = keyof ItemDraft;
+export const fieldsAtLevel = (level: DetailLevel) =>
+  ITEM_FIELD_NAMES.filter(
+    (field) => DETAIL_LEVELS.indexOf(ITEM_FIELDS[field].level) <= DETAIL_LEVELS.indexOf(level),
+  );
 
-const SIMPLE: Field[] = ['quantity', 'day'];
-const STANDARD: Field[] = [...SIMPLE, 'name', 'categoryId', 'outcome'];
-export const FIELDS_BY_LEVEL: Record<DetailLevel, Field[]> = {
-  simple: SIMPLE,
-  standard: STANDARD,
-  full: [...STANDARD, 'tagIds', 'beforePhoto', 'note'],
-};
-
-/** The fields that hold more than a bare tap does. `beforePhoto` stands for both photos. */
+/** The fields that hold more than a bare tap does. */
 export function filledFields(draft: ItemDraft) {
-  const bare = draftOf({ ...DEFAULT_DETAILS, day: draft.day });
-  const filled = differing(bare, { ...draft, beforePhoto: draft.beforePhoto ?? draft.afterPhoto });
-  return FIELDS_BY_LEVEL.full.filter((field) => field in filled);
+  const filled = differing(draftOf({ ...DEFAULT_DETAILS, day: draft.day }), draft);
+  return ITEM_FIELD_NAMES.filter((field) => field in filled);
 }
 
-const partialForm = (today: Day) => itemForm(today).partial();
+const partialForm = (today: Day) =>
+  z
+    .object(Object.fromEntries(ITEM_FIELD_NAMES.map((field) => [field, ruleOf(field, today)])))
+    .partial();
 /** Building it takes far longer than a check, and a form is checked at every key. */
 let built: { today: Day; form: ReturnType<typeof partialForm> } | undefined;
 

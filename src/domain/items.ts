@@ -1,41 +1,39 @@
 import type { Calendar } from './calendar';
-import type { Item, Run } from './records';
-
-/** What the user can say about an item. A new field of the schema is one unless it is named here. */
-export type ItemDetails = Omit<
-  Item,
-  'id' | 'updatedAt' | 'deleted' | 'createdAt' | 'removedAt' | 'challengeRunId'
->;
+import { ITEM_FIELDS, PERSONAL_FIELDS, type ItemDetails } from './itemFields';
+import { replacement, type Item, type Run } from './records';
 
 /** What a bare +1 records. */
-export const DEFAULT_DETAILS: Omit<ItemDetails, 'day'> = {
-  name: null,
-  quantity: 1,
-  categoryId: null,
-  outcome: 'undecided',
-  tagIds: [],
-  note: null,
-  beforePhoto: null,
-  afterPhoto: null,
-};
+export const DEFAULT_DETAILS = Object.fromEntries(
+  Object.entries(ITEM_FIELDS).flatMap(([field, { blank }]) =>
+    blank === undefined ? [] : [[field, blank]],
+  ),
+) as Omit<ItemDetails, 'day'>;
 
 /**
- * What is left of an item that is gone for good. A `createdAt` of 0 tells it from one in Recently
- * deleted, on every device, in a record that each release can read.
+ * The changes that leave nothing of an item but its date. A `createdAt` of 0 tells it from one in
+ * Recently deleted.
  */
-export const ERASED = { ...DEFAULT_DETAILS, createdAt: 0, deleted: true };
+export const erasure = (item: Item) =>
+  replacement(item, {
+    ...DEFAULT_DETAILS,
+    day: item.day,
+    removedAt: item.removedAt,
+    challengeRunId: item.challengeRunId,
+    createdAt: 0,
+    deleted: true,
+  });
 
-export const isBareTap = ({ quantity, name, note, beforePhoto, afterPhoto }: Item) =>
-  quantity === 1 && !(name ?? note ?? beforePhoto ?? afterPhoto);
+export const isErased = (item: Item) => item.deleted && item.createdAt === 0;
 
-export const isErased = (item: Item) => item.deleted && item.createdAt === ERASED.createdAt;
+export const isBareTap = (item: Item) =>
+  item.quantity === 1 && PERSONAL_FIELDS.every((field) => !item[field]);
 
 export const thingsIn = (items: readonly Pick<Item, 'quantity'>[]) =>
   items.reduce((sum, { quantity }) => sum + quantity, 0);
 
-/** The sprint that an item logged at this moment belongs to. A clock set back does not end it. */
+/** The sprint that an item logged at this moment belongs to. */
 const sprintAt = (runs: readonly Run[], now: number) =>
-  runs.find((run) => run.type === 'sprint' && run.closedAt === null && now < (run.endsAt ?? 0));
+  runs.find(({ startedAt, endsAt }) => startedAt <= now && now < (endsAt ?? 0));
 
 /** `runs` are the open runs, earliest start first. */
 export function newItem(

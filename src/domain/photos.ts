@@ -2,10 +2,6 @@
 export const PHOTO_SIDE = 1600;
 export const SMALL_PHOTO_SIDE = 640;
 
-/** The fields of an item that name a photo. */
-export const PHOTO_SLOTS = ['beforePhoto', 'afterPhoto'] as const;
-export type PhotoSlot = (typeof PHOTO_SLOTS)[number];
-
 export interface Size {
   width: number;
   height: number;

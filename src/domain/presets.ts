@@ -1,12 +1,12 @@
 import { HOUR_MS } from './calendar';
-import type { ItemDetails } from './items';
+import type { ItemDetails } from './itemFields';
 import type { Settings, TapPresets } from './settings';
 
 const KEPT_MS = 2 * HOUR_MS;
 
 /** Chips that were used this lately outlast the day on which they were set. */
 export const areInUse = (stored: Settings['tapPresets'], now: number) =>
-  stored?.usedAt !== undefined && Math.abs(now - stored.usedAt) < KEPT_MS;
+  !!stored && Math.abs(now - stored.usedAt) < KEPT_MS;
 
 /** What the chips give to an item. */
 export const detailsOf = ({ categoryId, outcome, tagId }: TapPresets) =>

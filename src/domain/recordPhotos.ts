@@ -1,4 +1,4 @@
-import { PHOTO_SLOTS } from './photos';
+import { PHOTO_SLOTS } from './itemFields';
 import type { RecordKind, RecordOf } from './records';
 
 /** Where each kind of record names its photos. The triggers on `sync_photos` count the same. */

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { restamped, type Tracked } from './fieldStamps';
 import type { recordSchemas } from './schemas/records';
 
 export type RecordKind = keyof typeof recordSchemas;
@@ -27,18 +28,21 @@ export const RECORD_KINDS = [
 ] as const satisfies RecordKind[];
 
 /** The fields of a record that an edit may change. */
-export type Changes<R> = Partial<Omit<R, 'id' | 'updatedAt'>>;
+export type Changes<R> = Partial<Omit<R, 'id' | 'updatedAt' | 'changedAt'>>;
 
 /** Never goes back, so that a slow clock cannot lose an edit to an older one. */
 export const nextStamp = (previous: number, now: number) => Math.max(now, previous + 1);
 
 /** The edited record, or null when the changes leave it as it was. */
-export function revise<R extends { updatedAt: number }>(
-  record: R,
-  changes: Changes<R>,
-  now: number,
-): R | null {
-  const edited = { ...record, ...changes };
-  if (JSON.stringify(edited) === JSON.stringify(record)) return null;
-  return { ...edited, updatedAt: nextStamp(record.updatedAt, now) };
+export function revise<R extends Tracked>(record: R, changes: Changes<R>, now: number): R | null {
+  const edited = { ...record, ...changes, updatedAt: nextStamp(record.updatedAt, now) };
+  const changedAt = restamped(record, edited);
+  return changedAt && { ...edited, changedAt };
 }
+
+/** The changes that leave a record with these fields and no others, not even unknown ones. */
+export const replacement = <R extends Tracked>({ id: _, ...record }: R, fields: Changes<R>) =>
+  ({
+    ...Object.fromEntries(Object.keys(record).map((field) => [field, undefined])),
+    ...fields,
+  }) as Changes<R>;

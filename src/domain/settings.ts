@@ -24,12 +24,10 @@ export interface Settings {
   syncEnabled: boolean;
   lastSyncAt: number | null;
   entitlement: Entitlement;
-  /** The game and day of the last miss that the user was told of. */
-  missMentioned: string | null;
-  /** `day` is when the chips were set, `usedAt` their last change or tap. 1.0.0 stored no tag or time. */
-  tapPresets: (Partial<TapPresets> & { day: Day; usedAt?: number }) | null;
-  /** When a backup was last saved, and the all-time total then. */
-  lastBackup: { at: number; things: number } | null;
+  /** `day` is when the chips were set, `usedAt` their last change or tap. */
+  tapPresets: (TapPresets & { day: Day; usedAt: number }) | null;
+  /** When a backup was last saved, and the position of the last item that was stored by then. */
+  lastBackup: { at: number; lastItem: number } | null;
   /** The one day on which Home mentions a backup. Null again after the next backup. */
   backupHint: Day | 'dismissed' | null;
   /** Home offers one small step. */
@@ -54,7 +52,6 @@ export const DEFAULT_SETTINGS: Settings = {
   syncEnabled: true,
   lastSyncAt: null,
   entitlement: { premium: false, verifiedAt: 0 },
-  missMentioned: null,
   tapPresets: null,
   lastBackup: null,
   backupHint: null,

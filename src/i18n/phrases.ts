@@ -29,8 +29,8 @@ export function causeText(error: unknown): string {
 /** "Your 4th hundred". */
 export const sheetName = (nth: number) => t('progress.sheet', { nth });
 
-type EventWords = { title: string; blurb: string; tasks: string[] };
+type EventText = { title: string; blurb: string; tasks: string[] };
 
 /** Takes an id such as `spring-2027`. Undefined for an event that only a later release knows. */
-export const eventWords = (eventId: string | null): EventWords | undefined =>
+export const eventText = (eventId: string | null): EventText | undefined =>
   i18next.getResource(i18next.language, 'translation', `events.${eventId?.replace(/-\d+$/, '')}`);

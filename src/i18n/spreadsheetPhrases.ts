@@ -6,7 +6,7 @@ import type { OrderQuestion } from '@/domain/spreadsheet/dates';
 import { LARGEST_QUANTITY } from '@/domain/spreadsheet/entries';
 import type { Reason, Source } from '@/domain/spreadsheet/plan.types';
 import type { DecimalMark } from '@/domain/spreadsheet/quantities';
-import { RefusedSheet, SHEET_LIMITS } from '@/domain/spreadsheet/sheet';
+import { RefusedSpreadsheet, SPREADSHEET_LIMITS } from '@/domain/spreadsheet/worksheet';
 import { MEGABYTE } from '@/domain/transfer/refusal';
 import { formatDay } from './format';
 import { causeText } from './phrases';
@@ -14,12 +14,12 @@ import { causeText } from './phrases';
 // The import's screen and the read-sheet command say these alike.
 
 export function refusalText(error: unknown): string {
-  if (!(error instanceof RefusedSheet)) return causeText(error);
+  if (!(error instanceof RefusedSpreadsheet)) return causeText(error);
   const { refusal } = error;
   switch (refusal.code) {
     case 'overLimit':
       return t(`spreadsheet.overLimit.${refusal.limit}`, {
-        limit: SHEET_LIMITS[refusal.limit] / (refusal.limit === 'bytes' ? MEGABYTE : 1),
+        limit: SPREADSHEET_LIMITS[refusal.limit] / (refusal.limit === 'bytes' ? MEGABYTE : 1),
       });
     case 'otherFile':
       return t('spreadsheet.refused.otherFile', refusal);
@@ -43,9 +43,9 @@ export const shortCell = (text: string) =>
   (text.length > CELL_LENGTH ? `${text.slice(0, CELL_LENGTH)}…` : text).replace(/\s+/g, ' ');
 
 /** "Row 5: Total, 1204". */
-export function rowText({ sheet, row, cells }: Source) {
-  const label = sheet
-    ? t('spreadsheet.leftOut.rowOfSheet', { sheet, row: String(row) })
+export function rowText({ worksheet, row, cells }: Source) {
+  const label = worksheet
+    ? t('spreadsheet.leftOut.rowOfSheet', { worksheet, row: String(row) })
     : t('spreadsheet.leftOut.row', { row: String(row) });
   const value = cells.filter(Boolean).slice(0, 8).map(shortCell).join(', ');
   return t('common.labelled', { label, value });

@@ -5,17 +5,19 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { type ComponentProps, type ComponentType, useRef } from 'react';
+import { type ComponentType, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { Routes } from '@/screens/routes';
 import { type Colors, useColors } from '@/theme';
 import { dark } from '@/theme/colors';
 import { oncePerScheme } from '@/theme/useColors';
-import { linkingFor } from './linking';
+import { linking } from './linking';
+import { STACK_PATHS } from './paths';
 import { FocusFrame, ScreenLayout } from './ScreenLayout';
+import type { StackName } from './screens';
 import { Tabs } from './Tabs';
-import type { Screens } from './types';
+import type { ScreenSource } from './types';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,10 +29,6 @@ const themeOf = oncePerScheme((colors: Colors) => ({
   colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
 }));
 
-const layout = ({ route, children }: ComponentProps<typeof ScreenLayout>) => (
-  <ScreenLayout route={route}>{children}</ScreenLayout>
-);
-
 /**
  * In a browser a covered screen would be taken out of the page, and laid out anew on the way back.
  * Under a see-through one it stays, and `FocusFrame` hides it.
@@ -41,7 +39,7 @@ const STACK_OPTIONS = {
 } as const;
 
 interface Props {
-  screens: Screens;
+  screens: ScreenSource;
   navigationRef: ReturnType<typeof createNavigationRef>;
 }
 
@@ -57,10 +55,9 @@ export function Navigation({ screens, navigationRef }: Props) {
     <NavigationContainer
       ref={navigationRef}
       theme={themeOf(useColors())}
-      linking={linkingFor(screens)}
+      linking={linking}
       onReady={guardNewScreen}
       onStateChange={guardNewScreen}
-      onUnhandledAction={screens.onMissing}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -71,12 +68,16 @@ export function Navigation({ screens, navigationRef }: Props) {
             </FocusFrame>
           )}
         </Stack.Screen>
-        {Object.entries(screens.stack).map(([name, { get }]) => (
+        {(Object.keys(STACK_PATHS) as StackName[]).map((name) => (
           <Stack.Screen
             key={name}
             name={name}
-            layout={layout}
-            getComponent={get as () => ComponentType}
+            layout={({ route, children }) => (
+              <ScreenLayout route={route} fallback={screens.fallback}>
+                {children}
+              </ScreenLayout>
+            )}
+            getComponent={() => screens.get(name) as ComponentType}
           />
         ))}
       </Stack.Navigator>

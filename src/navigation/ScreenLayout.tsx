@@ -20,14 +20,15 @@ export function FocusFrame(props: ComponentPropsWithRef<typeof View>) {
 
 /** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
 export function ScreenLayout({ route, children, fallback }: Props) {
-  const ready = route.name === 'Home' ? use(AppContext) : use(FeaturesContext);
+  const app = use(AppContext);
+  const ready = route.name === 'Home' ? app : use(FeaturesContext);
   const scope = useFocusScope();
   const focused = useIsFocused();
   const [inView] = useState(() => createStore(() => focused));
   useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
   return (
     <FocusFrame ref={use(IsTabContext) ? undefined : scope}>
-      <InViewContext value={inView}>{ready ? children : fallback}</InViewContext>
+      <InViewContext value={inView}>{ready ? children : app && fallback}</InViewContext>
     </FocusFrame>
   );
 }

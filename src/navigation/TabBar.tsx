@@ -1,10 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { t } from 'i18next';
+import { startTransition, use, useEffect } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import type { TabName } from '@/screens/routes';
+import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { COLUMN, radius, space, themed, type, useTextScale } from '@/theme';
+import { OTHER_TABS } from './paths';
 
 const ICONS = {
   Home: 'home',
@@ -56,6 +59,13 @@ function TabButton({ name, routeKey, selected, navigation }: TabProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const idle = use(FeaturesContext) && use(AppContext)?.idle;
+  // A transition builds each tab in slices, between which a tap gets in.
+  useEffect(() => {
+    const preload = (name: TabName) => startTransition(() => navigation.preload(name));
+    const jobs = OTHER_TABS.map((name) => idle?.add(() => preload(name)));
+    return () => jobs.forEach((withdraw) => withdraw?.());
+  }, [idle, navigation]);
   return (
     <View role="navigation" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       <View role="tablist" style={styles.tabs}>

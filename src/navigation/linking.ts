@@ -7,7 +7,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import type { Routes } from '@/screens/routes';
-import type { Screens } from './types';
+import { OTHER_TABS, STACK_PATHS } from './paths';
 
 /** The folder of the site that the web app is served from, such as `/declutter`, or nothing. */
 export const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
@@ -18,32 +18,27 @@ const withinScope = (path: string) => (path === BASE_PATH ? `${BASE_PATH}/` : pa
 /** A link to one of these opens over a form that is already there, whose typing it would replace. */
 const FORMS = ['ItemEdit', 'Pile', 'Decide'];
 
-export function linkingFor({ tabs, stack }: Screens): LinkingOptions<Routes> {
-  const tabPaths = Object.keys(tabs).map((name) => [name, name.toLowerCase()]);
-  const stackPaths = Object.entries(stack).map(([name, { get, ...link }]) => [name, link]);
-  return {
-    prefixes: ['declutter://'],
-    getPathFromState: (state, config) => withinScope(getPathFromState(state, config)),
-    getStateFromPath(path, config) {
-      const state = getStateFromPath(path, config);
-      const route = state && findFocusedRoute(state);
-      if (route?.path) Object.assign(route, { path: withinScope(route.path) });
-      return state;
-    },
-    getActionFromState(state, config) {
-      const { name = '', params } = findFocusedRoute(state) ?? {};
-      // The library's type lists only the common actions, though it dispatches any.
-      const push = StackActions.push(name, params) as never;
-      return FORMS.includes(name) ? push : getActionFromState(state, config);
-    },
-    config: {
-      path: BASE_PATH || undefined,
-      // A screen opened by a link still has the tabs behind it.
-      initialRouteName: 'Tabs',
-      screens: {
-        Tabs: { screens: { Home: '', ...Object.fromEntries(tabPaths) } },
-        ...Object.fromEntries(stackPaths),
-      },
-    },
-  };
-}
+const tabPaths = Object.fromEntries(OTHER_TABS.map((name) => [name, name.toLowerCase()]));
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['declutter://'],
+  getPathFromState: (state, config) => withinScope(getPathFromState(state, config)),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const route = state && findFocusedRoute(state);
+    if (route?.path) Object.assign(route, { path: withinScope(route.path) });
+    return state;
+  },
+  getActionFromState(state, config) {
+    const { name = '', params } = findFocusedRoute(state) ?? {};
+    // The library's type lists only the common actions, though it dispatches any.
+    const push = StackActions.push(name, params) as never;
+    return FORMS.includes(name) ? push : getActionFromState(state, config);
+  },
+  config: {
+    path: BASE_PATH || undefined,
+    // A screen opened by a link still has the tabs behind it.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: { Home: '', ...tabPaths } }, ...STACK_PATHS },
+  },
+};

@@ -1,12 +1,9 @@
-import type { NavigationAction, PathConfig } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
-import type { TabName } from '@/screens/routes';
+import type { ReactNode } from 'react';
+import type { Screens } from './screens';
 
-export interface Screens {
-  tabs: Record<Exclude<TabName, 'Home'>, () => ComponentType>;
-  stack: Record<string, Pick<PathConfig<object>, 'path'> & { get(): unknown }>;
-  /** Stands in a tab until the features have started. */
+/** Where the screens' code comes from. It is there once the features have started. */
+export interface ScreenSource {
+  get(name: keyof Screens): unknown;
+  /** Shown until then. */
   fallback?: ReactNode;
-  /** Hears of a move to a screen that is not in `stack`. */
-  onMissing?(action: NavigationAction): void;
 }

@@ -11,7 +11,7 @@ import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
 import { AppContext, FeaturesContext, FeaturesPromiseContext } from '@/screens/shared/hooks/useApp';
 import { loadFonts } from '@/theme/fonts';
 import { launch, type Setup } from './launch';
-import { useScreens } from './loadFeatures';
+import { screenSource } from './loadFeatures';
 import { OpenElsewhere, StartupError } from './StartupMessage';
 import { ThemeRoot } from './ThemeRoot';
 
@@ -30,7 +30,6 @@ export function createRoot(setup: Setup) {
   loadTranslations();
 
   function Running({ app }: { app: App | null }) {
-    const screens = useScreens(app, navigation);
     // Deferred, the navigators are built in slices that leave room for the database's replies.
     const begun = useDeferredValue(true, false) || app;
     useEffect(() => {
@@ -44,7 +43,7 @@ export function createRoot(setup: Setup) {
           <QueryClientProvider client={queries}>
             <DoubleTapGuard>
               <ConfirmProvider>
-                {begun && screens && <Navigation screens={screens} navigationRef={navigation} />}
+                {begun && <Navigation screens={screenSource} navigationRef={navigation} />}
               </ConfirmProvider>
             </DoubleTapGuard>
           </QueryClientProvider>

@@ -6,10 +6,9 @@ import { openJournal } from '@/application/journal/journal';
 import { createJournalExport } from '@/application/journalExport/journalExport';
 import { openPhotos } from '@/application/photos/photos';
 import { createPremium } from '@/application/premium/premium';
-import { noteTimeForDeletions } from '@/application/recentlyDeleted';
+import { noteTimeForDeletions } from '@/application/deleted/recentlyDeleted';
 import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
-import { checkItem } from '@/domain/itemForm';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
 import type { NavigationRef } from '@/screens/routes';
 import { createFileExchange } from '@/services/device/fileExchange';
@@ -57,9 +56,6 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   // If this fails, the next start tries again.
   app.clock.after(HOUSEKEEPING_DELAY_MS, () => void expireDeletedItems(app).catch(() => {}));
 
-  // Loading the form's rules would be the slowest part of its first opening.
-  app.idle.add(() => checkItem({}, app.today()));
-
   const files = createFileExchange();
   const transfer = createTransfer(app, photos.files, files);
   const importer = createImporter(app, files);
@@ -69,7 +65,12 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   keepAwakeDuring('import', importer.task.status);
 
   const sync = startSync(app, photos.files);
-  const holdSummaries = watchChallenges(app, sync, createWakeLock('sprint'), navigation);
+  const holdSummaries = watchChallenges(
+    app,
+    { sync, importer },
+    createWakeLock('sprint'),
+    navigation,
+  );
   return {
     premium,
     photos,

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/application/app';
 import type { Features } from '@/application/features';
 import { createNavigationRef } from '@/navigation/Navigation';
+import { repeatReads } from '@/screens/shared/hooks/useRead';
 import { openStore } from '@/services/sqlite/openStore';
 import type { Sql } from '@/services/sqlite/sql';
 import type { Device } from '@/services/types/device';
@@ -26,18 +27,12 @@ export function launch({ device, connect, restart }: Setup) {
   const enter = (next: Launch) => state.setState(next, true);
   let sql: Sql | undefined;
 
-  function readAgain() {
-    // A hidden list that is part of the way through its pages would end up marked as fresh.
-    void queries.cancelQueries({ type: 'inactive' });
-    void queries.invalidateQueries();
-  }
-
   async function open() {
     enter({ phase: 'opening' });
     try {
       sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
       const app = await openApp(await openStore(sql), device);
-      app.onChange(readAgain);
+      app.onChange((changed) => repeatReads(queries, changed));
       enter({ phase: 'ready', app });
     } catch (error) {
       enter({ phase: 'failed', error });

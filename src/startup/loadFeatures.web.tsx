@@ -1,12 +1,10 @@
-import type { NavigationAction } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect, useRef } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { App } from '@/application/app';
 import { LoadingView } from '@/components/common/LoadingView';
 import { BASE_PATH } from '@/navigation/linking';
-import type { Screens } from '@/navigation/types';
-import type { NavigationRef } from '@/screens/routes';
+import type { Screens } from '@/navigation/screens';
+import type { ScreenSource } from '@/navigation/types';
+import { Screen } from '@/screens/shared/Screen';
 import { reloadPastCache } from '@/services/device/serviceWorker.web';
 
 // A browser starts sooner with Home alone in its first bundle. This is the only `import()`: with
@@ -31,25 +29,12 @@ export const loadFeatures = () =>
 if (!opensOnHome) void loadFeatures();
 
 const Downloading = () => (
-  <LoadingView error={useStore(download).error} onRetry={reloadPastCache} />
+  <Screen title={t('common.appName')}>
+    <LoadingView error={useStore(download).error} onRetry={reloadPastCache} />
+  </Screen>
 );
-const get = () => Downloading;
-const tabs = { Items: get, Challenges: get, Insights: get, Settings: get };
 
-/** Stand-ins until the real screens arrive. Null while a link that may need those waits for them. */
-export function useScreens(app: App | null, navigation: NavigationRef): Screens | null {
-  const { screens, error } = useStore(download);
-  const missed = useRef<NavigationAction>(null);
-  useEffect(() => {
-    if (screens && missed.current) navigation.dispatch(missed.current);
-  }, [screens, navigation]);
-
-  // Not `app` itself, whose arrival would build the navigators again.
-  const failedIn = error && app;
-  function onMissing(action: NavigationAction) {
-    missed.current = action;
-    failedIn?.notices.show({ kind: 'info', text: t('startup.downloadFailed') });
-  }
-  const standIns = { tabs, stack: {}, fallback: <Downloading />, onMissing };
-  return screens ?? (opensOnHome || error ? standIns : null);
-}
+export const screenSource: ScreenSource = {
+  get: (name) => download.getState().screens?.[name](),
+  fallback: <Downloading />,
+};

@@ -13,10 +13,10 @@ export async function reopenAfterPick(photos: Photos, journal: Journal, navigati
     return navigation.dispatch(StackActions.push('ItemEdit', { id: origin.itemId, edits }));
   }
   const { entryId, ...opening } = origin;
-  const writer = await journal.open(entryId, opening);
-  if (writer && names.length > 0) {
-    writer.edit({ photos: [...writer.state.getState().words.photos, ...names] });
-    await writer.flush();
+  const editor = await journal.open(entryId, opening);
+  if (editor && names.length > 0) {
+    editor.edit({ photos: [...editor.state.getState().content.photos, ...names] });
+    await editor.flush();
   }
   navigation.dispatch(StackActions.push('JournalEntry', { id: entryId, ...opening }));
 }

@@ -8,7 +8,7 @@ import {
   startSprint,
   tickTask,
 } from '@/application/challenges/commands';
-import { mergeIncoming } from '@/application/incoming';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
 import { writeCsv } from '@/application/transfer/exportCsv';
@@ -86,7 +86,7 @@ export async function runScenario(connect) {
   offset = -8 * HOUR;
   logOne(app);
   logOne(app);
-  await app.changed();
+  await app.showWrites();
   results.days = app.liveState.getState().tally.days;
   results.secondDay = statuses(app);
   results.calendar = [

@@ -1,11 +1,11 @@
 import {
-  dismissSummary,
+  closeRun,
   joinEvent,
   startAttack,
   startGame,
   startSprint,
 } from '@/application/challenges/commands';
-import { mergeIncoming } from '@/application/incoming';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { logItem } from '@/application/logging';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
@@ -62,7 +62,7 @@ export const finishSprint = (app, time, ...piles) =>
     const run = await startSprint(app);
     for (const pile of piles) await logItem(app, pile.quantity ? pile : { quantity: pile });
     app.clock.set(run.endsAt);
-    await dismissSummary(app, run.id);
+    await closeRun(app, run.id);
     return run;
   });
 

@@ -1,13 +1,13 @@
 import { saveSettings } from '@/application/app';
 import {
-  dismissSummary,
+  closeRun,
   joinEvent,
   startAttack,
   startGame,
   startSprint,
 } from '@/application/challenges/commands';
 import { logItem } from '@/application/logging';
-import { saveGoal } from '@/application/progress';
+import { saveGoal } from '@/application/progress/commands';
 import { addDays } from '@/domain/days';
 import { madeUpItems } from '../../scripts/lib/madeUpHistory';
 import { setPremium } from './testApp';
@@ -74,7 +74,7 @@ export async function livedIn(app, { earlierItems = 12_245, sprinting = true } =
       tagIds: day % 4 ? [] : ['tag-gift'],
     });
   }
-  await dismissSummary(app, sprintId);
+  await closeRun(app, sprintId);
   await app.wakeAt(LIVED_IN_NOW);
   if (sprinting) await startSprint(app);
   return { sprintId, itemId: item.id, entryId: 'entry-1' };

@@ -13,7 +13,7 @@ export async function openTestApp({ sql = nodeSql(), device = undefined, ...opti
     /** Waits until all taps are stored and read back. */
     async settled() {
       await settle();
-      await app.changed();
+      await app.showWrites();
       return app.liveState.getState();
     },
     /** Sleeps until a time, then resumes. */

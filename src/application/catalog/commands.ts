@@ -1,26 +1,16 @@
-import type { Catalog } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
 import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
-import type { Tag } from '@/domain/records';
 import { common } from '@/i18n/en/common';
-import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { abandonAttacksOn } from '../challenges/commands';
+import { closeOpenRun, readStatuses } from '../challenges/openRuns';
 import { reviseRecords } from '../records';
-import { readCatalog } from './readCatalog';
+import { readCatalog } from '../liveState/readCatalog';
+import { putLabels } from './putLabels';
 
 export type LabelResult =
   | { status: 'saved'; id: string }
   | { status: 'refused'; problem: Problem | undefined }
   | { status: 'tagLimit' };
-
-/** Stores new labels. Categories go after those in the catalog. */
-export function putLabels({ records }: Tables, catalog: Catalog, kind: LabelKind, labels: Tag[]) {
-  if (kind === 'tag') return records.put('tag', labels);
-  const next = (catalog.categories.at(-1)?.sortOrder ?? -1) + 1;
-  const categories = labels.map((label, at) => ({ ...label, sortOrder: next + at }));
-  return records.put('category', categories);
-}
 
 /** It is checked inside the transaction, so that two saves at once cannot both pass. */
 export const createLabel = (app: App, kind: LabelKind, draft: LabelDraft) =>
@@ -49,17 +39,22 @@ interface LabelIds {
 }
 
 /** Renames and colours every record that the label stands for. */
-export const editLabel = (app: App, kind: LabelKind, { id, ids }: LabelIds, draft: LabelDraft) =>
+export const editLabel = (app: App, kind: LabelKind, label: LabelIds, draft: LabelDraft) =>
   app.write(async (tables): Promise<LabelResult> => {
+    const { id, ids } = label;
     const checked = checkLabel(await readCatalog(tables), kind, draft, common.uncategorised, ids);
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
     await reviseRecords(tables, kind, ids, () => checked.value, app.clock.now());
     return { status: 'saved', id };
   });
 
-/** Items are not rewritten: they read as Uncategorised, or as without the tag. */
-export const deleteLabel = (app: App, kind: LabelKind, { ids }: LabelIds) =>
+/** Closes any attack on it. Items are not rewritten: they read as Uncategorised, or as without the tag. */
+export const deleteLabel = (app: App, kind: LabelKind, label: LabelIds) =>
   app.write(async (tables) => {
-    if (kind === 'category') await abandonAttacksOn(app, tables, ids);
+    const { ids } = label;
+    const attacks = (await readStatuses(app, tables)).filter(({ run }) =>
+      ids.includes(run.categoryId ?? ''),
+    );
+    for (const attack of attacks) await closeOpenRun(app, tables, attack);
     await reviseRecords(tables, kind, ids, () => ({ deleted: true }), app.clock.now());
   });

@@ -1,70 +1,30 @@
-import { buildCatalog, categoryOf } from '@/domain/catalog';
+import { categoryOf } from '@/domain/catalog';
 import { ATTACK_TARGET, type AttackPlan } from '@/domain/challenges/attack';
 import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
-import { daysMarked } from '@/domain/challenges/game';
-import { unitePickUps } from '@/domain/challenges/gameCalendar';
-import type { RunStatus } from '@/domain/challenges/rules';
-import { setTick, uniteTicks } from '@/domain/challenges/season';
+import { uniteResumes } from '@/domain/challenges/gameCalendar';
+import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import {
-  awaitsChoice,
-  closingFields,
-  isFailureSeen,
-  isInPlay,
-  statusOf,
-} from '@/domain/challenges/status';
-import { isFromFuture } from '@/domain/clockSlack';
+import { canCarryOn, isInPlay, statusIfOpen } from '@/domain/challenges/status';
 import { addDays, daysBetween } from '@/domain/days';
-import type { Changes, Run } from '@/domain/records';
+import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { undoLog } from '../logging';
-import { deleteRecords, reviseRecords } from '../records';
-import { readOpenRuns } from './openRuns';
-import { noteOwnSprint } from './watchWrongClock';
+import { readClosedRun, readOpenRuns } from '../liveState/readRuns';
+import { changeRuns, closeOpenRun, freeSlot, readStatuses, timeOf, type OpenRun } from './openRuns';
 
-type OpenRun = RunStatus & { duplicateIds: string[] };
-
-/** The open runs as they stand. The categories in `keptIds` count even if just deleted. */
-async function readStatuses(app: App, tables: Tables, keptIds: readonly string[] = []) {
-  const live = await tables.records.live('category');
-  const kept = (await tables.records.get('category', keptIds))
-    .filter(({ deleted }) => deleted)
-    .map((category) => ({ ...category, deleted: false }));
-  const time = { now: app.clock.now(), today: app.today() };
-  const runs = await readOpenRuns(tables, buildCatalog([...live, ...kept], []), time);
-  return runs.map((counts): OpenRun => ({
-    ...statusOf(counts, time),
-    duplicateIds: counts.duplicateIds,
-  }));
-}
-
-const change = (tables: Tables, ids: string[], changes: Changes<Run>, now: number) =>
-  reviseRecords(tables, 'run', ids, () => changes, now);
-
-/** Makes a run final. Its duplicates get no result, since its own stands for them. */
-async function close(tables: Tables, open: OpenRun, now: number) {
-  await change(tables, [open.run.id], { ...closingFields(open), closedAt: now }, now);
-  await change(tables, open.duplicateIds, { state: 'abandoned', closedAt: now }, now);
-}
-
-/**
- * Starts a run and closes the older ones of its type. While one of those is live, and is not the
- * one that `replacing` names, nothing is written and that run is returned.
- */
-export function startRun(
+/** Returns the new run, or the one that holds its slot. */
+function startRun(
   app: App,
   type: RunType,
   fields: (now: number) => Partial<Run>,
   replacing?: string,
-): Promise<Run> {
+) {
   return app.write(async (tables) => {
+    const holder = await freeSlot(app, tables, type, replacing);
+    if (holder) return holder;
     const now = app.clock.now();
-    const older = (await readStatuses(app, tables)).filter((open) => open.type === type);
-    const running = older.find(({ live, run }) => live && run.id !== replacing);
-    if (running) return running.run;
-    for (const open of older) await close(tables, open, now);
     const run: Run = {
       id: app.newId(),
       updatedAt: now,
@@ -78,21 +38,15 @@ export function startRun(
       startDay: app.calendar.dayOf(now),
       endsAt: null,
       endDay: null,
-      state: 'active',
       completedDays: [],
       tickedAt: {},
-      unofficial: false,
-      failureSeen: null,
+      resumes: [],
       closedAt: null,
-      result: null,
+      closedDay: null,
+      duplicate: false,
       ...fields(now),
     };
-    // Joining an event again keeps the ticks made before giving up.
-    for (const earlier of run.eventId ? await tables.runs.ofEvent(run.eventId) : []) {
-      Object.assign(run, uniteTicks(run, earlier));
-    }
     await tables.records.put('run', [run]);
-    if (run.endsAt !== null) noteOwnSprint(app, run);
     return run;
   });
 }
@@ -119,11 +73,15 @@ export function repeatAttack(app: App, earlier: Run, replacing?: string) {
   return startAttack(app, plan, replacing);
 }
 
-/** Joins the event that is in season. Between events it resolves to null. */
+/** Joins the event that is in season, if one is. Joining it again is carrying on. */
 export async function joinEvent(app: App, replacing?: string): Promise<Run | null> {
   const today = app.today();
   const { id, event, firstDate, lastDate } = nearestEdition(today, app.region.country());
   if (today < firstDate) return null;
+  const joined = (await app.store.read(({ runs }) => runs.ofEvent(id)))
+    .filter((run) => !run.duplicate)
+    .at(-1);
+  if (joined) return carryOn(app, joined.id, replacing).then(() => joined);
   const fields = { eventId: id, target: event.lengthDays, endDay: lastDate };
   return startRun(app, 'seasonal', () => fields, replacing);
 }
@@ -131,100 +89,60 @@ export async function joinEvent(app: App, replacing?: string): Promise<Run | nul
 /** Acts on a run as it stands inside the transaction. A run that is closed is left alone. */
 const decide = (
   app: App,
-  id: string,
-  act: (tables: Tables, open: OpenRun, now: number) => Promise<unknown>,
+  runId: string,
+  act: (tables: Tables, open: OpenRun) => Promise<unknown>,
 ) =>
   app.write(async (tables) => {
-    const now = app.clock.now();
-    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === id);
-    if (open) await act(tables, open, now);
+    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
+    if (open) await act(tables, open);
   });
 
-/** A run that finished while the question was on screen keeps its finish. */
-export const abandonRun = (app: App, id: string) =>
-  decide(app, id, async (tables, open, now) => open.live && close(tables, open, now));
+/** Gives a run up, or accepts its ending. One that has finished keeps its finish. */
+export const closeRun = (app: App, runId: string) =>
+  decide(app, runId, (tables, open) => closeOpenRun(app, tables, open));
 
-/** Makes an ended run final, unless late items could repair it. */
-async function acceptEnding(tables: Tables, open: OpenRun, now: number) {
-  const { run, failedOn, closing } = open;
-  // A mark on a run that is stamped in the future would not be believed, but a closing is.
-  const final = !failedOn || closing?.state === 'abandoned' || isFromFuture(run.updatedAt, now);
-  if (final) await close(tables, open, now);
-  else if (!isFailureSeen(open)) await change(tables, [run.id], { failureSeen: failedOn }, now);
-}
+/** Opens a closed run again. A game that has missed a day takes today as its next one. */
+export const carryOn = (app: App, runId: string, replacing?: string) =>
+  app.write(async (tables) => {
+    const time = timeOf(app);
+    const closed = await readClosedRun(tables, runId);
+    if (closed && !canCarryOn(closed, time)) return;
+    if (closed && (await freeSlot(app, tables, closed.run.type, replacing))) return;
+    const counts = closed ?? (await readOpenRuns(tables)).find(({ run }) => run.id === runId);
+    if (!counts) return;
+    const status = statusIfOpen(counts, time);
+    const day = status.type === 'minimalist30' && status.resumeDay;
+    const resumes = uniteResumes(counts.run.resumes, day ? [{ day, date: time.today }] : []);
+    await changeRuns(app, tables, [runId], { closedAt: null, closedDay: null, resumes });
+  });
 
-/** The user has seen how a run ended. Looking at a game that waits for a choice makes none. */
-export const dismissSummary = (app: App, id: string) =>
-  decide(app, id, async (tables, open, now) => isInPlay(open) || acceptEnding(tables, open, now));
-
-/** Ends a game that waits for a choice, after which it cannot be picked up. */
-export const stopGame = (app: App, id: string) =>
-  decide(
-    app,
-    id,
-    async (tables, open, now) => awaitsChoice(open) && acceptEnding(tables, open, now),
-  );
-
-/** Goes on by the calendar. The choice holds for as long as a day missed by now stays missed. */
-export const continueUnofficially = (app: App, id: string) =>
-  decide(app, id, async (tables, open, now) => {
-    if (open.type !== 'minimalist30' || !open.canKeepGoing) return;
-    const lastMissed = open.dates[Math.max(...daysMarked(open.marks, 'missed')) - 1] ?? null;
-    const edit = ({ failureSeen }: Run) => ({
-      unofficial: true,
-      failureSeen: (failureSeen ?? '') > (lastMissed ?? '') ? failureSeen : lastMissed,
+/** Takes a run that has ended out of the history, with its duplicates. Its items stay. */
+export const removeRun = (app: App, runId: string) =>
+  app.write(async (tables) => {
+    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
+    if (open && isInPlay(open)) return;
+    const [run] = await tables.records.get('run', [runId]);
+    // Left behind, an event's duplicates would give their ticks to the next joining.
+    const closedIds = (await tables.runs.ofEvent(run?.eventId ?? '')).flatMap(
+      ({ id, duplicate }) => (duplicate ? id : []),
+    );
+    await changeRuns(app, tables, [runId, ...closedIds, ...(open?.duplicateIds ?? [])], {
+      deleted: true,
     });
-    await reviseRecords(tables, 'run', [id], edit, now);
   });
-
-/** Makes today the game's first day that was not met. */
-export const pickUpGame = (app: App, id: string) =>
-  decide(app, id, async (tables, open, now) => {
-    if (open.type !== 'minimalist30' || open.resumeDay === null) return;
-    const day = open.resumeDay;
-    const edit = ({ pickUps, unofficial, failureSeen }: Run) => ({
-      pickUps: unitePickUps(pickUps, [{ day, date: app.today() }]),
-      // Release 1.0.0 kept going without naming the miss, which would excuse every later one.
-      failureSeen: failureSeen ?? (unofficial ? (open.dates[day - 1] ?? null) : null),
-    });
-    await reviseRecords(tables, 'run', [id], edit, now);
-  });
-
-/** Takes a run that has ended out of the history, and returns the way back. Its items stay. */
-export async function removeRun(app: App, id: string) {
-  const statuses = await app.store.read((tables) => readStatuses(app, tables));
-  const open = statuses.find(({ run }) => run.id === id);
-  if (open && isInPlay(open)) return null;
-  return deleteRecords(app, 'run', [id, ...(open?.duplicateIds ?? [])]);
-}
 
 /** Ticks an event's task or takes the tick back, while its day is open. */
-export const tickTask = (app: App, id: string, day: number, done = true) =>
-  decide(app, id, async (tables, open, now) => {
-    if (open.type !== 'seasonal' || !open.openDays.includes(day)) return;
-    if (open.run.completedDays.includes(day) === done) return;
-    await change(tables, [id], setTick(open.run, day, done, now), now);
+export const tickTask = (app: App, runId: string, taskDay: number, done = true) =>
+  decide(app, runId, async (tables, open) => {
+    if (open.type !== 'seasonal' || !open.openDays.includes(taskDay)) return;
+    if (open.run.completedDays.includes(taskDay) === done) return;
+    await changeRuns(app, tables, [runId], setTick(open.run, taskDay, done, app.clock.now()));
   });
-
-/** Takes back the newest item of a sprint. If it was more than a bare tap, returns the way back. */
-export async function undoSprintTap(app: App, id: string) {
+/** Takes back the newest item of a sprint, and returns it. */
+export async function undoSprintTap(app: App, runId: string) {
   const { latest, runs } = app.liveState.getState().tally;
-  const ids = [id, ...(runs.find(({ run }) => run.id === id)?.duplicateIds ?? [])];
+  const ids = [runId, ...(runs.find(({ run }) => run.id === runId)?.duplicateIds ?? [])];
   const item = latest.find(({ challengeRunId }) => ids.includes(challengeRunId ?? ''));
-  if (!item) return null;
-  const restore = await undoLog(app, item.id);
-  app.haptics.play('warning');
-  const detailed = item.quantity > 1 || item.name !== null || item.updatedAt !== item.createdAt;
-  return detailed && restore ? { item, restore } : null;
-}
-
-/**
- * For the transaction that deletes a category, before or after its tombstones are written. A live
- * attack on it is abandoned, and one that has ended is closed with its name and result.
- */
-export async function abandonAttacksOn(app: App, tables: Tables, categoryIds: readonly string[]) {
-  const now = app.clock.now();
-  for (const open of await readStatuses(app, tables, categoryIds)) {
-    if (categoryIds.includes(open.run.categoryId ?? '')) await close(tables, open, now);
-  }
+  if (item) await undoLog(app, item.id);
+  return item;
 }

@@ -8,6 +8,9 @@ export function currentRuns({ liveState, clock }: App) {
   return tally.runs.map((counts) => statusOf(counts, { now: clock.now(), today }));
 }
 
-/** The live run of a type, or one whose player has yet to say whether to go on. */
+export const isSprinting = (app: App) =>
+  currentRuns(app).some(({ type, live }) => type === 'sprint' && live);
+
+/** The run that holds a type's slot. */
 export const runInPlay = (app: App, type: RunType) =>
   currentRuns(app).find((status) => status.type === type && isInPlay(status))?.run;

@@ -18,10 +18,10 @@ export function followSprint(app: App, wakeLock: WakeLock, onCue: (cue: SprintCu
     onCue(kind);
   }
 
-  function look() {
+  function check() {
     const now = app.clock.now();
     const sprints = app.liveState.getState().tally.runs.filter(({ run }) => run.endsAt !== null);
-    const run = sprints.at(-1)?.run;
+    const run = sprints.filter((sprint) => sprint.run.startedAt <= now).at(-1)?.run;
     const seconds = run ? secondsLeft(sprintEnd(run), now) : 0;
     const before = running;
     running = run && seconds > 0 ? { id: run.id, seconds } : null;
@@ -29,7 +29,7 @@ export function followSprint(app: App, wakeLock: WakeLock, onCue: (cue: SprintCu
     if (running && !before) wakeLock.hold();
     if (before && !running) wakeLock.release();
     cancelEnd?.();
-    if (run && seconds === 1) cancelEnd = app.clock.after(sprintEnd(run) - now, look);
+    if (run && seconds === 1) cancelEnd = app.clock.after(sprintEnd(run) - now, check);
     if (!before || before.id !== run?.id) return;
 
     const intoLastMinute = LAST_MINUTE_SECONDS - seconds;
@@ -39,9 +39,9 @@ export function followSprint(app: App, wakeLock: WakeLock, onCue: (cue: SprintCu
     }
   }
 
-  look();
+  check();
   const subscriptions = [
-    app.ticker.subscribe(look),
+    app.ticker.subscribe(check),
     // A browser drops the lock whenever the page is hidden.
     app.lifecycle.on('resumed', () => {
       if (!running) return;

@@ -1,6 +1,4 @@
-import { readGameCounts } from '@/domain/challenges/game';
-import { gameCalendar } from '@/domain/challenges/gameCalendar';
-import { addDays } from '@/domain/days';
+import type { GameStatus } from '@/domain/challenges/game';
 import { squaresOf } from '@/domain/progress/sheets';
 import type { Run } from '@/domain/records';
 import type { WonItem } from '@/services/types/queries/runs';
@@ -12,15 +10,13 @@ export async function sprintItems(run: Run, { runs }: Tables, limit: number): Pr
 }
 
 /** The things that counted for a game, day by day. Surplus is left out. */
-export async function gameItems(run: Run, { runs, totals }: Tables): Promise<WonItem[]> {
-  const { dayCounts } = await readGameCounts(run, totals);
-  const dates = gameCalendar(run, dayCounts).map((place) => addDays(run.startDay, place));
-  const items = await runs.firstItemsOn(dates);
-  return dates.flatMap((date, index) =>
+export async function gameItems({ days }: GameStatus, { runs }: Tables): Promise<WonItem[]> {
+  const items = await runs.firstItemsOn(days.flatMap(({ dates }) => dates));
+  return days.flatMap(({ day, dates, count }) =>
     squaresOf(
-      items.filter(({ day }) => day === date),
+      items.filter((item) => dates.includes(item.day)),
       0,
-      index + 1,
+      Math.min(day, count),
     ).map(({ categoryId }) => ({ categoryId, quantity: 1 })),
   );
 }

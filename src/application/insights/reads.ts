@@ -3,8 +3,8 @@ import { monthEnd, weeksFrom } from '@/domain/insights/periods';
 import type { Tables } from '@/services/types/store';
 
 /** The totals of a run of days, and whether there is history on either side of it. */
-async function readPeriod({ totals, insights }: Tables, from: Day, to: Day) {
-  const [days, span] = await Promise.all([totals.byDay(from, to), insights.span()]);
+async function readPeriod({ totals }: Tables, from: Day, to: Day) {
+  const [days, span] = await Promise.all([totals.byDay(from, to), totals.span()]);
   return {
     from,
     to,

@@ -1,4 +1,4 @@
-import { contentOf, type EntryContent, hasWords, isBlank } from '@/domain/journal/content';
+import { contentOf, type EntryContent, hasText, isBlank } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
 import { keptSince } from '@/domain/recentlyDeleted';
 import type { PhotoFiles } from '@/services/types/photoFiles';
@@ -6,7 +6,7 @@ import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { erasePhotos } from '../photos/sweep';
 import { authorOf } from './storeDraft';
-import { lastWithWords } from './versions';
+import { lastWithText } from './versions';
 
 /** What is under Recently deleted, the latest deletion first. */
 export const deletedEntries = ({ journal }: Tables, now: number, count: number) =>
@@ -35,8 +35,8 @@ export async function eraseEntries(app: App, files: PhotoFiles, ids: readonly st
 const restoreText = (app: App, id: string) =>
   app.write(async (tables) => {
     const [stored] = await tables.records.get('journal', [id]);
-    const version = await lastWithWords(tables, id, keptSince(app.clock.now()));
-    if (!stored || stored.deleted || hasWords(stored) || !version) return;
+    const version = await lastWithText(tables, id, keptSince(app.clock.now()));
+    if (!stored || stored.deleted || hasText(stored) || !version) return;
     const entry = rewrite(stored, { ...contentOf(stored), text: version.text }, authorOf(app));
     if (entry) await tables.records.put('journal', [entry]);
   });

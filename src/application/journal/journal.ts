@@ -1,19 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  blankOn,
-  contentOf,
-  type EntryContent,
-  hasWords,
-  storable,
-} from '@/domain/journal/content';
-import type { Draft } from '@/domain/journal/draft';
+import { blankOn, contentOf, type EntryContent, hasText, storable } from '@/domain/journal/content';
 import type { App } from '../app';
-import { readStashed, writeStashed } from '../stashed';
+import { openDraftStash } from './draftStash';
 import { expireVersions } from './versions';
-import { createWriter } from './writer';
-import type { Writer } from './writer.types';
+import { createEditor, type EditorStart } from './editor';
+import type { EntryEditor } from './editor.types';
 
-const STASH_KEY = 'journal-drafts';
 /** Lets the first taps and the first sync go ahead. */
 const EXPIRE_DELAY_MS = 10_000;
 
@@ -27,57 +19,41 @@ export type Opening = Partial<Pick<EntryContent, 'day' | 'text'>>;
 
 export interface Journal {
   held: StoreApi<{ drafts: HeldDraft[] }>;
-  begin(opening?: Opening): Writer;
+  begin(opening?: Opening): EntryEditor;
   /** When there is no such entry, this begins one with that id if given an opening, or is null. */
-  open(id: string, opening?: Opening): Promise<Writer | null>;
-}
-
-/** Release 1.0.0 set drafts aside with no step and no photos. */
-function upgraded({ id, step = 1, words, base, sent }: Draft): Draft {
-  const whole = (content: EntryContent) => ({ ...blankOn(content.day), ...content });
-  return { id, step, words: whole(words), base: whole(base), sent: sent && whole(sent) };
+  open(id: string, opening?: Opening): Promise<EntryEditor | null>;
 }
 
 /** Holds one writer for each entry that is open or unsaved, and resumes those of the last run. */
 export function openJournal(app: App): Journal {
-  const writers = new Map<string, Writer>();
+  const editors = new Map<string, EntryEditor>();
   const held: Journal['held'] = createStore(() => ({ drafts: [] }));
-  let unresumed = readStashed<Draft>(app.stash, STASH_KEY).map(upgraded);
-  let stashed = unresumed;
+  const stash = openDraftStash(app.stash);
+  const start = (from: EditorStart) => createEditor(app, from, stash, track);
 
-  function listHeld() {
-    const drafts = [...writers.values()].flatMap(({ id, state }) => {
-      const { status, words } = state.getState();
-      return status === 'failed' ? { id, ...words } : [];
+  function track(editor: EntryEditor, isNeeded: boolean) {
+    if (isNeeded) editors.set(editor.id, editor);
+    else if (editors.get(editor.id) === editor) editors.delete(editor.id);
+    const drafts = [...editors.values()].flatMap(({ id, state }) => {
+      const { status, content } = state.getState();
+      return status === 'failed' ? { id, ...content } : [];
     });
     if (drafts.length || held.getState().drafts.length) held.setState({ drafts });
   }
 
-  function stashDrafts() {
-    const drafts = [...unresumed, ...[...writers.values()].flatMap((one) => one.unsaved() ?? [])];
-    const same = drafts.length === stashed.length && drafts.every((one, at) => one === stashed[at]);
-    if (!same && writeStashed(app.stash, STASH_KEY, drafts)) stashed = drafts;
-  }
-
-  function track(writer: Writer) {
-    if (writer.isAttached() || writer.unsaved()) writers.set(writer.id, writer);
-    else if (writers.get(writer.id) === writer) writers.delete(writer.id);
-    listHeld();
-    stashDrafts();
-  }
-
   /** A browser writes its stash to disk late, so after a kill a draft can be older than its entry. */
   async function resume() {
-    if (unresumed.length === 0) return;
-    const ids = unresumed.map(({ id }) => id);
-    const steps = await app.store.read(({ journal }) => journal.steps(ids));
-    const drafts = unresumed.filter(({ id, step }) => step > (steps[id] ?? 0));
-    unresumed = [];
-    for (const draft of drafts) writers.set(draft.id, createWriter(app, { draft }, track));
-    stashDrafts();
+    const ownerless = () => stash.all().filter(({ id }) => !editors.has(id));
+    const ids = ownerless().map(({ id }) => id);
+    if (ids.length === 0) return;
+    const stored = await app.store.read(({ journal }) => journal.editCounts(ids));
+    for (const draft of ownerless()) {
+      if (draft.editCount > (stored[draft.id] ?? 0)) track(start({ draft }), true);
+      else stash.set(draft.id);
+    }
   }
 
-  const flushAll = () => [...writers.values()].forEach((writer) => void writer.flush());
+  const flushAll = () => [...editors.values()].forEach((editor) => void editor.flush());
   // What fails here loses nothing, and is tried again when the app is next resumed.
   const catchUp = () => void resume().then(flushAll, () => {});
   const expire = () => void expireVersions(app).catch(() => {});
@@ -87,11 +63,11 @@ export function openJournal(app: App): Journal {
   app.lifecycle.on('resumed', catchUp);
   app.lifecycle.on('resumed', expire);
 
-  function begin({ day = app.today(), text = '' }: Opening = {}, id = app.newId(), step = 0) {
+  function begin({ day = app.today(), text = '' }: Opening = {}, id = app.newId(), editCount = 0) {
     const base = blankOn(day);
-    const offered = hasWords({ text });
-    const words = offered ? { ...base, text: storable(text) } : base;
-    return createWriter(app, { draft: { id, step, words, base }, offered }, track);
+    const offered = hasText({ text });
+    const content = offered ? { ...base, text: storable(text) } : base;
+    return start({ draft: { id, editCount, content, base }, offered });
   }
 
   return {
@@ -99,14 +75,14 @@ export function openJournal(app: App): Journal {
     begin,
     async open(id, opening) {
       await resume();
-      const [[entry], { [id]: step = 0 }] = await app.store.read(({ records, journal }) =>
-        Promise.all([records.get('journal', [id]), journal.steps([id])]),
+      const [[entry], { [id]: editCount = 0 }] = await app.store.read(({ records, journal }) =>
+        Promise.all([records.get('journal', [id]), journal.editCounts([id])]),
       );
-      const writer = writers.get(id);
-      if (writer) return writer;
-      if (!entry || entry.deleted) return opening ? begin(opening, id, step) : null;
-      const draft = { id, step, words: contentOf(entry), base: contentOf(entry) };
-      return createWriter(app, { draft, otherVersionOf: entry.otherVersionOf }, track);
+      const editor = editors.get(id);
+      if (editor) return editor;
+      if (!entry || entry.deleted) return opening ? begin(opening, id, editCount) : null;
+      const draft = { id, editCount, content: contentOf(entry), base: contentOf(entry) };
+      return start({ draft, otherVersionOf: entry.otherVersionOf });
     },
   };
 }

@@ -1,10 +1,10 @@
-import { blankOn, contentOf, hasWords } from '@/domain/journal/content';
+import { blankOn, contentOf, hasText } from '@/domain/journal/content';
 import { applyDraft, type Author, type Draft, newEntry } from '@/domain/journal/draft';
 import { continues } from '@/domain/journal/split';
 import { type JournalEntry, revise } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { keepVersion, lastWithWords, type Visit } from './versions';
+import { keepVersion, lastWithText, type Visit } from './versions';
 
 export const authorOf = ({ authorId, clock, newId }: App): Author => ({
   authorId,
@@ -22,8 +22,11 @@ async function addParts(
   const placed = (places: number) => ({ createdAt: Math.max(0, first.createdAt - places) });
   const parts = texts
     .map((text) => ({ ...blankOn(first.day), text }))
-    .filter(hasWords)
-    .map((words, index) => ({ ...newEntry(author.newId(), words, author), ...placed(index + 1) }));
+    .filter(hasText)
+    .map((content, index) => ({
+      ...newEntry(author.newId(), content, author),
+      ...placed(index + 1),
+    }));
   const below = await journal.createdBefore(first.day, first.createdAt);
   const end = below.findIndex((entry, index) => !continues(entry, below[index - 1] ?? first));
   const moved = (end < 0 ? below : below.slice(0, end)).flatMap(
@@ -35,7 +38,7 @@ async function addParts(
 
 /** An entry that was emptied bit by bit goes to Recently deleted as it last stood with words. */
 async function keepEmptied(tables: Tables, id: string, { startedAt }: Visit) {
-  const version = await lastWithWords(tables, id, startedAt);
+  const version = await lastWithText(tables, id, startedAt);
   const [remnant] = await tables.journal.versions(id, 0, 1);
   if (!version || !remnant) return;
   await tables.journal.dropVersion(remnant.seq);
@@ -43,41 +46,44 @@ async function keepEmptied(tables: Tables, id: string, { startedAt }: Visit) {
 }
 
 /**
- * Stores a draft, any text that continues it and the version that it replaces, in one transaction.
- * A delete passes no visit. The live state is not refreshed, since this runs while the user types.
+ * Stores a draft, any text that continues it and the version that it replaces. A delete passes no
+ * visit.
  */
-export function storeDraft(app: App, draft: Draft, visit?: Visit, rest: readonly string[] = []) {
-  return app.store.write(async (tables) => {
-    const author = authorOf(app);
-    const [stored] = await tables.records.get('journal', [draft.id]);
-    const { entry, otherVersion } = applyDraft(draft, stored, author);
-    const before = stored && !stored.deleted && contentOf(stored);
-    const edited = visit && before && entry;
-    if (edited) {
-      const after = contentOf(entry);
-      await keepVersion(
-        tables,
-        draft.id,
-        [before, { ...after, text: after.text + rest.join('') }],
-        visit,
-        author.now,
-      );
-    }
-    await tables.records.put(
-      'journal',
-      [entry, otherVersion].flatMap((record) => record ?? []),
+export async function storeDraft(
+  tables: Tables,
+  author: Author,
+  draft: Draft,
+  visit?: Visit,
+  rest: readonly string[] = [],
+) {
+  const [stored] = await tables.records.get('journal', [draft.id]);
+  const { entry, otherVersion } = applyDraft(draft, stored, author);
+  const before = stored && !stored.deleted && contentOf(stored);
+  const edited = visit && before && entry;
+  if (edited) {
+    const after = contentOf(entry);
+    await keepVersion(
+      tables,
+      draft.id,
+      [before, { ...after, text: after.text + rest.join('') }],
+      visit,
+      author.now,
     );
-    if (edited && entry.deleted) await keepEmptied(tables, draft.id, visit);
-    await tables.journal.saveStep(draft.id, draft.step);
+  }
+  await tables.records.put(
+    'journal',
+    [entry, otherVersion].flatMap((record) => record ?? []),
+  );
+  if (edited && entry.deleted) await keepEmptied(tables, draft.id, visit);
+  await tables.journal.saveEditCount(draft.id, draft.editCount);
 
-    const first = entry ?? stored ?? newEntry(draft.id, draft.words, author);
-    const parts = rest.length ? await addParts(tables, first, rest, author) : [];
-    return {
-      entry: entry ?? stored,
-      wrote: !!entry || !!otherVersion || parts.length > 0,
-      emptied: !!edited && !hasWords(entry) && (entry.deleted || hasWords(before)),
-      keptOtherVersion: otherVersion !== null,
-      lastPartId: parts.at(-1)?.id,
-    };
-  });
+  const first = entry ?? stored ?? newEntry(draft.id, draft.content, author);
+  const parts = rest.length ? await addParts(tables, first, rest, author) : [];
+  return {
+    entry: entry ?? stored,
+    wrote: !!entry || !!otherVersion || parts.length > 0,
+    emptied: !!edited && !hasText(entry) && (entry.deleted || hasText(before)),
+    keptOtherVersion: otherVersion !== null,
+    lastPartId: parts.at(-1)?.id,
+  };
 }

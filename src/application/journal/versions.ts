@@ -1,4 +1,4 @@
-import { contentOf, type EntryContent, hasWords, sameContent } from '@/domain/journal/content';
+import { contentOf, type EntryContent, hasText, sameContent } from '@/domain/journal/content';
 import { without } from '@/domain/journal/photos';
 import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
 import { keptSince } from '@/domain/recentlyDeleted';
@@ -43,8 +43,8 @@ export async function keepVersion(
 }
 
 /** How an entry last stood while it had words, if that was since a moment. */
-export const lastWithWords = async ({ journal }: Tables, id: string, since: number) =>
-  (await journal.versions(id, since)).find((one) => one.reason !== 'deleted' && hasWords(one));
+export const lastWithText = async ({ journal }: Tables, id: string, since: number) =>
+  (await journal.versions(id, since)).find((one) => one.reason !== 'deleted' && hasText(one));
 
 /** What an entry can go back to, newest first. */
 export const earlierVersions = async (
@@ -76,7 +76,7 @@ export async function keepBeforeMerge(
  * After a backup's entries are merged, words that a later edit here has cut become earlier versions.
  * Resolves to how many did.
  */
-export async function keepBackupWords(
+export async function keepBackupText(
   { journal, records }: Tables,
   entries: readonly JournalEntry[],
   now: number,
@@ -89,11 +89,11 @@ export async function keepBackupWords(
   let kept = 0;
   for (const entry of entries) {
     const current = here.get(entry.id);
-    const words = { ...contentOf(entry), photos: current?.photos ?? [] };
-    if (!current || current.deleted || !isLargeCut(words, contentOf(current))) continue;
+    const content = { ...contentOf(entry), photos: current?.photos ?? [] };
+    if (!current || current.deleted || !isLargeCut(content, contentOf(current))) continue;
     const versions = await journal.versions(entry.id, keptSince(now));
-    if (versions.some(({ text }) => text === words.text)) continue;
-    await journal.keepVersion(entry.id, { ...words, keptAt: now, reason: 'whole' });
+    if (versions.some(({ text }) => text === content.text)) continue;
+    await journal.keepVersion(entry.id, { ...content, keptAt: now, reason: 'whole' });
     kept++;
   }
   return kept;
@@ -102,5 +102,5 @@ export async function keepBackupWords(
 /** Erases the earlier versions and deleted entries whose days are over. */
 export async function expireVersions(app: App) {
   const before = erasableBefore(app);
-  if (before !== null) await app.store.write(({ journal }) => journal.expire(before));
+  if (before !== null) await app.writeInBackground(({ journal }) => journal.expire(before));
 }

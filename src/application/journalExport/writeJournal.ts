@@ -6,7 +6,7 @@ import { SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { createRest } from '@/domain/rest';
 import { isJpeg } from '@/domain/transfer/backupFormat';
 import type { ByteSink } from '@/domain/transfer/bytes';
-import type { OutlinedEntry } from '@/services/types/queries/journalExport';
+import type { OutlinedEntry } from '@/services/types/queries/journal';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from '../transfer/progress';
@@ -68,7 +68,7 @@ export async function writeJournal(app: App, sink: ByteSink, options: Options) {
   const write = (markup: string) => sink(strToU8(markup)).then(rest);
 
   const outline = inReadingOrder(
-    await app.store.read(({ journalExport }) => journalExport.outline(range.from, range.to)),
+    await app.store.read(({ journal }) => journal.outline(range.from, range.to)),
   );
   const days = outline.map(({ day }) => day);
   const [first = app.today(), last = first] = [days[0], days.at(-1)];

@@ -6,7 +6,7 @@ import { isWithin } from '@/domain/progress/goal';
 import { addToTally, type Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { Device } from '@/services/types/device';
-import type { Store } from '@/services/types/store';
+import type { Store, Topic } from '@/services/types/store';
 import { readSnapshot, type Snapshot } from './snapshot';
 
 export interface LiveState extends Snapshot {
@@ -33,8 +33,8 @@ export interface LiveStateStore {
   show(item: Item): void;
   /** Stops counting items that were shown and could not be stored. */
   withdraw(items: readonly Item[]): void;
-  /** Takes a new snapshot. If that fails, `tick` tries again. */
-  refresh(): Promise<void>;
+  /** Reads again the parts that depend on these topics. If that fails, `tick` tries again. */
+  refresh(changed: ReadonlySet<Topic>): Promise<void>;
   /** Follows the end of a day, a change of time zone, and chips that lapse. */
   tick(): void;
 }
@@ -62,12 +62,10 @@ export async function openLiveState(
   let dayEndHour = 0;
   const calendar = createCalendar(region.utcOffset, () => dayEndHour);
   const today = () => calendar.dayOf(clock.now());
-  const time = () => ({ now: clock.now(), today: today() });
-  let stored = await store.read((tables) => readSnapshot(tables, time()));
+  let stored = (await store.read((tables) => readSnapshot(tables, today()))) as Snapshot;
   dayEndHour = stored.settings.dayEndHour;
   let overlay: Item[] = [];
   let stale = false;
-  let lastTick = clock.now();
 
   const utcOffset = () => region.utcOffset(clock.now());
   const presetsInUse = () => areInUse(stored.settings.tapPresets, clock.now());
@@ -97,21 +95,22 @@ export async function openLiveState(
     overlay = overlay.filter(({ id }) => !ids.has(id));
   }
 
-  async function refresh() {
+  async function refresh(changed?: ReadonlySet<Topic>) {
+    const topics = stale ? undefined : changed;
     stale = false;
     try {
-      const [snapshot, saved] = await store.read((tables) =>
+      const [parts, saved] = await store.read((tables) =>
         Promise.all([
-          readSnapshot(tables, time()),
+          readSnapshot(tables, today(), topics),
           tables.records.get(
             'item',
             overlay.map(({ id }) => id),
           ),
         ]),
       );
-      stored = snapshot;
+      stored = { ...stored, ...parts };
       dayEndHour = stored.settings.dayEndHour;
-      drop(saved);
+      if (parts.tally) drop(saved);
     } catch {
       stale = true;
     }
@@ -135,9 +134,6 @@ export async function openLiveState(
       publish();
     },
     tick() {
-      // A clock that is put right can bring back a run that it had ended.
-      if (clock.now() < lastTick) stale = true;
-      lastTick = clock.now();
       const shown = state.getState();
       const sameDay = shown.today === today() && shown.calendar.utcOffset === utcOffset();
       if (!stale && sameDay && shown.presetsInUse === presetsInUse()) return;

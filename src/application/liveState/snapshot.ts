@@ -1,14 +1,13 @@
 import type { Catalog } from '@/domain/catalog';
-import type { CurrentTime } from '@/domain/challenges/counts';
-import { addDays } from '@/domain/days';
-import { type GoalPlan, isWithin } from '@/domain/progress/goal';
+import { addDays, type Day } from '@/domain/days';
+import { isWithin, paceStart, type GoalPlan } from '@/domain/progress/goal';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import type { Tally } from '@/domain/progress/tally';
 import type { StartingCount } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
-import type { Tables } from '@/services/types/store';
-import { readCatalog } from '../catalog/readCatalog';
-import { readOpenRuns } from '../challenges/openRuns';
+import { overlap, type Tables, type Topic } from '@/services/types/store';
+import { readCatalog } from './readCatalog';
+import { readOpenRuns } from './readRuns';
 
 export interface Snapshot {
   settings: Settings;
@@ -23,7 +22,7 @@ const sumOf = (starts: readonly StartingCount[]) =>
 /** A goal counts the items of its days, and each starting count that began on one of them. */
 export async function readGoalCount(
   { totals }: Tables,
-  goal: GoalPlan,
+  goal: Pick<GoalPlan, 'startDay' | 'endDay'>,
   starts: readonly StartingCount[],
 ) {
   const logged = await totals.between(goal.startDay, goal.endDay);
@@ -33,28 +32,43 @@ export async function readGoalCount(
 async function readGoal(tables: Tables, starts: Promise<StartingCount[]>): Promise<Tally['goal']> {
   const [record] = await tables.records.live('goal');
   if (!record) return null;
-  return { record, count: await readGoalCount(tables, record, await starts), todayCount: 0 };
+  const beforePace = { startDay: record.startDay, endDay: addDays(paceStart(record), -1) };
+  const [count, paceCount] = await Promise.all([
+    readGoalCount(tables, record, await starts),
+    readGoalCount(tables, beforePace, await starts),
+  ]);
+  return { record, count, paceCount, todayCount: 0 };
 }
 
 /** The reads do not depend on each other, so they are sent together. */
-export async function readSnapshot(tables: Tables, time: CurrentTime): Promise<Snapshot> {
-  const { today } = time;
+async function readTally(tables: Tables, today: Day): Promise<Tally> {
   const { records, totals } = tables;
-  const readingCatalog = readCatalog(tables);
   const readingStarts = records.live('startingCount');
-  const [settings, catalog, overall, starts, days, latest, goal, runs] = await Promise.all([
-    tables.settings.read(),
-    readingCatalog,
+  const [overall, starts, days, latest, goal, runs] = await Promise.all([
     // Tomorrow too: an item logged further east can be dated a day ahead of this device.
     totals.overall(addDays(today, 1)),
     readingStarts,
     totals.byDay(addDays(today, -7), addDays(today, 7)),
     totals.latestItems(SHEET_SIZE),
     readGoal(tables, readingStarts),
-    readOpenRuns(tables, readingCatalog, time),
+    readOpenRuns(tables),
   ]);
   const startingCount = sumOf(starts);
   const total = overall.total + startingCount;
-  const tally = { total, startingCount, streak: overall.streak, days, latest, goal, runs };
-  return { settings, catalog, tally };
+  return { total, startingCount, streak: overall.streak, days, latest, goal, runs };
+}
+
+/** The parts that depend on the changed topics, or all of them when none are named. */
+export async function readSnapshot(
+  tables: Tables,
+  today: Day,
+  changed?: ReadonlySet<Topic>,
+): Promise<Partial<Snapshot>> {
+  const isStale = (...topics: Topic[]) => !changed || overlap(topics, changed);
+  const [settings, catalog, tally] = await Promise.all([
+    isStale('settings') && tables.settings.read(),
+    isStale('category', 'tag') && readCatalog(tables),
+    isStale('item', 'startingCount', 'goal', 'run', 'category') && readTally(tables, today),
+  ]);
+  return { ...(settings && { settings }), ...(catalog && { catalog }), ...(tally && { tally }) };
 }

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { RunCounts } from '@/domain/challenges/counts';
 import { type EventTask, type Need, taskOn } from '@/domain/nudges/asks';
 import type { DailyReminder, ReminderPlan } from '@/domain/nudges/reminderPlan';
-import { eventWords } from '@/i18n/phrases';
+import { eventText } from '@/i18n/phrases';
 import type { LocalNotification } from '@/services/types/notifier';
 
 /** Where a tap on a notification leads. */
@@ -22,10 +22,12 @@ export function linkOf({ to, runId }: Record<string, unknown>): ReminderLink {
 }
 
 /** Undefined for an event that only a later release knows. */
-export function taskWords({ run, day }: EventTask) {
-  const words = eventWords(run.eventId);
-  const text = words?.tasks[day - 1];
-  return words && text ? { title: t('nudges.task', { event: words.title, day }), text } : undefined;
+export function taskTitleAndText({ run, day }: EventTask) {
+  const wording = eventText(run.eventId);
+  const text = wording?.tasks[day - 1];
+  return wording && text
+    ? { title: t('nudges.task', { event: wording.title, day }), text }
+    : undefined;
 }
 
 function titleOf(need: Need, taskTitle?: string) {
@@ -42,13 +44,13 @@ export function notificationsFor(
 ): LocalNotification[] {
   const notifications = daily.map(({ day, at, need, last }): LocalNotification => {
     const task = taskOn(runs, day);
-    const words = task && !task.done ? taskWords(task) : undefined;
-    const step = words?.text ?? stepOn(day);
+    const wording = task && !task.done ? taskTitleAndText(task) : undefined;
+    const step = wording?.text ?? stepOn(day);
     return {
       id: `daily-${day}`,
       at,
       channel: 'daily',
-      title: last ? t('reminders.lastTitle') : titleOf(need, words?.title),
+      title: last ? t('reminders.lastTitle') : titleOf(need, wording?.title),
       body: last ? t('reminders.lastBody', { step }) : step,
       data: LINKS[need.kind],
     };

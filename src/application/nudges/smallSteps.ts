@@ -8,7 +8,7 @@ import {
   shownOn,
   type StepBook,
   type StepLog,
-  topicOf,
+  areaOf,
   withNextStep,
   withStepFor,
 } from '@/domain/nudges/steps';
@@ -41,7 +41,7 @@ export function openSmallSteps(app: App, book: StepBook): SmallSteps {
       live.catalog,
       chipId ?? (attack?.live ? attack.run.categoryId : null),
     );
-    const focus = category ? topicOf(book, category) : null;
+    const focus = category ? areaOf(book, category) : null;
     return { book, focus, areas: areasOf(book, live.catalog), category: category?.name ?? null };
   }
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { WakeLock } from '@/services/types/wakeLock';
 import type { App } from '../app';
-import { runInPlay } from '../challenges/currentRuns';
+import { isSprinting } from '../challenges/currentRuns';
 
 export const TWO_MINUTES_SECONDS = 120;
 
@@ -37,10 +37,10 @@ export function createTwoMinutes(app: App, wakeLock: WakeLock): TwoMinutes {
     state.setState(null, true);
   }
 
-  function look(countdown: Countdown) {
+  function endIfDue(countdown: Countdown) {
     const left = countdown.endsAt - app.clock.now();
     const clockWentBack = left > TWO_MINUTES_SECONDS * 1000;
-    if (left > 0 && !clockWentBack && !runInPlay(app, 'sprint')) return;
+    if (left > 0 && !clockWentBack && !isSprinting(app)) return;
     stop();
     if (left > 0 || left < -LATE_MS) return;
     const count = thingsDuring(countdown, total());
@@ -58,7 +58,7 @@ export function createTwoMinutes(app: App, wakeLock: WakeLock): TwoMinutes {
       stop();
       const lengthMs = TWO_MINUTES_SECONDS * 1000;
       const countdown = { endsAt: app.clock.now() + lengthMs, totalBefore: total() };
-      const check = () => look(countdown);
+      const check = () => endIfDue(countdown);
       subscriptions = [app.ticker.subscribe(check), app.clock.after(lengthMs, check)];
       wakeLock.hold();
       state.setState(countdown, true);

@@ -1,6 +1,6 @@
+import type { PhotoSlot } from '@/domain/itemFields';
 import type { ItemDraft } from '@/domain/itemForm';
 import type { EntryContent } from '@/domain/journal/content';
-import type { PhotoSlot } from '@/domain/photos';
 import type { DevicePhotoFiles, PhotoFiles } from '@/services/types/photoFiles';
 import type { PhotoSource } from '@/services/types/photoSource';
 import type { App } from '../app';

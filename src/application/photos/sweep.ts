@@ -34,7 +34,7 @@ export async function sweepPhotos(app: App, files: WatchedFiles) {
 /** Removes those of these photos that nothing else names: here now, and from iCloud at the next sync. */
 export async function erasePhotos(app: App, files: PhotoFiles, names: readonly string[]) {
   if (names.length === 0) return;
-  const unused = await app.store.write(async ({ photos, sync }) => {
+  const unused = await app.write(async ({ photos, sync }) => {
     const found = await photos.unused(names, keptSince(app.clock.now()));
     await sync.expirePhotos(found);
     return found;

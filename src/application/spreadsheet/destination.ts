@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { Destination } from '@/domain/spreadsheet/plan.types';
 import type { App } from '../app';
 
-export function destinationWords(): Destination['words'] {
+export function destinationPhrases(): Destination['phrases'] {
   const labels = { category: t('common.category'), tag: t('spreadsheet.fields.tags') };
   return {
     uncategorised: t('common.uncategorised'),
@@ -23,6 +23,6 @@ export function destinationOf({ liveState, store, today }: App): Destination {
       const [record] = await store.read(({ records }) => records.get('startingCount', [id]));
       return !!record && !record.deleted;
     },
-    words: destinationWords(),
+    phrases: destinationPhrases(),
   };
 }

@@ -3,12 +3,11 @@ import { createRest } from '@/domain/rest';
 import { planImport } from '@/domain/spreadsheet/plan';
 import type { Answers, Plan } from '@/domain/spreadsheet/plan.types';
 import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
-import { type Pause, type Sheet, stage } from '@/domain/spreadsheet/sheet';
+import { type Pause, type Worksheet, stage } from '@/domain/spreadsheet/worksheet';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { PastImport } from '@/services/types/queries/imports';
 import type { App } from '../app';
-import { withoutSummaries } from '../challenges/endings';
-import { createTask, type Task, type TaskStep } from '../transfer/task';
+import { createTask, type Task, type TaskKind } from '../transfer/task';
 import { applyPlan } from './applyPlan';
 import { destinationOf } from './destination';
 import { takeBack } from './takeBack';
@@ -21,7 +20,7 @@ export type ImportResult =
 
 export interface Preview {
   fileName: string;
-  sheets: readonly Sheet[];
+  worksheets: readonly Worksheet[];
   /** Ahead of the plan's own while it is worked out again. */
   answers: Answers;
   plan: Plan;
@@ -46,8 +45,8 @@ export function createImporter(app: App, files: FileExchange): Importer {
   const show = (next: Preview | null) => preview.setState(() => next, true);
   const phase = () => task.status.getState().phase;
 
-  const run = (step: TaskStep, work: (pause: Pause) => Promise<ImportResult>) =>
-    task.run(step, (onProgress) => {
+  const run = (kind: TaskKind, work: (pause: Pause) => Promise<ImportResult>) =>
+    task.run(kind, (onProgress) => {
       const rest = createRest();
       return work(async (fraction) => {
         await rest();
@@ -67,12 +66,12 @@ export function createImporter(app: App, files: FileExchange): Importer {
       await run('reading', async (pause) => {
         show(null);
         const file = (await picking)!;
-        const sheets = await readSpreadsheet(file, stage(pause, 0, 0.4)).finally(() =>
+        const worksheets = await readSpreadsheet(file, stage(pause, 0, 0.4)).finally(() =>
           file.close(),
         );
-        const plan = await planImport(sheets, {}, destinationOf(app), stage(pause, 0.4, 1));
+        const plan = await planImport(worksheets, {}, destinationOf(app), stage(pause, 0.4, 1));
         await pause(1);
-        show({ fileName: file.name, sheets, answers: plan.answers, plan });
+        show({ fileName: file.name, worksheets, answers: plan.answers, plan });
         return { phase: 'planned' };
       });
     },
@@ -81,11 +80,14 @@ export function createImporter(app: App, files: FileExchange): Importer {
       const shown = preview.getState();
       if (!shown) return;
       // What was said about one sheet's columns and cells does not hold for another's.
-      show({ ...shown, answers: 'sheet' in changes ? changes : { ...shown.answers, ...changes } });
+      show({
+        ...shown,
+        answers: 'worksheet' in changes ? changes : { ...shown.answers, ...changes },
+      });
       await run('reading', async (pause) => {
         // An answer given meanwhile finds the task busy, and is picked up here.
         for (let asked = preview.getState(); asked; asked = preview.getState()) {
-          const plan = await planImport(asked.sheets, asked.answers, destinationOf(app), pause);
+          const plan = await planImport(asked.worksheets, asked.answers, destinationOf(app), pause);
           if (preview.getState() !== asked) continue;
           show({ ...asked, plan });
           break;
@@ -101,23 +103,21 @@ export function createImporter(app: App, files: FileExchange): Importer {
         show(null);
         return {
           phase: 'imported',
-          things: await withoutSummaries(app, () =>
-            applyPlan(app, shown.fileName, shown.plan, pause),
-          ),
+          things: await applyPlan(app, shown.fileName, shown.plan, pause).finally(app.showWrites),
         };
       });
     },
 
     discard() {
       const status = task.status.getState();
-      if (status.phase === 'working' && status.step === 'reading') task.stop();
+      if (status.phase === 'working' && status.kind === 'reading') task.stop();
       task.clear();
       show(null);
     },
 
     takeBack: (past) =>
       run('takingBack', async (pause) => {
-        await takeBack(app, past, pause);
+        await takeBack(app, past, pause).finally(app.showWrites);
         return { phase: 'takenBack', fileName: past.fileName };
       }),
   };

@@ -1,10 +1,10 @@
-import { ERASED } from '@/domain/items';
+import { erasure } from '@/domain/items';
+import { photosOf } from '@/domain/recordPhotos';
 import type { Changes, Item } from '@/domain/records';
-import type { Pause } from '@/domain/spreadsheet/sheet';
+import type { Pause } from '@/domain/spreadsheet/worksheet';
 import type { ImportBatch, PastImport } from '@/services/types/queries/imports';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { inSteps } from '../inSteps';
 import { reviseRecords } from '../records';
 
 function removalOf(
@@ -12,11 +12,11 @@ function removalOf(
   [, updatedAt, createdAt]: ImportBatch['stamps'][number],
 ): Changes<Item> {
   if (item.deleted) return {};
-  if (item.updatedAt === updatedAt) return ERASED;
+  if (item.updatedAt === updatedAt) return erasure(item);
   // The original of an exported item has arrived since, by sync or from a backup.
   if (item.createdAt !== createdAt && !item.id.startsWith('import-')) return {};
   // Edited since, so these may be in no file. Recently deleted keeps them for a while.
-  return item.note || item.beforePhoto || item.afterPhoto ? { deleted: true } : ERASED;
+  return item.note || photosOf('item', item).length > 0 ? { deleted: true } : erasure(item);
 }
 
 async function removeBatch(tables: Tables, { kind, stamps }: ImportBatch, now: number) {
@@ -30,18 +30,17 @@ async function removeBatch(tables: Tables, { kind, stamps }: ImportBatch, now: n
 }
 
 /** Removes what an import added, last first, so its labels are looked at once its items are gone. */
-export const takeBack = (app: App, { id, things }: PastImport, pause: Pause) =>
-  inSteps(app, async (step) => {
-    await step(({ imports }) => imports.setState(id, 'takingBack'));
-    for (let removed = 0; ;) {
-      const batch = await step(async (tables) => {
-        const last = await tables.imports.takeBatch(id);
-        if (last) await removeBatch(tables, last, app.clock.now());
-        else await tables.imports.forget(id);
-        return last;
-      });
-      if (!batch) return;
-      removed += batch.things;
-      if (removed < things) await pause(removed / things);
-    }
-  });
+export async function takeBack(app: App, { id, things }: PastImport, pause: Pause) {
+  await app.write(({ imports }) => imports.setState(id, 'takingBack'));
+  for (let removed = 0; ;) {
+    const batch = await app.writeInBackground(async (tables) => {
+      const last = await tables.imports.takeBatch(id);
+      if (last) await removeBatch(tables, last, app.clock.now());
+      return last;
+    });
+    if (!batch) break;
+    removed += batch.things;
+    if (removed < things) await pause(removed / things);
+  }
+  await app.write(({ imports }) => imports.forget(id));
+}

@@ -5,13 +5,13 @@ import { readRecord } from '@/domain/schemas/readRecord';
 import type { SetAside } from '@/services/types/queries/sync';
 import type { Tables } from '@/services/types/store';
 import type { SyncEntry } from '@/services/types/syncStore';
-import { mergeIncoming } from '../incoming';
+import { mergeIncoming } from './incoming';
 
 /**
  * A new optional field or a new kind leaves this as it is. Raise it only for a record that earlier
  * releases would get wrong by applying the fields that they know.
  */
-const FORMAT = 1;
+const FORMAT = 2;
 
 const envelope = z.object({ format: z.int().positive(), record: z.unknown() });
 
@@ -34,7 +34,7 @@ function parseJson(text: string): unknown {
 
 type Reading = { kind: RecordKind; record: RecordOf<RecordKind> } | SetAside['reason'];
 
-async function read({ backup }: Tables, { key, payload }: SyncEntry): Promise<Reading> {
+async function read({ records }: Tables, { key, payload }: SyncEntry): Promise<Reading> {
   const sent = envelope.safeParse(parseJson(payload)).data;
   if (!sent) return 'invalid';
   const kind = RECORD_KINDS.find((one) => key.startsWith(keyOf(one, '')));
@@ -45,13 +45,13 @@ async function read({ backup }: Tables, { key, payload }: SyncEntry): Promise<Re
   if (record) return { kind, record };
   // A value that this release does not know looks like damage, so only the stamp can tell whether
   // the version here may take its place.
-  const ours = (await backup.stamps(kind, [theirs.id])).get(theirs.id);
+  const [ours] = await records.get(kind, [theirs.id]);
   return ours && ours.updatedAt >= theirs.updatedAt ? 'invalid' : 'newer';
 }
 
 /**
- * Merges what can be read and keeps the rest aside, inside the caller's transaction. Returns how
- * many records changed, and the keys that a newer release wrote, which must not be overwritten.
+ * Merges what can be read and keeps the rest aside, inside the caller's transaction. Returns
+ * the keys that a newer release wrote, which must not be overwritten.
  */
 export async function receive(tables: Tables, entries: readonly SyncEntry[]) {
   const readings: { entry: SyncEntry; reading: Reading }[] = [];
@@ -62,17 +62,16 @@ export async function receive(tables: Tables, entries: readonly SyncEntry[]) {
   await tables.sync.dropAside(entries.map(({ key }) => key));
   await tables.sync.putAside(aside);
 
-  let changed = 0;
   for (const kind of RECORD_KINDS) {
     const records = readings.flatMap(({ reading }) =>
       typeof reading !== 'string' && reading.kind === kind ? [reading.record] : [],
     );
-    changed += await mergeIncoming(tables, kind, records, 'sync');
+    await mergeIncoming(tables, kind, records, 'sync');
   }
   const keysOf = (reason: SetAside['reason']) =>
     aside.filter((one) => one.reason === reason).map(({ key }) => key);
   await sendAgain(tables, keysOf('invalid'));
-  return { changed, newerKeys: new Set(keysOf('newer')) };
+  return new Set(keysOf('newer'));
 }
 
 /** Queues this device's version, where it has one, of entries that were lost or damaged. */

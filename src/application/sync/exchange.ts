@@ -31,10 +31,10 @@ async function exchangeWith(session: Session, onConnected: () => void): Promise<
     await pushChanges(session);
     await exchangePhotos(session);
   } catch (error) {
-    if (failedWith(error, 'cursorExpired')) await app.store.write(dropCursor);
+    if (failedWith(error, 'cursorExpired')) await app.writeInBackground(dropCursor);
     if (!failedWith(error, 'erased')) throw error;
     // Saved, because the store may report the deletion only once.
-    await app.store.write(({ sync }) => sync.saveLink({ account, erased: true }));
+    await app.writeInBackground(({ sync }) => sync.saveLink({ account, erased: true }));
     return { kind: 'paused', cause: 'erased', account };
   }
   const error = skippedErrors.find((one) => failedWith(one, 'full')) ?? skippedErrors[0];

@@ -23,7 +23,7 @@ export async function joinCopy({ app, request, requestWrite, account }: Session,
     return;
   }
   const copyId = foundId ?? (await requestWrite((store) => store.createCopy(app.newId())));
-  await app.store.write(async (tables) => {
+  await app.writeInBackground(async (tables) => {
     await tables.sync.saveLink({ account, copyId });
     await tables.sync.queueEverything();
     await tables.sync.dropAside('all');

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import { SyncError, type SyncStore } from '@/services/types/syncStore';
 import { createAlarm } from '../alarm';
-import type { App } from '../app';
+import { saveSettings, type App } from '../app';
 import { exchange, type ExchangeResult, type PauseCause } from './exchange';
 import { linkAfresh } from './link';
 import { rereadSetAside } from './pull';
@@ -39,7 +39,6 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   let running: Promise<void> | undefined;
   let due = false;
   let stopped = false;
-  let notifying = false;
   let hasReread = false;
   let retries = 0;
   let away = false;
@@ -56,12 +55,6 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
     stalled: { photo: '' },
     isEnabled: () => loop.enabled && !stopped,
     isNextDue: () => due,
-    notifyScreens() {
-      notifying = true;
-      const notified = app.changed();
-      notifying = false;
-      return notified;
-    },
   };
 
   const countBacklog = async () =>
@@ -73,10 +66,9 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
     if (!hasReread && newer + invalid > 0) await rereadSetAside(context);
     hasReread = true;
     const result = await exchange(context, () => update({ exchanging: true }));
-    if (result.kind === 'done') {
-      await app.store.write(({ settings }) => settings.save({ lastSyncAt: app.clock.now() }));
-      await context.notifyScreens();
-    }
+    await (result.kind === 'done'
+      ? saveSettings(app, { lastSyncAt: app.clock.now() })
+      : app.showWrites());
     return result;
   }
 
@@ -127,9 +119,10 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
   }
 
   const subscriptions = [
-    app.onChange(
-      () => notifying || void whenPending(away ? syncNow : () => afterChange.set(AFTER_CHANGE_MS)),
-    ),
+    app.onChange((changed) => {
+      if (changed.has('unsent'))
+        void whenPending(away ? syncNow : () => afterChange.set(AFTER_CHANGE_MS));
+    }),
     app.lifecycle.on('resumed', () => {
       away = false;
       void syncNow();
@@ -155,7 +148,7 @@ export function startSyncLoop(app: App, store: SyncStore, photoFiles: PhotoFiles
     async resume(cause) {
       const { result } = loop;
       if (result?.kind !== 'paused' || result.cause !== cause) return;
-      await app.store.write((tables) => linkAfresh(tables, result.account));
+      await app.writeInBackground((tables) => linkAfresh(tables, result.account));
       update({ result: null });
       await syncNow();
     },

@@ -11,7 +11,7 @@ const MAX_FAILURES = 10;
 
 /** Copies a photo to the side that lacks it. Resolves to whether the sync store now holds it. */
 async function syncPhoto(
-  { request, requestWrite, photoFiles, notifyScreens }: Session,
+  { request, requestWrite, photoFiles }: Session,
   { name, inCloud }: SyncPhoto,
 ) {
   if (!inCloud) {
@@ -23,18 +23,17 @@ async function syncPhoto(
   const bytes = await request((store) => store.downloadPhoto(name));
   if (!bytes) return false;
   await photoFiles.write(name, bytes);
-  await notifyScreens();
   return true;
 }
 
 async function removeUnused({ app, requestWrite, skipOrThrow }: Session) {
-  const names = await app.store.write(async ({ sync }) =>
+  const names = await app.writeInBackground(async ({ sync }) =>
     // A record that this release cannot read may use any photo.
     (await sync.setAside('', 1)).length ? [] : sync.unusedPhotos(app.clock.now(), UNUSED_MS, PAGE),
   );
   for (const name of names) {
     await requestWrite((store) => store.removePhoto(name))
-      .then(() => app.store.write(({ sync }) => sync.notePhotos([name], false)))
+      .then(() => app.writeInBackground(({ sync }) => sync.notePhotos([name], false)))
       .catch(skipOrThrow);
   }
 }
@@ -51,7 +50,7 @@ async function syncPhotosFrom(session: Session, start: string) {
       if (!photo.inCloud && skippedErrors.some((error) => failedWith(error, 'full'))) continue;
       try {
         const inCloud = await syncPhoto(session, photo);
-        await app.store.write(({ sync }) => sync.photoChecked({ ...photo, inCloud }));
+        await app.writeInBackground(({ sync }) => sync.photoChecked({ ...photo, inCloud }));
         failures = 0;
       } catch (error) {
         stalled.photo = photo.name;

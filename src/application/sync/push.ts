@@ -1,6 +1,6 @@
 import { RECORD_KINDS, type RecordKind } from '@/domain/records';
 import { failedWith, SyncError, type VersionedEntry } from '@/services/types/syncStore';
-import { mergeIncoming } from '../incoming';
+import { mergeIncoming } from './incoming';
 import { keyOf, payloadOf, receive } from './entries';
 import type { Session } from './session';
 
@@ -13,7 +13,7 @@ const CONFLICT_TRIES = 3;
  * Returns the errors by key.
  */
 async function send(session: Session, kind: RecordKind, ids: readonly string[]) {
-  const { app, request, requestWrite, notifyScreens } = session;
+  const { app, request, requestWrite } = session;
   const found = await request((store) => store.lookUp(ids.map((id) => keyOf(kind, id))));
   const errors = new Map<string, SyncError>();
   const theirs = new Map<string, VersionedEntry>();
@@ -22,11 +22,10 @@ async function send(session: Session, kind: RecordKind, ids: readonly string[]) 
     else if (result) theirs.set(key, result);
   }
 
-  const { changed, newerKeys, unsent } = await app.store.write(async (tables) => ({
-    ...(await receive(tables, [...theirs.values()])),
+  const { newerKeys, unsent } = await app.writeInBackground(async (tables) => ({
+    newerKeys: await receive(tables, [...theirs.values()]),
     unsent: await tables.sync.unsentAmong(kind, ids),
   }));
-  if (changed > 0) await notifyScreens();
   const outgoing = unsent
     .map((record) => ({ record, key: keyOf(kind, record.id) }))
     .filter(({ key }) => !errors.has(key) && !newerKeys.has(key));
@@ -41,7 +40,7 @@ async function send(session: Session, kind: RecordKind, ids: readonly string[]) 
   const refusals = await requestWrite((store) => store.push(changes));
   const saved = outgoing.filter(({ key }) => !refusals.has(key));
   // A row that was edited meanwhile differs from what was saved, and so stays unsent.
-  await app.store.write(async (tables) => {
+  await app.writeInBackground(async (tables) => {
     const records = saved.map(({ record }) => record);
     await mergeIncoming(tables, kind, records, 'sync');
     await tables.sync.dropAside(saved.map(({ key }) => key));

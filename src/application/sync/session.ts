@@ -13,8 +13,6 @@ export interface SyncContext {
   isEnabled(): boolean;
   /** True when another exchange is due, so that photos can wait for it. */
   isNextDue(): boolean;
-  /** Tells the screens that something has arrived. */
-  notifyScreens(): Promise<void>;
 }
 
 /** Sync was turned off, or the account changed, part of the way through. */

@@ -3,7 +3,7 @@ import type { ByteSink } from '@/domain/transfer/bytes';
 import { CSV_START, csvRecords } from '@/domain/transfer/csv';
 import { common } from '@/i18n/en/common';
 import type { App } from '../app';
-import { readCatalog } from '../catalog/readCatalog';
+import { readCatalog } from '../liveState/readCatalog';
 import { type OnProgress, trackProgress } from './progress';
 
 const PAGE_ITEMS = 1000;

@@ -1,10 +1,14 @@
 import type { Day } from '@/domain/days';
 import { photosInUse } from '@/domain/recordPhotos';
 import { RECORD_KINDS, type RecordKind, type RecordOf, type Run } from '@/domain/records';
-import { countRecords, countUnknownRecords, zeroOfEachKind } from '@/domain/transfer/backupFormat';
+import {
+  countRecords,
+  countUnknownRecords,
+  zeroOfEachKind,
+  type Amounts,
+} from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import { winsByWrongClock } from '@/domain/transfer/restoreRules';
-import type { Stamp } from '@/services/types/queries/backup';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from './progress';
 import { hasRivalRun } from './rivalRun';
@@ -24,7 +28,7 @@ export interface LostPhoto {
 export interface BackupReport {
   createdAt: number;
   /** Without tombstones. Items count by quantity, as on Home. */
-  holds: Record<RecordKind, number>;
+  holds: Amounts;
   /** Those that can be read. */
   photos: number;
   lostPhotos: { count: number; first: LostPhoto[] };
@@ -33,21 +37,22 @@ export interface BackupReport {
   /** Records stamped in the future, which leave the version here as it is. */
   fromFuture: number;
   /** Records in the backup that have been deleted here since. */
-  deletedHere: Record<RecordKind, number>;
+  deletedHere: Amounts;
   /** Records here that the backup has as deleted later, and that restoring deletes. */
-  deletedThere: Record<RecordKind, number>;
+  deletedThere: Amounts;
   /** It holds an unfinished run that would take the place of one being played here. */
   rivalRun: boolean;
 }
 
-const amountOf = (kind: RecordKind, record: RecordOf<RecordKind>) =>
+/** Items count as things. */
+export const amountOf = (kind: RecordKind, record: RecordOf<RecordKind>) =>
   kind === 'item' ? (record as RecordOf<'item'>).quantity : 1;
 
 function compare(
   found: BackupReport,
   kind: RecordKind,
   record: RecordOf<RecordKind>,
-  here: Stamp,
+  here: RecordOf<RecordKind>,
   now: number,
 ) {
   const keptOut = winsByWrongClock(record, here, now);
@@ -55,7 +60,7 @@ function compare(
   if (here.deleted === record.deleted) return;
   const lead = keptOut ? -1 : record.updatedAt - here.updatedAt;
   if (here.deleted && lead <= 0) found.deletedHere[kind] += amountOf(kind, record);
-  if (record.deleted && lead >= 0) found.deletedThere[kind] += amountOf(kind, record);
+  if (record.deleted && lead >= 0) found.deletedThere[kind] += amountOf(kind, here);
 }
 
 /** Reads and checks all of a backup, and writes nothing. */
@@ -106,10 +111,11 @@ export async function inspectBackup(
   for (const kind of RECORD_KINDS) {
     await backup.eachPart(kind, async (records) => {
       const ids = records.map(({ id }) => id);
-      const stamps = await app.store.read((tables) => tables.backup.stamps(kind, ids));
+      const stored = await app.store.read((tables) => tables.records.get(kind, ids));
+      const storedById = new Map(stored.map((record) => [record.id, record]));
       const now = app.clock.now();
       for (const record of records) {
-        const here = stamps.get(record.id);
+        const here = storedById.get(record.id);
         if (here) compare(found, kind, record, here, now);
         if (record.deleted) continue;
         found.holds[kind] += amountOf(kind, record);

@@ -8,8 +8,8 @@ const PHOTO_WEIGHT = 200;
 export function trackProgress(records: number, photos: number, onProgress: OnProgress) {
   const total = Math.max(1, records + photos * PHOTO_WEIGHT);
   let done = 0;
-  return (step: { records?: number; photos?: number }) => {
-    done += (step.records ?? 0) + (step.photos ?? 0) * PHOTO_WEIGHT;
+  return (batch: { records?: number; photos?: number }) => {
+    done += (batch.records ?? 0) + (batch.photos ?? 0) * PHOTO_WEIGHT;
     onProgress(Math.min(1, done / total));
   };
 }

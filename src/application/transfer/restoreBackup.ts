@@ -1,17 +1,23 @@
 import { mergeRecords } from '@/domain/merge/merge';
 import { photosInUse } from '@/domain/recordPhotos';
 import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
-import { countRecords, isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
+import {
+  countRecords,
+  isJpeg,
+  PART_RECORDS,
+  zeroOfEachKind,
+  type Amounts,
+} from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
 import { isFromFuture } from '@/domain/clockSlack';
 import { broughtBack, recordsToMerge } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
-import type { Store, Tables } from '@/services/types/store';
+import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { mergeIncoming } from '../incoming';
-import { inSteps } from '../inSteps';
+import { mergeIncoming } from '../sync/incoming';
 import { authorOf } from '../journal/storeDraft';
-import { keepBackupWords } from '../journal/versions';
+import { keepBackupText } from '../journal/versions';
+import { amountOf } from './inspectBackup';
 import { type OnProgress, trackProgress } from './progress';
 
 /** Runs come last: one that arrived before its items would show as failed in the meantime. */
@@ -27,12 +33,14 @@ const partsPerTransaction = (records: number) => Math.ceil(records / PART_RECORD
 /** For kinds with earlier versions: keeps what lost the merge, and resolves to how many it kept. */
 const KEEP_LOSERS: {
   [K in RecordKind]?: (tables: Tables, part: RecordOf<K>[], now: number) => Promise<number>;
-} = { journal: keepBackupWords };
+} = { journal: keepBackupText };
 
 export interface Restored {
-  /** Records added or replaced by a newer version, and entries given an earlier version. */
-  merged: number;
-  broughtBack: number;
+  added: Amounts;
+  /** With entries that were given an earlier version. */
+  updated: Amounts;
+  deleted: Amounts;
+  broughtBack: Amounts;
   photos: number;
 }
 
@@ -49,13 +57,11 @@ async function undelete<K extends RecordKind>(
   records: readonly RecordOf<K>[],
 ) {
   const live = new Map(records.filter(({ deleted }) => !deleted).map((one) => [one.id, one]));
-  const stamps = await tables.backup.stamps(kind, [...live.keys()]);
-  const ids = [...live.keys()].filter((id) => stamps.get(id)?.deleted);
-  const revived = (await tables.records.get(kind, ids)).flatMap(
-    (here) => broughtBack(kind, here, live.get(here.id)!, authorOf(app)) ?? [],
-  );
+  const revived = (await tables.records.get(kind, [...live.keys()]))
+    .filter(({ deleted }) => deleted)
+    .flatMap((here) => broughtBack(kind, here, live.get(here.id)!, authorOf(app)) ?? []);
   await tables.records.put(kind, revived);
-  return ids.length;
+  return revived;
 }
 
 /** Leaves out what would replace an edit here only because its clock was wrong. */
@@ -109,7 +115,26 @@ export async function restoreBackup(
 ): Promise<Restored> {
   const { manifest } = backup;
   const advance = trackProgress(countRecords(manifest.records), manifest.photos.length, onProgress);
-  const restored: Restored = { merged: 0, broughtBack: 0, photos: 0 };
+  const restored: Restored = {
+    added: zeroOfEachKind(),
+    updated: zeroOfEachKind(),
+    deleted: zeroOfEachKind(),
+    broughtBack: zeroOfEachKind(),
+    photos: 0,
+  };
+
+  async function mergePart<K extends RecordKind>(tables: Tables, kind: K, part: RecordOf<K>[]) {
+    const records = await toMerge(tables, kind, part, app.clock.now());
+    for (const { before, after } of await mergeIncoming(tables, kind, records, 'backup')) {
+      const wasLive = before && !before.deleted;
+      if (!after.deleted) restored[wasLive ? 'updated' : 'added'][kind] += amountOf(kind, after);
+      else if (wasLive) restored.deleted[kind] += amountOf(kind, before);
+    }
+    for (const record of bringBack ? await undelete(app, tables, kind, part) : []) {
+      restored.broughtBack[kind] += amountOf(kind, record);
+    }
+    restored.updated[kind] += (await KEEP_LOSERS[kind]?.(tables, part, app.clock.now())) ?? 0;
+  }
 
   async function writePhotos(names: readonly string[]) {
     for (const name of new Set(names)) {
@@ -124,44 +149,36 @@ export async function restoreBackup(
   }
 
   /** Takes parts off the list into one transaction, which ends early for a tap or a screen. */
-  async function commit<K extends RecordKind>(
-    step: Store['write'],
-    kind: K,
-    parts: RecordOf<K>[][],
-  ) {
+  async function commit<K extends RecordKind>(kind: K, parts: RecordOf<K>[][]) {
     let done = 0;
-    await step(async (tables) => {
+    await app.writeInBackground(async (tables) => {
       do {
         const part = parts.shift() ?? [];
-        const records = await toMerge(tables, kind, part, app.clock.now());
-        restored.merged += await mergeIncoming(tables, kind, records, 'backup');
-        if (bringBack) restored.broughtBack += await undelete(app, tables, kind, part);
-        restored.merged += (await KEEP_LOSERS[kind]?.(tables, part, app.clock.now())) ?? 0;
+        await mergePart(tables, kind, part);
         done += part.length;
       } while (parts.length > 0 && !app.store.hasWaitingJob());
     });
     advance({ records: done });
   }
 
-  async function restoreKind<K extends RecordKind>(step: Store['write'], kind: K) {
+  async function restoreKind<K extends RecordKind>(kind: K) {
     const batchSize = partsPerTransaction(manifest.records[kind] ?? 0);
     const batch: RecordOf<K>[][] = [];
     await backup.eachPart(kind, async (part) => {
       await writePhotos(await photosAfterMerge(app, kind, part, bringBack));
-      if (batch.push(part) >= batchSize) await commit(step, kind, batch);
+      if (batch.push(part) >= batchSize) await commit(kind, batch);
     });
-    while (batch.length > 0) await commit(step, kind, batch);
+    while (batch.length > 0) await commit(kind, batch);
   }
 
   const makeRoomFor = (records: number) =>
     app.store.read(({ backup }) => backup.makeRoomFor(records));
-  await inSteps(app, async (step) => {
-    try {
-      await makeRoomFor(countRecords(manifest.records));
-      for (const kind of RESTORE_ORDER) await restoreKind(step, kind);
-    } finally {
-      await makeRoomFor(0);
-    }
-  });
+  try {
+    await makeRoomFor(countRecords(manifest.records));
+    for (const kind of RESTORE_ORDER) await restoreKind(kind);
+  } finally {
+    await app.showWrites();
+    await makeRoomFor(0);
+  }
   return restored;
 }

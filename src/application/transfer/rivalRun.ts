@@ -16,19 +16,16 @@ export async function hasRivalRun(
   runs: readonly Run[],
   addedByDay: ReadonlyMap<Day, number>,
 ): Promise<boolean> {
-  const { catalog } = app.liveState.getState();
   for (const run of runs) {
     const played = runInPlay(app, run.type);
     if (!played || played.startedAt <= run.startedAt) continue;
-    const counts = await app.store.read(({ runs: queries, totals }) => {
-      async function byDay(from: Day, to: Day) {
-        const days = await totals.byDay(from, to);
-        for (const [day, added] of addedByDay) {
-          if (day >= from && day <= to) days[day] = (days[day] ?? 0) + added;
-        }
+    const counts = await app.store.read(({ runs: queries }) => {
+      async function gameTotals(game: Run, lastDate: Day) {
+        const days = await queries.gameTotals(game, lastDate);
+        for (const [day, added] of addedByDay) days[day] = (days[day] ?? 0) + added;
         return days;
       }
-      return RULES[run.type].readCounts(run, { ...queries, ...totals, catalog, byDay });
+      return RULES[run.type].readCounts(run, { ...queries, gameTotals });
     });
     // An attack's category may come with the backup, so it is taken to exist.
     const categoryIds = run.categoryId ? [run.categoryId] : [];

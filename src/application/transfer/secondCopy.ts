@@ -1,4 +1,6 @@
+import { LAST_DAY } from '@/domain/days';
 import type { Settings } from '@/domain/settings';
+import type { Tables } from '@/services/types/store';
 import { type App, saveSettings } from '../app';
 import type { LiveState } from '../liveState/liveState';
 import type { SyncState } from '../sync/status';
@@ -11,11 +13,22 @@ export const syncsNowhere = ({ status }: SyncState) =>
 
 export const thingsLogged = ({ tally }: LiveState) => tally.total - tally.startingCount;
 
-export const thingsSinceBackup = (state: LiveState) =>
-  Math.max(0, thingsLogged(state) - (state.settings.lastBackup?.things ?? 0));
+/** A backup made at this moment holds every item that is stored now. */
+export const backupAt = async ({ store }: App, at: number): Promise<LastBackup> => ({
+  at,
+  lastItem: await store.read(({ backup }) => backup.lastItemPosition()),
+});
+
+/** The things that no backup holds, and the time of the last backup or else of the first record. */
+export async function readSinceBackup({ settings, backup, totals }: Tables) {
+  const { lastBackup } = await settings.read();
+  return lastBackup
+    ? { things: await backup.thingsAfter(lastBackup.lastItem), since: lastBackup.at }
+    : { things: (await totals.overall(LAST_DAY)).total, since: await backup.firstLoggedAt() };
+}
 
 /** The backup is sound whether or not storage takes this note of it. */
-export function noteBackup(app: App, { at, things }: LastBackup) {
-  const lastBackup = { at: Math.min(at, app.clock.now()), things };
+export function noteBackup(app: App, { at, lastItem }: LastBackup) {
+  const lastBackup = { at: Math.min(at, app.clock.now()), lastItem };
   return saveSettings(app, { lastBackup, backupHint: null }).catch(() => {});
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OnProgress } from './progress';
 
-export type TaskStep =
+export type TaskKind =
   | 'exporting'
   | 'saving'
   | 'checking'
@@ -13,7 +13,7 @@ export type TaskStep =
 
 export interface Working {
   phase: 'working';
-  step: TaskStep;
+  kind: TaskKind;
   percent: number;
 }
 
@@ -21,14 +21,14 @@ export type TaskStatus<Result> =
   | Result
   | Working
   | { phase: 'idle' }
-  | { phase: 'stopped'; step: TaskStep }
-  | { phase: 'failed'; step: TaskStep; error: unknown };
+  | { phase: 'stopped'; kind: TaskKind }
+  | { phase: 'failed'; kind: TaskKind; error: unknown };
 
 /** Long work, one piece at a time, that carries on when the user leaves its screen. */
 export interface Task<Result> {
   status: StoreApi<TaskStatus<Result>>;
   /** Does nothing while other work is running. A failure becomes the status. */
-  run(step: TaskStep, work: (onProgress: OnProgress) => Promise<Result>): Promise<void>;
+  run(kind: TaskKind, work: (onProgress: OnProgress) => Promise<Result>): Promise<void>;
   /** Ends the work at its next report of progress. */
   stop(): void;
   clear(): void;
@@ -44,22 +44,22 @@ export function createTask<Result>(): Task<Result> {
 
   return {
     status,
-    async run(step, work) {
+    async run(kind, work) {
       if (running) return;
       running = true;
       stopping = false;
       let shown = 0;
-      enter({ phase: 'working', step, percent: shown });
+      enter({ phase: 'working', kind, percent: shown });
       let last: TaskStatus<Result>;
       try {
         last = await work((fraction) => {
           if (stopping) throw new Stopped();
           const percent = Math.floor(fraction * 100);
-          if (percent > shown) enter({ phase: 'working', step, percent: (shown = percent) });
+          if (percent > shown) enter({ phase: 'working', kind, percent: (shown = percent) });
         });
       } catch (error) {
         last =
-          error instanceof Stopped ? { phase: 'stopped', step } : { phase: 'failed', step, error };
+          error instanceof Stopped ? { phase: 'stopped', kind } : { phase: 'failed', kind, error };
       }
       running = false;
       enter(last);

@@ -9,7 +9,7 @@ import { handOver } from './handOver';
 import { type BackupReport, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
-import { type LastBackup, noteBackup, thingsLogged } from './secondCopy';
+import { backupAt, noteBackup, thingsLogged, type LastBackup } from './secondCopy';
 import { createTask, type Task } from './task';
 
 /** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
@@ -52,7 +52,7 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
   const csv = createTask<Exported>();
   const backup = createTask<BackupResult>();
   if (app.stash.get(RESTORING))
-    backup.status.setState({ phase: 'stopped', step: 'restoring' }, true);
+    backup.status.setState({ phase: 'stopped', kind: 'restoring' }, true);
   let found: { file: PickedFile; contents: Backup } | undefined;
 
   function decline() {
@@ -86,7 +86,7 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
     saveBackup: () =>
       backup.run('saving', async (onProgress) => {
         const name = backupFileName(app.today());
-        const begun = { at: app.clock.now(), things: thingsLogged(app.liveState.getState()) };
+        const begun = await backupAt(app, app.clock.now());
         const [photosLeftOut, { fileName, shared }] = await handOver(files, name, 'zip', (sink) =>
           writeBackup(app, photoFiles, sink, onProgress),
         );
@@ -123,10 +123,7 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
         const restored = await restoreBackup(app, photoFiles, contents, { bringBack, onProgress });
         app.stash.set(RESTORING, null);
         // On a new device, the file that was restored is the second copy.
-        if (wasEmpty) {
-          const things = thingsLogged(app.liveState.getState());
-          await noteBackup(app, { at: contents.manifest.createdAt, things });
-        }
+        if (wasEmpty) await noteBackup(app, await backupAt(app, contents.manifest.createdAt));
         return { phase: 'restored', restored };
       });
       file.close();

@@ -4,7 +4,7 @@ import { type ColorName, MIN_TOUCH_SIZE, radius, space, useColors } from '@/them
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 
-const LOOKS = {
+const VARIANTS = {
   primary: { fill: 'primary', ink: 'onPrimary' },
   /** The main action on a hero card. */
   accent: { fill: 'accent', ink: 'onAccent' },
@@ -24,7 +24,7 @@ interface Look {
 interface Props {
   label: string;
   onPress(): void;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   disabled?: boolean;
   testID?: string;
@@ -32,9 +32,17 @@ interface Props {
 }
 
 /** A button. Built on Paper's ripple because Paper's Button cuts a long label off at one line. */
-export function Button({ label, onPress, look = 'primary', icon, disabled, testID, style }: Props) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  testID,
+  style,
+}: Props) {
   const colors = useColors();
-  const { fill, line, ink }: Look = LOOKS[look];
+  const { fill, line, ink }: Look = VARIANTS[variant];
   return (
     <TouchableRipple
       role="button"

@@ -19,13 +19,13 @@ interface Props extends Omit<TappableProps, 'children'> {
 export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Props) {
   const styles = useStyles();
   const isChoice = rest.role === 'radio' || rest.role === 'checkbox';
-  const [look, ink] = onHero
+  const [variant, ink] = onHero
     ? ([selected ? styles.heroOn : styles.hero, selected ? 'onAccent' : 'onHero'] as const)
     : ([selected ? styles.pageOn : styles.page, selected ? 'onPrimary' : 'text'] as const);
   return (
     <Tappable
       aria-checked={isChoice ? !!selected : undefined}
-      style={[styles.chip, look, style]}
+      style={[styles.chip, variant, style]}
       {...rest}
     >
       {isChoice && selected ? (

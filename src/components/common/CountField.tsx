@@ -17,12 +17,12 @@ interface Props extends FrameProps {
 /** A whole number, typed or stepped. */
 export function CountField({ value, onChange, min, max, testID, ...frame }: Props) {
   const box = useInputStyles();
-  const step = (by: number) =>
+  const adjust = (by: number) =>
     onChange(String(Math.min(max, Math.max(min, (parseWholeNumber(value) ?? 0) + by))));
   return (
     <FieldFrame {...frame}>
       <View style={styles.row}>
-        <IconButton icon="remove" label={t('common.fewer')} onPress={() => step(-1)} />
+        <IconButton icon="remove" label={t('common.fewer')} onPress={() => adjust(-1)} />
         <TextInput
           testID={testID}
           aria-label={frame.label}
@@ -34,7 +34,7 @@ export function CountField({ value, onChange, min, max, testID, ...frame }: Prop
           onChangeText={onChange}
           style={[box.box, box.text, styles.input, !!frame.error && box.invalid]}
         />
-        <IconButton icon="add" label={t('common.more')} onPress={() => step(1)} />
+        <IconButton icon="add" label={t('common.more')} onPress={() => adjust(1)} />
       </View>
     </FieldFrame>
   );

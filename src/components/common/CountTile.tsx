@@ -50,7 +50,7 @@ export function CountTile({ label, note, children }: Props) {
         tone="muted"
         centered
         maxFontSizeMultiplier={1.5}
-        style={styles.words}
+        style={styles.texts}
       >
         {note ? `${label}\n${note}` : label}
       </Typography>
@@ -72,5 +72,5 @@ const useStyles = themed((colors) => ({
   },
   slot: { alignSelf: 'stretch' },
   figure: { ...StyleSheet.absoluteFill, ...SELF_CONTAINED, textAlign: 'center' },
-  words: { maxWidth: '100%' },
+  texts: { maxWidth: '100%' },
 }));

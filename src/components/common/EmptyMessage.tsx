@@ -20,11 +20,11 @@ export function EmptyMessage({ icon, title, body, children }: Props) {
       <View style={styles.badge}>
         <Icon name={icon} size={30} />
       </View>
-      <Typography kind="title" centered style={styles.words}>
+      <Typography kind="title" centered style={styles.texts}>
         {title}
       </Typography>
       {body && (
-        <Typography tone="muted" centered style={styles.words}>
+        <Typography tone="muted" centered style={styles.texts}>
           {body}
         </Typography>
       )}
@@ -35,7 +35,7 @@ export function EmptyMessage({ icon, title, body, children }: Props) {
 
 const useStyles = themed((colors) => ({
   blank: { alignItems: 'center', gap: space.md, paddingVertical: space.xxl },
-  words: { maxWidth: '100%' },
+  texts: { maxWidth: '100%' },
   badge: {
     padding: 18,
     borderRadius: radius.round,

@@ -4,17 +4,17 @@ import { Tappable, type TappableProps } from './Tappable';
 
 interface Props extends Omit<TappableProps, 'children'> {
   icon: IconName;
-  look?: 'card' | 'primary' | 'bare';
+  variant?: 'card' | 'primary' | 'bare';
 }
 
 const INK = { card: 'primary', primary: 'onPrimary', bare: 'muted' } as const;
 
 /** A round button with an icon and no words. */
-export function IconButton({ icon, look = 'card', style, ...rest }: Props) {
+export function IconButton({ icon, variant = 'card', style, ...rest }: Props) {
   const styles = useStyles();
   return (
-    <Tappable style={[styles.round, styles[look], style]} {...rest}>
-      <Icon name={icon} size={20} tone={INK[look]} />
+    <Tappable style={[styles.round, styles[variant], style]} {...rest}>
+      <Icon name={icon} size={20} tone={INK[variant]} />
     </Tappable>
   );
 }

@@ -61,7 +61,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
               </ScrollView>
               <View style={styles.actions}>
                 <Button
-                  look="plain"
+                  variant="plain"
                   testID="dialog-cancel"
                   label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
                   onPress={onClose}
@@ -69,7 +69,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
                 {confirm && (
                   <Button
                     testID="dialog-confirm"
-                    look={confirm.danger ? 'danger' : 'primary'}
+                    variant={confirm.danger ? 'danger' : 'primary'}
                     label={confirm.label}
                     disabled={confirm.disabled}
                     onPress={confirm.onPress}

@@ -37,7 +37,7 @@ export function SearchField({ label, value, onChange, testID }: Props) {
       {value !== '' && (
         <IconButton
           icon="close-circle"
-          look="bare"
+          variant="bare"
           label={t('common.clearSearch')}
           onPress={() => onChange('')}
           style={styles.clear}

@@ -15,7 +15,7 @@ interface Props {
 export function SwitchRow({ label, detail, value, onChange, testID }: Props) {
   return (
     <View style={styles.row}>
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Typography kind="label" aria-hidden>
           {label}
         </Typography>
@@ -38,5 +38,5 @@ export function SwitchRow({ label, detail, value, onChange, testID }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TOUCH_SIZE },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -19,7 +19,7 @@ export function ToastButton(props: { label: string; onPress(): void; testID?: st
     guard();
     props.onPress();
   }
-  return <Button {...props} look="toast" onPress={press} style={{ paddingHorizontal }} />;
+  return <Button {...props} variant="toast" onPress={press} style={{ paddingHorizontal }} />;
 }
 
 /** Shown for as long as it is rendered. Its children are its buttons. */

@@ -1,9 +1,9 @@
-import { categoryOf } from '../catalog';
+import { buildCatalog, categoryOf } from '../catalog';
 import { type Day, daysBetween } from '../days';
-import type { Item, Run } from '../records';
+import type { Category, Item, Run } from '../records';
 import {
   addQuantity,
-  type BaseStatus,
+  type RunProgress,
   type ChallengeRules,
   type CurrentTime,
   type RunCounts,
@@ -18,7 +18,7 @@ export interface AttackPlan {
   deadline: Day | null;
 }
 
-export interface AttackStatus extends BaseStatus {
+export interface AttackStatus extends RunProgress {
   type: 'categoryAttack';
   target: number;
   itemsLeft: number;
@@ -39,10 +39,10 @@ function attackStatus(
   const itemsLeft = Math.max(0, target - count);
   const pace = run.endDay ? attackPace(itemsLeft, today, run.endDay) : null;
 
-  let state: BaseStatus['state'] = 'active';
+  let state: RunProgress['state'] = 'active';
   if (itemsLeft === 0) state = 'completed';
-  else if (categoryIds.length === 0) state = 'abandoned';
   else if (pace?.daysLeft === 0) state = 'failed';
+  else if (categoryIds.length === 0) state = 'abandoned';
 
   return {
     type: 'categoryAttack',
@@ -65,13 +65,16 @@ const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
   (endDay === null || item.day <= endDay);
 
 export const attackRules: ChallengeRules<AttackStatus> = {
-  best: 'completed',
   status: attackStatus,
   async readCounts(run, reader) {
-    const category = categoryOf(reader.catalog, run.categoryId);
+    const all = await reader.categories();
+    const among = (records: Category[]) => categoryOf(buildCatalog(records, []), run.categoryId);
+    const live = among(all);
+    // A deleted category still names and counts the attacks that were made on it.
+    const category = live ?? among(all.map((one) => ({ ...one, deleted: !one.deleted })));
     return {
       run: { ...run, categoryName: category?.name ?? run.categoryName },
-      categoryIds: category?.ids ?? [],
+      categoryIds: live?.ids ?? [],
       count: await reader.attackCount(run, category?.ids ?? [run.categoryId ?? '']),
     };
   },

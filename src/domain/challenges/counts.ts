@@ -1,10 +1,9 @@
-import type { Catalog } from '../catalog';
 import type { Day } from '../days';
-import type { Item, Run } from '../records';
+import type { Category, Item, Run } from '../records';
 
 export type RunType = Run['type'];
 
-/** An open run with what the items say about it. */
+/** A run with what the items say about it. */
 export interface RunCounts {
   run: Run;
   /** Runs of its type that another device started while this one was live. */
@@ -13,11 +12,11 @@ export interface RunCounts {
   superseded: boolean;
   /** A sprint's or an attack's items, by quantity. */
   count: number;
-  /** A game's items on each calendar day since its start. */
-  dayCounts: number[];
+  /** A game's items on each date since its start. */
+  dayTotals: Partial<Record<Day, number>>;
   /** Every id of an attack's category; empty once the category is gone. */
   categoryIds: string[];
-  /** The highest count of any other finished sprint. */
+  /** For an open sprint, the highest count of those that were finished before it. */
   best: number;
 }
 
@@ -27,13 +26,15 @@ export interface CurrentTime {
   today: Day;
 }
 
-/** What every kind of run says about itself. */
-export interface BaseStatus {
+/** What a type's rules say of a run, as if it were open. */
+export interface RunProgress {
   run: Run;
-  state: Run['state'];
-  /** It is still being played, so no other run of its type can start. */
+  state: 'active' | 'completed' | 'failed' | 'abandoned';
+  /** It is being played. */
   live: boolean;
-  /** The figure that is kept as its result. */
+  /** It has failed, and holds its slot until the user carries on or stops. */
+  waiting?: boolean;
+  /** Its one figure, which is its result once it has ended. */
   count: number;
   /** How full its ring or bar is. */
   fraction: number;
@@ -41,35 +42,30 @@ export interface BaseStatus {
   ring: { done: number; target: number; day?: number };
   /** The day of a failure that late items can still repair. */
   failedOn?: Day;
-  /** It has failed, and the user may choose to go on with it. */
-  canContinue?: boolean;
-  /** What to store on closing, where that differs from what the run and this status hold. */
-  closing?: Partial<Run>;
 }
 
-/** The sums that rules can ask the database for. */
+/** What rules can ask the database for. A closed run's sums stop at its closing. */
 export interface CountReader {
-  catalog: Catalog;
-  byDay(from: Day, to: Day): Promise<Partial<Record<Day, number>>>;
-  sprintCounts(id: string): Promise<{ count: number; best: number }>;
-  attackCount(run: Run, categoryIds: readonly string[]): Promise<number>;
+  /** Tombstones included. */
+  categories(): Promise<Category[]>;
+  gameTotals(game: Run, lastDate: Day): Promise<RunCounts['dayTotals']>;
+  /** With the items of its closed duplicates. */
+  sprintCount(id: string): Promise<number>;
+  /** Among the finished and closed sprints that began before a moment; 0 for none. */
+  bestSprint(before: number): Promise<number>;
+  attackCount(attack: Run, categoryIds: readonly string[]): Promise<number>;
+  /** Every run of one year's event, earliest first. */
+  ofEvent(eventId: string): Promise<Run[]>;
 }
 
 /** Everything that sets one type of challenge apart, except how it looks. */
-export interface ChallengeRules<Status extends BaseStatus> {
+export interface ChallengeRules<Status extends RunProgress> {
   readCounts(run: Run, reader: CountReader): Promise<Partial<RunCounts>>;
   /** The counts as they will read once this item is stored. */
   addItem(counts: RunCounts, item: Item): RunCounts;
   status(counts: RunCounts, time: CurrentTime): Status;
-  /** Which ended runs can be a personal best. */
-  best: 'completed' | 'lastDayMet' | 'none';
   /** What a run gains from a duplicate that another device started. */
   absorb?(holder: RunCounts, duplicate: RunCounts): Partial<RunCounts>;
-  /** Fields that two versions of a run combine, where otherwise one version would win. */
-  merge?: {
-    blank(run: Run): Partial<Run>;
-    combine(a: Run, b: Run, winner: Run): Partial<Run>;
-  };
 }
 
 export const emptyCounts = (run: Run): RunCounts => ({
@@ -77,7 +73,7 @@ export const emptyCounts = (run: Run): RunCounts => ({
   duplicateIds: [],
   superseded: false,
   count: 0,
-  dayCounts: [],
+  dayTotals: {},
   categoryIds: [],
   best: 0,
 });

@@ -1,46 +1,62 @@
-import { daysBetween } from '../days';
+import { addDays, type Day } from '../days';
 import type { Run } from '../records';
+import type { RunCounts } from './counts';
 
 export const GAME_DAYS = 30;
 
-type PickUp = NonNullable<Run['pickUps']>[number];
+export type Resume = Run['resumes'][number];
 
-const keyOf = ({ date, day }: PickUp) => `${date} ${String(day).padStart(2, '0')}`;
+const keyOf = ({ date, day }: Resume) => `${date} ${String(day).padStart(2, '0')}`;
 
-/** Every pick-up of both lists once, the earliest first. */
-export function unitePickUps(a: readonly PickUp[] = [], b: readonly PickUp[] = []): PickUp[] {
-  const byKey = new Map([...a, ...b].map((pickUp) => [keyOf(pickUp), pickUp]));
+/** Every resume of both lists once, the earliest first. */
+export function uniteResumes(a: readonly Resume[], b: readonly Resume[]): Resume[] {
+  const byKey = new Map([...a, ...b].map((resume) => [keyOf(resume), resume]));
   return [...byKey.values()].sort((one, other) => (keyOf(one) < keyOf(other) ? -1 : 1));
 }
 
+export interface GameDay {
+  /** From 1 to 30. It is also the day's target. */
+  day: number;
+  date: Day;
+  /** The dates whose items count for it: its own, after any that it had before a resume. */
+  dates: Day[];
+  count: number;
+}
+
+export const isMet = ({ day, count }: GameDay) => count >= day;
+
 /**
- * Where each of the game's days lies, in calendar days since its start. `totals` is counted the
- * same way.
- *
- * A pick-up moves its day, and all after it, to its date. Late items, or another device, may have
- * met that day elsewhere. Then the calendar with the most days met in a row stands, and of two
- * that are level the one without the pick-up, so that a full repair makes the game official again.
+ * The game's 30 days, and the day with which it was last carried on. A resume moves its day, and all
+ * after it, to its date. One that is not needed, because late items or another device have met the
+ * days before it, is left out and the game is official again, unless that would cost a day met since.
  */
-export function gameCalendar({ startDay, pickUps = [] }: Run, totals: readonly number[]): number[] {
-  const isMet = (place: number, index: number) => (totals[place] ?? 0) > index;
-  const metInARow = (places: number[]) =>
-    [...places, -1].findIndex((place, index) => !isMet(place, index));
-
-  let best = Array.from({ length: GAME_DAYS }, (_, index) => index);
-  const calendars = [best];
-  for (const { day, date } of pickUps) {
-    const to = daysBetween(startDay, date);
-    const [earlierDays] = [best, ...calendars]
-      // No date may serve two days.
-      .filter((places) => (places[day - 2] ?? -1) < to)
-      .map((places) => places.slice(0, day - 1))
-      .sort((a, b) => metInARow(b) - metInARow(a));
-    if (!earlierDays) continue;
-
-    const moved = best.map((_, index) => earlierDays[index] ?? to + index - earlierDays.length);
-    calendars.push(moved);
-    const [met, metIfMoved] = [metInARow(best), metInARow(moved)];
-    if (metIfMoved > met || (metIfMoved === met && met < day)) best = moved;
+export function gameCalendar({ run, dayTotals }: RunCounts, today: Day) {
+  function gameDay(day: number, date: Day, earlier: Day[] = []): GameDay {
+    const dates = [...earlier, date];
+    return { day, date, dates, count: dates.reduce((sum, one) => sum + (dayTotals[one] ?? 0), 0) };
   }
-  return best;
+
+  function moved({ day, dates }: GameDay, resume: Resume) {
+    const earlier = dates.filter((date) => date < resume.date);
+    const keepsItems = day === resume.day || isMet(gameDay(day, '', earlier));
+    return gameDay(day, addDays(resume.date, day - resume.day), keepsItems ? earlier : []);
+  }
+
+  let days = Array.from({ length: GAME_DAYS }, (_, index) =>
+    gameDay(index + 1, addDays(run.startDay, index)),
+  );
+  let resumedWith = 1;
+  // After a flight west, a day that has begun can lie ahead again. Any later is a wrong clock's.
+  for (const resume of run.resumes.filter(({ date }) => date <= addDays(today, 1))) {
+    // No date may serve two days.
+    if (days.some(({ day, date }) => day < resume.day && date >= resume.date)) continue;
+    const next = days.map((one) => (one.day < resume.day ? one : moved(one, resume)));
+    const followsMiss = days.some(
+      (one) => one.day >= resumedWith && one.date < resume.date && !isMet(one),
+    );
+    if (followsMiss || next.filter(isMet).length > days.filter(isMet).length) {
+      [days, resumedWith] = [next, resume.day];
+    }
+  }
+  return { days, resumedWith };
 }

@@ -1,5 +1,5 @@
 import { attackRules } from './attack';
-import type { BaseStatus, ChallengeRules, RunType } from './counts';
+import type { RunProgress, ChallengeRules, RunType } from './counts';
 import { gameRules } from './game';
 import { seasonRules } from './season';
 import { sprintRules } from './sprint';
@@ -10,9 +10,12 @@ export const RULES = {
   minimalist30: gameRules,
   categoryAttack: attackRules,
   seasonal: seasonRules,
-} satisfies { [T in RunType]: ChallengeRules<BaseStatus & { type: T }> };
+} satisfies { [T in RunType]: ChallengeRules<RunProgress & { type: T }> };
 
 export const RUN_TYPES = Object.keys(RULES) as RunType[];
 
-export type StatusOf<T extends RunType> = ReturnType<(typeof RULES)[T]['status']>;
+export type StatusOf<T extends RunType> = ReturnType<(typeof RULES)[T]['status']> & {
+  /** A clock that was ahead started it. It holds its slot and collects nothing yet. */
+  upcoming?: boolean;
+};
 export type RunStatus = StatusOf<RunType>;

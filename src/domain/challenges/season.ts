@@ -1,12 +1,12 @@
 import { addDays, type Day, daysBetween } from '../days';
 import { nextStamp, type Run } from '../records';
-import type { BaseStatus, ChallengeRules, CurrentTime, RunCounts } from './counts';
+import type { RunProgress, ChallengeRules, CurrentTime, RunCounts } from './counts';
 
 /** A task can be ticked this many days after its own. */
 export const LATE_DAYS = 2;
 
 /** `count` is the tasks ticked. */
-export interface SeasonStatus extends BaseStatus, SeasonSpan {
+export interface SeasonStatus extends RunProgress, SeasonSpan {
   type: 'seasonal';
   /** Above `length` during the late days that follow the last task. */
   day: number;
@@ -72,20 +72,15 @@ export function uniteTicks(a: Ticks, b: Ticks): Ticks {
 }
 
 export const seasonRules: ChallengeRules<SeasonStatus> = {
-  best: 'none',
   status: seasonStatus,
-  readCounts: async () => ({}),
+  async readCounts(run, reader) {
+    // A tick can reach a duplicate after it was closed.
+    const duplicates = (await reader.ofEvent(run.eventId ?? '')).filter((one) => one.duplicate);
+    return { run: { ...run, ...duplicates.reduce<Ticks>(uniteTicks, run) } };
+  },
   addItem: (counts) => counts,
   absorb: ({ run }, duplicate) =>
     run.eventId === duplicate.run.eventId
       ? { run: { ...run, ...uniteTicks(run, duplicate.run) } }
       : {},
-  merge: {
-    blank: ({ result }) => ({ completedDays: [], tickedAt: {}, result: result && 0 }),
-    // The result is the number of ticks, so it counts one that arrives after the closing.
-    combine(a, b, { result }) {
-      const ticks = uniteTicks(a, b);
-      return { ...ticks, result: result === null ? null : ticks.completedDays.length };
-    },
-  },
 };

@@ -1,12 +1,12 @@
 import type { Run } from '../records';
-import { addQuantity, type BaseStatus, type ChallengeRules } from './counts';
+import { addQuantity, type RunProgress, type ChallengeRules } from './counts';
 
 export const SPRINT_SECONDS = 600;
 
 /** What the ring aims for until there is a best to beat. */
 const FIRST_AIM = 20;
 
-export interface SprintStatus extends BaseStatus {
+export interface SprintStatus extends RunProgress {
   type: 'sprint';
   best: number;
 }
@@ -20,8 +20,13 @@ export const secondsLeft = (endsAt: number, now: number) =>
 export const itemsPerMinute = (count: number) => count / (SPRINT_SECONDS / 60);
 
 export const sprintRules: ChallengeRules<SprintStatus> = {
-  best: 'completed',
-  readCounts: (run, reader) => reader.sprintCounts(run.id),
+  async readCounts({ id, startedAt, closedAt }, reader) {
+    const [count, best] = await Promise.all([
+      reader.sprintCount(id),
+      closedAt === null ? reader.bestSprint(startedAt) : 0,
+    ]);
+    return { count, best };
+  },
   addItem: (counts, item) =>
     [counts.run.id, ...counts.duplicateIds].includes(item.challengeRunId ?? '')
       ? addQuantity(counts, item)
@@ -34,9 +39,4 @@ export const sprintRules: ChallengeRules<SprintStatus> = {
     return { type: 'sprint', run, state, live, count, fraction, ring, best };
   },
   absorb: (holder, duplicate) => ({ count: holder.count + duplicate.count }),
-  merge: {
-    blank: () => ({ result: null }),
-    // A device that closed it before all its taps had arrived counted too few.
-    combine: (a, b) => ({ result: (a.result ?? -1) > (b.result ?? -1) ? a.result : b.result }),
-  },
 };

@@ -1,12 +1,37 @@
-import { daysBetween } from '../days';
+import { addDays } from '../days';
 import type { Run } from '../records';
 import type { CurrentTime, RunCounts } from './counts';
-import { GAME_DAYS } from './game';
 import { RULES, RUN_TYPES, type RunStatus } from './rules';
 
-/** How an open run stands. Every screen reads this, and nothing in it is stored. */
-export const statusOf = (counts: RunCounts, time: CurrentTime): RunStatus =>
-  RULES[counts.run.type].status(counts, time);
+/** After a flight west, a day that has begun can lie ahead again. */
+const isUpcoming = ({ endsAt, startedAt, startDay }: Run, { now, today }: CurrentTime) =>
+  endsAt === null ? startDay > addDays(today, 1) : startedAt > now;
+
+/** A closed run stands as it did at its closing, so no clock changes it. */
+export function closedStatus(counts: RunCounts): RunStatus {
+  const { type, closedAt, closedDay, startDay } = counts.run;
+  const status = RULES[type].status(counts, { now: closedAt ?? 0, today: closedDay ?? startDay });
+  return {
+    ...status,
+    state: status.live ? 'abandoned' : status.state,
+    live: false,
+    waiting: false,
+  };
+}
+
+/** How a run stands. Every screen reads this, and nothing in it is stored. */
+export function statusOf(counts: RunCounts, time: CurrentTime): RunStatus {
+  const { run } = counts;
+  if (run.closedAt !== null) return closedStatus(counts);
+  const status = RULES[run.type].status(counts, time);
+  return isUpcoming(run, time)
+    ? { ...status, state: 'active', live: false, upcoming: true }
+    : status;
+}
+
+/** How a closed run would stand if it were opened again. */
+export const statusIfOpen = (counts: RunCounts, time: CurrentTime) =>
+  statusOf({ ...counts, run: { ...counts.run, closedAt: null, closedDay: null } }, time);
 
 /** The first live run in the order of `RUN_TYPES`. Those after it are not worked out. */
 export function leadingRun(runs: readonly RunCounts[], time: CurrentTime): RunStatus | null {
@@ -19,48 +44,33 @@ export function leadingRun(runs: readonly RunCounts[], time: CurrentTime): RunSt
   return null;
 }
 
-/** A run that is repaired and fails again does so on a later day, which has not been seen. */
-export const isFailureSeen = ({ run, failedOn }: RunStatus) =>
-  !!failedOn && (run.failureSeen ?? '') >= failedOn;
+/** It holds its type's slot, and is listed under Running. Any other run is under Past. */
+export const isInPlay = ({ live, waiting, upcoming }: RunStatus) => live || !!waiting || !!upcoming;
 
-/** The user has yet to say whether to go on after a failure. */
-export const awaitsChoice = (status: RunStatus) => !!status.canContinue && !isFailureSeen(status);
-
-/** Shown among the running challenges rather than the past ones. */
-export const isInPlay = (status: RunStatus) => status.live || awaitsChoice(status);
-
+/** It has ended, and the user has yet to close it. */
 export const isSummaryDue = (status: RunStatus) =>
-  !isInPlay(status) && status.state !== 'abandoned' && !isFailureSeen(status);
+  status.run.closedAt === null && !isInPlay(status) && status.state !== 'abandoned';
 
-/** What a run keeps when it is closed. Closing one that is still live abandons it. */
-export const closingFields = ({ run, live, state, count, closing }: RunStatus) =>
-  ({
-    state: live ? 'abandoned' : state,
-    result: count,
-    completedDays: run.completedDays,
-    tickedAt: run.tickedAt,
-    categoryName: run.categoryName,
-    ...closing,
-  }) satisfies Partial<Run>;
-
-/** The run as it would be stored if it were closed now. */
-export const asClosed = (status: RunStatus): Run => ({ ...status.run, ...closingFields(status) });
-
-/** Only a run that was seen through can be a personal best. The database asks the same. */
-export function canBeBest({ type, state, completedDays }: Run): boolean {
-  const { best } = RULES[type];
-  return best === 'lastDayMet' ? completedDays.includes(GAME_DAYS) : best === state;
+/** Whether a closed run could still be won. Its type's slot must be free too. */
+export function canCarryOn(counts: RunCounts, time: CurrentTime) {
+  const { live, waiting } = statusIfOpen(counts, time);
+  return counts.run.closedAt !== null && (live || !!waiting);
 }
+
+/** The highest count among the runs that were finished; 0 for none. */
+export const bestOf = (statuses: readonly RunStatus[]) =>
+  Math.max(0, ...statuses.map(({ state, count }) => (state === 'completed' ? count : 0)));
 
 function wasLiveAtStartOf(holder: RunCounts, { startedAt, startDay }: Run): boolean {
   // Items, ticks and choices that came after the later start say nothing about that moment.
-  const daysGone = daysBetween(holder.run.startDay, startDay);
-  const pickUps = holder.run.pickUps?.filter(({ date }) => date <= startDay);
+  const resumes = holder.run.resumes.filter(({ date }) => date <= startDay);
   const before = {
     ...holder,
-    run: { ...holder.run, completedDays: [], pickUps },
+    run: { ...holder.run, completedDays: [], resumes },
     count: 0,
-    dayCounts: holder.dayCounts.map((sum, index) => (index < daysGone ? sum : 0)),
+    dayTotals: Object.fromEntries(
+      Object.entries(holder.dayTotals).filter(([date]) => date < startDay),
+    ),
   };
   return statusOf(before, { now: startedAt, today: startDay }).live;
 }

@@ -35,11 +35,11 @@ export const contentOf = (entry: JournalEntry): EntryContent => ({
 export const sameContent = (a: EntryContent, b: EntryContent) =>
   a.day === b.day && a.mood === b.mood && a.text === b.text && a.photos.join() === b.photos.join();
 
-export const hasWords = ({ text }: { text: string }) => text.trim() !== '';
+export const hasText = ({ text }: { text: string }) => text.trim() !== '';
 
 /** An entry with no text, no mood and no photo is not kept. */
 export const isBlank = (content: EntryContent) =>
-  content.mood === null && content.photos.length === 0 && !hasWords(content);
+  content.mood === null && content.photos.length === 0 && !hasText(content);
 
 export const isTooLong = (text: string) =>
   text.length > LIMITS.journalText && lengthOf(text) > LIMITS.journalText;

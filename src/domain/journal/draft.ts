@@ -3,7 +3,7 @@ import {
   blankOn,
   contentOf,
   type EntryContent,
-  hasWords,
+  hasText,
   isBlank,
   sameContent,
   textFields,
@@ -15,8 +15,8 @@ import { without, withPhotos } from './photos';
 export interface Draft {
   id: string;
   /** Counts the entry's edits on this device. The database notes how far it has stored them. */
-  step: number;
-  words: EntryContent;
+  editCount: number;
+  content: EntryContent;
   /** What the editor last shared with the stored entry. A difference on either side is an edit. */
   base: EntryContent;
   /** Words on their way to the database. If the app closes, they may or may not have arrived. */
@@ -47,9 +47,9 @@ export const newEntry = (
 });
 
 /** A blank entry becomes a tombstone with no words, so that they reach no backup and leave iCloud. */
-export function rewrite(stored: JournalEntry, words: EntryContent, { authorId, now }: Author) {
-  const deleted = isBlank(words);
-  const { day, mood, text, photos } = deleted ? blankOn(stored.day) : words;
+export function rewrite(stored: JournalEntry, content: EntryContent, { authorId, now }: Author) {
+  const deleted = isBlank(content);
+  const { day, mood, text, photos } = deleted ? blankOn(stored.day) : content;
   const entry = revise(
     stored,
     { deleted, day, mood, ...textFields(text), ...withPhotos(stored, photos, now) },
@@ -59,13 +59,13 @@ export function rewrite(stored: JournalEntry, words: EntryContent, { authorId, n
   return { ...entry, textSeen: { ...entry.textSeen, [authorId]: entry.updatedAt } };
 }
 
-/** `theirs`, with each change that leads from `base` to `words`. */
-function withEdits(theirs: EntryContent, base: EntryContent, words: EntryContent): EntryContent {
+/** `theirs`, with each change that leads from `base` to `content`. */
+function withEdits(theirs: EntryContent, base: EntryContent, content: EntryContent): EntryContent {
   const pick = <Field extends keyof EntryContent>(field: Field) =>
-    words[field] === base[field] ? theirs[field] : words[field];
-  const kept = without(theirs.photos, without(base.photos, words.photos));
-  const combined = [...new Set([...kept, ...without(words.photos, base.photos)])];
-  const photos = theirs.photos.join() === base.photos.join() ? words.photos : combined;
+    content[field] === base[field] ? theirs[field] : content[field];
+  const kept = without(theirs.photos, without(base.photos, content.photos));
+  const combined = [...new Set([...kept, ...without(content.photos, base.photos)])];
+  const photos = theirs.photos.join() === base.photos.join() ? content.photos : combined;
   return { day: pick('day'), mood: pick('mood'), text: pick('text'), photos };
 }
 
@@ -76,12 +76,12 @@ function withEdits(theirs: EntryContent, base: EntryContent, words: EntryContent
 export function applyDraft(draft: Draft, stored: JournalEntry | undefined, author: Author) {
   const live = stored && !stored.deleted ? contentOf(stored) : undefined;
   const base = live && draft.sent && sameContent(live, draft.sent) ? draft.sent : draft.base;
-  const words = live ? withEdits(live, base, draft.words) : draft.words;
+  const content = live ? withEdits(live, base, draft.content) : draft.content;
 
-  const created = isBlank(words) ? null : newEntry(draft.id, words, author);
-  const unseen = live && hasWords(live) && live.text !== base.text && live.text !== words.text;
+  const created = isBlank(content) ? null : newEntry(draft.id, content, author);
+  const unseen = live && hasText(live) && live.text !== base.text && live.text !== content.text;
   return {
-    entry: stored ? rewrite(stored, words, author) : created,
+    entry: stored ? rewrite(stored, content, author) : created,
     otherVersion: unseen
       ? { ...newEntry(author.newId(), { ...live, photos: [] }, author), otherVersionOf: draft.id }
       : null,
@@ -89,8 +89,8 @@ export function applyDraft(draft: Draft, stored: JournalEntry | undefined, autho
 }
 
 /** The draft after its entry has changed: each field that the editor has not edited follows. */
-export function followEntry({ id, step, words, base }: Draft, entry: EntryContent): Draft {
+export function followEntry({ id, editCount, content, base }: Draft, entry: EntryContent): Draft {
   // Edited text keeps its old base, which is how the next save knows what it never saw.
-  const text = words.text === base.text ? entry.text : base.text;
-  return { id, step, words: withEdits(entry, base, words), base: { ...entry, text } };
+  const text = content.text === base.text ? entry.text : base.text;
+  return { id, editCount, content: withEdits(entry, base, content), base: { ...entry, text } };
 }

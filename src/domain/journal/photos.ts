@@ -15,7 +15,7 @@ export const stampsOf = ({ photos = [], photoStamps }: PhotoFields): Stamps => (
   ...photoStamps,
 });
 
-/** Unused fields are left out, so that an entry with no photos is written as 1.0.0 writes it. */
+/** Like all optional fields, these are absent while unused. */
 export const photoFields = (photos: readonly string[], stamps: Stamps): PhotoFields => ({
   photos: photos.length ? [...photos] : undefined,
   photoStamps: Object.keys(stamps).length ? stamps : undefined,

@@ -25,9 +25,9 @@ const MAX_TERMS = 32;
 export const searchTerms = (typed: string) =>
   foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MAX_TERMS);
 
-export function matchesFilter(words: EntryContent, { terms, mood }: JournalFilter): boolean {
-  if (mood !== null && words.mood !== mood) return false;
-  const folded = terms.length ? foldForSearch(words.text) : '';
+export function matchesFilter(content: EntryContent, { terms, mood }: JournalFilter): boolean {
+  if (mood !== null && content.mood !== mood) return false;
+  const folded = terms.length ? foldForSearch(content.text) : '';
   return terms.every((term) => folded.includes(term));
 }
 

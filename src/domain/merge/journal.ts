@@ -1,6 +1,7 @@
 import { wholeText } from '../journal/content';
 import { mergePhotos, photoFields, stampsOf } from '../journal/photos';
 import type { JournalEntry } from '../records';
+import { mergeFields } from './fields';
 import { higher, newerOf } from './order';
 
 type Writing = Pick<JournalEntry, 'text' | 'overflow' | 'textSeen'>;
@@ -12,7 +13,6 @@ const writingOf = ({ text, overflow, textSeen }: JournalEntry): Writing => ({
   overflow,
   textSeen,
 });
-const restOf = (entry: JournalEntry) => ({ ...entry, ...NO_WRITING, ...photoFields([], {}) });
 
 /** When the text last changed. Stamps never go back, so this is after all that it has seen. */
 export const writtenAt = ({ textSeen }: Writing) => Math.max(0, ...Object.values(textSeen));
@@ -41,18 +41,19 @@ const asOtherVersion = (entry: JournalEntry, stamp: number, rescued: string): Jo
   ...entry,
   id: `other-${stamp}-${fingerprint(`${entry.id} ${rescued}`)}`,
   updatedAt: stamp,
+  changedAt: undefined,
   otherVersionOf: entry.id,
 });
 
 /**
- * The text follows the later change of text, each photo its own later change, and the rest the
- * later write, so a change of mood never brings old words back. Against a delete the later side wins
+ * The text follows the later change of text, each photo its own later change, and so do the day and
+ * the mood. Against a delete the later side wins
  * whole: a tombstone has no words to give, and one that took on newer text would claim to have seen it.
  */
 function combine(a: JournalEntry, b: JournalEntry): JournalEntry {
   if (a.deleted || b.deleted) return newerOf(a, b);
   return {
-    ...newerOf(restOf(a), restOf(b)),
+    ...mergeFields(a, b),
     ...higher(writingOf(a), writingOf(b), (writing) => [writtenAt(writing)]),
     ...mergePhotos(a, b),
   };

@@ -1,7 +1,10 @@
+import { uniteResumes } from '../challenges/gameCalendar';
+import { uniteTicks } from '../challenges/season';
+import { isErased } from '../items';
 import type { RecordKind, RecordOf } from '../records';
+import { mergeFields } from './fields';
 import { mergeEntries } from './journal';
 import { isSame, newerOf } from './order';
-import { mergeRuns } from './run';
 
 export interface Merged<R> {
   record: R;
@@ -11,19 +14,18 @@ export interface Merged<R> {
 
 type Rule<R> = (a: R, b: R) => Merged<R>;
 
-const laterWins = <R extends RecordOf<RecordKind>>(a: R, b: R) => ({
-  record: newerOf(a, b),
-  rescued: [],
-});
+const alone = <R>(record: R): Merged<R> => ({ record, rescued: [] });
 
-const RULES: { [K in RecordKind]: Rule<RecordOf<K>> } = {
-  category: laterWins,
-  tag: laterWins,
-  goal: laterWins,
-  startingCount: laterWins,
-  keep: laterWins,
-  item: laterWins,
-  run: (a, b) => ({ record: mergeRuns(a, b), rescued: [] }),
+/** The kinds that need more than a merge by field. */
+const RULES: { [K in RecordKind]?: Rule<RecordOf<K>> } = {
+  // An erased item has no fields to give, and must take on no words.
+  item: (a, b) => alone(isErased(a) || isErased(b) ? newerOf(a, b) : mergeFields(a, b)),
+  run: (a, b) =>
+    alone({
+      ...mergeFields(a, b),
+      ...uniteTicks(a, b),
+      resumes: uniteResumes(a.resumes, b.resumes),
+    }),
   journal: mergeEntries,
 };
 
@@ -36,4 +38,5 @@ export const mergeRecords = <K extends RecordKind>(
   kind: K,
   a: RecordOf<K>,
   b: RecordOf<K>,
-): Merged<RecordOf<K>> => (isSame(a, b) ? { record: a, rescued: [] } : RULES[kind](a, b));
+): Merged<RecordOf<K>> =>
+  isSame(a, b) ? alone(a) : (RULES[kind]?.(a, b) ?? alone(mergeFields(a, b)));

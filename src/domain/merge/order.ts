@@ -9,7 +9,7 @@ const canonical = (value: unknown) =>
   );
 
 /** Most equal records also list their keys alike, which is quicker to check. */
-export const isSame = (a: object, b: object) =>
+export const isSame = (a: unknown, b: unknown) =>
   a === b || JSON.stringify(a) === JSON.stringify(b) || canonical(a) === canonical(b);
 
 /**

@@ -46,7 +46,6 @@ export function needOn(runs: readonly RunCounts[], logged: number, day: Day): Ne
     : null;
 
   if (game?.live && game.todayCount < game.day) {
-    if (waiting && game.marks[game.day - 2] === 'missed') return waiting;
     return { kind: 'gameDay', day: game.day, left: game.day - game.todayCount };
   }
   if (task) return task.done ? null : { kind: 'task' };

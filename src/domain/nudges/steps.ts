@@ -16,17 +16,17 @@ const AREAS = [
 ] as const;
 
 /** The steps of `any` suit every category. */
-export type Topic = (typeof AREAS)[number] | 'any';
+export type StepArea = (typeof AREAS)[number] | 'any';
 
 /** `names` holds the words, with spaces between, by which a category is known to be of that topic. */
-export type StepBook = Record<Topic, { names: string; steps: string[] }>;
+export type StepBook = Record<StepArea, { names: string; steps: string[] }>;
 
 export interface ShownStep {
-  topic: Topic;
+  topic: StepArea;
   index: number;
   day: Day;
   /** The topic that was asked for. Null is the whole home. */
-  focus: Topic | null;
+  focus: StepArea | null;
 }
 
 /** Each step's last showing, oldest first. */
@@ -38,7 +38,7 @@ const REST_DAYS = 120;
 /** Days away use up steps too, as far as a reminder can have named them. */
 export const LOOK_AHEAD_DAYS = 14;
 
-const STARTER_TOPICS: Partial<Record<string, Topic>> = {
+const STARTER_AREAS: Partial<Record<string, StepArea>> = {
   'category-clothes': 'wardrobe',
   'category-kitchen': 'kitchen',
   'category-books': 'books',
@@ -48,26 +48,26 @@ const STARTER_TOPICS: Partial<Record<string, Topic>> = {
 };
 
 /** The first known word of its name decides. A starter category keeps its topic under any other name. */
-export function topicOf(book: StepBook, { name, ids }: Label<Category>): Topic {
-  const topics = Object.keys(book) as Topic[];
-  const knows = (topic: Topic, word: string) =>
+export function areaOf(book: StepBook, { name, ids }: Label<Category>): StepArea {
+  const topics = Object.keys(book) as StepArea[];
+  const knows = (topic: StepArea, word: string) =>
     book[topic].names.split(' ').some((known) => word === known || word === `${known}s`);
   const named = foldForSearch(name)
     .split(/[^a-z]+/)
     .map((word) => topics.find((topic) => knows(topic, word)));
-  return [...named, ...ids.map((id) => STARTER_TOPICS[id])].find(Boolean) ?? 'any';
+  return [...named, ...ids.map((id) => STARTER_AREAS[id])].find(Boolean) ?? 'any';
 }
 
 /** A home with no category for children's things is not sent to the toy box. */
-export function areasOf(book: StepBook, { categories }: Catalog): Topic[] {
-  const hasKids = categories.some((category) => topicOf(book, category) === 'kids');
+export function areasOf(book: StepBook, { categories }: Catalog): StepArea[] {
+  const hasKids = categories.some((category) => areaOf(book, category) === 'kids');
   return AREAS.filter((area) => hasKids || area !== 'kids');
 }
 
 export interface StepChoice {
   book: StepBook;
-  areas: readonly Topic[];
-  focus: Topic | null;
+  areas: readonly StepArea[];
+  focus: StepArea | null;
 }
 
 type Step = Pick<ShownStep, 'topic' | 'index'>;
@@ -76,8 +76,8 @@ const keyOf = ({ topic, index }: Step) => `${topic} ${index}`;
 
 /** A focus has its own steps and then the general ones. The whole home takes its areas in turn. */
 function candidates({ book, areas, focus }: StepChoice): Step[] {
-  const stepsOf = (topic: Topic) => book[topic].steps.map((_, index) => ({ topic, index }));
-  if (focus) return [...new Set<Topic>([focus, 'any'])].flatMap(stepsOf);
+  const stepsOf = (topic: StepArea) => book[topic].steps.map((_, index) => ({ topic, index }));
+  if (focus) return [...new Set<StepArea>([focus, 'any'])].flatMap(stepsOf);
   const turn = ({ topic, index }: Step) => index * areas.length + areas.indexOf(topic);
   return areas.flatMap(stepsOf).sort((a, b) => turn(a) - turn(b));
 }
@@ -98,7 +98,7 @@ export function withNextStep(log: StepLog, choice: StepChoice, day: Day): StepLo
   return [...others, { ...next, day, focus: choice.focus }];
 }
 
-export const shownOn = (log: StepLog, focus: Topic | null, day: Day) =>
+export const shownOn = (log: StepLog, focus: StepArea | null, day: Day) =>
   log.filter((shown) => shown.day === day && shown.focus === focus).at(-1);
 
 /**

@@ -7,13 +7,15 @@ export const GOAL_ID = 'goal';
 /** Re-pacing is offered to someone who is behind by this many days of an even pace. */
 const FAR_BEHIND_DAYS = 5;
 
-export type GoalPlan = Pick<Goal, 'target' | 'startDay' | 'endDay' | 'pace'>;
+export type GoalPlan = Pick<Goal, 'target' | 'startDay' | 'endDay'>;
 
 export interface GoalProgress {
   record: Goal;
   count: number;
   /** The part of `count` that is dated today. */
   todayCount: number;
+  /** The part of `count` that is dated before the pace starts. */
+  paceCount: number;
 }
 
 export type GoalStatus =
@@ -27,19 +29,22 @@ export type GoalStatus =
       perDay: number | null;
     };
 
-export const isWithin = ({ startDay, endDay }: GoalPlan, day: Day) =>
+export const isWithin = ({ startDay, endDay }: Omit<GoalPlan, 'target'>, day: Day) =>
   startDay <= day && day <= endDay;
 
-/** The even pace. A fresh start that an edit has put outside the goal no longer applies. */
-function evenPace(goal: GoalPlan) {
-  const { target, startDay, endDay, pace } = goal;
-  const applies = pace && isWithin(goal, pace.day) && pace.count < target;
-  const from = applies ? pace : { day: startDay, count: 0 };
-  return { from, items: target - from.count, days: daysBetween(from.day, endDay) + 1 };
+/** The day on which the goal was set or last re-paced, unless that lies outside it. */
+export const paceStart = (goal: Goal) =>
+  goal.paceDay && isWithin(goal, goal.paceDay) ? goal.paceDay : goal.startDay;
+
+/** The straight line to the target. */
+function evenPace({ record, paceCount }: GoalProgress) {
+  const from = { day: paceStart(record), count: paceCount };
+  return { from, items: record.target - paceCount, days: daysBetween(from.day, record.endDay) + 1 };
 }
 
 /** Today is still open: behind is measured from last night, ahead from tonight. */
-export function leadOn(goal: GoalPlan, count: number, today: Day) {
+function leadOn(goal: GoalProgress, today: Day) {
+  const { count } = goal;
   const { from, items, days } = evenPace(goal);
   const daysGone = Math.max(0, daysBetween(from.day, today));
   const dueLastNight = from.count + Math.floor((items * daysGone) / days);
@@ -62,7 +67,7 @@ export function goalStatus(goal: GoalProgress, today: Day): GoalStatus {
   const daysAfter = daysBetween(today, record.endDay);
   return {
     phase: 'running',
-    lead: leadOn(record, count, today),
+    lead: leadOn(goal, today),
     share: todaysShare(goal, today),
     perDay: daysAfter > 0 ? Math.ceil(left / daysAfter) : null,
   };
@@ -71,16 +76,16 @@ export function goalStatus(goal: GoalProgress, today: Day): GoalStatus {
 export function needsRepacing(goal: GoalProgress | null, today: Day) {
   const status = goal && goalStatus(goal, today);
   if (!goal || status?.phase !== 'running') return false;
-  const { items, days } = evenPace(goal.record);
+  const { items, days } = evenPace(goal);
   return -status.lead >= Math.floor(Math.max(1, (FAR_BEHIND_DAYS * items) / days));
 }
 
 /** The same target at the same daily rate, from today, and so with a later end. */
-export function repaced({ record, count, todayCount }: GoalProgress, today: Day): GoalPlan {
-  const { target, startDay } = record;
-  const { items, days } = evenPace(record);
-  const pace = { day: today, count: count - todayCount };
-  const daysNeeded = Math.max(1, Math.ceil(((target - pace.count) * days) / items));
+export function repaced(goal: GoalProgress, today: Day): GoalPlan {
+  const { target, startDay } = goal.record;
+  const { items, days } = evenPace(goal);
+  const left = target - goal.count + goal.todayCount;
+  const daysNeeded = Math.max(1, Math.ceil((left * days) / Math.max(1, items)));
   const endDay = addDays(today, Math.min(daysNeeded - 1, daysBetween(today, LAST_DAY)));
-  return { target, startDay, endDay, pace };
+  return { target, startDay, endDay };
 }

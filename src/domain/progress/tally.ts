@@ -3,7 +3,7 @@ import { RULES } from '../challenges/rules';
 import { addDays, type Day } from '../days';
 import { newestFirst } from '../items';
 import type { Item } from '../records';
-import { type GoalProgress, isWithin } from './goal';
+import { isWithin, paceStart, type GoalProgress } from './goal';
 import { SHEET_SIZE } from './sheets';
 import { extendStreak, type Streak } from './streak';
 
@@ -39,6 +39,7 @@ export function addToTally(tally: Tally, item: Item, today: Day): Tally {
         ? {
             record: goal.record,
             count: goal.count + quantity,
+            paceCount: goal.paceCount + (day < paceStart(goal.record) ? quantity : 0),
             todayCount: goal.todayCount + (day === today ? quantity : 0),
           }
         : goal,

@@ -9,7 +9,13 @@ export const textUpTo = (limit: number) =>
   z.string().refine((text) => lengthOf(text) <= limit, `longer than ${limit} characters`);
 
 /** What every stored, synced and backed-up record has. `deleted` marks a tombstone. */
-export const tracked = z.object({ id, updatedAt: moment, deleted: z.boolean() });
+export const tracked = z.object({
+  id,
+  updatedAt: moment,
+  deleted: z.boolean(),
+  /** When each field last changed, so that two versions merge by field. Absent until the first edit. */
+  changedAt: z.record(z.string(), moment).optional(),
+});
 
 /** A bare file name, never a path: the folder that holds photos moves between app updates. */
 export const photoName = z.string().regex(/^[\w-]{1,100}\.jpg$/);

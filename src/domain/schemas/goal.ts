@@ -7,7 +7,7 @@ export const goalSchema = tracked
     target: z.int().min(1).max(LIMITS.goalTarget),
     startDay: day,
     endDay: day,
-    /** Where an even pace starts afresh: a day, and the count as that day began. */
-    pace: z.object({ day, count: z.int().min(0) }).optional(),
+    /** The day on which it was set or last re-paced. */
+    paceDay: day.optional(),
   })
   .refine(({ startDay, endDay }) => startDay <= endDay, 'ends before it starts');

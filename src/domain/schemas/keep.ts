@@ -6,4 +6,6 @@ export const keepSchema = tracked.extend({
   label: textUpTo(LIMITS.itemName),
   answers: z.array(z.boolean()).length(4),
   decidedAt: moment,
+  /** The user chose to leave the thing's item on the count. */
+  stillCounted: z.boolean().optional(),
 });

@@ -9,6 +9,8 @@ const NEEDS = {
   seasonal: ['eventId', 'target', 'endDay'],
 } as const;
 
+export const resumeSchema = z.object({ day: z.int().min(1).max(30), date: day });
+
 /**
  * A run stores only what the user decided. Its status is computed from the items and the
  * clock and is never written, so one device's recount cannot overwrite another's decision.
@@ -19,7 +21,7 @@ export const runSchema = tracked
     /** Includes the year, such as `spring-2027`. */
     eventId: id.nullable(),
     categoryId: id.nullable(),
-    /** Kept so that a finished attack outlives its category. */
+    /** The name that an attack's category had at the start, for a device that lacks the category. */
     categoryName: z.string().nullable(),
     target: z.int().positive().nullable(),
     startedAt: moment,
@@ -28,21 +30,17 @@ export const runSchema = tracked
     endsAt: moment.nullable(),
     /** An attack's deadline, or the day of an event's last task. */
     endDay: day.nullable(),
-    /** `active` until the run is closed. */
-    state: z.enum(['active', 'completed', 'failed', 'abandoned']),
-    /** An event's ticked days, or the days a closed game had met. */
+    /** An event's ticked days. */
     completedDays: z.array(z.int().positive()),
     /** When each event day was last ticked or unticked; the later change wins a merge. */
     tickedAt: z.record(z.string(), moment),
-    /** The user once chose to keep going after a missed day. Never goes back to false. */
-    unofficial: z.boolean(),
-    /** The day of the latest failure that the user has seen or kept going after. Never goes back. */
-    failureSeen: day.nullable(),
-    /** Each time that a game was picked up: `date` became its day number `day`. Only ever grows. */
-    pickUps: z.array(z.object({ day: z.int().min(1).max(30), date: day })).optional(),
-    /** Set with `state` and `result` when the run becomes final. */
+    /** Each time that a game was carried on: `date` became its day number `day`. Only ever grows. */
+    resumes: z.array(resumeSchema),
+    /** When the user closed it. Carrying on sets both back to null, and the later decision wins. */
     closedAt: moment.nullable(),
-    result: z.int().min(0).nullable(),
+    closedDay: day.nullable(),
+    /** It was closed as a part of an earlier run of its type, which another device had started. */
+    duplicate: z.boolean(),
   })
   .superRefine((run, context) => {
     for (const field of NEEDS[run.type]) {

@@ -3,7 +3,7 @@ import { looksLikeDate } from './dates';
 import { findHeadingRow, type Meaning, meaningOf, wordKey } from './headings';
 import { firstOfMonth } from './partialDates';
 import { isQuantity } from './quantities';
-import { isFilled, type Sheet } from './sheet';
+import { isFilled, type Worksheet } from './worksheet';
 
 /** What the user can say that a column holds. */
 export const FIELDS = ['name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const;
@@ -122,11 +122,11 @@ export function reassign(columns: readonly Column[], index: number, field: Field
 }
 
 /** Finds the headings of sheets that are laid out alike, and what each column holds. */
-export function layoutOf(sheets: readonly Sheet[]): Layout {
+export function layoutOf(worksheets: readonly Worksheet[]): Layout {
   const samples: string[][] = [];
-  const headingRows = sheets.map(({ rows }) => findHeadingRow(rows));
-  sheets.forEach(({ rows }, sheet) => {
-    for (let row = (headingRows[sheet] ?? -1) + 1; row < rows.length; row++) {
+  const headingRows = worksheets.map(({ rows }) => findHeadingRow(rows));
+  worksheets.forEach(({ rows }, worksheet) => {
+    for (let row = (headingRows[worksheet] ?? -1) + 1; row < rows.length; row++) {
       rows[row]?.forEach((cell, index) => {
         if (!cell || index >= MOST_COLUMNS) return;
         const sample = (samples[index] ??= []);
@@ -135,7 +135,7 @@ export function layoutOf(sheets: readonly Sheet[]): Layout {
     }
   });
   const headingRow = headingRows[0] ?? -1;
-  const headings = sheets[0]?.rows[headingRow] ?? [];
+  const headings = worksheets[0]?.rows[headingRow] ?? [];
   const candidates = samples.flatMap((sample, index): Candidate => {
     const heading = headings[index] ?? '';
     const examples = [...new Set(sample)].slice(0, 3);
@@ -145,7 +145,7 @@ export function layoutOf(sheets: readonly Sheet[]): Layout {
   });
   // One known word under other rows may be just another row of a list with no headings.
   const loneHeading =
-    headings.filter(Boolean).length === 1 && sheets[0]?.rows.findIndex(isFilled) !== headingRow;
+    headings.filter(Boolean).length === 1 && worksheets[0]?.rows.findIndex(isFilled) !== headingRow;
   const unsure = assignFields(candidates) || loneHeading;
   const keys = headings.map(wordKey);
   return {

@@ -4,7 +4,7 @@ import { lengthOf, nameKey } from '../text';
 import { createRowIds } from './ids';
 import { readOutcome } from './outcomeWords';
 import type { Answers, Entry, LeftOut, Reason, Source } from './plan.types';
-import { checkLimit, eachInTurn, type Pause } from './sheet';
+import { checkLimit, eachInTurn, type Pause } from './worksheet';
 import type { Spellings } from './spellings';
 import type { Table } from './table';
 import { createTotalsCheck } from './totals';

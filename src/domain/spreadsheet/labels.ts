@@ -7,14 +7,14 @@ import type { Destination, Entry, Labels } from './plan.types';
 const MOST_NEW_LABELS = 200;
 
 /** Matches the names in a file to categories and tags, in the order in which it is given them. */
-export function createLabelling({ catalog, premium, words }: Destination, ownExport: boolean) {
+export function createLabelling({ catalog, premium, phrases }: Destination, ownExport: boolean) {
   const newLabels: Labels = { category: [], tag: [] };
   const inNotes: Labels = { category: [], tag: [] };
   const room = {
     category: MOST_NEW_LABELS,
     tag: premium ? MOST_NEW_LABELS : LIMITS.freeTags - catalog.tags.length,
   };
-  const noCategory = [nameKey(words.uncategorised), ...(ownExport ? [] : ['uncategorized'])];
+  const noCategory = [nameKey(phrases.uncategorised), ...(ownExport ? [] : ['uncategorized'])];
 
   /** Gives the label's own spelling, or null when the name goes in the note. */
   function matcher(kind: LabelKind) {
@@ -41,7 +41,7 @@ export function createLabelling({ catalog, premium, words }: Destination, ownExp
   function sort(kind: LabelKind, names: readonly string[], noteLines: (string | null)[]) {
     const labels = names.map(match[kind]);
     const rest = names.filter((_, index) => !labels[index]);
-    if (rest.length > 0) noteLines.push(words.inNote(kind, rest.join(', ')));
+    if (rest.length > 0) noteLines.push(phrases.inNote(kind, rest.join(', ')));
     return [...new Set(labels)].filter((name) => name !== null);
   }
 

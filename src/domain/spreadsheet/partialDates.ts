@@ -19,11 +19,11 @@ const MOST_OUT_OF_ORDER = 1 / 4;
  * order of date, up or down, changes year where it jumps half a year the other way.
  */
 export function yearsFromFirst(days: readonly Day[]): number[] {
-  const steps = days.map((day, index) => daysBetween(days[index - 1] ?? day, day));
+  const gaps = days.map((day, index) => daysBetween(days[index - 1] ?? day, day));
   const count = (way: number) =>
-    steps.filter((step) => step * way > 0 && Math.abs(step) < HALF_YEAR).length;
+    gaps.filter((gap) => gap * way > 0 && Math.abs(gap) < HALF_YEAR).length;
   const way = count(1) >= count(-1) ? 1 : -1;
   const inOrder = count(-way) <= (count(1) + count(-1)) * MOST_OUT_OF_ORDER;
   let years = 0;
-  return steps.map((step) => (inOrder && step * way <= -HALF_YEAR ? (years += way) : years));
+  return gaps.map((gap) => (inOrder && gap * way <= -HALF_YEAR ? (years += way) : years));
 }

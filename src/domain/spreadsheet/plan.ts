@@ -7,9 +7,16 @@ import { readEntries } from './entries';
 import { createLabelling } from './labels';
 import type { Answers, Destination, Entry, Plan } from './plan.types';
 import { findRepeats } from './repeats';
-import { checkLimit, eachInTurn, type Pause, refuseSheet, type Sheet, stage } from './sheet';
+import {
+  checkLimit,
+  eachInTurn,
+  type Pause,
+  refuseSpreadsheet,
+  type Worksheet,
+  stage,
+} from './worksheet';
 import { settleSpellings } from './spellings';
-import { chooseSheets, openTable } from './table';
+import { chooseWorksheets, openTable } from './table';
 import { placeUndated } from './undated';
 
 const emptyPlan = (answers: Answers, today: Day): Plan => ({
@@ -43,19 +50,19 @@ function add(plan: Plan, entry: Entry) {
 
 /** Works out what importing would do. It writes nothing. */
 export async function planImport(
-  sheets: readonly Sheet[],
+  worksheets: readonly Worksheet[],
   answers: Answers,
   destination: Destination,
   pause: Pause,
 ): Promise<Plan> {
   const { today } = destination;
-  const { question, sheet, chosen } = chooseSheets(sheets, answers.sheet);
-  const plan = emptyPlan({ ...answers, sheet }, today);
-  plan.questions.sheet = question;
+  const { question, worksheet, chosen } = chooseWorksheets(worksheets, answers.worksheet);
+  const plan = emptyPlan({ ...answers, worksheet }, today);
+  plan.questions.worksheet = question;
   if (chosen.length === 0) return plan;
 
   const table = openTable(chosen, answers.fields);
-  if (table.columns.length === 0 && !question) refuseSheet({ code: 'onlyHeadings' });
+  if (table.columns.length === 0 && !question) refuseSpreadsheet({ code: 'onlyHeadings' });
   plan.columns = table.columns;
   plan.unsureOfColumns = table.unsure && !answers.fields;
   if (!isEnough(table.columns)) return plan;

@@ -11,7 +11,7 @@ type UndatedChoice = (typeof UNDATED_CHOICES)[number];
 
 /** What the user has chosen in the preview. */
 export interface Answers {
-  sheet?: number | 'all';
+  worksheet?: number | 'all';
   /** By the column's index. */
   fields?: Record<number, Field | null>;
   order?: DateOrder;
@@ -35,7 +35,7 @@ export interface Answers {
 /** What the file leaves open. A question stays here once answered, so that it can be changed. */
 export interface Questions {
   /** `all` is offered when more than one has headings. */
-  sheet?: { choices: { index: number; name: string }[]; all: boolean };
+  worksheet?: { choices: { index: number; name: string }[]; all: boolean };
   order?: OrderQuestion;
   year?: { example: string };
   months?: { example: string; mayBeDay: boolean };
@@ -66,7 +66,7 @@ export type Reason = (typeof REASONS)[number];
 
 /** A row of the file, numbered as a spreadsheet shows it. */
 export interface Source {
-  sheet: string;
+  worksheet: string;
   row: number;
   cells: readonly string[];
 }
@@ -133,5 +133,5 @@ export interface Destination {
   findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
   importedOn(days: readonly Day[]): Promise<Pick<Item, 'id' | 'day' | 'name'>[]>;
   hasStartingCount(id: string): Promise<boolean>;
-  words: { uncategorised: string; inNote(kind: keyof Labels, names: string): string };
+  phrases: { uncategorised: string; inNote(kind: keyof Labels, names: string): string };
 }

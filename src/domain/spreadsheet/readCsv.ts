@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { findHeadingRow, HEADING_SEARCH_ROWS } from './headings';
-import { checkLimit, isFilled, type Pause, refuseSheet, type Sheet } from './sheet';
+import { checkLimit, isFilled, type Pause, refuseSpreadsheet, type Worksheet } from './worksheet';
 
 const OPENING_LENGTH = 32_768;
 const PIECE_LENGTH = 131_072;
@@ -25,7 +25,7 @@ function dialectOf(text: string) {
 }
 
 /** Parses a piece at a time. A row that a piece cuts short is left for the next one. */
-export async function readCsv(text: string, pause: Pause): Promise<Sheet> {
+export async function readCsv(text: string, pause: Pause): Promise<Worksheet> {
   const dialect = dialectOf(text);
   const rows: string[][] = [];
   let filled = 0;
@@ -38,7 +38,7 @@ export async function readCsv(text: string, pause: Pause): Promise<Sheet> {
       more,
     );
     const broken = errors.find(({ row = 0 }) => row < data.length);
-    if (broken) refuseSheet({ code: 'openQuote', row: rows.length + (broken.row ?? 0) + 1 });
+    if (broken) refuseSpreadsheet({ code: 'openQuote', row: rows.length + (broken.row ?? 0) + 1 });
     for (const row of data) {
       const cells = row.map((cell) => cell.trim());
       rows.push(isFilled(cells) ? cells : EMPTY_ROW);

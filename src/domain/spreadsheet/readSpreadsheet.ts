@@ -6,7 +6,7 @@ import { listZip } from '../transfer/zipReader';
 import { decodeText } from './decodeText';
 import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
-import { checkLimit, isFilled, type Pause, refuseSheet, type Sheet } from './sheet';
+import { checkLimit, isFilled, type Pause, refuseSpreadsheet, type Worksheet } from './worksheet';
 
 const OPENING_BYTES = 4096;
 const CONTROLS = /[\0-\x08\x0e-\x19]/g;
@@ -20,18 +20,18 @@ const MARKUP = /^\s*(\{\s*["\\]|\[\s*[{["]|<[?!a-z]|%PDF)/i;
 async function readArchive(source: ByteSource, pause: Pause) {
   const entries = await listZip(source);
   const holds = (pattern: RegExp) => entries.some(({ name }) => pattern.test(name));
-  if (entries.some(isManifest)) refuseSheet({ code: 'backup' });
+  if (entries.some(isManifest)) refuseSpreadsheet({ code: 'backup' });
   if (holds(/^(content\.xml|Index\/.*\.iwa|xl\/workbook\.bin)$/)) {
-    refuseSheet({ code: 'otherSpreadsheet' });
+    refuseSpreadsheet({ code: 'otherSpreadsheet' });
   }
   if (!holds(/^xl\/workbook\.xml$/)) {
-    refuseSheet({ code: 'otherFile', extension: holds(/^word\//) ? 'docx' : 'zip' });
+    refuseSpreadsheet({ code: 'otherFile', extension: holds(/^word\//) ? 'docx' : 'zip' });
   }
   checkLimit('bytes', source.size);
   return readWorkbook(source, entries, pause);
 }
 
-async function readSheets(source: ByteSource, pause: Pause): Promise<Sheet[]> {
+async function readWorksheets(source: ByteSource, pause: Pause): Promise<Worksheet[]> {
   const opening = await source.read(0, OPENING_BYTES);
   const text = decodeText(opening);
   const binary = (text.match(CONTROLS)?.length ?? 0) > Math.max(2, text.length * MOST_CONTROLS);
@@ -43,17 +43,17 @@ async function readSheets(source: ByteSource, pause: Pause): Promise<Sheet[]> {
   }
 
   if (named('zip')) return readArchive(source, pause);
-  if (named('xls')) refuseSheet({ code: 'oldWorkbook' });
-  if (types.some(({ mime }) => mime?.startsWith('image/'))) refuseSheet({ code: 'photo' });
+  if (named('xls')) refuseSpreadsheet({ code: 'oldWorkbook' });
+  if (types.some(({ mime }) => mime?.startsWith('image/'))) refuseSpreadsheet({ code: 'photo' });
   const extension = types[0]?.extension;
-  return refuseSheet(extension ? { code: 'otherFile', extension } : { code: 'notASheet' });
+  return refuseSpreadsheet(extension ? { code: 'otherFile', extension } : { code: 'notASheet' });
 }
 
 /** The sheets of a CSV or .xlsx file that hold anything. Its bytes decide which it is, not its name. */
-export async function readSpreadsheet(source: ByteSource, pause: Pause): Promise<Sheet[]> {
-  const sheets = await readSheets(source, pause).catch((error: unknown) => {
-    throw error instanceof RefusedBackup ? refuseSheet({ code: 'damaged' }) : error;
+export async function readSpreadsheet(source: ByteSource, pause: Pause): Promise<Worksheet[]> {
+  const worksheets = await readWorksheets(source, pause).catch((error: unknown) => {
+    throw error instanceof RefusedBackup ? refuseSpreadsheet({ code: 'damaged' }) : error;
   });
-  const filled = sheets.filter(({ rows }) => rows.some(isFilled));
-  return filled.length > 0 ? filled : refuseSheet({ code: 'empty' });
+  const filled = worksheets.filter(({ rows }) => rows.some(isFilled));
+  return filled.length > 0 ? filled : refuseSpreadsheet({ code: 'empty' });
 }

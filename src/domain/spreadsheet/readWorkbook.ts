@@ -6,8 +6,8 @@ import type { ByteSource } from '../transfer/bytes';
 import { MEGABYTE } from '../transfer/refusal';
 import { unpack, type ZipEntry } from '../transfer/zipReader';
 import { HEADING_SEARCH_ROWS } from './headings';
-import { checkLimit, type Pause, refuseSheet, type Sheet, stage } from './sheet';
-import { EMPTY_SHEET, piecesOf } from './sheetPieces';
+import { checkLimit, type Pause, refuseSpreadsheet, type Worksheet, stage } from './worksheet';
+import { EMPTY_WORKSHEET, piecesOf } from './worksheetPieces';
 
 /** The most rows that are allowed, in a dozen columns, unpack to less than this. */
 const UNPACKED_BYTES = 300 * MEGABYTE;
@@ -53,14 +53,14 @@ type Parts = Record<string, string>;
 async function unpackParts(source: ByteSource, entries: readonly ZipEntry[], pause: Pause) {
   const needed = entries.filter(({ name }) => NEEDED_PART.test(name));
   const size = needed.reduce((sum, entry) => sum + entry.size, 0);
-  if (size > Math.max(SMALL_BYTES, source.size * SWELLING)) refuseSheet({ code: 'swollen' });
-  if (size > UNPACKED_BYTES) refuseSheet({ code: 'overLimit', limit: 'cells' });
+  if (size > Math.max(SMALL_BYTES, source.size * SWELLING)) refuseSpreadsheet({ code: 'swollen' });
+  if (size > UNPACKED_BYTES) refuseSpreadsheet({ code: 'overLimit', limit: 'cells' });
 
   const parts: Parts = {};
   const total = { bytes: 0, rows: 0, cells: 0 };
   const rest = () => pause(total.bytes / size);
   for (const entry of needed) {
-    const bytes = (await unpack(source, entry, rest)) ?? refuseSheet({ code: 'damaged' });
+    const bytes = (await unpack(source, entry, rest)) ?? refuseSpreadsheet({ code: 'damaged' });
     total.bytes += bytes.length;
     await rest();
     const xml = isomorphicDecode(bytes);
@@ -76,29 +76,29 @@ async function unpackParts(source: ByteSource, entries: readonly ZipEntry[], pau
  * The library unzips large parts in a Worker, which phones lack, and trusts their stated sizes.
  * So it is given the parts already unpacked, in an archive without compression.
  */
-function readParts(parts: Parts): Promise<Sheet[]> {
+function readParts(parts: Parts): Promise<Worksheet[]> {
   const files = Object.entries(parts).map(([path, xml]) => [path, isomorphicEncode(xml)] as const);
   return readXlsxFile(zipSync(Object.fromEntries(files), { level: 0, mtime: '2000-01-01' }))
-    .then((sheets) =>
-      sheets.map(({ sheet, data }) => ({
-        name: sheet,
+    .then((worksheets) =>
+      worksheets.map(({ sheet: worksheet, data }) => ({
+        name: worksheet,
         rows: data.map((row) => row.map(cellText)),
       })),
     )
-    .catch(() => refuseSheet({ code: 'damaged' }));
+    .catch(() => refuseSpreadsheet({ code: 'damaged' }));
 }
 
 const lengthOf = (parts: [string, string][]) => parts.reduce((sum, [, xml]) => sum + xml.length, 0);
 
-function append({ rows }: Sheet, more: readonly string[][], rowsAbove = rows.length) {
+function append({ rows }: Worksheet, more: readonly string[][], rowsAbove = rows.length) {
   if (more.length === 0) return;
-  if (rowsAbove < rows.length) refuseSheet({ code: 'damaged' });
+  if (rowsAbove < rows.length) refuseSpreadsheet({ code: 'damaged' });
   while (rows.length < rowsAbove) rows.push([]);
   for (const row of more) rows.push(row);
 }
 
 /** As the library does for a sheet that it reads whole. */
-function padRows({ rows }: Sheet) {
+function padRows({ rows }: Worksheet) {
   const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
   for (const row of rows) while (row.length < width) row.push('');
 }
@@ -107,10 +107,10 @@ export async function readWorkbook(source: ByteSource, entries: readonly ZipEntr
   const parts = Object.entries(await unpackParts(source, entries, stage(pause, 0, 0.3)));
   const allSheets = parts.filter(([, xml]) => SHEET_DATA.test(xml));
   const long = allSheets.filter(([, xml]) => xml.length > PIECE_LENGTH);
-  const without = (sheets: typeof parts): Parts =>
-    Object.fromEntries([...parts, ...sheets.map(([path]) => [path, EMPTY_SHEET])]);
+  const without = (worksheets: typeof parts): Parts =>
+    Object.fromEntries([...parts, ...worksheets.map(([path]) => [path, EMPTY_WORKSHEET])]);
   await pause(0.3);
-  const sheets = await readParts(without(long));
+  const worksheets = await readParts(without(long));
 
   // The shared strings and styles are read again with each piece, so no piece is shorter than they are.
   const pieceLength = Math.max(PIECE_LENGTH, lengthOf(parts) - lengthOf(allSheets));
@@ -119,11 +119,11 @@ export async function readWorkbook(source: ByteSource, entries: readonly ZipEntr
     for (const { xml, rowsAbove, size } of piecesOf(whole, pieceLength)) {
       await pause(0.3 + (0.7 * done) / lengthOf(long));
       const found = await readParts({ ...without(allSheets), [path]: xml });
-      found.forEach(({ rows }, nth) => append(sheets[nth]!, rows, rowsAbove));
+      found.forEach(({ rows }, nth) => append(worksheets[nth]!, rows, rowsAbove));
       done += size;
     }
   }
-  sheets.forEach(padRows);
+  worksheets.forEach(padRows);
   await pause(1);
-  return sheets;
+  return worksheets;
 }

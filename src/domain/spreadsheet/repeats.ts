@@ -1,7 +1,7 @@
 import { nameKey } from '../text';
 import { createFingerprint } from './ids';
 import type { Answers, Destination, Entry, Reason } from './plan.types';
-import { eachInTurn, type Pause, stage } from './sheet';
+import { eachInTurn, type Pause, stage } from './worksheet';
 
 const IDS_AT_ONCE = 2000;
 const DAYS_AT_ONCE = 30;

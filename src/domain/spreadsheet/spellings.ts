@@ -6,7 +6,7 @@ import { readOutcome } from './outcomeWords';
 import { firstOfMonth, yearsFromFirst } from './partialDates';
 import type { Answers, Questions, Source } from './plan.types';
 import { readQuantity, settleDecimal } from './quantities';
-import { eachInTurn, type Pause } from './sheet';
+import { eachInTurn, type Pause } from './worksheet';
 import type { Table } from './table';
 
 /**

@@ -1,42 +1,45 @@
 import { unescapeCell } from '../transfer/csv';
-import { alignSheets } from './alignSheets';
+import { alignWorksheets } from './alignWorksheets';
 import { type Column, type Field, isEnough, layoutOf } from './columns';
 import { findHeadingRow } from './headings';
 import type { Answers, LeftOut, Questions, Source } from './plan.types';
-import { checkLimit, isFilled, type Sheet } from './sheet';
+import { checkLimit, isFilled, type Worksheet } from './worksheet';
 
 /** The sheets to read. With more than one that could be meant, none until the user says. */
-export function chooseSheets(sheets: readonly Sheet[], answer: Answers['sheet']) {
-  const all = sheets.map((sheet, index) => ({ ...sheet, index }));
+export function chooseWorksheets(worksheets: readonly Worksheet[], answer: Answers['worksheet']) {
+  const all = worksheets.map((worksheet, index) => ({ ...worksheet, index }));
   const headed = all.filter(({ rows }) => findHeadingRow(rows) >= 0);
-  const usable = headed.filter((sheet) => all.length === 1 || isEnough(layoutOf([sheet]).columns));
+  const usable = headed.filter(
+    (worksheet) => all.length === 1 || isEnough(layoutOf([worksheet]).columns),
+  );
   const likely = usable.length > 0 ? usable : all;
-  const question: Questions['sheet'] =
+  const question: Questions['worksheet'] =
     all.length > 1
       ? { choices: all.map(({ index, name }) => ({ index, name })), all: usable.length > 1 }
       : undefined;
-  const sheet = answer ?? (likely.length === 1 ? likely[0]?.index : undefined);
-  const chosen = sheet === 'all' ? alignSheets(usable) : all.filter(({ index }) => index === sheet);
-  return { question, sheet, chosen };
+  const worksheet = answer ?? (likely.length === 1 ? likely[0]?.index : undefined);
+  const chosen =
+    worksheet === 'all' ? alignWorksheets(usable) : all.filter(({ index }) => index === worksheet);
+  return { question, worksheet, chosen };
 }
 
 const PLACEHOLDER = /^([-–—?]+|#?n\/?a|none|null|nan)$/i;
 
 /** The rows under the headings, and their cells by field. */
-export function openTable(sheets: readonly Sheet[], fields: Answers['fields'] = {}) {
-  const layout = layoutOf(sheets);
+export function openTable(worksheets: readonly Worksheet[], fields: Answers['fields'] = {}) {
+  const layout = layoutOf(worksheets);
   const columns = layout.columns.map((column): Column => {
     const field = fields[column.index];
     return field === undefined ? column : { ...column, field };
   });
   const rows: Source[] = [];
   const leftOut: LeftOut[] = [];
-  for (const { name: sheet, rows: all } of sheets) {
+  for (const { name: worksheet, rows: all } of worksheets) {
     const headingRow = findHeadingRow(all);
     const headings = all[headingRow];
     all.forEach((cells, index) => {
       if (index === headingRow || !isFilled(cells)) return;
-      const source = { sheet, row: index + 1, cells };
+      const source = { worksheet, row: index + 1, cells };
       if (index < headingRow) leftOut.push({ ...source, reason: 'title' });
       else if (headings?.every((heading, at) => heading === (cells[at] ?? ''))) {
         leftOut.push({ ...source, reason: 'headings' });

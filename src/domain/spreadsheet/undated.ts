@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import { createFingerprint } from './ids';
 import type { Answers, Entry, Plan } from './plan.types';
-import { eachInTurn, type Pause } from './sheet';
+import { eachInTurn, type Pause } from './worksheet';
 
 function suggestChoice(entries: readonly Entry[]): Plan['undated']['choice'] {
   const dated = entries.filter(({ day }) => day);

@@ -45,14 +45,14 @@ export type Motif = keyof typeof MOTIFS;
 /** Relative commands that start at the tile’s corner, so one string serves every tile. */
 function pathOf(outline: readonly Point[]) {
   let [fromX, fromY] = [0, 0];
-  const steps = outline.map(([x, y, radius], index) => {
+  const segments = outline.map(([x, y, radius], index) => {
     const to = `${x - fromX} ${y - fromY}`;
     [fromX, fromY] = [x, y];
     if (index === 0) return `m${to}`;
     if (!radius) return `l${to}`;
     return `a${Math.abs(radius)} ${Math.abs(radius)} 0 0 ${radius > 0 ? 1 : 0} ${to}`;
   });
-  return `${steps.join('')}z`;
+  return `${segments.join('')}z`;
 }
 
 const paths = new Map<string, string[]>();

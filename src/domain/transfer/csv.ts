@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { type Catalog, categoryOf, tagsOf } from '../catalog';
 import type { Day } from '../days';
-import type { ItemDetails } from '../items';
+import { ITEM_FIELD_NAMES, ITEM_FIELDS, type FieldType } from '../itemFields';
 import type { Item } from '../records';
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -22,25 +22,20 @@ const nameOf = ({ name }: { name: string }) => name;
 
 type Cell = (item: Item, catalog: Catalog, uncategorised: string) => unknown;
 
-/** Each field's heading and cell, in order. Null leaves a field out. */
-const FIELDS: Record<'id' | keyof ItemDetails, [heading: string, Cell] | null> = {
-  id: ['id', (item) => item.id],
-  day: ['date', (item) => item.day],
-  name: ['name', (item) => item.name],
-  quantity: ['quantity', (item) => item.quantity],
-  categoryId: [
-    'category',
-    (item, catalog, none) => categoryOf(catalog, item.categoryId)?.name ?? none,
-  ],
-  outcome: ['outcome', (item) => item.outcome],
-  tagIds: ['tags', (item, catalog) => tagsOf(catalog, item.tagIds).map(nameOf).join(';')],
-  note: ['note', (item) => item.note],
-  beforePhoto: null,
-  afterPhoto: null,
+/** A field of any other type is written as it is. */
+const CELLS: Partial<Record<FieldType, Cell>> = {
+  category: (item, catalog, none) => categoryOf(catalog, item.categoryId)?.name ?? none,
+  tags: (item, catalog) => tagsOf(catalog, item.tagIds).map(nameOf).join(';'),
 };
-const COLUMNS = Object.values(FIELDS).filter((column) => column !== null);
+
+const COLUMNS: [heading: string, Cell][] = [['id', (item) => item.id]];
+for (const field of ITEM_FIELD_NAMES) {
+  const { csv, type } = ITEM_FIELDS[field];
+  if (csv) COLUMNS[csv[0]] = [csv[1], CELLS[type] ?? ((item) => item[field])];
+}
 
 export const CSV_HEADINGS = COLUMNS.map(([heading]) => heading);
+
 export const CSV_START = BYTE_ORDER_MARK + CSV_HEADINGS.join() + NEWLINE;
 
 /** One record for each item, each ending in a line break, so that pages can be joined. */

@@ -22,7 +22,7 @@ export const winsByWrongClock = (
 ) => ours.updatedAt > 0 && theirs.updatedAt > ours.updatedAt && isFromFuture(theirs.updatedAt, now);
 
 /** The backup's words as an entry of their own, unless the entry here has seen them. */
-function unseenWords(theirs: JournalEntry, ours: JournalEntry): JournalEntry[] {
+function unseenText(theirs: JournalEntry, ours: JournalEntry): JournalEntry[] {
   // For an entry deleted here, the restore offers to bring it back instead.
   if (ours.deleted) return [];
   const later = theirs.updatedAt + 1;
@@ -43,7 +43,7 @@ const RULES: { [K in RecordKind]?: RestoreRules<RecordOf<K>> } = {
       revise(ours, isErased(ours) ? theirs : { deleted: false }, now),
   },
   journal: {
-    rescue: unseenWords,
+    rescue: unseenText,
     bringBack: (ours, theirs, author) => rewrite(ours, contentOf(theirs), author),
   },
 };

@@ -17,7 +17,7 @@ const LENGTH = { file: 30, entry: 46, end: 22, end64: 56, locator64: 20, comment
 /** In a size or an offset: the real value is in the entry's ZIP64 field. */
 const SEE_ZIP64 = 0xffffffff;
 /** Inflated this much at a time, so that a false size is caught before it fills the memory. */
-const INFLATE_STEP = 16_384;
+const INFLATE_BYTES = 16_384;
 
 export interface ZipEntry {
   name: string;
@@ -116,9 +116,9 @@ async function inflate(packed: Uint8Array, size: number, rest?: () => Promise<vo
     bytes.set(piece, filled);
     filled += piece.length;
   });
-  for (let at = 0; at < packed.length; at += INFLATE_STEP) {
+  for (let at = 0; at < packed.length; at += INFLATE_BYTES) {
     try {
-      inflater.push(packed.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= packed.length);
+      inflater.push(packed.subarray(at, at + INFLATE_BYTES), at + INFLATE_BYTES >= packed.length);
     } catch {
       return null;
     }

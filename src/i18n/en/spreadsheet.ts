@@ -96,7 +96,7 @@ export const spreadsheet = {
   leftOut: {
     heading: 'Left out',
     row: 'Row {{row}}',
-    rowOfSheet: '{{sheet}}, row {{row}}',
+    rowOfSheet: '{{worksheet}}, row {{row}}',
     rows_one: '{{count, number}} row',
     rows_other: '{{count, number}} rows',
     reasons: {

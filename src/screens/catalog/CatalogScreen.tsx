@@ -9,7 +9,7 @@ import { LabelSection } from './components/LabelSection';
 export function CatalogScreen() {
   const { categories, tags } = useCatalog();
   const premium = useIsPremium();
-  const sums = useRead(['categorySums'], ({ insights }) => insights.byCategory()).data;
+  const sums = useRead(['categorySums'], ({ totals }) => totals.byCategory()).data;
 
   function size({ ids }: Label) {
     const own = sums?.filter(({ categoryId }) => ids.includes(categoryId ?? ''));

@@ -1,20 +1,31 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect } from 'react';
+import { EmptyMessage } from '@/components/common/EmptyMessage';
 import type { RunType } from '@/domain/challenges/counts';
 import { RUN_TYPES } from '@/domain/challenges/rules';
 import { useStackNavigation } from '../routes';
+import { Screen } from '../shared/Screen';
+import { RunExit } from './components/RunExit';
 import { useCurrentRun } from './hooks/useRunStatuses';
-import { VIEWS } from './views';
-
-/** A link names a type by its slug. */
-export const typeInLinks = {
-  parse: { type: (slug: string) => RUN_TYPES.find((type) => VIEWS[type].slug === slug) ?? slug },
-  stringify: { type: (type: RunType) => (RUN_TYPES.includes(type) ? VIEWS[type].slug : type) },
-};
+import { runName } from './logic/runText';
+import { progressText, VIEWS } from './views';
 
 function ScreenOf<T extends RunType>({ type }: { type: T }) {
   const view = VIEWS[type];
-  return <view.Screen status={useCurrentRun(type)} />;
+  const status = useCurrentRun(type);
+  if (!status?.upcoming) return <view.Screen status={status} />;
+  return (
+    <Screen title={runName(status.run)}>
+      <EmptyMessage
+        icon="time-outline"
+        title={progressText(status)}
+        body={t('challenges.upcomingBody')}
+      >
+        <RunExit run={status.run} live />
+      </EmptyMessage>
+    </Screen>
+  );
 }
 
 export function ChallengeScreen({ route }: StaticScreenProps<{ type: RunType }>) {

@@ -5,30 +5,34 @@ import { joinEvent } from '@/application/challenges/commands';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { RUN_TYPES } from '@/domain/challenges/rules';
-import { asClosed, isInPlay } from '@/domain/challenges/status';
+import { isInPlay } from '@/domain/challenges/status';
 import { space } from '@/theme';
 import { Countdown } from '../shared/challenges/Countdown';
 import { Screen } from '../shared/Screen';
 import { EventCard } from './components/EventCard';
 import { PastRuns } from './components/PastRuns';
 import { RunRow } from './components/RunRow';
-import { useBests, useEdition } from './hooks/useRecords';
+import { useBest, useEdition } from './hooks/useRecords';
 import { useStartRun } from './hooks/useRunActions';
 import { useRunStatuses } from './hooks/useRunStatuses';
-import { editionNote, runName } from './logic/runWords';
+import { editionNote, runName } from './logic/runText';
 import { progressText, VIEWS } from './views';
 
 export function ChallengesScreen() {
   const navigation = useNavigation();
   const statuses = useRunStatuses();
-  const bests = useBests();
+  const bests = {
+    sprint: useBest('sprint'),
+    minimalist30: useBest('minimalist30'),
+    categoryAttack: useBest('categoryAttack'),
+  };
   const { edition, phase } = useEdition();
   const join = useStartRun('seasonal');
 
   const showEvent = () => navigation.navigate('Challenge', { type: 'seasonal' });
 
-  const running = RUN_TYPES.flatMap(
-    (type) => statuses.filter((one) => one.type === type && isInPlay(one)).at(-1) ?? [],
+  const running = RUN_TYPES.flatMap((type) =>
+    statuses.filter((one) => one.type === type && isInPlay(one)),
   );
   const ended = statuses.filter((one) => !running.includes(one));
   const joined = statuses.some(({ run }) => run.eventId === edition.id);
@@ -45,8 +49,8 @@ export function ChallengesScreen() {
           testID={`running-${status.type}`}
           icon={VIEWS[status.type].icon}
           title={runName(status.run)}
-          detail={progressText(status.type, status)}
-          ticking={!!status.run.endsAt && <Countdown endsAt={status.run.endsAt} />}
+          detail={progressText(status)}
+          ticking={status.live && !!status.run.endsAt && <Countdown endsAt={status.run.endsAt} />}
           fraction={status.fraction}
           onPress={() => navigation.navigate('Challenge', { type: status.type })}
         />
@@ -57,14 +61,14 @@ export function ChallengesScreen() {
           <Heading title={t('challenges.list.inSeason')} />
           <EventCard edition={edition}>
             <Button
-              look="accent"
+              variant="accent"
               testID="season-join"
               label={t('challenges.season.join')}
               onPress={() => join(joinEvent, showEvent)}
               style={styles.join}
             />
             <Button
-              look="heroOutline"
+              variant="heroOutline"
               testID="season-about"
               label={t('challenges.season.about')}
               onPress={showEvent}
@@ -81,7 +85,7 @@ export function ChallengesScreen() {
           icon={VIEWS[type].icon}
           title={t(`challenges.names.${type}`)}
           detail={
-            bests?.[type]
+            bests[type]
               ? t('challenges.list.best', { count: bests[type] })
               : t(`challenges.list.pitch.${type}`)
           }
@@ -98,7 +102,7 @@ export function ChallengesScreen() {
         />
       )}
 
-      <PastRuns unclosed={ended.map(asClosed)} openIds={statuses.map(({ run }) => run.id)} />
+      <PastRuns unclosed={ended} bests={bests} />
     </Screen>
   );
 }

@@ -1,14 +1,22 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useLayoutEffect } from 'react';
-import { dismissSummary } from '@/application/challenges/commands';
+import { closeRun } from '@/application/challenges/commands';
+import { readClosedRun } from '@/application/liveState/readRuns';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
-import { asClosed, isSummaryDue } from '@/domain/challenges/status';
+import {
+  canCarryOn,
+  closedStatus,
+  isInPlay,
+  isSummaryDue,
+  statusIfOpen,
+} from '@/domain/challenges/status';
 import { useStackNavigation } from '../routes';
+import { useCurrentTime } from '../shared/challenges/useSprintClock';
 import { useApp } from '../shared/hooks/useApp';
 import { useAttempt } from '../shared/hooks/useAttempt';
 import { useRead } from '../shared/hooks/useRead';
@@ -16,36 +24,33 @@ import { Screen } from '../shared/Screen';
 import { RunSummary } from './components/RunSummary';
 import { useRunStatuses } from './hooks/useRunStatuses';
 
-/** How a run ended. Leaving this screen, by any way, is what dismisses the summary. */
+/** How a run ended. Done closes the run; any other way out leaves it open, under Past challenges. */
 export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const navigation = useStackNavigation();
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const inView = useInView();
   const id = String(route.params?.id);
-  const status = useRunStatuses().find(({ run }) => run.id === id);
-  const stored = useRead(['runs', 'one', id], ({ runs }) => runs.closed(id));
-  const fresh = !!status && isSummaryDue(status);
+  const statuses = useRunStatuses();
+  const open = statuses.find(({ run }) => run.id === id);
+  const stored = useRead(['runs', 'one', id], (tables) => readClosedRun(tables, id));
+  const closed = stored.data?.run.id === id ? stored.data : undefined;
+  const time = useCurrentTime(closed ? [closed] : []);
+  const status = open ?? (closed && closedStatus(closed));
 
+  const fresh = !!open && isSummaryDue(open);
   const guard = useDoubleTapGuard();
   // Before the navigator's own, shorter guard: taps meant for the +1 may still be coming.
   useLayoutEffect(() => (fresh ? guard('tapping') : undefined), [fresh, guard]);
 
-  const reopened = !!status?.live;
-  const unclosed = !!status && !reopened;
+  const reopened = open && isInPlay(open) && open.type;
   useEffect(() => {
-    if (reopened && inView) navigation.goBack();
+    if (reopened && inView) navigation.popTo('Challenge', { type: reopened });
   }, [reopened, inView, navigation]);
-  useEffect(() => {
-    if (!unclosed) return;
-    return navigation.addListener('beforeRemove', () => attempt(() => dismissSummary(app, id)));
-  }, [unclosed, navigation, attempt, app, id]);
 
   const toList = () => navigation.popTo('Tabs', { screen: 'Challenges' });
-  const closed = stored.data?.id === id ? stored.data : undefined;
-  const run = status ? asClosed(status) : closed;
-  if (!run || reopened) {
-    const missing = !run && stored.isSuccess && !stored.isFetching;
+  if (!status || reopened) {
+    const missing = !status && stored.isSuccess && !stored.isFetching;
     return (
       <Screen title={t('tabs.Challenges')}>
         {missing ? (
@@ -65,9 +70,13 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
 
   const done = () => {
     if (!navigation.isFocused()) return;
+    void attempt(() => closeRun(app, id));
     // The run's own screen would have Start where Done was, under a double tap.
     if (navigation.getState().routes.at(-2)?.name === 'Challenge') toList();
     else navigation.goBack();
   };
-  return <RunSummary key={id} run={run} status={status} onDone={done} />;
+  const isSlotFree = !statuses.some((one) => one.type === status.type && isInPlay(one));
+  const ifCarriedOn =
+    closed && isSlotFree && canCarryOn(closed, time) ? statusIfOpen(closed, time) : undefined;
+  return <RunSummary key={id} status={status} ifCarriedOn={ifCarriedOn} onDone={done} />;
 }

@@ -1,16 +1,14 @@
 import { StackActions } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Keyboard } from 'react-native';
-import { type App, saveSettings } from '@/application/app';
-import { runInPlay } from '@/application/challenges/currentRuns';
+import type { App } from '@/application/app';
+import { isSprinting } from '@/application/challenges/currentRuns';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
-import { watchWrongClock } from '@/application/challenges/watchWrongClock';
+import type { Features } from '@/application/features';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
-import type { SyncLoop } from '@/application/sync/loop';
 import { announce } from '@/components/announce';
 import type { RunStatus } from '@/domain/challenges/rules';
-import { awaitsChoice } from '@/domain/challenges/status';
 import { daysBetween } from '@/domain/days';
 import { BREAK_DAYS } from '@/domain/nudges/welcome';
 import type { WakeLock } from '@/services/types/wakeLock';
@@ -22,15 +20,10 @@ const IDLE_SCREENS: readonly string[] = [
   ...(['Progress', 'Journal', 'Kept', 'About', 'Challenge'] satisfies (keyof Routes)[]),
 ];
 
-/** Each miss is mentioned once. From then on the game waits quietly. */
-function mentionMiss(app: App, { run, failedOn }: RunStatus, alreadyInView: boolean) {
-  const missMentioned = `${run.id} ${failedOn}`;
-  if (app.liveState.getState().settings.missMentioned === missMentioned) return;
-  // After a break, Home's greeting speaks of the game, and more kindly.
-  const quiet = alreadyInView || isBackAfterBreak(app.liveState.getState());
-  if (!quiet) app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
-  // If this cannot be saved, the miss is only mentioned again.
-  saveSettings(app, { missMentioned }).catch(() => {});
+/** After a break, Home's greeting speaks of the game, and more kindly. */
+function mentionMiss(app: App, alreadyInView: boolean) {
+  if (alreadyInView || isBackAfterBreak(app.liveState.getState())) return;
+  app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
 }
 
 /** Nobody is greeted with what ran out while they were away. It waits under Past challenges. */
@@ -42,14 +35,14 @@ function endedInAbsence(app: App, { state, run }: RunStatus) {
 /** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
 export function watchChallenges(
   app: App,
-  sync: SyncLoop,
+  { sync, importer }: Pick<Features, 'sync' | 'importer'>,
   wakeLock: WakeLock,
   navigation: NavigationRef,
 ) {
   let holds = 0;
   const endings = watchEndings(app, (status, tapping) => {
     const route = navigation.isReady() && navigation.getCurrentRoute();
-    if (!route) return false;
+    if (!route || importer.task.status.getState().phase === 'working') return false;
     const { id } = status.run;
     const params: Record<string, unknown> = route.params ?? {};
     if (route.name === 'RunSummary') return params.id === id;
@@ -58,22 +51,22 @@ export function watchChallenges(
     // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
     const onOwnScreen = params.type === status.type;
     const timeUp = status.type === 'sprint' && onOwnScreen;
-    if (!timeUp && (tapping || runInPlay(app, 'sprint') || sync.isCatchingUp())) return false;
+    if (!timeUp && (tapping || isSprinting(app) || sync.isCatchingUp())) return false;
     // The toast's Undo would lie under a thumb that is still tapping.
     if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
 
-    if (awaitsChoice(status)) mentionMiss(app, status, onOwnScreen || route.name === 'Challenges');
+    if (status.waiting) mentionMiss(app, onOwnScreen || route.name === 'Challenges');
     else if (endedInAbsence(app, status)) return false;
     else navigation.dispatch(StackActions.push('RunSummary', { id }));
     return true;
   });
-  navigation.addListener('state', endings.look);
+  navigation.addListener('state', endings.check);
   followSprint(app, wakeLock, (cue) => {
     announce(t(`challenges.sprint.${cue}`));
-    endings.look();
+    endings.check();
   });
-  watchWrongClock(app);
-  endings.look();
+  importer.task.status.subscribe(({ phase }) => phase === 'imported' && endings.skipWins());
+  endings.check();
 
   return function holdSummaries() {
     holds++;

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { deleteKept } from '@/application/decide/commands';
 import { readKept } from '@/application/decide/kept';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -8,8 +9,8 @@ import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import { useStackNavigation } from '../routes';
-import { useDelete } from '../shared/hooks/useDelete';
 import { useRead } from '../shared/hooks/useRead';
+import { useUndoable } from '../shared/hooks/useUndoable';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
 import { KeptCard } from './components/KeptCard';
@@ -19,7 +20,8 @@ export function KeptScreen() {
   const navigation = useStackNavigation();
   const column = useColumn();
   const gate = usePremiumGate();
-  const remove = useDelete('keep');
+  const undoable = useUndoable();
+  const remove = (id: string) => undoable((app) => deleteKept(app, id), t('decide.keptDeleted'));
   const { data, error, refetch } = useRead(['kept'], readKept);
   const start = {
     label: t('decide.start'),
@@ -29,15 +31,13 @@ export function KeptScreen() {
     <Screen
       unscrolled
       title={t('decide.kept')}
-      actions={!!data?.length && <IconButton icon="add" look="primary" {...start} />}
+      actions={!!data?.length && <IconButton icon="add" variant="primary" {...start} />}
     >
       <FlatList
         data={error ? [] : data}
         keyExtractor={({ id }) => id}
         contentContainerStyle={[column.style, styles.list]}
-        renderItem={({ item }) => (
-          <KeptCard decision={item} onDelete={() => remove([item.id], t('decide.keptDeleted'))} />
-        )}
+        renderItem={({ item }) => <KeptCard decision={item} onDelete={() => remove(item.id)} />}
         ListEmptyComponent={
           !data || error ? (
             <LoadingView error={error} onRetry={refetch} />

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { readDeleted } from '@/application/recentlyDeleted';
+import { readDeleted } from '@/application/deleted/recentlyDeleted';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
@@ -38,14 +38,14 @@ export function DeletedScreen() {
       {rows.length > 1 && (
         <View style={styles.buttons}>
           <Button
-            look="outline"
+            variant="outline"
             testID="restore-all"
             label={t('items.deleted.restoreAll')}
             onPress={restore}
             style={styles.button}
           />
           <Button
-            look="danger"
+            variant="danger"
             testID="erase-all"
             label={t('items.deleted.eraseAll')}
             onPress={erase}

@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { isBackAfterBreak } from '@/application/nudges/welcome';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { useInView } from '@/components/layout/inView';
 import { useApp } from '../shared/hooks/useApp';
 import { useDeferredLiveState } from '../shared/hooks/useLiveState';
@@ -55,17 +54,15 @@ export function HomeScreen() {
       showsSheet={order !== 'heroFirst' && !welcomes}
     >
       {parts[order]}
-      <BelowTheFold>
-        {/* In a low hero these would push the sheet under the toast. */}
-        {chipsBeside && <CountForAttack onPage />}
-        {chipsBeside && <CountForYesterday onPage />}
-        <WaitingGameCard />
-        {!isBack && <StartOffer />}
-        {!isBack && <GoalOffer />}
-        <SmallStepCard onStart={showRing} />
-        {!welcomes && <BackupCard />}
-        <LatestItems />
-      </BelowTheFold>
+      {/* In a low hero these would push the sheet under the toast. */}
+      {chipsBeside && <CountForAttack onPage />}
+      {chipsBeside && <CountForYesterday onPage />}
+      <WaitingGameCard />
+      {!isBack && <StartOffer />}
+      {!isBack && <GoalOffer />}
+      <SmallStepCard onStart={showRing} />
+      {!welcomes && <BackupCard />}
+      <LatestItems />
     </Screen>
   );
 }

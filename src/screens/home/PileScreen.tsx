@@ -8,7 +8,6 @@ import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
 import { TextField } from '@/components/common/TextField';
 import { Typography } from '@/components/common/Typography';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { type Day, isDay } from '@/domain/days';
 import { quantityField } from '@/domain/forms';
 import { checkItem } from '@/domain/itemForm';
@@ -89,9 +88,7 @@ export function PileScreen({
         value={draft.outcome}
         onChange={(outcome) => change({ outcome })}
       />
-      <BelowTheFold>
-        <TagsField value={draft.tagIds} onChange={(tagIds) => change({ tagIds })} />
-      </BelowTheFold>
+      <TagsField value={draft.tagIds} onChange={(tagIds) => change({ tagIds })} />
     </Screen>
   );
 }

@@ -65,7 +65,7 @@ export function ImportScreen() {
             {phase === 'idle' && <Typography tone="muted">{t('spreadsheet.about')}</Typography>}
             <Button
               testID="import-choose"
-              look={phase === 'imported' ? 'outline' : 'primary'}
+              variant={phase === 'imported' ? 'outline' : 'primary'}
               icon="folder-open-outline"
               label={t('spreadsheet.choose')}
               disabled={working}

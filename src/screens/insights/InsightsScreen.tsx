@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { IconButton } from '@/components/common/IconButton';
 import { LinkRow } from '@/components/common/LinkRow';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
@@ -39,21 +38,19 @@ export function InsightsScreen() {
       />
       <Heading title={t('insights.byOutcome')} />
       <OutcomeTotals />
-      <BelowTheFold>
-        {premium ? (
-          <>
-            <Heading title={t('insights.byWeek')} />
-            <WeeklyBars />
-            <Heading title={t('insights.byCategory')} />
-            <CategoryPie />
-            <Heading title={t('insights.calendar')} />
-            <HeatCalendar />
-          </>
-        ) : (
-          <PremiumOffer feature="charts" />
-        )}
-        <CsvExport />
-      </BelowTheFold>
+      {premium ? (
+        <>
+          <Heading title={t('insights.byWeek')} />
+          <WeeklyBars />
+          <Heading title={t('insights.byCategory')} />
+          <CategoryPie />
+          <Heading title={t('insights.calendar')} />
+          <HeatCalendar />
+        </>
+      ) : (
+        <PremiumOffer feature="charts" />
+      )}
+      <CsvExport />
     </Screen>
   );
 }

@@ -13,6 +13,3 @@ export type ItemEditParams = {
   /** Unsaved changes to open the form with. */
   edits?: Partial<ItemDraft>;
 };
-
-/** React Navigation leaves a param out of the address when it reads as this. */
-export const itemInLinks = { stringify: { shown: () => 'undefined' } };

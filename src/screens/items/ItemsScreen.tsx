@@ -30,7 +30,11 @@ export function ItemsScreen() {
       title={t('items.noMatchTitle')}
       body={t('items.noMatchBody')}
     >
-      <Button look="outline" label={t('items.filters.clearAll')} onPress={() => changeFilter({})} />
+      <Button
+        variant="outline"
+        label={t('items.filters.clearAll')}
+        onPress={() => changeFilter({})}
+      />
     </EmptyMessage>
   );
   const nothingYet = (

@@ -6,19 +6,19 @@ import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { Editor } from './components/Editor';
 import { GoneEntry } from './components/GoneEntry';
-import { type EntryParams, useWriter } from './hooks/useWriter';
+import { type EntryParams, useEntryEditor } from './hooks/useEntryEditor';
 
 export function JournalEntryScreen({ route }: StaticScreenProps<EntryParams | undefined>) {
   const writable = useIsPremium();
-  const { writer, error, retry } = useWriter(route.params, writable);
+  const { editor, error, retry } = useEntryEditor(route.params, writable);
   const locked = !writable && !route.params?.id;
 
-  if (writer && !locked) return <Editor key={writer.id} writer={writer} writable={writable} />;
+  if (editor && !locked) return <Editor key={editor.id} editor={editor} writable={writable} />;
   return (
     <Screen title={t('journal.entry')}>
       {locked ? (
         <PremiumOffer feature="journal" />
-      ) : writer === null ? (
+      ) : editor === null ? (
         <GoneEntry id={String(route.params?.id)} onRestored={retry} />
       ) : (
         <LoadingView error={error} onRetry={retry} />

@@ -39,7 +39,7 @@ export function JournalScreen() {
   const [showsCalendar, setShowsCalendar] = useState(false);
   const list = useRef<FlatList>(null);
   const filter = { terms: searchTerms(search), mood, upTo };
-  const { rows, answered, error, retry, readMore } = useEntries(filter);
+  const { rows, answered, error, refetch, readMore } = useEntries(filter);
 
   const narrowed = !!answered && isNarrowed(answered);
   const hasEntries = rows.length > 0 || narrowed || search !== '' || isNarrowed(filter);
@@ -103,7 +103,7 @@ export function JournalScreen() {
       title={t('journal.noMatchTitle')}
       body={t('journal.noMatchBody')}
     >
-      <Button look="outline" label={t('journal.showAll')} onPress={showAll} />
+      <Button variant="outline" label={t('journal.showAll')} onPress={showAll} />
     </EmptyMessage>
   ) : (
     <>
@@ -134,7 +134,7 @@ export function JournalScreen() {
           />
           <IconButton
             testID="journal-new"
-            look="primary"
+            variant="primary"
             icon="add"
             label={t('journal.newEntry')}
             onPress={() => write()}
@@ -157,7 +157,7 @@ export function JournalScreen() {
         ListHeaderComponent={header}
         ListEmptyComponent={answered && !error ? <View>{noRows}</View> : null}
         ListFooterComponent={
-          !answered || error ? <LoadingView error={error} onRetry={retry} /> : null
+          !answered || error ? <LoadingView error={error} onRetry={refetch} /> : null
         }
         contentContainerStyle={[column.style, styles.list]}
       />

@@ -1,26 +1,25 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { saveGoal } from '@/application/progress';
+import { deleteGoal, saveGoal } from '@/application/progress/commands';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { TextField } from '@/components/common/TextField';
 import { checkForm } from '@/domain/forms';
-import { GOAL_ID } from '@/domain/progress/goal';
 import { goalForm } from '@/domain/progress/goalForm';
 import { oneADay } from '@/domain/progress/goalPresets';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../shared/fields/DayField';
 import { useApp } from '../shared/hooks/useApp';
-import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
 import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
+import { useUndoable } from '../shared/hooks/useUndoable';
 import { GoalPresets } from '../shared/progress/GoalPresets';
 import { Screen } from '../shared/Screen';
 
 export function GoalScreen() {
   const app = useApp();
-  const remove = useDelete('goal');
+  const undoable = useUndoable();
   const today = useToday();
   const goal = useLiveState(({ tally }) => tally.goal?.record);
   const { draft, change, leave } = useDraft(() => {
@@ -34,9 +33,7 @@ export function GoalScreen() {
 
   const save = useSave(async () => {
     setTried(true);
-    if (!checked.ok) return;
-    const pace = goal?.startDay === checked.value.startDay ? goal.pace : undefined;
-    await saveGoal(app, { ...checked.value, pace }).then(leave);
+    if (checked.ok) await saveGoal(app, checked.value).then(leave);
   });
 
   const presets = (
@@ -78,9 +75,9 @@ export function GoalScreen() {
       {!isNew && presets}
       {!isNew && (
         <Button
-          look="danger"
+          variant="danger"
           label={t('progress.goal.remove')}
-          onPress={() => remove([GOAL_ID], t('progress.goal.removed'), leave)}
+          onPress={() => undoable(deleteGoal, t('progress.goal.removed'), leave)}
         />
       )}
     </Screen>

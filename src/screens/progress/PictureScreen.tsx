@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { readFirstDay, readWall, type WallData } from '@/application/wall';
+import { readFirstDay, readWall, type WallData } from '@/application/progress/wall';
 import { LoadingView } from '@/components/common/LoadingView';
 import type { Day } from '@/domain/days';
 import { allSheets } from '@/domain/progress/wall';
@@ -27,12 +27,12 @@ function WallPreview({ count, wall, since }: Progress) {
   const caption = t('progress.picture.caption', { count });
   const scale = wall.unit > 1 && t('progress.picture.unit', { count: wall.unit });
   const footer = [datesText(since ?? today, today), scale].filter(Boolean).join(' · ');
-  const words = { count, caption, footer };
+  const phrases = { count, caption, footer };
   // The first few things are shown larger than a whole sheet would allow.
   const layout =
     panels.length > 1
-      ? wallPicture(words, panels)
-      : tilePicture({ ...words, colors: panels[0] ?? [], pattern: 0 });
+      ? wallPicture(phrases, panels)
+      : tilePicture({ ...phrases, colors: panels[0] ?? [], pattern: 0 });
   return <PicturePreview layout={layout} />;
 }
 

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { readAchievements } from '@/application/wall';
+import { readAchievements } from '@/application/progress/wall';
 import { Chip, Chips } from '@/components/common/Chip';
 import { LoadingView } from '@/components/common/LoadingView';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { useLiveState } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
 import { SharePictureButton } from '../shared/progress/SharePictureButton';
@@ -45,10 +44,8 @@ export function ProgressScreen() {
         <>
           <GoalRows goal={goal} />
           <Bests streak={data.streak} day={data.day} />
-          <BelowTheFold>
-            <Milestones total={counts.total} reached={data.milestones} />
-            <StartingCountRow />
-          </BelowTheFold>
+          <Milestones total={counts.total} reached={data.milestones} />
+          <StartingCountRow />
         </>
       ) : (
         <LoadingView error={error} onRetry={refetch} />

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { WallScope } from '@/application/wall';
+import type { WallScope } from '@/application/progress/wall';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
@@ -68,14 +68,14 @@ export function SheetScreen({ route }: StaticScreenProps<{ number: number; of?: 
         last > 1 && (
           <View style={styles.pager}>
             <Button
-              look="outline"
+              variant="outline"
               label={t('progress.wall.earlier')}
               disabled={number === 1}
               onPress={turn(-1)}
               style={styles.turn}
             />
             <Button
-              look="outline"
+              variant="outline"
               label={t('progress.wall.later')}
               disabled={number === last}
               onPress={turn(1)}

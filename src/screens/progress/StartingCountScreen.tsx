@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { OWN_START_ID, saveStartingCount } from '@/application/progress';
+import {
+  deleteStartingCount,
+  OWN_START_ID,
+  saveStartingCount,
+} from '@/application/progress/commands';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
@@ -12,17 +16,17 @@ import type { StartingCount } from '@/domain/records';
 import { problemText } from '@/i18n/phrases';
 import { DayField } from '../shared/fields/DayField';
 import { useApp } from '../shared/hooks/useApp';
-import { useDelete } from '../shared/hooks/useDelete';
 import { useDraft } from '../shared/hooks/useDraft';
 import { useToday } from '../shared/hooks/useLiveState';
 import { UNCACHED, useRead } from '../shared/hooks/useRead';
 import { useSave } from '../shared/hooks/useSave';
+import { useUndoable } from '../shared/hooks/useUndoable';
 import { Screen } from '../shared/Screen';
 import { ImportRow } from '../shared/spreadsheet/ImportRow';
 
 function StartingCountForm({ starts }: { starts: StartingCount[] }) {
   const app = useApp();
-  const remove = useDelete('startingCount');
+  const undoable = useUndoable();
   const today = useToday();
   const own = starts.find(({ id }) => id === OWN_START_ID);
   const imported = starts.reduce((sum, one) => (one === own ? sum : sum + one.count), 0);
@@ -66,9 +70,9 @@ function StartingCountForm({ starts }: { starts: StartingCount[] }) {
       <ImportRow testID="start-import" />
       {own && (
         <Button
-          look="danger"
+          variant="danger"
           label={t('progress.start.remove')}
-          onPress={() => remove([OWN_START_ID], t('progress.start.removed'), leave)}
+          onPress={() => undoable(deleteStartingCount, t('progress.start.removed'), leave)}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { readWall } from '@/application/wall';
+import { readWall } from '@/application/progress/wall';
 import { LoadingView } from '@/components/common/LoadingView';
 import type { Span } from '@/domain/progress/wall';
 import { useRead } from '../shared/hooks/useRead';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { StartingCountRow } from '../shared/progress/StartingCountRow';
@@ -45,26 +44,24 @@ export function SettingsScreen() {
         detail={t('items.deleted.detail', { count: DELETED_KEPT_DAYS })}
         onPress={() => navigation.navigate('Deleted')}
       />
-      <BelowTheFold>
-        <RemindersSection />
-        <SyncSection />
-        <BackupSection />
-        <ImportSection />
-        <Heading title={t('settings.app')} />
-        <LinkRow
-          testID="settings-upgrade"
-          icon={premium ? 'sparkles' : 'sparkles-outline'}
-          title={t(premium ? 'common.premium' : 'settings.upgrade')}
-          detail={t(premium ? 'settings.premiumDetail' : 'settings.upgradeDetail')}
-          onPress={() => navigation.navigate('Upgrade')}
-        />
-        <LinkRow
-          testID="settings-about"
-          icon="information-circle-outline"
-          title={t('settings.about')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </BelowTheFold>
+      <RemindersSection />
+      <SyncSection />
+      <BackupSection />
+      <ImportSection />
+      <Heading title={t('settings.app')} />
+      <LinkRow
+        testID="settings-upgrade"
+        icon={premium ? 'sparkles' : 'sparkles-outline'}
+        title={t(premium ? 'common.premium' : 'settings.upgrade')}
+        detail={t(premium ? 'settings.premiumDetail' : 'settings.upgradeDetail')}
+        onPress={() => navigation.navigate('Upgrade')}
+      />
+      <LinkRow
+        testID="settings-about"
+        icon="information-circle-outline"
+        title={t('settings.about')}
+        onPress={() => navigation.navigate('About')}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function ButtonRow({ buttons, neverStack }: Props) {
         .map((button, index) => (
           <Button
             key={button.testID}
-            look={index ? 'outline' : 'primary'}
+            variant={index ? 'outline' : 'primary'}
             style={styles.button}
             {...button}
           />

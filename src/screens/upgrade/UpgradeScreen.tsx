@@ -46,10 +46,10 @@ export function UpgradeScreen({
         )}
         {!owned &&
           (price?.ok === false ? (
-            <Button look="accent" label={t('common.retry')} onPress={askPrice} />
+            <Button variant="accent" label={t('common.retry')} onPress={askPrice} />
           ) : (
             <Button
-              look="accent"
+              variant="accent"
               testID="upgrade-buy"
               label={t('premium.buy')}
               disabled={busy || !price}
@@ -57,7 +57,7 @@ export function UpgradeScreen({
             />
           ))}
         <Button
-          look="heroOutline"
+          variant="heroOutline"
           testID="upgrade-restore"
           label={t('premium.restore')}
           disabled={busy}
@@ -72,7 +72,7 @@ export function UpgradeScreen({
       </Card>
       {owned && giveBack && (
         <Button
-          look="plain"
+          variant="plain"
           testID="upgrade-give-back"
           label={t('premium.giveBack')}
           onPress={giveBack}

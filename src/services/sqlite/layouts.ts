@@ -1,3 +1,4 @@
+import { PERSONAL_FIELDS, TEXT_FIELDS, type ItemField } from '@/domain/itemFields';
 import { wholeText } from '@/domain/journal/content';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
@@ -49,7 +50,12 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
       afterPhoto: 'plain',
       createdAt: 'plain',
     },
-    search: ({ name, note }) => foldForSearch([name, note].filter(Boolean).join('\n')),
+    search: (item) =>
+      foldForSearch(
+        TEXT_FIELDS.map((field) => item[field])
+          .filter(Boolean)
+          .join('\n'),
+      ),
     setOnce: (valueOf, origin) => ({ loggedAt: loggedAt(valueOf('createdAt'), origin) }),
   },
   category: {
@@ -70,13 +76,12 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
       startDay: 'plain',
       endsAt: 'plain',
       endDay: 'plain',
-      state: 'plain',
       completedDays: 'json',
       tickedAt: 'json',
-      unofficial: 'flag',
-      failureSeen: 'plain',
+      resumes: 'json',
       closedAt: 'plain',
-      result: 'plain',
+      closedDay: 'plain',
+      duplicate: 'flag',
     },
   },
   journal: {
@@ -105,3 +110,10 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
     columns: { ...tracked, target: 'plain', startDay: 'plain', endDay: 'plain' },
   },
 };
+
+/** SQL for an item's field, whether or not it has a column. */
+export const itemValue = (field: ItemField) =>
+  field in LAYOUTS.item.columns ? field : `extra ->> '${field}'`;
+
+/** SQL for whether an item holds anything that sets it apart. */
+export const IS_PERSONAL = `coalesce(${PERSONAL_FIELDS.map(itemValue).join()}) IS NOT NULL`;

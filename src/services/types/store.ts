@@ -2,10 +2,8 @@ import type { RecordKind, RecordOf } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { BackupQueries } from './queries/backup';
 import type { ImportQueries } from './queries/imports';
-import type { InsightQueries } from './queries/insights';
 import type { ItemQueries } from './queries/items';
 import type { JournalQueries } from './queries/journal';
-import type { JournalExportQueries } from './queries/journalExport';
 import type { PhotoQueries } from './queries/photos';
 import type { RunQueries } from './queries/runs';
 import type { SyncQueries } from './queries/sync';
@@ -41,24 +39,29 @@ export interface Tables {
   items: ItemQueries;
   runs: RunQueries;
   journal: JournalQueries;
-  insights: InsightQueries;
   photos: PhotoQueries;
   backup: BackupQueries;
   sync: SyncQueries;
-  journalExport: JournalExportQueries;
   imports: ImportQueries;
 }
 
 export type Job<T> = (tables: Tables) => Promise<T>;
+
+/** What a read can depend on and a write can change. `unsent` is the records that wait for sync. */
+export type Topic = RecordKind | 'settings' | 'imports' | 'unsent';
+
+export const overlap = (a: Iterable<Topic>, b: ReadonlySet<Topic>) =>
+  [...a].some((topic) => b.has(topic));
 
 /**
  * The database. Jobs run one at a time, in the order given, so each sees one consistent state.
  * A job must not wait for another job, and should be short: taps queue behind it.
  */
 export interface Store {
-  read<T>(job: Job<T>): Promise<T>;
-  /** Runs the job as one transaction. */
-  write<T>(job: Job<T>): Promise<T>;
+  /** Adds the topics that the job read to `used`. */
+  read<T>(job: Job<T>, used?: Set<Topic>): Promise<T>;
+  /** Runs the job as one transaction, and adds the topics that it wrote to `changed`. */
+  write<T>(job: Job<T>, changed?: Set<Topic>): Promise<T>;
   /** For a long job: whether another is waiting behind it. */
   hasWaitingJob(): boolean;
 }

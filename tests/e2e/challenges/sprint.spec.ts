@@ -1,4 +1,4 @@
-import { dismissSummary, startSprint } from '@/application/challenges/commands';
+import { closeRun, startSprint } from '@/application/challenges/commands';
 import { logItem } from '@/application/logging';
 import { editRecords } from '@/application/records';
 import { at, finishSprint } from '../../support/challenges';
@@ -45,7 +45,7 @@ test('a sprint that ended while the app was closed is summed up on opening', asy
     async seed(seeded) {
       await setPremium(seeded);
       const first = await at(seeded, '2027-01-04T10:00', () => sprintOf(seeded, 7));
-      await dismissSummary(seeded, first.id);
+      await closeRun(seeded, first.id);
       await at(seeded, '2027-01-05T10:00', () => sprintOf(seeded, 9));
     },
   });

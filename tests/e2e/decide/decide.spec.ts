@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { saveKept } from '@/application/decide/kept';
+import { saveKept } from '@/application/decide/commands';
 import { addItems, setPremium } from '../../support/testApp';
 import { expect, test } from '../fixtures';
 

@@ -1,4 +1,4 @@
-import { deleteItems } from '@/application/items/deleted';
+import { deleteItems } from '@/application/items/commands';
 import { addItems, setPremium } from '../../support/testApp';
 import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';

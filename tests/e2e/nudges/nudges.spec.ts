@@ -1,5 +1,5 @@
 import { joinEvent } from '@/application/challenges/commands';
-import { saveGoal } from '@/application/progress';
+import { saveGoal } from '@/application/progress/commands';
 import { at, playGame } from '../../support/challenges';
 import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createLabel } from '@/application/catalog/commands';
-import { saveGoal } from '@/application/progress';
+import { saveGoal } from '@/application/progress/commands';
 import { attackKitchen, KITCHEN, playGame } from '../../support/challenges';
 import { addItems } from '../../support/testApp';
 import { expectAccessible } from '../axe';

@@ -115,7 +115,7 @@ test.each([
   const app = await openTransferApp();
   const before = await app.everything();
   const status = await app.restore(make());
-  expect(status).toMatchObject({ phase: 'failed', step: 'checking' });
+  expect(status).toMatchObject({ phase: 'failed', kind: 'checking' });
   expect(failureText(status.error)).toContain(message);
   expect(await app.everything()).toEqual(before);
   expect(app.files.openPicks).toBe(0);
@@ -137,7 +137,7 @@ test('a flipped byte anywhere is refused, or costs at most a photo that it names
     const { findings } = await app.choose(bytes);
     const status = await app.restore(bytes);
     if (status.phase === 'failed') {
-      expect(status).toMatchObject({ step: 'checking', error: { refusal: expect.any(Object) } });
+      expect(status).toMatchObject({ kind: 'checking', error: { refusal: expect.any(Object) } });
       refused++;
     } else {
       const photos = findings.lostPhotos.count ? {} : original.photos;

@@ -4,7 +4,6 @@ import { startGame, startSprint } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { openJournal } from '@/application/journal/journal';
 import { deleteRecords, editRecords } from '@/application/records';
-import { ERASED } from '@/domain/items';
 import { addEntries } from '../../support/journalEntries';
 import { addItems } from '../../support/testApp';
 import { jpegOf, openTransferApp } from '../../support/transferApp';

@@ -186,7 +186,7 @@ test.each([0, 1, 2, 3])(
     const to = await openTransferApp();
     let left = commits;
     to.sql.before = (statement) => statement === 'COMMIT' && left-- <= 0 && failCommits(statement);
-    expect(await to.restore(file)).toMatchObject({ phase: 'failed', step: 'restoring' });
+    expect(await to.restore(file)).toMatchObject({ phase: 'failed', kind: 'restoring' });
 
     to.sql.before = undefined;
     const again = await openTransferApp({ sql: to.sql, photos: to.photos });
@@ -208,7 +208,7 @@ test('a restore reports progress, takes taps between its parts and can be stoppe
     if (percents.push(percent) === 5) logOne(to);
     if (percent > 50) to.transfer.backup.stop();
   });
-  expect(await to.restore(file)).toEqual({ phase: 'stopped', step: 'restoring' });
+  expect(await to.restore(file)).toEqual({ phase: 'stopped', kind: 'restoring' });
   expect(percents).toEqual([...percents].sort((a, b) => a - b));
   expect(total(to)).toBe(2001);
   unsubscribe();
@@ -270,7 +270,7 @@ test('a restore that was cut short is reported at the next start', async () => {
     (await openTransferApp({ device: app })).transfer.backup.status.getState();
   app.sql.before = failCommits;
   await app.restore(file);
-  expect(await statusOnRestart()).toEqual({ phase: 'stopped', step: 'restoring' });
+  expect(await statusOnRestart()).toEqual({ phase: 'stopped', kind: 'restoring' });
   app.sql.before = undefined;
   await app.restore(file);
   expect(await statusOnRestart()).toEqual({ phase: 'idle' });

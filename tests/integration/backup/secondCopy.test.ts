@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
-import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { syncsNowhere } from '@/application/transfer/secondCopy';
 import { DAY_MS } from '@/domain/days';
 import { isBackupDue } from '@/domain/transfer/secondCopy';
 import { addEntries } from '../../support/journalEntries';

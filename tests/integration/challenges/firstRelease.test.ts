@@ -1,16 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import {
-  continueUnofficially,
-  dismissSummary,
+  carryOn,
+  closeRun,
   joinEvent,
-  pickUpGame,
   removeRun,
   startGame,
-  stopGame,
 } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
-import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
+import { isSummaryDue } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { selectRecords } from '@/services/sqlite/queries/records';
 import { finishSprint, playGame, runStatus, startAllFour } from '../../support/challenges';
@@ -64,7 +62,7 @@ test.each([
 test('picking up a game that 1.0.0 kept going does not excuse its later misses', async () => {
   const app = await openTestApp();
   await app.write(({ records }) => records.put('run', [{ ...GAME, unofficial: true }]));
-  await pickUpGame(app, GAME.id);
+  await carryOn(app, GAME.id);
   await app.wakeAt('2027-01-07T10:00');
   expect(awaitsChoice(runStatus(app, 'minimalist30'))).toBe(true);
 });
@@ -72,17 +70,17 @@ test('picking up a game that 1.0.0 kept going does not excuse its later misses',
 test('only a picked-up game has a field that 1.0.0 does not know', async () => {
   const app = await openTestApp();
   await removeRun(app, (await finishSprint(app, '2026-12-01T10:00', 3)).id);
-  await stopGame(app, (await playGame(app, '2026-12-02', [1])).id);
+  await closeRun(app, (await playGame(app, '2026-12-02', [1])).id);
   const kept = await playGame(app, '2027-01-01', [1]);
-  await continueUnofficially(app, kept.id);
+  await carryOn(app, kept.id);
   // 1.0.0 reads a seen failure before day 30 as "not summed up yet", so it too plays on.
   expect(runStatus(app, 'minimalist30').run.failureSeen).toBe('2027-01-05');
   const pickedUp = await startGame(app, kept.id);
   await startAllFour(app);
   await app.wakeAt('2027-01-09T10:00');
   await joinEvent(app, runStatus(app, 'seasonal').run.id);
-  await dismissSummary(app, runStatus(app, 'sprint').run.id);
-  await pickUpGame(app, pickedUp.id);
+  await closeRun(app, runStatus(app, 'sprint').run.id);
+  await carryOn(app, pickedUp.id);
 
   const runs = await selectRecords(app.sql, 'run', '');
   const newFields = (run) => Object.keys(run).filter((field) => !(field in GAME));

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  abandonRun,
-  dismissSummary,
+  closeRun,
   joinEvent,
   removeRun,
   repeatAttack,
@@ -53,7 +52,7 @@ test('the best counts later sprints too, and a sprint shared by two devices whol
   await logItem(pad, { quantity: 9 });
   await app.wakeAt('2027-01-06T10:20');
   await receive(app, pad);
-  await dismissSummary(app, id);
+  await closeRun(app, id);
   expect([(await bests(app)).sprint, (await bests(app, id)).sprint]).toEqual([17, 15]);
 });
 
@@ -62,7 +61,7 @@ test('a game that was given up or lapsed sets no best', async () => {
   await playGame(app, '2027-01-01', [1, 2]);
   const { id } = await startGame(app);
   logOne(app);
-  await abandonRun(app, id);
+  await closeRun(app, id);
   expect([await results(app), (await bests(app)).minimalist30]).toEqual([[1, 3], 0]);
 });
 
@@ -120,7 +119,7 @@ test('joining again after giving up keeps the ticks, and the days between are no
   const app = await openTestApp({ now: '2027-01-01T10:00' });
   const first = await joinEvent(app);
   await tickDays(app, first.id, upTo(5));
-  await abandonRun(app, first.id);
+  await closeRun(app, first.id);
   await app.wakeAt('2027-01-20T10:00');
   const { id } = await joinEvent(app);
   expect(runStatus(app, 'seasonal')).toMatchObject({ count: 5, taskCount: 17 });

@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  continueUnofficially,
-  pickUpGame,
-  startGame,
-  stopGame,
-} from '@/application/challenges/commands';
+import { carryOn, startGame, closeRun } from '@/application/challenges/commands';
 import { runStatus, upTo } from '../../support/challenges';
 import { addItems } from '../../support/testApp';
 import { dayEnd, localDay, moveClock, openWithDayEnd, plusDays, STARTS, ZONES } from './clocks';
@@ -71,8 +66,8 @@ const gameSteps = fc.array(
 async function takeStep(app, id, step, log) {
   const { day } = runStatus(app, 'minimalist30');
   if (day + step.play > 0) await log(app.today(), day + step.play);
-  if (step.pickUp) await pickUpGame(app, id);
-  if (step.keepGoing) await continueUnofficially(app, id);
+  if (step.pickUp) await carryOn(app, id);
+  if (step.keepGoing) await carryOn(app, id);
   moveClock(app, { minutes: 60 * ('play' in step ? 24 : (step.hours ?? 0)) });
   await app.settled();
 }
@@ -98,7 +93,7 @@ test('a game that lapses, is picked up, kept going or stopped agrees with one ke
           if (step.keepGoing) paper.keepGoing(today);
           if (paper.dates[step.late] <= today) await log(paper.dates[step.late], step.quantity);
           if (step.stop && paper.stop(today)) {
-            await stopGame(app, id);
+            await closeRun(app, id);
             expect(runStatus(app, 'minimalist30')?.resumeDay ?? null).toBeNull();
             return;
           }

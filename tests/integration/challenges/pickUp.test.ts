@@ -1,15 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import {
-  continueUnofficially,
-  dismissSummary,
-  pickUpGame,
-  startGame,
-  stopGame,
-} from '@/application/challenges/commands';
+import { carryOn, closeRun, startGame } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
 import { gameItems } from '@/application/challenges/wonItems';
 import { logOne } from '@/application/logging';
-import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
+import { isSummaryDue } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { runSchema } from '@/domain/schemas/run';
 import { KITCHEN, playGame, receive, runStatus, storedRun, upTo } from '../../support/challenges';
@@ -31,7 +25,7 @@ test.each(['2027-01-05', '2027-01-25', '2029-06-01'])(
     const { app, id } = await lapsedGame(`${today}T10:00`);
     expect([gameToPickUp(app).resumeDay, isSummaryDue(game(app))]).toEqual([4, false]);
     logOne(app);
-    await Promise.all([pickUpGame(app, id), pickUpGame(app, id)]);
+    await Promise.all([carryOn(app, id), carryOn(app, id)]);
     logOne(app);
     expect(game(app)).toMatchObject({ state: 'failed', live: true, day: 4, todayCount: 2 });
     expect(game(app).marks.slice(0, 5)).toEqual(['met', 'met', 'met', 'today', 'ahead']);
@@ -43,11 +37,11 @@ test.each(['2027-01-05', '2027-01-25', '2029-06-01'])(
 
 test('a picked-up game asks again at its next miss, and finishes unofficially', async () => {
   const { app, id } = await lapsedGame();
-  await pickUpGame(app, id);
+  await carryOn(app, id);
   await log(app, '2027-01-25', 4);
   await app.wakeAt('2027-02-10T10:00');
   expect([awaitsChoice(game(app)), game(app).resumeDay]).toEqual([true, 5]);
-  await pickUpGame(app, id);
+  await carryOn(app, id);
   await app.wakeAt('2027-03-07T10:00');
   const rest = upTo(30).slice(4);
   const dayOf = (day) => addDays('2027-02-10', day - 5);
@@ -69,10 +63,10 @@ test('a picked-up game asks again at its next miss, and finishes unofficially', 
 
 test('the offer ends with stopping or with another game, and not with a look', async () => {
   const { app, id } = await lapsedGame();
-  await dismissSummary(app, id);
+  await closeRun(app, id);
   expect(game(app).resumeDay).toBe(4);
-  await stopGame(app, id);
-  await pickUpGame(app, id);
+  await closeRun(app, id);
+  await carryOn(app, id);
   expect(game(app)).toMatchObject({ live: false, resumeDay: null });
 
   const [old, fresh] = [await lapsedGame(), await openTestApp({ now: '2027-01-25T10:00' })];
@@ -83,22 +77,22 @@ test('the offer ends with stopping or with another game, and not with a look', a
 
 test('a game that was kept going can be picked up too, until its summary is dismissed', async () => {
   const { app, id } = await lapsedGame('2027-01-05T10:00');
-  await continueUnofficially(app, id);
+  await carryOn(app, id);
   await app.wakeAt('2027-03-01T10:00');
   expect(isSummaryDue(game(app))).toBe(true);
   const copy = await openTestApp({ now: '2027-03-01T10:00' });
   await receive(copy, app);
-  await dismissSummary(copy, id);
+  await closeRun(copy, id);
   expect(gameToPickUp(copy)).toBeUndefined();
 
-  await pickUpGame(app, id);
+  await carryOn(app, id);
   expect(game(app)).toMatchObject({ live: true, day: 4 });
   await app.wakeAt('2027-03-02T10:00');
   expect(awaitsChoice(game(app))).toBe(true);
 });
 
 describe('a repair', () => {
-  test.each([continueUnofficially, pickUpGame])(
+  test.each([carryOn, carryOn])(
     'makes the run official, and its next miss is announced (%#)',
     async (goOn) => {
       const app = await openTestApp({ now: '2027-01-04T10:00' });
@@ -109,7 +103,7 @@ describe('a repair', () => {
       expect(game(app)).toMatchObject({ state: 'active', day: 4 });
       await app.wakeAt('2027-01-06T10:00');
       expect(game(app)).toMatchObject({ live: false, resumeDay: 5, canKeepGoing: true });
-      await stopGame(app, id);
+      await closeRun(app, id);
       expect(gameToPickUp(app)).toBeUndefined();
       expect(game(app)?.live).toBeFalsy();
     },
@@ -117,7 +111,7 @@ describe('a repair', () => {
 
   test('takes back no day that was met since picking up', async () => {
     const { app, id } = await lapsedGame('2027-01-05T10:00');
-    await pickUpGame(app, id);
+    await carryOn(app, id);
     await app.wakeAt('2027-01-07T10:00');
     await addItems(
       app,
@@ -133,14 +127,14 @@ describe('on two devices', () => {
     const { app: phone, id } = await lapsedGame();
     const pad = await openTestApp({ now: '2027-01-27T10:00' });
     await receive(pad, phone);
-    await pickUpGame(phone, id);
+    await carryOn(phone, id);
     await phone.wakeAt('2027-01-27T10:00');
     await log(phone, '2027-01-25', 4);
     await log(phone, '2027-01-26', 5);
     return { phone, pad, id };
   }
 
-  test.each([pickUpGame, stopGame, continueUnofficially])(
+  test.each([carryOn, closeRun, carryOn])(
     'a choice made on an old copy costs no day that the other has met (%#)',
     async (choose) => {
       const { phone, pad, id } = await both();

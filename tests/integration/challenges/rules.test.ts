@@ -1,13 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import {
-  abandonAttacksOn,
-  abandonRun,
-  continueUnofficially,
-  dismissSummary,
+  closeRun,
+  carryOn,
   joinEvent,
   startGame,
   startSprint,
-  stopGame,
   tickTask,
   undoSprintTap,
 } from '@/application/challenges/commands';
@@ -15,7 +12,7 @@ import { logItem, logOne, undoLog } from '@/application/logging';
 import { deleteRecords, editRecords, reviseRecords } from '@/application/records';
 import { attackForm } from '@/domain/challenges/attackForm';
 import { secondsLeft } from '@/domain/challenges/sprint';
-import { awaitsChoice, isSummaryDue, leadingRun } from '@/domain/challenges/status';
+import { isSummaryDue, leadingRun } from '@/domain/challenges/status';
 import { checkForm } from '@/domain/forms';
 import { runSchema } from '@/domain/schemas/run';
 import {
@@ -51,7 +48,7 @@ test('the ring passes from the sprint to the game, the attack and the event', as
     const leading = leadingRun(tally.runs, { now: app.clock.now(), today });
     if (!leading) break;
     order.push(leading.type);
-    await abandonRun(app, leading.run.id);
+    await closeRun(app, leading.run.id);
   }
   expect(order).toEqual(['sprint', 'minimalist30', 'categoryAttack', 'seasonal']);
 });
@@ -78,8 +75,8 @@ describe('a sprint', () => {
     await app.settled();
     app = await app.restart();
     expect(runStatus(app, 'sprint')).toMatchObject({ state: 'completed', count: 4 });
-    await abandonRun(app, id);
-    await dismissSummary(app, id);
+    await closeRun(app, id);
+    await closeRun(app, id);
     expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 4 });
     await startSprint(app);
     expect(runStatus(app, 'sprint').best).toBe(4);
@@ -94,7 +91,7 @@ describe('a sprint', () => {
     await undoSprintTap(app, id);
     expect((await app.settled()).tally.total).toBe(1);
     logOne(app);
-    await abandonRun(app, id);
+    await closeRun(app, id);
     expect((await app.store.read(({ runs }) => runs.bests())).sprint).toBe(0);
   });
 
@@ -136,7 +133,7 @@ describe('the game', () => {
   test('can be repaired after its failure was seen, but not after it was replaced', async () => {
     const app = await openTestApp();
     const { id } = await playGame(app, '2027-01-04', [1, 1]);
-    await stopGame(app, id);
+    await closeRun(app, id);
     const [late] = await addItems(app, [{ day: '2027-01-05' }]);
     expect(game(app).state).toBe('active');
     await deleteRecords(app, 'item', [late.id]);
@@ -156,11 +153,11 @@ describe('the game', () => {
   test('holds its slot while unofficial, and finishes unofficially', async () => {
     const app = await openTestApp({ now: '2027-02-02T10:00' });
     const { id } = await playGame(app, '2027-01-04', [0, ...upTo(29).slice(1), 29]);
-    await continueUnofficially(app, id);
+    await carryOn(app, id);
     expect((await startGame(app)).id).toBe(id);
     logOne(app);
     expect(isSummaryDue(game(app))).toBe(true);
-    await dismissSummary(app, id);
+    await closeRun(app, id);
     expect(game(app)).toMatchObject({ state: 'failed', live: false, count: 464 });
     expect(isSummaryDue(game(app))).toBe(false);
     await addItems(app, [{ day: '2027-01-04' }]);
@@ -177,7 +174,7 @@ describe('the game', () => {
   test('asks again when it is repaired and then missed again', async () => {
     const app = await openTestApp();
     const { id } = await playGame(app, '2027-01-04', [1, 1]);
-    await stopGame(app, id);
+    await closeRun(app, id);
     expect(awaitsChoice(game(app))).toBe(false);
     await addItems(app, [{ day: '2027-01-05' }]);
     await app.wakeAt('2027-01-07T09:00');
@@ -221,7 +218,7 @@ describe('an attack', () => {
     await undoLog(app, (await logItem(app, { categoryId: KITCHEN, quantity: 5 })).id);
     expect(attack(app).state).toBe('active');
     const item = await logItem(app, { categoryId: KITCHEN, quantity: 6 });
-    await dismissSummary(app, id);
+    await closeRun(app, id);
     await undoLog(app, item.id);
     expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 6 });
   });
@@ -298,16 +295,16 @@ test('a sprint’s result includes taps that storage had refused', async () => {
   await app.clock.advance(1000);
   app.sql.before = undefined;
   app.clock.set('2027-01-06T10:11');
-  await dismissSummary(app, id);
+  await closeRun(app, id);
   expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 1 });
 });
 
 test('the latest failure that was seen never goes back to an earlier one', async () => {
   const app = await openTestApp();
   const { id } = await playGame(app, '2027-01-04', [1, 1]);
-  await stopGame(app, id);
+  await closeRun(app, id);
   const first = app.liveState.getState().tally.latest.find(({ day }) => day === '2027-01-04');
   await deleteRecords(app, 'item', [first.id]);
-  await stopGame(app, id);
+  await closeRun(app, id);
   expect((await storedRun(app, id)).failureSeen).toBe('2027-01-05');
 });

@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  abandonRun,
-  dismissSummary,
-  joinEvent,
-  startSprint,
-  tickTask,
-} from '@/application/challenges/commands';
+import { closeRun, joinEvent, startSprint, tickTask } from '@/application/challenges/commands';
 import { logItem, logOne } from '@/application/logging';
 import { playGame, receive, runStatus, storedRun } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
@@ -22,7 +16,7 @@ test('two overlapping sprints read as the earlier one, with the items of both', 
   expect(runStatus(pad, 'sprint')).toMatchObject({ run: { id: first.id }, count: 6 });
 
   await pad.wakeAt('2027-01-06T10:10');
-  await dismissSummary(pad, first.id);
+  await closeRun(pad, first.id);
   const closed = await storedRun(pad, first.id);
   expect(pad.liveState.getState().tally.runs).toEqual([]);
   expect(await pad.store.read(({ runs }) => runs.past(null, 9))).toMatchObject([{ result: 6 }]);
@@ -36,7 +30,7 @@ test('a sprint begun just after one was given up is not its twin', async () => {
   const app = await openTestApp();
   const { id } = await startSprint(app);
   logOne(app);
-  await abandonRun(app, id);
+  await closeRun(app, id);
   await startSprint(app);
   logOne(app);
   const first = await storedRun(app, id);
@@ -48,7 +42,7 @@ test('a run that had ended does not take the slot from a later one', async () =>
   const ended = [await startSprint(phone), await playGame(phone, '2027-01-01', [1])];
   const running = [await startSprint(pad), await playGame(pad, '2027-01-06', [])];
   await receive(pad, phone);
-  for (const { id } of ended) await dismissSummary(pad, id);
+  for (const { id } of ended) await closeRun(pad, id);
   for (const { id, type } of running) {
     expect(runStatus(pad, type)).toMatchObject({ run: { id }, live: true });
   }
@@ -67,7 +61,7 @@ test('an event joined twice has the ticks of both, and the later change wins', a
 
   // This phone's clock is an hour behind the tick that it takes back.
   await tickTask(phone, first.id, 6, false);
-  await abandonRun(phone, first.id);
+  await closeRun(phone, first.id);
   expect(await storedRun(phone, first.id)).toMatchObject({ completedDays: [4], result: 1 });
   expect((await storedRun(phone, second.id)).closedAt).not.toBeNull();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { abandonRun, dismissSummary, startSprint } from '@/application/challenges/commands';
+import { closeRun, startSprint } from '@/application/challenges/commands';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
 import { logOne, undoLog } from '@/application/logging';
@@ -30,7 +30,7 @@ test('a resume renews the lock without a late warning, and giving up is silent',
   const { app, events, run } = await followedSprint();
   await app.clock.advance(1000);
   await app.wakeAt('2027-01-06T10:09:40');
-  await abandonRun(app, run.id);
+  await closeRun(app, run.id);
   await app.clock.advance(60_000);
   expect(events).toEqual(['hold', 'release', 'hold', 'release']);
 });
@@ -83,7 +83,7 @@ test('history pages by key, through runs that share a start', async () => {
   for (let count = 0; count < 5; count++) {
     if (count === 3) app.clock.set('2027-01-07T10:00');
     ids.unshift((await startSprint(app)).id);
-    await abandonRun(app, ids[0]);
+    await closeRun(app, ids[0]);
   }
   const page = (after) => app.store.read(({ runs }) => runs.past(after, 3));
   const first = await page(null);
@@ -97,7 +97,7 @@ test('no query of the challenges reads through all items or all runs', async () 
   await startAllFour(app);
   await app.wakeAt('2027-01-06T10:30');
   const { run } = app.liveState.getState().tally.runs.at(-1);
-  await dismissSummary(app, run.id);
+  await closeRun(app, run.id);
   await app.store.read(({ runs }) =>
     Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.ofEvent('x')]),
   );

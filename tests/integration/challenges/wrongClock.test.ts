@@ -1,18 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import {
-  abandonRun,
-  dismissSummary,
+  closeRun,
   joinEvent,
-  pickUpGame,
+  carryOn,
   startGame,
   startSprint,
-  stopGame,
   tickTask,
 } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
-import { watchWrongClock } from '@/application/challenges/watchWrongClock';
 import { logOne } from '@/application/logging';
-import { awaitsChoice, isSummaryDue } from '@/domain/challenges/status';
+import { isSummaryDue } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import {
   attackKitchen,
@@ -36,7 +33,7 @@ async function afterWrongClock(answerGame) {
   await tickTask(app, event.id, 6);
 
   await app.wakeAt('2030-01-06T10:00');
-  for (const { id } of [attack, event]) await dismissSummary(app, id);
+  for (const { id } of [attack, event]) await closeRun(app, id);
   await answerGame(app, game.id);
   await startSprint(app);
   await app.wakeAt(RIGHT);
@@ -44,8 +41,8 @@ async function afterWrongClock(answerGame) {
 }
 
 describe.each([
-  ['stopped', stopGame],
-  ['picked up', pickUpGame],
+  ['stopped', closeRun],
+  ['picked up', carryOn],
   ['replaced', (app) => startGame(app)],
 ])('with the game %s under a clock three years ahead', (_, answerGame) => {
   test.each(['that device', 'another after sync'])('the runs resume on %s', async (where) => {
@@ -61,7 +58,7 @@ describe.each([
     await receive(app, wrong);
     expect(runStatus(app, 'seasonal')).toMatchObject({ live: true, count: 2 });
     expect(awaitsChoice(runStatus(app, 'minimalist30'))).toBe(true);
-    await pickUpGame(app, game.id);
+    await carryOn(app, game.id);
     expect(runStatus(app, 'minimalist30')).toMatchObject({ live: true, day: 4 });
 
     // The true endings are each shown once, and outlast a merge with the false ones.
@@ -69,9 +66,9 @@ describe.each([
     await receive(stale, wrong);
     await app.wakeAt('2027-01-11T10:00');
     expect(isSummaryDue(runStatus(app, 'categoryAttack'))).toBe(true);
-    await dismissSummary(app, attack.id);
-    await stopGame(app, game.id);
-    await abandonRun(app, event.id);
+    await closeRun(app, attack.id);
+    await closeRun(app, game.id);
+    await closeRun(app, event.id);
     await receive(app, stale);
     expect(currentRuns(app)).toEqual([]);
     expect(await storedRun(app, event.id)).toMatchObject({ state: 'abandoned', result: 2 });

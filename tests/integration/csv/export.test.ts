@@ -136,7 +136,7 @@ test('a double tap makes one file, and a failed export makes none', async () => 
   const error = new Error('No space left on device');
   app.files.beforeAppend = () => Promise.reject(error);
   await app.transfer.exportCsv();
-  expect(app.transfer.csv.status.getState()).toEqual({ phase: 'failed', step: 'exporting', error });
+  expect(app.transfer.csv.status.getState()).toEqual({ phase: 'failed', kind: 'exporting', error });
   expect(app.files.handedOver).toHaveLength(1);
   expect(app.files.discarded).toEqual(['declutter-2027-01-06.csv']);
 });

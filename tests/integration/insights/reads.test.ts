@@ -10,7 +10,7 @@ import { addItems, openTestApp } from '../../support/testApp';
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 async function sharesOf(app) {
-  const totals = await app.store.read(({ insights }) => insights.byCategory());
+  const totals = await app.store.read(({ totals }) => totals.byCategory());
   return categoryShares(app.liveState.getState().catalog, totals).map(({ category, total }) => [
     category?.name,
     total,
@@ -88,7 +88,7 @@ test('after any edits and deletes, every figure agrees with the items', async ()
       const live = lives.filter(({ deleted }) => !deleted).map(({ then }) => then);
       const totalOf = (keep) => sum(live.filter(keep).map(({ quantity }) => quantity));
 
-      const outcomes = await app.store.read(({ insights }) => insights.byOutcome());
+      const outcomes = await app.store.read(({ totals }) => totals.byOutcome());
       for (const outcome of OUTCOMES) {
         expect(outcomes[outcome] ?? 0).toBe(totalOf((item) => item.outcome === outcome));
       }
@@ -109,8 +109,8 @@ test('no read touches the items or scans the days', async () => {
   app.sql.before = (statement) => statements.add(statement);
   await app.store.read((tables) =>
     Promise.all([
-      tables.insights.byOutcome(),
-      tables.insights.byCategory(),
+      tables.totals.byOutcome(),
+      tables.totals.byCategory(),
       readWeeks(tables, '2027-01-04', 6),
       readMonth(tables, '2027-01-01'),
     ]),

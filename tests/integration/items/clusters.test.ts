@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mergeIncoming } from '@/application/incoming';
-import { deleteItems } from '@/application/items/deleted';
+import { deleteItems } from '@/application/items/commands';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { logOne } from '@/application/logging';
 import { CLUSTER_PAUSE_MS } from '@/domain/clusters';
 import { newItem } from '@/domain/items';

@@ -1,15 +1,17 @@
 import { expect, test } from 'vitest';
-import { readKept, saveKept } from '@/application/decide/kept';
-import { deleteItems, expireDeletedItems } from '@/application/items/deleted';
+import { saveKept } from '@/application/decide/commands';
+import { readKept } from '@/application/decide/kept';
+import { deleteItems } from '@/application/items/commands';
+import { expireDeletedItems } from '@/application/items/deleted';
 import { logOne, undoLog } from '@/application/logging';
-import { mergeIncoming } from '@/application/incoming';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { deleteRecords } from '@/application/records';
 import {
   eraseDeleted,
   noteTimeForDeletions,
   readAllDeleted,
   restoreDeleted,
-} from '@/application/recentlyDeleted';
+} from '@/application/deleted/recentlyDeleted';
 import { addEntries } from '../../support/journalEntries';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { addItems, openTestApp } from '../../support/testApp';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readAllDeleted } from '@/application/recentlyDeleted';
+import { readAllDeleted } from '@/application/deleted/recentlyDeleted';
 import { criteriaOf } from '@/domain/itemFilter';
 import { MIGRATIONS } from '@/services/sqlite/migrations';
 import { nodeSql } from '../../support/nodeSql';

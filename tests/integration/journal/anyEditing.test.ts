@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { deletedEntries, undoEmptying } from '@/application/journal/deleted';
 import { openJournal } from '@/application/journal/journal';
 import { earlierVersions } from '@/application/journal/versions';
-import { SETTLE_MS } from '@/application/journal/writer.types';
+import { SETTLE_MS } from '@/application/journal/editor.types';
 import { contentOf, wholeText } from '@/domain/journal/content';
 import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';
@@ -19,7 +19,7 @@ async function startWorld() {
   const world = {
     app,
     journal: openJournal(app),
-    writer: null,
+    editor: null,
     detach: null,
     undo: null,
     sentences: 0,
@@ -39,70 +39,69 @@ function watchStash({ app: { stash }, stashes }) {
   };
 }
 
-async function editor(world) {
-  if (!world.writer) {
-    world.writer = await world.journal.open(ID, {});
-    world.detach = world.writer.attach();
+async function shown(world) {
+  if (!world.editor) {
+    world.editor = await world.journal.open(ID, {});
+    world.detach = world.editor.attach();
   }
-  return world.writer;
+  return world.editor;
 }
 
 async function leave(world) {
-  const { app, writer, detach } = world;
-  if (!writer) return;
-  world.writer = null;
+  const { app, editor, detach } = world;
+  if (!editor) return;
+  world.editor = null;
   detach();
-  await writer.flush();
-  const { emptied, words } = writer.state.getState();
-  if (emptied) world.undo = () => undoEmptying(app, ID, words);
+  await editor.flush();
+  const { emptied, content } = editor.state.getState();
+  if (emptied) world.undo = () => undoEmptying(app, ID, content);
 }
 
 /** Each is unlike every other, and long enough that losing it is a large cut. */
 const sentence = (world) => `<${String(++world.sentences).padStart(3, '0').repeat(8)}>`;
-const stateOf = ({ writer }) => writer.state.getState();
+const stateOf = ({ editor }) => editor.state.getState();
 const withoutLast = (text) => text.replace(/ ?<\d+>$/, '');
-const editing = (changes) => async (world, pick) =>
-  (await editor(world)).edit(changes(world, pick));
+const editing = (changes) => async (world, pick) => (await shown(world)).edit(changes(world, pick));
 /** With full storage a command fails, which the screens report. */
 const mayFail = (command) =>
   command.catch((error) => expect(error.message).toMatch(/disk is full/));
 
 const STEPS = {
-  type: editing((world) => ({ text: `${stateOf(world).words.text} ${sentence(world)}`.trim() })),
+  type: editing((world) => ({ text: `${stateOf(world).content.text} ${sentence(world)}`.trim() })),
   replace: editing((world) => ({ text: sentence(world) })),
-  cut: editing((world) => ({ text: withoutLast(stateOf(world).words.text) })),
+  cut: editing((world) => ({ text: withoutLast(stateOf(world).content.text) })),
   clear: editing(() => ({ text: '' })),
   redate: editing((_, pick) => ({ day: `2027-01-0${1 + (pick % 6)}` })),
   mood: editing((_, pick) => ({ mood: pick % 3 || null })),
   photo: editing((_, pick) => ({ photos: pick % 2 ? [`${pick}.jpg`] : [] })),
   async backspace(world) {
-    const writer = await editor(world);
-    await holdBackspace(world.app, writer, withoutLast(stateOf(world).words.text).length);
+    const editor = await shown(world);
+    await holdBackspace(world.app, editor, withoutLast(stateOf(world).content.text).length);
   },
   async pause(world) {
     await world.app.clock.advance(300 + SETTLE_MS);
-    if (world.writer && stateOf(world).status === 'saved') {
-      world.shownAsSaved.add(stateOf(world).words.text);
+    if (world.editor && stateOf(world).status === 'saved') {
+      world.shownAsSaved.add(stateOf(world).content.text);
     }
   },
   moment: ({ app }, pick) => app.clock.advance(pick * 10),
   leave,
   async remove(world) {
-    await mayFail((await editor(world)).remove().then((undo) => (world.undo = undo)));
+    await mayFail((await shown(world)).remove().then((undo) => (world.undo = undo)));
     await leave(world);
   },
-  async undoTwice({ app, undo, writer, journal }) {
+  async undoTwice({ app, undo, editor, journal }) {
     // Undo under new words that are still unsaved makes two texts, which are rightly both kept.
-    if (!undo || writer?.unsaved() || journal.held.getState().drafts.length) return;
+    if (!undo || editor?.unsaved() || journal.held.getState().drafts.length) return;
     await mayFail(undo());
     const once = await stored(app, ID);
     await mayFail(undo());
     expect(await stored(app, ID)).toEqual(once);
   },
   async restore(world, pick) {
-    const writer = await editor(world);
-    const versions = await versionsOf(world.app, writer);
-    if (versions.length) await mayFail(writer.restore(versions[pick % versions.length]));
+    const editor = await shown(world);
+    const versions = await versionsOf(world.app, editor);
+    if (versions.length) await mayFail(editor.restore(versions[pick % versions.length]));
   },
   storage({ app }, pick) {
     app.sql.before = pick % 3 === 0 ? failCommits : undefined;
@@ -110,7 +109,7 @@ const STEPS = {
   async crash(world, pick) {
     world.stashes.length = Math.max(1, world.stashes.length - (pick % 8));
     const { next, journal } = await afterKill(world.app, world.stashes.at(-1));
-    Object.assign(world, { app: next, journal, writer: null, undo: null });
+    Object.assign(world, { app: next, journal, editor: null, undo: null });
     world.stashes.push(next.stash.get(KEY));
     watchStash(world);
   },
@@ -148,7 +147,7 @@ test('every text that was shown as saved can still be reached, and none is doubl
           const sentences = live(world.app).flatMap(({ text }) => text.match(/<\d+>/g) ?? []);
           expect(sentences).toEqual([...new Set(sentences)]);
           expect(live(world.app).filter(({ id }) => id !== ID)).toEqual([]);
-          expect(world.writer && stateOf(world).interruption).toBeNull();
+          expect(world.editor && stateOf(world).interruption).toBeNull();
         }
         checked += world.shownAsSaved.size;
       },

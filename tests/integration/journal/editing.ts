@@ -1,4 +1,4 @@
-import { mergeIncoming } from '@/application/incoming';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { openJournal } from '@/application/journal/journal';
 import { earlierVersions } from '@/application/journal/versions';
 import { settle } from '../../support/fakeDevice';
@@ -13,10 +13,10 @@ export async function openEditor(fields = undefined) {
   const app = await openTestApp();
   const journal = openJournal(app);
   const [entry] = fields ? await addEntries(app, [fields]) : [];
-  const writer = entry ? await journal.open(entry.id) : journal.begin();
-  const leave = writer.attach();
+  const editor = entry ? await journal.open(entry.id) : journal.begin();
+  const leave = editor.attach();
   await settle();
-  return { app, journal, entry, writer, leave, editor: writer.state.getState };
+  return { app, journal, entry, editor, leave, shown: editor.state.getState };
 }
 
 export const live = (app) =>
@@ -48,18 +48,20 @@ export async function changeElsewhere(app, id, changes) {
 }
 
 export const versionsOf = (app, { id, state }) =>
-  app.store.read((tables) => earlierVersions(tables, id, state.getState().words, app.clock.now()));
+  app.store.read((tables) =>
+    earlierVersions(tables, id, state.getState().content, app.clock.now()),
+  );
 
 /** Edits, and waits until the editor shows it as saved. */
-export async function save(app, writer, changes) {
-  writer.edit(changes);
+export async function save(app, editor, changes) {
+  editor.edit(changes);
   await app.clock.advance(700);
 }
 
 /** Holds Backspace down until the text has this length. */
-export async function holdBackspace(app, writer, length = 0) {
-  for (let { text } = writer.state.getState().words; text.length > length;) {
-    writer.edit({ text: (text = text.slice(0, -1)) });
+export async function holdBackspace(app, editor, length = 0) {
+  for (let { text } = editor.state.getState().content; text.length > length;) {
+    editor.edit({ text: (text = text.slice(0, -1)) });
     await app.clock.advance(60);
   }
 }

@@ -111,11 +111,11 @@ test('a text reads in order, however often its parts are split again', async () 
   const journal = openJournal(app);
   const parts = (...names) => names.map((name) => `${name} ${'word '.repeat(900)}\n\n`).join('');
   await addEntries(app, [{ text: 'earlier', createdAt: app.clock.now() - 5000 }]);
-  const writer = journal.begin();
-  writer.edit({ text: parts('a', 'd', 'e') });
-  await writer.split();
-  writer.edit({ text: parts('a', 'b', 'c') });
-  await writer.split();
+  const editor = journal.begin();
+  editor.edit({ text: parts('a', 'd', 'e') });
+  await editor.split();
+  editor.edit({ text: parts('a', 'b', 'c') });
+  await editor.split();
 
   const listed = await app.store.read((tables) => tables.journal.page(ALL, null, 10));
   const names = (entries) => entries.map(({ excerpt }) => excerpt.after.split(' ')[0]).join(' ');

@@ -5,7 +5,7 @@ import {
   restoreEntries,
   undoEmptying,
 } from '@/application/journal/deleted';
-import { expireVersions, keepBackupWords } from '@/application/journal/versions';
+import { expireVersions, keepBackupText } from '@/application/journal/versions';
 import { contentOf } from '@/domain/journal/content';
 import { settle } from '../../support/fakeDevice';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
@@ -24,18 +24,18 @@ import {
 const OLD = 'The workbench went to a neighbour who will use it.';
 const MORE = `${OLD} I kept the plane and the small brass square.`;
 
-const versionTexts = async (app, writer) => (await versionsOf(app, writer)).map(({ text }) => text);
+const versionTexts = async (app, editor) => (await versionsOf(app, editor)).map(({ text }) => text);
 const deleted = (app) => app.store.read((tables) => deletedEntries(tables, app.clock.now(), 50));
 
 describe('earlier versions', () => {
   test('each visit keeps the entry as it found it, and fixing slips keeps nothing', async () => {
-    const { app, journal, writer, leave } = await openEditor({ text: OLD });
+    const { app, journal, editor, leave } = await openEditor({ text: OLD });
     for (const text of [`${OLD} I kpet`, `${OLD} I k`, `${OLD} I kept teh`, MORE]) {
-      await save(app, writer, { text });
+      await save(app, editor, { text });
     }
-    expect(await versionTexts(app, writer)).toEqual([OLD]);
+    expect(await versionTexts(app, editor)).toEqual([OLD]);
     leave();
-    const again = await journal.open(writer.id);
+    const again = await journal.open(editor.id);
     again.attach();
     await save(app, again, { mood: 4 });
     expect(await versionTexts(app, again)).toEqual([MORE, OLD]);
@@ -43,36 +43,36 @@ describe('earlier versions', () => {
   });
 
   test('a large cut keeps what it cut from, also when made a letter at a time', async () => {
-    const { app, writer } = await openEditor();
-    await save(app, writer, { text: MORE });
-    await holdBackspace(app, writer, 4);
-    await writer.flush();
-    expect(await versionTexts(app, writer)).toEqual([MORE]);
+    const { app, editor } = await openEditor();
+    await save(app, editor, { text: MORE });
+    await holdBackspace(app, editor, 4);
+    await editor.flush();
+    expect(await versionTexts(app, editor)).toEqual([MORE]);
   });
 
   test('restoring one keeps what it replaces, and doing it twice changes nothing', async () => {
-    const { app, writer, editor } = await openEditor({ text: OLD, mood: 2, day: '2027-01-02' });
-    await save(app, writer, { text: `${OLD}!`, mood: 5, day: '2027-01-04' });
-    const [version] = await versionsOf(app, writer);
-    await writer.restore(version);
-    const restored = await stored(app, writer.id);
-    await writer.restore(version);
-    expect(await stored(app, writer.id)).toEqual(restored);
+    const { app, editor, shown } = await openEditor({ text: OLD, mood: 2, day: '2027-01-02' });
+    await save(app, editor, { text: `${OLD}!`, mood: 5, day: '2027-01-04' });
+    const [version] = await versionsOf(app, editor);
+    await editor.restore(version);
+    const restored = await stored(app, editor.id);
+    await editor.restore(version);
+    expect(await stored(app, editor.id)).toEqual(restored);
     expect(live(app)).toMatchObject([{ text: OLD, mood: 2, day: '2027-01-02' }]);
-    expect(await versionsOf(app, writer)).toMatchObject([{ text: `${OLD}!`, mood: 5 }]);
-    expect(editor().interruption).toBeNull();
+    expect(await versionsOf(app, editor)).toMatchObject([{ text: `${OLD}!`, mood: 5 }]);
+    expect(shown().interruption).toBeNull();
   });
 
   test('words that cannot be saved are not replaced by a version', async () => {
-    const { app, entry, writer, editor } = await openEditor({ text: OLD });
+    const { app, entry, editor, shown } = await openEditor({ text: OLD });
     app.sql.before = failCommits;
-    writer.edit({ text: MORE });
-    await expect(writer.restore(contentOf(entry))).rejects.toThrow('disk is full');
-    expect(editor().words.text).toBe(MORE);
+    editor.edit({ text: MORE });
+    await expect(editor.restore(contentOf(entry))).rejects.toThrow('disk is full');
+    expect(shown().content.text).toBe(MORE);
   });
 
   test('a large cut from another device keeps a version, however late it arrives', async () => {
-    const { app, entry, writer } = await openEditor({
+    const { app, entry, editor } = await openEditor({
       text: MORE,
       mood: 3,
       updatedAt: 5,
@@ -83,27 +83,27 @@ describe('earlier versions', () => {
     );
     await changeElsewhere(app, entry.id, { text: `${MORE}!` });
     await changeElsewhere(app, entry.id, { text: MORE });
-    expect(await versionTexts(app, writer)).toEqual([]);
+    expect(await versionTexts(app, editor)).toEqual([]);
     await changeElsewhere(app, entry.id, { text: '' });
-    expect(await versionsOf(app, writer)).toMatchObject([{ text: MORE, mood: 3 }]);
+    expect(await versionsOf(app, editor)).toMatchObject([{ text: MORE, mood: 3 }]);
   });
 
   test('an entry emptied while the clock is behind has versions with real times', async () => {
-    const { app, writer } = await openEditor({ text: OLD });
+    const { app, editor } = await openEditor({ text: OLD });
     const now = app.clock.now();
     await app.write(({ items }) => items.setDeletionClock({ latest: now + 1e9, behindSince: now }));
-    await save(app, writer, { text: '' });
-    expect(await versionsOf(app, writer)).toMatchObject([{ text: OLD, keptAt: app.clock.now() }]);
+    await save(app, editor, { text: '' });
+    expect(await versionsOf(app, editor)).toMatchObject([{ text: OLD, keptAt: app.clock.now() }]);
   });
 
   test('a backup’s words become a version, once, when a later edit has cut them', async () => {
-    const { app, entry, writer } = await openEditor({ text: OLD, mood: 3 });
+    const { app, entry, editor } = await openEditor({ text: OLD, mood: 3 });
     await app.write(({ records }) => records.put('journal', [{ ...entry, text: '' }]));
     await settle();
     for (let restores = 0; restores < 2; restores++)
-      await app.write((tables) => keepBackupWords(tables, [entry], app.clock.now()));
+      await app.write((tables) => keepBackupText(tables, [entry], app.clock.now()));
     expect(await app.sql.query('SELECT text FROM journal_versions')).toEqual([{ text: OLD }]);
-    expect(await versionTexts(app, writer)).toEqual([OLD]);
+    expect(await versionTexts(app, editor)).toEqual([OLD]);
   });
 });
 
@@ -111,40 +111,40 @@ describe('emptying an entry', () => {
   test.each(['Shorter', OLD.slice(0, 13)])(
     'Undo brings back the last saved state, “%s”',
     async (text) => {
-      const { app, writer, editor, leave } = await openEditor({ text: OLD });
-      await save(app, writer, { text });
-      await save(app, writer, { day: '2027-01-03' });
-      writer.edit({ text: '' });
+      const { app, editor, shown, leave } = await openEditor({ text: OLD });
+      await save(app, editor, { text });
+      await save(app, editor, { day: '2027-01-03' });
+      editor.edit({ text: '' });
       leave();
       await settle();
-      expect([live(app), editor().emptied]).toEqual([[], true]);
-      await undoEmptying(app, writer.id, writer.state.getState().words);
+      expect([live(app), shown().emptied]).toEqual([[], true]);
+      await undoEmptying(app, editor.id, editor.state.getState().content);
       const once = live(app);
-      await undoEmptying(app, writer.id, writer.state.getState().words);
+      await undoEmptying(app, editor.id, editor.state.getState().content);
       expect(once).toMatchObject([{ text, day: '2027-01-03' }]);
       expect(live(app)).toEqual(once);
     },
   );
 
   test('with Backspace held down, Recently deleted has all of it', async () => {
-    const { app, writer } = await openEditor();
-    await save(app, writer, { text: MORE });
-    await holdBackspace(app, writer);
-    await writer.flush();
-    expect(await deleted(app)).toMatchObject([{ id: writer.id, text: MORE }]);
+    const { app, editor } = await openEditor();
+    await save(app, editor, { text: MORE });
+    await holdBackspace(app, editor);
+    await editor.flush();
+    expect(await deleted(app)).toMatchObject([{ id: editor.id, text: MORE }]);
   });
 
   test('cleared text comes back beside its mood, also in an editor opened since', async () => {
-    const { app, journal, writer, leave } = await openEditor({ text: OLD, mood: 3 });
-    writer.edit({ text: '' });
+    const { app, journal, editor, leave } = await openEditor({ text: OLD, mood: 3 });
+    editor.edit({ text: '' });
     leave();
     await settle();
-    const again = await journal.open(writer.id);
+    const again = await journal.open(editor.id);
     again.attach();
-    await undoEmptying(app, writer.id, writer.state.getState().words);
+    await undoEmptying(app, editor.id, editor.state.getState().content);
     await settle();
     expect(again.state.getState()).toMatchObject({
-      words: { text: OLD, mood: 3 },
+      content: { text: OLD, mood: 3 },
       interruption: null,
     });
   });
@@ -154,8 +154,8 @@ describe('recently deleted', () => {
   const pictured = { text: OLD, mood: 2, photos: ['b.jpg', 'a.jpg'] };
 
   test('the tombstone has no words or photos, and a restore brings back all', async () => {
-    const { app, entry, writer } = await openEditor(pictured);
-    await writer.remove();
+    const { app, entry, editor } = await openEditor(pictured);
+    await editor.remove();
     expect(contentOf(await stored(app, entry.id))).toMatchObject({
       text: '',
       mood: null,
@@ -176,13 +176,13 @@ describe('recently deleted', () => {
   });
 
   test('deleting for good erases its words, versions and photos at once', async () => {
-    const { app, entry, writer } = await openEditor(pictured);
+    const { app, entry, editor } = await openEditor(pictured);
     const files = createMemoryPhotoFiles();
     for (const name of [...pictured.photos, 'other.jpg']) await files.write(name, Uint8Array.of(1));
-    await save(app, writer, { text: 'Shorter', photos: ['a.jpg'] });
+    await save(app, editor, { text: 'Shorter', photos: ['a.jpg'] });
     await eraseEntries(app, files, [entry.id]);
-    expect(await versionTexts(app, writer)).toEqual([OLD]);
-    const undo = await writer.remove();
+    expect(await versionTexts(app, editor)).toEqual([OLD]);
+    const undo = await editor.remove();
     await eraseEntries(app, files, [entry.id]);
     await undo();
     expect([texts(app), await app.sql.query('SELECT 1 FROM journal_versions')]).toEqual([[], []]);
@@ -190,8 +190,8 @@ describe('recently deleted', () => {
   });
 
   test('it goes after 30 days, and one start with a wrong clock erases nothing', async () => {
-    const { app, writer } = await openEditor({ text: OLD });
-    await writer.remove();
+    const { app, editor } = await openEditor({ text: OLD });
+    await editor.remove();
     async function keptAt(time) {
       app.clock.set(time);
       await expireVersions(app);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mergeIncoming } from '@/application/incoming';
+import { mergeIncoming } from '@/application/sync/incoming';
 import { deleteRecords } from '@/application/records';
 import { addItems, openTestApp } from '../../support/testApp';
 import { entry, rewritten, run } from '../../unit/merge/versions';

@@ -5,7 +5,7 @@ import { openSmallSteps } from '@/application/nudges/smallSteps';
 import { createTwoMinutes } from '@/application/nudges/twoMinutes';
 import { deleteRecords } from '@/application/records';
 import { addDays } from '@/domain/days';
-import { topicOf } from '@/domain/nudges/steps';
+import { areaOf } from '@/domain/nudges/steps';
 import { loadTranslations } from '@/i18n';
 import { stepBook } from '@/i18n/steps';
 import { attackKitchen, KITCHEN } from '../../support/challenges';
@@ -96,7 +96,7 @@ test.each([
   ['Bookkeeping', 'new', 'any'],
   ['釣り', 'new', 'any'],
 ])('%s (%s) has the steps of %s', (name, id, topic) => {
-  expect(topicOf(stepBook, { name, ids: [id] })).toBe(topic);
+  expect(areaOf(stepBook, { name, ids: [id] })).toBe(topic);
 });
 
 test.each(['[{"topic":', '7', '[null,{"topic":"attic","index":1}]'])(

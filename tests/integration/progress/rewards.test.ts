@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
-import { repaceGoal, saveGoal, saveStartingCount, startGoal } from '@/application/progress';
-import { readAchievements, readGoalWall, readSheet, scopeOfGoal } from '@/application/wall';
+import { repaceGoal, saveGoal, saveStartingCount } from '@/application/progress/commands';
+import {
+  readAchievements,
+  readGoalWall,
+  readSheet,
+  scopeOfGoal,
+} from '@/application/progress/wall';
 import { goalStatus, needsRepacing } from '@/domain/progress/goal';
 import { calendarYear, goalPresets } from '@/domain/progress/goalPresets';
 import { currentStreak } from '@/domain/progress/streak';
@@ -69,7 +74,7 @@ test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
   async (today) => {
     for (const preset of [calendarYear(today), ...goalPresets(today, 0)]) {
       const app = await openTestApp({ now: `${today}T10:00` });
-      await startGoal(app, preset);
+      await saveGoal(app, preset);
       expect(goalStatus(tallyOf(app).goal, today).lead).toBe(0);
       await undoNewest(app);
       expect(tallyOf(app).goal).toBeNull();
@@ -79,7 +84,7 @@ test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
 
 test('a goal that uses no fresh start is stored without one', async () => {
   const app = await openTestApp();
-  await startGoal(app, goalPresets(app.today(), 0)[1]);
+  await saveGoal(app, goalPresets(app.today(), 0)[1]);
   expect(await app.sql.query('SELECT extra FROM goals')).toEqual([{ extra: null }]);
 });
 

@@ -183,9 +183,12 @@ describe('quantities', () => {
 
 test('of several sheets with headings, the user picks one or all', async () => {
   const file = workbookOf({ February: ROWS.slice(0, 2), March: [['March'], ROWS[0], ROWS[2]] });
-  expect(await preview(file)).toMatchObject({ waiting: true, questions: { sheet: { all: true } } });
-  expect(brief(await preview(file, { sheet: 1 }))).toEqual(RIGHT.slice(1));
-  expect(brief(await preview(file, { sheet: 'all' }))).toEqual(RIGHT);
+  expect(await preview(file)).toMatchObject({
+    waiting: true,
+    questions: { worksheet: { all: true } },
+  });
+  expect(brief(await preview(file, { worksheet: 1 }))).toEqual(RIGHT.slice(1));
+  expect(brief(await preview(file, { worksheet: 'all' }))).toEqual(RIGHT);
 });
 
 describe('a file that cannot be imported', () => {

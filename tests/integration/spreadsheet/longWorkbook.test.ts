@@ -17,8 +17,8 @@ test('long sheets are read in pieces, to the same rows as when read whole', asyn
     { First: longSheet('Mug'), Short: [['name'], ['Lamp']], Last: longSheet('Hat') },
     { level: 0 },
   );
-  const whole = (await readXlsxFile(file)).map(({ sheet, data }) => ({
-    name: sheet,
+  const whole = (await readXlsxFile(file)).map(({ worksheet, data }) => ({
+    name: worksheet,
     rows: data.map((row) => row.map((cell) => String(cell ?? ''))),
   }));
   const fractions = [];

@@ -83,7 +83,7 @@ test('sheets with different columns can be imported together', async () => {
     ],
     Shed: [['Shed'], ['Name', 'When'], ['Saw', '2026-02-14']],
   });
-  const plan = await (await openImportApp()).preview(file, { sheet: 'all' });
+  const plan = await (await openImportApp()).preview(file, { worksheet: 'all' });
   expect(plan.entries).toMatchObject([
     { day: '2026-02-13', name: 'Cups', quantity: 6 },
     { day: '2026-02-14', name: 'Saw', quantity: 1 },

@@ -206,7 +206,7 @@ test('an import that is cut short can be finished, and is then taken back as one
   const first = await openImportApp();
   fillAfter(first, 2);
   await first.import(long(2500));
-  expect(first.importStatus()).toMatchObject({ phase: 'failed', step: 'importing' });
+  expect(first.importStatus()).toMatchObject({ phase: 'failed', kind: 'importing' });
   first.sql.before = undefined;
 
   const app = withImporter(await first.restart());

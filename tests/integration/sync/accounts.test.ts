@@ -78,7 +78,7 @@ describe('another account', () => {
     await addItems(stranger, [{ quantity: 10 }]);
     await stranger.sync.syncNow();
     await addItems(phone, [{}]);
-    await phone.store.write(({ sync }) => sync.saveLink({ cursor: null }));
+    await phone.write(({ sync }) => sync.saveLink({ cursor: null }));
     phone.client.fault = once('fetchChanges', () => void (phone.client.account = 'work'));
     await phone.sync.syncNow();
     expect([phone.status(), phone.total()]).toEqual([paused('otherAccount'), 2]);

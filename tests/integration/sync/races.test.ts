@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dismissSummary, startSprint } from '@/application/challenges/commands';
+import { closeRun, startSprint } from '@/application/challenges/commands';
 import { openJournal } from '@/application/journal/journal';
 import { logOne } from '@/application/logging';
 import { storedRun } from '../../support/challenges';
@@ -52,7 +52,7 @@ test('a device that is behind does not lower a sprint’s result', async () => {
     [phone, 12],
   ]) {
     app.clock.set(app.clock.now() + minutes * 60_000);
-    await dismissSummary(app, id);
+    await closeRun(app, id);
   }
   await syncAll(pad, phone);
   expect((await storedRun(phone, id)).result).toBe(3);

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createLabel, editLabel } from '@/application/catalog/commands';
-import { abandonRun, joinEvent, startGame, tickTask } from '@/application/challenges/commands';
-import { saveKept } from '@/application/decide/kept';
+import { closeRun, joinEvent, startGame, tickTask } from '@/application/challenges/commands';
+import { saveKept } from '@/application/decide/commands';
 import { openJournal } from '@/application/journal/journal';
-import { saveGoal } from '@/application/progress';
+import { saveGoal } from '@/application/progress/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { payloadOf } from '@/application/sync/entries';
 import { categoryOf } from '@/domain/catalog';
@@ -109,7 +109,7 @@ describe('challenges', () => {
     await startGame(phone);
     await syncAll(phone, pad);
     expect([runs(phone), runs(pad)]).toMatchObject([[{ id: first.id }], [{ id: first.id }]]);
-    await abandonRun(phone, first.id);
+    await closeRun(phone, first.id);
     await syncAll(phone, pad);
     expect(runs(pad)).toEqual([]);
   });
@@ -182,7 +182,7 @@ describe('records that cannot be read', () => {
       reason: 'newer',
       payload: payloadOf({ ...item, id: `odd-${n}` }),
     }));
-    await phone.store.write(({ sync }) => sync.putAside(kept));
+    await phone.write(({ sync }) => sync.putAside(kept));
     const updated = await phone.restart();
     expect([updated.total(), updated.sync.state.getState().setAside.newer]).toEqual([450, 0]);
   });

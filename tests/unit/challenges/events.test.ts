@@ -4,10 +4,10 @@ import { EVENTS as DATES, nearestEdition } from '@/domain/challenges/events';
 import { LATE_DAYS } from '@/domain/challenges/season';
 import { addDays, isDay } from '@/domain/days';
 import { loadTranslations } from '@/i18n';
-import { eventWords } from '@/i18n/phrases';
+import { eventText } from '@/i18n/phrases';
 
 loadTranslations();
-const EVENTS = DATES.map((event) => ({ ...event, ...eventWords(event.id) }));
+const EVENTS = DATES.map((event) => ({ ...event, ...eventText(event.id) }));
 
 const eventSchema = z
   .strictObject({
@@ -74,6 +74,6 @@ test.each(['GB', 'NZ'])('no event begins during another’s late days in %s', (c
 
 test('New Year’s Eve looks to next January, and a run’s id finds its event', () => {
   expect(nearestEdition('2027-12-31', 'GB').id).toBe('january-2028');
-  expect(eventWords('spring-2031').tasks).toHaveLength(60);
-  expect(eventWords('harvest-2031')).toBeUndefined();
+  expect(eventText('spring-2031').tasks).toHaveLength(60);
+  expect(eventText('harvest-2031')).toBeUndefined();
 });

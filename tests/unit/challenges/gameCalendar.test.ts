@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { gameCalendar, unitePickUps } from '@/domain/challenges/gameCalendar';
+import { gameCalendar } from '@/domain/challenges/gameCalendar';
 import { addDays } from '@/domain/days';
 
 const startDay = '2027-01-01';

@@ -27,7 +27,7 @@ export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, tes
         style={styles.main}
       >
         <Dot color={color} size={18} />
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind="label">{name}</Typography>
           {detail && (
             <Typography kind="caption" tone="muted">
@@ -38,7 +38,7 @@ export function LabelRow({ label: { name, color }, detail, onEdit, onDelete, tes
         <Icon name="create-outline" size={20} tone="muted" />
       </Tappable>
       <IconButton
-        look="bare"
+        variant="bare"
         icon="trash-outline"
         label={t('catalog.remove', { name })}
         onPress={onDelete}
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: radius.row,
   },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 });

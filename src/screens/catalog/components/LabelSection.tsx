@@ -38,7 +38,7 @@ export function LabelSection({ kind, labels, aside, detailOf }: Props) {
         />
       ))}
       <Button
-        look="outline"
+        variant="outline"
         testID={`new-${kind}`}
         icon={locked ? 'lock-closed-outline' : 'add'}
         label={t(`catalog.${kind}.new`)}

@@ -137,7 +137,7 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
       )}
       {!problems.target && !problems.deadline && <RunHistory type="categoryAttack" />}
       {onCancel && (
-        <Button look="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
+        <Button variant="plain" label={t('challenges.attack.backToCurrent')} onPress={onCancel} />
       )}
     </Screen>
   );

@@ -48,7 +48,7 @@ function AttackDetails({ status, onPlanAnother }: Props) {
       </AttackBoard>
       {live && (
         <Button
-          look="outline"
+          variant="outline"
           testID="attack-another"
           label={t('challenges.attack.another')}
           onPress={onPlanAnother}

@@ -7,18 +7,18 @@ import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
 import type { Edition } from '@/domain/challenges/events';
 import { daysBetween } from '@/domain/days';
-import { eventWords } from '@/i18n/phrases';
+import { eventText } from '@/i18n/phrases';
 import { space } from '@/theme';
-import { eventLook } from '../../shared/challenges/eventLook';
+import { eventStyle } from '../../shared/challenges/eventStyle';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { countTiles } from '../logic/runTiles';
-import { dateRange, taskText } from '../logic/runWords';
+import { dateRange, taskText } from '../logic/runText';
 
 /** An event in its own colours: its dates and, once it has begun, today's task. */
 export function EventCard({ edition, children }: { edition: Edition; children?: ReactNode }) {
   const day = daysBetween(edition.firstDate, useToday()) + 1;
   const range = dateRange(edition.firstDate, edition.lastDate);
-  const { ground, tones, pattern } = eventLook(edition.id);
+  const { ground, tones, pattern } = eventStyle(edition.id);
   const columns = useColumn().innerWidth > 420 ? 20 : 12;
   return (
     <Card hero style={{ backgroundColor: ground }}>
@@ -32,7 +32,7 @@ export function EventCard({ edition, children }: { edition: Edition; children?: 
         {day > 0 ? t('challenges.season.dates', { range, day }) : range}
       </Typography>
       <Typography kind="title" tone="onHero">
-        {eventWords(edition.id)?.title}
+        {eventText(edition.id)?.title}
       </Typography>
       {day > 0 && (
         <Typography tone="onHero">

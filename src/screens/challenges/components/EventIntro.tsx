@@ -9,13 +9,13 @@ import { Typography } from '@/components/common/Typography';
 import type { Edition } from '@/domain/challenges/events';
 import { addDays, daysBetween } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
-import { eventWords } from '@/i18n/phrases';
+import { eventText } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { Screen } from '../../shared/Screen';
 import { useEdition } from '../hooks/useRecords';
 import { useStartRun } from '../hooks/useRunActions';
-import { editionNote, pair, taskText } from '../logic/runWords';
+import { editionNote, pair, taskText } from '../logic/runText';
 import { EventCard } from './EventCard';
 import { Rules, StartButton } from './Intro';
 import { RunHistory } from './RunHistory';
@@ -43,7 +43,7 @@ function TasksAhead({ edition: { id, event, firstDate } }: { edition: Edition })
       ))}
       {days.length > FIRST_SHOWN && (
         <Button
-          look="plain"
+          variant="plain"
           label={t(`challenges.season.${all ? 'showFewer' : 'showAll'}`, { count: days.length })}
           onPress={() => setAll(!all)}
         />
@@ -60,7 +60,7 @@ export function EventIntro() {
   return (
     <Screen title={t('challenges.names.seasonal')} footer={phase === 'open' && join}>
       <EventCard edition={edition}>
-        <Typography tone="onHeroMuted">{eventWords(edition.id)?.blurb}</Typography>
+        <Typography tone="onHeroMuted">{eventText(edition.id)?.blurb}</Typography>
         {phase !== 'open' && (
           <Typography kind="label" tone="accent">
             {editionNote(edition, phase)}

@@ -5,17 +5,17 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
 import type { GameStatus } from '@/domain/challenges/game';
+import type { GameDay } from '@/domain/challenges/gameCalendar';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { gameDayPile } from '../logic/gameDayPile';
-import { pair } from '../logic/runWords';
+import { pair } from '../logic/runText';
 import { GameGrid } from './GameGrid';
 
-function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): void }) {
+function DayDialog({ gameDay, onClose }: { gameDay: GameDay; onClose(): void }) {
   const navigation = useNavigation();
   const today = useToday();
-  const date = status.dates[day - 1] ?? today;
-  const count = status.dayCounts[day - 1] ?? 0;
+  const { day, date, count } = gameDay;
   function leave(go: () => void) {
     onClose();
     go();
@@ -40,29 +40,26 @@ function DayDialog({ status, day, onClose }: Props & { day: number; onClose(): v
           icon="add-circle-outline"
           title={t('challenges.game.addItems')}
           detail={t('challenges.game.addItemsHint')}
-          onPress={() => leave(() => navigation.navigate('Pile', gameDayPile(status, day)))}
+          onPress={() => leave(() => navigation.navigate('Pile', gameDayPile(gameDay)))}
         />
       )}
     </ModalDialog>
   );
 }
 
-interface Props {
-  status: GameStatus;
-}
-
-/** An open game's grid. A day that has begun opens onto its items. */
-export function GameDays({ status }: Props) {
-  const [day, setDay] = useState<number | null>(null);
+/** A game's grid. A day that has begun opens onto its items. */
+export function GameDays({ status }: { status: GameStatus }) {
+  const [day, setDay] = useState(0);
+  const opened = status.days[day - 1];
   return (
     <>
       <GameGrid
         marks={status.marks}
-        dayCounts={status.dayCounts}
-        today={status.over ? undefined : status.day}
+        dayCounts={status.days.map(({ count }) => count)}
+        today={status.live ? status.day : undefined}
         onOpen={setDay}
       />
-      {day !== null && <DayDialog status={status} day={day} onClose={() => setDay(null)} />}
+      {opened && <DayDialog gameDay={opened} onClose={() => setDay(0)} />}
     </>
   );
 }

@@ -15,12 +15,9 @@ const ROWS = GAME_DAY_NUMBERS.filter((day) => day % COLUMNS === 1).map((first) =
 );
 const STAMP = { scale: [0, 1.8, 1], rotate: [-30, 10, 0] };
 
-/** A closed game knows only which days it met; its others are `unplayed`. */
-type CellMark = GameMark | 'unplayed';
-
 interface CellProps {
   day: number;
-  mark: CellMark;
+  mark: GameMark;
   count: number | undefined;
   current: boolean;
   /** Follows another missed day. Only the first of a gap says the word, so that none scolds. */
@@ -36,9 +33,9 @@ function Cell(props: CellProps) {
   const [firstMark] = useState(mark);
   const testID = useInView() && !preview ? `game-day-${day}` : undefined;
   const played = count !== undefined && mark !== 'ahead';
-  const words = { day, count: count ?? 0, mark: t(`challenges.game.marks.${mark}`) };
-  const label = t(played ? 'challenges.game.cellWithCount' : 'challenges.game.cell', words);
-  const style = [styles.cell, mark !== 'unplayed' && styles[mark], current && styles.current];
+  const values = { day, count: count ?? 0, mark: t(`challenges.game.marks.${mark}`) };
+  const label = t(played ? 'challenges.game.cellWithCount' : 'challenges.game.cell', values);
+  const style = [styles.cell, styles[mark], current && styles.current];
   const ink = mark === 'met' ? 'onPrimary' : mark === 'today' ? 'text' : 'muted';
 
   const face = (
@@ -53,7 +50,7 @@ function Cell(props: CellProps) {
       )}
       {(mark === 'today' || (mark === 'missed' && !quiet)) && (
         <Figure size={Math.min(13, 11 * scale)} tone="muted" style={styles.note}>
-          {words.mark}
+          {values.mark}
         </Figure>
       )}
     </>
@@ -70,7 +67,7 @@ function Cell(props: CellProps) {
 }
 
 interface Props {
-  marks: readonly CellMark[];
+  marks: readonly GameMark[];
   dayCounts?: readonly number[];
   today?: number;
   /** Shows a game that has not been started. */

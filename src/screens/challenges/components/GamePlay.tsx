@@ -7,24 +7,22 @@ import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
-import { awaitsChoice } from '@/domain/challenges/status';
 import { formatDay } from '@/i18n/format';
 import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
-import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useStartRun, useStopGame } from '../hooks/useRunActions';
-import { gameDayText } from '../logic/runWords';
+import { gameDayText } from '../logic/runText';
+import { CarryOnCard } from './CarryOnCard';
 import { GameDays } from './GameDays';
 import { JournalRow } from './JournalRow';
-import { PickUpCard } from './PickUpCard';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
 
 function GameHero({ status }: { status: GameStatus }) {
   const today = useToday();
-  const { dates, day, todayCount, fraction } = status;
-  const date = dates[day - 1] ?? today;
+  const { days, day, todayCount, fraction } = status;
+  const date = days[day - 1]?.date ?? today;
   const more = day - todayCount;
   return (
     <PlayHero
@@ -33,7 +31,7 @@ function GameHero({ status }: { status: GameStatus }) {
       headline={more > 0 ? t('challenges.game.more', { count: more }) : t('challenges.game.dayMet')}
       won={more <= 0}
       below={
-        // After a flight west, the day that a game began or was picked up on can lie ahead.
+        // After a flight west, the day that a game began or was carried on with can lie ahead.
         today < date
           ? t('challenges.game.notBegun', { date: formatDay(date, 'short') })
           : t('challenges.game.today', { x: todayCount, y: day })
@@ -44,20 +42,11 @@ function GameHero({ status }: { status: GameStatus }) {
   );
 }
 
-/** Picking up leads after any miss, and in a game that was kept going, after a further gap. */
-function isLapsed(status: GameStatus) {
-  const { run, day, marks, dates } = status;
-  const gap = marks[day - 2] === 'missed' && marks[day - 3] === 'missed';
-  return !status.live || (gap && (run.failureSeen ?? '') < (dates[day - 2] ?? ''));
-}
-
 function GameBoard({ status }: { status: GameStatus }) {
   const navigation = useNavigation();
   const start = useStartRun('minimalist30');
   const stop = useStopGame();
-  const pickUp = usePickUp();
-  const { run, count, day, todayCount, live, resumeDay } = status;
-  const undecided = awaitsChoice(status);
+  const { run, count, day, todayCount, live, waiting } = status;
   return (
     <>
       {live && <ReminderOffer run={run} />}
@@ -72,31 +61,23 @@ function GameBoard({ status }: { status: GameStatus }) {
       <GameDays status={status} />
       {live && (
         <JournalRow
-          entryId={`about-${run.id}-${status.dates[day - 1]}`}
+          entryId={`about-${run.id}-${status.days[day - 1]?.date}`}
           title={t('challenges.game.write')}
           detail={t('challenges.game.writeHint')}
           entry={t('challenges.game.entry', { day, count: todayCount })}
         />
       )}
-      {resumeDay !== null && !isLapsed(status) && (
+      {(waiting || (live && day > 1)) && (
         <Button
-          look="outline"
-          testID="game-pick-up"
-          label={t('challenges.game.pickUp', { day: resumeDay })}
-          onPress={() => pickUp(status)}
-        />
-      )}
-      {(undecided || (live && day > 1)) && (
-        <Button
-          look="outline"
+          variant="outline"
           testID="game-again"
           label={t('challenges.game.again')}
           onPress={() => start(startGame)}
         />
       )}
-      {undecided ? (
+      {waiting ? (
         <Button
-          look="plain"
+          variant="plain"
           testID="game-stop"
           label={t('challenges.game.stop')}
           onPress={() => stop(run, () => navigation.navigate('RunSummary', { id: run.id }))}
@@ -112,10 +93,11 @@ function GameBoard({ status }: { status: GameStatus }) {
 export function GamePlay({ status }: { status: GameStatus }) {
   return (
     <>
-      {status.resumeDay !== null && isLapsed(status) && (
-        <PickUpCard status={status} day={status.resumeDay} />
+      {status.resumeDay ? (
+        <CarryOnCard status={status} day={status.resumeDay} />
+      ) : (
+        <GameHero status={status} />
       )}
-      {(status.live || status.resumeDay === null) && <GameHero status={status} />}
       <GameBoard status={useDeferredValue(status)} />
     </>
   );

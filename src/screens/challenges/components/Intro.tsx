@@ -11,7 +11,7 @@ import { useInView } from '@/components/layout/inView';
 import type { RunType } from '@/domain/challenges/counts';
 import { space } from '@/theme';
 import { Screen } from '../../shared/Screen';
-import { useBests } from '../hooks/useRecords';
+import { useBest } from '../hooks/useRecords';
 import { type StartCommand, useStartRun } from '../hooks/useRunActions';
 import { type RunTiles, withColumns } from '../logic/runTiles';
 import { RunHistory } from './RunHistory';
@@ -52,7 +52,7 @@ interface IntroProps {
 export function IntroScreen(props: IntroProps) {
   const { type, tiles, headline, pitch, rules, start, children } = props;
   const startRun = useStartRun(type);
-  const best = useBests()?.[type];
+  const best = useBest(type);
   return (
     <Screen
       title={t(`challenges.names.${type}`)}
@@ -60,10 +60,10 @@ export function IntroScreen(props: IntroProps) {
     >
       <Card hero style={styles.pitch}>
         <Tiles onHero {...withColumns(tiles(best ?? 0))} style={styles.tiles} />
-        <Typography kind="title" tone="onHero" centered style={styles.words}>
+        <Typography kind="title" tone="onHero" centered style={styles.texts}>
           {headline}
         </Typography>
-        <Typography tone="onHeroMuted" centered style={styles.words}>
+        <Typography tone="onHeroMuted" centered style={styles.texts}>
           {pitch}
         </Typography>
         {!!best && (
@@ -82,7 +82,7 @@ export function IntroScreen(props: IntroProps) {
 const styles = StyleSheet.create({
   pitch: { alignItems: 'center', paddingBottom: space.xl },
   tiles: { width: '100%', maxWidth: 400, marginBottom: space.sm },
-  words: { maxWidth: '100%' },
+  texts: { maxWidth: '100%' },
   rules: { gap: space.md },
   rule: { flexDirection: 'row', gap: space.md },
   ruleText: { flex: 1 },

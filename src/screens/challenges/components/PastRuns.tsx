@@ -3,31 +3,28 @@ import { t } from 'i18next';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
-import { RUN_TYPES } from '@/domain/challenges/rules';
-import type { Run } from '@/domain/records';
+import type { RunType } from '@/domain/challenges/counts';
+import { RUN_TYPES, type RunStatus } from '@/domain/challenges/rules';
 import { formatDay, formatNumber } from '@/i18n/format';
-import { useBests, usePastRuns } from '../hooks/useRecords';
-import { pair, runName } from '../logic/runWords';
+import { usePastRuns } from '../hooks/useRecords';
+import { pair, runName } from '../logic/runText';
 import { describeRun } from '../views';
 import { FigureTiles } from './FigureTiles';
 import { RunRow } from './RunRow';
 
 interface Props {
-  /** Runs that have ended and are not yet final. */
-  unclosed: readonly Run[];
-  /** These include any run that is stored as closed by a wrong clock. */
-  openIds: readonly string[];
+  /** Runs that have ended and are still open. */
+  unclosed: readonly RunStatus[];
+  bests: Partial<Record<RunType, number>>;
 }
 
 /** Personal bests and history. */
-export function PastRuns({ unclosed, openIds }: Props) {
+export function PastRuns({ unclosed, bests }: Props) {
   const navigation = useNavigation();
-  const bests = useBests();
   const past = usePastRuns();
-  const closed = (past.data ?? []).filter(({ id }) => !openIds.includes(id));
-  const runs = [...unclosed, ...closed].sort((a, b) => b.startedAt - a.startedAt);
+  const runs = [...unclosed, ...past.runs].sort((a, b) => b.run.startedAt - a.run.startedAt);
   const tiles = RUN_TYPES.filter((type) => type !== 'seasonal').flatMap((type) =>
-    bests?.[type]
+    bests[type]
       ? { label: t(`challenges.list.bestOf.${type}`), value: formatNumber(bests[type]) }
       : [],
   );
@@ -40,8 +37,9 @@ export function PastRuns({ unclosed, openIds }: Props) {
         </>
       )}
       {runs.length > 0 && <Heading title={t('challenges.list.past')} />}
-      {runs.map((run) => {
-        const { icon, result, verdict, finished } = describeRun(run);
+      {runs.map((status) => {
+        const { run } = status;
+        const { icon, result, verdict, finished } = describeRun(status);
         const began = t('challenges.list.began', { date: formatDay(run.startDay) });
         return (
           <RunRow
@@ -55,8 +53,8 @@ export function PastRuns({ unclosed, openIds }: Props) {
         );
       })}
       {past.error && <LoadingView error={past.error} onRetry={past.refetch} />}
-      {past.hasNextPage && (
-        <Button look="plain" label={t('challenges.list.earlier')} onPress={past.fetchNextPage} />
+      {past.readMore && (
+        <Button variant="plain" label={t('challenges.list.earlier')} onPress={past.readMore} />
       )}
     </>
   );

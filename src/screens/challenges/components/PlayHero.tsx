@@ -38,7 +38,7 @@ export function PlayHero(props: Props) {
         <View>
           <LogButton size={size} fraction={fraction} {...button} />
         </View>
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind={kind} tone="onHeroMuted">
             {above}
           </Typography>
@@ -59,5 +59,5 @@ export function PlayHero(props: Props) {
 const styles = StyleSheet.create({
   hero: { gap: space.md },
   row: { flexDirection: 'row', gap: space.lg },
-  words: { flex: 1, justifyContent: 'center' },
+  texts: { flex: 1, justifyContent: 'center' },
 });

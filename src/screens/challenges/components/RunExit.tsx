@@ -23,7 +23,7 @@ export function RunExit({ run, live, onHero }: Props) {
     label: t(live ? 'challenges.giveUp.action' : 'challenges.seeSummary'),
     onPress: () => (live ? giveUp(run) : navigation.navigate('RunSummary', { id: run.id })),
   };
-  if (!onHero) return <Button look="plain" {...button} />;
+  if (!onHero) return <Button variant="plain" {...button} />;
   return (
     <Tappable style={styles.onHero} {...button}>
       <Typography kind="label" tone="onHeroMuted">

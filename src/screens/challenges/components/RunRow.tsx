@@ -24,7 +24,7 @@ export function RunRow({ icon, title, detail, ticking, fraction, ...press }: Pro
     <TappableCard label={`${title}. ${detail}`} style={styles.card} {...press}>
       <View style={styles.line}>
         <Badge icon={icon} />
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind="label">{title}</Typography>
           <Typography kind="caption" tone="muted">
             {detail}
@@ -42,5 +42,5 @@ export function RunRow({ icon, title, detail, ticking, fraction, ...press }: Pro
 const styles = StyleSheet.create({
   card: { paddingVertical: 14, paddingHorizontal: 14, gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 });

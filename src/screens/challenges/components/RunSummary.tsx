@@ -1,51 +1,45 @@
 import { t } from 'i18next';
 import { Button } from '@/components/common/Button';
-import type { RunType } from '@/domain/challenges/counts';
+import { LinkRow } from '@/components/common/LinkRow';
 import type { RunStatus } from '@/domain/challenges/rules';
-import { isInPlay, isSummaryDue } from '@/domain/challenges/status';
-import type { Run } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
+import { useCarryOn } from '../../shared/challenges/useCarryOn';
 import { SharePictureButton } from '../../shared/progress/SharePictureButton';
 import { Screen } from '../../shared/Screen';
-import { useBests } from '../hooks/useRecords';
+import { useBest } from '../hooks/useRecords';
 import { useRemoveRun } from '../hooks/useRunActions';
 import { useWonTiles } from '../hooks/useWonTiles';
-import { runName } from '../logic/runWords';
-import { describeRun, VIEWS } from '../views';
-import type { SummaryProps } from '../views/types';
+import { runName } from '../logic/runText';
+import { describeRun, viewOf } from '../views';
 import { JournalRow } from './JournalRow';
 import { RunHistory } from './RunHistory';
 import { SummaryFooter } from './SummaryFooter';
 import { SummaryHero } from './SummaryHero';
 
-function Details<T extends RunType>({ type, ...props }: SummaryProps<T> & { type: T }) {
-  const view = VIEWS[type];
-  return <view.Summary {...props} />;
-}
-
 interface Props {
-  run: Run;
-  /** Given while the run is not closed. */
-  status?: RunStatus;
+  status: RunStatus;
+  /** Given when the run can be carried on: how it would then stand. */
+  ifCarriedOn?: RunStatus;
   onDone(): void;
 }
 
 /** What was won, how it compares, and what can follow. */
-export function RunSummary({ run, status, onDone }: Props) {
-  const { id, type } = run;
-  const view = VIEWS[type];
-  const tiles = useWonTiles(run);
+export function RunSummary({ status, ifCarriedOn, onDone }: Props) {
+  const { run, type, count } = status;
+  const view = viewOf(status);
+  const tiles = useWonTiles(status);
   const remove = useRemoveRun();
-  const best = useBests()?.[type] ?? 0;
-  const otherBest = useBests(id)?.[type];
-  const count = run.result ?? 0;
+  const carryOn = useCarryOn();
+  const best = useBest(type) ?? 0;
+  const earlierBest = useBest(type, run);
+  const day = ifCarriedOn?.type === 'minimalist30' && (ifCarriedOn.resumeDay ?? ifCarriedOn.day);
   const { colors, pattern, tones } = tiles;
   const picture = {
     colors,
     pattern,
     tones,
     count,
-    caption: view.pictureCaption(run),
+    caption: view.pictureCaption(status),
     footer: formatDay(run.startDay),
   };
   return (
@@ -55,34 +49,37 @@ export function RunSummary({ run, status, onDone }: Props) {
       footer={<SummaryFooter run={run} onDone={onDone} />}
     >
       <SummaryHero
-        run={run}
+        status={status}
         tiles={tiles}
-        fresh={!!status && isSummaryDue(status)}
-        cheer={otherBest === undefined ? '' : view.cheer(run, otherBest)}
+        cheer={earlierBest === undefined ? '' : view.cheer(status, earlierBest)}
       />
-      <RunHistory type={type} current={run} />
-      <Details
-        type={type}
-        run={run}
+      {ifCarriedOn && (
+        <LinkRow
+          testID="game-pick-up"
+          icon="play-outline"
+          title={day ? t('challenges.game.carryOn', { day }) : t('challenges.carryOn')}
+          onPress={() => carryOn(run)}
+        />
+      )}
+      <RunHistory type={type} current={status} />
+      <view.Summary
         status={status}
         best={best}
         journalRow={
           <JournalRow
-            entryId={`about-${id}`}
+            entryId={`about-${run.id}`}
             title={t('challenges.summary.write')}
             detail={t('challenges.summary.writeHint')}
-            entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(run) })}
+            entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(status) })}
           />
         }
       />
-      {!(status && isInPlay(status)) && (
-        <Button
-          look="plain"
-          testID="summary-remove"
-          label={t('challenges.remove.action')}
-          onPress={() => remove(run, onDone)}
-        />
-      )}
+      <Button
+        variant="plain"
+        testID="summary-remove"
+        label={t('challenges.remove.action')}
+        onPress={() => remove(run, onDone)}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { loggedToday } from '@/application/liveState/liveState';
 import { Heading } from '@/components/common/Heading';
 import { Tiles } from '@/components/common/Tiles';
 import type { SeasonStatus } from '@/domain/challenges/season';
-import { eventLook } from '../../shared/challenges/eventLook';
+import { eventStyle } from '../../shared/challenges/eventStyle';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
 import { taskTiles, withColumns } from '../logic/runTiles';
@@ -21,7 +21,7 @@ function SeasonHero({ status: { run, day, length, count, taskCount, fraction } }
   const items = useLiveState(loggedToday);
   return (
     <PlayHero
-      ground={eventLook(run.eventId).ground}
+      ground={eventStyle(run.eventId).ground}
       fraction={fraction}
       above={
         day > length

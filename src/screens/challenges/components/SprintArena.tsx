@@ -1,13 +1,16 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { App } from '@/application/app';
 import { undoSprintTap } from '@/application/challenges/commands';
+import { withUndo } from '@/application/undo';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Figure } from '@/components/common/Figure';
 import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
 import { sprintEnd, type SprintStatus } from '@/domain/challenges/sprint';
+import { isBareTap } from '@/domain/items';
 import { formatNumber } from '@/i18n/format';
 import { space, useTextScale } from '@/theme';
 import { Countdown } from '../../shared/challenges/Countdown';
@@ -23,6 +26,14 @@ const SMALLEST_BUTTON = 120;
 const LARGEST_BUTTON = 420;
 /** In a lower window the time and the count share one line. */
 const ROOMY_HEIGHT = 740;
+
+/** Takes back a sprint's newest item. If that held more than a tap, this can be undone in turn. */
+async function undoLast(app: App, runId: string) {
+  const { result: item, undo } = await withUndo(app, (noting) => undoSprintTap(noting, runId));
+  if (item) app.haptics.play('warning');
+  if (!item || !undo || (isBareTap(item) && item.updatedAt === item.createdAt)) return;
+  app.notices.show({ kind: 'undo', text: t('notices.deleted', { count: item.quantity }), undo });
+}
 
 /** A running sprint. The +1 takes all the room that the figures leave. */
 export function SprintArena({ status }: { status: SprintStatus }) {
@@ -45,14 +56,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
       testID="sprint-undo"
       label={t('challenges.sprint.undo')}
       disabled={!canUndo}
-      onPress={() =>
-        attempt(async () => {
-          const taken = await undoSprintTap(app, run.id);
-          if (!taken) return;
-          const text = t('notices.deleted', { count: taken.item.quantity });
-          app.notices.show({ kind: 'undo', text, undo: taken.restore });
-        })
-      }
+      onPress={() => attempt(() => undoLast(app, run.id))}
     />
   );
 

@@ -20,7 +20,7 @@ export function SummaryFooter({ run, onDone }: { run: Run; onDone(): void }) {
     <View style={styles.line}>
       {again && (
         <Button
-          look="outline"
+          variant="outline"
           testID="summary-again"
           label={t('challenges.summary.again')}
           onPress={() => start(again, () => navigation.popTo('Challenge', { type: run.type }))}

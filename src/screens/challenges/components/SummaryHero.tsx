@@ -9,33 +9,34 @@ import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { Confetti } from '@/components/motion/Confetti';
 import { KeyframeView } from '@/components/motion/KeyframeView';
-import type { Run } from '@/domain/records';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { isSummaryDue } from '@/domain/challenges/status';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { motionMs, space } from '@/theme';
-import { eventLook } from '../../shared/challenges/eventLook';
+import { eventStyle } from '../../shared/challenges/eventStyle';
 import { useApp } from '../../shared/hooks/useApp';
 import { type RunTiles, withColumns } from '../logic/runTiles';
-import { pair } from '../logic/runWords';
-import { describeRun, VIEWS } from '../views';
+import { pair } from '../logic/runText';
+import { describeRun, viewOf } from '../views';
 
 const ARRIVE = { scale: [0.8, 1.04, 1] };
 
 interface Props {
-  run: Run;
+  status: RunStatus;
   tiles: RunTiles;
   /** The headline for a completed run. Empty until it is known. */
   cheer: string;
-  /** It is being seen for the first time. */
-  fresh: boolean;
 }
 
-export function SummaryHero({ run, tiles, cheer, fresh }: Props) {
+export function SummaryHero({ status, tiles, cheer }: Props) {
+  const { run, count, state } = status;
+  const fresh = isSummaryDue(status);
   const { haptics } = useApp();
-  const view = VIEWS[run.type];
+  const view = viewOf(status);
   const began = t('challenges.summary.began', { date: formatDay(run.startDay) });
-  const look = run.eventId ? eventLook(run.eventId) : null;
-  const { unit, result, verdict, finished } = describeRun(run);
-  const consolation = finished && !run.eventId ? 'unofficial' : run.result ? 'some' : 'none';
+  const eventColors = run.eventId ? eventStyle(run.eventId) : null;
+  const { unit, result, verdict, finished } = describeRun(status);
+  const consolation = count ? 'some' : 'none';
   const celebrating = fresh && finished;
   // A timed run has already buzzed, at its last second.
   const buzzes = celebrating && run.endsAt === null;
@@ -48,12 +49,12 @@ export function SummaryHero({ run, tiles, cheer, fresh }: Props) {
   }, [spoken]);
 
   return (
-    <Card hero style={[styles.hero, look && { backgroundColor: look.ground }]}>
+    <Card hero style={[styles.hero, eventColors && { backgroundColor: eventColors.ground }]}>
       <Figure testID={useInView() ? 'summary-count' : undefined} size={72} tone="accent">
-        {formatNumber(run.result ?? 0)}
+        {formatNumber(count)}
       </Figure>
       <Typography tone="onHeroMuted" centered style={styles.unit}>
-        {run.endsAt ? view.pictureCaption(run) : unit}
+        {run.endsAt ? view.pictureCaption(status) : unit}
       </Typography>
       {(tiles.count ?? tiles.colors.length) > 0 && (
         <KeyframeView
@@ -65,12 +66,12 @@ export function SummaryHero({ run, tiles, cheer, fresh }: Props) {
           <Tiles
             onHero
             {...withColumns(tiles)}
-            {...(look && { faint: [look.faint, look.ground] })}
+            {...(eventColors && { faint: [eventColors.faint, eventColors.ground] })}
           />
         </KeyframeView>
       )}
-      <Typography kind="title" tone="onHero" centered style={styles.words}>
-        {run.state === 'completed' ? cheer || ' ' : t(`challenges.summary.cheers.${consolation}`)}
+      <Typography kind="title" tone="onHero" centered style={styles.texts}>
+        {state === 'completed' ? cheer || ' ' : t(`challenges.summary.cheers.${consolation}`)}
       </Typography>
       <Typography testID="summary-verdict" kind="caption" tone="onHeroMuted" centered>
         {pair(verdict, view.beganText?.(run) ?? began)}
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.xs, paddingBottom: space.xl, zIndex: 1 },
   unit: { marginTop: -space.md, marginBottom: space.sm },
   tiles: { width: '100%', maxWidth: 400, marginBottom: space.md },
-  words: { maxWidth: '100%' },
+  texts: { maxWidth: '100%' },
 });

@@ -12,7 +12,7 @@ import type { Run } from '@/domain/records';
 import { motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { pair, taskText } from '../logic/runWords';
+import { pair, taskText } from '../logic/runText';
 
 const POP = { scale: [0.6, 1.35, 1] };
 
@@ -58,7 +58,7 @@ export function TaskCard({ run, day, late }: Props) {
       >
         {done && <Icon name="checkmark" size={20} tone="onPrimary" />}
       </KeyframeView>
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Typography>{task}</Typography>
         <Typography kind="caption" tone="muted">
           {pair(dayText, t(`challenges.season.${done ? 'isDone' : waiting}`))}
@@ -81,5 +81,5 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
   },
   ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
-  words: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
 }));

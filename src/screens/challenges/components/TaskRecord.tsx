@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import type { Run } from '@/domain/records';
 import { space } from '@/theme';
-import { pair, taskText } from '../logic/runWords';
+import { pair, taskText } from '../logic/runText';
 
 interface Props {
   run: Run;

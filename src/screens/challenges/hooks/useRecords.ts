@@ -1,71 +1,69 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useInView } from '@/components/layout/inView';
+import { readBest, readClosedRuns } from '@/application/liveState/readRuns';
 import type { RunType } from '@/domain/challenges/counts';
 import { nearestEdition } from '@/domain/challenges/events';
-import { asClosed, canBeBest, isInPlay } from '@/domain/challenges/status';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { bestOf, isInPlay } from '@/domain/challenges/status';
 import type { Run } from '@/domain/records';
-import { useCatchUp } from '@/screens/shared/hooks/useCatchUp';
 import type { RunKey } from '@/services/types/queries/runs';
 import { useApp } from '../../shared/hooks/useApp';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { useRead } from '../../shared/hooks/useRead';
+import { usePages, useRead } from '../../shared/hooks/useRead';
 import { useRunStatuses } from './useRunStatuses';
 
 const PAGE_SIZE = 10;
 
-/** Runs that have ended and are not yet final, as they would be stored. */
-const useUnclosedRuns = () =>
-  useRunStatuses()
-    .filter((status) => !isInPlay(status))
-    .map(asClosed);
+const beganBefore =
+  (type: RunType, before?: Run) =>
+  ({ run }: RunStatus) =>
+    run.type === type && run.startedAt < (before?.startedAt ?? Infinity);
 
-/** Each type's personal best, leaving out one run if it is named. Undefined until it is read. */
-export function useBests(exceptId?: string) {
-  const stored = useRead(['runs', 'bests', exceptId], ({ runs }) => runs.bests(exceptId)).data;
-  const unclosed = useUnclosedRuns().filter((run) => run.id !== exceptId && canBeBest(run));
-  return (
-    stored &&
-    unclosed.reduce(
-      (bests, { type, result }) => ({ ...bests, [type]: Math.max(bests[type], result ?? 0) }),
-      stored,
-    )
+/** A read can trail the live state, and so list a run that has just been carried on. */
+const besides =
+  (open: readonly RunStatus[]) =>
+  ({ run }: RunStatus) =>
+    !open.some((one) => one.run.id === run.id);
+
+/** A type's personal best, or the best of the runs before one. 0 for none, and undefined until it is read. */
+export function useBest(type: RunType, before?: Run) {
+  const { data } = useRead(['runs', 'best', type, before?.id], (tables) =>
+    readBest(tables, type, before),
   );
+  const open = useRunStatuses().filter(beganBefore(type, before));
+  return data === undefined ? undefined : Math.max(data, bestOf(open));
 }
 
 /** The latest runs of a type that were not given up, before one if it is given; oldest first. */
-export function useRecentRuns(type: RunType, before?: Run): Run[] {
-  const { data = [] } = useRead(['runs', 'recent', type, before?.id], ({ runs }) =>
-    runs.past(before ?? null, 2 * PAGE_SIZE, type),
+export function useRecentRuns(type: RunType, before?: Run): RunStatus[] {
+  const { data = [] } = useRead(['runs', 'recent', type, before?.id], (tables) =>
+    readClosedRuns(tables, before ?? null, 2 * PAGE_SIZE, type),
   );
-  const open = useRunStatuses().map(({ run }) => run.id);
-  return [...data.filter(({ id }) => !open.includes(id)), ...useUnclosedRuns()]
-    .filter((run) => run.type === type && run.state !== 'abandoned')
-    .filter(({ startedAt }) => startedAt < (before?.startedAt ?? Infinity))
-    .sort((a, b) => a.startedAt - b.startedAt);
+  const open = useRunStatuses();
+  return [...data.filter(besides(open)), ...open]
+    .filter(beganBefore(type, before))
+    .filter((status) => !isInPlay(status) && status.state !== 'abandoned')
+    .sort((a, b) => a.run.startedAt - b.run.startedAt);
 }
 
 export function usePastRuns() {
-  const { store } = useApp();
-  const query = useInfiniteQuery({
-    queryKey: ['runs', 'past'],
-    // One more than a page tells whether another page follows.
-    queryFn: ({ pageParam }) => store.read(({ runs }) => runs.past(pageParam, PAGE_SIZE + 1)),
-    initialPageParam: null as RunKey | null,
-    getNextPageParam: (page) => (page.length > PAGE_SIZE ? page[PAGE_SIZE - 1] : undefined),
-    select: ({ pages }) => pages.flatMap((page) => page.slice(0, PAGE_SIZE)),
-    subscribed: useInView(),
-  });
-  useCatchUp(query);
-  return query;
+  const { pages = [], ...list } = usePages(
+    ['runs', 'past'],
+    PAGE_SIZE,
+    async (tables, after: RunKey | null, size) => {
+      // One more than a page tells whether another page follows.
+      const runs = await readClosedRuns(tables, after, size + 1);
+      return { runs: runs.slice(0, size), next: runs[size] && runs[size - 1]?.run };
+    },
+  );
+  return { ...list, runs: pages.flatMap(({ runs }) => runs).filter(besides(useRunStatuses())) };
 }
 
 /** The event in season, or else the next one. */
 export function useEdition() {
   const today = useToday();
   const edition = nearestEdition(today, useApp().region.country());
-  const { data: completedId } = useRead(['runs', 'completed', edition.id], async ({ runs }) =>
-    (await runs.ofEvent(edition.id)).some(({ state }) => state === 'completed') ? edition.id : null,
+  const done = useRecentRuns('seasonal').some(
+    ({ run, state }) => run.eventId === edition.id && state === 'completed',
   );
-  const phase = today < edition.firstDate ? 'ahead' : completedId === edition.id ? 'done' : 'open';
+  const phase = today < edition.firstDate ? 'ahead' : done ? 'done' : 'open';
   return { edition, phase } as const;
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { App } from '@/application/app';
-import { abandonRun, removeRun, stopGame } from '@/application/challenges/commands';
+import { closeRun, removeRun } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RunType } from '@/domain/challenges/counts';
@@ -9,7 +9,8 @@ import { useConfirmedWrite } from '../../shared/hooks/useConfirmedWrite';
 import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import { runName } from '../logic/runWords';
+import { useUndoable } from '../../shared/hooks/useUndoable';
+import { runName } from '../logic/runText';
 
 export type StartCommand = (app: App, replacing?: string) => Promise<unknown>;
 
@@ -50,7 +51,7 @@ export function useGiveUp() {
         cancel: t('challenges.giveUp.cancel'),
         danger: true,
       },
-      (app) => abandonRun(app, run.id),
+      (app) => closeRun(app, run.id),
     );
 }
 
@@ -64,11 +65,12 @@ export function useStopGame() {
         confirm: t('challenges.game.stopAction'),
         danger: true,
       },
-      (app) => stopGame(app, run.id).then(then),
+      (app) => closeRun(app, run.id).then(then),
     );
 }
 
 export function useRemoveRun() {
+  const undoable = useUndoable();
   const confirmed = useConfirmedWrite();
   return (run: Run, then: () => void) =>
     confirmed(
@@ -78,10 +80,6 @@ export function useRemoveRun() {
         confirm: t('challenges.remove.confirm'),
         danger: true,
       },
-      async (app) => {
-        const undo = await removeRun(app, run.id);
-        if (undo) app.notices.show({ kind: 'undo', text: t('challenges.remove.done'), undo });
-        then();
-      },
+      () => undoable((app) => removeRun(app, run.id), t('challenges.remove.done'), then),
     );
 }

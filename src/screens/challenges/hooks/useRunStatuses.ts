@@ -1,6 +1,9 @@
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useInView } from '@/components/layout/inView';
 import type { RunType } from '@/domain/challenges/counts';
 import type { StatusOf } from '@/domain/challenges/rules';
-import { isInPlay, isSummaryDue, statusOf } from '@/domain/challenges/status';
+import { isInPlay, statusOf } from '@/domain/challenges/status';
 import { useCurrentTime } from '../../shared/challenges/useSprintClock';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 
@@ -12,15 +15,20 @@ export function useRunStatuses() {
 }
 
 /**
- * The run that a type's own screen shows. It stays until its summary has been seen, so that
- * Start never appears under a tapping thumb, unless it ran out at the end of its last day.
+ * The run that a type's own screen shows. One that ends in view stays until its summary covers it,
+ * so that Start never appears under a tapping thumb.
  */
 export function useCurrentRun<T extends RunType>(type: T): StatusOf<T> | undefined {
-  const counts = useLiveState((liveState) =>
-    liveState.tally.runs.filter(({ run }) => run.type === type).at(-1),
+  const runs = useLiveState(
+    useShallow(({ tally }) => tally.runs.filter(({ run }) => run.type === type)),
   );
-  const moment = useCurrentTime(counts ? [counts] : []);
-  const status = counts && (statusOf(counts, moment) as StatusOf<T>);
-  const ranOut = status?.state === 'failed' && status.run.endDay !== null;
-  return status && (isInPlay(status) || (isSummaryDue(status) && !ranOut)) ? status : undefined;
+  const moment = useCurrentTime(runs);
+  const statuses = runs.map((counts) => statusOf(counts, moment));
+  const inView = useInView();
+  const [shownId, setShownId] = useState<string>();
+  const status =
+    statuses.find(isInPlay) ??
+    statuses.find((one) => inView && one.run.id === shownId && one.state === 'completed');
+  if (status?.run.id !== shownId) setShownId(status?.run.id);
+  return status as StatusOf<T> | undefined;
 }

@@ -1,19 +1,19 @@
+import type { RunStatus } from '@/domain/challenges/rules';
 import { squaresOf } from '@/domain/progress/sheets';
-import type { Run } from '@/domain/records';
 import { useRead } from '../../shared/hooks/useRead';
 import { useTileColor } from '../../shared/progress/useTileColor';
 import type { RunTiles } from '../logic/runTiles';
-import { VIEWS } from '../views';
+import { viewOf } from '../views';
 
 /** An ended run's tiles. They take their places at once, and their colours when those are read. */
-export function useWonTiles(run: Run): RunTiles {
-  const { tiles, readItems } = VIEWS[run.type];
+export function useWonTiles(status: RunStatus): RunTiles {
+  const { tiles, readItems } = viewOf(status);
   const colorOf = useTileColor();
   const { data = [] } = useRead(
-    ['runs', 'won', run.id, run.result],
-    async (tables) => readItems?.(run, tables) ?? [],
+    ['runs', 'won', status.run.id, status.count],
+    async (tables) => readItems?.(status, tables) ?? [],
   );
-  const plain = tiles(run);
+  const plain = tiles(status);
   const won = squaresOf(data, 0, plain.colors.length).map(colorOf);
   return { ...plain, colors: plain.colors.map((color, index) => won[index] ?? color) };
 }

@@ -1,7 +1,7 @@
-import type { GameStatus } from '@/domain/challenges/game';
+import type { GameDay } from '@/domain/challenges/gameCalendar';
 
 /** Opens "Add a pile" on a game day's date, with what that day lacks filled in. */
-export const gameDayPile = ({ dates, dayCounts }: GameStatus, day: number) => ({
-  day: dates[day - 1],
-  quantity: Math.max(1, day - (dayCounts[day - 1] ?? 0)),
+export const gameDayPile = ({ day, date, count }: GameDay) => ({
+  day: date,
+  quantity: Math.max(1, day - count),
 });

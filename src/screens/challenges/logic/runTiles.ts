@@ -1,7 +1,7 @@
 import { seasonSpan } from '@/domain/challenges/season';
 import type { Run } from '@/domain/records';
 import type { TileColor, TileSpec } from '@/domain/tiles/drawTiles';
-import { eventLook } from '../../shared/challenges/eventLook';
+import { eventStyle } from '../../shared/challenges/eventStyle';
 
 /** More would be too small to make out. */
 export const MOST_TILES = 500;
@@ -27,7 +27,7 @@ export const patternOfRun = ({ startedAt }: Run) => Math.floor(startedAt / 1000)
 
 /** A tile for each of an event's tasks, in its colours once ticked. */
 export function taskTiles(run: Run): RunTiles {
-  const { tones, pattern } = eventLook(run.eventId);
+  const { tones, pattern } = eventStyle(run.eventId);
   const { taskDays } = seasonSpan(run);
   const colors = taskDays.map((day) => (run.completedDays.includes(day) ? null : undefined));
   return { colors, tones, pattern };

@@ -10,11 +10,10 @@ import { AttackPlanner } from '../components/AttackPlanner';
 import { AttackPlay } from '../components/AttackPlay';
 import { FigureTiles } from '../components/FigureTiles';
 import { countTiles, patternOfRun } from '../logic/runTiles';
-import { newBestText, pair, runName } from '../logic/runWords';
+import { newBestText, pair, runName } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 export const attackView: ChallengeView<'categoryAttack'> = {
-  slug: 'attack',
   icon: 'locate-outline',
   progressText({ count, target, pace }) {
     const figures = t('common.xOfY', { x: count, y: target });
@@ -22,19 +21,19 @@ export const attackView: ChallengeView<'categoryAttack'> = {
       ? pair(figures, t('challenges.attack.daysLeft', { count: pace.daysLeft }))
       : figures;
   },
-  unitText({ result, target }) {
-    const count = target ?? 0;
-    return t(`challenges.summary.${(result ?? 0) > count ? 'itemsPast' : 'itemsOf'}`, { count });
-  },
-  pictureCaption: ({ result }) => t('challenges.picture.categoryAttack', { count: result ?? 0 }),
-  cheer: (run, otherBest) => newBestText(run, otherBest) ?? t('challenges.summary.cheers.attack'),
-  tiles: (run) => countTiles(run.result ?? 0, run.target ?? 0, patternOfRun(run)),
-  readItems: async ({ categoryId, result }) => [{ categoryId, quantity: result ?? 0 }],
+  unitText: ({ count, target }) =>
+    t(`challenges.summary.${count > target ? 'itemsPast' : 'itemsOf'}`, { count: target }),
+  pictureCaption: ({ count }) => t('challenges.picture.categoryAttack', { count }),
+  cheer: ({ count }, earlierBest) =>
+    newBestText(count, earlierBest) ?? t('challenges.summary.cheers.attack'),
+  tiles: ({ run, count, target }) => countTiles(count, target, patternOfRun(run)),
+  readItems: async ({ run: { categoryId }, count }) => [{ categoryId, quantity: count }],
   again: (run, { catalog }) =>
     categoryOf(catalog, run.categoryId)
       ? (app, replacing) => repeatAttack(app, run, replacing)
       : null,
-  failure: () => ({ verdict: t('challenges.verdicts.attackFailed'), finished: false }),
+  ending: ({ state }) =>
+    state === 'failed' && { verdict: t('challenges.verdicts.attackFailed'), finished: false },
 
   Screen({ status }) {
     const [planning, setPlanning] = useState(false);
@@ -49,10 +48,9 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     );
   },
 
-  Summary({ run, status, best, journalRow }) {
+  Summary({ status: { run, failedOn: day }, best, journalRow }) {
     const navigation = useNavigation();
     const { categoryId } = run;
-    const day = status?.failedOn;
     return (
       <>
         {best > 0 && (

@@ -2,12 +2,10 @@ import { t } from 'i18next';
 import { startGame } from '@/application/challenges/commands';
 import { gameItems } from '@/application/challenges/wonItems';
 import { Heading } from '@/components/common/Heading';
-import { LinkRow } from '@/components/common/LinkRow';
-import { GAME_DAY_NUMBERS, GAME_DAYS, GAME_ITEMS } from '@/domain/challenges/game';
-import { awaitsChoice } from '@/domain/challenges/status';
+import { daysMarked, GAME_ITEMS } from '@/domain/challenges/game';
+import { GAME_DAYS } from '@/domain/challenges/gameCalendar';
 import { addDays } from '@/domain/days';
 import { formatNumber } from '@/i18n/format';
-import { usePickUp } from '../../shared/challenges/usePickUp';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { Screen } from '../../shared/Screen';
 import { FigureTiles } from '../components/FigureTiles';
@@ -16,7 +14,7 @@ import { GameGrid } from '../components/GameGrid';
 import { GamePlay } from '../components/GamePlay';
 import { IntroScreen } from '../components/Intro';
 import { countTiles, patternOfRun } from '../logic/runTiles';
-import { dateRange, gameDayText, pair, waitingText } from '../logic/runWords';
+import { dateRange, gameDayText, pair, waitingText } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 function DaysAhead() {
@@ -31,26 +29,23 @@ function DaysAhead() {
 }
 
 export const gameView: ChallengeView<'minimalist30'> = {
-  slug: 'game',
   icon: 'grid-outline',
   progressText(status) {
-    if (awaitsChoice(status)) return waitingText(status);
+    if (status.waiting) return waitingText(status);
     const count = status.day - status.todayCount;
     const today =
       count > 0 ? t('challenges.game.moreToday', { count }) : t('challenges.game.doneToday');
     return pair(gameDayText(status), today);
   },
   unitText: () => t('challenges.summary.itemsOf', { count: GAME_ITEMS }),
-  pictureCaption: ({ result }) => t('challenges.picture.minimalist30', { count: result ?? 0 }),
-  cheer: () => t('challenges.summary.cheers.game'),
-  failure({ unofficial, completedDays }) {
-    const finished = completedDays.includes(GAME_DAYS);
-    const verdict = t(
-      `challenges.verdicts.${finished || unofficial ? 'unofficial' : 'gameFailed'}`,
-    );
-    return { verdict, finished };
-  },
-  tiles: (run) => countTiles(run.result ?? 0, GAME_ITEMS, patternOfRun(run)),
+  pictureCaption: ({ count }) => t('challenges.picture.minimalist30', { count }),
+  cheer: ({ unofficial }) => t(`challenges.summary.cheers.${unofficial ? 'unofficial' : 'game'}`),
+  ending: ({ state, unofficial }) =>
+    state === 'failed'
+      ? { verdict: t('challenges.verdicts.gameFailed'), finished: false }
+      : state === 'completed' &&
+        unofficial && { verdict: t('challenges.verdicts.unofficial'), finished: true },
+  tiles: ({ run, count }) => countTiles(count, GAME_ITEMS, patternOfRun(run)),
   readItems: gameItems,
   again: () => startGame,
 
@@ -77,22 +72,11 @@ export const gameView: ChallengeView<'minimalist30'> = {
       </IntroScreen>
     ),
 
-  Summary({ run, status, best, journalRow }) {
-    const pickUp = usePickUp();
-    const met = run.completedDays;
+  Summary({ status, best, journalRow }) {
+    const met = daysMarked(status.marks, 'met');
     const daysMet = `${formatNumber(met.length)}/${formatNumber(GAME_DAYS)}`;
-    const marks = GAME_DAY_NUMBERS.map((day) => (met.includes(day) ? 'met' : 'unplayed'));
     return (
       <>
-        {status?.resumeDay && (
-          <LinkRow
-            testID="summary-pick-up"
-            icon="play-outline"
-            title={t('challenges.game.pickUp', { day: status.resumeDay })}
-            detail={awaitsChoice(status) ? undefined : t('challenges.game.reopenHint')}
-            onPress={() => pickUp(status)}
-          />
-        )}
         <FigureTiles
           tiles={[
             { label: t('challenges.summary.daysMet'), value: daysMet },
@@ -100,7 +84,7 @@ export const gameView: ChallengeView<'minimalist30'> = {
           ]}
         />
         {journalRow}
-        {status ? <GameDays status={status} /> : <GameGrid marks={marks} />}
+        <GameDays status={status} />
       </>
     );
   },

@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import type { RunType } from '@/domain/challenges/counts';
-import type { StatusOf } from '@/domain/challenges/rules';
-import type { Run } from '@/domain/records';
-import { formatNumber } from '@/i18n/format';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { attackView } from './attack';
 import { gameView } from './game';
 import { seasonView } from './season';
@@ -16,20 +15,23 @@ export const VIEWS: { [T in RunType]: ChallengeView<T> } = {
   seasonal: seasonView,
 };
 
-export const progressText = <T extends RunType>(type: T, status: StatusOf<T>) =>
-  VIEWS[type].progressText(status);
+/** The view of a run's own type. */
+export const viewOf = ({ type }: RunStatus) => VIEWS[type] as ChallengeView<RunType>;
+
+export const progressText = (status: RunStatus) =>
+  status.upcoming
+    ? t('challenges.upcoming', { date: formatDay(status.run.startDay) })
+    : viewOf(status).progressText(status);
 
 /** An ended run in words. `finished` earns a trophy: it was played to its end, and scored above 0. */
-export function describeRun(run: Run) {
-  const view = VIEWS[run.type];
-  const completed = run.state === 'completed';
-  const failure = run.state === 'failed' ? view.failure(run) : null;
-  const unit = view.unitText(run);
-  return {
-    icon: view.icon,
-    unit,
-    result: `${formatNumber(run.result ?? 0)} ${unit}`,
-    verdict: failure?.verdict ?? t(`challenges.verdicts.${completed ? 'completed' : 'abandoned'}`),
-    finished: !!run.result && (failure?.finished ?? completed),
+export function describeRun(status: RunStatus) {
+  const view = viewOf(status);
+  const completed = status.state === 'completed';
+  const { verdict, finished } = view.ending?.(status) || {
+    verdict: t(`challenges.verdicts.${completed ? 'completed' : 'abandoned'}`),
+    finished: completed,
   };
+  const unit = view.unitText(status);
+  const result = `${formatNumber(status.count)} ${unit}`;
+  return { icon: view.icon, unit, result, verdict, finished: finished && status.count > 0 };
 }

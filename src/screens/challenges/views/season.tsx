@@ -7,11 +7,10 @@ import { EventIntro } from '../components/EventIntro';
 import { SeasonPlay } from '../components/SeasonPlay';
 import { TaskRecord } from '../components/TaskRecord';
 import { taskTiles } from '../logic/runTiles';
-import { pair, runName } from '../logic/runWords';
+import { pair, runName } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 export const seasonView: ChallengeView<'seasonal'> = {
-  slug: 'season',
   icon: 'leaf-outline',
   progressText({ run, count, day, length, taskCount }) {
     const figures = t('challenges.season.doneOf', { x: count, y: taskCount });
@@ -19,19 +18,20 @@ export const seasonView: ChallengeView<'seasonal'> = {
     const today = run.completedDays.includes(day) ? 'ticked' : 'waiting';
     return pair(pair(t('challenges.day', { day }), t(`challenges.season.${today}`)), figures);
   },
-  unitText: (run) => t('challenges.summary.tasksOf', { count: seasonSpan(run).taskCount }),
-  pictureCaption: (run) =>
-    t('challenges.picture.seasonal', { count: run.result ?? 0, title: runName(run) }),
+  unitText: ({ taskCount }) => t('challenges.summary.tasksOf', { count: taskCount }),
+  pictureCaption: ({ run, count }) =>
+    t('challenges.picture.seasonal', { count, title: runName(run) }),
   beganText: (run) =>
     t('challenges.summary.joined', { day: seasonSpan(run).joinDay, date: formatDay(run.startDay) }),
   cheer: () => t('challenges.summary.cheers.season'),
-  tiles: taskTiles,
-  again: ({ eventId, state }, { openEventId }) =>
-    openEventId && !(eventId === openEventId && state === 'completed') ? joinEvent : null,
-  failure: (run) => ({
-    verdict: t('challenges.verdicts.seasonEnded'),
-    finished: (run.result ?? 0) * 2 >= seasonSpan(run).taskCount,
-  }),
+  tiles: ({ run }) => taskTiles(run),
+  again: ({ eventId }, { openEventId }) =>
+    openEventId && eventId !== openEventId ? joinEvent : null,
+  ending: ({ state, count, taskCount }) =>
+    state === 'failed' && {
+      verdict: t('challenges.verdicts.seasonEnded'),
+      finished: count * 2 >= taskCount,
+    },
 
   Screen: ({ status }) =>
     status ? (
@@ -42,7 +42,7 @@ export const seasonView: ChallengeView<'seasonal'> = {
       <EventIntro />
     ),
 
-  Summary: ({ run, journalRow }) => (
+  Summary: ({ status: { run }, journalRow }) => (
     <>
       {journalRow}
       {run.completedDays.length > 0 && <TaskRecord run={run} />}

@@ -12,31 +12,27 @@ import { FigureTiles } from '../components/FigureTiles';
 import { IntroScreen } from '../components/Intro';
 import { SprintArena } from '../components/SprintArena';
 import { countTiles, MOST_TILES, patternOfRun } from '../logic/runTiles';
-import { newBestText } from '../logic/runWords';
+import { newBestText } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 /** The start screen shows this many places, with the best so far, or a first few, filled in. */
 const PREVIEW = { places: 30, filled: 13 };
 
 export const sprintView: ChallengeView<'sprint'> = {
-  slug: 'sprint',
   icon: 'timer-outline',
   progressText: ({ count }) => t('common.items', { count }),
-  unitText: (run) => t('challenges.summary.items', { count: run.result ?? 0 }),
-  pictureCaption: ({ state, result }) =>
-    t(`challenges.picture.${state === 'completed' ? 'sprint' : 'shortSprint'}`, {
-      count: result ?? 0,
-    }),
+  unitText: ({ count }) => t('challenges.summary.items', { count }),
+  pictureCaption: ({ state, count }) =>
+    t(`challenges.picture.${state === 'completed' ? 'sprint' : 'shortSprint'}`, { count }),
   beganText: ({ startDay }) => formatDay(startDay),
-  cheer(run, otherBest) {
-    if (!run.result) return t('challenges.summary.cheers.emptySprint');
-    if (otherBest === 0) return t('challenges.summary.cheers.firstSprint');
-    if (run.result === otherBest) return t('challenges.summary.cheers.level');
-    return newBestText(run, otherBest) ?? t('challenges.summary.cheers.sprint');
+  cheer({ count }, earlierBest) {
+    if (!count) return t('challenges.summary.cheers.emptySprint');
+    if (earlierBest === 0) return t('challenges.summary.cheers.firstSprint');
+    if (count === earlierBest) return t('challenges.summary.cheers.level');
+    return newBestText(count, earlierBest) ?? t('challenges.summary.cheers.sprint');
   },
-  failure: () => null,
-  tiles: (run) => countTiles(run.result ?? 0, 0, patternOfRun(run)),
-  readItems: (run, tables) => sprintItems(run, tables, MOST_TILES),
+  tiles: ({ run, count }) => countTiles(count, 0, patternOfRun(run)),
+  readItems: ({ run }, tables) => sprintItems(run, tables, MOST_TILES),
   again: () => startSprint,
 
   Screen: ({ status }) =>
@@ -61,10 +57,9 @@ export const sprintView: ChallengeView<'sprint'> = {
       </IntroScreen>
     ),
 
-  Summary({ run, best, journalRow }) {
+  Summary({ status: { run, count, state }, best, journalRow }) {
     const navigation = useNavigation();
     const shares = useRead(['runs', 'sprint', run.id], ({ runs }) => runs.sprintShares(run)).data;
-    const count = run.result ?? 0;
     return (
       <>
         {shares?.map((share) => (
@@ -78,7 +73,7 @@ export const sprintView: ChallengeView<'sprint'> = {
           />
         ))}
         {journalRow}
-        {run.state === 'completed' && (
+        {state === 'completed' && (
           <FigureTiles
             tiles={[
               { label: t('challenges.summary.pace'), value: formatNumber(itemsPerMinute(count)) },

@@ -44,7 +44,7 @@ export function AdviceCard({ advice, onChoose, onShown }: Props) {
           <Button
             key={choice}
             testID={`decide-${choice}`}
-            look={choice === advice.suggestion ? 'accent' : 'heroOutline'}
+            variant={choice === advice.suggestion ? 'accent' : 'heroOutline'}
             label={t(`decide.choices.${choice}`)}
             onPress={() => onChoose(choice)}
             style={styles.choice}

@@ -16,14 +16,14 @@ export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDel
   return (
     <Card testID="kept-row">
       <View style={styles.top}>
-        <View accessible style={styles.words}>
+        <View accessible style={styles.texts}>
           <Typography kind="label">{name}</Typography>
           <Typography kind="caption" tone="muted">
             {t('decide.keptOn', { day: formatDay(calendar.dayOf(decision.decidedAt)) })}
           </Typography>
         </View>
         <IconButton
-          look="bare"
+          variant="bare"
           icon="trash-outline"
           label={t('logging.deleteItem', { name })}
           onPress={onDelete}
@@ -37,6 +37,6 @@ export function KeptCard({ decision, onDelete }: { decision: KeepDecision; onDel
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
-  words: { flex: 1 },
+  texts: { flex: 1 },
   remove: { marginTop: -space.sm, marginRight: -space.sm },
 });

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { saveKept } from '@/application/decide/kept';
+import { saveKept } from '@/application/decide/commands';
+import { withUndo } from '@/application/undo';
 import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
 
@@ -21,8 +22,10 @@ export function useKeep(itemId: string | undefined) {
         confirm: t('decide.uncount.confirm'),
         cancel: t('decide.uncount.cancel'),
       }));
-    const undo = await saveKept(app, name, answers, itemId ? { id: itemId, uncount } : undefined);
-    if (uncount) app.notices.show({ kind: 'undo', text: t('decide.uncounted', { count }), undo });
+    const logged = itemId ? { id: itemId, uncount } : undefined;
+    const { undo } = await withUndo(app, (noting) => saveKept(noting, name, answers, logged));
+    if (uncount && undo)
+      app.notices.show({ kind: 'undo', text: t('decide.uncounted', { count }), undo });
     return count > 0 && !uncount;
   };
 }

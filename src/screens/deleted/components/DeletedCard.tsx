@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Deleted } from '@/application/recentlyDeleted';
+import type { Deleted } from '@/application/deleted/recentlyDeleted';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
 import { type Catalog, categoryOf } from '@/domain/catalog';
 import { daysLeft } from '@/domain/recentlyDeleted';
+import { photosOf } from '@/domain/recordPhotos';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
@@ -26,7 +27,7 @@ function describe(deleted: Deleted, catalog: Catalog) {
       formatDay(item.day),
     ],
     text: item.note,
-    photo: item.beforePhoto ?? item.afterPhoto,
+    photo: photosOf('item', item)[0],
   };
 }
 
@@ -42,7 +43,7 @@ export function DeletedCard({ deleted, onRestore, onErase }: Props) {
   return (
     <Card testID="deleted-row" role="group" aria-label={title} style={styles.card}>
       <View style={styles.top}>
-        <View accessible style={styles.words}>
+        <View accessible style={styles.texts}>
           <View style={styles.title}>
             <Typography kind="label" style={styles.fitted}>
               {title}
@@ -60,13 +61,13 @@ export function DeletedCard({ deleted, onRestore, onErase }: Props) {
       </View>
       <View style={styles.buttons}>
         <Button
-          look="plain"
+          variant="plain"
           testID="deleted-erase"
           label={t('items.deleted.erase')}
           onPress={onErase}
         />
         <Button
-          look="outline"
+          variant="outline"
           testID="deleted-restore"
           icon="arrow-undo-outline"
           label={t('items.deleted.restore')}
@@ -80,7 +81,7 @@ export function DeletedCard({ deleted, onRestore, onErase }: Props) {
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
   top: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

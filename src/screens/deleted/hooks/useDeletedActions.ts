@@ -5,7 +5,7 @@ import {
   isKept,
   readAllDeleted,
   restoreDeleted,
-} from '@/application/recentlyDeleted';
+} from '@/application/deleted/recentlyDeleted';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useConfirmedWrite } from '../../shared/hooks/useConfirmedWrite';

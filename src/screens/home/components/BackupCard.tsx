@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { Suspense, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveSettings } from '@/application/app';
-import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { readSinceBackup, syncsNowhere } from '@/application/transfer/secondCopy';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -13,12 +13,7 @@ import { causeText } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
-import {
-  useDeferredLiveState,
-  useLiveState,
-  useStoreValue,
-  useToday,
-} from '../../shared/hooks/useLiveState';
+import { useLiveState, useStoreValue, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { backupResultText } from '../../shared/transfer/backupResultText';
 import { useBackupAge } from '../../shared/transfer/useBackupAge';
@@ -47,7 +42,7 @@ function Mention() {
     const text =
       status.phase === 'failed'
         ? t('common.labelled', {
-            label: t(`transfer.failedTitle.${status.step}`),
+            label: t(`transfer.failedTitle.${status.kind}`),
             value: causeText(status.error),
           })
         : backupResultText(status);
@@ -64,13 +59,13 @@ function Mention() {
       <View style={styles.actions}>
         <Button
           testID="backup-hint-dismiss"
-          look="plain"
+          variant="plain"
           label={t('transfer.secondCopy.dismiss')}
           onPress={() => attempt(() => saveSettings(app, { backupHint: 'dismissed' }))}
         />
         <Button
           testID="backup-hint-save"
-          look="plain"
+          variant="plain"
           label={t('transfer.backup.save')}
           disabled={percent !== null}
           onPress={() => report(transfer.saveBackup())}
@@ -82,13 +77,15 @@ function Mention() {
 }
 
 function WhenDue() {
-  const { clock } = useApp();
+  const { ticker } = useApp();
   const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
-  const firstLoggedAt = useRead(['firstLoggedAt'], ({ backup }) => backup.firstLoggedAt()).data;
-  // Not deferred: a card that outlived a new backup would use up the next mention.
-  const lastBackup = useLiveState(({ settings }) => settings.lastBackup);
-  const due = useDeferredLiveState((state) =>
-    isBackupDue(thingsSinceBackup(state), lastBackup?.at ?? firstLoggedAt ?? null, clock.now()),
+  const { data } = useRead(['sinceBackup'], readSinceBackup);
+  const backupAt = useLiveState(({ settings }) => settings.lastBackup?.at);
+  // A card that outlived a new backup, by going on an old read, would use up the next mention.
+  const isCurrent = data && data.since === (backupAt ?? data.since);
+  const due = useStoreValue(
+    ticker,
+    ({ now }) => isCurrent && isBackupDue(data.things, data.since, now),
   );
   return onlyCopy && due && <Mention />;
 }

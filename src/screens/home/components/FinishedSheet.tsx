@@ -40,7 +40,7 @@ export function FinishedSheet({ number, columns, lifted, card }: Props) {
     >
       <TappableCard {...card} style={[card.style, styles.card]}>
         <View testID="sheet-done" style={styles.line}>
-          <Typography kind="overline" tone="primary" style={styles.words}>
+          <Typography kind="overline" tone="primary" style={styles.texts}>
             {t('progress.sheetDone', { nth: number })}
           </Typography>
           <Icon name="checkmark-circle" size={18} />
@@ -51,7 +51,7 @@ export function FinishedSheet({ number, columns, lifted, card }: Props) {
           pattern={number - 1}
         />
         <View style={styles.line}>
-          <Typography kind="caption" tone="muted" style={styles.words}>
+          <Typography kind="caption" tone="muted" style={styles.texts}>
             {days ? t('progress.sheetTook', { count: days }) : t('progress.sheetJoins')}
           </Typography>
           <Icon name="chevron-forward" size={14} />
@@ -65,5 +65,5 @@ const useStyles = themed((colors) => ({
   fill: { flexGrow: 1 },
   card: { borderWidth: 2, borderColor: colors.primary, paddingHorizontal: 11 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 }));

@@ -41,9 +41,9 @@ export function GoalOffer() {
       <Typography kind="label">{t('progress.goal.offerTitle')}</Typography>
       <GoalPresets />
       <View style={styles.actions}>
-        <Button look="plain" label={t('progress.goal.notNow')} onPress={decline} />
+        <Button variant="plain" label={t('progress.goal.notNow')} onPress={decline} />
         <Button
-          look="plain"
+          variant="plain"
           label={t('progress.goal.own')}
           onPress={() => navigation.navigate('Goal')}
         />

@@ -15,7 +15,7 @@ import {
   useDeferredStoreValue,
   useToday,
 } from '../../shared/hooks/useLiveState';
-import { paceText } from '../../shared/progress/goalWords';
+import { paceText } from '../../shared/progress/goalText';
 import { useSheetColors } from '../hooks/useSheetColors';
 import { FinishedSheet } from './FinishedSheet';
 import { GrowingSheet } from './GrowingSheet';

@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { runInPlay } from '@/application/challenges/currentRuns';
+import { isSprinting } from '@/application/challenges/currentRuns';
 import { tickTask } from '@/application/challenges/commands';
 import type { LiveState } from '@/application/liveState/liveState';
-import { taskWords } from '@/application/nudges/notifications';
+import { taskTitleAndText } from '@/application/nudges/notifications';
 import type { SmallSteps } from '@/application/nudges/smallSteps';
 import { announce } from '@/components/announce';
 import { Button } from '@/components/common/Button';
@@ -46,7 +46,7 @@ function TimerButton({ onStart }: Props) {
   const app = useApp();
   const twoMinutes = use(FeaturesContext)?.nudges.twoMinutes;
   const running = useTwoMinutes() !== null;
-  const sprinting = useDeferredStoreValue(app.ticker, () => !!runInPlay(app, 'sprint'));
+  const sprinting = useDeferredStoreValue(app.ticker, () => isSprinting(app));
 
   function press() {
     if (!twoMinutes) return;
@@ -59,7 +59,7 @@ function TimerButton({ onStart }: Props) {
   return (
     <Button
       testID="small-step-timer"
-      look={running ? 'outline' : 'primary'}
+      variant={running ? 'outline' : 'primary'}
       icon={running ? 'stop-outline' : 'timer-outline'}
       label={t(running ? 'nudges.stopTimer' : 'nudges.twoMinutes')}
       disabled={sprinting}
@@ -82,7 +82,7 @@ function ChosenStep({ steps, onStart }: Props & { steps: SmallSteps }) {
         {text}
       </Typography>
       <IconButton
-        look="bare"
+        variant="bare"
         icon="shuffle-outline"
         testID="small-step-shuffle"
         label={t('nudges.shuffle')}
@@ -109,8 +109,8 @@ function Step({ onStart }: Props) {
 function Task({ task, onStart }: Props & { task: EventTask }) {
   const app = useApp();
   const attempt = useAttempt();
-  const words = taskWords(task);
-  if (!words) return <Step onStart={onStart} />;
+  const wording = taskTitleAndText(task);
+  if (!wording) return <Step onStart={onStart} />;
   const { run, day, done } = task;
 
   const toggle = () =>
@@ -120,19 +120,19 @@ function Task({ task, onStart }: Props & { task: EventTask }) {
     });
 
   return (
-    <Frame title={words.title}>
+    <Frame title={wording.title}>
       <Tappable
         role="checkbox"
         aria-checked={done}
         testID="small-step-tick"
-        label={words.text}
+        label={wording.text}
         onPress={toggle}
         style={styles.task}
       >
         <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={32} />
-        <View style={styles.taskWords}>
+        <View style={styles.texts}>
           <Typography kind="label" testID="small-step-text">
-            {words.text}
+            {wording.text}
           </Typography>
           <Typography kind="caption" tone="muted">
             {t(done ? 'nudges.taskDone' : 'nudges.tick')}
@@ -160,5 +160,5 @@ const styles = StyleSheet.create({
   twoLines: { minHeight: 2 * type.label.lineHeight },
   shuffle: { position: 'absolute', top: 0, right: space.xs },
   task: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TOUCH_SIZE },
-  taskWords: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
 });

@@ -3,28 +3,24 @@ import { t } from 'i18next';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
-import { awaitsChoice } from '@/domain/challenges/status';
 import { ButtonRow } from '../../shared/ButtonRow';
-import { usePickUp } from '../../shared/challenges/usePickUp';
+import { useCarryOn } from '../../shared/challenges/useCarryOn';
 import { useApp } from '../../shared/hooks/useApp';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { gameOf, useWelcomeBack } from './useWelcomeBack';
 
-/** Stays until the user picks the game up, keeps going or stops. The welcome speaks for it while that shows. */
+/** Stays until the user carries on or stops. The welcome speaks for it while that shows. */
 export function WaitingGameCard() {
   const app = useApp();
-  const pickUp = usePickUp();
+  const carryOn = useCarryOn();
   const navigation = useNavigation();
   const welcoming = useWelcomeBack();
-  const day = useDeferredLiveState((state) => {
-    const game = gameOf(state);
-    return game && awaitsChoice(game) ? game.resumeDay : null;
-  });
+  const day = useDeferredLiveState((state) => gameOf(state)?.resumeDay);
   if (!day || welcoming) return null;
 
-  async function pickUpNow() {
+  async function carryOnNow() {
     const game = gameOf(app.liveState.getState());
-    if (game) await pickUp(game);
+    if (game) await carryOn(game.run);
   }
 
   return (
@@ -35,8 +31,8 @@ export function WaitingGameCard() {
         buttons={[
           {
             testID: 'waiting-pick-up',
-            label: t('challenges.game.pickUp', { day }),
-            onPress: pickUpNow,
+            label: t('challenges.game.carryOn', { day }),
+            onPress: carryOnNow,
           },
           {
             testID: 'waiting-choices',

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { loggedToday } from '@/application/liveState/liveState';
 import { closeWelcome } from '@/application/nudges/welcome';
-import { repaceGoal } from '@/application/progress';
+import { repaceGoal } from '@/application/progress/commands';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Tiles } from '@/components/common/Tiles';
@@ -11,10 +11,12 @@ import { useColumn } from '@/components/layout/useColumn';
 import { squaresOf } from '@/domain/progress/sheets';
 import { space, useTextScale } from '@/theme';
 import { ButtonRow } from '../../shared/ButtonRow';
-import { usePickUp } from '../../shared/challenges/usePickUp';
+import { useCarryOn } from '../../shared/challenges/useCarryOn';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
+import { useUndoable } from '../../shared/hooks/useUndoable';
+import { repacedText } from '../../shared/progress/goalText';
 import { useTileColor } from '../../shared/progress/useTileColor';
 import { useHomeLayout } from '../hooks/useHomeLayout';
 import { gameOf, goalIsBehind } from './useWelcomeBack';
@@ -27,7 +29,8 @@ const ROOMY_WIDTH = 320;
 export function WelcomeBackCard() {
   const app = useApp();
   const attempt = useAttempt();
-  const pickUp = usePickUp();
+  const carryOn = useCarryOn();
+  const undoable = useUndoable();
   const state = useDeferredLiveState((all) => all);
   const game = gameOf(state);
   const day = game?.resumeDay;
@@ -44,7 +47,7 @@ export function WelcomeBackCard() {
 
   const close = () => attempt(() => closeWelcome(app));
   const closeIfAnswered = async () => offers === 1 && closeWelcome(app);
-  const repace = () => attempt(() => repaceGoal(app).then(closeIfAnswered));
+  const repace = () => undoable(repaceGoal, repacedText, closeIfAnswered);
 
   const past = loggedToday(state) ? t('nudges.begunAgain') : t('nudges.stillGone', { count });
   const next = day
@@ -54,7 +57,7 @@ export function WelcomeBackCard() {
 
   return (
     <Card testID="welcome-back" style={[styles.card, tight && styles.tight]}>
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Typography kind="title" role="heading" aria-level={2} style={styles.title}>
           {t('nudges.welcome')}
         </Typography>
@@ -68,8 +71,8 @@ export function WelcomeBackCard() {
           buttons={[
             !!day && {
               testID: 'welcome-pick-up',
-              label: t('challenges.game.pickUp', { day }),
-              onPress: () => pickUp(game, closeIfAnswered),
+              label: t('challenges.game.carryOn', { day }),
+              onPress: () => carryOn(game.run, closeIfAnswered),
             },
             behind && {
               testID: 'welcome-repace',
@@ -83,7 +86,7 @@ export function WelcomeBackCard() {
       {offers === 0 && count > 0 && (
         <Tiles colors={tiles} columns={TILE_COLUMNS} pattern={0} style={styles.tiles} />
       )}
-      {offers !== 1 && <IconButton look="bare" icon="close" style={styles.close} {...notNow} />}
+      {offers !== 1 && <IconButton variant="bare" icon="close" style={styles.close} {...notNow} />}
     </Card>
   );
 }
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', paddingVertical: 10 },
   tight: { paddingVertical: space.xs },
   tiles: { maxWidth: 360 },
-  words: { gap: 2 },
+  texts: { gap: 2 },
   title: { marginRight: space.xl },
   close: { position: 'absolute', top: 2, right: 2 },
 });

@@ -18,7 +18,7 @@ export function FirstFew<T>({ list, first, render }: Props<T>) {
       {list.slice(0, shown).map(render)}
       {list.length > shown && (
         <Button
-          look="plain"
+          variant="plain"
           label={t('spreadsheet.showMore', { count: list.length - shown })}
           onPress={() => setShown(shown + MORE_AT_ONCE)}
         />

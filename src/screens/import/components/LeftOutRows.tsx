@@ -26,7 +26,7 @@ export function LeftOutRows({ rows }: { rows: readonly LeftOut[] }) {
             list={list}
             first={5}
             render={(row) => (
-              <Typography key={`${row.row} ${row.sheet}`} kind="caption" tone="muted">
+              <Typography key={`${row.row} ${row.worksheet}`} kind="caption" tone="muted">
                 {rowText(row)}
               </Typography>
             )}

@@ -48,7 +48,7 @@ export function PastImports({ onTakeBack }: { onTakeBack(past: PastImport): void
           )}
           <Button
             testID="import-take-back"
-            look="outline"
+            variant="outline"
             icon="arrow-undo-outline"
             label={t('spreadsheet.past.takeBack')}
             onPress={() => void ask(past)}

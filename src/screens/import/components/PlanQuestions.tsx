@@ -22,7 +22,7 @@ const either = (no: string, yes: string) => [
 /** Whatever the file leaves open. */
 export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
   const thisYear = Number(useToday().slice(0, 4));
-  const { sheet, months, order, year, decimal, outcomes } = plan.questions;
+  const { worksheet, months, order, year, decimal, outcomes } = plan.questions;
   const [skip, add] = [t('spreadsheet.ask.skip'), t('spreadsheet.ask.addAnyway')];
 
   const ask = <K extends keyof Answers>(
@@ -41,10 +41,12 @@ export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
   );
 
   const questions = [
-    sheet &&
-      ask('sheet', t('spreadsheet.ask.sheet'), [
-        ...sheet.choices.map(({ index, name }) => ({ value: index, label: name })),
-        ...(sheet.all ? [{ value: 'all' as const, label: t('spreadsheet.ask.allSheets') }] : []),
+    worksheet &&
+      ask('worksheet', t('spreadsheet.ask.sheet'), [
+        ...worksheet.choices.map(({ index, name }) => ({ value: index, label: name })),
+        ...(worksheet.all
+          ? [{ value: 'all' as const, label: t('spreadsheet.ask.allSheets') }]
+          : []),
       ]),
     months && ask('months', t('spreadsheet.ask.months', months), monthChoices(months)),
     order &&

@@ -49,8 +49,8 @@ function LegendLine({ name, color, value, whole }: Slice & { whole: number }) {
 export function CategoryPie() {
   const colors = useColors();
   const catalog = useCatalog();
-  const { data, error, refetch } = useRead(['insights', 'categories'], ({ insights }) =>
-    insights.byCategory(),
+  const { data, error, refetch } = useRead(['insights', 'categories'], ({ totals }) =>
+    totals.byCategory(),
   );
   if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 

@@ -47,7 +47,7 @@ export function HeatCalendar() {
         unit="month"
         title={formatDay(data.from, 'month')}
         period={data}
-        onStep={(direction) => setShift(shift + direction)}
+        onMove={(direction) => setShift(shift + direction)}
       />
       <MonthGrid
         month={data.from}

@@ -11,8 +11,8 @@ import { useRead } from '../../shared/hooks/useRead';
 
 export function OutcomeTotals() {
   const colors = useColors();
-  const { data, error, refetch } = useRead(['insights', 'outcomes'], ({ insights }) =>
-    insights.byOutcome(),
+  const { data, error, refetch } = useRead(['insights', 'outcomes'], ({ totals }) =>
+    totals.byOutcome(),
   );
   if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 

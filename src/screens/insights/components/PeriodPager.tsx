@@ -11,11 +11,11 @@ interface Props {
   unit: 'weeks' | 'month';
   title: string;
   period: Period;
-  onStep(direction: -1 | 1): void;
+  onMove(direction: -1 | 1): void;
 }
 
 /** Names the period on show with its total, and steps through history. */
-export function PeriodPager({ unit, title, period, onStep }: Props) {
+export function PeriodPager({ unit, title, period, onMove }: Props) {
   const today = useToday();
   const total = t('common.items', { count: period.total });
   const spoken = t('common.labelled', { label: title, value: total });
@@ -28,7 +28,7 @@ export function PeriodPager({ unit, title, period, onStep }: Props) {
 
   function step(direction: -1 | 1) {
     stepped.current = true;
-    onStep(direction);
+    onMove(direction);
   }
 
   return (
@@ -39,7 +39,7 @@ export function PeriodPager({ unit, title, period, onStep }: Props) {
         disabled={!period.hasEarlier && period.from <= today}
         onPress={() => step(-1)}
       />
-      <View accessible testID={`${unit}-period`} style={styles.words}>
+      <View accessible testID={`${unit}-period`} style={styles.texts}>
         <Typography kind="label" centered>
           {title}
         </Typography>
@@ -59,5 +59,5 @@ export function PeriodPager({ unit, title, period, onStep }: Props) {
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  texts: { flex: 1 },
 });

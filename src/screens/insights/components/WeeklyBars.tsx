@@ -82,7 +82,7 @@ export function WeeklyBars() {
         })}
         period={data}
         // The page width can change, so a step forward stops at this week before passing it.
-        onStep={(direction) => {
+        onMove={(direction) => {
           const next = shift + direction * count;
           setShift(shift * next < 0 ? 0 : next);
         }}

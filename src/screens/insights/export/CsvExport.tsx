@@ -30,7 +30,7 @@ export function CsvExport() {
         </Typography>
         <Button
           testID="export-csv"
-          look="outline"
+          variant="outline"
           icon={premium ? 'share-outline' : 'lock-closed-outline'}
           label={t('transfer.csv.button')}
           disabled={empty || working}

@@ -6,6 +6,12 @@ import { CountField } from '@/components/common/CountField';
 import { TextField } from '@/components/common/TextField';
 import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
+import {
+  ITEM_FIELD_NAMES,
+  ITEM_FIELDS,
+  type FieldOfType,
+  type FieldType,
+} from '@/domain/itemFields';
 import type { ItemDraft } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
 import { problemText } from '@/i18n/phrases';
@@ -30,19 +36,24 @@ interface Props {
 
 export function ItemFields(props: Props) {
   const { shown, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } = props;
-  const fields: Record<keyof ItemDraft, ReactNode> = {
-    name: (
+  function textControl(field: FieldOfType<'text'>) {
+    const { multiline } = ITEM_FIELDS[field];
+    return (
       <TextField
-        testID="item-name"
-        label={t('items.edit.name')}
-        placeholder={t('items.edit.nameExample')}
-        enterKeyHint="done"
-        value={draft.name}
-        error={problemText(problems.name)}
-        onChangeText={(name) => onChange({ name })}
+        testID={`item-${field}`}
+        label={t(`items.edit.${field}`)}
+        placeholder={field === 'name' ? t('items.edit.nameExample') : undefined}
+        multiline={multiline}
+        enterKeyHint={multiline ? undefined : 'done'}
+        value={draft[field]}
+        error={problemText(problems[field])}
+        onChangeText={(text) => onChange({ [field]: text })}
       />
-    ),
-    quantity: (
+    );
+  }
+
+  const controls: Record<Exclude<FieldType, 'text'>, ReactNode> = {
+    count: (
       <CountField
         testID="item-quantity"
         label={t('items.edit.quantity')}
@@ -63,7 +74,7 @@ export function ItemFields(props: Props) {
         onChange={(day) => onChange({ day })}
       />
     ),
-    categoryId: (
+    category: (
       <CategoryField value={draft.categoryId} onChange={(categoryId) => onChange({ categoryId })} />
     ),
     outcome: (
@@ -74,8 +85,8 @@ export function ItemFields(props: Props) {
         onChange={(outcome) => onChange({ outcome })}
       />
     ),
-    tagIds: <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
-    beforePhoto: (
+    tags: <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
+    photo: (
       <PhotoSlots
         value={draft}
         form={{ itemId, edits }}
@@ -83,23 +94,21 @@ export function ItemFields(props: Props) {
         onPreparing={onPreparingPhoto}
       />
     ),
-    // PhotoSlots shows both.
-    afterPhoto: null,
-    note: (
-      <TextField
-        multiline
-        testID="item-note"
-        label={t('items.edit.note')}
-        value={draft.note}
-        error={problemText(problems.note)}
-        onChangeText={(note) => onChange({ note })}
-      />
-    ),
   };
+
+  // Fields of one type share a control, as the two photos do, except that each text has its own.
+  const rows = new Map(
+    ITEM_FIELD_NAMES.filter((field) => shown.includes(field)).map((field): [string, ReactNode] => {
+      const { type } = ITEM_FIELDS[field];
+      return type === 'text'
+        ? [field, textControl(field as FieldOfType<'text'>)]
+        : [type, controls[type]];
+    }),
+  );
   return (
     <View style={styles.fields}>
-      {Object.entries(fields).map(([name, field]) => (
-        <Fragment key={name}>{shown.some((one) => one === name) && field}</Fragment>
+      {[...rows].map(([key, control]) => (
+        <Fragment key={key}>{control}</Fragment>
       ))}
     </View>
   );

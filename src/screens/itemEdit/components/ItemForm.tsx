@@ -4,7 +4,6 @@ import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
 import { logItem } from '@/application/logging';
 import { Button } from '@/components/common/Button';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
@@ -81,16 +80,14 @@ export function ItemForm({ base, item }: Props) {
       />
       {showAll && (
         <Button
-          look="outline"
+          variant="outline"
           icon="chevron-down"
           testID="item-more-fields"
           label={t('items.edit.moreFields')}
           onPress={showAll}
         />
       )}
-      <BelowTheFold>
-        <ItemLinks name={draft.name.trim()} />
-      </BelowTheFold>
+      <ItemLinks name={draft.name.trim()} />
     </Screen>
   );
 }

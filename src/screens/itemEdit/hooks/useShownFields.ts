@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { FIELDS_BY_LEVEL, filledFields, type ItemDraft } from '@/domain/itemForm';
+import { ITEM_FIELD_NAMES } from '@/domain/itemFields';
+import { fieldsAtLevel, filledFields, type ItemDraft } from '@/domain/itemForm';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 
 /**
@@ -8,10 +9,10 @@ import { useLiveState } from '../../shared/hooks/useLiveState';
  */
 export function useShownFields(draft: ItemDraft, startsWithAll: boolean) {
   const level = useLiveState(({ settings }) => settings.detailLevel);
-  const [shown, setShown] = useState(FIELDS_BY_LEVEL[startsWithAll ? 'full' : level]);
+  const [shown, setShown] = useState(fieldsAtLevel(startsWithAll ? 'full' : level));
   const missing = filledFields(draft).filter((field) => !shown.includes(field));
   if (missing.length > 0) setShown([...shown, ...missing]);
 
-  const hidesAny = FIELDS_BY_LEVEL.full.some((field) => !shown.includes(field));
-  return { shown, showAll: hidesAny ? () => setShown(FIELDS_BY_LEVEL.full) : undefined };
+  const hidesAny = ITEM_FIELD_NAMES.some((field) => !shown.includes(field));
+  return { shown, showAll: hidesAny ? () => setShown(ITEM_FIELD_NAMES) : undefined };
 }

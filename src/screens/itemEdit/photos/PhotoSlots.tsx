@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemPick } from '@/application/photos/photos';
 import { FieldFrame } from '@/components/common/FieldFrame';
-import { PHOTO_SLOTS, type PhotoSlot } from '@/domain/photos';
+import { PHOTO_SLOTS, type PhotoSlot } from '@/domain/itemFields';
 import type { Item } from '@/domain/records';
 import { space } from '@/theme';
 import { useIsPremium } from '../../shared/hooks/useLiveState';
@@ -26,10 +26,10 @@ interface Props {
 export function PhotoSlots({ value, form, onChange, onPreparing }: Props) {
   const premium = useIsPremium();
   const intake = usePhotoIntake<PhotoSlot>((name, slot) => onChange({ [slot]: name }));
-  const { step } = intake;
+  const { stage } = intake;
   const slots = PHOTO_SLOTS.filter((slot) => premium || value[slot]);
-  const problem = step.name === 'idle' ? step.problem : undefined;
-  const preparing = step.name === 'preparing' ? step.target : null;
+  const problem = stage.name === 'idle' ? stage.problem : undefined;
+  const preparing = stage.name === 'preparing' ? stage.target : null;
   useEffect(() => {
     onPreparing(!!preparing);
     return () => onPreparing(false);

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
-import type { PhotoSlot } from '@/domain/photos';
+import type { PhotoSlot } from '@/domain/itemFields';
 import { MIN_TOUCH_SIZE, radius, space, themed, useTextScale } from '@/theme';
 import { Photo } from '../../shared/photos/Photo';
 import { PhotoViewer } from '../../shared/photos/PhotoViewer';

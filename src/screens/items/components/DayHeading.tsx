@@ -18,13 +18,13 @@ export function DayHeading({ day, today, sum, onSelect }: Props) {
   const name = dayName(day, today);
   return (
     <View testID="day-heading" style={styles.line}>
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Heading title={name} aside={t('common.items', { count: sum })} />
       </View>
       {onSelect && (
         <IconButton
           testID="select-day"
-          look="bare"
+          variant="bare"
           icon="checkmark-done"
           label={t('items.select.day', { day: name })}
           onPress={onSelect}
@@ -38,6 +38,6 @@ export function DayHeading({ day, today, sum, onSelect }: Props) {
 const styles = StyleSheet.create({
   // As tall without the button as with it, so that no row moves when selecting starts.
   line: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, paddingBottom: space.sm },
+  texts: { flex: 1, paddingBottom: space.sm },
   select: { marginRight: space.xs },
 });

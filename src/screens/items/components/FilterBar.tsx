@@ -54,7 +54,7 @@ export function FilterBar({ filter, onChange }: Props) {
         <DateFilter value={{ from: filter.from, to: filter.to }} onChange={change} />
         {narrows(criteriaOf(chips, catalog)) && (
           <Button
-            look="plain"
+            variant="plain"
             icon="close"
             testID="filter-clear"
             label={t('items.filters.clear')}

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet, View, type ViewToken } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useColumn } from '@/components/layout/useColumn';
@@ -8,13 +8,11 @@ import type { ItemCriteria } from '@/domain/itemFilter';
 import { space } from '@/theme';
 import { useCatalog } from '../../shared/hooks/useLiveState';
 import { TOAST_ROOM } from '../../shared/Screen';
-import { FIRST_ROWS, useDrawnRows } from '../hooks/useDrawnRows';
-import { type ListedItem, PAGE_ROWS, useItemPages } from '../hooks/useItemPages';
+import { type ListedItem, useItemPages } from '../hooks/useItemPages';
 import { useOpenedClusters } from '../hooks/useOpenedClusters';
 import { useRowActions } from '../hooks/useRowActions';
 import type { Selection } from '../hooks/useSelection';
 import { useSorting } from '../hooks/useSorting';
-import { createRowLayout, rowKey } from '../logic/rowLayout';
 import { ListEntry } from './ListEntry';
 
 interface Props {
@@ -27,6 +25,15 @@ interface Props {
   unfolded?: boolean;
 }
 
+/** Enough to fill a phone's screen. */
+const FIRST_ROWS = 9;
+
+/**
+ * By its newest item, so that a cluster is the same row folded and opened, and a swipe, a press or
+ * the focus never passes to the row that takes its place.
+ */
+const rowKey = ({ item }: ListedItem) => item.id;
+
 /** Items by day, newest first. */
 export function ItemList({ criteria, selection, header, empty, unfolded }: Props) {
   const { selected, toggle } = selection;
@@ -35,16 +42,7 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
   const sorting = useSorting();
   const criteriaKey = JSON.stringify(criteria);
   const { opened, setOpen } = useOpenedClusters(criteriaKey);
-  const [layout] = useState(createRowLayout);
-  const [pageInView, setPageInView] = useState(0);
-  const { rows, answered, error, retry } = useItemPages(
-    criteria,
-    pageInView,
-    unfolded ? undefined : opened,
-  );
-
-  const loaded = answered !== undefined;
-  const drawn = useDrawnRows(rows, answered);
+  const { rows, error, refetch, readMore } = useItemPages(criteria, unfolded ? undefined : opened);
   const list = useRef<FlatList<ListedItem>>(null);
   useScrollToTop(list);
   const scrolledFor = useRef(criteriaKey);
@@ -53,36 +51,26 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
       list.current?.scrollToOffset({ offset: 0, animated: false });
     scrolledFor.current = criteriaKey;
   }, [criteriaKey]);
-  const followView = ({ viewableItems: [top] }: { viewableItems: ViewToken[] }) => {
-    if (top) setPageInView(Math.floor((top.index ?? 0) / PAGE_ROWS));
-  };
-
   const shared = { criteria, catalog, selected, actions, onOpen: setOpen, onSort: sorting.start };
-  const renderRow: ListRenderItem<ListedItem> = ({ item: row, index }) =>
-    row ? (
-      <ListEntry row={row} onMeasured={layout.measured} {...shared} />
-    ) : (
-      <View style={{ height: layout.heightAt(index) }} />
-    );
+  const renderRow: ListRenderItem<ListedItem> = ({ item }) => <ListEntry row={item} {...shared} />;
 
   return (
     <GestureHandlerRootView style={styles.fill}>
       <FlatList
         ref={list}
         testID="item-list"
-        data={drawn}
+        data={rows}
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={5}
         renderItem={renderRow}
         keyExtractor={rowKey}
-        getItemLayout={layout.layoutOf}
         windowSize={5}
-        onViewableItemsChanged={followView}
+        onEndReached={readMore}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListEmptyComponent={loaded && rows.length === 0 ? <View>{empty}</View> : null}
+        ListEmptyComponent={rows?.length === 0 ? <View>{empty}</View> : null}
         ListFooterComponent={
-          loaded && !error ? null : <LoadingView error={error} onRetry={retry} />
+          rows && !error ? null : <LoadingView error={error} onRetry={refetch} />
         }
         contentContainerStyle={[useColumn().style, styles.content]}
       />

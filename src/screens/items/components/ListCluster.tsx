@@ -47,7 +47,7 @@ export function ListCluster(props: Props) {
 
   const trailing = selected ? (
     <IconButton
-      look="bare"
+      variant="bare"
       icon={chevron}
       label={t(open ? 'items.cluster.close' : 'items.cluster.open')}
       onPress={fold}

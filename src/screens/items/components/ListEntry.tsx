@@ -6,22 +6,19 @@ import { DayHeading } from './DayHeading';
 import { CLUSTER_INDENT, ListCluster } from './ListCluster';
 import { ListRow } from './ListRow';
 
-type Row = NonNullable<ListedItem>;
-
 interface Props extends Omit<ComponentProps<typeof ListCluster>, 'cluster' | 'item' | 'open'> {
-  row: Row;
-  onMeasured(row: Row, height: number): void;
+  row: ListedItem;
 }
 
 /** One place in the list: an item or a cluster, under its day's heading when it is the day's first. */
 export function ListEntry(props: Props) {
-  const { row, criteria, catalog, selected, actions, onOpen, onSort, onMeasured } = props;
+  const { row, criteria, catalog, selected, actions, onOpen, onSort } = props;
   const today = useToday();
   const { item, cluster, daySum } = row;
   const open = !!row.opened;
   const selectDay = () => actions.toggle({ ...criteria, from: item.day, to: item.day });
   return (
-    <View onLayout={({ nativeEvent }) => onMeasured(row, nativeEvent.layout.height)}>
+    <View>
       {!!daySum && (
         <DayHeading
           day={item.day}

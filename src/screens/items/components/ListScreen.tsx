@@ -26,7 +26,7 @@ export function ListScreen({ title, hasItems, link, footer, ...list }: Props) {
           {!selected && link}
           {(hasItems || selected) && (
             <Button
-              look="plain"
+              variant="plain"
               testID={selected ? 'selection-stop' : 'selection-start'}
               label={t(selected ? 'common.cancel' : 'items.select.start')}
               onPress={selected ? stop : () => start([])}

@@ -1,21 +1,15 @@
 import { t } from 'i18next';
-import { type ReactNode, useState } from 'react';
-import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  PanGestureHandler,
-  type PanGestureHandlerStateChangeEvent,
-  State,
-} from 'react-native-gesture-handler';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
-import { motionMs, radius, space, themed } from '@/theme';
+import { radius, space, themed } from '@/theme';
 import type { RowControls } from '../../shared/items/RowCard';
 
 /** How far a row must be dragged for letting go to delete it. */
 const SWIPE_DISTANCE = 80;
-/** A flick counts as far as it would get in this many seconds more. */
-const FLICK_SECONDS = 0.05;
-const SIDEWAYS: [number, number] = [-10, 10];
-const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
+/** A drag goes to whichever it passes this far first: the row, the list's scroll or iOS's back swipe. */
+const SLOP = 10;
 
 interface Props {
   enabled: boolean;
@@ -28,77 +22,65 @@ interface Props {
   children(controls: RowControls): ReactNode;
 }
 
-/**
- * A row that a swipe deletes, and so does a screen reader's action. The library's `Swipeable` would
- * measure itself twice and draw what lies behind it, in every row.
- */
+/** A row that a swipe to the left deletes, and so does a screen reader's action. */
 export function SwipeToDelete({ enabled, version, onDelete, children, ...presses }: Props) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const [offset, setOffset] = useState(() => new Animated.Value(0));
+  const row = useRef<Swipeable>(null);
+  const endedSideways = useRef(false);
   // A mouse reports the end of a drag as a press too.
-  const [dragged, setDragged] = useState(false);
-  const [shownVersion, setShownVersion] = useState(version);
-  if (version !== shownVersion) {
-    setShownVersion(version);
-    setOffset(new Animated.Value(0));
-    setDragged(false);
-  }
-  const slideTo = (toValue: number) =>
-    Animated.timing(offset, { toValue, duration: motionMs.pop, ...DRIVER });
+  const [draggedVersion, setDraggedVersion] = useState<number>();
+  const dragged = draggedVersion === version;
+  useEffect(() => {
+    if (draggedVersion !== undefined && !dragged) row.current?.close();
+  }, [draggedVersion, dragged]);
 
-  async function follow({ nativeEvent }: PanGestureHandlerStateChangeEvent) {
-    const { state, oldState, translationX, velocityX } = nativeEvent;
-    if (state === State.ACTIVE) setDragged(true);
-    if (oldState !== State.ACTIVE) return;
-    if (state === State.END && translationX + FLICK_SECONDS * velocityX < -SWIPE_DISTANCE) {
-      slideTo(-width).start();
-      if (await onDelete()) return;
-    }
-    slideTo(0).start(({ finished }) => finished && setDragged(false));
+  async function opened() {
+    if (!endedSideways.current || !(await onDelete())) row.current?.close();
   }
 
-  const translateX = offset.interpolate({
-    inputRange: [-1, 0],
-    outputRange: [-1, 0],
-    extrapolateRight: 'clamp',
-  });
   return (
-    <View style={styles.row}>
-      {dragged && (
-        <View style={styles.behind}>
-          <Icon name="trash-outline" tone="card" />
+    <Swipeable
+      ref={row}
+      enabled={enabled}
+      activeOffsetX={-SLOP}
+      failOffsetX={SLOP}
+      failOffsetY={[-SLOP, SLOP]}
+      rightThreshold={SWIPE_DISTANCE}
+      useNativeAnimations={Platform.OS !== 'web'}
+      containerStyle={styles.row}
+      renderRightActions={() => (
+        <View style={[styles.behind, dragged && styles.shown]}>
+          {dragged && <Icon name="trash-outline" tone="card" />}
         </View>
       )}
-      <PanGestureHandler
-        enabled={enabled}
-        activeOffsetX={SIDEWAYS}
-        touchAction="pan-y"
-        onGestureEvent={Animated.event([{ nativeEvent: { translationX: offset } }], DRIVER)}
-        onHandlerStateChange={follow}
-      >
-        <Animated.View style={{ transform: [{ translateX }] }}>
-          {children({
-            onPress: () => !dragged && presses.onPress(),
-            onLongPress: () => !dragged && presses.onLongPress(),
-            accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
-            onAccessibilityAction: ({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' && onDelete(),
-          })}
-        </Animated.View>
-      </PanGestureHandler>
-    </View>
+      onSwipeableOpenStartDrag={() => setDraggedVersion(version)}
+      onEnded={({ nativeEvent: { translationX, translationY } }) => {
+        endedSideways.current = -Number(translationX) > Math.abs(Number(translationY));
+      }}
+      // The library says that it will open just before it reports where the drag ended.
+      onSwipeableWillOpen={() => queueMicrotask(opened)}
+      onSwipeableClose={() => setDraggedVersion(undefined)}
+    >
+      {children({
+        onPress: () => !dragged && presses.onPress(),
+        onLongPress: () => !dragged && presses.onLongPress(),
+        accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
+        onAccessibilityAction: ({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete(),
+      })}
+    </Swipeable>
   );
 }
 
 const useStyles = themed((colors) => ({
-  row: { marginBottom: space.sm },
+  // Visible, so that the keyboard's focus ring is not cut off.
+  row: { marginBottom: space.sm, overflow: 'visible' },
   behind: {
-    ...StyleSheet.absoluteFill,
+    flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.xl,
     borderRadius: radius.row,
-    backgroundColor: colors.danger,
   },
+  shown: { backgroundColor: colors.danger },
 }));

@@ -23,7 +23,7 @@ export function CalendarDay({ day, written, onPress }: Props) {
   const styles = useStyles();
   const today = useToday();
   const isFuture = day > today;
-  const words = [
+  const content = [
     formatDay(day, 'weekdayFull'),
     written
       ? t('journal.calendar.entries', { count: written.entries })
@@ -33,7 +33,7 @@ export function CalendarDay({ day, written, onPress }: Props) {
   return (
     <Tappable
       testID={`journal-calendar-${day}`}
-      label={words.filter(Boolean).join('. ')}
+      label={content.filter(Boolean).join('. ')}
       disabled={isFuture && !written}
       onPress={onPress}
       style={[styles.day, written && styles.written, day === today && styles.today]}

@@ -49,7 +49,7 @@ export function DayCard({ day }: { day: Day }) {
         onPress={() => navigation.navigate('ItemGroup', { day })}
         style={styles.link}
       >
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind="label">{title}</Typography>
           {detail !== '' && (
             <Typography kind="caption" tone="muted" numberOfLines={1}>
@@ -97,5 +97,5 @@ export function DayChip({ day }: { day: Day }) {
 const styles = StyleSheet.create({
   card: { padding: space.md },
   link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1, gap: space.xs },
+  texts: { flex: 1, gap: space.xs },
 });

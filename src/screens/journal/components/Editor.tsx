@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useColumn } from '@/components/layout/useColumn';
@@ -20,19 +20,19 @@ import { EntryPhotos } from './EntryPhotos';
 /** At the usual text size: two lines and the prompt's buttons. */
 const MIN_INPUT_HEIGHT = 124;
 
-export function Editor({ writer, writable }: { writer: Writer; writable: boolean }) {
+export function Editor({ editor, writable }: { editor: EntryEditor; writable: boolean }) {
   const column = useColumn();
   const { typing, compact } = useCompactLayout();
-  const { exists, leave, remove, split } = useEditorSession(writer);
-  const photos = useEntryPhotos(writer);
-  const day = useEditorState(writer, ({ words }) => words.day);
-  const offered = useEditorState(writer, ({ status }) => status === 'offered');
+  const { exists, leave, remove, split } = useEditorSession(editor);
+  const photos = useEntryPhotos(editor);
+  const day = useEditorState(editor, ({ content }) => content.day);
+  const offered = useEditorState(editor, ({ status }) => status === 'offered');
   const textScale = Math.min(2, useTextScale());
   const minHeight = MIN_INPUT_HEIGHT * (typing ? 1 : textScale);
 
   function keep() {
-    writer.edit({});
-    void writer.flush();
+    editor.edit({});
+    void editor.flush();
   }
 
   function finish() {
@@ -45,7 +45,7 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
     <Screen
       unscrolled
       title={t('journal.entry')}
-      footer={<EditorFooter writer={writer} writable={writable} photos={photos} />}
+      footer={<EditorFooter editor={editor} writable={writable} photos={photos} />}
       actions={
         writable && (
           <>
@@ -59,7 +59,7 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
             )}
             <IconButton
               testID="journal-done"
-              look="primary"
+              variant="primary"
               icon="checkmark"
               label={t('common.done')}
               onPress={finish}
@@ -74,12 +74,12 @@ export function Editor({ writer, writable }: { writer: Writer; writable: boolean
           style={styles.details}
           contentContainerStyle={styles.stack}
         >
-          <EntryNotes writer={writer} writable={writable} onSplit={split} />
-          <EntryDetails writer={writer} writable={writable} compact={compact} />
+          <EntryNotes editor={editor} writable={writable} onSplit={split} />
+          <EntryDetails editor={editor} writable={writable} compact={compact} />
           <EntryPhotos photos={photos} writable={writable} compact={compact} />
         </ScrollView>
         <View style={[styles.input, { minHeight }]}>
-          {writable ? <EntryInput writer={writer} /> : <ReadOnlyEntry writer={writer} />}
+          {writable ? <EntryInput editor={editor} /> : <ReadOnlyEntry editor={editor} />}
         </View>
         {!compact && <DayCard day={day} />}
         {offered && writable && (

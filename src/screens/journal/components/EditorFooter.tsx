@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { useColumn } from '@/components/layout/useColumn';
@@ -15,29 +15,29 @@ import { VersionsDialog } from './VersionsDialog';
 const ROOMY_WIDTH = 320;
 
 interface Props {
-  writer: Writer;
+  editor: EntryEditor;
   writable: boolean;
   photos: EntryPhotoControls;
 }
 
 /** Stays above the keyboard and under any toast. */
-export function EditorFooter({ writer, writable, photos }: Props) {
+export function EditorFooter({ editor, writable, photos }: Props) {
   const [showsVersions, setShowsVersions] = useState(false);
   const roomy = useColumn().innerWidth / useTextScale() >= ROOMY_WIDTH;
   const hasPast = useEditorState(
-    writer,
+    editor,
     ({ status, emptied }) => emptied || (status !== 'blank' && status !== 'offered'),
   );
 
   async function showVersions() {
     Keyboard.dismiss();
-    await writer.flush();
+    await editor.flush();
     setShowsVersions(true);
   }
 
   return (
     <View style={styles.footer}>
-      <SaveLine writer={writer} addingPhotos={photos.preparing} />
+      <SaveLine editor={editor} addingPhotos={photos.preparing} />
       <View style={styles.tools}>
         {hasPast && (
           <Chip
@@ -69,7 +69,7 @@ export function EditorFooter({ writer, writable, photos }: Props) {
       </View>
       {showsVersions && (
         <VersionsDialog
-          writer={writer}
+          editor={editor}
           writable={writable}
           onClose={() => setShowsVersions(false)}
         />

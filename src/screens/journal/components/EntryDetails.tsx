@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { Button } from '@/components/common/Button';
 import { Chip, Chips } from '@/components/common/Chip';
 import { ModalDialog } from '@/components/common/ModalDialog';
@@ -16,18 +16,18 @@ import { DayDialog } from './DayDialog';
 import { MoodPicker } from './MoodPicker';
 
 interface Props {
-  writer: Writer;
+  editor: EntryEditor;
   writable: boolean;
   /** Folds the mood and the day's items into chips beside the date. */
   compact: boolean;
 }
 
 /** The date and the mood. */
-export function EntryDetails({ writer, writable, compact }: Props) {
+export function EntryDetails({ editor, writable, compact }: Props) {
   const gate = usePremiumGate();
   const today = useToday();
-  const day = useEditorState(writer, ({ words }) => words.day);
-  const mood = useEditorState(writer, ({ words }) => words.mood);
+  const day = useEditorState(editor, ({ content }) => content.day);
+  const mood = useEditorState(editor, ({ content }) => content.mood);
   const [choosing, setChoosing] = useState<'day' | 'mood' | null>(null);
   const close = () => setChoosing(null);
   const choose = (which: 'day' | 'mood') => () => {
@@ -35,7 +35,7 @@ export function EntryDetails({ writer, writable, compact }: Props) {
     gate('journal', () => setChoosing(which));
   };
   const setMood = (value: number | null) => {
-    writer.edit({ mood: value });
+    editor.edit({ mood: value });
     close();
   };
 
@@ -69,7 +69,7 @@ export function EntryDetails({ writer, writable, compact }: Props) {
         {compact && <DayChip day={day} />}
         {showsFaces && mood !== null && (
           <Button
-            look="plain"
+            variant="plain"
             label={t('journal.clearMood')}
             onPress={() => setMood(null)}
             style={styles.clear}
@@ -78,13 +78,17 @@ export function EntryDetails({ writer, writable, compact }: Props) {
       </Chips>
       {showsFaces && faces}
       {choosing === 'day' && (
-        <DayDialog day={day} onChoose={(value) => writer.edit({ day: value })} onClose={close} />
+        <DayDialog day={day} onChoose={(value) => editor.edit({ day: value })} onClose={close} />
       )}
       {choosing === 'mood' && (
         <ModalDialog title={t('journal.mood')} onClose={close}>
           {faces}
           {mood !== null && (
-            <Button look="outline" label={t('journal.clearMood')} onPress={() => setMood(null)} />
+            <Button
+              variant="outline"
+              label={t('journal.clearMood')}
+              onPress={() => setMood(null)}
+            />
           )}
         </ModalDialog>
       )}

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import { Platform, ScrollView, TextInput, View } from 'react-native';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
@@ -11,9 +11,9 @@ import { useEditorState } from '../hooks/useEditorState';
 import { OWN_DIRECTION } from '../logic/direction';
 
 /** The words of an entry that cannot be edited. */
-export function ReadOnlyEntry({ writer }: { writer: Writer }) {
+export function ReadOnlyEntry({ editor }: { editor: EntryEditor }) {
   const styles = useStyles();
-  const text = useEditorState(writer, ({ words }) => words.text);
+  const text = useEditorState(editor, ({ content }) => content.text);
   // Android disables a read-only field, which then neither scrolls nor lets its text be copied.
   return Platform.OS === 'android' ? (
     <ScrollView style={styles.frame} contentContainerStyle={styles.margins}>
@@ -38,19 +38,19 @@ export function ReadOnlyEntry({ writer }: { writer: Writer }) {
  * The field fills the room above the keyboard and scrolls by itself, so the system keeps
  * the caret in view. A prompt is only a placeholder until it is used.
  */
-export function EntryInput({ writer }: { writer: Writer }) {
+export function EntryInput({ editor }: { editor: EntryEditor }) {
   const styles = useStyles();
   const colors = useColors();
   const field = useRef<TextInput>(null);
-  const text = useEditorState(writer, ({ words }) => words.text);
-  const [isNew] = useState(() => isBlank(writer.state.getState().words));
+  const text = useEditorState(editor, ({ content }) => content.text);
+  const [isNew] = useState(() => isBlank(editor.state.getState().content));
   const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
   const [focused, setFocused] = useState(false);
   const prompt = prompts[turn % prompts.length];
 
   function takePrompt() {
-    writer.edit({ text: `${prompt}\n\n` });
+    editor.edit({ text: `${prompt}\n\n` });
     field.current?.focus();
   }
 
@@ -66,7 +66,7 @@ export function EntryInput({ writer }: { writer: Writer }) {
         placeholder={prompt}
         placeholderTextColor={colors.muted}
         value={text}
-        onChangeText={(typed) => writer.edit({ text: typed })}
+        onChangeText={(typed) => editor.edit({ text: typed })}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[styles.margins, styles.field, styles.ringless]}
@@ -74,14 +74,14 @@ export function EntryInput({ writer }: { writer: Writer }) {
       {text === '' && (
         <View style={styles.prompts}>
           <Button
-            look="plain"
+            variant="plain"
             testID="journal-prompt"
             label={t('journal.usePrompt')}
             onPress={takePrompt}
             style={styles.use}
           />
           <IconButton
-            look="bare"
+            variant="bare"
             icon="shuffle"
             label={t('journal.anotherPrompt')}
             onPress={() => setTurn(turn + 1)}

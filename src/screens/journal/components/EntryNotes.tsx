@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { editRecords } from '@/application/records';
 import { LIMITS } from '@/domain/limits';
 import { lengthOf } from '@/domain/text';
@@ -11,7 +11,7 @@ import { Note } from './Note';
 import { ReadOnlyNote } from './ReadOnlyNote';
 
 interface Props {
-  writer: Writer;
+  editor: EntryEditor;
   writable: boolean;
   onSplit(): void;
 }
@@ -19,22 +19,24 @@ interface Props {
 const limit = LIMITS.journalText;
 
 /** Warnings about the entry: not saved, too long, or changed on another device. */
-export function EntryNotes({ writer, writable, onSplit }: Props) {
+export function EntryNotes({ editor, writable, onSplit }: Props) {
   const app = useApp();
   const attempt = useAttempt();
   const cause = useEditorState(
-    writer,
+    editor,
     ({ status, error }) => status === 'failed' && causeText(error),
   );
-  const excess = useEditorState(writer, ({ words }) => Math.max(0, lengthOf(words.text) - limit));
+  const excess = useEditorState(editor, ({ content }) =>
+    Math.max(0, lengthOf(content.text) - limit),
+  );
   const isSaved = useEditorState(
-    writer,
+    editor,
     ({ status }) => status !== 'offered' && status !== 'failed',
   );
-  const interruption = useEditorState(writer, (state) => state.interruption);
-  const isOtherVersion = useEditorState(writer, (state) => state.otherVersionOf !== null);
+  const interruption = useEditorState(editor, (state) => state.interruption);
+  const isOtherVersion = useEditorState(editor, (state) => state.otherVersionOf !== null);
   const keepBoth = () =>
-    attempt(() => editRecords(app, 'journal', [writer.id], () => ({ otherVersionOf: null })));
+    attempt(() => editRecords(app, 'journal', [editor.id], () => ({ otherVersionOf: null })));
 
   return (
     <>
@@ -45,7 +47,7 @@ export function EntryNotes({ writer, writable, onSplit }: Props) {
           icon="alert-circle-outline"
           text={`${t('notices.notSaved', { cause })} ${t('journal.notKept')}`}
           spoken={t('notices.notSaved', { cause })}
-          action={{ label: t('common.retry'), onPress: () => void writer.flush() }}
+          action={{ label: t('common.retry'), onPress: () => void editor.flush() }}
         />
       )}
       {excess > 0 && (

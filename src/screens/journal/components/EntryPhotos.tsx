@@ -25,8 +25,8 @@ export function EntryPhotos({
 }: Props) {
   const fitting = (useColumn().innerWidth + space.sm) / MOST_ENTRY_PHOTOS - space.sm;
   const size = compact ? MIN_TOUCH_SIZE : Math.min(LARGEST, Math.floor(fitting));
-  const { step } = intake;
-  const problem = step.name === 'idle' && step.problem && t(`photos.${step.problem}`);
+  const { stage } = intake;
+  const problem = stage.name === 'idle' && stage.problem && t(`photos.${stage.problem}`);
   return (
     <>
       {(names.length > 0 || preparing) && (

@@ -18,14 +18,14 @@ export function GoneEntry({ id, onRestored }: { id: string; onRestored(): void }
   );
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
 
-  const words = data.length > 0 ? 'restorable' : 'gone';
+  const content = data.length > 0 ? 'restorable' : 'gone';
   return (
     <EmptyMessage
       icon="book-outline"
-      title={t(`journal.${words}Title`)}
-      body={t(`journal.${words}Body`)}
+      title={t(`journal.${content}Title`)}
+      body={t(`journal.${content}Body`)}
     >
-      {words === 'restorable' && (
+      {content === 'restorable' && (
         <Button
           testID="journal-restore"
           label={t('journal.restore')}
@@ -33,7 +33,7 @@ export function GoneEntry({ id, onRestored }: { id: string; onRestored(): void }
         />
       )}
       <Button
-        look={words === 'gone' ? 'primary' : 'outline'}
+        variant={content === 'gone' ? 'primary' : 'outline'}
         label={t('journal.openJournal')}
         onPress={() => navigation.popTo('Journal')}
       />

@@ -23,7 +23,7 @@ const TITLE_WIDTH = 90;
 
 const LEAST_WIDTH = 7 * MIN_TOUCH_SIZE + 2;
 
-const STEPS = [
+const ARROWS = [
   ['earlierYear', 'play-back-outline', -12],
   ['earlierMonth', 'chevron-back', -1],
   ['laterMonth', 'chevron-forward', 1],
@@ -51,7 +51,7 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
   }));
   if (!data || error) return <LoadingView error={error} onRetry={refetch} />;
 
-  function step(months: number) {
+  function shiftBy(months: number) {
     const reached = monthStart(month, months);
     const next = reached < thisMonth ? reached : thisMonth;
     setMonth(next);
@@ -69,14 +69,14 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
           {formatDay(data.month, 'month')}
         </Typography>
         <View style={styles.steps}>
-          {STEPS.map(([name, icon, months]) => (
+          {ARROWS.map(([name, icon, months]) => (
             <IconButton
               key={name}
-              look="bare"
+              variant="bare"
               icon={icon}
               label={t(`journal.calendar.${name}`)}
               disabled={months > 0 && month >= thisMonth}
-              onPress={() => step(months)}
+              onPress={() => shiftBy(months)}
             />
           ))}
         </View>

@@ -14,7 +14,7 @@ export function LaterDay({ after, onPress }: { after: Day; onPress(day: Day): vo
   if (!day) return null;
   return (
     <Button
-      look="outline"
+      variant="outline"
       testID="journal-later"
       icon="arrow-up"
       label={t('journal.calendar.later', { day: dayName(day, today) })}

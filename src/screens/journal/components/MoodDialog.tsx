@@ -44,7 +44,7 @@ export function MoodDialog({ filter, onFilter, onClose }: Props) {
         onChange={choose}
       />
       {filter !== null && (
-        <Button look="outline" label={t('journal.clearMood')} onPress={() => choose(null)} />
+        <Button variant="outline" label={t('journal.clearMood')} onPress={() => choose(null)} />
       )}
     </ModalDialog>
   );

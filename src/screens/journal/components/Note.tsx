@@ -30,7 +30,7 @@ export function Note({ icon, text, spoken, danger, action, testID }: Props) {
           {text}
         </Typography>
       </View>
-      {action && <Button look="outline" testID={`${testID}-action`} {...action} />}
+      {action && <Button variant="outline" testID={`${testID}-action`} {...action} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type SaveStatus, SETTLE_MS, type Writer } from '@/application/journal/writer.types';
+import { type SaveStatus, SETTLE_MS, type EntryEditor } from '@/application/journal/editor.types';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { LIMITS } from '@/domain/limits';
@@ -21,16 +21,16 @@ const MARKS: Record<SaveStatus, [IconName, ColorName]> = {
 };
 
 interface Props {
-  writer: Writer;
+  editor: EntryEditor;
   /** Chosen photos are still on their way into the entry. */
   addingPhotos: boolean;
 }
 
-function Status({ writer, addingPhotos }: Props) {
-  const [settled, setStatus] = useState(writer.state.getState().status);
+function Status({ editor, addingPhotos }: Props) {
+  const [settled, setStatus] = useState(editor.state.getState().status);
   useEffect(() => {
     let settling: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = writer.state.subscribe((state, before) => {
+    const unsubscribe = editor.state.subscribe((state, before) => {
       if (state.status === before.status) return;
       clearTimeout(settling);
       if (state.status === 'saved') settling = setTimeout(() => setStatus('saved'), SETTLE_MS);
@@ -40,22 +40,22 @@ function Status({ writer, addingPhotos }: Props) {
       clearTimeout(settling);
       unsubscribe();
     };
-  }, [writer]);
+  }, [editor]);
   const status = addingPhotos && settled !== 'failed' ? 'saving' : settled;
   const [icon, tone] = MARKS[status];
   return (
     <View style={styles.status}>
       <Icon name={icon} size={16} tone={tone} />
-      <Typography testID="journal-status" kind="caption" tone={tone} style={styles.words}>
+      <Typography testID="journal-status" kind="caption" tone={tone} style={styles.texts}>
         {t(`journal.status.${status}`)}
       </Typography>
     </View>
   );
 }
 
-function Counter({ writer }: { writer: Writer }) {
-  const length = useEditorState(writer, ({ words }) =>
-    Math.max(COUNT_FROM - 1, lengthOf(words.text)),
+function Counter({ editor }: { editor: EntryEditor }) {
+  const length = useEditorState(editor, ({ content }) =>
+    Math.max(COUNT_FROM - 1, lengthOf(content.text)),
   );
   if (length < COUNT_FROM) return null;
   return (
@@ -72,11 +72,11 @@ function Counter({ writer }: { writer: Writer }) {
 }
 
 /** Whether the entry is saved, and how near the limit it is. */
-export function SaveLine({ writer, addingPhotos }: Props) {
+export function SaveLine({ editor, addingPhotos }: Props) {
   return (
     <View style={styles.line}>
-      <Status writer={writer} addingPhotos={addingPhotos} />
-      <Counter writer={writer} />
+      <Status editor={editor} addingPhotos={addingPhotos} />
+      <Counter editor={editor} />
     </View>
   );
 }
@@ -84,6 +84,6 @@ export function SaveLine({ writer, addingPhotos }: Props) {
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  words: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
   counter: { fontVariant: ['tabular-nums'] },
 });

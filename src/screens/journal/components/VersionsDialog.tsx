@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { earlierVersions } from '@/application/journal/versions';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { LoadingView } from '@/components/common/LoadingView';
 import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
-import { hasWords } from '@/domain/journal/content';
+import { hasText } from '@/domain/journal/content';
 import { excerptOf } from '@/domain/journal/search';
 import type { Version } from '@/domain/journal/versions';
 import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
@@ -40,17 +40,21 @@ function VersionCard({ version, onRestore }: { version: Version; onRestore?(): v
         {mood !== null && ` · ${moodName(mood)}`}
       </Typography>
       {photos.length > 0 && <RowPhotos photos={photos.map((name) => ({ name }))} />}
-      {hasWords(version) && (
+      {hasText(version) && (
         <Typography selectable style={OWN_DIRECTION}>
           {whole ? text : opening}
         </Typography>
       )}
       {!whole && (
-        <Button look="plain" label={t('journal.versions.readAll')} onPress={() => setWhole(true)} />
+        <Button
+          variant="plain"
+          label={t('journal.versions.readAll')}
+          onPress={() => setWhole(true)}
+        />
       )}
       {onRestore && (
         <Button
-          look="outline"
+          variant="outline"
           testID="journal-version-restore"
           label={t('journal.versions.restore')}
           onPress={onRestore}
@@ -61,23 +65,23 @@ function VersionCard({ version, onRestore }: { version: Version; onRestore?(): v
 }
 
 interface Props {
-  writer: Writer;
+  editor: EntryEditor;
   writable: boolean;
   onClose(): void;
 }
 
-export function VersionsDialog({ writer, writable, onClose }: Props) {
+export function VersionsDialog({ editor, writable, onClose }: Props) {
   const { clock, notices } = useApp();
   const attempt = useAttempt({ overlap: true });
-  const current = useEditorState(writer, ({ words }) => words);
-  const { data, error, refetch } = useRead(['journal', 'versions', writer.id, current], (tables) =>
-    earlierVersions(tables, writer.id, current, clock.now()),
+  const current = useEditorState(editor, ({ content }) => content);
+  const { data, error, refetch } = useRead(['journal', 'versions', editor.id, current], (tables) =>
+    earlierVersions(tables, editor.id, current, clock.now()),
   );
 
   function restore(version: Version) {
     onClose();
     void attempt(async () => {
-      await writer.restore(version);
+      await editor.restore(version);
       notices.show({ kind: 'info', text: t('journal.versions.restored') });
     });
   }

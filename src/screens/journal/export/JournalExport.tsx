@@ -30,7 +30,7 @@ export function ExportDatesButton() {
   return (
     <Button
       testID="journal-export-dates"
-      look="plain"
+      variant="plain"
       icon="share-outline"
       label={t('journalExport.someDates')}
       onPress={() => navigation.navigate('JournalExport', { dates: true })}

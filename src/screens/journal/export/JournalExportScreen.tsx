@@ -51,7 +51,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
   const scroll = useRef<ScrollView>(null);
   const drafts = useStoreValue(journal.held, (held) => held.drafts.length);
   const { data: all } = useRead(['journalOutline'], (tables) =>
-    tables.journalExport.outline(ALL_DAYS.from, ALL_DAYS.to),
+    tables.journal.outline(ALL_DAYS.from, ALL_DAYS.to),
   );
 
   const range = between ? { from: all?.[0]?.day ?? today, to: today, ...typed } : undefined;
@@ -75,7 +75,7 @@ export function JournalExportScreen({ route }: StaticScreenProps<{ dates?: boole
     <Button
       testID="journal-export-run"
       icon="share-outline"
-      look={exported ? 'outline' : 'primary'}
+      variant={exported ? 'outline' : 'primary'}
       label={t(exported ? 'journalExport.another' : 'journalExport.confirm')}
       disabled={working || chosen.length === 0}
       onPress={exportChosen}

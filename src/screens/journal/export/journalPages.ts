@@ -90,14 +90,14 @@ export const journalPages: JournalPages = {
   month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
   entryStart(entry, things) {
     const { day, mood, otherVersionOf } = entry;
-    const words = wholeText(entry).replace(/^\n+|\s+$/g, '');
+    const phrases = wholeText(entry).replace(/^\n+|\s+$/g, '');
     return [
-      markup`\n<article class="${words.length > LONG_TEXT ? 'long' : 'short'}"><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
+      markup`\n<article class="${phrases.length > LONG_TEXT ? 'long' : 'short'}"><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
       otherVersionOf && markup`<span class="other">${t('journal.otherVersion')}</span>`,
       mood && moodMarkup(mood as Mood),
       '</header>',
       things?.total && dayMarkup(day, things),
-      words && markup`<p class="words" dir="auto">${words}</p>`,
+      phrases && markup`<p class="words" dir="auto">${phrases}</p>`,
     ]
       .filter(Boolean)
       .join('');

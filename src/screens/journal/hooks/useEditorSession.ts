@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useEffect } from 'react';
 import type { App } from '@/application/app';
 import { undoEmptying } from '@/application/journal/deleted';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import type { Notices } from '@/application/notices';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
@@ -14,27 +14,27 @@ import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { useEditorState } from './useEditorState';
 
 /** Saves, and shows a failure in a toast, for when the editor is no longer there to show it. */
-async function saveOffScreen(writer: Writer, notices: Notices) {
-  await writer.flush();
-  const { status, error } = writer.state.getState();
+async function saveOffScreen(editor: EntryEditor, notices: Notices) {
+  await editor.flush();
+  const { status, error } = editor.state.getState();
   if (status !== 'failed') return;
   const retry = () => {
     notices.dismiss((one) => one.kind === 'failed');
-    void saveOffScreen(writer, notices);
+    void saveOffScreen(editor, notices);
   };
   notices.show({ kind: 'failed', error, retry });
 }
 
-async function closeEditor(app: App, writer: Writer) {
-  await saveOffScreen(writer, app.notices);
-  const { emptied, words } = writer.state.getState();
-  if (!emptied || writer.isAttached()) return;
-  const text = t(isBlank(words) ? 'journal.emptied' : 'journal.cleared');
-  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, writer.id, words) });
+async function closeEditor(app: App, editor: EntryEditor) {
+  await saveOffScreen(editor, app.notices);
+  const { emptied, content } = editor.state.getState();
+  if (!emptied || editor.isAttached()) return;
+  const text = t(isBlank(content) ? 'journal.emptied' : 'journal.cleared');
+  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, editor.id, content) });
 }
 
 /** Ties a writer to its screen, from opening the entry to leaving it. */
-export function useEditorSession(writer: Writer) {
+export function useEditorSession(editor: EntryEditor) {
   const app = useApp();
   const { notices } = app;
   const navigation = useStackNavigation();
@@ -42,27 +42,27 @@ export function useEditorSession(writer: Writer) {
   const guard = useDoubleTapGuard();
   const inView = useInView();
   const exists = useEditorState(
-    writer,
-    ({ status, words }) => status !== 'offered' && !isBlank(words),
+    editor,
+    ({ status, content }) => status !== 'offered' && !isBlank(content),
   );
-  useUnloadWarning(useEditorState(writer, ({ status }) => status === 'failed'));
+  useUnloadWarning(useEditorState(editor, ({ status }) => status === 'failed'));
 
   useEffect(() => {
-    const detach = writer.attach();
+    const detach = editor.attach();
     return () => {
       detach();
-      void closeEditor(app, writer);
+      void closeEditor(app, editor);
     };
-  }, [app, writer]);
+  }, [app, editor]);
 
   useEffect(() => {
-    if (!inView) void writer.flush();
-  }, [writer, inView]);
+    if (!inView) void editor.flush();
+  }, [editor, inView]);
 
   // So that a reload comes back to this entry. Its words never go in the address.
   useEffect(() => {
-    if (exists) navigation.replaceParams({ id: writer.id });
-  }, [exists, navigation, writer]);
+    if (exists) navigation.replaceParams({ id: editor.id });
+  }, [exists, navigation, editor]);
 
   const leave = () => navigation.isFocused() && navigation.goBack();
   return {
@@ -70,13 +70,14 @@ export function useEditorSession(writer: Writer) {
     leave,
     remove: () =>
       attempt(async () => {
-        notices.show({ kind: 'undo', text: t('journal.deleted'), undo: await writer.remove() });
+        const undo = await editor.remove();
+        if (undo) notices.show({ kind: 'undo', text: t('journal.deleted'), undo });
         leave();
       }),
     split: () =>
       attempt(async () => {
         guard();
-        const id = await writer.split();
+        const id = await editor.split();
         if (!id) return;
         notices.show({ kind: 'info', text: t('journal.continued') });
         navigation.replaceParams({ id });

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import type { Writer } from '@/application/journal/writer.types';
+import type { EntryEditor } from '@/application/journal/editor.types';
 import { MOST_ENTRY_PHOTOS } from '@/domain/journal/photos';
 import { useApp } from '../../shared/hooks/useApp';
 import { usePhotoIntake } from '../../shared/photos/usePhotoIntake';
@@ -10,20 +10,20 @@ import { useEditorState } from './useEditorState';
 export type EntryPhotoControls = ReturnType<typeof useEntryPhotos>;
 
 /** An entry's photos, and the ways to add and remove one. */
-export function useEntryPhotos(writer: Writer) {
+export function useEntryPhotos(editor: EntryEditor) {
   const { notices } = useApp();
   const names = useEditorState(
-    writer,
-    useShallow(({ words }) => words.photos),
+    editor,
+    useShallow(({ content }) => content.photos),
   );
-  const words = () => writer.state.getState().words;
+  const content = () => editor.state.getState().content;
 
   function save(photos: string[]) {
-    writer.edit({ photos });
-    return writer.flush();
+    editor.edit({ photos });
+    return editor.flush();
   }
 
-  const intake = usePhotoIntake<null>((name) => void save([...words().photos, name]));
+  const intake = usePhotoIntake<null>((name) => void save([...content().photos, name]));
   const room = MOST_ENTRY_PHOTOS - names.length;
 
   /** With no room left, a button says why instead of going grey. */
@@ -37,19 +37,19 @@ export function useEntryPhotos(writer: Writer) {
   return {
     names,
     intake,
-    preparing: intake.step.name === 'preparing',
+    preparing: intake.stage.name === 'preparing',
     take: ifRoom(() => intake.openCamera(null, t('journal.photo'))),
     choose: ifRoom(() => {
-      const { day, text } = words();
-      intake.openLibrary(null, { entryId: writer.id, day, text }, room);
+      const { day, text } = content();
+      intake.openLibrary(null, { entryId: editor.id, day, text }, room);
     }),
     remove(name: string) {
-      const place = words().photos.indexOf(name);
-      void save(words().photos.filter((other) => other !== name));
+      const place = content().photos.indexOf(name);
+      void save(content().photos.filter((other) => other !== name));
 
       intake.close();
       async function undo() {
-        const { photos } = words();
+        const { photos } = content();
         if (!photos.includes(name))
           await save([...photos.slice(0, place), name, ...photos.slice(place)]);
       }

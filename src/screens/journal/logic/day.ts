@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Catalog } from '@/domain/catalog';
-import { PHOTO_SLOTS } from '@/domain/photos';
+import { PHOTO_SLOTS } from '@/domain/itemFields';
 import type { DaySummary } from '@/services/types/queries/journal';
 
 const CATEGORIES_NAMED = 3;

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { repaceGoal } from '@/application/progress';
+import { repaceGoal } from '@/application/progress/commands';
 import { LinkRow } from '@/components/common/LinkRow';
-import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { Day } from '@/domain/days';
 import { type GoalProgress, goalStatus, needsRepacing, repaced } from '@/domain/progress/goal';
 import { formatDay } from '@/i18n/format';
-import { useApp } from '../../shared/hooks/useApp';
-import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { goalName } from '../../shared/progress/goalWords';
+import { useUndoable } from '../../shared/hooks/useUndoable';
+import { goalName, repacedText } from '../../shared/progress/goalText';
 
 function whatIsLeft(goal: GoalProgress, today: Day) {
   const status = goalStatus(goal, today);
@@ -25,17 +23,9 @@ function whatIsLeft(goal: GoalProgress, today: Day) {
 
 /** The way to set or change the goal, and to re-pace one that has fallen far behind. */
 export function GoalRows({ goal }: { goal: GoalProgress | null }) {
-  const app = useApp();
-  const attempt = useAttempt();
-  const guard = useDoubleTapGuard();
+  const undoable = useUndoable();
   const navigation = useNavigation();
   const today = useToday();
-
-  function repace() {
-    guard();
-    void attempt(() => repaceGoal(app));
-  }
-
   return (
     <>
       {goal && needsRepacing(goal, today) && (
@@ -45,7 +35,7 @@ export function GoalRows({ goal }: { goal: GoalProgress | null }) {
           trailingIcon={null}
           title={t('progress.goal.repace')}
           detail={t('progress.goal.repaceDetail', { day: formatDay(repaced(goal, today).endDay) })}
-          onPress={repace}
+          onPress={() => undoable(repaceGoal, repacedText)}
         />
       )}
       <LinkRow

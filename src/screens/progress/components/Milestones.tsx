@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Milestone } from '@/application/wall';
+import type { Milestone } from '@/application/progress/wall';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -17,7 +17,7 @@ function Line({ count, note, fraction }: { count: number; note: string; fraction
     <View accessible testID={toCome ? undefined : 'milestone-row'} style={styles.line}>
       <Emblem milestone={count} toCome={toCome} />
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind="label">{t('progress.things', { count })}</Typography>
           <Typography kind="caption" tone="muted">
             {note}
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   card: { padding: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   body: { flex: 1, gap: space.xs },
-  words: {
+  texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

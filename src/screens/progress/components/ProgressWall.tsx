@@ -1,12 +1,12 @@
 import { t } from 'i18next';
-import { readGoalWall, readWall } from '@/application/wall';
+import { readGoalWall, readWall } from '@/application/progress/wall';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Typography } from '@/components/common/Typography';
 import { type GoalProgress, goalStatus } from '@/domain/progress/goal';
 import { allSheets } from '@/domain/progress/wall';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
-import { goalName, paceText } from '../../shared/progress/goalWords';
+import { goalName, paceText } from '../../shared/progress/goalText';
 import { useCounts } from '../hooks/useCounts';
 import { WallCard } from './WallCard';
 

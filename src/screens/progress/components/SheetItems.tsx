@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import { Dot } from '@/components/common/Dot';
 import { LinkRow } from '@/components/common/LinkRow';
 import { LoadingView } from '@/components/common/LoadingView';
-import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { categoryOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { dayName } from '@/i18n/phrases';
@@ -59,11 +58,5 @@ export function SheetItems({ ids }: { ids: string[] }) {
     return linesOf(ids.flatMap((id) => byId.get(id) ?? []));
   });
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
-  return (
-    <BelowTheFold>
-      {data.map((line) => (
-        <LineRow key={line.first.id} {...line} />
-      ))}
-    </BelowTheFold>
-  );
+  return data.map((line) => <LineRow key={line.first.id} {...line} />);
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { WallData } from '@/application/wall';
+import type { WallData } from '@/application/progress/wall';
 import { Tappable } from '@/components/common/Tappable';
 import { Tiles } from '@/components/common/Tiles';
 import { useColumn } from '@/components/layout/useColumn';
@@ -49,7 +49,7 @@ function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
   const navigation = useStackNavigation();
   const { index, colors, firstTile, tileCount } = panel;
   const { from, to } = spanOfPanel(index, unit);
-  const place = (step: number) => ((step + 0.5) * side) / 10 - MARK / 2;
+  const place = (nth: number) => ((nth + 0.5) * side) / 10 - MARK / 2;
   const box = [{ width: side, minHeight: MIN_TOUCH_SIZE }, marked !== undefined && styles.raised];
   const tiles = (
     <>

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { WallData } from '@/application/wall';
+import type { WallData } from '@/application/progress/wall';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';

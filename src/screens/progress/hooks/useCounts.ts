@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { type Counts, scopeOfGoal, type WallScope } from '@/application/wall';
+import { type Counts, scopeOfGoal, type WallScope } from '@/application/progress/wall';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 
 export const useCounts = (): Counts =>

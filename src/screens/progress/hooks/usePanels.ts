@@ -1,4 +1,4 @@
-import type { WallData } from '@/application/wall';
+import type { WallData } from '@/application/progress/wall';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import type { Panel } from '@/domain/progress/wall';
 import type { TileColor } from '@/domain/tiles/drawTiles';

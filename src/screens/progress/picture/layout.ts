@@ -70,17 +70,17 @@ const framed = ({ count, caption, footer }: Words, blocks: PictureBlock[]): Pict
 function gridOf(count: number, gap: number, fewestColumns: number) {
   const columns = Math.max(fewestColumns, Math.ceil(Math.sqrt(count)));
   const rows = Math.max(1, Math.ceil(count / columns));
-  const step = (TILES.side + gap) / columns;
-  return { columns, places: rows * columns, step, y: TILES.y + ((columns - rows) * step) / 2 };
+  const pitch = (TILES.side + gap) / columns;
+  return { columns, places: rows * columns, pitch, y: TILES.y + ((columns - rows) * pitch) / 2 };
 }
 
 /** The last row is made up with faint panels. */
-export function wallPicture(words: Words, panels: readonly (readonly TileColor[])[]) {
-  const { columns, places, step, y } = gridOf(panels.length, PANEL_GAP, 1);
+export function wallPicture(phrases: Words, panels: readonly (readonly TileColor[])[]) {
+  const { columns, places, pitch, y } = gridOf(panels.length, PANEL_GAP, 1);
   const blocks = Array.from({ length: places }, (_, index) => ({
-    x: TILES.x + (index % columns) * step,
-    y: y + Math.floor(index / columns) * step,
-    scale: (step - PANEL_GAP) / tileSpan(10),
+    x: TILES.x + (index % columns) * pitch,
+    y: y + Math.floor(index / columns) * pitch,
+    scale: (pitch - PANEL_GAP) / tileSpan(10),
     paths: drawTiles({
       colors: panels[index] ?? [],
       count: SHEET_SIZE,
@@ -89,13 +89,13 @@ export function wallPicture(words: Words, panels: readonly (readonly TileColor[]
       faint: FAINT,
     }).paths,
   }));
-  return framed(words, blocks);
+  return framed(phrases, blocks);
 }
 
 /** The square is made up with faint tiles. */
-export function tilePicture({ colors, pattern, tones, ...words }: TilePicture) {
+export function tilePicture({ colors, pattern, tones, ...phrases }: TilePicture) {
   const { columns } = gridOf(colors.length, 0, FEWEST_COLUMNS);
   const count = columns * columns;
   const { paths, width } = drawTiles({ colors, pattern, tones, columns, count, faint: FAINT });
-  return framed(words, [{ x: TILES.x, y: TILES.y, scale: TILES.side / width, paths }]);
+  return framed(phrases, [{ x: TILES.x, y: TILES.y, scale: TILES.side / width, paths }]);
 }

@@ -36,7 +36,7 @@ export function BackupSection() {
         )}
         <Button
           testID="backup-save"
-          look="outline"
+          variant="outline"
           icon="archive-outline"
           label={t('transfer.backup.save')}
           disabled={working}
@@ -44,7 +44,7 @@ export function BackupSection() {
         />
         <Button
           testID="backup-restore"
-          look="outline"
+          variant="outline"
           icon="folder-open-outline"
           label={t('transfer.backup.restore')}
           disabled={working}

@@ -81,10 +81,10 @@ export function SyncSection() {
           </View>
         </View>
         {status.kind === 'paused' && (
-          <Button label={t('sync.resume')} look="outline" onPress={() => resume(status.cause)} />
+          <Button label={t('sync.resume')} variant="outline" onPress={() => resume(status.cause)} />
         )}
         {(status.kind === 'failed' || status.kind === 'full') && !state.held && (
-          <Button label={t('sync.retry')} look="outline" onPress={sync.syncNow} />
+          <Button label={t('sync.retry')} variant="outline" onPress={sync.syncNow} />
         )}
       </Card>
     </>

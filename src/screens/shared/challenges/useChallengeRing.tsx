@@ -11,13 +11,13 @@ export function useChallengeRing() {
   if (!status) return null;
 
   const { type, run, ring, fraction } = status;
-  const words = { count: ring.done, day: ring.day ?? 0, category: run.categoryName ?? '' };
+  const values = { count: ring.done, day: ring.day ?? 0, category: run.categoryName ?? '' };
   const figures = t('common.xOfY', { x: ring.done, y: ring.target });
   return {
     type,
     fraction,
     categoryId: run.categoryId,
-    title: t(`challenges.ring.${type}`, words),
+    title: t(`challenges.ring.${type}`, values),
     detail: run.endsAt ? <Countdown endsAt={run.endsAt} /> : figures,
   };
 }

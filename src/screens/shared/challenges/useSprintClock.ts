@@ -30,12 +30,13 @@ export function useSprintClock(endsAt: number | undefined, select: (now: number)
   return useSyncExternalStore(subscribe, () => select(clock.now()));
 }
 
-/** The clock for these runs' statuses. It changes only at midnight and when a sprint ends. */
+/** The clock for these runs' statuses. It changes only at midnight and when a sprint starts or ends. */
 export function useCurrentTime(runs: readonly RunCounts[]): CurrentTime {
   const today = useToday();
   const ends = runs.flatMap(({ run }) => run.endsAt ?? []);
+  const moments = [...ends, ...runs.map(({ run }) => run.startedAt)];
   const now = useSprintClock(ends.at(-1), (time) =>
-    Math.max(0, ...ends.filter((end) => end <= time)),
+    Math.max(0, ...moments.filter((moment) => moment <= time)),
   );
   return { now, today };
 }

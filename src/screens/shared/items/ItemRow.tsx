@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
+import { photosOf } from '@/domain/recordPhotos';
 import type { Item } from '@/domain/records';
 import { FeaturesContext } from '../hooks/useApp';
 import { Photo } from '../photos/Photo';
@@ -25,7 +26,7 @@ export const RowPhoto = ({ name }: { name: string }) =>
 
 export function ItemRow({ item, catalog, when, ...controls }: Props) {
   const category = categoryOf(catalog, item.categoryId);
-  const photo = item.beforePhoto ?? item.afterPhoto;
+  const photo = photosOf('item', item)[0];
   return (
     <RowCard
       title={itemTitle(item)}
@@ -34,7 +35,7 @@ export function ItemRow({ item, catalog, when, ...controls }: Props) {
       color={category?.color}
       factIcon={item.note ? 'document-text-outline' : undefined}
       spoken={[item.note && t('items.hasNote'), photo && t('items.hasPhoto')].flatMap(
-        (words) => words || [],
+        (text) => text || [],
       )}
       end={photo && <RowPhoto name={photo} />}
       {...controls}

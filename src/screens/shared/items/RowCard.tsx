@@ -50,7 +50,7 @@ export function RowCard(props: Props) {
         {...press}
       >
         <View style={[styles.stripe, { backgroundColor: color ?? colors.uncategorised }]} />
-        <View style={styles.words}>
+        <View style={styles.texts}>
           <Typography kind="label">{title}</Typography>
           <View style={styles.line}>
             <Typography kind="caption" tone="muted" style={styles.fitted}>
@@ -97,7 +97,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.row,
   },
   stripe: { alignSelf: 'stretch', width: 4, marginVertical: 2, borderRadius: 2 },
-  words: { flex: 1 },
+  texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fitted: { flexShrink: 1 },
   selected: { borderColor: colors.primary },

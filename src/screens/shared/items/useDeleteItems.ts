@@ -1,20 +1,15 @@
 import { t } from 'i18next';
-import { deleteItems } from '@/application/items/deleted';
-import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { deleteItems } from '@/application/items/commands';
 import type { ItemCriteria } from '@/domain/itemFilter';
-import { useApp } from '../hooks/useApp';
-import { useAttempt } from '../hooks/useAttempt';
+import { useUndoable } from '../hooks/useUndoable';
 
 /** Deletes the items that match, says how many things went, and offers Undo. */
 export function useDeleteItems() {
-  const app = useApp();
-  const attempt = useAttempt({ overlap: true });
-  const guard = useDoubleTapGuard();
+  const undoable = useUndoable();
   return (criteria: ItemCriteria, then?: () => void) =>
-    attempt(async () => {
-      guard();
-      const { count, undo } = await deleteItems(app, criteria);
-      if (count) app.notices.show({ kind: 'undo', text: t('notices.deleted', { count }), undo });
-      then?.();
-    });
+    undoable(
+      (app) => deleteItems(app, criteria),
+      (count) => t('notices.deleted', { count }),
+      then,
+    );
 }

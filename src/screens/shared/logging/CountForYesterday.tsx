@@ -1,12 +1,14 @@
 import { t } from 'i18next';
-import { countForYesterday } from '@/application/progress';
+import { countForYesterday } from '@/application/items/commands';
 import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
 import { useApp } from '../hooks/useApp';
 import { useDeferredLiveState, useStoreValue } from '../hooks/useLiveState';
+import { useUndoable } from '../hooks/useUndoable';
 import { HeroAction } from './HeroAction';
 
 function Offer({ onPage }: { onPage?: boolean }) {
   const app = useApp();
+  const undoable = useUndoable();
   const helps = useDeferredLiveState(({ tally }) =>
     wouldHelpYesterday(tally, app.calendar, app.clock.now()),
   );
@@ -17,7 +19,7 @@ function Offer({ onPage }: { onPage?: boolean }) {
         onPage={onPage}
         icon="moon-outline"
         label={t('home.countForYesterday')}
-        work={() => countForYesterday(app)}
+        work={() => undoable(countForYesterday, (count) => t('home.movedToYesterday', { count }))}
       />
     )
   );

@@ -25,7 +25,7 @@ export function HeroAction({ work, onPage, ...button }: Props) {
   return (
     <Button
       {...button}
-      look={onPage ? 'primary' : 'heroOutline'}
+      variant={onPage ? 'primary' : 'heroOutline'}
       onPress={press}
       style={!onPage && styles.button}
     />

@@ -7,7 +7,7 @@ import { useUnloadWarning } from '../hooks/useUnloadWarning';
 
 type Problem = 'unreadable' | 'cameraFailed' | 'tooMany';
 
-type Step<Target> =
+type Stage<Target> =
   | { name: 'idle'; problem?: Problem }
   | { name: 'camera'; target: Target; title: string }
   | { name: 'preparing'; target: Target }
@@ -53,18 +53,18 @@ export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) =
   const { source, pick } = photos;
   const { notices } = useApp();
   const attempt = useAttempt();
-  const [step, setStep] = useState<Step<Target>>({ name: 'idle' });
+  const [stage, setStage] = useState<Stage<Target>>({ name: 'idle' });
   const asking = useRef(false);
   const onScreen = useRef(true);
 
-  useUnloadWarning(step.name === 'preparing');
+  useUnloadWarning(stage.name === 'preparing');
   useEffect(() => {
     onScreen.current = true;
     return () => void (onScreen.current = false);
   }, []);
 
   function end(problem?: Problem) {
-    setStep({ name: 'idle', problem });
+    setStage({ name: 'idle', problem });
     if (problem && !onScreen.current) notices.show({ kind: 'info', text: t(`photos.${problem}`) });
   }
 
@@ -80,20 +80,20 @@ export function usePhotoIntake<Target>(onAdded: (name: string, target: Target) =
   function accept(target: Target, addresses: readonly string[], most = 1) {
     const store = photoStorer(photos, addresses, most, (name) => onAdded(name, target));
     return attempt(() => {
-      setStep({ name: 'preparing', target });
+      setStage({ name: 'preparing', target });
       return store(end);
     });
   }
 
   return {
-    step,
+    stage,
     accept,
     close: () => end(),
     cameraFailed: () => end('cameraFailed'),
     openCamera: (target: Target, title: string) =>
       askOnce(async () => {
         const allowed = await source.requestCamera();
-        setStep(allowed ? { name: 'camera', target, title } : { name: 'denied' });
+        setStage(allowed ? { name: 'camera', target, title } : { name: 'denied' });
       }, 'cameraFailed'),
     openLibrary: (target: Target, origin: PickOrigin, most = 1) =>
       askOnce(async () => {

@@ -10,7 +10,7 @@ export function FeatureLine({ feature }: { feature: PremiumFeature }) {
   return (
     <View style={styles.line}>
       <Icon name={FEATURE_ICONS[feature]} />
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Typography kind="label">{t(`premium.features.${feature}.title`)}</Typography>
         <Typography kind="caption" tone="muted">
           {t(`premium.features.${feature}.body`)}
@@ -22,5 +22,5 @@ export function FeatureLine({ feature }: { feature: PremiumFeature }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
 });

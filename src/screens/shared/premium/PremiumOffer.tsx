@@ -23,7 +23,7 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }) {
       <FeatureLine feature={feature} />
       <View style={styles.link}>
         <Icon name="lock-closed" size={14} />
-        <Typography kind="captionStrong" tone="primary" style={styles.words}>
+        <Typography kind="captionStrong" tone="primary" style={styles.texts}>
           {t('premium.see')}
         </Typography>
         <Icon name="chevron-forward" size={14} />
@@ -34,5 +34,5 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }) {
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
-  words: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

@@ -1,29 +1,23 @@
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { readGoalCount } from '@/application/liveState/snapshot';
-import { startGoal } from '@/application/progress';
+import { saveGoal } from '@/application/progress/commands';
 import { Chip, Chips } from '@/components/common/Chip';
-import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { calendarYear, type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
-import { useApp } from '../hooks/useApp';
-import { useAttempt } from '../hooks/useAttempt';
 import { useToday } from '../hooks/useLiveState';
 import { useRead } from '../hooks/useRead';
+import { useUndoable } from '../hooks/useUndoable';
 
 /** Goals that start with one tap. */
 export function GoalPresets({ onStarted }: { onStarted?(): void }) {
-  const app = useApp();
-  const attempt = useAttempt();
-  const guard = useDoubleTapGuard();
+  const undoable = useUndoable();
   const today = useToday();
   const { data: thisYear = 0 } = useRead(['thisYear', today], async (tables) =>
     readGoalCount(tables, calendarYear(today), await tables.records.live('startingCount')),
   );
 
-  function start(preset: GoalPreset) {
-    guard();
-    void attempt(() => startGoal(app, preset).then(onStarted));
-  }
+  const start = (preset: GoalPreset) =>
+    undoable((app) => saveGoal(app, preset), t('progress.goal.set'), onStarted);
 
   return (
     <Chips style={styles.chips}>

@@ -1,4 +1,4 @@
-import { readSheet, type WallScope } from '@/application/wall';
+import { readSheet, type WallScope } from '@/application/progress/wall';
 import { useRead } from '../hooks/useRead';
 import { useTileColor } from './useTileColor';
 

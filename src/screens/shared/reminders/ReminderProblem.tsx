@@ -15,7 +15,7 @@ export function ReminderProblem({ reminders }: { reminders: Reminders }) {
       </Typography>
       {problem === 'refused' && (
         <Button
-          look="outline"
+          variant="outline"
           testID="reminder-open-settings"
           label={t('reminders.openSettings')}
           onPress={reminders.openSettings}

@@ -43,7 +43,7 @@ export function ReminderTimeField() {
         />
       ) : (
         <Button
-          look="outline"
+          variant="outline"
           icon="time-outline"
           testID="reminder-time"
           label={formatTime(moment, calendar)}

@@ -23,8 +23,8 @@ interface Props<Result> {
   testID: string;
 }
 
-function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
-  const label = t(`transfer.working.${step}`);
+function Progress({ kind, percent, onStop }: Working & { onStop(): void }) {
+  const label = t(`transfer.working.${kind}`);
   return (
     <View style={styles.progress}>
       <View
@@ -41,7 +41,7 @@ function Progress({ step, percent, onStop }: Working & { onStop(): void }) {
         </Typography>
         <ProgressBar fraction={percent / 100} />
       </View>
-      <Button look="plain" label={t('transfer.stop')} onPress={onStop} />
+      <Button variant="plain" label={t('transfer.stop')} onPress={onStop} />
     </View>
   );
 }
@@ -64,7 +64,7 @@ export function TaskReport<Result extends { phase: string }>(props: Props<Result
       task.status.subscribe((next) => {
         const ended = next as TaskStatus<never>;
         const text =
-          ended.phase === 'failed' ? t(`transfer.failedTitle.${ended.step}`) : describe(next);
+          ended.phase === 'failed' ? t(`transfer.failedTitle.${ended.kind}`) : describe(next);
         if (!text) return;
         if (navigation.isFocused()) announce(text);
         else notices.show({ kind: 'info', text });
@@ -76,14 +76,14 @@ export function TaskReport<Result extends { phase: string }>(props: Props<Result
   if (common.phase === 'failed') {
     return (
       inView && (
-        <ModalDialog title={t(`transfer.failedTitle.${common.step}`)} onClose={task.clear}>
+        <ModalDialog title={t(`transfer.failedTitle.${common.kind}`)} onClose={task.clear}>
           <Typography>{explain(common.error)}</Typography>
-          <Typography tone="muted">{t(`transfer.failedAfter.${common.step}`)}</Typography>
+          <Typography tone="muted">{t(`transfer.failedAfter.${common.kind}`)}</Typography>
         </ModalDialog>
       )
     );
   }
-  const text = common.phase === 'stopped' ? t(`transfer.stopped.${common.step}`) : describe(status);
+  const text = common.phase === 'stopped' ? t(`transfer.stopped.${common.kind}`) : describe(status);
   return text ? (
     <Typography kind="captionStrong" testID={testID}>
       {text}

@@ -21,7 +21,7 @@ export function WasItSaved({ onSaved }: { onSaved(): void }) {
       <View style={styles.answers}>
         <Button
           testID="backup-not-saved"
-          look="plain"
+          variant="plain"
           label={t('transfer.backup.itWasNot')}
           onPress={transfer.decline}
         />

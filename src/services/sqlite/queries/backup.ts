@@ -1,7 +1,7 @@
 import { RECORD_KINDS } from '@/domain/records';
 import type { BackupQueries } from '../../types/queries/backup';
 import { LAYOUTS } from '../layouts';
-import { IN_LIST, type Sql, type SqlValue } from '../sql';
+import type { Sql, SqlValue } from '../sql';
 import { recordJson } from './records';
 
 const ALL_ROWS = RECORD_KINDS.map(
@@ -52,14 +52,14 @@ export function backupQueries(sql: Sql): BackupQueries {
       await sql.script(`PRAGMA cache_size = ${cache}`);
     },
 
-    async stamps(kind, ids) {
-      const rows = await selectJson<[string, number, number][]>(
-        'json_group_array(json_array(id, updatedAt, deleted))',
-        `FROM ${LAYOUTS[kind].table} WHERE id ${IN_LIST}`,
-        [JSON.stringify(ids)],
-      );
-      return new Map(rows.map(([id, updatedAt, flag]) => [id, { updatedAt, deleted: flag === 1 }]));
-    },
+    lastItemPosition: () => selectJson('json_quote(coalesce(max(seq), 0))', 'FROM items'),
+
+    thingsAfter: (position) =>
+      selectJson(
+        'json_quote(coalesce(sum(quantity), 0))',
+        'FROM items WHERE seq > ? AND +deleted = 0',
+        [position],
+      ),
 
     itemPositions: () =>
       selectJson(

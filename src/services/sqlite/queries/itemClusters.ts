@@ -6,17 +6,24 @@ import {
   type Span,
   spans,
 } from '@/domain/clusters';
+import { ITEM_FIELD_NAMES, PERSONAL_FIELDS } from '@/domain/itemFields';
+import { IS_PERSONAL, itemValue } from '../layouts';
 import type { Sql } from '../sql';
 import { type Clause, joined } from './clauses';
 
-/** All that a bare tap says, as text. Null for a pile, and for an item with words or photos. */
-export const LOOK = `iif(quantity = 1 AND coalesce(name, note, beforePhoto, afterPhoto) IS NULL,
-  outcome || ifnull(' ' || categoryId, '') || tagIds || ifnull(challengeRunId, ''), NULL)`;
+/** A cluster's day and count are its own. */
+const SHARED_FIELDS = ITEM_FIELD_NAMES.filter(
+  (field) => ![...PERSONAL_FIELDS, 'day', 'quantity'].includes(field),
+);
 
-export const OUTLINE = `day, removedAt, seq, quantity, ${LOOK} AS look`;
+/** All that a bare tap says, as text. Null for a pile, and for an item with words or photos. */
+export const FOLD_KEY = `iif(quantity > 1 OR ${IS_PERSONAL}, NULL,
+  json_array(${SHARED_FIELDS.map(itemValue).join()}, challengeRunId))`;
+
+export const OUTLINE = `day, removedAt, seq, quantity, ${FOLD_KEY} AS foldKey`;
 
 /** As much of an item as folding needs. */
-export type Outline = ItemKey & { quantity: number; look: string | null };
+export type Outline = ItemKey & { quantity: number; foldKey: string | null };
 
 const ORDERS = {
   date: ['day', 'removedAt', 'seq'],
@@ -34,7 +41,7 @@ interface Listing {
 }
 
 /** Items in a row that are known to fold together, or one item. */
-type Stretch = Cluster & Pick<Outline, 'look'>;
+type Stretch = Cluster & Pick<Outline, 'foldKey'>;
 
 /** Enough to pass many short clusters in one query, and few enough to cost nothing in a long one. */
 const LATER_READ = 200;
@@ -67,22 +74,22 @@ async function readStretches(
   const [outsideOpened, ...spanParams] = joined(opened.map(isOutside), ' ');
 
   const rows = await sql.query<{ stretch: string }>(
-    `WITH RECURSIVE steps (headSeq, headLook, stopSeq) AS (
+    `WITH RECURSIVE stretches (headSeq, headKey, stopSeq) AS (
        SELECT NULL, NULL, (${below('last')} ${first}) FROM items AS last WHERE seq = ?
        UNION ALL
-       SELECT seq, look, (${below('head')} AND (
+       SELECT seq, foldKey, (${below('head')} AND (
          day = head.day AND removedAt BETWEEN head.removedAt - ${CLUSTER_PAUSE_MS} AND head.removedAt
-         AND ${LOOK} = look ${outsideOpened}) IS NOT 1 ${first})
-       FROM steps CROSS JOIN (SELECT *, ${LOOK} AS look FROM items) AS head ON seq = stopSeq
+         AND ${FOLD_KEY} = foldKey ${outsideOpened}) IS NOT 1 ${first})
+       FROM stretches CROSS JOIN (SELECT *, ${FOLD_KEY} AS foldKey FROM items) AS head ON seq = stopSeq
        LIMIT ? OFFSET 1
      )
      SELECT json_object(
-       'look', headLook,
+       'foldKey', headKey,
        'count', head.quantity - 1 + (SELECT count(*) FROM ${between}),
        'newest', ${keyJson('head')},
        'oldest', json((SELECT ${keyJson('items')} FROM ${between} ORDER BY ${columns.join()} LIMIT 1))
      ) AS stretch
-     FROM steps CROSS JOIN items AS head ON head.seq = headSeq
+     FROM stretches CROSS JOIN items AS head ON head.seq = headSeq
      LEFT JOIN items AS stop ON stop.seq = stopSeq`,
     [after.seq, ...spanParams, count],
   );
@@ -94,22 +101,24 @@ async function readAll(sql: Sql, list: Listing, after: ItemKey | null, count: nu
 
   function add(stretch: Stretch, mayStartRow: boolean) {
     const last = clusters.at(-1);
-    const look = list.opened?.every((span) => !spans(span, stretch.newest)) ? stretch.look : null;
-    if (last && look && look === last.look && followsOn(last.oldest, stretch.newest)) {
+    const foldKey = list.opened?.every((span) => !spans(span, stretch.newest))
+      ? stretch.foldKey
+      : null;
+    if (last && foldKey && foldKey === last.foldKey && followsOn(last.oldest, stretch.newest)) {
       Object.assign(last, { count: last.count + stretch.count, oldest: stretch.oldest });
-    } else if (mayStartRow) clusters.push({ ...stretch, look });
+    } else if (mayStartRow) clusters.push({ ...stretch, foldKey });
   }
 
   for (let size = count + 1; clusters.length <= count; size = Math.max(size, LATER_READ)) {
     const outlines = await list.read(clusters.at(-1)?.oldest ?? after, size);
-    for (const { quantity, look, ...key } of outlines) {
-      add({ count: quantity, look, newest: key, oldest: key }, true);
+    for (const { quantity, foldKey, ...key } of outlines) {
+      add({ count: quantity, foldKey, newest: key, oldest: key }, true);
     }
     const last = clusters.at(-1);
     if (!last || outlines.length < size || clusters.length > count) break;
     // A filter may leave out any stretch but one that carries the last row on.
     const wanted = list.isWhole ? count + 2 - clusters.length : 1;
-    if (!list.isWhole && !last.look) continue;
+    if (!list.isWhole && !last.foldKey) continue;
     for (const one of await readStretches(sql, list, last.oldest, wanted)) add(one, list.isWhole);
   }
   return clusters.slice(0, count + 1);

@@ -84,14 +84,18 @@ async function wordWalks(sql: Sql, words: SearchWord[]): Promise<Walk[][]> {
 }
 
 function lengthOf(walks: Walk[]): Clause {
-  const steps = walks.map(({ from, isLinks, seek }) =>
+  const selects = walks.map(({ from, isLinks, seek }) =>
     wrapped(
       `SELECT 1 FROM ${from} WHERE `,
       joined(seek, ' AND '),
       isLinks ? '' : ' AND deleted = 0',
     ),
   );
-  return wrapped('SELECT count(*) FROM (', joined(steps, ' UNION ALL '), ` LIMIT ${MOST_COUNTED})`);
+  return wrapped(
+    'SELECT count(*) FROM (',
+    joined(selects, ' UNION ALL '),
+    ` LIMIT ${MOST_COUNTED})`,
+  );
 }
 
 /**

@@ -1,8 +1,9 @@
 import type { DeletionClock } from '@/domain/recentlyDeleted';
 import type { Item } from '@/domain/records';
 import type { DeletedItemQueries } from '../../types/queries/items';
+import { IS_PERSONAL } from '../layouts';
 import type { Sql } from '../sql';
-import { LOOK } from './itemClusters';
+import { FOLD_KEY } from './itemClusters';
 import { recordJson } from './records';
 
 const DELETED = 'deleted_items CROSS JOIN items USING (seq)';
@@ -17,7 +18,7 @@ export const deletedItemQueries = (sql: Sql): DeletedItemQueries => ({
       `SELECT ${recordJson('item')} AS record, ids, deletedAt FROM (
          SELECT max(seq) AS last, deletedAt, json_group_array(id) AS ids
          FROM ${DELETED} WHERE deletedAt >= ?
-         GROUP BY deletedAt, updatedAt, day, ifnull(${LOOK}, seq) ${LAST_FIRST} LIMIT ?
+         GROUP BY deletedAt, updatedAt, day, ifnull(${FOLD_KEY}, seq) ${LAST_FIRST} LIMIT ?
        ) CROSS JOIN items ON seq = last ${LAST_FIRST}`,
       [since, count],
     );
@@ -35,7 +36,7 @@ export const deletedItemQueries = (sql: Sql): DeletedItemQueries => ({
   async expired(before, count) {
     const rows = await sql.query<{ id: string }>(
       `SELECT id FROM ${DELETED} WHERE deletedAt < ?
-       AND coalesce(name, note, beforePhoto, afterPhoto) IS NOT NULL LIMIT ?`,
+       AND ${IS_PERSONAL} LIMIT ?`,
       [before, count],
     );
     return rows.map(({ id }) => id);

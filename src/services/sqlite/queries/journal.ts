@@ -4,6 +4,7 @@ import type {
   DaySummary,
   JournalQueries,
   ListedEntry,
+  OutlinedEntry,
   WrittenDay,
 } from '../../types/queries/journal';
 import { IN_LIST, type Sql } from '../sql';
@@ -118,5 +119,19 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
       [day, count],
     );
     return rows.map(({ name }) => name);
+  },
+
+  async outline(from, to) {
+    const [row] = await sql.query<{ json: string }>(
+      `SELECT json_group_array(json_object(
+         'id', id, 'day', day, 'createdAt', createdAt, 'photos', photos, 'dayPhotos', (
+           SELECT count(beforePhoto) + count(afterPhoto) FROM items INDEXED BY items_pictured_by_date
+           WHERE deleted = 0 AND coalesce(beforePhoto, afterPhoto) IS NOT NULL AND day = entry.day
+         ))) AS json
+       FROM (SELECT id, day, createdAt, coalesce(json_array_length(extra, '$.photos'), 0) AS photos
+             FROM journal WHERE deleted = 0 AND day BETWEEN ? AND ? ORDER BY day, createdAt, seq) AS entry`,
+      [from, to],
+    );
+    return JSON.parse(row?.json ?? '[]') as OutlinedEntry[];
   },
 });

@@ -60,19 +60,19 @@ export function versionQueries(sql: Sql): VersionQueries {
       await sql.query('DELETE FROM journal_versions WHERE keptAt < ?', [before]);
     },
 
-    async steps(ids) {
-      const rows = await sql.query<{ entryId: string; step: number }>(
-        `SELECT entryId, step FROM journal_steps WHERE entryId ${IN_LIST}`,
+    async editCounts(ids) {
+      const rows = await sql.query<{ entryId: string; editCount: number }>(
+        `SELECT entryId, editCount FROM journal_edits WHERE entryId ${IN_LIST}`,
         [JSON.stringify(ids)],
       );
-      return Object.fromEntries(rows.map(({ entryId, step }) => [entryId, step]));
+      return Object.fromEntries(rows.map(({ entryId, editCount }) => [entryId, editCount]));
     },
 
-    async saveStep(id, step) {
+    async saveEditCount(id, editCount) {
       await sql.query(
-        `INSERT INTO journal_steps VALUES (?, ?)
-         ON CONFLICT (entryId) DO UPDATE SET step = max(step, excluded.step)`,
-        [id, step],
+        `INSERT INTO journal_edits VALUES (?, ?)
+         ON CONFLICT (entryId) DO UPDATE SET editCount = max(editCount, excluded.editCount)`,
+        [id, editCount],
       );
     },
   };

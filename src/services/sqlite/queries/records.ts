@@ -1,5 +1,5 @@
 import type { RecordKind, RecordOf } from '@/domain/records';
-import type { RecordQueries } from '../../types/store';
+import type { RecordQueries, Topic } from '../../types/store';
 import { LAYOUTS } from '../layouts';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
 
@@ -45,11 +45,13 @@ export async function selectRecords<K extends RecordKind>(
   return rows.map(({ record }) => JSON.parse(record) as RecordOf<K>);
 }
 
-export const recordQueries = (sql: Sql): RecordQueries => ({
+export const recordQueries = (about: (reads: Topic[], writes?: Topic[]) => Sql): RecordQueries => ({
   get: async (kind, ids) =>
-    ids.length ? selectRecords(sql, kind, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)]) : [],
+    ids.length
+      ? selectRecords(about([kind]), kind, `WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
+      : [],
 
-  live: (kind) => selectRecords(sql, kind, 'WHERE deleted = 0'),
+  live: (kind) => selectRecords(about([kind]), kind, 'WHERE deleted = 0'),
 
   async put(kind, records, mark = 'unsent', origin = 'here') {
     if (records.length === 0) return;
@@ -67,7 +69,7 @@ export const recordQueries = (sql: Sql): RecordQueries => ({
     const once = setOnce?.(valueOf, origin) ?? {};
     // `->>` turns booleans into 0 or 1 and lists into text. An upsert, unlike INSERT OR REPLACE,
     // fires the update triggers that keep the totals right.
-    await sql.query(
+    await about([], mark === 'unsent' ? [kind, 'unsent'] : [kind]).query(
       `INSERT INTO ${table} (${[...names, ...Object.keys(once)].join(', ')})
        SELECT ${[...names.map(valueOf), ...Object.values(once)].join(', ')} FROM json_each(?) WHERE true
        ON CONFLICT (id) DO UPDATE SET ${names

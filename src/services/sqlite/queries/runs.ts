@@ -1,106 +1,87 @@
-import { GAME_DAYS } from '@/domain/challenges/game';
-import { RULES, RUN_TYPES } from '@/domain/challenges/rules';
+import { GAME_DAYS } from '@/domain/challenges/gameCalendar';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import { addDays, LAST_DAY } from '@/domain/days';
-import type { Run } from '@/domain/records';
+import { addDays, earlierDay, LAST_DAY, type Day } from '@/domain/days';
+import type { Item, Run } from '@/domain/records';
 import type { RunQueries } from '../../types/queries/runs';
 import { IN_LIST, type Sql, type SqlValue } from '../sql';
-import { recordJson, selectRecords } from './records';
+import type { Clause } from './clauses';
+import { selectRecords } from './records';
 
 /** Time zones span 26 hours, so an item logged after a start can be dated two days before it. */
 const ZONE_SPAN_DAYS = 2;
 
 const linkedTo = (id: string) => `coalesce((SELECT total FROM run_totals WHERE runId = ${id}), 0)`;
 
-const CLOSED = 'deleted = 0 AND closedAt IS NOT NULL AND result IS NOT NULL';
-
 /** Another device's sprint that was merged into an earlier one. The index has this same test. */
 const isDuplicate = (run: string) =>
-  `${run}.deleted = 0 AND ${run}.type = 'sprint' AND ${run}.closedAt IS NOT NULL AND ${run}.result IS NULL`;
+  `${run}.deleted = 0 AND ${run}.type = 'sprint' AND ${run}.duplicate = 1`;
 
 const beganWithin = (run: string, sprint: string) =>
   `${run}.startedAt >= ${sprint}.startedAt AND ${run}.startedAt < ${sprint}.endsAt`;
 
-/** A closed sprint's items, with those of its duplicates. */
+/** A sprint's items, with those of its closed duplicates. */
 const SPRINT_COUNT = `${linkedTo('runs.id')} + (
   SELECT coalesce(sum(${linkedTo('twin.id')}), 0) FROM runs twin
   WHERE ${isDuplicate('twin')} AND ${beganWithin('twin', 'runs')})`;
 
-/** Names the run that a best is compared with, and so leaves out. */
-const OWN = 'own (id) AS (SELECT ?)';
-const OWN_ID = '(SELECT id FROM own)';
-
-const OTHER_SPRINT = `runs.deleted = 0 AND +runs.type = 'sprint' AND runs.state = 'completed' AND runs.id <> ${OWN_ID}`;
+const FINISHED_BEFORE = `runs.deleted = 0 AND +runs.type = 'sprint' AND runs.duplicate = 0
+  AND runs.closedAt >= runs.endsAt AND +runs.startedAt < ?`;
 
 /** The largest total, found by its index, or else one of the few sprints that have duplicates. */
 const BEST_SPRINT = `max(
   coalesce((SELECT total FROM run_totals CROSS JOIN runs ON runs.id = runId
-            WHERE ${OTHER_SPRINT} ORDER BY total DESC LIMIT 1), 0),
+            WHERE ${FINISHED_BEFORE} ORDER BY total DESC LIMIT 1), 0),
   coalesce((SELECT max(${SPRINT_COUNT}) FROM runs later INDEXED BY runs_duplicates CROSS JOIN runs
             ON ${beganWithin('later', 'runs')} AND runs.startedAt > later.startedAt - ${SPRINT_SECONDS * 1000}
-            WHERE ${isDuplicate('later')} AND ${OTHER_SPRINT}), 0))`;
+            WHERE ${isDuplicate('later')} AND ${FINISHED_BEFORE}), 0))`;
 
-const CAN_BE_BEST = {
-  completed: `state = 'completed'`,
-  lastDayMet: `completedDays ->> '$[#-1]' = ${GAME_DAYS}`,
-  none: 'false',
-};
+/** An item entered later for the day of the closing counts, whatever time of day it was given. */
+const beforeClosing = ({ closedAt, closedDay }: Run): Clause =>
+  closedAt === null
+    ? ['true']
+    : ['(removedAt <= ? OR (day <= ? AND createdAt <> removedAt))', closedAt, closedDay];
 
-const bestStored = (type: Run['type']) =>
-  `coalesce((SELECT result FROM runs WHERE ${CLOSED} AND type = '${type}' AND id <> ${OWN_ID}
-             AND ${CAN_BE_BEST[RULES[type].best]} ORDER BY result DESC LIMIT 1), 0)`;
-
-const BESTS = RUN_TYPES.map(
-  (type) => `${type === 'sprint' ? BEST_SPRINT : bestStored(type)} AS ${type}`,
-);
+/** The last date that can hold an item of a run. */
+const lastDateOf = ({ closedDay }: Run, end: Day) =>
+  closedDay ? earlierDay(end, addDays(closedDay, ZONE_SPAN_DAYS)) : end;
 
 export function runQueries(sql: Sql): RunQueries {
-  const onlyRow = async <Row>(statement: string, params?: SqlValue[]) =>
-    (await sql.query<Row>(statement, params))[0] as Row;
-
-  async function selectClosed(clauses: string, params: SqlValue[]) {
-    const rows = await sql.query<{ record: string; count: number }>(
-      `SELECT ${recordJson('run')} AS record, iif(type = 'sprint', ${SPRINT_COUNT}, result) AS count
-       FROM runs WHERE ${CLOSED} AND ${clauses}`,
-      params,
-    );
-    return rows.map(({ record, count }) => ({ ...(JSON.parse(record) as Run), result: count }));
-  }
+  const count = async (statement: string, params: SqlValue[]) =>
+    (await sql.query<{ count: number | null }>(statement, params))[0]?.count ?? 0;
 
   return {
-    async open(now) {
-      const runs = await selectRecords(
+    open: () =>
+      selectRecords(
         sql,
         'run',
-        `WHERE seq IN (SELECT seq FROM runs WHERE deleted = 0 AND closedAt IS NULL UNION ALL
-                       SELECT seq FROM runs WHERE deleted = 0 AND closedAt > ? AND +startedAt <= ?)`,
-        [now, now],
-      );
-      return runs.sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1));
-    },
+        'INDEXED BY runs_open WHERE deleted = 0 AND closedAt IS NULL ORDER BY startedAt, id',
+      ),
 
-    closed: async (id) => (await selectClosed('id = ?', [id]))[0] ?? null,
-
-    past: (after, count, type) =>
-      selectClosed(
-        `${type ? 'type = ? AND' : ''} (startedAt, id) < (?, ?)
-         ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    closed: (after, limit, type) =>
+      selectRecords(
+        sql,
+        'run',
+        `WHERE deleted = 0 AND closedAt IS NOT NULL AND duplicate = 0 AND ${type ? 'type = ? AND' : ''}
+         (startedAt, id) < (?, ?) ORDER BY startedAt DESC, id DESC LIMIT ?`,
         [
           ...(type ? [type] : []),
           after?.startedAt ?? Number.MAX_SAFE_INTEGER,
           after?.id ?? '',
-          count,
+          limit,
         ],
       ),
 
-    sprintCounts: (id) =>
-      onlyRow(`WITH ${OWN} SELECT ${linkedTo(OWN_ID)} AS count, ${BEST_SPRINT} AS best`, [id]),
+    categories: () => selectRecords(sql, 'category', ''),
+
+    sprintCount: (id) => count(`SELECT ${SPRINT_COUNT} AS count FROM runs WHERE id = ?`, [id]),
+
+    bestSprint: (before) => count(`SELECT ${BEST_SPRINT} AS count`, [before, before]),
 
     sprintShares: ({ id, startedAt, endsAt, closedAt }) =>
       sql.query(
         `SELECT id, ${linkedTo('runs.id')} AS count FROM runs
          WHERE deleted = 0 AND startedAt >= ? AND startedAt < ? AND type = 'sprint'
-         AND (id = ? OR (result IS NULL AND (closedAt IS NULL) = (? IS NULL)))
+         AND (id = ? OR duplicate = 1 OR coalesce(closedAt, ?) IS NULL)
          AND count > 0 ORDER BY startedAt, id`,
         [startedAt, endsAt, id, closedAt],
       ),
@@ -120,28 +101,46 @@ export function runQueries(sql: Sql): RunQueries {
         [JSON.stringify(dates)],
       ),
 
-    async attackCount({ startedAt, startDay, endDay }, categoryIds) {
-      const { count } = await onlyRow<{ count: number }>(
-        `SELECT coalesce(sum(quantity), 0) AS count FROM items
-         WHERE deleted = 0 AND categoryId ${IN_LIST} AND day BETWEEN ? AND ?
-         AND (removedAt >= ? OR (day >= ? AND createdAt >= ?))`,
-        [
-          JSON.stringify(categoryIds),
-          addDays(startDay, -ZONE_SPAN_DAYS),
-          endDay ?? LAST_DAY,
-          startedAt,
-          startDay,
-          startedAt,
-        ],
+    async lastItemBy(day) {
+      const [item] = await sql.query<Pick<Item, 'day' | 'removedAt'>>(
+        `SELECT day, removedAt FROM items WHERE deleted = 0 AND day <= ?
+         ORDER BY day DESC, removedAt DESC LIMIT 1`,
+        [day],
       );
-      return count;
+      return item;
     },
 
-    bests: (exceptId = '') => onlyRow(`WITH ${OWN} SELECT ${BESTS.join(', ')}`, [exceptId]),
+    attackCount(run, categoryIds) {
+      const { startedAt, startDay, endDay } = run;
+      const [inTime, ...closing] = beforeClosing(run);
+      const days = [addDays(startDay, -ZONE_SPAN_DAYS), lastDateOf(run, endDay ?? LAST_DAY)];
+      return count(
+        `SELECT sum(quantity) AS count FROM items
+         WHERE deleted = 0 AND categoryId ${IN_LIST} AND day BETWEEN ? AND ?
+         AND (removedAt >= ? OR (day >= ? AND createdAt >= ?)) AND ${inTime}`,
+        [JSON.stringify(categoryIds), ...days, startedAt, startDay, startedAt, ...closing],
+      );
+    },
+
+    // Only the days around a closing are summed from their items.
+    async gameTotals(run, lastDate) {
+      const [inTime, ...closing] = beforeClosing(run);
+      const wholeUntil = run.closedDay ? addDays(run.closedDay, -ZONE_SPAN_DAYS) : LAST_DAY;
+      const rows = await sql.query<{ day: Day; count: number }>(
+        `SELECT day, iif(day <= ?, total, (
+           SELECT coalesce(sum(quantity), 0) FROM items WHERE deleted = 0 AND day = d.day AND ${inTime}
+         )) AS count FROM day_totals d WHERE day BETWEEN ? AND ?`,
+        [wholeUntil, ...closing, run.startDay, lastDateOf(run, lastDate)],
+      );
+      return Object.fromEntries(rows.map((row) => [row.day, row.count]));
+    },
 
     ofEvent: (eventId) =>
-      selectRecords(sql, 'run', `WHERE deleted = 0 AND type = 'seasonal' AND eventId = ?`, [
-        eventId,
-      ]),
+      selectRecords(
+        sql,
+        'run',
+        `WHERE deleted = 0 AND type = 'seasonal' AND eventId = ? ORDER BY startedAt, id`,
+        [eventId],
+      ),
   };
 }

@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/days';
+import type { CategoryTotal } from '@/domain/insights/shares';
 import type { Streak } from '@/domain/progress/streak';
 import type { Stretch } from '@/domain/progress/wall';
 import type { Position, Square, TotalQueries } from '../../types/queries/totals';
@@ -99,5 +100,25 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
        ) ORDER BY month, category`,
       [first, last, from, first, to, first, from, last, to, last],
     );
+  },
+
+  async byOutcome() {
+    const rows = await sql.query<{ outcome: string; total: number }>(
+      'SELECT outcome, total FROM outcome_totals',
+    );
+    return Object.fromEntries(rows.map(({ outcome, total }) => [outcome, total]));
+  },
+
+  byCategory: () =>
+    sql.query<CategoryTotal>(
+      "SELECT nullif(categoryId, '') AS categoryId, total FROM category_totals",
+    ),
+
+  async span() {
+    const [row] = await sql.query<{ first: Day | null; last: Day | null }>(
+      `SELECT (SELECT min(day) FROM day_totals) AS "first",
+              (SELECT max(day) FROM day_totals) AS "last"`,
+    );
+    return row?.first && row.last ? { first: row.first, last: row.last } : null;
   },
 });

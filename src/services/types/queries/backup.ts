@@ -1,10 +1,5 @@
 import type { Item, RecordKind, RecordOf } from '@/domain/records';
 
-export interface Stamp {
-  updatedAt: number;
-  deleted: boolean;
-}
-
 /**
  * A row's position is its place in the order of first storing. No edit changes it, so an export
  * that pages by position meets each record once, whatever is written between its pages.
@@ -22,8 +17,9 @@ export interface BackupQueries {
   ): Promise<{ records: RecordOf<K>[]; last: number }>;
   /** Lets the database keep the ids of this many more records in memory. 0 gives the room back. */
   makeRoomFor(records: number): Promise<void>;
-  /** The stamps of those of the ids that are stored. */
-  stamps(kind: RecordKind, ids: readonly string[]): Promise<Map<string, Stamp>>;
+  lastItemPosition(): Promise<number>;
+  /** The things in the items that follow a position and are not deleted. */
+  thingsAfter(position: number): Promise<number>;
   /** The position of every item that is not deleted, oldest first. */
   itemPositions(): Promise<number[]>;
   /** The items at these positions that are not deleted, in the order given. */

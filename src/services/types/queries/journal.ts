@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/days';
+import type { PhotoSlot } from '@/domain/itemFields';
 import type { Excerpt, JournalFilter } from '@/domain/journal/search';
-import type { PhotoSlot } from '@/domain/photos';
 import type { Item, JournalEntry } from '@/domain/records';
 import type { VersionQueries } from './journalVersions';
 
@@ -34,6 +34,15 @@ export interface WrittenDay {
   mood: number | null;
 }
 
+export interface OutlinedEntry {
+  id: string;
+  day: Day;
+  createdAt: number;
+  photos: number;
+  /** The before and after photos of its day's items. */
+  dayPhotos: number;
+}
+
 export interface JournalQueries extends VersionQueries {
   /** Newest first, starting after a key. */
   page(filter: JournalFilter, after: EntryKey | null, count: number): Promise<ListedEntry[]>;
@@ -49,4 +58,6 @@ export interface JournalQueries extends VersionQueries {
   daySummaries(days: readonly Day[], pictured: number): Promise<Partial<Record<Day, DaySummary>>>;
   /** The names of a day's latest named items. */
   itemNames(day: Day, count: number): Promise<string[]>;
+  /** The entries from one day to another, oldest first, without their words. */
+  outline(from: Day, to: Day): Promise<OutlinedEntry[]>;
 }

@@ -22,7 +22,7 @@ export interface VersionQueries {
   forget(ids: readonly string[]): Promise<string[]>;
   /** Drops the versions kept before a moment. */
   expire(before: number): Promise<void>;
-  /** The last `Draft.step` that was stored for each entry. */
-  steps(ids: readonly string[]): Promise<Partial<Record<string, number>>>;
-  saveStep(id: string, step: number): Promise<void>;
+  /** The last `Draft.editCount` that was stored for each entry. */
+  editCounts(ids: readonly string[]): Promise<Partial<Record<string, number>>>;
+  saveEditCount(id: string, editCount: number): Promise<void>;
 }

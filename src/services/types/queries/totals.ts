@@ -1,4 +1,6 @@
 import type { Day } from '@/domain/days';
+import type { CategoryTotal } from '@/domain/insights/shares';
+import type { Outcome } from '@/domain/outcomes';
 import type { Streak } from '@/domain/progress/streak';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { Stretch } from '@/domain/progress/wall';
@@ -31,4 +33,10 @@ export interface TotalQueries {
   squaresFrom(day: Day, skip: number, count: number): Promise<Square[]>;
   /** Oldest month first, and both ends included. */
   byMonthAndCategory(from: Day, to: Day): Promise<Stretch[]>;
+  /** Outcomes with nothing are left out. */
+  byOutcome(): Promise<Partial<Record<Outcome, number>>>;
+  /** By the id that items hold, which may be a deleted or merged category's. */
+  byCategory(): Promise<CategoryTotal[]>;
+  /** The first and last days with an item, or null when there are none. */
+  span(): Promise<{ first: Day; last: Day } | null>;
 }

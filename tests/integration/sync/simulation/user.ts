@@ -1,9 +1,9 @@
 import { createLabel, deleteLabel, editLabel } from '@/application/catalog/commands';
 import * as challenges from '@/application/challenges/commands';
-import { saveKept } from '@/application/decide/kept';
+import { saveKept } from '@/application/decide/commands';
 import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging';
-import { saveGoal, saveStartingCount } from '@/application/progress';
+import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords } from '@/application/records';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
@@ -18,9 +18,9 @@ export function liveId({ pick, random }, { disk }, table) {
 
 const liveState = ({ app }) => app.liveState.getState();
 
-async function write(writer, words) {
-  writer?.edit(words);
-  await writer?.flush();
+async function write(editor, content) {
+  editor?.edit(content);
+  await editor?.flush();
 }
 
 async function takePhoto(app) {
@@ -29,7 +29,7 @@ async function takePhoto(app) {
   return name;
 }
 
-const photosIn = (writer) => writer?.state.getState().words.photos ?? [];
+const photosIn = (editor) => editor?.state.getState().content.photos ?? [];
 
 const onEntry = (act) => async (world, device) => {
   const id = liveId(world, device, 'journal');
@@ -76,26 +76,26 @@ export const USER = {
   deleteItem: [2, remove('item', 'items')],
   deleteEntry: [
     2,
-    onEntry(async (_, device, writer) => writer && device.undos.push(await writer.remove())),
+    onEntry(async (_, device, editor) => editor && device.undos.push(await editor.remove())),
   ],
   deleteKept: remove('keep', 'keeps'),
   undo: [2, (_, device) => device.undos.pop()?.()],
 
   newEntry: [2, ({ word }, { journal }) => write(journal.begin(), { text: word() })],
-  rewrite: [8, onEntry(({ word }, _, writer) => write(writer, { text: word() }))],
-  redate: onEntry(({ pick }, device, writer) =>
-    write(writer, { day: addDays(liveState(device).today, -pick([1, 2, 3])) }),
+  rewrite: [8, onEntry(({ word }, _, editor) => write(editor, { text: word() }))],
+  redate: onEntry(({ pick }, device, editor) =>
+    write(editor, { day: addDays(liveState(device).today, -pick([1, 2, 3])) }),
   ),
-  setMood: [2, onEntry(({ pick }, _, writer) => write(writer, { mood: pick([1, 3, 5]) }))],
+  setMood: [2, onEntry(({ pick }, _, editor) => write(editor, { mood: pick([1, 3, 5]) }))],
   addPhoto: [
     4,
-    onEntry(async (_, { app }, writer) =>
-      write(writer, { photos: [...photosIn(writer), await takePhoto(app)] }),
+    onEntry(async (_, { app }, editor) =>
+      write(editor, { photos: [...photosIn(editor), await takePhoto(app)] }),
     ),
   ],
   removePhoto: [
     2,
-    onEntry((_, __, writer) => write(writer, { photos: photosIn(writer).slice(1) })),
+    onEntry((_, __, editor) => write(editor, { photos: photosIn(editor).slice(1) })),
   ],
 
   newLabel: (world, { app }) =>
@@ -138,15 +138,15 @@ export const USER = {
   decide: [
     2,
     onRun(({ pick }, app, { run }) => {
-      const { abandonRun, dismissSummary, continueUnofficially, stopGame } = challenges;
-      return pick([abandonRun, dismissSummary, continueUnofficially, stopGame])(app, run.id);
+      const { closeRun, closeRun, carryOn, closeRun } = challenges;
+      return pick([closeRun, closeRun, carryOn, closeRun])(app, run.id);
     }),
   ],
   pickUp: [
     4,
     (_, device) => {
       const game = liveState(device).tally.runs.find(({ run }) => run.type === 'minimalist30');
-      return game && challenges.pickUpGame(device.app, game.run.id);
+      return game && challenges.carryOn(device.app, game.run.id);
     },
   ],
   async removeRun(world, device) {

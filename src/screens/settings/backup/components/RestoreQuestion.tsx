@@ -5,11 +5,11 @@ import type { BackupReport } from '@/application/transfer/inspectBackup';
 import { Chip, Chips } from '@/components/common/Chip';
 import { ModalDialog } from '@/components/common/ModalDialog';
 import { Typography } from '@/components/common/Typography';
-import { RECORD_KINDS } from '@/domain/records';
 import { countRecords } from '@/domain/transfer/backupFormat';
 import { formatDay, formatTime } from '@/i18n/format';
 import { useCalendar } from '@/screens/shared/hooks/useLiveState';
 import { space } from '@/theme';
+import { amountsText } from '../../../shared/transfer/backupResultText';
 
 const LISTED = [
   'item',
@@ -55,12 +55,8 @@ export function RestoreQuestion({ findings, onRestore, onDecline }: Props) {
   const calendar = useCalendar();
   const [bringBack, setBringBack] = useState(false);
   const { createdAt } = findings;
-  const listOf = (amounts: BackupReport['holds']) =>
-    RECORD_KINDS.filter((kind) => amounts[kind] > 0)
-      .map((kind) => t(`transfer.holds.${kind}`, { count: amounts[kind] }))
-      .join(', ');
-  const deletedHere = listOf(findings.deletedHere);
-  const deletedThere = listOf(findings.deletedThere);
+  const deletedHere = amountsText(findings.deletedHere);
+  const deletedThere = amountsText(findings.deletedThere);
   const counts = { ...findings.holds, photo: findings.photos };
   return (
     <ModalDialog

@@ -1,14 +1,15 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { syncsNowhere, thingsSinceBackup } from '@/application/transfer/secondCopy';
+import { readSinceBackup, syncsNowhere } from '@/application/transfer/secondCopy';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { useFeatures } from '@/screens/shared/hooks/useApp';
-import { useLiveState, useStoreValue } from '@/screens/shared/hooks/useLiveState';
+import { useStoreValue } from '@/screens/shared/hooks/useLiveState';
 import { useBackupAge } from '@/screens/shared/transfer/useBackupAge';
 import type { BrowserWatch } from '@/services/types/browser';
 import { space } from '@/theme';
+import { useRead } from '../../../shared/hooks/useRead';
 
 interface LineProps {
   icon: IconName;
@@ -36,7 +37,7 @@ function StatusLine({ icon, title, detail, testID }: LineProps) {
 /** How old the last backup is, where it is the only other copy. */
 export function BackupAge() {
   const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
-  const count = useLiveState(thingsSinceBackup);
+  const count = useRead(['sinceBackup'], readSinceBackup).data?.things ?? 0;
   const { title, hasBackup } = useBackupAge();
   if (!onlyCopy) return null;
   return (

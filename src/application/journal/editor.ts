@@ -1,0 +1,231 @@
+import { createStore } from 'zustand/vanilla';
+import {
+  blankOn,
+  contentOf,
+  hasText,
+  isBlank,
+  sameContent,
+  storable,
+} from '@/domain/journal/content';
+import { type Draft, followEntry } from '@/domain/journal/draft';
+import { splitText } from '@/domain/journal/split';
+import { writtenAt } from '@/domain/merge/journal';
+import { createQueue } from '@/domain/queue';
+import type { JournalEntry } from '@/domain/records';
+import { createAlarm } from '../alarm';
+import type { App } from '../app';
+import { withUndo } from '../undo';
+import type { DraftStash } from './draftStash';
+import { authorOf, storeDraft } from './storeDraft';
+import type { Visit } from './versions';
+import { type EditorState, type SaveStatus, SETTLE_MS, type EntryEditor } from './editor.types';
+
+/** Counted from the first unsaved key, so that typing without a pause is saved too. */
+const SAVE_MS = 300;
+/** A longer text is split without asking, because iCloud limits the size of a record. */
+const LONGEST_UNSPLIT = 100_000;
+
+export interface EditorStart {
+  draft: Draft;
+  offered?: boolean;
+  otherVersionOf?: string | null;
+}
+
+/** `report` hears after each save whether the editor is still needed, by a screen or by unsaved edits. */
+export function createEditor(
+  app: App,
+  { draft, offered = false, otherVersionOf = null }: EditorStart,
+  stash: DraftStash,
+  report: (editor: EntryEditor, isNeeded: boolean) => void,
+): EntryEditor {
+  const { id } = draft;
+  const newVisit = (): Visit => ({ startedAt: app.clock.now(), untouched: true, paused: true });
+  // One job at a time, so that each starts from what the last one stored.
+  const enqueue = createQueue();
+  let visit = newVisit();
+  let savedAt = -Infinity;
+  let failure: { error: unknown } | null = null;
+  let removed = false;
+  let screens = 0;
+  const saveSoon = createAlarm(app.clock, saveNow);
+
+  const hasEdits = () =>
+    !offered && !removed && (!sameContent(draft.content, draft.base) || draft.sent !== undefined);
+
+  function status(): SaveStatus {
+    if (offered) return 'offered';
+    if (!hasEdits()) return isBlank(draft.content) ? 'blank' : 'saved';
+    return failure ? 'failed' : 'saving';
+  }
+
+  const state = createStore<EditorState>(() => ({
+    content: draft.content,
+    status: status(),
+    error: null,
+    emptied: false,
+    interruption: null,
+    otherVersionOf,
+  }));
+
+  const show = (more?: Partial<EditorState>) =>
+    state.setState({ content: draft.content, status: status(), error: failure?.error, ...more });
+
+  function setAside() {
+    stash.set(id, hasEdits() ? draft : undefined);
+    report(editor, screens > 0 || hasEdits());
+  }
+
+  function follow(entry: JournalEntry | undefined) {
+    if (entry && !entry.deleted) {
+      removed = false;
+      const hadText = hasText(draft.base);
+      if (offered) {
+        [offered, draft] = [false, { ...draft, base: draft.content }];
+        show({ interruption: null });
+      }
+      const { text } = draft.content;
+      draft = followEntry(draft, contentOf(entry));
+      const replaced = draft.content.text !== text;
+      visit.untouched ||= replaced;
+      const elsewhere = replaced && hadText && entry.textSeen[app.authorId] !== writtenAt(entry);
+      show({
+        otherVersionOf: entry.otherVersionOf,
+        ...(hasText(entry) && { emptied: false }),
+        ...(elsewhere && { interruption: 'changedElsewhere' }),
+      });
+    } else if (!removed && !isBlank(draft.base) && !hasEdits()) {
+      offered = true;
+      draft = { ...draft, base: blankOn(draft.base.day) };
+      show({ interruption: 'deletedElsewhere' });
+    }
+  }
+
+  async function save(splitting = false) {
+    if (!hasEdits() && !splitting) return;
+    const before = draft;
+    const unasked = !splitting && before.content.text.length > LONGEST_UNSPLIT;
+    const [text, ...rest] =
+      splitting || unasked ? splitText(before.content.text) : [before.content.text];
+    const content = { ...before.content, text };
+    // An earlier `sent` is from a run of the app that closed before hearing how its save ended.
+    draft = { ...draft, sent: before.sent ?? content };
+    try {
+      const result = await app.writeInBackground((tables) =>
+        storeDraft(tables, authorOf(app), { ...before, content }, visit, rest),
+      );
+      // Keys pressed in the meantime stay in the editor, without the text that has moved on.
+      const typed = draft.content.text;
+      const left = typed === before.content.text ? text : typed.replace(rest.join(''), '');
+      draft = {
+        id,
+        editCount: draft.editCount,
+        content: { ...draft.content, text: left },
+        base: content,
+      };
+      [failure, savedAt] = [null, app.clock.now()];
+      if (result.wrote) visit = { ...visit, untouched: false, paused: false };
+      if (result.emptied) show({ emptied: true });
+      if (unasked) show({ interruption: 'wasSplit' });
+      if (result.keptOtherVersion) show({ interruption: 'keptOtherVersion' });
+      follow(result.entry);
+      return result.lastPartId;
+    } catch (error) {
+      draft = { ...draft, sent: before.sent };
+      failure = { error };
+      throw error;
+    } finally {
+      show();
+      // While saves succeed, the database is the only copy that is needed.
+      if (failure || stash.get(id)) setAside();
+      else report(editor, screens > 0 || hasEdits());
+    }
+  }
+
+  /** Never rejects: the editor shows a failure, and the next key or flush tries again. */
+  function saveNow() {
+    saveSoon.clear();
+    return enqueue(() => save()).catch(() => {});
+  }
+
+  const reread = () =>
+    enqueue(async () => {
+      const [entry] = await app.store.read(({ records }) => records.get('journal', [id]));
+      follow(entry);
+    }).catch(() => {});
+
+  const editor: EntryEditor = {
+    id,
+    state,
+    isAttached: () => screens > 0,
+    async flush() {
+      setAside();
+      await saveNow();
+      visit.paused = true;
+      await app.showWrites();
+    },
+
+    edit(changes) {
+      if (offered) show({ interruption: null });
+      offered = false;
+      visit.paused ||= !hasEdits() && app.clock.now() - savedAt >= SETTLE_MS;
+      const content = { ...draft.content, ...changes };
+      draft = {
+        ...draft,
+        editCount: draft.editCount + 1,
+        content: { ...content, text: storable(content.text) },
+      };
+      show();
+      saveSoon.set(SAVE_MS);
+    },
+
+    async restore({ day, mood, text, photos }) {
+      // Words that cannot be saved must not be replaced, so a failure here is the caller's.
+      await enqueue(() => save());
+      visit.untouched = true;
+      editor.edit({ day, mood, text, photos });
+      await editor.flush();
+    },
+
+    async split() {
+      offered = false;
+      const lastId = await enqueue(() => save(true));
+      await app.showWrites();
+      return lastId;
+    },
+
+    remove: () =>
+      enqueue(async () => {
+        await save();
+        const blank = { ...draft, content: blankOn(draft.base.day) };
+        const { undo } = await withUndo(app, ({ write }) =>
+          write((tables) => storeDraft(tables, authorOf(app), blank)),
+        );
+        removed = true;
+        return undo;
+      }),
+
+    attach() {
+      if (screens++ === 0) {
+        visit = newVisit();
+        show({ interruption: null, emptied: false });
+      }
+      report(editor, true);
+      const stopFollowing = app.onChange((changed) => changed.has('journal') && void reread());
+      const stopDating = app.liveState.subscribe(({ today }, before) => {
+        // An editor that nothing has been written in yet stays today's.
+        if (today === before.today || draft.content.day !== before.today) return;
+        if (!isBlank(draft.base) || hasEdits()) return;
+        draft = { ...draft, content: { ...draft.content, day: today }, base: blankOn(today) };
+        show();
+      });
+      void reread();
+      return () => {
+        stopDating();
+        screens--;
+        stopFollowing();
+        void editor.flush();
+      };
+    },
+  };
+  return editor;
+}

@@ -1,0 +1,8 @@
+import { runs } from './runs';
+import { settings } from './settings';
+
+export const v3 = [
+  runs,
+  settings,
+  'ALTER TABLE journal_steps RENAME TO journal_edits; ALTER TABLE journal_edits RENAME step TO editCount;',
+].join('\n');
