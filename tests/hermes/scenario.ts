@@ -10,7 +10,7 @@ import {
 } from '@/application/challenges/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
 import { editItem } from '@/application/items/commands';
-import { logItem, logOne, undoLog } from '@/application/logging';
+import { logItem, logOne, undoLog } from '@/application/logging/commands';
 import { writeCsv } from '@/application/transfer/exportCsv';
 import { restoreBackup } from '@/application/transfer/restoreBackup';
 import { writeBackup } from '@/application/transfer/saveBackup';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { saveSettings } from '@/application/app';
 import { joinEvent, startSprint } from '@/application/challenges/commands';
-import { setPresets } from '@/application/logging';
+import { setPresets } from '@/application/logging/commands';
 import { createNotifier } from '@/services/device/notifier';
 import { KITCHEN, playGame } from '../support/challenges';
 import { nativeModules, phone } from '../support/fakeNotifications';

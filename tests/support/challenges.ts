@@ -6,7 +6,7 @@ import {
   startSprint,
 } from '@/application/challenges/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { selectRecords } from '@/services/sqlite/queries/records';

@@ -6,7 +6,7 @@ import {
   startGame,
   startSprint,
 } from '@/application/challenges/commands';
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { saveGoal } from '@/application/progress/commands';
 import { addDays } from '@/domain/days';
 import { madeUpItems } from '../../scripts/lib/madeUpHistory';

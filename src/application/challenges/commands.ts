@@ -10,7 +10,7 @@ import { addDays, daysBetween } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { undoLog } from '../logging';
+import { undoLog } from '../logging/commands';
 import { readClosedRun, readOpenRuns } from '../liveState/readRuns';
 import { changeRuns, closeOpenRun, freeSlot, readStatuses, timeOf, type OpenRun } from './openRuns';
 

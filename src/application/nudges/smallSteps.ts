@@ -13,7 +13,7 @@ import {
   withStepFor,
 } from '@/domain/nudges/steps';
 import type { App } from '../app';
-import { presetsOn } from '../logging';
+import { presetsOn } from '../logging/commands';
 import { readStashed, writeStashed } from '../stashed';
 
 const LOG_KEY = 'small-steps';

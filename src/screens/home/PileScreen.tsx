@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';

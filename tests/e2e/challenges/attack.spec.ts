@@ -1,4 +1,4 @@
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { deleteRecords } from '@/application/records';
 import { attackKitchen, KITCHEN } from '../../support/challenges';
 import { expect, test } from '../fixtures';

@@ -1,5 +1,5 @@
 import { closeRun, startSprint } from '@/application/challenges/commands';
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { editRecords } from '@/application/records';
 import { at, finishSprint } from '../../support/challenges';
 import { setPremium } from '../../support/testApp';

@@ -1,6 +1,6 @@
 import { saveSettings } from '@/application/app';
 import { createLabel } from '@/application/catalog/commands';
-import { setPresets } from '@/application/logging';
+import { setPresets } from '@/application/logging/commands';
 import { addItems, setPremium } from '../../support/testApp';
 import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { openJournal } from '@/application/journal/journal';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { photosInUse } from '@/domain/recordPhotos';
 import { RECORD_KINDS } from '@/domain/records';

@@ -8,7 +8,7 @@ import {
   startSprint,
   tickTask,
 } from '@/application/challenges/commands';
-import { logItem, logOne } from '@/application/logging';
+import { logItem, logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import {
   attackKitchen,

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { carryOn, closeRun, startGame } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
 import { gameItems } from '@/application/challenges/wonItems';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { isSummaryDue } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { runSchema } from '@/domain/schemas/run';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { joinEvent, startGame, startSprint, tickTask } from '@/application/challenges/commands';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { editRecords } from '@/application/records';
 import { attackKitchen, KITCHEN, runStatus, upTo } from '../../support/challenges';
 import {

@@ -8,7 +8,7 @@ import {
   tickTask,
   undoSprintTap,
 } from '@/application/challenges/commands';
-import { logItem, logOne, undoLog } from '@/application/logging';
+import { logItem, logOne, undoLog } from '@/application/logging/commands';
 import { deleteRecords, editRecords, reviseRecords } from '@/application/records';
 import { attackForm } from '@/domain/challenges/attackForm';
 import { secondsLeft } from '@/domain/challenges/sprint';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { closeRun, joinEvent, startSprint, tickTask } from '@/application/challenges/commands';
-import { logItem, logOne } from '@/application/logging';
+import { logItem, logOne } from '@/application/logging/commands';
 import { playGame, receive, runStatus, storedRun } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { closeRun, startSprint } from '@/application/challenges/commands';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
-import { logOne, undoLog } from '@/application/logging';
+import { logOne, undoLog } from '@/application/logging/commands';
 import { attackKitchen, KITCHEN, runStatus, startAllFour } from '../../support/challenges';
 import { openImportApp, withImporter } from '../../support/importApp';
 import { openTestApp } from '../../support/testApp';

@@ -8,7 +8,7 @@ import {
   tickTask,
 } from '@/application/challenges/commands';
 import { currentRuns } from '@/application/challenges/currentRuns';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { isSummaryDue } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import {

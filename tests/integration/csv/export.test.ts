@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { addItems } from '../../support/testApp';
 import { openTransferApp } from '../../support/transferApp';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteItems } from '@/application/items/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { CLUSTER_PAUSE_MS } from '@/domain/clusters';
 import { newItem } from '@/domain/items';
 import { calendar } from '../../support/fakeDevice';

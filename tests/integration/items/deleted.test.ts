@@ -3,7 +3,7 @@ import { saveKept } from '@/application/decide/commands';
 import { readKept } from '@/application/decide/kept';
 import { deleteItems } from '@/application/items/commands';
 import { expireDeletedItems } from '@/application/items/deleted';
-import { logOne, undoLog } from '@/application/logging';
+import { logOne, undoLog } from '@/application/logging/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
 import { deleteRecords } from '@/application/records';
 import {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { startOfWeek } from '@/domain/days';
 import { currentStreak } from '@/domain/progress/streak';
 import { weekTotal } from '@/domain/progress/tally';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { logItem, logOne, setPresets, undoLog } from '@/application/logging';
+import { logItem, logOne, setPresets, undoLog } from '@/application/logging/commands';
 import { deleteRecords } from '@/application/records';
 import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';

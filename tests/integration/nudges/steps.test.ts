@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startSprint } from '@/application/challenges/commands';
-import { logOne, setPresets } from '@/application/logging';
+import { logOne, setPresets } from '@/application/logging/commands';
 import { openSmallSteps } from '@/application/nudges/smallSteps';
 import { createTwoMinutes } from '@/application/nudges/twoMinutes';
 import { deleteRecords } from '@/application/records';

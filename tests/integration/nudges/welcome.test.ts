@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
 import { joinEvent, startGame, tickTask } from '@/application/challenges/commands';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { closeWelcome, isBackAfterBreak } from '@/application/nudges/welcome';
 import { addItems, openTestApp } from '../../support/testApp';
 

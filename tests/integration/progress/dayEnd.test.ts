@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
 import { createLabel } from '@/application/catalog/commands';
 import { countForYesterday } from '@/application/items/commands';
-import { logOne, presetsOn, setPresets } from '@/application/logging';
+import { logOne, presetsOn, setPresets } from '@/application/logging/commands';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
 import { currentStreak } from '@/domain/progress/streak';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { editItem } from '@/application/items/commands';
-import { logItem, logOne, undoLog } from '@/application/logging';
+import { logItem, logOne, undoLog } from '@/application/logging/commands';
 import { repaceGoal, saveGoal, saveStartingCount } from '@/application/progress/commands';
 import {
   readAchievements,

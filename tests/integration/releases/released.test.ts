@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { LIVED_IN_NOW } from '../../support/livedIn';
 import { nodeSql } from '../../support/nodeSql';
 import { fakeICloud } from '../../support/sync/fakeICloud';

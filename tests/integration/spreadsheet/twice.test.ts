@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createLabel } from '@/application/catalog/commands';
 import { editItem } from '@/application/items/commands';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { deleteRecords } from '@/application/records';
 import { addDays } from '@/domain/days';
 import { isErased } from '@/domain/items';

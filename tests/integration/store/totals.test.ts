@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
-import { logItem, logOne } from '@/application/logging';
+import { logItem, logOne } from '@/application/logging/commands';
 import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { readAchievements, readGoalWall, readSheet, readWall } from '@/application/progress/wall';

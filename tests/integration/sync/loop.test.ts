@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { editRecords } from '@/application/records';
 import { settle } from '../../support/fakeDevice';
 import { fakeICloud, once } from '../../support/sync/fakeICloud';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { closeRun, startSprint } from '@/application/challenges/commands';
 import { openJournal } from '@/application/journal/journal';
-import { logOne } from '@/application/logging';
+import { logOne } from '@/application/logging/commands';
 import { storedRun } from '../../support/challenges';
 import { settle } from '../../support/fakeDevice';
 import { addEntries } from '../../support/journalEntries';

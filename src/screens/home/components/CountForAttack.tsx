@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { LiveState } from '@/application/liveState/liveState';
-import { presetsOn, setPresets } from '@/application/logging';
+import { presetsOn, setPresets } from '@/application/logging/commands';
 import { categoryOf } from '@/domain/catalog';
 import { statusOf } from '@/domain/challenges/status';
 import { useApp } from '../../shared/hooks/useApp';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
-import { logItem } from '@/application/logging';
+import { logItem } from '@/application/logging/commands';
 import { Button } from '@/components/common/Button';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';

@@ -1,5 +1,5 @@
 import type { App } from '@/application/app';
-import { presetsOn } from '@/application/logging';
+import { presetsOn } from '@/application/logging/commands';
 import { detailsOf } from '@/domain/presets';
 
 /** What Home's chips would give a tap, for a form to start from. */

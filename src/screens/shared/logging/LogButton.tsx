@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { logOne, presetsOn } from '@/application/logging';
+import { logOne, presetsOn } from '@/application/logging/commands';
 import { announce } from '@/components/announce';
 import { PlusOne } from '@/components/common/PlusOne';
 import { Ring, ringWidth } from '@/components/common/Ring';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { presetsOn, setPresets } from '@/application/logging';
+import { presetsOn, setPresets } from '@/application/logging/commands';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { ModalDialog } from '@/components/common/ModalDialog';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { type ReactNode, useEffect } from 'react';
-import { undoLog } from '@/application/logging';
+import { undoLog } from '@/application/logging/commands';
 import type { Notice } from '@/application/notices';
 import { announce } from '@/components/announce';
 import { Toast, ToastButton } from '@/components/layout/Toast';

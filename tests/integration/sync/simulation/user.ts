@@ -2,7 +2,7 @@ import { createLabel, deleteLabel, editLabel } from '@/application/catalog/comma
 import * as challenges from '@/application/challenges/commands';
 import { saveKept } from '@/application/decide/commands';
 import { editItem } from '@/application/items/commands';
-import { logItem, logOne, undoLog } from '@/application/logging';
+import { logItem, logOne, undoLog } from '@/application/logging/commands';
 import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords } from '@/application/records';
 import { statusOf } from '@/domain/challenges/status';

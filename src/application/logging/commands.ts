@@ -8,10 +8,10 @@ import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import { removal } from '@/domain/reversal';
 import type { TapPresets } from '@/domain/settings';
-import type { App } from './app';
-import { celebrate } from './cheers';
-import type { LiveState } from './liveState/liveState';
-import { editRecords } from './records';
+import type { App } from '../app';
+import { celebrate } from '../cheers';
+import type { LiveState } from '../liveState/liveState';
+import { editRecords } from '../records';
 
 /** The chips' last use is stored no more often than this, so that a burst of taps writes it once. */
 const USE_PRECISION_MS = 10_000;
