@@ -31,7 +31,7 @@ async function putBack(tables: Tables, kind: RecordKind, edits: Edits, now: numb
   const reverted = stored.flatMap((current) => {
     const { before, after } = edits.get(current.id)!;
     if (erased.has(current.id)) return [];
-    const changes = before ? reversal(before, after, current) : removal(kind, current);
+    const changes = before ? reversal(kind, [before, after, current], now) : removal(kind, current);
     return revise(current, changes, now) ?? [];
   });
   await tables.records.put(kind, reverted);

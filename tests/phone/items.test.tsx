@@ -40,7 +40,7 @@ test('an Undo between two pages of the hidden list’s read is not missed', asyn
   await pass(2000);
   let release;
   sql.before = (statement) =>
-    statement.includes('AS look') && !release && new Promise((resolve) => (release = resolve));
+    statement.includes('AS foldKey') && !release && new Promise((resolve) => (release = resolve));
   await pass(1000);
   fireEvent.press(screen.getByTestId('toast-undo'));
   release();

@@ -1,13 +1,17 @@
 import { keepIdOf } from '@/domain/decide';
+import { erasure } from '@/domain/items';
 import { keptSince, nextDeletionClock } from '@/domain/recentlyDeleted';
+import { photosOf } from '@/domain/recordPhotos';
+import type { Item } from '@/domain/records';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { DeletedItems } from '@/services/types/queries/items';
 import type { DeletedEntry } from '@/services/types/queries/journalVersions';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { restoreItems } from '../items/commands';
-import { eraseDeletedItems } from '../items/deleted';
-import { deletedEntries, eraseEntries, restoreEntries } from '../journal/deleted';
+import { restoreEntries } from '../journal/commands';
+import { erasePhotos } from '../photos/sweep';
+import { reviseRecords } from '../records';
 
 /** `kept` marks an item that the Decision Helper took off the count. */
 export type Deleted =
@@ -16,7 +20,7 @@ export type Deleted =
 /** Items and journal entries together, the last deletion first. */
 export async function readDeleted(tables: Tables, now: number, count: number): Promise<Deleted[]> {
   const items = await tables.items.deleted(keptSince(now), count);
-  const entries = await deletedEntries(tables, now, count);
+  const entries = await tables.journal.deleted(keptSince(now), count);
   const keeps = await tables.records.get(
     'keep',
     items.map(({ item }) => keepIdOf(item.id)),
@@ -46,9 +50,19 @@ export async function restoreDeleted(app: App, deleted: readonly Deleted[]) {
   await restoreEntries(app, entryIdsOf(deleted));
 }
 
+/** "Delete for good": text, versions and photos go at once. What was restored meanwhile stays. */
 export async function eraseDeleted(app: App, files: PhotoFiles, deleted: readonly Deleted[]) {
-  await eraseDeletedItems(app, files, itemIdsOf(deleted));
-  await eraseEntries(app, files, entryIdsOf(deleted));
+  const photos = await app.write(async (tables) => {
+    const names = await tables.journal.forget(entryIdsOf(deleted));
+    function erase(item: Item) {
+      if (!item.deleted) return {};
+      names.push(...photosOf('item', item));
+      return erasure(item);
+    }
+    await reviseRecords(tables, 'item', itemIdsOf(deleted), erase, app.clock.now());
+    return names;
+  });
+  await erasePhotos(app, files, photos);
 }
 
 /** Call at each start and resume, ahead of sync. The clock is only ever changed in between. */

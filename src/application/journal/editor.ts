@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import {
   blankOn,
@@ -6,22 +7,28 @@ import {
   isBlank,
   sameContent,
   storable,
+  type EntryContent,
 } from '@/domain/journal/content';
 import { type Draft, followEntry } from '@/domain/journal/draft';
+import { without } from '@/domain/journal/photos';
 import { splitText } from '@/domain/journal/split';
+import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
 import { createQueue } from '@/domain/queue';
 import type { JournalEntry } from '@/domain/records';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
 import { withUndo } from '../undo';
+import { restoreEntries, restoreText } from './commands';
 import type { DraftStash } from './draftStash';
 import { authorOf, storeDraft } from './storeDraft';
 import type { Visit } from './versions';
-import { type EditorState, type SaveStatus, SETTLE_MS, type EntryEditor } from './editor.types';
+import type { EditorState, SaveStatus, EntryEditor } from './editor.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
 const SAVE_MS = 300;
+/** Longer than the gap between two keys. An entry shows as saved only this long after the last. */
+const SETTLE_MS = 500;
 /** A longer text is split without asking, because iCloud limits the size of a record. */
 const LONGEST_UNSPLIT = 100_000;
 
@@ -29,6 +36,13 @@ export interface EditorStart {
   draft: Draft;
   offered?: boolean;
   otherVersionOf?: string | null;
+}
+
+/** Offers Undo of emptying an entry or its text. `left` is what the editor was left with. */
+function offerBack(app: App, id: string, left: EntryContent, written: string) {
+  const text = t(isBlank(left) ? 'journal.emptied' : 'journal.cleared');
+  const undo = () => (isBlank(left) ? restoreEntries(app, [id]) : restoreText(app, id, written));
+  app.notices.show({ kind: 'undo', text, undo });
 }
 
 /** `report` hears after each save whether the editor is still needed, by a screen or by unsaved edits. */
@@ -39,23 +53,28 @@ export function createEditor(
   report: (editor: EntryEditor, isNeeded: boolean) => void,
 ): EntryEditor {
   const { id } = draft;
-  const newVisit = (): Visit => ({ startedAt: app.clock.now(), untouched: true, paused: true });
+  const newVisit = (): Visit => ({
+    written: draft.content.text || draft.base.text,
+    untouched: true,
+    paused: true,
+  });
   // One job at a time, so that each starts from what the last one stored.
   const enqueue = createQueue();
   let visit = newVisit();
-  let savedAt = -Infinity;
   let failure: { error: unknown } | null = null;
   let removed = false;
   let screens = 0;
   const saveSoon = createAlarm(app.clock, saveNow);
+  const typing = createAlarm(app.clock, () => show());
 
   const hasEdits = () =>
     !offered && !removed && (!sameContent(draft.content, draft.base) || draft.sent !== undefined);
 
   function status(): SaveStatus {
     if (offered) return 'offered';
-    if (!hasEdits()) return isBlank(draft.content) ? 'blank' : 'saved';
-    return failure ? 'failed' : 'saving';
+    if (hasEdits()) return failure ? 'failed' : 'saving';
+    if (isBlank(draft.content)) return 'blank';
+    return typing.isSet() ? 'saving' : 'saved';
   }
 
   const state = createStore<EditorState>(() => ({
@@ -86,7 +105,7 @@ export function createEditor(
       const { text } = draft.content;
       draft = followEntry(draft, contentOf(entry));
       const replaced = draft.content.text !== text;
-      visit.untouched ||= replaced;
+      if (replaced) visit = newVisit();
       const elsewhere = replaced && hadText && entry.textSeen[app.authorId] !== writtenAt(entry);
       show({
         otherVersionOf: entry.otherVersionOf,
@@ -101,7 +120,7 @@ export function createEditor(
   }
 
   async function save(splitting = false) {
-    if (!hasEdits() && !splitting) return;
+    if (!hasEdits() && !splitting) return void setAside();
     const before = draft;
     const unasked = !splitting && before.content.text.length > LONGEST_UNSPLIT;
     const [text, ...rest] =
@@ -122,7 +141,8 @@ export function createEditor(
         content: { ...draft.content, text: left },
         base: content,
       };
-      [failure, savedAt] = [null, app.clock.now()];
+      failure = null;
+      if (rest.length > 0) visit.written = left;
       if (result.wrote) visit = { ...visit, untouched: false, paused: false };
       if (result.emptied) show({ emptied: true });
       if (unasked) show({ interruption: 'wasSplit' });
@@ -153,37 +173,70 @@ export function createEditor(
       follow(entry);
     }).catch(() => {});
 
+  function editAndSave(changes: Partial<EntryContent>) {
+    editor.edit(changes);
+    return editor.flush();
+  }
+
+  function insertPhotos(names: readonly string[], place: number) {
+    const { photos } = draft.content;
+    const added = without(names, photos);
+    return editAndSave({ photos: [...photos.slice(0, place), ...added, ...photos.slice(place)] });
+  }
+
+  /** Saves, and says in a toast what the screen is no longer there to show. */
+  async function close() {
+    await editor.flush();
+    const { emptied, error } = state.getState();
+    if (status() === 'failed') app.notices.show({ kind: 'failed', error, retry: closeAgain });
+    else if (emptied && screens === 0) offerBack(app, id, draft.content, visit.written);
+  }
+
+  function closeAgain() {
+    app.notices.dismiss(({ kind }) => kind === 'failed');
+    void close();
+  }
+
   const editor: EntryEditor = {
     id,
     state,
-    isAttached: () => screens > 0,
     async flush() {
+      typing.clear();
+      show();
       setAside();
       await saveNow();
-      visit.paused = true;
       await app.showWrites();
     },
 
     edit(changes) {
       if (offered) show({ interruption: null });
       offered = false;
-      visit.paused ||= !hasEdits() && app.clock.now() - savedAt >= SETTLE_MS;
-      const content = { ...draft.content, ...changes };
-      draft = {
-        ...draft,
-        editCount: draft.editCount + 1,
-        content: { ...content, text: storable(content.text) },
-      };
-      show();
+      visit.paused ||= !hasEdits() && !typing.isSet();
+      const text = storable(changes.text ?? draft.content.text);
+      if (addsText(draft.content.text, text)) visit.written = text;
+      const content = { ...draft.content, ...changes, text };
+      draft = { ...draft, editCount: draft.editCount + 1, content };
+      typing.clear();
+      typing.set(SETTLE_MS);
       saveSoon.set(SAVE_MS);
+      show();
     },
 
-    async restore({ day, mood, text, photos }) {
+    keep: () => editAndSave({}),
+    addPhotos: (names) => insertPhotos(names, draft.content.photos.length),
+
+    removePhoto(name) {
+      const { photos } = draft.content;
+      void editAndSave({ photos: without(photos, [name]) });
+      const undo = () => insertPhotos([name], photos.indexOf(name));
+      app.notices.show({ kind: 'undo', text: t('journal.photoRemoved'), undo });
+    },
+
+    async restore(version) {
       // Words that cannot be saved must not be replaced, so a failure here is the caller's.
       await enqueue(() => save());
-      visit.untouched = true;
-      editor.edit({ day, mood, text, photos });
-      await editor.flush();
+      visit = { ...newVisit(), written: version.text || visit.written };
+      await editAndSave(withVersion(draft.content, version));
     },
 
     async split() {
@@ -223,7 +276,7 @@ export function createEditor(
         stopDating();
         screens--;
         stopFollowing();
-        void editor.flush();
+        void close();
       };
     },
   };

@@ -2,14 +2,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { EntryContent } from '@/domain/journal/content';
 import type { Undo } from '../undo';
 
-/** Longer than the gap between two keys. A save with no key after it for this long shows as saved. */
-export const SETTLE_MS = 350;
-
 export type SaveStatus =
   /** There is nothing to keep. */
   | 'blank'
   /** Prefilled text, which is stored only once the user edits or keeps it. */
   | 'offered'
+  /** Also between the keys of a burst of typing. */
   | 'saving'
   | 'saved'
   | 'failed';
@@ -23,7 +21,7 @@ export interface EditorState {
   status: SaveStatus;
   /** Why the last save failed. */
   error: unknown;
-  /** This visit has cleared the entry or its text, which `undoEmptying` takes back. */
+  /** This visit has cleared the entry or its text, so leaving offers Undo. */
   emptied: boolean;
   interruption: Interruption | null;
   otherVersionOf: string | null;
@@ -33,8 +31,12 @@ export interface EditorState {
 export interface EntryEditor {
   id: string;
   state: StoreApi<EditorState>;
-  /** Even with no changes, this makes prefilled text the user's own, so that it is saved. */
   edit(changes: Partial<EntryContent>): void;
+  /** Makes offered text the user's own, and saves it. */
+  keep(): Promise<void>;
+  addPhotos(names: readonly string[]): Promise<void>;
+  /** Offers Undo, which puts the photo back in its place. */
+  removePhoto(name: string): void;
   /** Saves now. The words are set aside before it returns; a failure shows in the editor. */
   flush(): Promise<void>;
   /** Goes back to an earlier version. What it replaces becomes an earlier version in turn. */
@@ -45,5 +47,4 @@ export interface EntryEditor {
   remove(): Promise<Undo | null>;
   /** For as long as a screen shows the editor. Returns a function that saves and detaches. */
   attach(): () => void;
-  isAttached(): boolean;
 }

@@ -24,7 +24,7 @@ export interface Journal {
   open(id: string, opening?: Opening): Promise<EntryEditor | null>;
 }
 
-/** Holds one writer for each entry that is open or unsaved, and resumes those of the last run. */
+/** Holds one editor for each entry that is open or unsaved, and resumes those of the last run. */
 export function openJournal(app: App): Journal {
   const editors = new Map<string, EntryEditor>();
   const held: Journal['held'] = createStore(() => ({ drafts: [] }));

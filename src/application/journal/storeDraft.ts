@@ -4,7 +4,7 @@ import { continues } from '@/domain/journal/split';
 import { type JournalEntry, revise } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
-import { keepVersion, lastWithText, type Visit } from './versions';
+import { keepVersion, type Visit } from './versions';
 
 export const authorOf = ({ authorId, clock, newId }: App): Author => ({
   authorId,
@@ -36,13 +36,12 @@ async function addParts(
   return parts;
 }
 
-/** An entry that was emptied bit by bit goes to Recently deleted as it last stood with words. */
-async function keepEmptied(tables: Tables, id: string, { startedAt }: Visit) {
-  const version = await lastWithText(tables, id, startedAt);
-  const [remnant] = await tables.journal.versions(id, 0, 1);
-  if (!version || !remnant) return;
-  await tables.journal.dropVersion(remnant.seq);
-  await tables.journal.keepVersion(id, { ...version, keptAt: remnant.keptAt, reason: 'deleted' });
+/** An emptied entry goes to Recently deleted with what was written, not with its last letters. */
+async function keepEmptied({ journal }: Tables, id: string, { written }: Visit) {
+  const [remnant] = await journal.versions(id, 0, 1);
+  if (!remnant) return;
+  await journal.dropVersion(remnant.seq);
+  await journal.keepVersion(id, { ...remnant, text: written });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { contentOf, type EntryContent, hasText, sameContent } from '@/domain/journal/content';
+import { contentOf, type EntryContent, sameContent } from '@/domain/journal/content';
 import { without } from '@/domain/journal/photos';
 import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
 import { keptSince } from '@/domain/recentlyDeleted';
@@ -9,7 +9,8 @@ import { erasableBefore } from '../expiry';
 
 /** Where a save falls in a visit to the editor. */
 export interface Visit {
-  startedAt: number;
+  /** The text after the last key that added something. An emptied entry comes back with it. */
+  written: string;
   /** The stored entry is as the visit found it. */
   untouched: boolean;
   /** The stored entry was left alone for long enough to be shown as saved. */
@@ -41,10 +42,6 @@ export async function keepVersion(
   }
   await journal.keepVersion(id, { ...before, keptAt: now, reason: whole ? 'whole' : 'cut' });
 }
-
-/** How an entry last stood while it had words, if that was since a moment. */
-export const lastWithText = async ({ journal }: Tables, id: string, since: number) =>
-  (await journal.versions(id, since)).find((one) => one.reason !== 'deleted' && hasText(one));
 
 /** What an entry can go back to, newest first. */
 export const earlierVersions = async (

@@ -21,6 +21,9 @@ function changedLength(before: string, after: string) {
   return before.slice(start, before.length - end).trim().length;
 }
 
+/** Whether an edit did more than take text away. */
+export const addsText = (before: string, after: string) => changedLength(after, before) > 0;
+
 function missingWordsLength(before: string, after: string) {
   const spare = new Map<string, number>();
   for (const word of after.split(/\s+/)) spare.set(word, (spare.get(word) ?? 0) + 1);
@@ -52,11 +55,21 @@ export function isLargeCut(before: EntryContent, after: EntryContent) {
   return large || losesPhoto(before, after);
 }
 
+/** A version brings back its text and photos. Later photos, the mood and the date stay. */
+export const withVersion = (current: EntryContent, version: EntryContent): EntryContent => ({
+  ...current,
+  text: version.text,
+  photos: [...version.photos, ...without(current.photos, version.photos)],
+});
+
 /** Of versions listed newest first, those that offer something: no repeats, and no small cuts. */
 export const worthShowing = (versions: readonly Version[], current: EntryContent) =>
   versions.reduce<Version[]>((shown, version, index) => {
-    const isRepeat = [current, ...shown].some((later) => sameContent(later, version));
+    const isRepeat = [current, ...shown].some((later) =>
+      sameContent(later, withVersion(later, version)),
+    );
     const isSmall =
       version.reason === 'cut' && !isLargeCut(version, versions[index - 1] ?? current);
-    return isRepeat || isSmall || isBlank(version) ? shown : [...shown, version];
+    const isEmpty = isBlank({ ...version, mood: null });
+    return isRepeat || isSmall || isEmpty ? shown : [...shown, version];
   }, []);

@@ -39,6 +39,57 @@ async function dragByMouse(page, row, distance) {
   await page.mouse.up();
 }
 
+/** Drags that must delete nothing, as the points that they pass, from where they began. */
+const HARMLESS_DRAGS = {
+  short: [
+    [-15, 0],
+    [-30, 0],
+    [-60, 0],
+  ],
+  endingVertical: [
+    [-20, 0],
+    [-60, 0],
+    [-140, 5],
+    [-140, 100],
+    [-140, 200],
+  ],
+  rightward: [
+    [20, 0],
+    [60, 0],
+    [120, 0],
+  ],
+  thumbArc: [
+    [-12, -6],
+    [-35, -25],
+    [-70, -75],
+    [-100, -140],
+    [-120, -220],
+  ],
+};
+
+/** `drag` presses at its first point, moves through the others and lets go. */
+async function expectHarmless(page, drag) {
+  const row = rows(page).nth(2);
+  const place = await row.boundingBox();
+  for (const [name, path] of Object.entries(HARMLESS_DRAGS)) {
+    await drag([[0, 0], ...path].map(([x, y]) => ({ x: 230 + x, y: place.y + 30 + y })));
+    await expect.poll(() => row.boundingBox(), name).toEqual(place);
+  }
+  // This delete is stored after any that the drags made.
+  await drag([280, 260, 220, 140, 80].map((x) => ({ x, y: place.y - 30 })));
+  await expectRows(page, 'Scarf', 'Café jug', 'Atlas');
+}
+
+test('only a drag that ends far to the left deletes', async ({ app, page }) => {
+  await app.open('/items', { seed });
+  await expectHarmless(page, async ([start, ...points]) => {
+    await page.mouse.move(start.x, start.y);
+    await page.mouse.down();
+    for (const { x, y } of points) await page.mouse.move(x, y, { steps: 2 });
+    await page.mouse.up();
+  });
+});
+
 test('an empty list says so, and then shows a tap', async ({ app, page }) => {
   await app.open('/items');
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
@@ -120,6 +171,21 @@ test('a swiped row is back in place after an Undo that the hidden list did not s
 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
+
+  test('a thumb’s arc, and any drag but one to the left, deletes nothing', async ({
+    app,
+    page,
+  }) => {
+    await app.open('/items', { seed });
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await expectHarmless(page, async ([start, ...points]) => {
+      await touch('touchStart', start);
+      for (const point of points) await touch('touchMove', point);
+      await touch('touchEnd');
+    });
+  });
 
   test('a swipe begun as the row above goes deletes its own item', async ({ app, page }) => {
     await app.open('/items', { seed });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { deleteItems } from '@/application/items/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
 import { logOne } from '@/application/logging/commands';
+import { withUndo } from '@/application/undo';
 import { CLUSTER_PAUSE_MS } from '@/domain/clusters';
 import { newItem } from '@/domain/items';
 import { calendar } from '../../support/fakeDevice';
@@ -167,7 +168,9 @@ test('deleting a cluster takes only its own taps, and Undo brings back the same 
   );
   const before = (await readRows(app, {}, 30)).rows.map(({ item }) => item.id);
   const [{ cluster }] = (await readRows(app, {}, 30)).rows;
-  const { count, undo } = await deleteItems(app, { span: cluster });
+  const { result: count, undo } = await withUndo(app, (noting) =>
+    deleteItems(noting, { span: cluster }),
+  );
   expect([count, app.liveState.getState().tally.total]).toEqual([6, 5]);
   await undo();
   expect((await readRows(app, {}, 30)).rows.map(({ item }) => item.id)).toEqual(before);

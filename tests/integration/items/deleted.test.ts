@@ -12,6 +12,7 @@ import {
   readAllDeleted,
   restoreDeleted,
 } from '@/application/deleted/recentlyDeleted';
+import { withUndo } from '@/application/undo';
 import { addEntries } from '../../support/journalEntries';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { addItems, openTestApp } from '../../support/testApp';
@@ -40,7 +41,7 @@ test('a deleted item comes back whole for 30 days, and bare taps come back as on
   await app.wakeAt('2027-02-05T09:59');
   await restoreDeleted(app, (await readAllDeleted(app)).slice(1));
   expect(await app.store.read(({ records }) => records.get('item', ['vase']))).toEqual([
-    { ...vase, updatedAt: app.clock.now() },
+    { ...vase, updatedAt: app.clock.now(), changedAt: { '*': vase.updatedAt } },
   ]);
   await app.wakeAt('2027-02-05T10:01');
   expect(await listed(app)).toEqual([]);
@@ -59,7 +60,7 @@ test('Delete for good erases the words and photos, and a late Undo brings nothin
   const files = createMemoryPhotoFiles();
   await files.write('vase.jpg', Uint8Array.of(1));
   await addItems(app, [VASE, { name: 'Glass vase' }]);
-  const { undo } = await deleteItems(app, { ids: ['vase'] });
+  const { undo } = await withUndo(app, (noting) => deleteItems(noting, { ids: ['vase'] }));
   await eraseDeleted(app, files, await readAllDeleted(app));
   await undo();
 
@@ -69,6 +70,26 @@ test('Delete for good erases the words and photos, and a late Undo brings nothin
     { word: 'glass' },
     { word: 'vase' },
   ]);
+});
+
+test('Delete for good erases a field that this release does not know', async () => {
+  const app = await openTestApp();
+  await addItems(app, [{ engraving: 'For Margit' }]);
+  await deleteItems(app, {});
+  expect(await storedText(app)).toMatch(/margit/i);
+  await eraseDeleted(app, createMemoryPhotoFiles(), await readAllDeleted(app));
+  expect(await storedText(app)).not.toMatch(/margit/i);
+});
+
+test('Undo of deleting a thing that was kept and left counted leaves its decision', async () => {
+  const app = await openTestApp();
+  await addItems(app, [VASE]);
+  await saveKept(app, 'Vase', ANSWERS, { id: 'vase', uncount: false });
+  const decisions = await app.store.read(readKept);
+  const { undo } = await withUndo(app, (noting) => deleteItems(noting, { ids: ['vase'] }));
+  await undo();
+  expect([total(app), await kept(app)]).toEqual([1, ['Vase']]);
+  expect(await app.store.read(readKept)).toEqual(decisions);
 });
 
 test('the words go after the 30 days, but not for a clock that is ahead', async () => {
@@ -90,7 +111,9 @@ test('a thing has one keep decision, and Undo puts back the one before', async (
   await saveKept(app, 'Tent', ANSWERS);
   await saveKept(app, 'TENT', ANSWERS);
   await saveKept(app, 'Plates', ANSWERS, { id: 'plates', uncount: false });
-  const undo = await saveKept(app, '', ANSWERS, { id: 'plates', uncount: true });
+  const { undo } = await withUndo(app, (noting) =>
+    saveKept(noting, '', ANSWERS, { id: 'plates', uncount: true }),
+  );
   expect([total(app), (await kept(app)).sort()]).toEqual([0, ['', 'TENT']]);
   await undo();
   await undo();

@@ -1,14 +1,20 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { deletedEntries, undoEmptying } from '@/application/journal/deleted';
 import { openJournal } from '@/application/journal/journal';
 import { earlierVersions } from '@/application/journal/versions';
-import { SETTLE_MS } from '@/application/journal/editor.types';
 import { contentOf, wholeText } from '@/domain/journal/content';
 import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';
 import { openTestApp } from '../../support/testApp';
-import { afterKill, holdBackspace, live, stored, versionsOf } from './editing';
+import {
+  afterKill,
+  deletedEntries,
+  newestNotice,
+  holdBackspace,
+  live,
+  stored,
+  versionsOf,
+} from './editing';
 
 const ID = 'entry';
 const KEY = 'journal-drafts';
@@ -52,9 +58,9 @@ async function leave(world) {
   if (!editor) return;
   world.editor = null;
   detach();
-  await editor.flush();
-  const { emptied, content } = editor.state.getState();
-  if (emptied) world.undo = () => undoEmptying(app, ID, content);
+  await settle();
+  world.undo = newestNotice(app)?.undo ?? world.undo;
+  app.notices.dismiss(() => true);
 }
 
 /** Each is unlike every other, and long enough that losing it is a large cut. */
@@ -79,7 +85,7 @@ const STEPS = {
     await holdBackspace(world.app, editor, withoutLast(stateOf(world).content.text).length);
   },
   async pause(world) {
-    await world.app.clock.advance(300 + SETTLE_MS);
+    await world.app.clock.advance(500);
     if (world.editor && stateOf(world).status === 'saved') {
       world.shownAsSaved.add(stateOf(world).content.text);
     }
@@ -91,8 +97,9 @@ const STEPS = {
     await leave(world);
   },
   async undoTwice({ app, undo, editor, journal }) {
+    const unsaved = ['saving', 'failed'].includes(editor?.state.getState().status);
     // Undo under new words that are still unsaved makes two texts, which are rightly both kept.
-    if (!undo || editor?.unsaved() || journal.held.getState().drafts.length) return;
+    if (!undo || unsaved || journal.held.getState().drafts.length) return;
     await mayFail(undo());
     const once = await stored(app, ID);
     await mayFail(undo());
@@ -119,11 +126,12 @@ const STEPS = {
 async function reachableTexts({ app }) {
   const entry = await stored(app, ID);
   if (!entry) return [];
-  const now = app.clock.now();
-  const lists = await app.store.read(async (tables) => [
-    await deletedEntries(tables, now, 10),
-    await earlierVersions(tables, ID, contentOf(entry), now),
-  ]);
+  const lists = [
+    await deletedEntries(app),
+    await app.store.read((tables) =>
+      earlierVersions(tables, ID, contentOf(entry), app.clock.now()),
+    ),
+  ];
   return [wholeText(entry), ...lists.flat().map(({ text }) => text)];
 }
 

@@ -1,6 +1,8 @@
 import { mergeIncoming } from '@/application/sync/incoming';
 import { openJournal } from '@/application/journal/journal';
 import { earlierVersions } from '@/application/journal/versions';
+import { keptSince } from '@/domain/recentlyDeleted';
+import { revise } from '@/domain/records';
 import { settle } from '../../support/fakeDevice';
 import { addEntries } from '../../support/journalEntries';
 import { nodeSql } from '../../support/nodeSql';
@@ -41,7 +43,7 @@ export async function afterKill(app, drafts = app.stash.get('journal-drafts')) {
 export async function changeElsewhere(app, id, changes) {
   const entry = await stored(app, id);
   const updatedAt = entry.updatedAt + 1;
-  const theirs = { ...entry, ...changes, updatedAt };
+  const theirs = revise(entry, changes, updatedAt);
   if ('text' in changes) theirs.textSeen = { ...entry.textSeen, other: updatedAt };
   await app.write((tables) => mergeIncoming(tables, 'journal', [theirs], 'sync'));
   await settle();
@@ -65,3 +67,8 @@ export async function holdBackspace(app, editor, length = 0) {
     await app.clock.advance(60);
   }
 }
+
+export const deletedEntries = (app) =>
+  app.store.read(({ journal }) => journal.deleted(keptSince(app.clock.now()), 50));
+
+export const newestNotice = (app) => app.notices.state.getState().notices.at(-1);

@@ -1,19 +1,18 @@
 import { describe, expect, test } from 'vitest';
-import {
-  deletedEntries,
-  eraseEntries,
-  restoreEntries,
-  undoEmptying,
-} from '@/application/journal/deleted';
+import { eraseDeleted } from '@/application/deleted/recentlyDeleted';
+import { restoreEntries } from '@/application/journal/commands';
 import { expireVersions, keepBackupText } from '@/application/journal/versions';
 import { contentOf } from '@/domain/journal/content';
+import { mergePhotos } from '@/domain/journal/photos';
 import { settle } from '../../support/fakeDevice';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { failCommits } from '../../support/nodeSql';
 import {
   changeElsewhere,
+  deletedEntries,
   holdBackspace,
   live,
+  newestNotice,
   openEditor,
   save,
   stored,
@@ -25,7 +24,6 @@ const OLD = 'The workbench went to a neighbour who will use it.';
 const MORE = `${OLD} I kept the plane and the small brass square.`;
 
 const versionTexts = async (app, editor) => (await versionsOf(app, editor)).map(({ text }) => text);
-const deleted = (app) => app.store.read((tables) => deletedEntries(tables, app.clock.now(), 50));
 
 describe('earlier versions', () => {
   test('each visit keeps the entry as it found it, and fixing slips keeps nothing', async () => {
@@ -37,7 +35,7 @@ describe('earlier versions', () => {
     leave();
     const again = await journal.open(editor.id);
     again.attach();
-    await save(app, again, { mood: 4 });
+    await save(app, again, { text: `${MORE}!` });
     expect(await versionTexts(app, again)).toEqual([MORE, OLD]);
     expect(await app.sql.query('SELECT seq FROM journal_versions')).toHaveLength(2);
   });
@@ -51,14 +49,24 @@ describe('earlier versions', () => {
   });
 
   test('restoring one keeps what it replaces, and doing it twice changes nothing', async () => {
-    const { app, editor, shown } = await openEditor({ text: OLD, mood: 2, day: '2027-01-02' });
-    await save(app, editor, { text: `${OLD}!`, mood: 5, day: '2027-01-04' });
+    const { app, editor, shown } = await openEditor({
+      text: OLD,
+      mood: 2,
+      day: '2027-01-02',
+      photos: ['a.jpg'],
+    });
+    await save(app, editor, { text: `${OLD}!`, mood: 5, day: '2027-01-04', photos: ['b.jpg'] });
     const [version] = await versionsOf(app, editor);
     await editor.restore(version);
     const restored = await stored(app, editor.id);
     await editor.restore(version);
     expect(await stored(app, editor.id)).toEqual(restored);
-    expect(live(app)).toMatchObject([{ text: OLD, mood: 2, day: '2027-01-02' }]);
+    expect(contentOf(restored)).toEqual({
+      text: OLD,
+      mood: 5,
+      day: '2027-01-04',
+      photos: ['a.jpg', 'b.jpg'],
+    });
     expect(await versionsOf(app, editor)).toMatchObject([{ text: `${OLD}!`, mood: 5 }]);
     expect(shown().interruption).toBeNull();
   });
@@ -108,30 +116,30 @@ describe('earlier versions', () => {
 });
 
 describe('emptying an entry', () => {
-  test.each(['Shorter', OLD.slice(0, 13)])(
-    'Undo brings back the last saved state, “%s”',
-    async (text) => {
-      const { app, editor, shown, leave } = await openEditor({ text: OLD });
-      await save(app, editor, { text });
-      await save(app, editor, { day: '2027-01-03' });
-      editor.edit({ text: '' });
-      leave();
-      await settle();
-      expect([live(app), shown().emptied]).toEqual([[], true]);
-      await undoEmptying(app, editor.id, editor.state.getState().content);
-      const once = live(app);
-      await undoEmptying(app, editor.id, editor.state.getState().content);
-      expect(once).toMatchObject([{ text, day: '2027-01-03' }]);
-      expect(live(app)).toEqual(once);
-    },
-  );
+  test.each([
+    ['Shorter', 'Shorter'],
+    [OLD.slice(0, 13), OLD],
+  ])('after “%s”, Undo brings back what was last added to', async (text, written) => {
+    const { app, editor, shown, leave } = await openEditor({ text: OLD });
+    await save(app, editor, { text });
+    await save(app, editor, { day: '2027-01-03' });
+    editor.edit({ text: '' });
+    leave();
+    await settle();
+    expect([live(app), shown().emptied]).toEqual([[], true]);
+    await newestNotice(app).undo();
+    const once = live(app);
+    await newestNotice(app).undo();
+    expect(once).toMatchObject([{ text: written, day: '2027-01-03' }]);
+    expect(live(app)).toEqual(once);
+  });
 
   test('with Backspace held down, Recently deleted has all of it', async () => {
     const { app, editor } = await openEditor();
     await save(app, editor, { text: MORE });
     await holdBackspace(app, editor);
     await editor.flush();
-    expect(await deleted(app)).toMatchObject([{ id: editor.id, text: MORE }]);
+    expect(await deletedEntries(app)).toMatchObject([{ id: editor.id, text: MORE }]);
   });
 
   test('cleared text comes back beside its mood, also in an editor opened since', async () => {
@@ -141,7 +149,7 @@ describe('emptying an entry', () => {
     await settle();
     const again = await journal.open(editor.id);
     again.attach();
-    await undoEmptying(app, editor.id, editor.state.getState().content);
+    await newestNotice(app).undo();
     await settle();
     expect(again.state.getState()).toMatchObject({
       content: { text: OLD, mood: 3 },
@@ -161,18 +169,37 @@ describe('recently deleted', () => {
       mood: null,
       photos: [],
     });
-    expect(await deleted(app)).toMatchObject([{ id: entry.id, ...pictured }]);
+    expect(await deletedEntries(app)).toMatchObject([{ id: entry.id, ...pictured }]);
     expect([await restoreEntries(app, [entry.id]), await restoreEntries(app, [entry.id])]).toEqual([
       1, 0,
     ]);
     expect(await stored(app, entry.id)).toMatchObject({ ...pictured, textSeen: entry.textSeen });
-    expect(await deleted(app)).toEqual([]);
+    expect(await deletedEntries(app)).toEqual([]);
+  });
+
+  test('photos that Undo brings back outlast a merge with the delete', async () => {
+    const { app, entry, editor } = await openEditor(pictured);
+    const undo = await editor.remove();
+    const tombstone = await stored(app, entry.id);
+    await undo();
+    expect(mergePhotos(tombstone, await stored(app, entry.id)).photos).toEqual(pictured.photos);
+  });
+
+  test('a late Undo makes no empty entry of one that was written and deleted again', async () => {
+    const { app, journal, entry, editor, leave } = await openEditor({ text: OLD });
+    const undo = await editor.remove();
+    leave();
+    const again = await journal.open(entry.id, {});
+    await save(app, again, { text: 'Anew' });
+    await again.remove();
+    await undo();
+    expect([live(app), await deletedEntries(app)]).toMatchObject([[], [{ text: 'Anew' }]]);
   });
 
   test('a delete made on another device is kept here too', async () => {
     const { app, entry } = await openEditor({ text: OLD });
     await changeElsewhere(app, entry.id, { deleted: true, text: '' });
-    expect(await deleted(app)).toMatchObject([{ text: OLD }]);
+    expect(await deletedEntries(app)).toMatchObject([{ text: OLD }]);
   });
 
   test('deleting for good erases its words, versions and photos at once', async () => {
@@ -180,10 +207,10 @@ describe('recently deleted', () => {
     const files = createMemoryPhotoFiles();
     for (const name of [...pictured.photos, 'other.jpg']) await files.write(name, Uint8Array.of(1));
     await save(app, editor, { text: 'Shorter', photos: ['a.jpg'] });
-    await eraseEntries(app, files, [entry.id]);
+    await eraseDeleted(app, files, [{ entry }]);
     expect(await versionTexts(app, editor)).toEqual([OLD]);
     const undo = await editor.remove();
-    await eraseEntries(app, files, [entry.id]);
+    await eraseDeleted(app, files, [{ entry }]);
     await undo();
     expect([texts(app), await app.sql.query('SELECT 1 FROM journal_versions')]).toEqual([[], []]);
     expect(await files.list()).toEqual(['other.jpg']);
@@ -196,7 +223,7 @@ describe('recently deleted', () => {
       app.clock.set(time);
       await expireVersions(app);
       return [
-        (await deleted(app)).length,
+        (await deletedEntries(app)).length,
         (await app.sql.query('SELECT 1 FROM journal_versions')).length,
       ];
     }

@@ -1,12 +1,22 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { mergeIncoming } from '@/application/sync/incoming';
 import { deleteRecords } from '@/application/records';
 import { storable, wholeText } from '@/domain/journal/content';
 import { recordSchemas } from '@/domain/schemas/records';
 import { settle } from '../../support/fakeDevice';
 import { failCommits } from '../../support/nodeSql';
-import { afterKill, changeElsewhere, live, LONG, openEditor, save, stored, texts } from './editing';
+import {
+  afterKill,
+  changeElsewhere,
+  live,
+  LONG,
+  newestNotice,
+  openEditor,
+  save,
+  stored,
+  texts,
+} from './editing';
 
 describe('saving', () => {
   test('typing without a pause is stored within half a second, as a valid record', async () => {
@@ -25,17 +35,31 @@ describe('saving', () => {
     expect(app.stash.get('journal-drafts')).toBeNull();
   });
 
-  test('the rest of the app hears once, when typing pauses', async () => {
-    const { app, editor } = await openEditor();
+  test('ten seconds of typing write no stash, never show as saved, and are seldom heard of', async () => {
+    const { app, editor, shown } = await openEditor();
+    const stashing = vi.spyOn(app.stash, 'set');
     let changes = 0;
     app.onChange(() => changes++);
-    for (let key = 1; key <= 50; key++) {
+    for (let key = 1; key <= 100; key++) {
       editor.edit({ text: 'a'.repeat(key) });
       await app.clock.advance(100);
+      expect(shown().status).toBe('saving');
     }
-    expect(changes).toBe(0);
+    expect(changes).toBe(3);
     await app.clock.advance(3000);
-    expect(changes).toBe(1);
+    expect([changes, shown().status, texts(app)]).toEqual([4, 'saved', ['a'.repeat(100)]]);
+    expect(stashing).not.toHaveBeenCalled();
+  });
+
+  test('Undo puts a removed photo back in its place, once', async () => {
+    const { app, editor } = await openEditor();
+    await editor.addPhotos(['a.jpg', 'b.jpg']);
+    editor.removePhoto('a.jpg');
+    await editor.addPhotos(['c.jpg']);
+    expect((await stored(app, editor.id)).photos).toEqual(['b.jpg', 'c.jpg']);
+    await newestNotice(app).undo();
+    await newestNotice(app).undo();
+    expect((await stored(app, editor.id)).photos).toEqual(['a.jpg', 'b.jpg', 'c.jpg']);
   });
 
   test('opening and closing writes nothing', async () => {
@@ -84,8 +108,7 @@ describe('saving', () => {
     app.lifecycle.emit('left');
     await app.clock.advance(1000);
     expect([live(app), app.stash.get('journal-drafts')]).toEqual([[], null]);
-    editor.edit({});
-    await editor.flush();
+    await editor.keep();
     expect(texts(app)).toEqual(['14 items in ten minutes.']);
   });
 
@@ -166,7 +189,7 @@ describe('when things go wrong', () => {
   test('a draft that release 1.0.0 set aside is stored', async () => {
     const { app, entry } = await openEditor({ text: 'Short' });
     const base = { day: entry.day, mood: null, text: 'Short' };
-    const drafts = JSON.stringify([{ id: entry.id, base, content: { ...base, text: LONG } }]);
+    const drafts = JSON.stringify([{ id: entry.id, base, words: { ...base, text: LONG } }]);
     const { next } = await afterKill(app, drafts);
     expect(wholeText(await stored(next, entry.id))).toBe(LONG);
   });
@@ -181,6 +204,18 @@ describe('when things go wrong', () => {
     expect(journal.held.getState().drafts).toMatchObject([{ text: 'Precious' }]);
     expect(await journal.open(editor.id)).toBe(editor);
     expect(texts((await afterKill(app)).next)).toEqual(['Precious']);
+  });
+
+  test('a save that fails on leaving is shown in a toast, whose Retry stores it', async () => {
+    const { app, editor, leave } = await openEditor();
+    app.sql.before = failCommits;
+    editor.edit({ text: 'Precious' });
+    leave();
+    await settle();
+    app.sql.before = undefined;
+    newestNotice(app).retry();
+    await settle();
+    expect([texts(app), newestNotice(app)]).toEqual([['Precious'], undefined]);
   });
 
   test('with no room anywhere, the editor says so and saves once there is', async () => {
@@ -299,8 +334,7 @@ describe('an entry that changes while it is open', () => {
     await settle();
     expect(shown()).toMatchObject({ status: 'offered', interruption: 'deletedElsewhere' });
     expect(live(app)).toEqual([]);
-    editor.edit({});
-    await editor.flush();
+    await editor.keep();
     expect(live(app)).toMatchObject([{ id: entry.id, text: 'Old' }]);
   });
 });

@@ -3,6 +3,7 @@ import { saveSettings } from '@/application/app';
 import { createLabel } from '@/application/catalog/commands';
 import { countForYesterday } from '@/application/items/commands';
 import { logOne, presetsOn, setPresets } from '@/application/logging/commands';
+import { withUndo } from '@/application/undo';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
 import { currentStreak } from '@/domain/progress/streak';
@@ -48,9 +49,9 @@ test('with a day that ends at 3, taps at 00:40 are on the day before, also after
 test('with a day that ends at midnight, one tap counts them for yesterday, and Undo moves them back', async () => {
   const app = await twoTapsAfterMidnight(0);
   expect([runStatus(app, 'minimalist30').state, isOffered(app)]).toEqual(['failed', true]);
-  await countForYesterday(app);
+  const { undo } = await withUndo(app, countForYesterday);
   expectDayTwoMet(app);
-  await app.notices.state.getState().notices.at(-1).undo();
+  await undo();
   expect(app.liveState.getState().tally.days).toEqual({ '2027-01-04': 1, '2027-01-06': 2 });
 });
 

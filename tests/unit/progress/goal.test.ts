@@ -20,13 +20,15 @@ test.each([
 ])(
   'a goal of 100 in ten days with %i done, %i of them on %s',
   (count, todayCount, today, status) => {
-    expect(goalStatus({ record, count, todayCount }, today)).toEqual(status);
+    expect(goalStatus({ record, count, todayCount, paceCount: 0 }, today)).toEqual(status);
   },
 );
 
 test('365 by 31 December, with 2 before the 30th and 181 on it, leaves 182 a day', () => {
   const year = { target: 365, startDay: '2027-01-01', endDay: '2027-12-31' };
-  expect(goalStatus({ record: year, count: 183, todayCount: 181 }, '2027-12-30')).toMatchObject({
+  expect(
+    goalStatus({ record: year, count: 183, todayCount: 181, paceCount: 0 }, '2027-12-30'),
+  ).toMatchObject({
     share: 182,
     perDay: 182,
   });
@@ -59,7 +61,7 @@ const running = fc
     const count = a % target;
     const plan = { target, startDay: '2027-01-01', endDay: addDays('2027-01-01', length - 1) };
     return {
-      goal: { record: plan, count, todayCount: b % (count + 1) },
+      goal: { record: plan, count, todayCount: b % (count + 1), paceCount: 0 },
       today: addDays('2027-01-01', c % length),
     };
   });
@@ -68,7 +70,11 @@ test('re-pacing leaves nothing behind, and asks no more a day than the goal firs
   fc.assert(
     fc.property(running, ({ goal, today }) => {
       if (!needsRepacing(goal, today)) return;
-      const after = { ...goal, record: repaced(goal, today) };
+      const after = {
+        ...goal,
+        record: { ...repaced(goal, today), paceDay: today },
+        paceCount: goal.count - goal.todayCount,
+      };
       const atFirst = goalStatus({ ...goal, count: 0, todayCount: 0 }, goal.record.startDay);
       expect(after.record).toMatchObject({ target: goal.record.target, startDay: '2027-01-01' });
       expect(after.record.endDay >= goal.record.endDay).toBe(true);
@@ -99,7 +105,7 @@ test('a ring that has just met today’s share starts its next target with room 
   const ring = (done) =>
     dailyTarget(
       {
-        goal: { record: { ...record, target: 40 }, count: done, todayCount: done },
+        goal: { record: { ...record, target: 40 }, count: done, todayCount: done, paceCount: 0 },
         days: { '2027-01-01': done },
       },
       '2027-01-01',

@@ -13,8 +13,9 @@ import { useSave } from '../../shared/hooks/useSave';
 import { Screen } from '../../shared/Screen';
 import { useItemDraft } from '../hooks/useItemDraft';
 import { useShownFields } from '../hooks/useShownFields';
+import { PhotoSlots } from '../photos/PhotoSlots';
 import { DeleteItem } from './DeleteItem';
-import { ItemFields } from './ItemFields';
+import { ItemFields } from '../../shared/items/ItemFields';
 import { ItemLinks } from './ItemLinks';
 
 interface Props {
@@ -68,15 +69,21 @@ export function ItemForm({ base, item }: Props) {
       }
     >
       <ItemFields
+        form="item"
         shown={shown}
-        itemId={item?.id}
         draft={draft}
-        edits={toWrite}
         lastDay={item && item.day > today ? item.day : today}
         // A half-typed number or date is not a mistake until Save is pressed.
         problems={refused ? problems : { name: problems.name, note: problems.note }}
         onChange={change}
-        onPreparingPhoto={setPreparingPhoto}
+        photos={
+          <PhotoSlots
+            value={draft}
+            form={{ itemId: item?.id, edits: toWrite }}
+            onChange={change}
+            onPreparing={setPreparingPhoto}
+          />
+        }
       />
       {showAll && (
         <Button

@@ -10,9 +10,12 @@ import { useLiveState } from '../../shared/hooks/useLiveState';
 export function useShownFields(draft: ItemDraft, startsWithAll: boolean) {
   const level = useLiveState(({ settings }) => settings.detailLevel);
   const [shown, setShown] = useState(fieldsAtLevel(startsWithAll ? 'full' : level));
-  const missing = filledFields(draft).filter((field) => !shown.includes(field));
-  if (missing.length > 0) setShown([...shown, ...missing]);
+  const filled = filledFields(draft);
+  const wanted = ITEM_FIELD_NAMES.filter(
+    (field) => shown.includes(field) || filled.includes(field),
+  );
+  if (wanted.length > shown.length) setShown(wanted);
 
-  const hidesAny = ITEM_FIELD_NAMES.some((field) => !shown.includes(field));
+  const hidesAny = shown.length < ITEM_FIELD_NAMES.length;
   return { shown, showAll: hidesAny ? () => setShown(ITEM_FIELD_NAMES) : undefined };
 }

@@ -34,6 +34,12 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
     if (draggedVersion !== undefined && !dragged) row.current?.close();
   }, [draggedVersion, dragged]);
 
+  function started() {
+    // A drag that the system takes over never reports an end.
+    endedSideways.current = false;
+    setDraggedVersion(version);
+  }
+
   async function opened() {
     if (!endedSideways.current || !(await onDelete())) row.current?.close();
   }
@@ -53,9 +59,10 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
           {dragged && <Icon name="trash-outline" tone="card" />}
         </View>
       )}
-      onSwipeableOpenStartDrag={() => setDraggedVersion(version)}
+      onSwipeableOpenStartDrag={started}
       onEnded={({ nativeEvent: { translationX, translationY } }) => {
-        endedSideways.current = -Number(translationX) > Math.abs(Number(translationY));
+        const needed = Math.max(SWIPE_DISTANCE, Math.abs(Number(translationY)));
+        endedSideways.current = -Number(translationX) > needed;
       }}
       // The library says that it will open just before it reports where the drag ended.
       onSwipeableWillOpen={() => queueMicrotask(opened)}

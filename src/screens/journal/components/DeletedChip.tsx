@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { deletedEntries } from '@/application/journal/deleted';
 import { Chip } from '@/components/common/Chip';
+import { keptSince } from '@/domain/recentlyDeleted';
 import { useApp } from '../../shared/hooks/useApp';
 import { useRead } from '../../shared/hooks/useRead';
 
@@ -9,8 +9,8 @@ import { useRead } from '../../shared/hooks/useRead';
 export function DeletedChip() {
   const navigation = useNavigation();
   const { clock } = useApp();
-  const { data } = useRead(['journal', 'lastDeleted'], (tables) =>
-    deletedEntries(tables, clock.now(), 1),
+  const { data } = useRead(['journal', 'lastDeleted'], ({ journal }) =>
+    journal.deleted(keptSince(clock.now()), 1),
   );
   if (!data?.length) return null;
   return (

@@ -30,14 +30,9 @@ export function Editor({ editor, writable }: { editor: EntryEditor; writable: bo
   const textScale = Math.min(2, useTextScale());
   const minHeight = MIN_INPUT_HEIGHT * (typing ? 1 : textScale);
 
-  function keep() {
-    editor.edit({});
-    void editor.flush();
-  }
-
   function finish() {
     if (typing) return Keyboard.dismiss();
-    if (offered) keep();
+    if (offered) void editor.keep();
     leave();
   }
 
@@ -83,7 +78,7 @@ export function Editor({ editor, writable }: { editor: EntryEditor; writable: bo
         </View>
         {!compact && <DayCard day={day} />}
         {offered && writable && (
-          <Button testID="journal-keep" label={t('journal.keep')} onPress={keep} />
+          <Button testID="journal-keep" label={t('journal.keep')} onPress={editor.keep} />
         )}
       </View>
     </Screen>

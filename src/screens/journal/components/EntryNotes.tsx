@@ -1,6 +1,6 @@
 import { t } from 'i18next';
+import { keepBothVersions } from '@/application/journal/commands';
 import type { EntryEditor } from '@/application/journal/editor.types';
-import { editRecords } from '@/application/records';
 import { LIMITS } from '@/domain/limits';
 import { lengthOf } from '@/domain/text';
 import { causeText } from '@/i18n/phrases';
@@ -35,8 +35,7 @@ export function EntryNotes({ editor, writable, onSplit }: Props) {
   );
   const interruption = useEditorState(editor, (state) => state.interruption);
   const isOtherVersion = useEditorState(editor, (state) => state.otherVersionOf !== null);
-  const keepBoth = () =>
-    attempt(() => editRecords(app, 'journal', [editor.id], () => ({ otherVersionOf: null })));
+  const keepBoth = () => attempt(() => keepBothVersions(app, editor.id));
 
   return (
     <>

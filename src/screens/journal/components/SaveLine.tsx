@@ -1,7 +1,6 @@
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type SaveStatus, SETTLE_MS, type EntryEditor } from '@/application/journal/editor.types';
+import type { SaveStatus, EntryEditor } from '@/application/journal/editor.types';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { LIMITS } from '@/domain/limits';
@@ -27,21 +26,9 @@ interface Props {
 }
 
 function Status({ editor, addingPhotos }: Props) {
-  const [settled, setStatus] = useState(editor.state.getState().status);
-  useEffect(() => {
-    let settling: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = editor.state.subscribe((state, before) => {
-      if (state.status === before.status) return;
-      clearTimeout(settling);
-      if (state.status === 'saved') settling = setTimeout(() => setStatus('saved'), SETTLE_MS);
-      else setStatus(state.status);
-    });
-    return () => {
-      clearTimeout(settling);
-      unsubscribe();
-    };
-  }, [editor]);
-  const status = addingPhotos && settled !== 'failed' ? 'saving' : settled;
+  const status = useEditorState(editor, (state) =>
+    addingPhotos && state.status !== 'failed' ? 'saving' : state.status,
+  );
   const [icon, tone] = MARKS[status];
   return (
     <View style={styles.status}>

@@ -1,9 +1,6 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import type { App } from '@/application/app';
-import { undoEmptying } from '@/application/journal/deleted';
 import type { EntryEditor } from '@/application/journal/editor.types';
-import type { Notices } from '@/application/notices';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
 import { isBlank } from '@/domain/journal/content';
@@ -13,30 +10,9 @@ import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useUnloadWarning } from '../../shared/hooks/useUnloadWarning';
 import { useEditorState } from './useEditorState';
 
-/** Saves, and shows a failure in a toast, for when the editor is no longer there to show it. */
-async function saveOffScreen(editor: EntryEditor, notices: Notices) {
-  await editor.flush();
-  const { status, error } = editor.state.getState();
-  if (status !== 'failed') return;
-  const retry = () => {
-    notices.dismiss((one) => one.kind === 'failed');
-    void saveOffScreen(editor, notices);
-  };
-  notices.show({ kind: 'failed', error, retry });
-}
-
-async function closeEditor(app: App, editor: EntryEditor) {
-  await saveOffScreen(editor, app.notices);
-  const { emptied, content } = editor.state.getState();
-  if (!emptied || editor.isAttached()) return;
-  const text = t(isBlank(content) ? 'journal.emptied' : 'journal.cleared');
-  app.notices.show({ kind: 'undo', text, undo: () => undoEmptying(app, editor.id, content) });
-}
-
-/** Ties a writer to its screen, from opening the entry to leaving it. */
+/** Ties an editor to its screen, from opening the entry to leaving it. */
 export function useEditorSession(editor: EntryEditor) {
-  const app = useApp();
-  const { notices } = app;
+  const { notices } = useApp();
   const navigation = useStackNavigation();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
@@ -47,13 +23,7 @@ export function useEditorSession(editor: EntryEditor) {
   );
   useUnloadWarning(useEditorState(editor, ({ status }) => status === 'failed'));
 
-  useEffect(() => {
-    const detach = editor.attach();
-    return () => {
-      detach();
-      void closeEditor(app, editor);
-    };
-  }, [app, editor]);
+  useEffect(() => editor.attach(), [editor]);
 
   useEffect(() => {
     if (!inView) void editor.flush();

@@ -14,7 +14,7 @@ export type EntryParams = { id?: string; text?: string; day?: string };
 /** A link can repeat a param, which makes it a list. */
 const single = (param: unknown) => (typeof param === 'string' ? param : undefined);
 
-/** The writer for the screen's params: undefined while it is read, and null if the entry is gone. */
+/** The editor for the screen's params: undefined while it is read, and null if the entry is gone. */
 export function useEntryEditor(params: EntryParams | undefined, writable: boolean) {
   const today = useToday();
   const { journal } = useFeatures();

@@ -16,14 +16,7 @@ export function useEntryPhotos(editor: EntryEditor) {
     editor,
     useShallow(({ content }) => content.photos),
   );
-  const content = () => editor.state.getState().content;
-
-  function save(photos: string[]) {
-    editor.edit({ photos });
-    return editor.flush();
-  }
-
-  const intake = usePhotoIntake<null>((name) => void save([...content().photos, name]));
+  const intake = usePhotoIntake<null>((name) => void editor.addPhotos([name]));
   const room = MOST_ENTRY_PHOTOS - names.length;
 
   /** With no room left, a button says why instead of going grey. */
@@ -40,20 +33,12 @@ export function useEntryPhotos(editor: EntryEditor) {
     preparing: intake.stage.name === 'preparing',
     take: ifRoom(() => intake.openCamera(null, t('journal.photo'))),
     choose: ifRoom(() => {
-      const { day, text } = content();
+      const { day, text } = editor.state.getState().content;
       intake.openLibrary(null, { entryId: editor.id, day, text }, room);
     }),
     remove(name: string) {
-      const place = content().photos.indexOf(name);
-      void save(content().photos.filter((other) => other !== name));
-
+      editor.removePhoto(name);
       intake.close();
-      async function undo() {
-        const { photos } = content();
-        if (!photos.includes(name))
-          await save([...photos.slice(0, place), name, ...photos.slice(place)]);
-      }
-      notices.show({ kind: 'undo', text: t('journal.photoRemoved'), undo });
     },
   };
 }

@@ -6,43 +6,41 @@ import { CountField } from '@/components/common/CountField';
 import { TextField } from '@/components/common/TextField';
 import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
-import {
-  ITEM_FIELD_NAMES,
-  ITEM_FIELDS,
-  type FieldOfType,
-  type FieldType,
-} from '@/domain/itemFields';
+import { ITEM_FIELDS, type FieldOfType, type FieldType, type ItemField } from '@/domain/itemFields';
 import type { ItemDraft } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
-import { CategoryField, TagsField } from '../../shared/catalog/LabelFields';
-import { DayField } from '../../shared/fields/DayField';
-import { outcomeChoices } from '../../shared/logging/choices';
-import { PhotoSlots } from '../photos/PhotoSlots';
+import { CategoryField, TagsField } from '../catalog/LabelFields';
+import { DayField } from '../fields/DayField';
+import { PastDayField } from '../fields/PastDayField';
+import { outcomeChoices } from '../logging/choices';
+
+const WORDING = {
+  item: { count: 'items.edit.quantity', day: 'common.date', example: 'items.edit.nameExample' },
+  pile: { count: 'home.howMany', day: 'home.when', example: 'items.pile.nameExample' },
+} as const;
 
 interface Props {
-  shown: readonly (keyof ItemDraft)[];
-  /** Left out for a new item. */
-  itemId?: string;
+  form: keyof typeof WORDING;
+  /** In their order on the screen. */
+  shown: readonly ItemField[];
   draft: ItemDraft;
-  /** What Save would write. */
-  edits: Partial<ItemDraft>;
-  lastDay: Day;
-  problems: Partial<Record<keyof ItemDraft, Problem>>;
+  /** Without it, the date is any up to today, with today and yesterday one tap away. */
+  lastDay?: Day;
+  problems: Partial<Record<ItemField, Problem>>;
   onChange(changes: Partial<ItemDraft>): void;
-  onPreparingPhoto(preparing: boolean): void;
+  photos?: ReactNode;
 }
 
-export function ItemFields(props: Props) {
-  const { shown, itemId, draft, edits, lastDay, problems, onChange, onPreparingPhoto } = props;
+export function ItemFields({ form, shown, draft, lastDay, problems, onChange, photos }: Props) {
   function textControl(field: FieldOfType<'text'>) {
     const { multiline } = ITEM_FIELDS[field];
     return (
       <TextField
-        testID={`item-${field}`}
+        testID={`${form}-${field}`}
         label={t(`items.edit.${field}`)}
-        placeholder={field === 'name' ? t('items.edit.nameExample') : undefined}
+        placeholder={field === 'name' ? t(WORDING[form].example) : undefined}
         multiline={multiline}
         enterKeyHint={multiline ? undefined : 'done'}
         value={draft[field]}
@@ -52,11 +50,18 @@ export function ItemFields(props: Props) {
     );
   }
 
+  const date = {
+    testID: `${form}-date`,
+    label: t(WORDING[form].day),
+    value: draft.day,
+    error: problemText(problems.day),
+    onChange: (day: Day) => onChange({ day }),
+  };
   const controls: Record<Exclude<FieldType, 'text'>, ReactNode> = {
     count: (
       <CountField
-        testID="item-quantity"
-        label={t('items.edit.quantity')}
+        testID={`${form}-quantity`}
+        label={t(WORDING[form].count)}
         min={1}
         max={LIMITS.quantity}
         value={draft.quantity}
@@ -64,16 +69,7 @@ export function ItemFields(props: Props) {
         onChange={(quantity) => onChange({ quantity })}
       />
     ),
-    day: (
-      <DayField
-        testID="item-date"
-        label={t('common.date')}
-        max={lastDay}
-        value={draft.day}
-        error={problemText(problems.day)}
-        onChange={(day) => onChange({ day })}
-      />
-    ),
+    day: lastDay ? <DayField {...date} max={lastDay} /> : <PastDayField {...date} />,
     category: (
       <CategoryField value={draft.categoryId} onChange={(categoryId) => onChange({ categoryId })} />
     ),
@@ -86,19 +82,12 @@ export function ItemFields(props: Props) {
       />
     ),
     tags: <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
-    photo: (
-      <PhotoSlots
-        value={draft}
-        form={{ itemId, edits }}
-        onChange={onChange}
-        onPreparing={onPreparingPhoto}
-      />
-    ),
+    photo: photos,
   };
 
   // Fields of one type share a control, as the two photos do, except that each text has its own.
   const rows = new Map(
-    ITEM_FIELD_NAMES.filter((field) => shown.includes(field)).map((field): [string, ReactNode] => {
+    shown.map((field): [string, ReactNode] => {
       const { type } = ITEM_FIELDS[field];
       return type === 'text'
         ? [field, textControl(field as FieldOfType<'text'>)]
