@@ -15,13 +15,15 @@ const edited = (entry, author, changes) =>
   rewrite(entry, { ...contentOf(entry), ...changes }, author) ?? entry;
 const merged = (a, b) => mergeEntries(a, b).record;
 
-test('an entry with no photos is written as 1.0.0 writes it', () => {
+test('an entry with no photos has no fields for them', () => {
   const plain = edited(newEntry('entry', blankOn('2027-01-06'), by('phone', 1)), by('phone', 2), {
     text: 'Words',
   });
   expect(
     Object.keys(JSON.parse(JSON.stringify(merged(plain, { ...plain, mood: 2 })))).sort(),
-  ).toEqual('createdAt day deleted id mood otherVersionOf text textSeen updatedAt'.split(' '));
+  ).toEqual(
+    'changedAt createdAt day deleted id mood otherVersionOf text textSeen updatedAt'.split(' '),
+  );
 });
 
 test('photos added on two devices at once are all kept, in the order of adding', () => {
@@ -55,7 +57,7 @@ test('a photo that a delete never saw becomes an entry of its own', () => {
 
 test('a photo that arrives while another is being added in the editor stays', () => {
   const base = contentOf(first);
-  const draft = { id: 'entry', step: 1, base, words: { ...base, photos: ['mine.jpg'] } };
+  const draft = { id: 'entry', editCount: 1, base, content: { ...base, photos: ['mine.jpg'] } };
   const theirs = edited(first, by('pad', 5), { photos: ['z.jpg', 'theirs.jpg'] });
   expect(applyDraft(draft, theirs, by('phone', 9)).entry.photos).toEqual([
     'theirs.jpg',
@@ -86,7 +88,7 @@ test('the order and grouping of merges never change the photos', () => {
 test('a photo that is put back keeps its place, also after a merge', () => {
   const all = edited(first, by('phone', 5), { photos: ['z.jpg', 'b.jpg', 'a.jpg'] });
   const removed = edited(all, by('phone', 6), { photos: ['z.jpg', 'a.jpg'] });
-  const draft = { id: 'entry', step: 1, base: contentOf(removed), words: contentOf(all) };
+  const draft = { id: 'entry', editCount: 1, base: contentOf(removed), content: contentOf(all) };
   const { entry } = applyDraft(draft, removed, by('phone', 7));
   expect([entry.photos, merged(entry, removed).photos]).toEqual([all.photos, all.photos]);
 });

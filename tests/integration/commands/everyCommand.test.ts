@@ -1,0 +1,139 @@
+import { isDeepStrictEqual } from 'node:util';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readClosedRun } from '@/application/liveState/readRuns';
+import { undoLog } from '@/application/logging/commands';
+import { readAchievements } from '@/application/progress/wall';
+import { withUndo } from '@/application/undo';
+import { statusOf } from '@/domain/challenges/status';
+import { LAST_DAY } from '@/domain/days';
+import { goalStatus } from '@/domain/progress/goal';
+import { allRecords, anyCalls, anyOrderOf, COMMANDS, makeHistory } from './anyCall';
+
+const NAMES = Object.keys(COMMANDS);
+const STAMPS = ['updatedAt', 'changedAt', 'photoStamps', 'textSeen'];
+
+/** Every record by its kind and id, without its stamps. */
+const contents = (records) =>
+  Object.fromEntries(
+    Object.entries(records).flatMap(([kind, list]) =>
+      list.map((record) => [
+        `${kind} ${record.id}`,
+        Object.fromEntries(Object.entries(record).filter(([field]) => !STAMPS.includes(field))),
+      ]),
+    ),
+  );
+
+test('an action and its Undo leave all records as they were, and a second Undo changes nothing', async () => {
+  const history = await makeHistory();
+  const undone = new Set();
+  await fc.assert(
+    fc.asyncProperty(anyCalls(NAMES), fc.infiniteStream(fc.boolean()), async (calls, repeats) => {
+      const app = await history.open();
+      for (const call of calls) {
+        const records = await allRecords(app);
+        const { name, label, run } = call(records);
+        const action = await withUndo(app, run);
+        // A tap goes through the tap queue, and its toast has an Undo of its own.
+        const undo = name === 'logOne' ? () => undoLog(app, action.result.id) : action.undo;
+        await undo?.();
+        const once = await allRecords(app);
+        const tombstones = Object.fromEntries(
+          Object.entries(contents(once)).filter(([, { deleted }]) => deleted),
+        );
+        expect(contents(once), label).toEqual({ ...tombstones, ...contents(records) });
+        if (!undo) continue;
+        undone.add(name);
+
+        // Also once the action has been done again, which gives the next a different history.
+        if (repeats.next().value) await run(app);
+        const last = await allRecords(app);
+        await undo();
+        expect(await allRecords(app), label).toEqual(last);
+      }
+    }),
+    { numRuns: 40, endOnFailure: true },
+  );
+  // The chips are a setting, not a record.
+  expect(
+    NAMES.filter((name) => !undone.has(name)),
+    'never wrote a record',
+  ).toEqual(['setPresets']);
+});
+
+/** These state no fact: they act on whatever has been logged so far, or on what is logged next. */
+const ABOUT_THE_MOMENT = [
+  'carryOn',
+  'countForYesterday',
+  'repaceGoal',
+  'startSprint',
+  'undoSprintTap',
+];
+
+/** Makes the calls on a copy of the history, and notes the records that each one changed. */
+async function enter(history, calls) {
+  const app = await history.open();
+  const changed = {};
+  let before = contents(history.records);
+  for (const { name, run } of calls) {
+    let made = 0;
+    await run({ ...app, newId: () => `${name}-${++made}` });
+    const after = contents(await allRecords(app));
+    changed[name] = Object.keys(after).filter((key) => !isDeepStrictEqual(before[key], after[key]));
+    before = after;
+  }
+  return { app, changed };
+}
+
+/** The calls that change something, and no record twice: there, the later one rightly wins. */
+async function separateFacts(history, calls) {
+  const [facts, taken] = [[], []];
+  for (const call of calls) {
+    const fact = call(history.records);
+    const keys = (await enter(history, [fact])).changed[fact.name];
+    if (keys.length === 0 || keys.some((key) => taken.includes(key))) continue;
+    facts.push(fact);
+    taken.push(...keys);
+  }
+  return facts;
+}
+
+async function figuresOf(app) {
+  const runIds = (await allRecords(app)).run.map(({ id }) => id);
+  const { tally, today } = app.liveState.getState();
+  const { latest: _, runs, ...counts } = tally;
+  return app.store.read(async (tables) => {
+    const closed = await Promise.all(runIds.map((id) => readClosedRun(tables, id)));
+    const statuses = [...runs, ...closed.filter(Boolean)].map((one) => [
+      one.run.id,
+      { ...statusOf(one, { now: app.clock.now(), today }), run: undefined },
+    ]);
+    return {
+      ...counts,
+      pace: tally.goal && goalStatus(tally.goal, today),
+      achievements: await readAchievements(tables, tally),
+      months: await tables.totals.byMonthAndCategory('', LAST_DAY),
+      runs: Object.fromEntries(statuses),
+    };
+  });
+}
+
+test('the same facts entered in any order give the same figures', async () => {
+  const history = await makeHistory();
+  const names = NAMES.filter((name) => !ABOUT_THE_MOMENT.includes(name));
+  let compared = 0;
+  await fc.assert(
+    fc.asyncProperty(anyCalls(names), anyOrderOf(names), async (calls, order) => {
+      const facts = await separateFacts(history, calls);
+      const reordered = facts.toSorted((a, b) => order.indexOf(a.name) - order.indexOf(b.name));
+      const [first, second] = [await enter(history, facts), await enter(history, reordered)];
+      // One fact can have another refused, as when two labels ask for one name.
+      fc.pre(isDeepStrictEqual(first.changed, second.changed));
+      const story = facts.map(({ label }) => label).join('\n');
+      expect(await figuresOf(second.app), story).toEqual(await figuresOf(first.app));
+      compared += facts.length;
+    }),
+    { numRuns: 20, endOnFailure: true },
+  );
+  expect(compared).toBeGreaterThan(150);
+});
