@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { Calendar } from './calendar';
 import type { Day } from './days';
 import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
 import {
@@ -11,7 +10,6 @@ import {
   type ItemField,
 } from './itemFields';
 import { DEFAULT_DETAILS } from './items';
-import type { Changes, Item } from './records';
 import { itemSchema } from './schemas/item';
 import { DETAIL_LEVELS, type DetailLevel } from './settings';
 
@@ -71,14 +69,3 @@ export function checkItem(fields: Partial<ItemDraft>, today: Day): Checked<Parti
   if (built?.today !== today) built = { today, form: partialForm(today) };
   return checkForm(built.form, fields);
 }
-
-/** What edited details change in a stored item. A new date keeps the time of day. */
-export const itemChanges = (
-  item: Item,
-  details: Partial<ItemDetails>,
-  now: number,
-  calendar: Calendar,
-): Changes<Item> =>
-  details.day && details.day !== item.day
-    ? { ...details, removedAt: calendar.moveToDay(item.removedAt, details.day, now) }
-    : details;

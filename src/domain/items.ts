@@ -1,6 +1,6 @@
 import type { Calendar } from './calendar';
 import { ITEM_FIELDS, PERSONAL_FIELDS, type ItemDetails } from './itemFields';
-import { replacement, type Item, type Run } from './records';
+import { replacement, type Changes, type Item, type Run } from './records';
 
 /** What a bare +1 records. */
 export const DEFAULT_DETAILS = Object.fromEntries(
@@ -62,3 +62,14 @@ export function newItem(
 /** For sorting history; among equals, a stable sort keeps the order of logging. */
 export const newestFirst = (a: Item, b: Item) =>
   a.day === b.day ? b.removedAt - a.removedAt : a.day < b.day ? 1 : -1;
+
+/** What edited details change in a stored item. A new date keeps the time of day. */
+export const itemChanges = (
+  item: Item,
+  details: Partial<ItemDetails>,
+  now: number,
+  calendar: Calendar,
+): Changes<Item> =>
+  details.day && details.day !== item.day
+    ? { ...details, removedAt: calendar.moveToDay(item.removedAt, details.day, now) }
+    : details;
