@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { restoreEntries } from '@/application/journal/deleted';
+import { restoreEntries } from '@/application/journal/commands';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
