@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Colors, light } from './colors';
+import { type ColorName, type Colors, light } from './colors';
 
 export const ColorsContext = createContext(light);
 
@@ -22,3 +22,9 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colo
     return sheetFor(useColors());
   };
 }
+
+/** Each colour as a text style, so that a line of text makes no style of its own. */
+export const useInks = themed((colors) => {
+  const inks = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(inks) as Record<ColorName, { color: string }>;
+});

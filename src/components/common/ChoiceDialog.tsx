@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import { Chip, Chips } from './Chip';
-import type { Choice } from './ChoiceField';
+import { Choices, type ChoicesProps } from './ChoiceField';
 import { ModalDialog } from './ModalDialog';
 
-interface Props<T> {
+interface Props<T> extends Omit<ChoicesProps<T>, 'label'> {
   title: string;
-  choices: readonly (Choice<T> & { testID?: string })[];
-  value: T;
-  onChange(value: T): void;
   onClose(): void;
   /** Shown above the choices. */
   children?: ReactNode;
@@ -23,17 +19,7 @@ export function ChoiceDialog<T>({ title, choices, value, onChange, onClose, chil
     <ModalDialog title={title} onClose={onClose}>
       {children}
       {choices.length > 0 && (
-        <Chips role="radiogroup" aria-label={title}>
-          {choices.map(({ value: own, ...chip }) => (
-            <Chip
-              key={String(own)}
-              role="radio"
-              selected={own === value}
-              onPress={() => choose(own)}
-              {...chip}
-            />
-          ))}
-        </Chips>
+        <Choices label={title} choices={choices} value={value} onChange={choose} />
       )}
     </ModalDialog>
   );

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { radius, SELF_CONTAINED, space, themed, useTextScale } from '@/theme';
+import { fittedSize } from '../fittedSize';
 import { useColumn } from '../layout/useColumn';
 import { Figure } from './Figure';
 import { Typography } from './Typography';
 
 const FIGURE_SIZE = 28;
-/** A bold digit's width as a share of its size. */
-const DIGIT_WIDTH = 0.62;
 
 const useFullSize = () => FIGURE_SIZE * Math.min(useTextScale(), 1.5);
 const lineHeightOf = (size: number) => Math.round(size * 1.15);
@@ -19,11 +18,10 @@ export function TileFigure({ value, testID }: { value: number; testID?: string }
   const fullSize = useFullSize();
   const room = (useColumn().innerWidth - 2 * space.sm) / 3 - space.sm;
   const text = formatNumber(value);
-  const size = Math.min(fullSize, Math.floor(room / (text.length * DIGIT_WIDTH)));
   return (
     <Figure
       testID={testID}
-      size={size}
+      size={fittedSize(text, room, fullSize)}
       style={[styles.figure, { lineHeight: lineHeightOf(fullSize) }]}
     >
       {text}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { List } from 'react-native-paper';
 import { radius, space, themed } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +21,7 @@ interface Props {
 export function LinkRow(props: Props) {
   const { title, detail, icon, leading, trailingIcon = 'chevron-forward', disabled } = props;
   const styles = useStyles();
+  const start = leading ?? (icon && <Icon name={icon} />);
   return (
     <List.Item
       role="button"
@@ -30,23 +30,17 @@ export function LinkRow(props: Props) {
       borderless
       disabled={disabled}
       onPress={() => props.onPress()}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[styles.row, !!start && styles.inset, disabled && styles.disabled]}
       containerStyle={styles.content}
       title={() => <Typography kind="label">{title}</Typography>}
-      description={
-        detail
-          ? () => (
-              <Typography kind="caption" tone="muted">
-                {detail}
-              </Typography>
-            )
-          : undefined
-      }
-      left={() =>
-        (leading ?? icon) && (
-          <View style={styles.leading}>{leading ?? (icon && <Icon name={icon} />)}</View>
+      description={() =>
+        !!detail && (
+          <Typography kind="caption" tone="muted">
+            {detail}
+          </Typography>
         )
       }
+      left={() => start}
       right={() => trailingIcon && <Icon name={trailingIcon} size={18} tone="muted" />}
     />
   );
@@ -64,6 +58,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   content: { alignItems: 'center' },
-  leading: { marginLeft: space.lg },
+  inset: { paddingLeft: space.lg },
   disabled: { opacity: 0.6 },
 }));

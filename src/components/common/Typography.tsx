@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { cappedAt, type ColorName, type, type TypeName, useColors } from '@/theme';
+import { cappedAt, type ColorName, type, type TypeName, useInks } from '@/theme';
 
 interface Props extends TextProps {
   kind?: TypeName;
@@ -16,7 +16,7 @@ export function Typography({
   maxFontSizeMultiplier = 2,
   ...rest
 }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -24,7 +24,7 @@ export function Typography({
         styles[kind],
         centered && styles.centered,
         cappedAt(kind, maxFontSizeMultiplier ?? 2),
-        { color: colors[tone] },
+        inks[tone],
         style,
       ]}
       {...rest}

@@ -6,39 +6,23 @@ import type { Frames, KeyframeViewProps } from './types';
 const reduceMotion = matchMedia('(prefers-reduced-motion: reduce)');
 
 /** Kept on a layer of its own, so that starting and ending repaint nothing. */
-const OWN_LAYER: object = { willChange: 'transform, opacity' };
+const OWN_LAYER: object = { willChange: 'translate, rotate, scale, opacity' };
 
-const UNITS = { translateX: 'px', translateY: 'px', rotate: 'deg', scale: '' } as const;
-
-/** The value a share of the way through evenly spaced values. */
-function valueAt(values: number[], share: number) {
-  const position = share * (values.length - 1);
-  const [from = 0, to = from] = values.slice(Math.floor(position));
-  return from + (to - from) * (position % 1);
+function keyframesOf({ opacity, scale, rotate, translateX, translateY }: Frames) {
+  return {
+    opacity: opacity ?? [],
+    scale: scale?.map(String) ?? [],
+    rotate: rotate?.map((degrees) => `${degrees}deg`) ?? [],
+    translate: (translateX ?? translateY ?? []).map(
+      (_, index) => `${translateX?.[index] ?? 0}px ${translateY?.[index] ?? 0}px`,
+    ),
+  };
 }
 
-function keyframesOf(frames: Frames) {
-  const count = Math.max(...Object.values(frames).map((values) => values.length));
-  return Array.from({ length: count }, (_, index) => {
-    const share = index / (count - 1);
-    const moves = Object.entries(UNITS).flatMap(([name, unit]) => {
-      const values = frames[name as keyof Frames];
-      return values ? `${name}(${valueAt(values, share)}${unit})` : [];
-    });
-    return {
-      opacity: frames.opacity ? valueAt(frames.opacity, share) : 1,
-      transform: moves.join(' ') || 'none',
-    };
-  });
-}
-
-const running = new WeakMap<View, Animation>();
-
-function play(view: View | null, keyframes: Keyframe[], duration: number) {
-  if (!view || reduceMotion.matches) return;
-  running.get(view)?.cancel();
-  const timing = { duration, easing: `cubic-bezier(${EASE_OUT.join()})` };
-  running.set(view, (view as unknown as HTMLElement).animate(keyframes, timing));
+function play(view: View | null, keyframes: PropertyIndexedKeyframes, duration: number) {
+  if (reduceMotion.matches) return;
+  const easing = `cubic-bezier(${EASE_OUT.join()})`;
+  (view as HTMLElement | null)?.animate(keyframes, { duration, easing });
 }
 
 /** The browser's compositor runs this; React Native's Animated would render on every frame. */
@@ -59,8 +43,9 @@ export function KeyframeView({
   useEffect(() => {
     if (playOnMount) play(view.current, keyframes, durationMs);
   }, [playOnMount, keyframes, durationMs]);
+  const atRest = Object.entries(keyframes).map(([name, values]) => [name, values.at(-1)]);
   return (
-    <View ref={view} style={[style, OWN_LAYER, keyframes.at(-1)]}>
+    <View ref={view} style={[style, OWN_LAYER, Object.fromEntries(atRest)]}>
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** Evenly spaced values, two or more for each property. `rotate` is in degrees. */
+/** Two or more evenly spaced values of each, and as many of X as of Y. `rotate` is in degrees. */
 export type Frames = Partial<
   Record<'opacity' | 'scale' | 'translateX' | 'translateY' | 'rotate', number[]>
 >;

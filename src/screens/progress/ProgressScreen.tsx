@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { readAchievements } from '@/application/progress/wall';
-import { Chip, Chips } from '@/components/common/Chip';
+import { Choices } from '@/components/common/ChoiceField';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useLiveState } from '../shared/hooks/useLiveState';
 import { useRead } from '../shared/hooks/useRead';
@@ -28,17 +28,12 @@ export function ProgressScreen() {
     <Screen title={t('progress.title')} actions={counts.total > 0 && <SharePictureButton />}>
       {goal && (shown === 'goal' || !hasOthers) ? <GoalWall goal={goal} /> : <AllSheetsWall />}
       {hasOthers && (
-        <Chips role="radiogroup" aria-label={t('progress.wall.show')}>
-          {WALLS.map((wall) => (
-            <Chip
-              key={wall}
-              role="radio"
-              label={t(`progress.wall.${wall}`)}
-              selected={wall === shown}
-              onPress={() => setShown(wall)}
-            />
-          ))}
-        </Chips>
+        <Choices
+          label={t('progress.wall.show')}
+          choices={WALLS.map((value) => ({ value, label: t(`progress.wall.${value}`) }))}
+          value={shown}
+          onChange={setShown}
+        />
       )}
       {data ? (
         <>

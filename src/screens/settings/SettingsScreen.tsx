@@ -7,9 +7,7 @@ import { useIsPremium } from '../shared/hooks/useLiveState';
 import { StartingCountRow } from '../shared/progress/StartingCountRow';
 import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
-import { DayEndRow } from './components/DayEndRow';
-import { DetailLevelCard } from './components/DetailLevelCard';
-import { WeekStartRow } from './components/WeekStartRow';
+import { LoggingChoices } from './components/LoggingChoices';
 import { ImportSection } from './ImportSection';
 import { RemindersSection } from './reminders/RemindersSection';
 import { SyncSection } from './sync/SyncSection';
@@ -20,9 +18,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('tabs.Settings')}>
       <Heading title={t('settings.logging')} />
-      <DetailLevelCard />
-      <WeekStartRow />
-      <DayEndRow />
+      <LoggingChoices />
       <StartingCountRow />
       <LinkRow
         testID="settings-catalog"

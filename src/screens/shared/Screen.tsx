@@ -1,11 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useColumn } from '@/components/layout/useColumn';
-import { space, themed } from '@/theme';
+import { MIN_TOUCH_SIZE, space, themed } from '@/theme';
 import { CheerBanner } from './notices/CheerBanner';
 import { NoticeArea } from './notices/NoticeArea';
 
@@ -49,11 +51,20 @@ export function Screen(props: Props) {
     <View role="main" style={[styles.page, safe]}>
       <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
         <View style={styles.fill}>
-          <ScreenHeader
-            title={title}
-            actions={actions}
-            onBack={pushed ? navigation.goBack : undefined}
-          />
+          <View style={[column.style, styles.header]}>
+            {pushed && (
+              <IconButton
+                testID="back"
+                icon="arrow-back"
+                label={t('common.back')}
+                onPress={navigation.goBack}
+              />
+            )}
+            <Typography kind="title" role="heading" maxFontSizeMultiplier={1.6} style={styles.fill}>
+              {title}
+            </Typography>
+            {actions}
+          </View>
           {unscrolled ? (
             <View style={styles.fill}>{children}</View>
           ) : (
@@ -77,6 +88,13 @@ export function Screen(props: Props) {
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   fill: { flex: 1 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE + 2 * space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingBottom: TOAST_ROOM },
   footer: { gap: space.sm, paddingVertical: space.md },
 }));

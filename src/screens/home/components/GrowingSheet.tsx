@@ -22,10 +22,6 @@ interface Props {
   pattern: number;
 }
 
-function TilesToCome({ columns, pattern }: Omit<Props, 'colors'>) {
-  return <Tiles colors={NONE} count={SHEET_SIZE} columns={columns} pattern={pattern} />;
-}
-
 /** Stands a little proud of the rest, which marks it under reduced motion too. */
 function NewestTile({ colors, columns, pattern, ref }: Props & { ref: Ref<KeyframeHandle> }) {
   const styles = useStyles();
@@ -61,7 +57,7 @@ export function GrowingSheet({ colors, columns, pattern }: Props) {
   const { paths, width, height } = drawTiles({ colors, columns, pattern, count: SHEET_SIZE });
   return (
     <View aria-hidden testID="sheet-tiles">
-      <TilesToCome columns={columns} pattern={pattern} />
+      <Tiles colors={NONE} count={SHEET_SIZE} columns={columns} pattern={pattern} />
       <Svg
         width="100%"
         height="100%"

@@ -5,7 +5,8 @@ import { TappableCard } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
-import { goalStatus } from '@/domain/progress/goal';
+import type { Day } from '@/domain/days';
+import { type GoalProgress, goalStatus } from '@/domain/progress/goal';
 import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
 import { sheetName } from '@/i18n/phrases';
 import { space } from '@/theme';
@@ -21,10 +22,7 @@ import { FinishedSheet } from './FinishedSheet';
 import { GrowingSheet } from './GrowingSheet';
 
 /** Home tells the good news only. Being behind is for Progress, which can also put it right. */
-function GoalLine() {
-  const goal = useDeferredLiveState(({ tally }) => tally.goal);
-  const today = useToday();
-  if (!goal) return null;
+function goalNews(goal: GoalProgress, today: Day) {
   const status = goalStatus(goal, today);
   const news = [
     t('common.xOfY', { x: goal.count, y: goal.record.target }),
@@ -32,20 +30,22 @@ function GoalLine() {
     status.phase === 'reached' && t('progress.goal.reachedShort'),
     status.phase === 'ended' && t('progress.goal.endedShort'),
   ];
-  return (
-    <Typography testID="goal-line" kind="caption" tone="muted" style={styles.goal}>
-      {news.filter(Boolean).join(' · ')}
-    </Typography>
-  );
+  return news.filter(Boolean).join(' · ');
 }
 
 function Footer() {
-  const hasGoal = useDeferredLiveState(({ tally }) => tally.goal !== null);
+  const goal = useDeferredLiveState(({ tally }) => tally.goal);
+  const today = useToday();
+  const link = goal ? 'progress.wall.short' : 'progress.seeWall';
   return (
     <View style={styles.footer}>
-      <GoalLine />
+      {goal && (
+        <Typography testID="goal-line" kind="caption" tone="muted" style={styles.goal}>
+          {goalNews(goal, today)}
+        </Typography>
+      )}
       <Typography kind="captionStrong" tone="primary" style={styles.link}>
-        {t(hasGoal ? 'progress.wall.short' : 'progress.seeWall')}
+        {t(link)}
       </Typography>
       <Icon name="chevron-forward" size={14} />
     </View>

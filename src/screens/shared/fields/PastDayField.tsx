@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Chips } from '@/components/common/Chip';
+import { Choices } from '@/components/common/ChoiceField';
 import { addDays } from '@/domain/days';
 import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
@@ -14,17 +14,15 @@ export function PastDayField(props: Omit<DayFieldProps, 'min' | 'max'>) {
   return (
     <View style={styles.field}>
       <DayField {...props} max={today} />
-      <Chips role="radiogroup" aria-label={t('items.filters.quick')}>
-        {[today, addDays(today, -1)].map((day) => (
-          <Chip
-            key={day}
-            role="radio"
-            label={dayName(day, today)}
-            selected={day === props.value}
-            onPress={() => props.onChange(day)}
-          />
-        ))}
-      </Chips>
+      <Choices
+        label={t('items.filters.quick')}
+        choices={[today, addDays(today, -1)].map((value) => ({
+          value,
+          label: dayName(value, today),
+        }))}
+        value={props.value}
+        onChange={props.onChange}
+      />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
 import { logOne, presetsOn } from '@/application/logging/commands';
 import { announce } from '@/components/announce';
 import { PlusOne } from '@/components/common/PlusOne';
-import { Ring, ringWidth } from '@/components/common/Ring';
 import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
+import { useColors } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useLiveState } from '../hooks/useLiveState';
 
@@ -26,6 +27,8 @@ interface Props {
 export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCount }: Props) {
   const app = useApp();
   const navigation = useNavigation();
+  const colors = useColors();
+  const ringWidth = Math.max(7, Math.round(size / 21));
   const color = useLiveState(
     (state) =>
       categoryOf(state.catalog, categoryId ?? presetsOn(state, state.today).categoryId)?.color,
@@ -48,12 +51,20 @@ export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCo
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Ring size={size} fraction={fraction} />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <CircularProgress
+          size={size}
+          width={ringWidth}
+          fill={fraction * 100}
+          rotation={0}
+          lineCap="round"
+          tintColor={colors.onHero}
+          backgroundColor={colors.heroTrack}
+        />
       </View>
       <PlusOne
         testID={useInView() ? 'log-one' : undefined}
-        size={size - 4 * ringWidth(size)}
+        size={size - 4 * ringWidth}
         onPress={press}
         color={color}
         onLongPress={holdForDetails ? longPress : undefined}
