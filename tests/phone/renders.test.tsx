@@ -1,6 +1,8 @@
 import { commitsOf } from '../support/countRenders';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RENDERS } from '../budgets';
+import { commitsOfTap, commitsOfVisit, renderLivedIn } from '../support/livedInPhone';
 import { addLabels } from '../support/manyLabels';
 import { pass, renderPhone } from '../support/renderPhone';
 import { addItems } from '../support/testApp';
@@ -9,6 +11,33 @@ const seed = (app) => addItems(app, [{ id: 'atlas', name: 'Atlas', day: '2027-01
 const anywhere = { includeHiddenElements: true };
 const tap = () => fireEvent.press(screen.getByTestId('log-one'));
 const IN_OTHER_TABS = ['ItemsScreen', 'ListRow', 'ChallengesScreen', 'TotalCard', 'BackupAge'];
+
+test('a tap, Item Edit, Progress and a sheet keep to their budgets', async () => {
+  const { itemId } = await renderLivedIn();
+  // The first tap also brings the toast.
+  await commitsOfTap();
+  const nextTap = await commitsOfTap();
+  await pass(7000);
+  const work = {
+    tap: nextTap,
+    progress: await commitsOfVisit('/progress'),
+    sheet: await commitsOfVisit('/progress/sheet?number=1'),
+    itemEdit: await commitsOfVisit(`/items/edit?id=${itemId}`),
+  };
+  const lastPart = {
+    tap: 'GrowingSheet',
+    progress: 'Milestones',
+    sheet: 'LineRow',
+    itemEdit: 'TextField',
+  };
+  const over = [];
+  for (const [name, budget] of Object.entries(RENDERS)) {
+    const rendered = work[name].flat();
+    expect(rendered).toContain(lastPart[name]);
+    if (rendered.length > budget) over.push({ name, budget, renders: rendered.length });
+  }
+  expect(over).toEqual([]);
+});
 
 test('a tap first renders its three counts, and nothing in the tabs that were built ahead', async () => {
   await renderPhone({ seed });

@@ -1,0 +1,8 @@
+// The most work that the app may do. These figures may only be lowered: a change that passes one
+// has to save as much elsewhere, and a change that saves work lowers its figure.
+
+/** JavaScript that a browser loads before Home paints, in thousands of bytes. */
+export const FIRST_BUNDLE_KB = 1522;
+
+/** Components rendered, from a lived-in Home. `npm run bench -- renders` counts every screen. */
+export const RENDERS = { tap: 196, itemEdit: 427, progress: 895, sheet: 1895 };
