@@ -20,13 +20,15 @@ const GOES_WITH = new Map([
   ['overflow', 'text'],
   ['textSeen', 'text'],
 ]);
-const NOT_CONTENT = ['id', 'updatedAt', 'changedAt'];
+const NOT_CONTENT = ['id', 'updatedAt', 'changedAt', OTHER_FIELDS];
 
 const groupOf = (field: string) => GOES_WITH.get(field) ?? field;
 
 /** The fields of both versions, in groups. A group is named by its first field. */
 export function fieldGroups(a: Tracked, b: Tracked): [string, ...string[]][] {
-  const fields = Object.keys({ ...a, ...b }).filter((field) => !NOT_CONTENT.includes(field));
+  // An optional field that was cleared is known by its stamp alone.
+  const named = { ...a, ...b, ...a.changedAt, ...b.changedAt };
+  const fields = Object.keys(named).filter((field) => !NOT_CONTENT.includes(field));
   return [...new Set(fields.map(groupOf))].map((name) => [
     name,
     ...fields.filter((field) => GOES_WITH.get(field) === name),

@@ -41,7 +41,7 @@ export async function importSheets(app, exported) {
     findItems: (ids) => app.store.read(({ imports }) => imports.findItems(ids)),
     importedOn: (days) => app.store.read(({ imports }) => imports.importedOn(days)),
     hasStartingCount: async () => false,
-    words: { uncategorised: 'Uncategorised', inNote: (_, names) => names },
+    phrases: { uncategorised: 'Uncategorised', inNote: (_, names) => names },
   };
   const plan = async (bytes) => planImport(await read(bytes), {}, destination, pause);
   const lists = [];

@@ -43,7 +43,7 @@ test('a shared backup restores on another phone, and the picked copy is removed'
   fireEvent.press(await find('backup-restore'));
   expect(await find('backup-contents')).toHaveTextContent(/2 items/);
   fireEvent.press(screen.getByTestId('dialog-confirm'));
-  expect(await find('backup-result')).toHaveTextContent('Restored 1 record.');
+  expect(await find('backup-result')).toHaveTextContent('Restored 2 items.');
   expect(await sql.query('SELECT name FROM items')).toEqual([{ name: 'Café' }]);
   expect(picked.exists).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { createTransfer } from '@/application/transfer/transfer';
 import { RECORD_KINDS } from '@/domain/records';
+import { zeroOfEachKind } from '@/domain/transfer/backupFormat';
 import { selectRecords } from '@/services/sqlite/queries/records';
 import { createMemoryPhotoFiles } from './memoryPhotoFiles';
 import { openTestApp } from './testApp';
@@ -10,6 +11,21 @@ export const jpegOf = (text) => Uint8Array.from([0xff, 0xd8, ...Buffer.from(text
 export const sourceOf = (bytes) => ({
   size: bytes.length,
   read: async (offset, length) => bytes.subarray(offset, offset + length),
+});
+
+/** The result of a restore that did this and nothing else. */
+export const restoredOnly = ({
+  added = {},
+  updated = {},
+  deleted = {},
+  broughtBack = {},
+  photos = 0,
+} = {}) => ({
+  added: { ...zeroOfEachKind(), ...added },
+  updated: { ...zeroOfEachKind(), ...updated },
+  deleted: { ...zeroOfEachKind(), ...deleted },
+  broughtBack: { ...zeroOfEachKind(), ...broughtBack },
+  photos,
 });
 
 /** A test app with export, backup and restore over files in memory. */

@@ -8,8 +8,10 @@ import {
   type Amounts,
 } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
-import { winsByWrongClock } from '@/domain/transfer/restoreRules';
+import { amountOf, planRecord } from '@/domain/transfer/restoreRules';
+import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
+import { authorOf } from '../journal/storeDraft';
 import { type OnProgress, trackProgress } from './progress';
 import { hasRivalRun } from './rivalRun';
 
@@ -44,23 +46,17 @@ export interface BackupReport {
   rivalRun: boolean;
 }
 
-/** Items count as things. */
-export const amountOf = (kind: RecordKind, record: RecordOf<RecordKind>) =>
-  kind === 'item' ? (record as RecordOf<'item'>).quantity : 1;
-
-function compare(
-  found: BackupReport,
-  kind: RecordKind,
-  record: RecordOf<RecordKind>,
-  here: RecordOf<RecordKind>,
-  now: number,
+/** The question, the photos and the restore all follow this, so they cannot disagree. */
+export async function planPart<K extends RecordKind>(
+  app: App,
+  { records }: Tables,
+  kind: K,
+  part: readonly RecordOf<K>[],
 ) {
-  const keptOut = winsByWrongClock(record, here, now);
-  if (keptOut) found.fromFuture++;
-  if (here.deleted === record.deleted) return;
-  const lead = keptOut ? -1 : record.updatedAt - here.updatedAt;
-  if (here.deleted && lead <= 0) found.deletedHere[kind] += amountOf(kind, record);
-  if (record.deleted && lead >= 0) found.deletedThere[kind] += amountOf(kind, here);
+  const ids = part.map(({ id }) => id);
+  const stored = new Map((await records.get(kind, ids)).map((record) => [record.id, record]));
+  const author = authorOf(app);
+  return part.map((theirs) => planRecord(kind, theirs, stored.get(theirs.id), author));
 }
 
 /** Reads and checks all of a backup, and writes nothing. */
@@ -109,20 +105,19 @@ export async function inspectBackup(
   }
 
   for (const kind of RECORD_KINDS) {
-    await backup.eachPart(kind, async (records) => {
-      const ids = records.map(({ id }) => id);
-      const stored = await app.store.read((tables) => tables.records.get(kind, ids));
-      const storedById = new Map(stored.map((record) => [record.id, record]));
-      const now = app.clock.now();
-      for (const record of records) {
-        const here = storedById.get(record.id);
-        if (here) compare(found, kind, record, here, now);
-        if (record.deleted) continue;
-        found.holds[kind] += amountOf(kind, record);
-        notePhotos(kind, record);
-        if (!here) noteAdded(kind, record);
+    await backup.eachPart(kind, async (part) => {
+      const plans = await app.store.read((tables) => planPart(app, tables, kind, part));
+      for (const { theirs, ours, keptOut, record, revived } of plans) {
+        if (keptOut) found.fromFuture++;
+        if (revived) found.deletedHere[kind] += amountOf(kind, revived);
+        if (ours && !ours.deleted && record.deleted)
+          found.deletedThere[kind] += amountOf(kind, ours);
+        if (theirs.deleted) continue;
+        found.holds[kind] += amountOf(kind, theirs);
+        notePhotos(kind, theirs);
+        if (!ours) noteAdded(kind, theirs);
       }
-      advance({ records: records.length });
+      advance({ records: part.length });
     });
   }
   return { ...found, rivalRun: await hasRivalRun(app, addedRuns, addedByDay) };

@@ -1,4 +1,3 @@
-import { mergeRecords } from '@/domain/merge/merge';
 import { photosInUse } from '@/domain/recordPhotos';
 import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
 import {
@@ -9,15 +8,13 @@ import {
   type Amounts,
 } from '@/domain/transfer/backupFormat';
 import type { Backup } from '@/domain/transfer/backupReader';
-import { isFromFuture } from '@/domain/clockSlack';
-import { broughtBack, recordsToMerge } from '@/domain/transfer/restoreRules';
+import { amountOf } from '@/domain/transfer/restoreRules';
 import type { PhotoFiles } from '@/services/types/photoFiles';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { mergeIncoming } from '../sync/incoming';
-import { authorOf } from '../journal/storeDraft';
 import { keepBackupText } from '../journal/versions';
-import { amountOf } from './inspectBackup';
+import { planPart } from './inspectBackup';
 import { type OnProgress, trackProgress } from './progress';
 
 /** Runs come last: one that arrived before its items would show as failed in the meantime. */
@@ -50,59 +47,6 @@ interface Options {
   onProgress: OnProgress;
 }
 
-async function undelete<K extends RecordKind>(
-  app: App,
-  tables: Tables,
-  kind: K,
-  records: readonly RecordOf<K>[],
-) {
-  const live = new Map(records.filter(({ deleted }) => !deleted).map((one) => [one.id, one]));
-  const revived = (await tables.records.get(kind, [...live.keys()]))
-    .filter(({ deleted }) => deleted)
-    .flatMap((here) => broughtBack(kind, here, live.get(here.id)!, authorOf(app)) ?? []);
-  await tables.records.put(kind, revived);
-  return revived;
-}
-
-/** Leaves out what would replace an edit here only because its clock was wrong. */
-async function toMerge<K extends RecordKind>(
-  { records }: Tables,
-  kind: K,
-  part: readonly RecordOf<K>[],
-  now: number,
-) {
-  const ids = part.filter((record) => isFromFuture(record.updatedAt, now)).map(({ id }) => id);
-  return ids.length ? recordsToMerge(kind, part, await records.get(kind, ids), now) : part;
-}
-
-/** The photos that these records will name once they are merged. */
-async function photosAfterMerge<K extends RecordKind>(
-  { store, clock }: App,
-  kind: K,
-  part: readonly RecordOf<K>[],
-  bringBack: boolean,
-) {
-  const pictured = part.filter((record) => photosInUse(kind, [record]).length > 0);
-  if (pictured.length === 0) return [];
-  const ids = pictured.map(({ id }) => id);
-  const stored = await store.read(({ records }) => records.get(kind, ids));
-  const storedById = new Map(stored.map((record) => [record.id, record]));
-  const merged = recordsToMerge(kind, pictured, stored, clock.now()).flatMap((theirs) => {
-    const { record, rescued } = mergeRecords(kind, storedById.get(theirs.id) ?? theirs, theirs);
-    return [record, ...rescued];
-  });
-  const mergedIds = new Set(merged.map(({ id }) => id));
-  const returning = bringBack ? pictured.filter(({ id }) => storedById.get(id)?.deleted) : [];
-  return [
-    ...photosInUse(kind, [...merged, ...returning]),
-    // A file that is missing here is mended also where the version here stays.
-    ...photosInUse(
-      kind,
-      stored.filter(({ id }) => !mergedIds.has(id)),
-    ),
-  ];
-}
-
 /**
  * Merges a backup that has been inspected. Photos are written before the transaction that names
  * them, so a restore that is cut short leaves whole records and can be run again.
@@ -124,20 +68,28 @@ export async function restoreBackup(
   };
 
   async function mergePart<K extends RecordKind>(tables: Tables, kind: K, part: RecordOf<K>[]) {
-    const records = await toMerge(tables, kind, part, app.clock.now());
+    const plans = await planPart(app, tables, kind, part);
+    const records = plans.flatMap(({ theirs, keptOut, rescued }) => (keptOut ? rescued : [theirs]));
     for (const { before, after } of await mergeIncoming(tables, kind, records, 'backup')) {
       const wasLive = before && !before.deleted;
       if (!after.deleted) restored[wasLive ? 'updated' : 'added'][kind] += amountOf(kind, after);
       else if (wasLive) restored.deleted[kind] += amountOf(kind, before);
     }
-    for (const record of bringBack ? await undelete(app, tables, kind, part) : []) {
-      restored.broughtBack[kind] += amountOf(kind, record);
-    }
+    const returning = bringBack ? plans.flatMap(({ revived }) => revived ?? []) : [];
+    await tables.records.put(kind, returning);
+    for (const record of returning) restored.broughtBack[kind] += amountOf(kind, record);
     restored.updated[kind] += (await KEEP_LOSERS[kind]?.(tables, part, app.clock.now())) ?? 0;
   }
 
-  async function writePhotos(names: readonly string[]) {
-    for (const name of new Set(names)) {
+  /** Writes those that these records will name, which also mends one that is missing here. */
+  async function writePhotos<K extends RecordKind>(kind: K, part: RecordOf<K>[]) {
+    const pictured = part.filter((record) => photosInUse(kind, [record]).length > 0);
+    const plans = await app.store.read((tables) => planPart(app, tables, kind, pictured));
+    const after = plans.flatMap(({ record, rescued, revived }) => [
+      (bringBack && revived) || record,
+      ...rescued,
+    ]);
+    for (const name of new Set(photosInUse(kind, after))) {
       const here = await photoFiles.read(name);
       const bytes = here && isJpeg(here) ? null : await backup.readPhoto(name);
       if (bytes) {
@@ -165,7 +117,7 @@ export async function restoreBackup(
     const batchSize = partsPerTransaction(manifest.records[kind] ?? 0);
     const batch: RecordOf<K>[][] = [];
     await backup.eachPart(kind, async (part) => {
-      await writePhotos(await photosAfterMerge(app, kind, part, bringBack));
+      await writePhotos(kind, part);
       if (batch.push(part) >= batchSize) await commit(kind, batch);
     });
     while (batch.length > 0) await commit(kind, batch);

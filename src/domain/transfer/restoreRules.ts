@@ -15,7 +15,7 @@ import {
  * Whether a backup's record would replace an edit here only because it is stamped in the future.
  * A first category that was never edited has the stamp 0.
  */
-export const winsByWrongClock = (
+const winsByWrongClock = (
   theirs: { updatedAt: number },
   ours: { updatedAt: number },
   now: number,
@@ -48,23 +48,8 @@ const RULES: { [K in RecordKind]?: RestoreRules<RecordOf<K>> } = {
   },
 };
 
-/** What a restore merges of a backup's records, given the stored ones with the same ids. */
-export function recordsToMerge<K extends RecordKind>(
-  kind: K,
-  records: readonly RecordOf<K>[],
-  stored: readonly RecordOf<K>[],
-  now: number,
-): RecordOf<K>[] {
-  const storedById = new Map(stored.map((record) => [record.id, record]));
-  return records.flatMap((theirs) => {
-    const ours = storedById.get(theirs.id);
-    if (!ours || !winsByWrongClock(theirs, ours, now)) return [theirs];
-    return RULES[kind]?.rescue?.(theirs, ours) ?? [];
-  });
-}
-
 /** A record deleted here, live again. It keeps its fields if it can, so that an edit made before the deletion survives. */
-export function broughtBack<K extends RecordKind>(
+function broughtBack<K extends RecordKind>(
   kind: K,
   ours: RecordOf<K>,
   theirs: RecordOf<K>,
@@ -74,3 +59,35 @@ export function broughtBack<K extends RecordKind>(
   if (rules?.bringBack) return rules.bringBack(ours, theirs, author);
   return revise(ours, { deleted: false } as Changes<RecordOf<K>>, author.now);
 }
+
+/** What restoring does with one record of a backup. */
+export interface RecordPlan<R> {
+  theirs: R;
+  ours: R | undefined;
+  /** It is stamped in the future, and so leaves the version here as it is. */
+  keptOut: boolean;
+  /** The record as the merge leaves it. */
+  record: R;
+  rescued: R[];
+  /** What it becomes if it was deleted here and the user asks for such records back. */
+  revived: R | null;
+}
+
+export function planRecord<K extends RecordKind>(
+  kind: K,
+  theirs: RecordOf<K>,
+  ours: RecordOf<K> | undefined,
+  author: Author,
+): RecordPlan<RecordOf<K>> {
+  const keptOut = ours !== undefined && winsByWrongClock(theirs, ours, author.now);
+  const { record, rescued } = keptOut
+    ? { record: ours, rescued: RULES[kind]?.rescue?.(theirs, ours) ?? [] }
+    : mergeRecords(kind, ours ?? theirs, theirs);
+  const revived =
+    record.deleted && !theirs.deleted ? broughtBack(kind, record, theirs, author) : null;
+  return { theirs, ours, keptOut, record, rescued, revived };
+}
+
+/** Items count as things. */
+export const amountOf = (kind: RecordKind, record: RecordOf<RecordKind>) =>
+  kind === 'item' ? (record as RecordOf<'item'>).quantity : 1;

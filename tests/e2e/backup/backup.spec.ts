@@ -50,7 +50,7 @@ test('a free user restores a backup, and saves the same records and photos', asy
   await expectAccessible(page);
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('backup-result')).toHaveText(
-    'Restored 2 records. Restored 3 photos.',
+    'Restored 4 items. Restored 3 photos.',
   );
   await expectTotal(page, '4');
 
@@ -82,7 +82,7 @@ test('items deleted since come back only when asked for', async ({ app, page }) 
   await choose(page, file);
   await page.getByRole('checkbox', { name: 'Bring them back' }).click();
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('backup-result')).toHaveText('Brought back 2 deleted records.');
+  await expect(page.getByTestId('backup-result')).toHaveText('Brought back 2 items.');
   await expectTotal(page, '3');
 });
 

@@ -16,21 +16,24 @@ const plain = { noNullPrototype: true };
 function some(fields, optional = {}) {
   const always = { id, updatedAt: moment, deleted: fc.boolean(), ...fields };
   const later = fc.constantFrom(null, 'words', [1, { nested: null }]);
+  const changedAt = fc.record({ '*': moment, later: moment }, plain);
   const requiredKeys = Object.keys(always);
-  return fc.uniqueArray(fc.record({ ...always, ...optional, later }, { ...plain, requiredKeys }), {
-    selector: (record) => record.id,
-    maxLength: 5,
-  });
+  return fc.uniqueArray(
+    fc.record({ ...always, ...optional, later, changedAt }, { ...plain, requiredKeys }),
+    {
+      selector: (record) => record.id,
+      maxLength: 5,
+    },
+  );
 }
 
 /** A few valid records of every kind, tombstones among them. */
 export const anyRecords = fc.record({
   category: some({ name: labelName, color, sortOrder: fc.integer() }),
   tag: some({ name: labelName.map((name) => name.replaceAll(';', ',')), color }),
-  goal: some(
-    { target: fc.integer({ min: 1, max: 1e6 }), startDay: day },
-    { pace: fc.record({ day, count: fc.nat() }, plain) },
-  ).map((goals) => goals.map((goal) => ({ ...goal, endDay: addDays(goal.startDay, 30) }))),
+  goal: some({ target: fc.integer({ min: 1, max: 1e6 }), startDay: day }, { paceDay: day }).map(
+    (goals) => goals.map((goal) => ({ ...goal, endDay: addDays(goal.startDay, 30) })),
+  ),
   startingCount: some({ count: fc.integer({ min: 1, max: 1e6 }), day }),
   keep: some({
     label: text(),
@@ -52,32 +55,25 @@ export const anyRecords = fc.record({
       overflow: text(1),
     },
   ),
-  run: some(
-    {
-      type: fc.constantFrom('sprint', 'minimalist30', 'categoryAttack', 'seasonal'),
-      eventId: id,
-      categoryId: id,
-      categoryName: fc.option(text()),
-      target: fc.integer({ min: 5, max: 200 }),
-      startedAt: moment,
-      startDay: day,
-      endsAt: moment,
-      endDay: day,
-      state: fc.constantFrom('active', 'completed', 'failed', 'abandoned'),
-      completedDays: fc.array(fc.integer({ min: 1, max: 60 })),
-      tickedAt: fc.dictionary(fc.integer({ min: 1, max: 60 }).map(String), moment, plain),
-      unofficial: fc.boolean(),
-      failureSeen: fc.option(day),
-      closedAt: fc.option(moment),
-      result: fc.option(fc.nat()),
-    },
-    {
-      pickUps: fc.array(fc.record({ day: fc.integer({ min: 1, max: 30 }), date: day }, plain), {
-        minLength: 1,
-        maxLength: 1,
-      }),
-    },
-  ),
+  run: some({
+    type: fc.constantFrom('sprint', 'minimalist30', 'categoryAttack', 'seasonal'),
+    eventId: id,
+    categoryId: id,
+    categoryName: fc.option(text()),
+    target: fc.integer({ min: 5, max: 200 }),
+    startedAt: moment,
+    startDay: day,
+    endsAt: moment,
+    endDay: day,
+    completedDays: fc.array(fc.integer({ min: 1, max: 60 })),
+    tickedAt: fc.dictionary(fc.integer({ min: 1, max: 60 }).map(String), moment, plain),
+    resumes: fc.array(fc.record({ day: fc.integer({ min: 1, max: 30 }), date: day }, plain), {
+      maxLength: 1,
+    }),
+    closedAt: fc.option(moment),
+    closedDay: fc.option(day),
+    duplicate: fc.boolean(),
+  }),
   item: some({
     name: fc.option(text()),
     quantity: fc.integer({ min: 1, max: 999 }),

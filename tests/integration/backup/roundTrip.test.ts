@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { eraseDeletedItems } from '@/application/items/deleted';
 import { openJournal } from '@/application/journal/journal';
 import { logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
@@ -10,10 +11,10 @@ import { zeroOfEachKind } from '@/domain/transfer/backupFormat';
 import { addEntries } from '../../support/journalEntries';
 import { failCommits } from '../../support/nodeSql';
 import { addItems, setPremium } from '../../support/testApp';
-import { jpegOf, openTransferApp } from '../../support/transferApp';
+import { jpegOf, openTransferApp, restoredOnly } from '../../support/transferApp';
 import { anyRecords } from './anyRecords';
 
-const NOTHING = { merged: 0, broughtBack: 0, photos: 0 };
+const NOTHING = restoredOnly();
 const total = (app) => app.liveState.getState().tally.total;
 
 /** Every hundredth item has a photo. */
@@ -68,9 +69,9 @@ test('the file is a plain ZIP without settings or the entitlement', async () => 
   ]);
   expect(JSON.parse(strFromU8(files['backup.json']))).toEqual({
     format: 'decluttering-tracker-backup',
-    version: 1,
+    version: 3,
     createdAt: app.clock.now(),
-    records: { category: 6, tag: 0, run: 0, goal: 0, keep: 0, journal: 0, item: 1001 },
+    records: { ...zeroOfEachKind(), category: 6, item: 1001 },
     photos: Array.from({ length: 11 }, (_, index) => `p${index * 100}.jpg`),
   });
   const to = await openTransferApp();
@@ -94,7 +95,9 @@ test('a missing or broken photo is counted, and does not spoil the backup', asyn
   const file = await app.backUp();
   expect(app.transfer.backup.status.getState()).toMatchObject({ photosLeftOut: 2 });
   const to = await openTransferApp();
-  expect((await to.restore(file)).restored).toEqual({ merged: 201, broughtBack: 0, photos: 1 });
+  expect((await to.restore(file)).restored).toEqual(
+    restoredOnly({ added: { item: 201 }, photos: 1 }),
+  );
 });
 
 test('choosing a file says what it holds and changes nothing until confirmed', async () => {
@@ -141,7 +144,7 @@ test('records deleted here since stay deleted unless they are asked for', async 
   expect(total(app)).toBe(1);
 
   const { restored } = await app.restore(file, { bringBack: true });
-  expect(restored).toEqual({ merged: 0, broughtBack: 2, photos: 1 });
+  expect(restored).toEqual(restoredOnly({ broughtBack: { item: 1, category: 1 }, photos: 1 }));
   expect(total(app)).toBe(2);
   expect(app.liveState.getState().catalog.categories).toHaveLength(6);
   const [item] = (await app.everything()).item;
@@ -161,6 +164,40 @@ test('a later deletion in the backup is announced, then applied', async () => {
   });
   await to.restore(file);
   expect(total(to)).toBe(1);
+});
+
+test('a pile of 50 that was deleted for good is 50 in the question and in the result', async () => {
+  const [app, to] = [await openTransferApp(), await openTransferApp()];
+  const [{ id }] = await addItems(app, [{ quantity: 50 }]);
+  await to.restore(await app.backUp());
+  await deleteRecords(app, 'item', [id]);
+  await eraseDeletedItems(app, app.photos, [id]);
+  const file = await app.backUp();
+  expect((await to.choose(file)).findings.deletedThere.item).toBe(50);
+  expect((await to.restore(file)).restored).toEqual(restoredOnly({ deleted: { item: 50 } }));
+  expect(total(to)).toBe(0);
+});
+
+test('a pile that was corrected and then deleted is offered back as what will return', async () => {
+  const app = await openTransferApp();
+  const [{ id }] = await addItems(app, [{ quantity: 50 }]);
+  const file = await app.backUp();
+  await editRecords(app, 'item', [id], () => ({ quantity: 5, deleted: true }));
+  expect((await app.choose(file)).findings.deletedHere.item).toBe(5);
+  await app.restore(file, { bringBack: true });
+  expect(total(app)).toBe(5);
+});
+
+test('a name from the backup and a later outcome from this device are both kept', async () => {
+  const [app, to] = [await openTransferApp(), await openTransferApp({ now: '2027-01-06T12:00' })];
+  const [{ id }] = await addItems(app, [{ quantity: 3 }]);
+  await to.restore(await app.backUp());
+  await editRecords(app, 'item', [id], () => ({ name: 'Mugs' }));
+  await editRecords(to, 'item', [id], () => ({ outcome: 'sold' }));
+  expect((await to.restore(await app.backUp())).restored).toEqual(
+    restoredOnly({ updated: { item: 3 } }),
+  );
+  expect((await to.everything()).item).toMatchObject([{ name: 'Mugs', outcome: 'sold' }]);
 });
 
 test('logging and editing during a backup neither loses nor doubles a record', async () => {
@@ -203,8 +240,8 @@ test('a restore reports progress, takes taps between its parts and can be stoppe
   const file = await (await appWithHistory(3500)).app.backUp();
   const to = await openTransferApp();
   const percents = [];
-  const unsubscribe = to.transfer.backup.status.subscribe(({ step, percent }) => {
-    if (step !== 'restoring' || percent === undefined) return;
+  const unsubscribe = to.transfer.backup.status.subscribe(({ kind, percent }) => {
+    if (kind !== 'restoring' || percent === undefined) return;
     if (percents.push(percent) === 5) logOne(to);
     if (percent > 50) to.transfer.backup.stop();
   });
@@ -229,7 +266,7 @@ test('a long history takes twenty transactions, and one ends early for a tap', a
   const cacheSize = () => to.sql.database.pragma('cache_size', { simple: true });
   const usualCache = cacheSize();
   const { restored } = await to.restore(file);
-  expect(restored).toEqual({ merged: 39_500, broughtBack: 0, photos: 395 });
+  expect(restored).toEqual(restoredOnly({ added: { item: 39_500 }, photos: 395 }));
   expect(total(to)).toBe(39_501);
   // Twenty for the items, one more for the one cut short, the tap, the categories and a setting.
   expect(commits).toBeLessThanOrEqual(24);

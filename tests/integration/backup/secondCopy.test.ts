@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
-import { syncsNowhere } from '@/application/transfer/secondCopy';
+import { readSinceBackup, syncsNowhere } from '@/application/transfer/secondCopy';
 import { DAY_MS } from '@/domain/days';
 import { isBackupDue } from '@/domain/transfer/secondCopy';
+import { withImporter } from '../../support/importApp';
 import { addEntries } from '../../support/journalEntries';
 import { openPair } from '../../support/sync/syncedApp';
 import { addItems } from '../../support/testApp';
 import { openTransferApp } from '../../support/transferApp';
 
 const state = (app) => app.liveState.getState();
+const thingsSinceBackup = async (app) => (await app.store.read(readSinceBackup)).things;
 
 test.each([
   [199, 29, false],
@@ -36,7 +38,16 @@ test('a saved backup starts the count again, and one that fails does not', async
     lastBackup: { at: app.clock.now() },
     backupHint: null,
   });
-  expect(thingsSinceBackup(state(app))).toBe(7);
+  expect(await thingsSinceBackup(app)).toBe(7);
+});
+
+test('taking back an import that the backup holds hides nothing that was logged since', async () => {
+  const app = withImporter(await openTransferApp());
+  await app.import('Date,Items\n2026-03-01,400\n');
+  await app.backUp();
+  await app.takeBack();
+  await addItems(app, [{ quantity: 250 }]);
+  expect([app.total(), await thingsSinceBackup(app)]).toEqual([250, 250]);
 });
 
 test('a restored file is the last backup only of a device that was empty', async () => {
@@ -47,7 +58,7 @@ test('a restored file is the last backup only of a device that was empty', async
   await addItems(used, [{}]);
   await empty.restore(file);
   await used.restore(file);
-  expect(state(empty).settings.lastBackup).toEqual({ at: from.clock.now(), things: 250 });
+  expect(await empty.store.read(readSinceBackup)).toEqual({ since: from.clock.now(), things: 0 });
   expect(state(used).settings.lastBackup).toBeNull();
 });
 

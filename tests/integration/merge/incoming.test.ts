@@ -4,8 +4,9 @@ import { deleteRecords } from '@/application/records';
 import { addItems, openTestApp } from '../../support/testApp';
 import { entry, rewritten, run } from '../../unit/merge/versions';
 
+/** Resolves to how many records were added or changed. */
 const bring = (app, kind, records, source) =>
-  app.write((tables) => mergeIncoming(tables, kind, records, source));
+  app.write(async (tables) => (await mergeIncoming(tables, kind, records, source)).length);
 
 test('a row is unsent exactly when it differs from what the sync store holds', async () => {
   const app = await openTestApp();
@@ -29,10 +30,11 @@ test('a row is unsent exactly when it differs from what the sync store holds', a
 
 test('a run merged from both sides is sent back', async () => {
   const app = await openTestApp();
-  await bring(app, 'run', [run({ unofficial: true })], 'sync');
-  await bring(app, 'run', [run({ updatedAt: 2, failureSeen: '2027-01-02' })], 'sync');
-  expect(await app.sql.query('SELECT unofficial, failureSeen, unsent FROM runs')).toEqual([
-    { unofficial: 1, failureSeen: '2027-01-02', unsent: 1 },
+  const resumes = [{ day: 2, date: '2027-01-09' }];
+  await bring(app, 'run', [run({ resumes })], 'sync');
+  await bring(app, 'run', [run({ updatedAt: 2, closedAt: 2, closedDay: '2027-01-10' })], 'sync');
+  expect(await app.sql.query('SELECT resumes, closedAt, unsent FROM runs')).toEqual([
+    { resumes: JSON.stringify(resumes), closedAt: 2, unsent: 1 },
   ]);
 });
 

@@ -224,8 +224,8 @@ test('an import that is cut short can be finished, and is then taken back as one
 
 test('a tap is stored in the middle of an import, and Stop leaves a part that can be taken back', async () => {
   const app = await openImportApp();
-  app.importer.task.status.subscribe(({ step, percent }) => {
-    if (step !== 'importing') return;
+  app.importer.task.status.subscribe(({ kind, percent }) => {
+    if (kind !== 'importing') return;
     if (percent === 20) logOne(app);
     if (percent === 40) app.importer.task.stop();
   });

@@ -2,10 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { createLabel, editLabel } from '@/application/catalog/commands';
 import { closeRun, joinEvent, startGame, tickTask } from '@/application/challenges/commands';
 import { saveKept } from '@/application/decide/commands';
+import { editItem, sortItems } from '@/application/items/commands';
 import { openJournal } from '@/application/journal/journal';
 import { saveGoal } from '@/application/progress/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { payloadOf } from '@/application/sync/entries';
+import { withUndo } from '@/application/undo';
 import { categoryOf } from '@/domain/catalog';
 import { newItem } from '@/domain/items';
 import { calendar } from '../../support/fakeDevice';
@@ -78,10 +80,26 @@ test('a device with a slow clock does not lose its edit, its delete or its undo'
     await syncAll(pad, phone);
     return phone.total();
   };
+  const remove = (app) => deleteRecords(app, 'item', [id]);
   let undo;
   expect(await totalAfter(() => editRecords(pad, 'item', [id], () => ({ quantity: 4 })))).toBe(4);
-  expect(await totalAfter(async () => (undo = await deleteRecords(pad, 'item', [id])))).toBe(0);
+  expect(await totalAfter(async () => ({ undo } = await withUndo(pad, remove)))).toBe(0);
   expect(await totalAfter(undo)).toBe(4);
+});
+
+test('naming an item on one device while the other sorts it keeps both', async () => {
+  const { phone, pad } = await openPair();
+  const [{ id }] = await addItems(phone, [{}]);
+  await syncAll(phone, pad);
+  await editItem(pad, id, { name: 'Teapot', note: 'Chipped' });
+  phone.clock.set('2027-01-06T11:00');
+  await sortItems(phone, [id], { outcome: 'donated' });
+  await syncAll(phone, pad);
+  for (const app of [phone, pad]) {
+    expect(await app.sql.query('SELECT name, note, outcome FROM items')).toEqual([
+      { name: 'Teapot', note: 'Chipped', outcome: 'donated' },
+    ]);
+  }
 });
 
 test('a journal entry edited on both devices keeps both texts, once each', async () => {
@@ -114,6 +132,19 @@ describe('challenges', () => {
     expect(runs(pad)).toEqual([]);
   });
 
+  test('a device whose clock is five minutes slow leaves a closed game as it is', async () => {
+    const { phone, pad } = await openPair();
+    pad.clock.set(phone.clock.now() - 300_000);
+    await closeRun(phone, (await startGame(phone)).id);
+    await syncAll(phone);
+    const closed = await phone.sql.query('SELECT * FROM runs');
+    await syncAll(pad);
+    await pad.foreground();
+    await syncAll(pad, phone);
+    for (const app of [phone, pad])
+      expect(await app.sql.query('SELECT * FROM runs')).toEqual(closed);
+  });
+
   test('ticks made on both devices survive', async () => {
     const { phone, pad } = await openPair();
     const { id } = await joinEvent(phone);
@@ -137,7 +168,7 @@ describe('records that cannot be read', () => {
     ['invalid', 'item.odd', '{"format":1}'],
     ['invalid', 'item.odd', payloadOf({ ...item, updatedAt: 'now' })],
     ['invalid', 'item.other', payloadOf(item)],
-    ['newer', 'item.odd', JSON.stringify({ format: 2, record: item })],
+    ['newer', 'item.odd', JSON.stringify({ format: 3, record: item })],
     ['newer', 'item.odd', payloadOf({ ...item, outcome: 'gifted' })],
     ['newer', 'room.odd', payloadOf(item)],
   ])('%s record %# is kept aside and blocks nothing', async (reason, key, payload) => {
@@ -157,7 +188,7 @@ describe('records that cannot be read', () => {
   test('what a newer release wrote is never overwritten, and the edit stays pending', async () => {
     const { cloud, phone } = await openPair();
     const [mine] = await addItems(phone, [{}, {}]);
-    const newer = JSON.stringify({ format: 2, record: mine });
+    const newer = JSON.stringify({ format: 3, record: mine });
     cloud.plant(`item.${mine.id}`, newer);
     await phone.sync.syncNow();
     expect(cloud.payload(`item.${mine.id}`)).toBe(newer);

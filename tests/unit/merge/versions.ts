@@ -13,13 +13,12 @@ export const run = (changes = {}) => ({
   startDay: '2027-01-06',
   endsAt: null,
   endDay: null,
-  state: 'active',
   completedDays: [],
   tickedAt: {},
-  unofficial: false,
-  failureSeen: null,
+  resumes: [],
   closedAt: null,
-  result: null,
+  closedDay: null,
+  duplicate: false,
   ...changes,
 });
 
@@ -50,52 +49,53 @@ const tracked = { updatedAt: stamp, deleted: fc.boolean() };
 const stampsBy = (...keys) =>
   fc.dictionary(fc.constantFrom(...keys), stamp, { noNullPrototype: true });
 
-const PICK_UPS = [
+const RESUMES = [
   { day: 2, date: '2027-01-09' },
   { day: 2, date: '2027-01-12' },
   { day: 5, date: '2027-01-20' },
 ];
 
+/** Gives most versions stamps for some of these fields, between their first and their last. */
+const edited = (versions, ...fields) =>
+  fc.tuple(versions, fc.option(stamp), stampsBy(...fields)).map(([version, made, stamps]) => {
+    if (made === null || made >= version.updatedAt) return version;
+    const since = Object.entries(stamps).filter(([, at]) => at > made && at <= version.updatedAt);
+    return { ...version, changedAt: { '*': made, ...Object.fromEntries(since) } };
+  });
+
 const runs = (type) =>
   fc
     .record({
       ...tracked,
-      state: fc.constantFrom('active', 'completed', 'abandoned'),
       closedAt: fc.option(stamp, { freq: 2 }),
       completedDays: fc.subarray([1, 2, 3]),
       tickedAt: stampsBy('1', '2', '3'),
-      unofficial: fc.boolean(),
-      failureSeen: fc.constantFrom(null, '2027-01-02', '2027-01-09'),
-      pickUps: fc.subarray(type === 'minimalist30' ? PICK_UPS : []),
+      resumes: fc.subarray(type === 'minimalist30' ? RESUMES : []),
     })
-    .map(({ pickUps, ...changes }) =>
-      run({
-        type,
-        ...changes,
-        result: changes.closedAt && changes.completedDays.length,
-        ...(pickUps.length > 0 && { pickUps }),
-      }),
+    .map((changes) =>
+      run({ type, ...changes, closedDay: changes.closedAt && `2027-01-1${changes.closedAt}` }),
     );
+
+const tags = fc
+  .record(
+    { ...tracked, name: fc.constantFrom('a', 'b', 'c'), later: fc.constantFrom(1, 2) },
+    { requiredKeys: ['updatedAt', 'deleted', 'name'] },
+  )
+  .map((changes) => ({ id: 'tag', color: '#000000', ...changes }));
+
+const entries = fc
+  .record({
+    ...tracked,
+    text: fc.constantFrom('', 'a', 'b', 'c'),
+    mood: fc.constantFrom(null, 1, 5),
+    textSeen: stampsBy('phone', 'pad'),
+  })
+  .map(entry);
 
 /** Each is a kind, with versions of one record of that kind. */
 export const VERSIONS = {
-  tag: [
-    'tag',
-    fc
-      .record({ ...tracked, name: fc.constantFrom('a', 'b', 'c') })
-      .map((changes) => ({ id: 'tag', color: '#000000', ...changes })),
-  ],
-  game: ['run', runs('minimalist30')],
-  event: ['run', runs('seasonal')],
-  entry: [
-    'journal',
-    fc
-      .record({
-        ...tracked,
-        text: fc.constantFrom('', 'a', 'b', 'c'),
-        mood: fc.constantFrom(null, 1, 5),
-        textSeen: stampsBy('phone', 'pad'),
-      })
-      .map(entry),
-  ],
+  tag: ['tag', edited(tags, 'name', 'later')],
+  game: ['run', edited(runs('minimalist30'), 'closedAt', 'resumes')],
+  event: ['run', edited(runs('seasonal'), 'closedAt', 'completedDays')],
+  entry: ['journal', edited(entries, 'text', 'mood')],
 };

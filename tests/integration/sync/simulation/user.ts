@@ -5,6 +5,7 @@ import { editItem } from '@/application/items/commands';
 import { logItem, logOne, undoLog } from '@/application/logging/commands';
 import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords } from '@/application/records';
+import { withUndo } from '@/application/undo';
 import { statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/outcomes';
@@ -42,9 +43,11 @@ const onRun = (act) => async (world, device) => {
   if (facts) await act(world, device.app, statusOf(facts, { now: device.app.clock.now(), today }));
 };
 
+const undoably = async ({ app, undos }, action) => undos.push((await withUndo(app, action)).undo);
+
 const remove = (kind, table) => async (world, device) => {
   const id = liveId(world, device, table);
-  if (id) device.undos.push(await deleteRecords(device.app, kind, [id]));
+  if (id) await undoably(device, (app) => deleteRecords(app, kind, [id]));
 };
 
 const labelDraft = ({ pick }) => ({
@@ -59,18 +62,21 @@ export const USER = {
   logPhoto: async ({ word }, { app }) =>
     logItem(app, { name: word(), beforePhoto: await takePhoto(app) }),
   editItem: [
-    4,
+    8,
     async (world, device) => {
       const id = liveId(world, device, 'items');
       const { catalog, today } = liveState(device);
       const details = {
+        name: world.word(),
+        note: world.pick([null, world.word()]),
         quantity: world.pick([1, 2, 30]),
         outcome: world.pick(OUTCOMES),
         categoryId: world.pick(catalog.categories)?.id ?? null,
         tagIds: catalog.tags.map((tag) => tag.id),
         day: addDays(today, -world.pick([0, 1, 2])),
       };
-      if (id) await editItem(device.app, id, details);
+      const some = Object.entries(details).filter(() => world.random() < 0.3);
+      if (id) await editItem(device.app, id, Object.fromEntries(some));
     },
   ],
   deleteItem: [2, remove('item', 'items')],
@@ -138,19 +144,23 @@ export const USER = {
   decide: [
     2,
     onRun(({ pick }, app, { run }) => {
-      const { closeRun, closeRun, carryOn, closeRun } = challenges;
-      return pick([closeRun, closeRun, carryOn, closeRun])(app, run.id);
+      const { closeRun, carryOn } = challenges;
+      return pick([closeRun, closeRun, carryOn])(app, run.id);
     }),
   ],
-  pickUp: [
+  resumeGame: [
     4,
     (_, device) => {
       const game = liveState(device).tally.runs.find(({ run }) => run.type === 'minimalist30');
       return game && challenges.carryOn(device.app, game.run.id);
     },
   ],
+  async reopenRun(world, device) {
+    const id = liveId(world, device, 'runs');
+    if (id) await challenges.carryOn(device.app, id);
+  },
   async removeRun(world, device) {
     const id = liveId(world, device, 'runs');
-    if (id) device.undos.push(await challenges.removeRun(device.app, id));
+    if (id) await undoably(device, (app) => challenges.removeRun(app, id));
   },
 };
