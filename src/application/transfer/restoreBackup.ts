@@ -1,5 +1,6 @@
+import { isSame } from '@/domain/merge/order';
 import { photosInUse } from '@/domain/recordPhotos';
-import { RECORD_KINDS, type RecordKind, type RecordOf } from '@/domain/records';
+import { RECORD_KINDS, type JournalEntry, type RecordKind, type RecordOf } from '@/domain/records';
 import {
   countRecords,
   isJpeg,
@@ -26,11 +27,6 @@ const RESTORE_ORDER: RecordKind[] = [...RECORD_KINDS.filter((kind) => kind !== '
  */
 const TRANSACTIONS = 20;
 const partsPerTransaction = (records: number) => Math.ceil(records / PART_RECORDS / TRANSACTIONS);
-
-/** For kinds with earlier versions: keeps what lost the merge, and resolves to how many it kept. */
-const KEEP_LOSERS: {
-  [K in RecordKind]?: (tables: Tables, part: RecordOf<K>[], now: number) => Promise<number>;
-} = { journal: keepBackupText };
 
 export interface Restored {
   added: Amounts;
@@ -70,7 +66,8 @@ export async function restoreBackup(
   async function mergePart<K extends RecordKind>(tables: Tables, kind: K, part: RecordOf<K>[]) {
     const plans = await planPart(app, tables, kind, part);
     const records = plans.flatMap(({ theirs, keptOut, rescued }) => (keptOut ? rescued : [theirs]));
-    for (const { before, after } of await mergeIncoming(tables, kind, records, 'backup')) {
+    const merged = await mergeIncoming(tables, kind, records, 'backup');
+    for (const { before, after } of merged) {
       const wasLive = before && !before.deleted;
       if (!after.deleted) restored[wasLive ? 'updated' : 'added'][kind] += amountOf(kind, after);
       else if (wasLive) restored.deleted[kind] += amountOf(kind, before);
@@ -78,7 +75,11 @@ export async function restoreBackup(
     const returning = bringBack ? plans.flatMap(({ revived }) => revived ?? []) : [];
     await tables.records.put(kind, returning);
     for (const record of returning) restored.broughtBack[kind] += amountOf(kind, record);
-    restored.updated[kind] += (await KEEP_LOSERS[kind]?.(tables, part, app.clock.now())) ?? 0;
+    if (kind !== 'journal') return;
+    for (const { theirs } of plans.filter(({ theirs, record }) => !isSame(theirs, record))) {
+      const kept = await keepBackupText(tables, [theirs as JournalEntry], app.clock.now());
+      if (!merged.some(({ after }) => after.id === theirs.id)) restored.updated.journal += kept;
+    }
   }
 
   /** Writes those that these records will name, which also mends one that is missing here. */

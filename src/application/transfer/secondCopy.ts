@@ -2,7 +2,6 @@ import { LAST_DAY } from '@/domain/days';
 import type { Settings } from '@/domain/settings';
 import type { Tables } from '@/services/types/store';
 import { type App, saveSettings } from '../app';
-import type { LiveState } from '../liveState/liveState';
 import type { SyncState } from '../sync/status';
 
 export type LastBackup = NonNullable<Settings['lastBackup']>;
@@ -10,8 +9,6 @@ export type LastBackup = NonNullable<Settings['lastBackup']>;
 /** Whether this device holds the only copy, apart from backups. */
 export const syncsNowhere = ({ status }: SyncState) =>
   ['unavailable', 'off', 'signedOut', 'paused'].includes(status.kind);
-
-export const thingsLogged = ({ tally }: LiveState) => tally.total - tally.startingCount;
 
 /** A backup made at this moment holds every item that is stored now. */
 export const backupAt = async ({ store }: App, at: number): Promise<LastBackup> => ({

@@ -9,7 +9,7 @@ import { handOver } from './handOver';
 import { type BackupReport, inspectBackup } from './inspectBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
-import { backupAt, noteBackup, thingsLogged, type LastBackup } from './secondCopy';
+import { backupAt, noteBackup, type LastBackup } from './secondCopy';
 import { createTask, type Task } from './task';
 
 /** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
@@ -118,7 +118,8 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
       const { file, contents } = found;
       found = undefined;
       await backup.run('restoring', async (onProgress) => {
-        const wasEmpty = thingsLogged(app.liveState.getState()) === 0;
+        const { total, startingCount } = app.liveState.getState().tally;
+        const wasEmpty = total === startingCount;
         app.stash.set(RESTORING, 'true');
         const restored = await restoreBackup(app, photoFiles, contents, { bringBack, onProgress });
         app.stash.set(RESTORING, null);

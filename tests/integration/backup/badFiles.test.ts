@@ -52,8 +52,8 @@ test.each([
   ['a cut-off file', () => good.subarray(0, good.length / 2), 'cut off'],
   [
     'a newer version, whatever else it changed',
-    () => withJson('backup.json', (json) => Object.assign(json, { version: 3, records: 'new' })),
-    'newer version of this app (backup version 3)',
+    () => withJson('backup.json', (json) => Object.assign(json, { version: 4, records: 'new' })),
+    'newer version of this app (backup version 4)',
   ],
   [
     'an invalid last record',

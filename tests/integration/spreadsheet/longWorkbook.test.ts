@@ -17,7 +17,7 @@ test('long sheets are read in pieces, to the same rows as when read whole', asyn
     { First: longSheet('Mug'), Short: [['name'], ['Lamp']], Last: longSheet('Hat') },
     { level: 0 },
   );
-  const whole = (await readXlsxFile(file)).map(({ worksheet, data }) => ({
+  const whole = (await readXlsxFile(file)).map(({ sheet: worksheet, data }) => ({
     name: worksheet,
     rows: data.map((row) => row.map((cell) => String(cell ?? ''))),
   }));

@@ -5,6 +5,7 @@ import { logItem, logOne } from '@/application/logging/commands';
 import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords, editRecords } from '@/application/records';
 import { readAchievements, readGoalWall, readSheet, readWall } from '@/application/progress/wall';
+import { withUndo } from '@/application/undo';
 import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/outcomes';
 import { milestonesReached } from '@/domain/progress/milestones';
@@ -55,7 +56,8 @@ async function play(app, script) {
     }
     if (act === 'add') ids.push((await logItem(app, changes)).id);
     if (act === 'edit') await editRecords(app, 'item', target, () => changes);
-    if (act === 'delete') undos.push(await deleteRecords(app, 'item', target));
+    if (act === 'delete')
+      undos.push((await withUndo(app, (noting) => deleteRecords(noting, 'item', target))).undo);
     if (act === 'undo') await undos.pop()?.();
     if (act === 'start') {
       start = { count: changes.quantity * 3, day: changes.day };

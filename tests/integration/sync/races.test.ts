@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { closeRun, startSprint } from '@/application/challenges/commands';
 import { openJournal } from '@/application/journal/journal';
+import { readBest } from '@/application/liveState/readRuns';
 import { logOne } from '@/application/logging/commands';
-import { storedRun } from '../../support/challenges';
 import { settle } from '../../support/fakeDevice';
 import { addEntries } from '../../support/journalEntries';
 import { once } from '../../support/sync/fakeICloud';
@@ -55,7 +55,8 @@ test('a device that is behind does not lower a sprint’s result', async () => {
     await closeRun(app, id);
   }
   await syncAll(pad, phone);
-  expect((await storedRun(phone, id)).result).toBe(3);
+  for (const { store } of [phone, pad])
+    expect(await store.read((tables) => readBest(tables, 'sprint'))).toBe(3);
 });
 
 test('a device is catching up until its pull has ended', async () => {
