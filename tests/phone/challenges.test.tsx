@@ -49,11 +49,12 @@ test('the game shows a missed day and goes on unofficially', async () => {
     seed: (app) => playGame(app, '2027-01-04', [1, 1]),
   });
   expect(await screen.findByTestId('game-day-2')).toHaveAccessibleName('Day 2, missed, 1 of 2');
-  await press('game-continue');
-  await screen.findByText('Day 3 · Unofficial');
+  await press('game-pick-up');
+  await screen.findByText('Day 2 · Unofficial');
+  expect(screen.getByTestId('run-headline')).toHaveTextContent('1 more');
 });
 
-test('a lapsed game is picked up, and today counts for its first unmet day', async () => {
+test('a lapsed game is carried on, and today counts for its first unmet day', async () => {
   await renderPhone({
     path: 'challenges/game',
     seed: (app) => playGame(app, '2026-11-01', [1, 2]),
@@ -73,9 +74,9 @@ test('a different attack replaces the running one only after a question', async 
   await screen.findByText('Books attack');
   await press('log-one');
   expect(screen.getByTestId('run-headline')).toHaveTextContent('19 to go');
-  expect(await sql.query('SELECT state FROM runs ORDER BY seq')).toEqual([
-    { state: 'abandoned' },
-    { state: 'active' },
+  expect(await sql.query('SELECT closedDay FROM runs ORDER BY seq')).toEqual([
+    { closedDay: '2027-01-06' },
+    { closedDay: null },
   ]);
 });
 

@@ -7,9 +7,10 @@ import {
 } from '@/application/challenges/commands';
 import { mergeIncoming } from '@/application/sync/incoming';
 import { logItem } from '@/application/logging/commands';
-import { statusOf } from '@/domain/challenges/status';
+import { canCarryOn, closedStatus, statusOf } from '@/domain/challenges/status';
 import { addDays } from '@/domain/days';
 import { selectRecords } from '@/services/sqlite/queries/records';
+import { readBest, readClosedRun, readClosedRuns } from '@/application/liveState/readRuns';
 import { addItems } from './testApp';
 
 export const KITCHEN = 'category-kitchen';
@@ -23,6 +24,20 @@ export function runStatus(app, type) {
 
 export const storedRun = async (app, id) =>
   (await app.store.read(({ records }) => records.get('run', [id])))[0];
+
+const closedCounts = (app, id) => app.store.read((tables) => readClosedRun(tables, id));
+
+export const closedRun = async (app, id) => closedStatus(await closedCounts(app, id));
+
+export const offersCarryOn = async (app, id) =>
+  canCarryOn(await closedCounts(app, id), { now: app.clock.now(), today: app.today() });
+
+/** The counts of the closed runs, latest first. */
+export const pastCounts = async (app) =>
+  (await app.store.read((tables) => readClosedRuns(tables, null, -1))).map(({ count }) => count);
+
+export const personalBest = (app, type, before?) =>
+  app.store.read((tables) => readBest(tables, type, before));
 
 /** Does something at an earlier time, then puts the clock back. */
 export async function at(app, time, act) {

@@ -5,14 +5,14 @@ import { nearestEdition } from '@/domain/challenges/events';
 import { uniteResumes } from '@/domain/challenges/gameCalendar';
 import { setTick } from '@/domain/challenges/season';
 import { SPRINT_SECONDS } from '@/domain/challenges/sprint';
-import { canCarryOn, isInPlay, statusIfOpen } from '@/domain/challenges/status';
+import { canCarryOn, isInPlay, REOPENED } from '@/domain/challenges/status';
 import { addDays, daysBetween } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { undoLog } from '../logging/commands';
-import { readClosedRun, readOpenRuns } from '../liveState/readRuns';
-import { changeRuns, closeOpenRun, freeSlot, readStatuses, timeOf, type OpenRun } from './openRuns';
+import { readClosedRun } from '../liveState/readRuns';
+import { changeRuns, closeOpenRun, freeSlot, readStatuses, timeOf } from './openRuns';
 
 /** Returns the new run, or the one that holds its slot. */
 function startRun(
@@ -86,40 +86,36 @@ export async function joinEvent(app: App, replacing?: string): Promise<Run | nul
   return startRun(app, 'seasonal', () => fields, replacing);
 }
 
-/** Acts on a run as it stands inside the transaction. A run that is closed is left alone. */
-const decide = (
-  app: App,
-  runId: string,
-  act: (tables: Tables, open: OpenRun) => Promise<unknown>,
-) =>
-  app.write(async (tables) => {
-    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
-    if (open) await act(tables, open);
-  });
+/** Undefined for a run that is closed. */
+const readStatus = async (app: App, tables: Tables, runId: string) =>
+  (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
 
 /** Gives a run up, or accepts its ending. One that has finished keeps its finish. */
 export const closeRun = (app: App, runId: string) =>
-  decide(app, runId, (tables, open) => closeOpenRun(app, tables, open));
+  app.write(async (tables) => {
+    const open = await readStatus(app, tables, runId);
+    if (open) await closeOpenRun(app, tables, open);
+  });
 
 /** Opens a closed run again. A game that has missed a day takes today as its next one. */
 export const carryOn = (app: App, runId: string, replacing?: string) =>
   app.write(async (tables) => {
-    const time = timeOf(app);
     const closed = await readClosedRun(tables, runId);
-    if (closed && !canCarryOn(closed, time)) return;
-    if (closed && (await freeSlot(app, tables, closed.run.type, replacing))) return;
-    const counts = closed ?? (await readOpenRuns(tables)).find(({ run }) => run.id === runId);
-    if (!counts) return;
-    const status = statusIfOpen(counts, time);
-    const day = status.type === 'minimalist30' && status.resumeDay;
-    const resumes = uniteResumes(counts.run.resumes, day ? [{ day, date: time.today }] : []);
-    await changeRuns(app, tables, [runId], { closedAt: null, closedDay: null, resumes });
+    if (closed) {
+      if (!canCarryOn(closed, timeOf(app))) return;
+      if (await freeSlot(app, tables, closed.run.type, replacing)) return;
+      await changeRuns(app, tables, [runId], REOPENED);
+    }
+    const open = await readStatus(app, tables, runId);
+    if (open?.type !== 'minimalist30' || !open.resumeDay) return;
+    const resumes = uniteResumes(open.run.resumes, [{ day: open.resumeDay, date: app.today() }]);
+    await changeRuns(app, tables, [runId], { resumes });
   });
 
 /** Takes a run that has ended out of the history, with its duplicates. Its items stay. */
 export const removeRun = (app: App, runId: string) =>
   app.write(async (tables) => {
-    const open = (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
+    const open = await readStatus(app, tables, runId);
     if (open && isInPlay(open)) return;
     const [run] = await tables.records.get('run', [runId]);
     // Left behind, an event's duplicates would give their ticks to the next joining.
@@ -133,11 +129,13 @@ export const removeRun = (app: App, runId: string) =>
 
 /** Ticks an event's task or takes the tick back, while its day is open. */
 export const tickTask = (app: App, runId: string, taskDay: number, done = true) =>
-  decide(app, runId, async (tables, open) => {
-    if (open.type !== 'seasonal' || !open.openDays.includes(taskDay)) return;
+  app.write(async (tables) => {
+    const open = await readStatus(app, tables, runId);
+    if (open?.type !== 'seasonal' || !open.openDays.includes(taskDay)) return;
     if (open.run.completedDays.includes(taskDay) === done) return;
     await changeRuns(app, tables, [runId], setTick(open.run, taskDay, done, app.clock.now()));
   });
+
 /** Takes back the newest item of a sprint, and returns it. */
 export async function undoSprintTap(app: App, runId: string) {
   const { latest, runs } = app.liveState.getState().tally;

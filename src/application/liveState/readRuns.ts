@@ -5,7 +5,7 @@ import type { Run } from '@/domain/records';
 import type { RunKey, RunQueries } from '@/services/types/queries/runs';
 import type { Tables } from '@/services/types/store';
 
-const readCounts = async ({ runs }: Tables, run: Run): Promise<RunCounts> => ({
+export const readCounts = async ({ runs }: Tables, run: Run): Promise<RunCounts> => ({
   ...emptyCounts(run),
   ...(await RULES[run.type].readCounts(run, runs)),
 });

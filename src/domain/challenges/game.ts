@@ -40,12 +40,13 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
   const lastMet = marks.lastIndexOf('met') + 1;
   const completed = lastMet === GAME_DAYS;
   const miss = completed ? undefined : days[marks.indexOf('missed', resumedWith - 1)];
+  const waiting = !!miss && !superseded;
   return {
     type: 'minimalist30',
     run,
     state: completed ? 'completed' : miss ? 'failed' : 'active',
     live: !completed && !miss,
-    waiting: !!miss && !superseded,
+    waiting,
     count: days.reduce((total, one) => total + Math.min(one.count, one.day), 0),
     fraction: Math.min(1, todayCount / day),
     ring: { done: todayCount, target: day, day },
@@ -56,7 +57,7 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
     marks,
     unofficial: resumedWith > 1 || marks.includes('missed') || days[0]?.date !== run.startDay,
     // Today cannot serve two days, so if it has met its own it stays that day.
-    resumeDay: miss ? Math.min(lastMet + 1, day) : null,
+    resumeDay: waiting ? Math.min(lastMet + 1, day) : null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../days';
+import { addDays, earlierDay, type Day } from '../days';
 import type { Run } from '../records';
 import type { RunCounts } from './counts';
 
@@ -42,20 +42,30 @@ export function gameCalendar({ run, dayTotals }: RunCounts, today: Day) {
     return gameDay(day, addDays(resume.date, day - resume.day), keepsItems ? earlier : []);
   }
 
+  // No date may serve two days.
+  const fits = (days: GameDay[], resume: Resume) =>
+    days.every(({ day, date }) => day >= resume.day || date < resume.date);
+
+  const resumed = (days: GameDay[], resume: Resume) =>
+    fits(days, resume)
+      ? days.map((one) => (one.day < resume.day ? one : moved(one, resume)))
+      : days;
+
   let days = Array.from({ length: GAME_DAYS }, (_, index) =>
     gameDay(index + 1, addDays(run.startDay, index)),
   );
   let resumedWith = 1;
   // After a flight west, a day that has begun can lie ahead again. Any later is a wrong clock's.
-  for (const resume of run.resumes.filter(({ date }) => date <= addDays(today, 1))) {
-    // No date may serve two days.
-    if (days.some(({ day, date }) => day < resume.day && date >= resume.date)) continue;
-    const next = days.map((one) => (one.day < resume.day ? one : moved(one, resume)));
+  const resumes = run.resumes.filter(({ date }) => date <= addDays(today, 1));
+  const metFrom = (index: number) =>
+    resumes.slice(index).reduce(resumed, days).filter(isMet).length;
+  for (const [index, resume] of resumes.entries()) {
+    if (!fits(days, resume)) continue;
     const followsMiss = days.some(
-      (one) => one.day >= resumedWith && one.date < resume.date && !isMet(one),
+      (one) => one.day >= resumedWith && one.date < earlierDay(resume.date, today) && !isMet(one),
     );
-    if (followsMiss || next.filter(isMet).length > days.filter(isMet).length) {
-      [days, resumedWith] = [next, resume.day];
+    if (followsMiss || metFrom(index) > metFrom(index + 1)) {
+      [days, resumedWith] = [resumed(days, resume), resume.day];
     }
   }
   return { days, resumedWith };

@@ -29,9 +29,7 @@ export function statusOf(counts: RunCounts, time: CurrentTime): RunStatus {
     : status;
 }
 
-/** How a closed run would stand if it were opened again. */
-export const statusIfOpen = (counts: RunCounts, time: CurrentTime) =>
-  statusOf({ ...counts, run: { ...counts.run, closedAt: null, closedDay: null } }, time);
+export const REOPENED = { closedAt: null, closedDay: null };
 
 /** The first live run in the order of `RUN_TYPES`. Those after it are not worked out. */
 export function leadingRun(runs: readonly RunCounts[], time: CurrentTime): RunStatus | null {
@@ -47,14 +45,17 @@ export function leadingRun(runs: readonly RunCounts[], time: CurrentTime): RunSt
 /** It holds its type's slot, and is listed under Running. Any other run is under Past. */
 export const isInPlay = ({ live, waiting, upcoming }: RunStatus) => live || !!waiting || !!upcoming;
 
-/** It has ended, and the user has yet to close it. */
+/** It has ended, and the user has yet to close it. A run in which nothing was done has none. */
 export const isSummaryDue = (status: RunStatus) =>
-  status.run.closedAt === null && !isInPlay(status) && status.state !== 'abandoned';
+  status.run.closedAt === null &&
+  status.count > 0 &&
+  !isInPlay(status) &&
+  status.state !== 'abandoned';
 
 /** Whether a closed run could still be won. Its type's slot must be free too. */
 export function canCarryOn(counts: RunCounts, time: CurrentTime) {
-  const { live, waiting } = statusIfOpen(counts, time);
-  return counts.run.closedAt !== null && (live || !!waiting);
+  const { live, waiting } = statusOf({ ...counts, run: { ...counts.run, ...REOPENED } }, time);
+  return live || !!waiting;
 }
 
 /** The highest count among the runs that were finished; 0 for none. */

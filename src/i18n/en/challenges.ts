@@ -107,7 +107,7 @@ export const challenges = {
     rules: {
       today: 'Today is day 1, and what you have already logged today counts.',
       fresh: 'Each day starts from zero. Extra items do not carry over.',
-      miss: 'If a day slips by, the game waits. Pick up where you left off, however much later.',
+      miss: 'If a day slips by, the game waits. Carry on where you left off, however much later.',
     },
     unofficial: 'Unofficial',
     days: 'Your 30 days',

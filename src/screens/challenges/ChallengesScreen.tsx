@@ -34,7 +34,6 @@ export function ChallengesScreen() {
   const running = RUN_TYPES.flatMap((type) =>
     statuses.filter((one) => one.type === type && isInPlay(one)),
   );
-  const ended = statuses.filter((one) => !running.includes(one));
   const joined = statuses.some(({ run }) => run.eventId === edition.id);
   const startable = RUN_TYPES.filter((type) => type !== 'seasonal').filter(
     (type) => !running.some((one) => one.type === type),
@@ -102,7 +101,7 @@ export function ChallengesScreen() {
         />
       )}
 
-      <PastRuns unclosed={ended} bests={bests} />
+      <PastRuns bests={bests} />
     </Screen>
   );
 }

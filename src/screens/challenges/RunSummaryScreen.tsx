@@ -8,19 +8,13 @@ import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { useInView } from '@/components/layout/inView';
-import {
-  canCarryOn,
-  closedStatus,
-  isInPlay,
-  isSummaryDue,
-  statusIfOpen,
-} from '@/domain/challenges/status';
+import { closedStatus, isInPlay, isSummaryDue } from '@/domain/challenges/status';
 import { useStackNavigation } from '../routes';
-import { useCurrentTime } from '../shared/challenges/useSprintClock';
 import { useApp } from '../shared/hooks/useApp';
 import { useAttempt } from '../shared/hooks/useAttempt';
 import { useRead } from '../shared/hooks/useRead';
 import { Screen } from '../shared/Screen';
+import { CarryOnRow } from './components/CarryOnRow';
 import { RunSummary } from './components/RunSummary';
 import { useRunStatuses } from './hooks/useRunStatuses';
 
@@ -31,11 +25,9 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const attempt = useAttempt({ overlap: true });
   const inView = useInView();
   const id = String(route.params?.id);
-  const statuses = useRunStatuses();
-  const open = statuses.find(({ run }) => run.id === id);
+  const open = useRunStatuses().find(({ run }) => run.id === id);
   const stored = useRead(['runs', 'one', id], (tables) => readClosedRun(tables, id));
   const closed = stored.data?.run.id === id ? stored.data : undefined;
-  const time = useCurrentTime(closed ? [closed] : []);
   const status = open ?? (closed && closedStatus(closed));
 
   const fresh = !!open && isSummaryDue(open);
@@ -75,8 +67,9 @@ export function RunSummaryScreen({ route }: StaticScreenProps<{ id: string }>) {
     if (navigation.getState().routes.at(-2)?.name === 'Challenge') toList();
     else navigation.goBack();
   };
-  const isSlotFree = !statuses.some((one) => one.type === status.type && isInPlay(one));
-  const ifCarriedOn =
-    closed && isSlotFree && canCarryOn(closed, time) ? statusIfOpen(closed, time) : undefined;
-  return <RunSummary key={id} status={status} ifCarriedOn={ifCarriedOn} onDone={done} />;
+  return (
+    <RunSummary key={id} status={status} onDone={done}>
+      {closed && <CarryOnRow closed={closed} />}
+    </RunSummary>
+  );
 }

@@ -1,11 +1,13 @@
 import { playGame, startAllFour } from '../../support/challenges';
 import { expectAccessible } from '../axe';
 import { test } from '../fixtures';
+import { closeRun } from '@/application/challenges/commands';
 
 test('axe finds nothing serious in the challenges', async ({ app, page }) => {
   await app.open('/challenges', {
     async seed(seeded) {
-      await playGame(seeded, '2027-01-03', [1, 2]);
+      const { id } = await playGame(seeded, '2027-01-03', [1, 2]);
+      await closeRun(seeded, id);
       await startAllFour(seeded);
     },
   });

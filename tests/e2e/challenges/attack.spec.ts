@@ -31,8 +31,8 @@ test('a plan is checked at each field, then played to a win', async ({ app, page
   await page.getByTestId('summary-done').click();
   await expect(page.getByTestId('past-run')).toContainText('5 of 5 items · Completed');
   await waitForWrites(page);
-  expect(await app.rows('SELECT state, result, categoryName FROM runs')).toEqual([
-    { state: 'completed', result: 5, categoryName: 'Kitchen' },
+  expect(await app.rows('SELECT closedDay, categoryName FROM runs')).toEqual([
+    { closedDay: '2027-01-06', categoryName: 'Kitchen' },
   ]);
 });
 

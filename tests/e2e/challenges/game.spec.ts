@@ -44,26 +44,25 @@ test('a whole game is 465 items', async ({ app, page }) => {
   await expect(page.getByTestId('past-run')).toContainText('465 of 465 items · Completed');
   await waitForWrites(page);
   expect(
-    await app.rows('SELECT state, result, (SELECT count(*) FROM items) AS items FROM runs'),
-  ).toEqual([{ state: 'completed', result: 465, items: 465 }]);
+    await app.rows('SELECT closedDay, (SELECT count(*) FROM items) AS items FROM runs'),
+  ).toEqual([{ closedDay: '2027-02-04', items: 465 }]);
 });
 
-test('after a miss, one tap goes on unofficially to the end', async ({ app, page }) => {
+test('after a miss, one tap carries on, also from the summary of a stopped game', async ({
+  app,
+  page,
+}) => {
   await app.open('/', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 1]) });
   await expect(page.getByTestId('toast')).toContainText('slipped by');
   await page.getByTestId('tab-challenges').click();
   await page.getByRole('button', { name: '30-Day Game. Day 2 slipped by' }).click();
-  await page.getByTestId('game-continue').click();
-  await expect(page.getByText('Day 3 · Unofficial')).toBeVisible();
-  await app.setTime('2027-02-03T08:00');
-  await page.getByTestId('challenge-summary').click();
-  await expect(page.getByTestId('summary-pick-up')).toContainText('Pick up at day 2');
-  await expect(page.getByTestId('summary-verdict')).toContainText('Finished unofficially');
+  await page.getByTestId('game-stop').click();
+  await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('summary-count')).toHaveText('2');
-  await page.getByTestId('summary-done').click();
-  await page.getByTestId('tab-home').click();
-  await expect(page.getByTestId('welcome-back')).toBeVisible();
-  await expect(page.getByText('waiting at day 2')).toHaveCount(0);
+  await expect(page.getByTestId('summary-verdict')).toContainText('Ended after a missed day');
+  await page.getByRole('button', { name: 'Carry on with day 2' }).click();
+  await expect(page.getByText('Day 2 · Unofficial', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('run-headline')).toHaveText('1 more');
 });
 
 test('starting again asks before it abandons the running game', async ({ app, page }) => {
@@ -71,13 +70,13 @@ test('starting again asks before it abandons the running game', async ({ app, pa
   await page.getByTestId('game-again').click();
   await page.getByTestId('dialog-confirm').click();
   await expectDay(page, 1, 'today');
-  expect(await app.rows('SELECT state, result FROM runs ORDER BY startedAt')).toEqual([
-    { state: 'abandoned', result: 3 },
-    { state: 'active', result: null },
+  expect(await app.rows('SELECT closedDay FROM runs ORDER BY startedAt')).toEqual([
+    { closedDay: '2027-01-06' },
+    { closedDay: null },
   ]);
 });
 
-test('after three weeks away, picking up is the main action', async ({ app, page }) => {
+test('after three weeks away, carrying on is the main action', async ({ app, page }) => {
   const seed = (seeded) => playGame(seeded, '2027-01-01', [1, 2, 3]);
   await app.open('/challenges/game', { now: '2027-01-25T10:00', seed });
   await expect(page.getByTestId('game-missed')).toContainText('Waiting at day 4');
@@ -97,7 +96,7 @@ test('after three weeks away, picking up is the main action', async ({ app, page
   await page.getByTestId('game-stop').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('summary-count')).toHaveText('7');
-  await expect(page.getByTestId('game-pick-up')).toHaveCount(0);
+  await expect(page.getByTestId('game-pick-up')).toContainText('Carry on with day 4');
 });
 
 test('a repair fills in what the day lacks, and the card follows', async ({ app, page }) => {
@@ -113,28 +112,20 @@ test('a repair fills in what the day lacks, and the card follows', async ({ app,
   await expectDay(page, 8, 'met, 8 of 8');
 });
 
-test('picking up asks before it undoes days that were met, on Home too', async ({ app, page }) => {
+test('carrying on from Home keeps the days that were met after the miss', async ({ app, page }) => {
   const seed = (seeded) =>
     at(seeded, '2027-01-15T20:00', () =>
       playGame(seeded, '2027-01-01', [1, 2, 2, ...upTo(15).slice(3)]),
     );
   await app.open('/', { now: '2027-01-25T10:00', seed });
+  await expect(page.getByTestId('welcome-pick-up')).toHaveText('Carry on with day 16');
   await page.getByTestId('welcome-pick-up').click();
-  await expect(page.getByRole('dialog')).toContainText('The 12 days that you met after it');
-  await page.getByTestId('dialog-cancel').click();
-  await expect(page.getByTestId('welcome-pick-up')).toBeVisible();
-
-  await app.open('/challenges/game', { now: '2027-01-25T10:00' });
-  const card = page.getByTestId('game-missed');
-  await expect(card).toContainText('The 119 things you cleared');
-  await expect(card.getByRole('button')).toHaveText([/^Keep going/, /^Add items/, /^Pick up/]);
-  await page.getByTestId('game-pick-up').click();
-  await page.getByTestId('dialog-confirm').click();
-  await expectDay(page, 3, 'today');
-
-  await app.setTime('2027-01-26T10:00');
-  await expect(card).toContainText('Day 3 has 0 of 3');
-  await expect(card).not.toContainText('official again');
+  await page.getByTestId('tab-challenges').click();
+  await page.getByTestId('running-minimalist30').click();
+  await expectDay(page, 3, 'missed');
+  await expectDay(page, 15, 'met');
+  await expectDay(page, 16, 'today');
+  await expect(page.getByTestId('past-run')).toHaveCount(0);
 });
 
 test('what ran out during a month away does not open over the welcome', async ({ app, page }) => {

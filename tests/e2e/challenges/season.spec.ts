@@ -19,9 +19,9 @@ test('Join on the card shows today’s task, ready to tick', async ({ app, page 
   await expect(page.getByTestId('run-headline')).toHaveText('1 of 26 done');
   expect(
     await app.rows(
-      'SELECT eventId, state, completedDays, (SELECT count(*) FROM items) AS items FROM runs',
+      'SELECT eventId, closedAt, completedDays, (SELECT count(*) FROM items) AS items FROM runs',
     ),
-  ).toEqual([{ eventId: 'january-2027', state: 'active', completedDays: '[6]', items: 0 }]);
+  ).toEqual([{ eventId: 'january-2027', closedAt: null, completedDays: '[6]', items: 0 }]);
 });
 
 test('a whole spring event, ticked every third day', async ({ app, page }) => {

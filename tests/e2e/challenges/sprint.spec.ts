@@ -32,8 +32,8 @@ test('four items, then eleven minutes away: the summary shows 4, once', async ({
   await expect(page.getByTestId('start-sprint')).toContainText('Your best is 4 items');
   await expect(page.getByTestId('past-run')).toContainText('4 items · Completed');
   await waitForWrites(page);
-  expect(await app.rows('SELECT state, result, endsAt - startedAt AS ms FROM runs')).toEqual([
-    { state: 'completed', result: 4, ms: 600_000 },
+  expect(await app.rows('SELECT closedDay, endsAt - startedAt AS ms FROM runs')).toEqual([
+    { closedDay: '2027-01-06', ms: 600_000 },
   ]);
 });
 
@@ -60,7 +60,10 @@ test('a sprint that ended while the app was closed is summed up on opening', asy
   );
 });
 
-test('the summary waits for a form to be left, and Back dismisses it', async ({ app, page }) => {
+test('the summary waits for a form to be left, and Back leaves the run open', async ({
+  app,
+  page,
+}) => {
   await app.open('/', { seed: (seeded) => sprintOf(seeded, 2) });
   await expect(page.getByText('Sprint · 2 items')).toBeVisible();
   await app.tap();
@@ -75,6 +78,7 @@ test('the summary waits for a form to be left, and Back dismisses it', async ({ 
   await page.goBack();
   await page.getByTestId('tab-challenges').click();
   await expect(page.getByTestId('start-sprint')).toContainText('Your best is 3 items');
+  expect(await app.rows('SELECT closedAt FROM runs')).toEqual([{ closedAt: null }]);
 });
 
 test.describe('on a small phone', () => {
@@ -101,7 +105,7 @@ test.describe('on a small phone', () => {
   });
 
   test('late taps leave a summary that opened under the finger', async ({ app, page }) => {
-    await app.open('/challenges/sprint', { seed: startSprint });
+    await app.open('/challenges/sprint', { seed: (seeded) => sprintOf(seeded, 1) });
     const button = page.getByTestId('log-one');
     await expect.poll(async () => (await button.boundingBox()).width).toBeGreaterThan(170);
     const box = await button.boundingBox();
@@ -126,8 +130,8 @@ test('giving up asks first and keeps the items', async ({ app, page }) => {
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('challenge-start').waitFor();
   expect(
-    await app.rows('SELECT state, (SELECT sum(total) FROM day_totals) AS total FROM runs'),
-  ).toEqual([{ state: 'abandoned', total: 2 }]);
+    await app.rows('SELECT closedDay, (SELECT sum(total) FROM day_totals) AS total FROM runs'),
+  ).toEqual([{ closedDay: '2027-01-06', total: 2 }]);
 });
 
 test('a past sprint follows its items, goes again, and can be removed', async ({ app, page }) => {

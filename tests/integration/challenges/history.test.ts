@@ -10,10 +10,14 @@ import {
 } from '@/application/challenges/commands';
 import { logItem, logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
+import { withUndo } from '@/application/undo';
 import {
   attackKitchen,
+  closedRun,
   finishSprint,
   KITCHEN,
+  pastCounts,
+  personalBest,
   playGame,
   receive,
   runStatus,
@@ -21,9 +25,6 @@ import {
 } from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
 
-const bests = (app, exceptId?) => app.store.read(({ runs }) => runs.bests(exceptId));
-const results = async (app) =>
-  (await app.store.read(({ runs }) => runs.past(null, 9))).map(({ result }) => result);
 const pileOf = (app, size) =>
   app.liveState.getState().tally.latest.find(({ quantity }) => quantity === size).id;
 
@@ -31,20 +32,21 @@ test('a finished sprint’s count, and the best, follow its items', async () => 
   const app = await openTestApp();
   await finishSprint(app, '2027-01-04T10:00', 9);
   const { id } = await finishSprint(app, '2027-01-05T10:00', 2, 55);
-  expect((await bests(app)).sprint).toBe(57);
+  expect(await personalBest(app, 'sprint')).toBe(57);
   await editRecords(app, 'item', [pileOf(app, 55)], () => ({ quantity: 5 }));
-  expect([await results(app), (await bests(app)).sprint]).toEqual([[7, 9], 9]);
-  const undo = await deleteRecords(app, 'item', [pileOf(app, 2)]);
-  expect((await app.store.read(({ runs }) => runs.closed(id))).result).toBe(5);
+  expect([await pastCounts(app), await personalBest(app, 'sprint')]).toEqual([[7, 9], 9]);
+  const { undo } = await withUndo(app, (noting) => deleteRecords(noting, 'item', [pileOf(app, 2)]));
+  expect((await closedRun(app, id)).count).toBe(5);
   await undo();
-  expect(await results(app)).toEqual([7, 9]);
+  expect(await pastCounts(app)).toEqual([7, 9]);
 });
 
-test('the best counts later sprints too, and a sprint shared by two devices whole', async () => {
+test('a sprint is compared with those before it, and one shared by two devices counts whole', async () => {
   const [app, pad] = [await openTestApp(), await openTestApp({ now: '2027-01-06T10:02' })];
   const first = await finishSprint(app, '2027-01-04T10:00', 12);
-  await finishSprint(app, '2027-01-05T10:00', 15);
-  expect((await bests(app, first.id)).sprint).toBe(15);
+  const second = await finishSprint(app, '2027-01-05T10:00', 15);
+  expect(await personalBest(app, 'sprint', first)).toBe(0);
+  expect(await personalBest(app, 'sprint', second)).toBe(12);
 
   const { id } = await startSprint(app);
   await startSprint(pad);
@@ -53,30 +55,32 @@ test('the best counts later sprints too, and a sprint shared by two devices whol
   await app.wakeAt('2027-01-06T10:20');
   await receive(app, pad);
   await closeRun(app, id);
-  expect([(await bests(app)).sprint, (await bests(app, id)).sprint]).toEqual([17, 15]);
+  expect(await personalBest(app, 'sprint')).toBe(17);
 });
 
 test('a game that was given up or lapsed sets no best', async () => {
   const app = await openTestApp();
-  await playGame(app, '2027-01-01', [1, 2]);
-  const { id } = await startGame(app);
+  const lapsed = await playGame(app, '2027-01-01', [1, 2]);
+  const { id } = await startGame(app, lapsed.id);
+  await app.wakeAt('2027-01-06T10:01');
   logOne(app);
   await closeRun(app, id);
-  expect([await results(app), (await bests(app)).minimalist30]).toEqual([[1, 3], 0]);
+  expect([await pastCounts(app), await personalBest(app, 'minimalist30')]).toEqual([[1, 3], 0]);
 });
 
 test('a past run can be removed and brought back, a live one cannot, and items stay', async () => {
   const app = await openTestApp();
   await finishSprint(app, '2027-01-04T10:00', 12);
   const { id } = await finishSprint(app, '2027-01-05T10:00', 15);
-  const undo = await removeRun(app, id);
-  expect([await results(app), (await bests(app)).sprint]).toEqual([[12], 12]);
+  const { undo } = await withUndo(app, (noting) => removeRun(noting, id));
+  expect([await pastCounts(app), await personalBest(app, 'sprint')]).toEqual([[12], 12]);
   expect(app.liveState.getState().tally.total).toBe(27);
   await undo();
-  expect((await bests(app)).sprint).toBe(15);
+  expect(await personalBest(app, 'sprint')).toBe(15);
 
   const attack = await attackKitchen(app, 5, '2027-01-06');
-  expect(await removeRun(app, attack.id)).toBeNull();
+  await removeRun(app, attack.id);
+  expect(runStatus(app, 'categoryAttack').live).toBe(true);
   await app.wakeAt('2027-01-07T10:00');
   await removeRun(app, attack.id);
   expect(runStatus(app, 'categoryAttack')).toBeUndefined();
@@ -115,17 +119,17 @@ test.each([
   },
 );
 
-test('joining again after giving up keeps the ticks, and the days between are no misses', async () => {
-  const app = await openTestApp({ now: '2027-01-01T10:00' });
-  const first = await joinEvent(app);
-  await tickDays(app, first.id, upTo(5));
-  await closeRun(app, first.id);
-  await app.wakeAt('2027-01-20T10:00');
+test('joining again after giving up carries the same run on, and next year is a new one', async () => {
+  const app = await openTestApp({ now: '2027-08-08T10:00' });
   const { id } = await joinEvent(app);
-  expect(runStatus(app, 'seasonal')).toMatchObject({ count: 5, taskCount: 17 });
-  await tickDays(app, id, upTo(31).slice(19));
-  expect(runStatus(app, 'seasonal').state).toBe('completed');
+  await tickTask(app, id, 6);
+  await closeRun(app, id);
+  await app.wakeAt('2027-08-16T10:00');
+  await joinEvent(app);
+  await tickTask(app, id, 14);
+  expect(runStatus(app, 'seasonal')).toMatchObject({ count: 2, taskCount: 9 });
+  expect(await app.sql.query('SELECT id FROM runs')).toEqual([{ id }]);
 
-  await app.wakeAt('2028-01-03T10:00');
+  await app.wakeAt('2028-08-08T10:00');
   expect((await joinEvent(app)).completedDays).toEqual([]);
 });

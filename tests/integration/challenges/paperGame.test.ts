@@ -1,49 +1,64 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { carryOn, startGame, closeRun } from '@/application/challenges/commands';
-import { runStatus, upTo } from '../../support/challenges';
+import { carryOn, closeRun, startGame } from '@/application/challenges/commands';
+import { closedRun, runStatus, upTo } from '../../support/challenges';
 import { addItems } from '../../support/testApp';
 import { dayEnd, localDay, moveClock, openWithDayEnd, plusDays, STARTS, ZONES } from './clocks';
 
-/** The game as a person would keep it on paper: thirty dates, rewritten on picking up. */
+/** The game as a person would keep it on paper: thirty lines, redated on carrying on. */
 function paperGame(startDay) {
-  const dates = upTo(30).map((day) => plusDays(startDay, day - 1));
+  const lines = upTo(30).map((day) => ({ day, date: plusDays(startDay, day - 1), brought: 0 }));
   const totals = {};
-  const isMet = (day) => (totals[dates[day - 1]] ?? 0) >= day;
-  let [pickedUp, stopped, excused] = [false, false, []];
+  let [from, unofficial, stop] = [1, false, null];
 
-  function read(today) {
-    const missed = upTo(30).filter((day) => !isMet(day) && dates[day - 1] < today);
-    const going = missed.length === 0 || missed.some((day) => excused.includes(dates[day - 1]));
-    const scored = going ? upTo(30) : upTo(missed[0]);
-    const won = upTo(30).every(isMet);
-    const open = missed.length > 0 && (going ? !isMet(30) : !stopped);
+  function standing(today, counted) {
+    const countOf = ({ date, brought }) => brought + (counted[date] ?? 0);
+    const met = lines.filter((line) => countOf(line) >= line.day);
+    const missed = lines.filter((line) => line.date < today && !met.includes(line));
+    const day = lines.find(({ date }) => date >= today)?.day ?? 30;
+    const next = (met.at(-1)?.day ?? 0) + 1;
+    const halted = missed.some((line) => line.day >= from);
+    const state = next > 30 ? 'completed' : halted ? 'failed' : 'active';
     return {
-      dates: [...dates],
-      state: missed.length > 0 || pickedUp ? 'failed' : won ? 'completed' : 'active',
-      live: going && today <= dates[29] && !isMet(30),
-      count: scored.reduce((all, day) => all + Math.min(day, totals[dates[day - 1]] ?? 0), 0),
-      resumeDay: open ? missed[0] : null,
-      canKeepGoing: open && !going && (today <= dates[29] || isMet(30)),
+      state,
+      day,
+      days: lines.map((line) => ({ date: line.date, count: countOf(line) })),
+      count: lines.reduce((all, line) => all + Math.min(line.day, countOf(line)), 0),
+      unofficial: unofficial || missed.length > 0,
+      resumeDay: state === 'failed' ? Math.min(next, day) : null,
     };
   }
 
   return {
-    read,
-    dates,
-    log: (date, count) => (totals[date] = (totals[date] ?? 0) + count),
-    pickUp(today) {
-      const { resumeDay } = read(today);
-      if (resumeDay === null) return;
-      for (let day = resumeDay; day <= 30; day++) dates[day - 1] = plusDays(today, day - resumeDay);
-      pickedUp = true;
+    /** The dates since the game was last carried on. An item on an earlier one could undo that. */
+    openDates: () => lines.slice(from - 1).map(({ date }) => date),
+    read(today) {
+      if (!stop) return standing(today, totals);
+      const { state, ...rest } = standing(stop.day, stop.totals);
+      return {
+        ...rest,
+        state: state === 'active' ? 'abandoned' : state,
+        live: false,
+        waiting: false,
+      };
     },
-    keepGoing(today) {
-      if (read(today).canKeepGoing) excused = dates.filter((date) => date < today);
+    log(date, count, today) {
+      totals[date] = (totals[date] ?? 0) + count;
+      if (stop && date <= stop.day && date < today)
+        stop.totals[date] = (stop.totals[date] ?? 0) + count;
     },
-    stop(today) {
-      stopped ||= read(today).canKeepGoing;
-      return stopped;
+    stop: (today) => (stop ??= { day: today, totals: { ...totals } }),
+    carryOn(today) {
+      if (stop && standing(today, stop.totals).state === 'completed') return;
+      stop = null;
+      const { resumeDay } = standing(today, totals);
+      if (!resumeDay) return;
+      for (const line of lines.slice(resumeDay - 1)) {
+        const earlier = line.brought + (line.date < today ? (totals[line.date] ?? 0) : 0);
+        line.brought = line.day === resumeDay ? earlier : 0;
+        line.date = plusDays(today, line.day - resumeDay);
+      }
+      [from, unofficial] = [resumeDay, true];
     },
   };
 }
@@ -52,27 +67,17 @@ const gameSteps = fc.array(
   fc.oneof(
     { weight: 6, arbitrary: fc.record({ play: fc.constantFrom(0, 0, 0, 0, 3, -1) }) },
     { weight: 2, arbitrary: fc.record({ hours: fc.oneof(fc.nat(50), fc.nat(1200)) }) },
-    { weight: 3, arbitrary: fc.constantFrom({ pickUp: true }) },
-    fc.constantFrom({ keepGoing: true }, { keepGoing: true }, { stop: true }),
+    { weight: 3, arbitrary: fc.constantFrom({ carryOn: true }) },
+    fc.constantFrom({ stop: true }),
     {
       weight: 2,
-      arbitrary: fc.record({ late: fc.nat(29), quantity: fc.integer({ min: 1, max: 12 }) }),
+      arbitrary: fc.record({ late: fc.nat(9), quantity: fc.integer({ min: 1, max: 12 }) }),
     },
   ),
   { minLength: 20, maxLength: 70 },
 );
 
-/** Takes one step. `play` meets today's target, give or take, and then lets the day pass. */
-async function takeStep(app, id, step, log) {
-  const { day } = runStatus(app, 'minimalist30');
-  if (day + step.play > 0) await log(app.today(), day + step.play);
-  if (step.pickUp) await carryOn(app, id);
-  if (step.keepGoing) await carryOn(app, id);
-  moveClock(app, { minutes: 60 * ('play' in step ? 24 : (step.hours ?? 0)) });
-  await app.settled();
-}
-
-test('a game that lapses, is picked up, kept going or stopped agrees with one kept on paper', () =>
+test('a game that lapses, is stopped and is carried on agrees with one kept on paper', () =>
   fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...ZONES),
@@ -84,22 +89,30 @@ test('a game that lapses, is picked up, kept going or stopped agrees with one ke
         const app = await openWithDayEnd(start, hour);
         const { id } = await startGame(app);
         const paper = paperGame(localDay(app.clock.now()));
-        const log = (day, count) =>
-          paper.log(day, count) && addItems(app, [{ day, quantity: count }]);
 
         for (const step of steps) {
           const today = localDay(app.clock.now());
-          if (step.pickUp) paper.pickUp(today);
-          if (step.keepGoing) paper.keepGoing(today);
-          if (paper.dates[step.late] <= today) await log(paper.dates[step.late], step.quantity);
-          if (step.stop && paper.stop(today)) {
+          const log = (day, quantity) => {
+            paper.log(day, quantity, today);
+            return addItems(app, [{ day, quantity }]);
+          };
+          // `play` meets today's target, give or take, and then lets the day pass.
+          const played = paper.read(today).day + step.play;
+          if (played > 0) await log(today, played);
+          const lateDate = paper.openDates()[step.late];
+          if (lateDate <= today) await log(lateDate, step.quantity);
+          if (step.stop) {
+            paper.stop(today);
             await closeRun(app, id);
-            expect(runStatus(app, 'minimalist30')?.resumeDay ?? null).toBeNull();
-            return;
           }
-          await takeStep(app, id, step, log);
-          const right = paper.read(localDay(app.clock.now()));
-          expect(runStatus(app, 'minimalist30')).toMatchObject(right);
+          if (step.carryOn) {
+            paper.carryOn(today);
+            await carryOn(app, id);
+          }
+          moveClock(app, { minutes: 1 + 60 * ('play' in step ? 24 : (step.hours ?? 0)) });
+          await app.settled();
+          const status = runStatus(app, 'minimalist30') ?? (await closedRun(app, id));
+          expect(status).toMatchObject(paper.read(localDay(app.clock.now())));
         }
       },
     ),

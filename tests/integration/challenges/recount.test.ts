@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { joinEvent, startGame, startSprint, tickTask } from '@/application/challenges/commands';
+import {
+  carryOn,
+  closeRun,
+  joinEvent,
+  startGame,
+  startSprint,
+  tickTask,
+} from '@/application/challenges/commands';
 import { logOne } from '@/application/logging/commands';
 import { editRecords } from '@/application/records';
-import { attackKitchen, KITCHEN, runStatus, upTo } from '../../support/challenges';
+import { attackKitchen, closedRun, KITCHEN, runStatus, upTo } from '../../support/challenges';
 import {
   dayEnd,
   localDay,
@@ -17,8 +24,7 @@ import {
 
 const sum = (items) => items.reduce((total, { quantity }) => total + quantity, 0);
 
-function recount(items, { startedAt, startDay, deadline, target }, now) {
-  const today = localDay(now);
+function recount(items, { startedAt, startDay, deadline, target }, now, today = localDay(now)) {
   const live = items.filter(({ deleted }) => !deleted);
   const days = upTo(30).map((n) => {
     const date = plusDays(startDay, n - 1);
@@ -39,14 +45,12 @@ function recount(items, { startedAt, startDay, deadline, target }, now) {
       state: now - startedAt >= 10 * MINUTE ? 'completed' : 'active',
     },
     minimalist30: {
-      count: days
-        .filter((_, at) => days.slice(0, at).every(({ met, past }) => met || !past))
-        .reduce((total, { counted }) => total + counted, 0),
+      count: days.reduce((total, { counted }) => total + counted, 0),
       day: Math.min(30, days.filter(({ past }) => past).length + 1),
-      state: days.some(({ met, past }) => past && !met)
-        ? 'failed'
-        : days.every(({ met }) => met)
-          ? 'completed'
+      state: days[29].met
+        ? 'completed'
+        : days.some(({ met, past }) => past && !met)
+          ? 'failed'
           : 'active',
     },
     categoryAttack: {
@@ -56,6 +60,35 @@ function recount(items, { startedAt, startDay, deadline, target }, now) {
   };
 }
 
+/** A closing comes after every item that is there, but for those of a clock that was days ahead. */
+function closingAt(items, now) {
+  const today = localDay(now);
+  const last = items
+    .filter(({ deleted, day }) => !deleted && day <= plusDays(today, 1))
+    .sort((a, b) => a.day.localeCompare(b.day) || a.removedAt - b.removedAt)
+    .at(-1);
+  return { at: Math.max(now, last?.removedAt ?? 0), day: last?.day > today ? last.day : today };
+}
+
+function countedBy(type, items, closing) {
+  if (!closing || type === 'sprint') return items;
+  const { at, day } = closing;
+  return items.filter(
+    (item) =>
+      (item.removedAt <= at && item.day <= plusDays(day, 2)) || (item.backdated && item.day <= day),
+  );
+}
+
+function recountClosed(type, items, plan, closing) {
+  const right = recount(countedBy(type, items, closing), plan, closing.at, closing.day)[type];
+  return { ...right, state: right.state === 'active' ? 'abandoned' : right.state };
+}
+
+// Carrying a game on moves its dates, which the paper game follows.
+const decisionStep = fc.oneof(
+  fc.record({ close: fc.constantFrom('sprint', 'minimalist30', 'categoryAttack') }),
+  fc.record({ reopen: fc.constantFrom('sprint', 'categoryAttack') }),
+);
 const clockStep = fc.oneof(
   { weight: 3, arbitrary: fc.record({ minutes: fc.oneof(fc.nat(6), fc.nat(1600)) }) },
   fc.record({ minutes: fc.integer({ min: -2000, max: 12_000 }) }),
@@ -74,13 +107,16 @@ const itemStep = fc.oneof(
   }),
 );
 
-test('sprint, game and attack agree with a recount, before and after each tap is stored', () =>
+test('sprint, game and attack agree with a recount, open or closed, before and after each tap is stored', () =>
   fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...ZONES),
       fc.constantFrom(...STARTS),
       fc.record({ target: fc.integer({ min: 5, max: 40 }), days: fc.nat(6) }),
-      fc.array(fc.oneof(clockStep, itemStep), { minLength: 10, maxLength: 40 }),
+      fc.array(fc.oneof(clockStep, itemStep, itemStep, decisionStep), {
+        minLength: 10,
+        maxLength: 40,
+      }),
       dayEnd,
       async (zone, start, { target, days }, steps, hour) => {
         process.env.TZ = zone;
@@ -88,17 +124,24 @@ test('sprint, game and attack agree with a recount, before and after each tap is
         const startedAt = app.clock.now();
         const startDay = localDay(startedAt);
         const plan = { startedAt, startDay, target, deadline: plusDays(startDay, days) };
-        await startSprint(app);
-        await startGame(app);
-        await attackKitchen(app, target, plan.deadline);
-        const items = [];
+        const runs = {
+          sprint: await startSprint(app),
+          minimalist30: await startGame(app),
+          categoryAttack: await attackKitchen(app, target, plan.deadline),
+        };
+        const [items, closings] = [[], {}];
         const hasBegun = (type) =>
-          app.clock.now() >= startedAt - MINUTE ||
-          (type !== 'sprint' && startDay <= plusDays(localDay(app.clock.now()), 1));
+          type === 'sprint'
+            ? app.clock.now() >= startedAt
+            : startDay <= plusDays(localDay(app.clock.now()), 1);
         const compare = () => {
           for (const [type, right] of Object.entries(recount(items, plan, app.clock.now()))) {
-            if (hasBegun(type)) expect(runStatus(app, type)).toMatchObject(right);
-            else expect(runStatus(app, type)).toBeUndefined();
+            const status = runStatus(app, type);
+            if (closings[type]) expect(status).toBeUndefined();
+            else
+              expect(status).toMatchObject(
+                hasBegun(type) ? right : { upcoming: true, count: right.count },
+              );
           }
         };
 
@@ -107,16 +150,29 @@ test('sprint, game and attack agree with a recount, before and after each tap is
           if ('daysAgo' in step) {
             const { daysAgo, ...details } = step;
             const item = logOne(app, { ...details, day: plusDays(localDay(now), -daysAgo) });
-            const inTime = hasBegun('sprint') && now < startedAt + 10 * MINUTE;
-            items.push({ ...item, duringSprint: inTime && daysAgo === 0 });
+            const inTime = !closings.sprint && hasBegun('sprint') && now < startedAt + 10 * MINUTE;
+            items.push({ ...item, duringSprint: inTime && daysAgo === 0, backdated: daysAgo > 0 });
             compare();
           } else if ('edit' in step) {
             const item = items[step.which % items.length];
             if (item) await editRecords(app, 'item', [item.id], () => step.edit);
             if (item) Object.assign(item, step.edit);
+          } else if (step.close) {
+            closings[step.close] ??= closingAt(items, now);
+            await closeRun(app, runs[step.close].id);
+          } else if (step.reopen) {
+            const counted = countedBy(step.reopen, items, closings[step.reopen]);
+            const { state } = recount(counted, plan, now)[step.reopen];
+            if (hasBegun(step.reopen) && state === 'active') delete closings[step.reopen];
+            await carryOn(app, runs[step.reopen].id);
           } else moveClock(app, step);
           await app.settled();
           compare();
+          for (const [type, closing] of Object.entries(closings)) {
+            expect(await closedRun(app, runs[type].id)).toMatchObject(
+              recountClosed(type, items, plan, closing),
+            );
+          }
         }
       },
     ),

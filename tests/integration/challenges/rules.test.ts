@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
-  closeRun,
   carryOn,
+  closeRun,
   joinEvent,
   startGame,
   startSprint,
@@ -9,19 +9,22 @@ import {
   undoSprintTap,
 } from '@/application/challenges/commands';
 import { logItem, logOne, undoLog } from '@/application/logging/commands';
-import { deleteRecords, editRecords, reviseRecords } from '@/application/records';
+import { deleteRecords, editRecords } from '@/application/records';
 import { attackForm } from '@/domain/challenges/attackForm';
 import { secondsLeft } from '@/domain/challenges/sprint';
 import { isSummaryDue, leadingRun } from '@/domain/challenges/status';
 import { checkForm } from '@/domain/forms';
 import { runSchema } from '@/domain/schemas/run';
+import { deleteLabel } from '@/application/catalog/commands';
 import {
   attackKitchen,
+  closedRun,
   KITCHEN,
+  offersCarryOn,
+  personalBest,
   playGame,
   runStatus,
   startAllFour,
-  storedRun,
   upTo,
 } from '../../support/challenges';
 import { failCommits } from '../../support/nodeSql';
@@ -77,7 +80,7 @@ describe('a sprint', () => {
     expect(runStatus(app, 'sprint')).toMatchObject({ state: 'completed', count: 4 });
     await closeRun(app, id);
     await closeRun(app, id);
-    expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 4 });
+    expect(await closedRun(app, id)).toMatchObject({ state: 'completed', count: 4 });
     await startSprint(app);
     expect(runStatus(app, 'sprint').best).toBe(4);
   });
@@ -92,7 +95,15 @@ describe('a sprint', () => {
     expect((await app.settled()).tally.total).toBe(1);
     logOne(app);
     await closeRun(app, id);
-    expect((await app.store.read(({ runs }) => runs.bests())).sprint).toBe(0);
+    expect(await personalBest(app, 'sprint')).toBe(0);
+  });
+
+  test('ends without a summary when nothing was done', async () => {
+    const app = await openTestApp();
+    await startSprint(app);
+    await app.wakeAt('2027-01-06T10:10');
+    const sprint = runStatus(app, 'sprint');
+    expect([sprint.live, isSummaryDue(sprint)]).toEqual([false, false]);
   });
 
   test('never shows more than 10:00 or less than 0:00', () => {
@@ -130,24 +141,22 @@ describe('the game', () => {
     expect(game(app)).toMatchObject({ state: 'active', day: 1, count: 3 });
   });
 
-  test('can be repaired after its failure was seen, but not after it was replaced', async () => {
+  test('follows late and deleted items after it was replaced', async () => {
     const app = await openTestApp();
     const { id } = await playGame(app, '2027-01-04', [1, 1]);
-    await closeRun(app, id);
+    await startGame(app, id);
     const [late] = await addItems(app, [{ day: '2027-01-05' }]);
-    expect(game(app).state).toBe('active');
+    expect(await closedRun(app, id)).toMatchObject({ state: 'abandoned', count: 3 });
     await deleteRecords(app, 'item', [late.id]);
-    await startGame(app);
-    await addItems(app, [{ day: '2027-01-05' }]);
-    expect(await storedRun(app, id)).toMatchObject({ state: 'failed', completedDays: [1] });
+    expect(await closedRun(app, id)).toMatchObject({ state: 'failed', count: 2 });
   });
 
   test('waits for a choice after a miss, also once its days are over', async () => {
     const app = await openTestApp({ now: '2027-02-02T23:59' });
     await playGame(app, '2027-01-04', upTo(28));
-    expect([awaitsChoice(game(app)), isSummaryDue(game(app))]).toEqual([true, false]);
+    expect([game(app).waiting, isSummaryDue(game(app))]).toEqual([true, false]);
     await app.wakeAt('2027-02-03T00:00');
-    expect([awaitsChoice(game(app)), isSummaryDue(game(app))]).toEqual([true, false]);
+    expect([game(app).waiting, isSummaryDue(game(app))]).toEqual([true, false]);
   });
 
   test('holds its slot while unofficial, and finishes unofficially', async () => {
@@ -158,27 +167,13 @@ describe('the game', () => {
     logOne(app);
     expect(isSummaryDue(game(app))).toBe(true);
     await closeRun(app, id);
-    expect(game(app)).toMatchObject({ state: 'failed', live: false, count: 464 });
-    expect(isSummaryDue(game(app))).toBe(false);
+    expect(await closedRun(app, id)).toMatchObject({
+      state: 'completed',
+      unofficial: true,
+      count: 464,
+    });
     await addItems(app, [{ day: '2027-01-04' }]);
-    expect(game(app)).toMatchObject({ state: 'completed', count: 465 });
-  });
-
-  test('stops scoring with its first miss', async () => {
-    const app = await openTestApp({ now: '2027-01-20T10:00' });
-    const { id } = await playGame(app, '2027-01-04', [1, 1, 3, 4, 5]);
-    await startGame(app);
-    expect(await storedRun(app, id)).toMatchObject({ result: 2, completedDays: [1] });
-  });
-
-  test('asks again when it is repaired and then missed again', async () => {
-    const app = await openTestApp();
-    const { id } = await playGame(app, '2027-01-04', [1, 1]);
-    await closeRun(app, id);
-    expect(awaitsChoice(game(app))).toBe(false);
-    await addItems(app, [{ day: '2027-01-05' }]);
-    await app.wakeAt('2027-01-07T09:00');
-    expect(awaitsChoice(game(app))).toBe(true);
+    expect(await closedRun(app, id)).toMatchObject({ unofficial: false, count: 465 });
   });
 });
 
@@ -212,15 +207,30 @@ describe('an attack', () => {
     expect(attack(app).state).toBe('completed');
   });
 
-  test('reopens on undo until its summary is dismissed', async () => {
+  test('reopens when its winning pile is undone', async () => {
     const app = await openTestApp();
-    const { id } = await attackKitchen(app);
+    await attackKitchen(app);
     await undoLog(app, (await logItem(app, { categoryId: KITCHEN, quantity: 5 })).id);
     expect(attack(app).state).toBe('active');
-    const item = await logItem(app, { categoryId: KITCHEN, quantity: 6 });
+  });
+
+  test('loses its win and its best to a correction, and can then be carried on', async () => {
+    const app = await openTestApp();
+    const { id } = await attackKitchen(app, 20);
+    logOne(app, { categoryId: KITCHEN });
+    logOne(app, { categoryId: KITCHEN });
+    const pile = await logItem(app, { categoryId: KITCHEN, quantity: 55 });
     await closeRun(app, id);
-    await undoLog(app, item.id);
-    expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 6 });
+    expect(await personalBest(app, 'categoryAttack')).toBe(57);
+    expect(await offersCarryOn(app, id)).toBe(false);
+
+    await app.wakeAt('2027-01-06T11:00');
+    await logItem(app, { categoryId: KITCHEN });
+    await editRecords(app, 'item', [pile.id], () => ({ quantity: 5 }));
+    expect(await closedRun(app, id)).toMatchObject({ state: 'abandoned', count: 7, target: 20 });
+    expect(await personalBest(app, 'categoryAttack')).toBe(0);
+    await carryOn(app, id);
+    expect(attack(app)).toMatchObject({ run: { id }, live: true, count: 8 });
   });
 
   test.each([
@@ -236,16 +246,13 @@ describe('an attack', () => {
       await editRecords(app, 'category', [KITCHEN], () => ({ name: 'Galley' }));
       app.clock.set(time);
       const now = app.clock.now();
-      await app.write(async (tables) => {
-        await reviseRecords(tables, 'category', [KITCHEN], () => ({ deleted: true }), now);
-        await abandonAttacksOn(app, tables, [KITCHEN]);
-      });
-      expect(await storedRun(app, id)).toMatchObject({
+      await deleteLabel(app, 'category', { id: KITCHEN, ids: [KITCHEN] });
+      expect(await closedRun(app, id)).toMatchObject({
         state,
-        result: quantity,
-        categoryName: 'Galley',
-        closedAt: now,
+        count: quantity,
+        run: { categoryName: 'Galley', closedAt: now },
       });
+      expect(await offersCarryOn(app, id)).toBe(false);
     },
   );
 
@@ -296,15 +303,5 @@ test('a sprint’s result includes taps that storage had refused', async () => {
   app.sql.before = undefined;
   app.clock.set('2027-01-06T10:11');
   await closeRun(app, id);
-  expect(await storedRun(app, id)).toMatchObject({ state: 'completed', result: 1 });
-});
-
-test('the latest failure that was seen never goes back to an earlier one', async () => {
-  const app = await openTestApp();
-  const { id } = await playGame(app, '2027-01-04', [1, 1]);
-  await closeRun(app, id);
-  const first = app.liveState.getState().tally.latest.find(({ day }) => day === '2027-01-04');
-  await deleteRecords(app, 'item', [first.id]);
-  await closeRun(app, id);
-  expect((await storedRun(app, id)).failureSeen).toBe('2027-01-05');
+  expect(await closedRun(app, id)).toMatchObject({ state: 'completed', count: 1 });
 });

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import { closeRun, joinEvent, startSprint, tickTask } from '@/application/challenges/commands';
 import { logItem, logOne } from '@/application/logging/commands';
-import { playGame, receive, runStatus, storedRun } from '../../support/challenges';
+import {
+  closedRun,
+  pastCounts,
+  playGame,
+  receive,
+  runStatus,
+  storedRun,
+} from '../../support/challenges';
 import { openTestApp } from '../../support/testApp';
 
 const twoDevices = (secondAt) => Promise.all([openTestApp(), openTestApp({ now: secondAt })]);
@@ -19,7 +26,7 @@ test('two overlapping sprints read as the earlier one, with the items of both', 
   await closeRun(pad, first.id);
   const closed = await storedRun(pad, first.id);
   expect(pad.liveState.getState().tally.runs).toEqual([]);
-  expect(await pad.store.read(({ runs }) => runs.past(null, 9))).toMatchObject([{ result: 6 }]);
+  expect(await pastCounts(pad)).toEqual([6]);
   expect(await pad.store.read(({ runs }) => runs.sprintShares(closed))).toEqual([
     { id: first.id, count: 3 },
     { id: second.id, count: 3 },
@@ -62,6 +69,6 @@ test('an event joined twice has the ticks of both, and the later change wins', a
   // This phone's clock is an hour behind the tick that it takes back.
   await tickTask(phone, first.id, 6, false);
   await closeRun(phone, first.id);
-  expect(await storedRun(phone, first.id)).toMatchObject({ completedDays: [4], result: 1 });
+  expect(await closedRun(phone, first.id)).toMatchObject({ run: { completedDays: [4] }, count: 1 });
   expect((await storedRun(phone, second.id)).closedAt).not.toBeNull();
 });

@@ -59,10 +59,11 @@ test('a run that an import completes opens no summary, until it is completed by 
   const shown = [];
   const watch = (one) => watchEndings(one, ({ count }) => shown.push(count) > 0);
   let app = await openImportApp();
-  const { stop } = watch(app);
+  const { stop, skipWins } = watch(app);
   await attackKitchen(app);
   await app.wakeAt('2027-01-07T10:00');
   await app.import('date,quantity,category\n2027-01-07,5,Kitchen');
+  skipWins();
   await app.clock.advance(5000);
   stop();
   app = withImporter(await app.restart());
@@ -85,7 +86,7 @@ test('history pages by key, through runs that share a start', async () => {
     ids.unshift((await startSprint(app)).id);
     await closeRun(app, ids[0]);
   }
-  const page = (after) => app.store.read(({ runs }) => runs.past(after, 3));
+  const page = (after) => app.store.read(({ runs }) => runs.closed(after, 3));
   const first = await page(null);
   expect([...first, ...(await page(first[2]))].map(({ id }) => id)).toEqual(ids);
 });
@@ -99,7 +100,12 @@ test('no query of the challenges reads through all items or all runs', async () 
   const { run } = app.liveState.getState().tally.runs.at(-1);
   await closeRun(app, run.id);
   await app.store.read(({ runs }) =>
-    Promise.all([runs.past(null, 9), runs.bests(), runs.sprintShares(run), runs.ofEvent('x')]),
+    Promise.all([
+      runs.closed(null, 9),
+      runs.bestSprint(1),
+      runs.sprintShares(run),
+      runs.ofEvent('x'),
+    ]),
   );
   const steps = [...statements]
     .filter(

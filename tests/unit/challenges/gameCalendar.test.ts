@@ -1,42 +1,46 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { gameCalendar } from '@/domain/challenges/gameCalendar';
+import { uniteResumes } from '@/domain/challenges/gameCalendar';
 import { addDays } from '@/domain/days';
+import { daysMarked, gameRules } from '@/domain/challenges/game';
 
 const startDay = '2027-01-01';
-const daysInARow = (run, totals) =>
-  [...gameCalendar(run, totals), -1].findIndex((place, at) => (totals[place] ?? 0) <= at);
+const dateOf = (place) => addDays(startDay, place);
+const statusOn = (counts, place) => gameRules.status(counts, { today: dateOf(place) });
+const daysMet = (counts) => daysMarked(statusOn(counts, 13).marks, 'met').length;
 
-/** Each day logs some items, after picking up first if there is a miss and the player wants to. */
+/** Each day logs some items, after carrying on first if there is a miss and the player wants to. */
 function play(days) {
-  const [run, totals] = [{ startDay, pickUps: [] }, []];
-  days.forEach(({ count, pickUp }, today) => {
-    const day = daysInARow(run, totals) + 1;
-    if (pickUp && gameCalendar(run, totals)[day - 1] < today) {
-      run.pickUps = unitePickUps(run.pickUps, [{ day, date: addDays(startDay, today) }]);
-      expect(gameCalendar(run, totals)[day - 1]).toBe(today);
+  const counts = { run: { startDay, resumes: [], closedAt: null }, dayTotals: {} };
+  days.forEach(({ count, carryOn }, today) => {
+    const { resumeDay: day, marks } = statusOn(counts, today);
+    if (carryOn && day) {
+      counts.run.resumes = uniteResumes(counts.run.resumes, [{ day, date: dateOf(today) }]);
+      const after = statusOn(counts, today);
+      expect([after.live, after.day]).toEqual([true, day]);
+      expect(daysMarked(after.marks, 'met')).toEqual(daysMarked(marks, 'met'));
     }
-    totals.push(count);
+    counts.dayTotals[dateOf(today)] = count;
   });
-  return { run, totals };
+  return counts;
 }
 
-test('a late item, on any date, never sets a picked-up game back', () =>
+test('a late item, on any date, costs no met day, and no date serves two days', () =>
   fc.assert(
     fc.property(
-      fc.array(fc.record({ count: fc.nat(9), pickUp: fc.boolean() }), {
+      fc.array(fc.record({ count: fc.nat(9), carryOn: fc.boolean() }), {
         minLength: 14,
         maxLength: 14,
       }),
       fc.array(fc.tuple(fc.nat(13), fc.nat(8))),
       (days, late) => {
-        const { run, totals } = play(days);
+        const counts = play(days);
         for (const [place, count] of late) {
-          const before = daysInARow(run, totals);
-          totals[place] += count;
-          expect(daysInARow(run, totals)).toBeGreaterThanOrEqual(before);
-          const places = gameCalendar(run, totals);
-          expect(places.every((one, at) => one > (places[at - 1] ?? -1))).toBe(true);
+          const before = daysMet(counts);
+          counts.dayTotals[dateOf(place)] += count;
+          expect(daysMet(counts)).toBeGreaterThanOrEqual(before);
+          const dates = statusOn(counts, 13).days.flatMap((day) => day.dates);
+          expect(new Set(dates).size).toBe(dates.length);
         }
       },
     ),

@@ -42,7 +42,7 @@ const worlds = fc.record({
     maxLength: 4,
   }),
   remindedOn: fc.subarray([-1, 0, 1]),
-  game: fc.option(fc.record({ age: fc.nat(33), shortBy: fc.nat(3), keptGoing: fc.boolean() }), {
+  game: fc.option(fc.record({ age: fc.nat(33), shortBy: fc.nat(3), carriedOn: fc.boolean() }), {
     freq: 3,
   }),
   event: fc.option(fc.record({ age: fc.nat(15), tickedToday: fc.boolean() }), { freq: 2 }),
@@ -67,12 +67,17 @@ function lay(world) {
       startedAt: now - age * 24 * HOUR - HOUR,
       completedDays: [],
       tickedAt: {},
-      failureSeen: null,
+      resumes: [],
+      endsAt: null,
+      closedAt: null,
       ...fields,
     });
   const { game, event, sprintLeft } = world;
   if (game) {
-    add('minimalist30', game.age, { unofficial: game.keptGoing });
+    const carriedOn = game.carriedOn && game.age < 30;
+    add('minimalist30', game.age, {
+      resumes: carriedOn ? [{ day: game.age + 1, date: today }] : [],
+    });
     for (let day = 1; day <= Math.min(30, game.age + 1 - game.shortBy); day++) {
       log(addDays(today, day - 1 - game.age), day);
     }
@@ -97,16 +102,13 @@ function naiveNeed({ days, runs }, day) {
   if (game) {
     const number = daysBetween(game.startDay, day) + 1;
     const met = (one) => (days[addDays(game.startDay, one - 1)] ?? 0) >= one;
-    const missed = Array.from({ length: Math.min(30, number - 1) }, (_, at) => at + 1).filter(
-      (one) => !met(one),
-    );
-    const playedOut = game.unofficial && met(30);
-    if (missed.length && !playedOut) waiting = { kind: 'waitingGame', day: missed[0] };
-    const inPlay = number <= 30 && !playedOut && (game.unofficial || !missed.length);
-    if (inPlay && !met(number)) {
-      if (missed.includes(number - 1)) return waiting;
+    const all = Array.from({ length: 30 }, (_, at) => at + 1);
+    const from = game.resumes[0]?.day ?? 1;
+    const missed = all.some((one) => from <= one && one < number && !met(one));
+    const next = (all.findLast(met) ?? 0) + 1;
+    if (next <= 30 && missed) waiting = { kind: 'waitingGame', day: Math.min(next, number) };
+    else if (next <= 30 && !met(number))
       return { kind: 'gameDay', day: number, left: number - logged };
-    }
   }
   if (event && day <= event.endDay) {
     const ticked = event.completedDays.includes(daysBetween(event.startDay, day) + 1);
@@ -147,9 +149,11 @@ function naiveDaily(world) {
 async function plan(world) {
   const { now, today, days, offset, dayEndHour } = world;
   const reader = {
-    byDay: async (from, to) =>
+    gameTotals: async ({ startDay: from }, to) =>
       Object.fromEntries(Object.entries(days).filter(([day]) => from <= day && day <= to)),
-    sprintCounts: async () => ({ count: 0, best: 0 }),
+    sprintCount: async () => 0,
+    bestSprint: async () => 0,
+    ofEvent: async () => [],
   };
   const runs = await Promise.all(
     world.runs.map(async (run) => ({

@@ -1,12 +1,17 @@
 import { t } from 'i18next';
 import { useDeferredValue } from 'react';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Heading } from '@/components/common/Heading';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
+import { categoryOf } from '@/domain/catalog';
 import type { AttackStatus } from '@/domain/challenges/attack';
 import type { RunCounts } from '@/domain/challenges/counts';
 import { formatDay, formatNumber } from '@/i18n/format';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { useSpokenCount } from '../hooks/useSpokenCount';
-import { AttackBoard } from './AttackBoard';
+import { countTiles, patternOfRun, withColumns } from '../logic/runTiles';
 import { FigureTiles } from './FigureTiles';
 import { PlayHero } from './PlayHero';
 import { RunExit } from './RunExit';
@@ -25,7 +30,8 @@ interface Props {
 }
 
 function AttackDetails({ status, onPlanAnother }: Props) {
-  const { run, count, pace, fraction, live } = status;
+  const { run, count, target, pace, fraction, live } = status;
+  const color = categoryOf(useCatalog(), run.categoryId)?.color;
   return (
     <>
       {pace && (
@@ -39,13 +45,15 @@ function AttackDetails({ status, onPlanAnother }: Props) {
           ]}
         />
       )}
-      <AttackBoard run={run} count={count}>
+      <Card>
+        <Heading inCard title={t('challenges.attack.board')} aside={figures(status)} />
+        <Tiles {...withColumns(countTiles(count, target, patternOfRun(run), color))} />
         {live && (
           <Typography kind="caption" tone="muted">
             {t(`challenges.attack.stages.${stageOf(fraction)}`)}
           </Typography>
         )}
-      </AttackBoard>
+      </Card>
       {live && (
         <Button
           variant="outline"

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
 import type { RunType } from '@/domain/challenges/counts';
-import { RUN_TYPES, type RunStatus } from '@/domain/challenges/rules';
+import { RUN_TYPES } from '@/domain/challenges/rules';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { usePastRuns } from '../hooks/useRecords';
 import { pair, runName } from '../logic/runText';
@@ -12,17 +12,10 @@ import { describeRun } from '../views';
 import { FigureTiles } from './FigureTiles';
 import { RunRow } from './RunRow';
 
-interface Props {
-  /** Runs that have ended and are still open. */
-  unclosed: readonly RunStatus[];
-  bests: Partial<Record<RunType, number>>;
-}
-
 /** Personal bests and history. */
-export function PastRuns({ unclosed, bests }: Props) {
+export function PastRuns({ bests }: { bests: Partial<Record<RunType, number>> }) {
   const navigation = useNavigation();
-  const past = usePastRuns();
-  const runs = [...unclosed, ...past.runs].sort((a, b) => b.run.startedAt - a.run.startedAt);
+  const { runs, ...past } = usePastRuns();
   const tiles = RUN_TYPES.filter((type) => type !== 'seasonal').flatMap((type) =>
     bests[type]
       ? { label: t(`challenges.list.bestOf.${type}`), value: formatNumber(bests[type]) }

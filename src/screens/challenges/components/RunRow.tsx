@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
-import { space } from '@/theme';
-import { Badge } from './Badge';
+import { radius, space, themed } from '@/theme';
 
 interface Props {
   icon: IconName;
@@ -20,10 +19,13 @@ interface Props {
 
 /** A challenge in a list, with a bar when it is running. */
 export function RunRow({ icon, title, detail, ticking, fraction, ...press }: Props) {
+  const styles = useStyles();
   return (
     <TappableCard label={`${title}. ${detail}`} style={styles.card} {...press}>
       <View style={styles.line}>
-        <Badge icon={icon} />
+        <View style={styles.badge}>
+          <Icon name={icon} size={20} tone="primary" />
+        </View>
         <View style={styles.texts}>
           <Typography kind="label">{title}</Typography>
           <Typography kind="caption" tone="muted">
@@ -39,8 +41,17 @@ export function RunRow({ icon, title, detail, ticking, fraction, ...press }: Pro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  },
   card: { paddingVertical: 14, paddingHorizontal: 14, gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1 },
-});
+}));

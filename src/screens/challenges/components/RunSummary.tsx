@@ -1,9 +1,8 @@
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
-import { LinkRow } from '@/components/common/LinkRow';
 import type { RunStatus } from '@/domain/challenges/rules';
 import { formatDay } from '@/i18n/format';
-import { useCarryOn } from '../../shared/challenges/useCarryOn';
 import { SharePictureButton } from '../../shared/progress/SharePictureButton';
 import { Screen } from '../../shared/Screen';
 import { useBest } from '../hooks/useRecords';
@@ -18,21 +17,19 @@ import { SummaryHero } from './SummaryHero';
 
 interface Props {
   status: RunStatus;
-  /** Given when the run can be carried on: how it would then stand. */
-  ifCarriedOn?: RunStatus;
+  /** Stands under the result. */
+  children: ReactNode;
   onDone(): void;
 }
 
 /** What was won, how it compares, and what can follow. */
-export function RunSummary({ status, ifCarriedOn, onDone }: Props) {
+export function RunSummary({ status, children, onDone }: Props) {
   const { run, type, count } = status;
   const view = viewOf(status);
   const tiles = useWonTiles(status);
   const remove = useRemoveRun();
-  const carryOn = useCarryOn();
   const best = useBest(type) ?? 0;
   const earlierBest = useBest(type, run);
-  const day = ifCarriedOn?.type === 'minimalist30' && (ifCarriedOn.resumeDay ?? ifCarriedOn.day);
   const { colors, pattern, tones } = tiles;
   const picture = {
     colors,
@@ -53,14 +50,7 @@ export function RunSummary({ status, ifCarriedOn, onDone }: Props) {
         tiles={tiles}
         cheer={earlierBest === undefined ? '' : view.cheer(status, earlierBest)}
       />
-      {ifCarriedOn && (
-        <LinkRow
-          testID="game-pick-up"
-          icon="play-outline"
-          title={day ? t('challenges.game.carryOn', { day }) : t('challenges.carryOn')}
-          onPress={() => carryOn(run)}
-        />
-      )}
+      {children}
       <RunHistory type={type} current={status} />
       <view.Summary
         status={status}

@@ -12,23 +12,21 @@ import { useRunStatuses } from './useRunStatuses';
 
 const PAGE_SIZE = 10;
 
-const beganBefore =
-  (type: RunType, before?: Run) =>
-  ({ run }: RunStatus) =>
-    run.type === type && run.startedAt < (before?.startedAt ?? Infinity);
+const beganBefore = (runs: readonly RunStatus[], before?: Run) =>
+  runs.filter(({ run }) => run.startedAt < (before?.startedAt ?? Infinity));
 
-/** A read can trail the live state, and so list a run that has just been carried on. */
-const besides =
-  (open: readonly RunStatus[]) =>
-  ({ run }: RunStatus) =>
-    !open.some((one) => one.run.id === run.id);
+/** Latest first. A read can trail the live state, and list as closed a run that was just carried on. */
+const endedRuns = (closed: readonly RunStatus[], open: readonly RunStatus[]) =>
+  [...closed.filter(({ run }) => !open.some((one) => one.run.id === run.id)), ...open]
+    .filter((status) => !isInPlay(status))
+    .sort((a, b) => b.run.startedAt - a.run.startedAt);
 
 /** A type's personal best, or the best of the runs before one. 0 for none, and undefined until it is read. */
 export function useBest(type: RunType, before?: Run) {
   const { data } = useRead(['runs', 'best', type, before?.id], (tables) =>
     readBest(tables, type, before),
   );
-  const open = useRunStatuses().filter(beganBefore(type, before));
+  const open = beganBefore(useRunStatuses(type), before);
   return data === undefined ? undefined : Math.max(data, bestOf(open));
 }
 
@@ -37,11 +35,9 @@ export function useRecentRuns(type: RunType, before?: Run): RunStatus[] {
   const { data = [] } = useRead(['runs', 'recent', type, before?.id], (tables) =>
     readClosedRuns(tables, before ?? null, 2 * PAGE_SIZE, type),
   );
-  const open = useRunStatuses();
-  return [...data.filter(besides(open)), ...open]
-    .filter(beganBefore(type, before))
-    .filter((status) => !isInPlay(status) && status.state !== 'abandoned')
-    .sort((a, b) => a.run.startedAt - b.run.startedAt);
+  return beganBefore(endedRuns(data, useRunStatuses(type)), before)
+    .filter(({ state }) => state !== 'abandoned')
+    .reverse();
 }
 
 export function usePastRuns() {
@@ -54,7 +50,8 @@ export function usePastRuns() {
       return { runs: runs.slice(0, size), next: runs[size] && runs[size - 1]?.run };
     },
   );
-  return { ...list, runs: pages.flatMap(({ runs }) => runs).filter(besides(useRunStatuses())) };
+  const closed = pages.flatMap(({ runs }) => runs);
+  return { ...list, runs: endedRuns(closed, useRunStatuses()) };
 }
 
 /** The event in season, or else the next one. */

@@ -5,23 +5,17 @@ import { Heading } from '@/components/common/Heading';
 import { Typography } from '@/components/common/Typography';
 import { ButtonRow } from '../../shared/ButtonRow';
 import { useCarryOn } from '../../shared/challenges/useCarryOn';
-import { useApp } from '../../shared/hooks/useApp';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { gameOf, useWelcomeBack } from './useWelcomeBack';
 
 /** Stays until the user carries on or stops. The welcome speaks for it while that shows. */
 export function WaitingGameCard() {
-  const app = useApp();
   const carryOn = useCarryOn();
   const navigation = useNavigation();
   const welcoming = useWelcomeBack();
   const day = useDeferredLiveState((state) => gameOf(state)?.resumeDay);
-  if (!day || welcoming) return null;
-
-  async function carryOnNow() {
-    const game = gameOf(app.liveState.getState());
-    if (game) await carryOn(game.run);
-  }
+  const run = useDeferredLiveState((state) => day && gameOf(state)?.run);
+  if (!day || !run || welcoming) return null;
 
   return (
     <Card testID="waiting-game">
@@ -32,7 +26,7 @@ export function WaitingGameCard() {
           {
             testID: 'waiting-pick-up',
             label: t('challenges.game.carryOn', { day }),
-            onPress: carryOnNow,
+            onPress: () => carryOn(run),
           },
           {
             testID: 'waiting-choices',

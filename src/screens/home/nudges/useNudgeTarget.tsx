@@ -30,10 +30,8 @@ function useOneThingTarget(): RingTarget | null {
   const done = useDeferredLiveState((state) => {
     const count = loggedToday(state);
     if (count > 1 || !isBackAfterBreak(state)) return null;
-    const game = gameOf(state);
-    const pickedUp = game?.live && !game.resumeDay;
     const started = state.tally.runs.some(({ run }) => run.startDay === state.today);
-    return pickedUp || started ? null : count;
+    return gameOf(state)?.live || started ? null : count;
   });
   if (done === null) return null;
   return {
