@@ -2,7 +2,7 @@ import { isFromFuture } from '../clockSlack';
 import { isErased } from '../items';
 import { contentOf } from '../journal/content';
 import { type Author, rewrite } from '../journal/draft';
-import { mergeRecords } from '../merge/merge';
+import { type Merged, mergeRecords } from '../merge/merge';
 import {
   type Changes,
   type JournalEntry,
@@ -80,7 +80,7 @@ export function planRecord<K extends RecordKind>(
   author: Author,
 ): RecordPlan<RecordOf<K>> {
   const keptOut = ours !== undefined && winsByWrongClock(theirs, ours, author.now);
-  const { record, rescued } = keptOut
+  const { record, rescued }: Merged<RecordOf<K>> = keptOut
     ? { record: ours, rescued: RULES[kind]?.rescue?.(theirs, ours) ?? [] }
     : mergeRecords(kind, ours ?? theirs, theirs);
   const revived =

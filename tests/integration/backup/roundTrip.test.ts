@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { eraseDeletedItems } from '@/application/items/deleted';
+import { eraseDeletedItems } from '@/';
 import { openJournal } from '@/application/journal/journal';
 import { logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
