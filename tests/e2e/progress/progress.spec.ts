@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createLabel } from '@/application/catalog/commands';
 import { saveGoal } from '@/application/progress/commands';
+import { editRecords } from '@/application/records';
 import { attackKitchen, KITCHEN, playGame } from '../../support/challenges';
 import { addItems } from '../../support/testApp';
 import { expectAccessible } from '../axe';
@@ -53,17 +54,19 @@ test('a starting count and a one-tap goal fill the wall, and its picture downloa
   await page.getByTestId('start-save').click();
   await page.getByTestId('goal-preset-year').click();
   await app.tap(5);
-  await expect(page.getByTestId('goal-line')).toHaveText('605 of 2,027 · 49 ahead');
+  await expect(page.getByTestId('goal-line')).toHaveText('605 of 2,027');
   await expect(page.getByTestId('ring-target')).toHaveText('Today’s share5 of 6');
   await expect(page.getByTestId('goal-offer')).toHaveCount(0);
+  await app.tap(3);
+  await expect(page.getByTestId('goal-line')).toHaveText('608 of 2,027 · 2 ahead');
 
   await page.getByTestId('mosaic').click();
-  await expect(page.getByTestId('best-day')).toHaveText('5');
+  await expect(page.getByTestId('best-day')).toHaveText('8');
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('pace-mark')).toBeVisible();
   await page.getByTestId('share-picture').click();
   await expect(page.getByTestId('picture')).toHaveAccessibleName(
-    '605 things have left my home 1 Jan to 10 Apr 2027',
+    '608 things have left my home 1 Jan to 10 Apr 2027',
   );
   const downloading = page.waitForEvent('download');
   await page.getByTestId('share-save').click();
@@ -87,6 +90,7 @@ test('a goal of a million fits the screen, zooms in to a sheet, and can be re-pa
     seed: async (a) => {
       await addItems(a, HISTORY);
       await saveGoal(a, { target: 1_000_000, startDay: '2026-12-01', endDay: '2027-12-31' });
+      await editRecords(a, 'goal', ['goal'], () => ({ paceDay: '2026-12-01' }));
     },
   });
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
