@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { eraseDeletedItems } from '@/';
 import { openJournal } from '@/application/journal/journal';
 import { logOne } from '@/application/logging/commands';
 import { deleteRecords, editRecords } from '@/application/records';
+import { erasure } from '@/domain/items';
 import { photosInUse } from '@/domain/recordPhotos';
 import { RECORD_KINDS } from '@/domain/records';
 import { zeroOfEachKind } from '@/domain/transfer/backupFormat';
@@ -171,7 +171,7 @@ test('a pile of 50 that was deleted for good is 50 in the question and in the re
   const [{ id }] = await addItems(app, [{ quantity: 50 }]);
   await to.restore(await app.backUp());
   await deleteRecords(app, 'item', [id]);
-  await eraseDeletedItems(app, app.photos, [id]);
+  await editRecords(app, 'item', [id], erasure);
   const file = await app.backUp();
   expect((await to.choose(file)).findings.deletedThere.item).toBe(50);
   expect((await to.restore(file)).restored).toEqual(restoredOnly({ deleted: { item: 50 } }));
