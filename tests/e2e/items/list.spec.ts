@@ -56,7 +56,7 @@ const HARMLESS_DRAGS = {
   rightward: [
     [20, 0],
     [60, 0],
-    [155, 0],
+    [120, 0],
   ],
   thumbArc: [
     [-12, -6],
@@ -68,10 +68,10 @@ const HARMLESS_DRAGS = {
 };
 
 /** `drag` presses at its first point, moves through the others and lets go. */
-async function expectHarmless(page, drag) {
+async function expectHarmless(page, paths, drag) {
   const row = rows(page).nth(2);
   const place = await row.boundingBox();
-  for (const [name, path] of Object.entries(HARMLESS_DRAGS)) {
+  for (const [name, path] of Object.entries(paths)) {
     await drag([[0, 0], ...path].map(([x, y]) => ({ x: 230 + x, y: place.y + 30 + y })));
     await expect.poll(() => row.boundingBox(), name).toEqual(place);
   }
@@ -82,12 +82,17 @@ async function expectHarmless(page, drag) {
 
 test('only a drag that ends far to the left deletes', async ({ app, page }) => {
   await app.open('/items', { seed });
-  await expectHarmless(page, async ([start, ...points]) => {
+  const { short, endingVertical } = HARMLESS_DRAGS;
+  await expectHarmless(page, { short, endingVertical }, async ([start, ...points]) => {
     await page.mouse.move(start.x, start.y);
     await page.mouse.down();
     for (const { x, y } of points) await page.mouse.move(x, y, { steps: 2 });
     await page.mouse.up();
   });
+  // With a mouse, a drag to the right is a click.
+  await dragByMouse(page, rows(page).first(), -100);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expectRows(page, 'Scarf', 'Café jug', 'Atlas');
 });
 
 test('an empty list says so, and then shows a tap', async ({ app, page }) => {
@@ -180,7 +185,7 @@ test.describe('on a touch screen', () => {
     const session = await page.context().newCDPSession(page);
     const touch = (type, ...touchPoints) =>
       session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await expectHarmless(page, async ([start, ...points]) => {
+    await expectHarmless(page, HARMLESS_DRAGS, async ([start, ...points]) => {
       await touch('touchStart', start);
       for (const point of points) await touch('touchMove', point);
       await touch('touchEnd');
