@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import {
   blankOn,
@@ -10,7 +9,6 @@ import {
   type EntryContent,
 } from '@/domain/journal/content';
 import { type Draft, followEntry } from '@/domain/journal/draft';
-import { without } from '@/domain/journal/photos';
 import { splitText } from '@/domain/journal/split';
 import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
@@ -19,11 +17,12 @@ import type { JournalEntry } from '@/domain/records';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
 import { withUndo } from '../undo';
-import { restoreEntries, restoreText } from './commands';
 import type { DraftStash } from './draftStash';
+import { photoEditing } from './editorPhotos';
+import { offerBack } from './offerBack';
 import { authorOf, storeDraft } from './storeDraft';
 import type { Visit } from './versions';
-import type { EditorState, SaveStatus, EntryEditor } from './editor.types';
+import type { EditorStart, EditorState, SaveStatus, EntryEditor } from './editor.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
 const SAVE_MS = 300;
@@ -31,19 +30,6 @@ const SAVE_MS = 300;
 const SETTLE_MS = 500;
 /** A longer text is split without asking, because iCloud limits the size of a record. */
 const LONGEST_UNSPLIT = 100_000;
-
-export interface EditorStart {
-  draft: Draft;
-  offered?: boolean;
-  otherVersionOf?: string | null;
-}
-
-/** Offers Undo of emptying an entry or its text. `left` is what the editor was left with. */
-function offerBack(app: App, id: string, left: EntryContent, written: string) {
-  const text = t(isBlank(left) ? 'journal.emptied' : 'journal.cleared');
-  const undo = () => (isBlank(left) ? restoreEntries(app, [id]) : restoreText(app, id, written));
-  app.notices.show({ kind: 'undo', text, undo });
-}
 
 /** `report` hears after each save whether the editor is still needed, by a screen or by unsaved edits. */
 export function createEditor(
@@ -178,12 +164,6 @@ export function createEditor(
     return editor.flush();
   }
 
-  function insertPhotos(names: readonly string[], place: number) {
-    const { photos } = draft.content;
-    const added = without(names, photos);
-    return editAndSave({ photos: [...photos.slice(0, place), ...added, ...photos.slice(place)] });
-  }
-
   /** Saves, and says in a toast what the screen is no longer there to show. */
   async function close() {
     await editor.flush();
@@ -223,14 +203,7 @@ export function createEditor(
     },
 
     keep: () => editAndSave({}),
-    addPhotos: (names) => insertPhotos(names, draft.content.photos.length),
-
-    removePhoto(name) {
-      const { photos } = draft.content;
-      void editAndSave({ photos: without(photos, [name]) });
-      const undo = () => insertPhotos([name], photos.indexOf(name));
-      app.notices.show({ kind: 'undo', text: t('journal.photoRemoved'), undo });
-    },
+    ...photoEditing(app.notices, () => draft.content.photos, editAndSave),
 
     async restore(version) {
       // Words that cannot be saved must not be replaced, so a failure here is the caller's.

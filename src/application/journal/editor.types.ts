@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { EntryContent } from '@/domain/journal/content';
+import type { Draft } from '@/domain/journal/draft';
 import type { Undo } from '../undo';
 
 export type SaveStatus =
@@ -15,6 +16,12 @@ export type SaveStatus =
 /** What happened to the entry while it was open. */
 export type Interruption =
   'changedElsewhere' | 'deletedElsewhere' | 'keptOtherVersion' | 'wasSplit';
+
+export interface EditorStart {
+  draft: Draft;
+  offered?: boolean;
+  otherVersionOf?: string | null;
+}
 
 export interface EditorState {
   content: EntryContent;

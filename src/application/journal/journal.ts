@@ -3,8 +3,8 @@ import { blankOn, contentOf, type EntryContent, hasText, storable } from '@/doma
 import type { App } from '../app';
 import { openDraftStash } from './draftStash';
 import { expireVersions } from './versions';
-import { createEditor, type EditorStart } from './editor';
-import type { EntryEditor } from './editor.types';
+import { createEditor } from './editor';
+import type { EditorStart, EntryEditor } from './editor.types';
 
 /** Lets the first taps and the first sync go ahead. */
 const EXPIRE_DELAY_MS = 10_000;

@@ -143,16 +143,16 @@ test('an earlier version, a delete, an emptying and cleared text can each be tak
   await undo.click();
 
   await row.click();
-  await expect(text).toHaveValue('Sec');
+  await expect(text).toHaveValue('Second');
   await page.getByRole('radio', { name: 'Good' }).click();
   await text.fill('');
   await back(page);
   await expect(row).toContainText('A mood, and no words');
   await row.click();
   await undo.click();
-  await expect(text).toHaveValue('Sec');
+  await expect(text).toHaveValue('Second');
   await expect(page.getByTestId('journal-elsewhere')).toHaveCount(0);
-  expect(await app.rows(LIVE)).toEqual([{ day: '2027-01-06', mood: 4, text: 'Sec' }]);
+  expect(await app.rows(LIVE)).toEqual([{ day: '2027-01-06', mood: 4, text: 'Second' }]);
 });
 
 test('a link with an id and a text returns to the entry that it made', async ({ app, page }) => {
