@@ -134,6 +134,7 @@ export const challenges = {
     slippedNotice: 'A day of your 30-Day Game slipped by. You can carry on in Challenges.',
     carryOn: 'Carry on with day {{day, number}}',
     repair: 'I only forgot to log',
+    repairHint: 'Day {{day, number}} has {{count, number}} of {{day, number}}.',
     stop: 'Stop here',
     stopTitle: 'Stop the game here?',
     stopBody: 'Everything you logged still counts, and you can carry on later.',

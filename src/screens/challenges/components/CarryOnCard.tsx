@@ -36,12 +36,17 @@ export function CarryOnCard({ status, day }: { status: GameStatus; day: number }
         onPress={() => carryOn(run)}
       />
       {missed && (
-        <Button
-          variant="heroOutline"
-          testID={id('game-repair')}
-          label={t('challenges.game.repair')}
-          onPress={() => navigation.navigate('Pile', gameDayPile(missed))}
-        />
+        <>
+          <Button
+            variant="heroOutline"
+            testID={id('game-repair')}
+            label={t('challenges.game.repair')}
+            onPress={() => navigation.navigate('Pile', gameDayPile(missed))}
+          />
+          <Typography kind="caption" tone="onHeroMuted" centered>
+            {t('challenges.game.repairHint', { day: missed.day, count: missed.count })}
+          </Typography>
+        </>
       )}
       <CountForYesterday />
     </Card>
