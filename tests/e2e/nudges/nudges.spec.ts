@@ -16,7 +16,7 @@ test('three weeks away: nothing is owed, +1 stays put, and the game and the goal
     now: '2027-01-28T10:00',
     async seed(seeded) {
       await threeDaysOfGame(seeded);
-      await saveGoal(seeded, goal);
+      await at(seeded, '2027-01-01T09:00', () => saveGoal(seeded, goal));
     },
   });
   const welcome = page.getByTestId('welcome-back');
