@@ -35,10 +35,13 @@ test('Back with no wait keeps the words exactly, and none of them reach the addr
 
 test('half a second after typing, the page can be killed', async ({ app, page, context }) => {
   await app.open('/journal/entry', withEntries());
-  await page.getByTestId('journal-text').pressSequentially('Not a word lost');
+  await page.getByTestId('journal-text').click();
+  await page.clock.pauseAt(new Date('2027-01-06T10:05'));
+  await page.keyboard.type('Not a word lost');
   await page.clock.runFor(500);
-  // Skipping ahead starts the save, but leaves it none of the 200 ms that it would really have.
-  await page.waitForTimeout(200);
+  // The clock stands still, so only a save that began in that half second can end.
+  await expect(page.getByTestId('journal-status')).toHaveText('Saved');
+  await page.clock.resume();
   // With scripts off the page hears nothing of its closing, as when its process is killed.
   const cdp = await context.newCDPSession(page);
   await cdp.send('Emulation.setScriptExecutionDisabled', { value: true });
