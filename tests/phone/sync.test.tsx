@@ -117,7 +117,7 @@ test.each([
 test('records that were kept aside are mentioned', async () => {
   const { cloud, device } = await openSettings();
   await showsStatus('Synced');
-  cloud.plant('item.a', '{"format":2,"record":{}}');
+  cloud.plant('item.a', '{"format":3,"record":{}}');
   cloud.plant('item.b', '');
   act(() => device.lifecycle.emit('resumed'));
   expect(await screen.findByText(/^1 record needs a newer version/)).toBeOnTheScreen();

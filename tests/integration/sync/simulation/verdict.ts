@@ -89,6 +89,8 @@ function checkFields(key, record, versions, bases) {
     const latest = edits.filter(({ updatedAt }) => updatedAt === stamp);
     // Erasing gives up every field, so what comes back is as some device still had it.
     const wanted = latest.length && !versions.some((one) => isBlank(key, one)) ? latest : versions;
+    // A rescued entry starts as a merge found its original, which the diary did not see.
+    if (record.otherVersionOf && wanted === versions) continue;
     ok(
       wanted.some((one) => agree(one, record)),
       `${key}: lost ${field}`,
