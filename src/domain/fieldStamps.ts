@@ -17,6 +17,7 @@ const GOES_WITH = new Map([
   ['endDay', 'startDay'],
   ['closedDay', 'closedAt'],
   ['duplicate', 'closedAt'],
+  ['resumes', 'closedAt'],
   ['overflow', 'text'],
   ['textSeen', 'text'],
 ]);

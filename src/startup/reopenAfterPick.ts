@@ -14,9 +14,6 @@ export async function reopenAfterPick(photos: Photos, journal: Journal, navigati
   }
   const { entryId, ...opening } = origin;
   const editor = await journal.open(entryId, opening);
-  if (editor && names.length > 0) {
-    editor.edit({ photos: [...editor.state.getState().content.photos, ...names] });
-    await editor.flush();
-  }
+  if (names.length > 0) await editor?.addPhotos(names);
   navigation.dispatch(StackActions.push('JournalEntry', { id: entryId, ...opening }));
 }

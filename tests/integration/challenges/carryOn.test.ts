@@ -192,4 +192,14 @@ describe('on two devices', () => {
     await exchange(phone, pad, id);
     expect([game(phone), await pastCounts(phone)]).toEqual([undefined, [15]]);
   });
+
+  test('carrying on wins over an earlier stop that it had not heard of', async () => {
+    const { app: phone, id } = await lapsedGame();
+    const pad = await openTestApp({ now: '2027-01-20T10:00' });
+    await receive(pad, phone);
+    await closeRun(pad, id);
+    await carryOn(phone, id);
+    await exchange(phone, pad, id);
+    expect(game(phone)).toMatchObject({ live: true, day: 4 });
+  });
 });
