@@ -1,25 +1,9 @@
 import i18next from 'i18next';
 import { en } from './en';
-import { ordinalEnding } from './en/ordinal';
-import { formatNumber } from './format';
+import { startTranslations } from './start';
 
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-    interpolationFormatTypeMap: { ordinal: number };
-  }
-}
-
+/** Adds every screen's text to Home's. */
 export function loadTranslations() {
-  void i18next.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
-  i18next.services.formatter?.add(
-    'ordinal',
-    (nth: number) => formatNumber(nth) + ordinalEnding(nth),
-  );
+  if (!i18next.isInitialized) startTranslations();
+  i18next.addResourceBundle('en', 'translation', en);
 }

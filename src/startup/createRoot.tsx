@@ -5,7 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import type { App } from '@/application/app';
 import { DoubleTapGuard } from '@/components/layout/DoubleTapGuard';
-import { loadTranslations } from '@/i18n';
+import { startTranslations } from '@/i18n/start';
 import { Navigation } from '@/navigation/Navigation';
 import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
 import { AppContext, FeaturesContext, FeaturesPromiseContext } from '@/screens/shared/hooks/useApp';
@@ -27,7 +27,7 @@ export function createRoot(setup: Setup) {
   const { state, queries, navigation, features, featuresPromise, startFeatures, retry } =
     launch(setup);
   void SplashScreen.preventAutoHideAsync();
-  loadTranslations();
+  startTranslations();
 
   function Running({ app }: { app: App | null }) {
     // Deferred, the navigators are built in slices that leave room for the database's replies.

@@ -9,6 +9,7 @@ import { createPremium } from '@/application/premium/premium';
 import { noteTimeForDeletions } from '@/application/deleted/recentlyDeleted';
 import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
+import { loadTranslations } from '@/i18n';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
 import type { NavigationRef } from '@/screens/routes';
 import { createFileExchange } from '@/services/device/fileExchange';
@@ -37,6 +38,8 @@ function keepAwakeDuring(name: string, status: Pick<StoreApi<{ phase: string }>,
 }
 
 export function startFeatures(app: App, navigation: NavigationRef): Features {
+  loadTranslations();
+
   // Ahead of sync, which can bring deletions. If it fails, they count from the time noted before.
   const noteTime = () => void noteTimeForDeletions(app).catch(() => {});
   noteTime();

@@ -1,0 +1,21 @@
+import { challenges } from './challenges';
+import * as shared from './common';
+import events from './events.json';
+import { home } from './home';
+import { items } from './items';
+import { nudges, reminders } from './nudges';
+import { photos } from './photos';
+import { progress } from './progress';
+
+/** What Home can show before the features have started. A browser loads the rest with them. */
+export const firstTexts = {
+  ...shared,
+  challenges,
+  events,
+  home,
+  items,
+  nudges,
+  reminders,
+  photos,
+  progress,
+};
