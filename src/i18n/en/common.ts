@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  menu: 'More actions',
   save: 'Save',
   done: 'Done',
   delete: 'Delete',
