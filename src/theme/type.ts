@@ -11,7 +11,9 @@ const face = (font: FontName, size: number, lineHeight: number, rest?: TextStyle
 
 export const type = {
   figure: face('Inter_700Bold', 32, 40, { letterSpacing: -0.6, fontVariant: ['tabular-nums'] }),
+  pageTitle: face('Inter_700Bold', 27, 34, { letterSpacing: -0.5 }),
   title: face('Inter_600SemiBold', 22, 28),
+  prose: face('Inter_400Regular', 18, 28),
   body: face('Inter_400Regular', 16, 24),
   label: face('Inter_600SemiBold', 15, 20),
   caption: face('Inter_400Regular', 13, 18),
