@@ -51,7 +51,7 @@ function attackStatus(
     live: state === 'active',
     count,
     fraction: Math.min(1, count / target),
-    ring: { done: count, target },
+    dayTarget: state === 'active' || !itemsLeft ? { done: count, target, met: !itemsLeft } : null,
     failedOn: (state === 'failed' && run.endDay) || undefined,
     target,
     itemsLeft,

@@ -26,6 +26,15 @@ export interface CurrentTime {
   today: Day;
 }
 
+/** What a day asks for: `done` of `target`. */
+export interface DayTarget {
+  done: number;
+  target: number;
+  met: boolean;
+  /** The day's number within a game or an event. */
+  day?: number;
+}
+
 /** What a type's rules say of a run, as if it were open. */
 export interface RunProgress {
   run: Run;
@@ -38,8 +47,8 @@ export interface RunProgress {
   count: number;
   /** How full its ring or bar is. */
   fraction: number;
-  /** What Home's ring says: `done` of `target`, on this day of the run. */
-  ring: { done: number; target: number; day?: number };
+  /** Null when it asks nothing of today. */
+  dayTarget: DayTarget | null;
   /** The day of a failure that late items can still repair. */
   failedOn?: Day;
 }

@@ -49,7 +49,10 @@ function gameStatus(counts: RunCounts, { today }: CurrentTime): GameStatus {
     waiting,
     count: days.reduce((total, one) => total + Math.min(one.count, one.day), 0),
     fraction: Math.min(1, todayCount / day),
-    ring: { done: todayCount, target: day, day },
+    dayTarget:
+      miss || reached > GAME_DAYS
+        ? null
+        : { done: todayCount, target: day, met: todayCount >= day, day },
     failedOn: miss?.date,
     day,
     todayCount,

@@ -44,8 +44,9 @@ function seasonStatus({ run }: RunCounts, { today }: CurrentTime): SeasonStatus 
   const state = count === taskCount ? 'completed' : openDays.length ? 'active' : 'failed';
   const live = state === 'active';
   const fraction = count / taskCount;
-  const ring = { done: count, target: taskCount, day: Math.min(day, length) };
-  return { type: 'seasonal', run, state, live, count, fraction, ring, day, openDays, ...span };
+  const met = run.completedDays.includes(day);
+  const dayTarget = isTask(day) ? { done: count, target: taskCount, met, day } : null;
+  return { type: 'seasonal', run, state, live, count, fraction, dayTarget, day, openDays, ...span };
 }
 
 type Ticks = Pick<Run, 'completedDays' | 'tickedAt'>;

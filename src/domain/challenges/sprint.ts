@@ -34,9 +34,10 @@ export const sprintRules: ChallengeRules<SprintStatus> = {
   status({ run, count, best }, { now }) {
     const live = now < sprintEnd(run);
     const state = live ? 'active' : 'completed';
-    const ring = { done: count, target: best || FIRST_AIM };
-    const fraction = Math.min(1, count / ring.target);
-    return { type: 'sprint', run, state, live, count, fraction, ring, best };
+    const target = best || FIRST_AIM;
+    const dayTarget = live ? { done: count, target, met: false } : null;
+    const fraction = Math.min(1, count / target);
+    return { type: 'sprint', run, state, live, count, fraction, dayTarget, best };
   },
   absorb: (holder, duplicate) => ({ count: holder.count + duplicate.count }),
 };

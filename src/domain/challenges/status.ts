@@ -1,7 +1,7 @@
 import { addDays } from '../days';
 import type { Run } from '../records';
 import type { CurrentTime, RunCounts } from './counts';
-import { RULES, RUN_TYPES, type RunStatus } from './rules';
+import { RULES, type RunStatus } from './rules';
 
 /** After a flight west, a day that has begun can lie ahead again. */
 const isUpcoming = ({ endsAt, startedAt, startDay }: Run, { now, today }: CurrentTime) =>
@@ -30,17 +30,6 @@ export function statusOf(counts: RunCounts, time: CurrentTime): RunStatus {
 }
 
 export const REOPENED = { closedAt: null, closedDay: null };
-
-/** The first live run in the order of `RUN_TYPES`. Those after it are not worked out. */
-export function leadingRun(runs: readonly RunCounts[], time: CurrentTime): RunStatus | null {
-  for (const type of RUN_TYPES) {
-    for (const counts of runs) {
-      const status = counts.run.type === type && statusOf(counts, time);
-      if (status && status.live) return status;
-    }
-  }
-  return null;
-}
 
 /** It holds its type's slot, and is listed under Running. Any other run is under Past. */
 export const isInPlay = ({ live, waiting, upcoming }: RunStatus) => live || !!waiting || !!upcoming;

@@ -1,12 +1,15 @@
-/** 10, 25, 50, 100, 250, 500, 1,000 and on, through the first one above `total`. */
-function ladder(total: number): number[] {
-  const milestones: number[] = [];
-  for (let scale = 1; ; scale *= 10) {
-    for (const base of [10, 25, 50]) {
-      milestones.push(base * scale);
-      if (base * scale > total) return milestones;
-    }
-  }
+/** From 500 to 5,000 they come this far apart, so that a year's goal has some all the way. */
+const STEP = 500;
+
+/** 10, 25, 50, 100, 250, every 500 to 5,000, then 10,000, 25,000, 50,000 and on. */
+function after(milestone: number) {
+  if (milestone >= STEP && milestone < 10 * STEP) return milestone + STEP;
+  return milestone * (String(milestone).startsWith('1') ? 2.5 : 2);
+}
+
+/** Every milestone, through the first one above `total`. */
+function ladder(total: number, milestone = 10): number[] {
+  return milestone > total ? [milestone] : [milestone, ...ladder(total, after(milestone))];
 }
 
 export const milestonesReached = (total: number) => ladder(total).slice(0, -1);

@@ -1,41 +1,57 @@
+import type { CurrentTime, DayTarget, RunType } from '../challenges/counts';
+import { RULES, RUN_TYPES } from '../challenges/rules';
+import { statusOf } from '../challenges/status';
 import type { Day } from '../days';
+import type { Run } from '../records';
 import { isWithin, todaysShare } from './goal';
+import { milestonesReached, nextMilestone } from './milestones';
+import { currentSheet, SHEET_SIZE } from './sheets';
 import type { Tally } from './tally';
 
-const FIRST_MARKS = [5, 10, 25, 50];
-/** The most that one turn of the ring stands for, so that every tap is seen to move it. */
-const LONGEST_LAP = 100;
-
-export interface DailyTarget {
-  /** A `bonus` counts the things beyond today's share. */
-  kind: 'share' | 'bonus' | 'mark';
-  done: number;
-  target: number;
-  /** How full the ring is on this lap. */
-  fraction: number;
-  lap: number;
-  laps: number;
+export interface Ring extends DayTarget {
+  kind: RunType | 'share' | 'milestone' | 'sheet';
+  run?: Run;
+  /** The count at which the ring is empty, when that is not 0. */
+  from?: number;
 }
 
-/** A full ring stays on show until the next tap. */
-function inLaps(kind: DailyTarget['kind'], done: number, target: number): DailyTarget {
-  const laps = Math.ceil(target / LONGEST_LAP);
-  const lap = Math.max(1, Math.ceil((done * laps) / target));
-  const endOf = (nth: number) => Math.floor((target * nth) / laps);
-  const fraction = (done - endOf(lap - 1)) / (endOf(lap) - endOf(lap - 1));
-  return { kind, done, target, fraction, lap, laps };
+function runTargets({ runs, latest }: Tally, time: CurrentTime): Ring[] {
+  const inOrder = RUN_TYPES.flatMap((type) => runs.filter(({ run }) => run.type === type));
+  return inOrder.flatMap((counts) => {
+    const { type, run, dayTarget, upcoming } = statusOf(counts, time);
+    if (!dayTarget || upcoming) return [];
+    if (type === 'categoryAttack' && dayTarget.met) {
+      // An attack knows no days, so today's items tell whether it was won today.
+      const todays = latest
+        .filter(({ day }) => day === time.today)
+        .reduce(RULES[type].addItem, { ...counts, count: 0 });
+      if (counts.count - todays.count >= dayTarget.target) return [];
+    }
+    return { kind: type, run, ...dayTarget };
+  });
 }
 
-/** What Home's ring shows without a challenge: today's share of the goal, then a near mark. */
-export function dailyTarget({ goal, days }: Tally, today: Day): DailyTarget {
-  const done = days[today] ?? 0;
-  const share = goal && isWithin(goal.record, today) ? todaysShare(goal, today) : 0;
-  if (share > 0 && done <= share) return inLaps('share', done, share);
-  const beyond = done - share;
-  const mark = FIRST_MARKS.find((one) => one >= beyond);
-  return inLaps(
-    share > 0 ? 'bonus' : 'mark',
-    beyond,
-    mark ?? Math.ceil(beyond / LONGEST_LAP) * LONGEST_LAP,
-  );
+function shareTarget({ goal }: Tally, today: Day): Ring[] {
+  if (!goal || !isWithin(goal.record, today)) return [];
+  const [done, target] = [goal.todayCount, todaysShare(goal, today)];
+  return target > 0 ? [{ kind: 'share', done, target, met: done >= target }] : [];
 }
+
+/** The next milestone or finished sheet. One that is reached stays on show until the next thing. */
+function nextMark(total: number): Ring {
+  const sheetEnd = currentSheet(total).number * SHEET_SIZE;
+  const milestone = nextMilestone(total - 1);
+  const target = Math.min(milestone, sheetEnd);
+  const from = Math.max(sheetEnd - SHEET_SIZE, ...milestonesReached(total - 1));
+  const kind = milestone === target ? 'milestone' : 'sheet';
+  return { kind, done: total, target, from, met: total === target };
+}
+
+/** What Home's ring shows: the day's first unmet target, or its first when all are met. */
+export function ringOf(tally: Tally, time: CurrentTime): Ring {
+  const targets = [...runTargets(tally, time), ...shareTarget(tally, time.today)];
+  return targets.find(({ met }) => !met) ?? targets[0] ?? nextMark(tally.total);
+}
+
+export const ringFraction = ({ met, done, target, from = 0 }: Ring) =>
+  met ? 1 : Math.min(1, (done - from) / (target - from));

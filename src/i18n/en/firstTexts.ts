@@ -6,6 +6,7 @@ import { items } from './items';
 import { nudges, reminders } from './nudges';
 import { photos } from './photos';
 import { progress } from './progress';
+import { ring } from './ring';
 
 /** What Home can show before the features have started. A browser loads the rest with them. */
 export const firstTexts = {
@@ -18,4 +19,5 @@ export const firstTexts = {
   reminders,
   photos,
   progress,
+  ring,
 };
