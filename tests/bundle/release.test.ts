@@ -55,7 +55,12 @@ test('the phone apps ask only for what their features need', () => {
     Object.keys(ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
-  ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  ).toEqual([
+    'NSCameraUsageDescription',
+    // "Save Image" in the share sheet needs this one.
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 test('reminders bring nothing of push', () => {

@@ -71,36 +71,41 @@ function fillsOf(color: TileColor, second: boolean, tones: Tones, faint: TileSpe
   return [shaded, mix(shaded, CREAM, 0.48)];
 }
 
-/** Tiles as a few SVG paths. Every fill is a `#RRGGBB` colour made here, so it is safe in markup. */
-export function drawTiles(spec: TileSpec): TileDrawing {
-  const { colors, columns, faint, plain } = spec;
-  const count = spec.count ?? colors.length;
-  const { motif, turn, tone } = patternOf(spec.pattern);
-  const tones = spec.tones ?? warmTonesOf(spec.pattern);
+/**
+ * Panels of tiles, each at its place in drawing units. They share their paths, since each path is a
+ * native view on a phone. Every fill is a `#RRGGBB` colour made here, so it is safe in markup.
+ */
+export function drawPanels(panels: readonly (TileSpec & { x?: number; y?: number })[]): TilePath[] {
   const grounds = new Map<string, string>();
   const motifs = new Map<string, string>();
-
-  for (let index = spec.from ?? 0; index < count; index++) {
-    const row = Math.floor(index / columns);
-    const column = index % columns;
-    const [ground, light] = fillsOf(colors[index], tone(row, column) % 2 === 1, tones, faint) ?? [];
-    if (!ground || !light) continue;
-    const corner = `M${column * TILE_PITCH} ${row * TILE_PITCH}`;
-    grounds.set(ground, (grounds.get(ground) ?? '') + corner + GROUND);
-    if (plain) continue;
-    const parts = motifParts(
-      typeof motif === 'string' ? motif : motif(row, column),
-      turn(row, column),
-    );
-    motifs.set(light, (motifs.get(light) ?? '') + corner + parts.join(corner));
+  for (const { x = 0, y = 0, colors, columns, faint, plain, ...spec } of panels) {
+    const { motif, turn, tone } = patternOf(spec.pattern);
+    const tones = spec.tones ?? warmTonesOf(spec.pattern);
+    for (let index = spec.from ?? 0; index < (spec.count ?? colors.length); index++) {
+      const row = Math.floor(index / columns);
+      const column = index % columns;
+      const [ground, light] =
+        fillsOf(colors[index], tone(row, column) % 2 === 1, tones, faint) ?? [];
+      if (!ground || !light) continue;
+      const corner = `M${Math.round(x) + column * TILE_PITCH} ${Math.round(y) + row * TILE_PITCH}`;
+      grounds.set(ground, (grounds.get(ground) ?? '') + corner + GROUND);
+      if (plain) continue;
+      const parts = motifParts(
+        typeof motif === 'string' ? motif : motif(row, column),
+        turn(row, column),
+      );
+      motifs.set(light, (motifs.get(light) ?? '') + corner + parts.join(corner));
+    }
   }
-
-  return {
-    width: tileSpan(columns),
-    height: tileSpan(Math.ceil(count / columns)),
-    paths: [...grounds, ...motifs].map(([fill, d]) => ({ fill, d })),
-  };
+  return [...grounds, ...motifs].map(([fill, d]) => ({ fill, d }));
 }
+
+/** Tiles as a few SVG paths. */
+export const drawTiles = (spec: TileSpec): TileDrawing => ({
+  width: tileSpan(spec.columns),
+  height: tileSpan(Math.ceil((spec.count ?? spec.colors.length) / spec.columns)),
+  paths: drawPanels([spec]),
+});
 
 /** The same tiles as an `<svg>` element, which takes the width that its style gives it. */
 export function tilesMarkup(spec: TileSpec) {

@@ -1,16 +1,17 @@
 import { t } from 'i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg from 'react-native-svg';
 import type { WallData } from '@/application/progress/wall';
-import { Tappable } from '@/components/common/Tappable';
-import { Tiles } from '@/components/common/Tiles';
+import { TilePaths } from '@/components/common/Tiles';
 import { useColumn } from '@/components/layout/useColumn';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { fitSquares, spanOfPanel } from '@/domain/progress/wall';
-import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
+import { drawPanels, tileSpan } from '@/domain/tiles/drawTiles';
+import { MIN_TOUCH_SIZE, radius, space, themed, useColors } from '@/theme';
 import { useStackNavigation } from '../../routes';
 import type { WallOf } from '../hooks/useCounts';
-import { type ColoredPanel, usePanels } from '../hooks/usePanels';
+import { usePanels } from '../hooks/usePanels';
 import { sheetTitle } from '../sheetTitle';
 
 const GAP = 4;
@@ -24,58 +25,35 @@ const MARK = 16;
 const useWallWidth = () => useColumn().innerWidth - 2 * space.md - 2;
 
 /** The largest panels that put the whole wall on the screen, while each stays easy to tap. */
-function usePanelSide(count: number) {
+function useGrid(count: number) {
   const width = useWallWidth();
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - bottom - AROUND_HEIGHT;
   const fitted = fitSquares(count, width, Math.min(height, width * 1.6), GAP);
   const mostColumns = Math.floor((width + GAP) / (MIN_TOUCH_SIZE + GAP));
   // Where the height decides, one more column may fit. They then share the width.
-  const columns = Math.min(mostColumns, Math.ceil((width + GAP) / (fitted.side + GAP) - 0.01));
-  return Math.floor(((width + GAP) / Math.max(1, columns) - GAP) * 4) / 4;
+  const fitting = Math.ceil((width + GAP) / (fitted.side + GAP) - 0.01);
+  const columns = Math.max(1, Math.min(mostColumns, fitting));
+  return { columns, side: Math.floor(((width + GAP) / columns - GAP) * 4) / 4 };
 }
 
-interface PanelProps {
-  panel: ColoredPanel;
+interface ButtonProps {
+  index: number;
   unit: number;
-  side: number;
-  /** The tile that the mark is on. */
-  marked?: number;
   of: WallOf;
+  box: ViewStyle;
 }
 
-function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
+/** Lies over a panel of the drawing, and veils it while pressed. */
+function PanelButton({ index, unit, of, box }: ButtonProps) {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { index, colors, firstTile, tileCount } = panel;
   const { from, to } = spanOfPanel(index, unit);
-  const place = (nth: number) => ((nth + 0.5) * side) / 10 - MARK / 2;
-  const box = [{ width: side, minHeight: MIN_TOUCH_SIZE }, marked !== undefined && styles.raised];
-  const tiles = (
-    <>
-      <Tiles
-        colors={colors}
-        from={firstTile}
-        count={tileCount}
-        columns={10}
-        pattern={index}
-        plain={side < SMALLEST_PATTERNED}
-      />
-      {marked !== undefined && (
-        <View
-          testID="pace-mark"
-          style={[styles.mark, { left: place(marked % 10), top: place(Math.floor(marked / 10)) }]}
-        >
-          <View style={styles.markInside} />
-        </View>
-      )}
-    </>
-  );
-  if (colors.length <= firstTile) return <View style={box}>{tiles}</View>;
   return (
-    <Tappable
+    <Pressable
       testID="sheet"
-      label={
+      role="button"
+      aria-label={
         unit === 1
           ? sheetTitle(index + 1, of)
           : t('progress.wall.part', { first: from + 1, last: to })
@@ -85,42 +63,81 @@ function WallPanel({ panel, unit, side, marked, of }: PanelProps) {
           ? navigation.push('Sheet', { number: index + 1, of })
           : navigation.push('WallPart', { from, to, of })
       }
-      style={box}
-    >
-      {tiles}
-    </Tappable>
+      style={({ pressed }) => [styles.button, box, pressed && styles.pressed]}
+    />
   );
 }
 
-/** A span of history as panels of tiles. `mark` circles the thing at that place. */
+/** A span of history as panels of tiles, in one drawing. `mark` circles the thing at that place. */
 export function Wall({ wall, mark, of }: { wall: WallData; mark?: number; of: WallOf }) {
   const styles = useStyles();
-  const panels = usePanels(wall);
-  const side = usePanelSide(panels.length);
+  const { faintTile, card } = useColors();
+  const colored = usePanels(wall);
+  const { columns, side } = useGrid(colored.length);
+  const pitch = side + GAP;
+  const panels = colored.map((panel, at) => ({
+    ...panel,
+    left: (at % columns) * pitch,
+    top: Math.floor(at / columns) * pitch,
+  }));
+  const width = columns * pitch - GAP;
+  const height = Math.max(0, Math.ceil(panels.length / columns) * pitch - GAP);
+  const scale = side / tileSpan(10);
+  const paths = drawPanels(
+    panels.map(({ left, top, colors, firstTile, tileCount, index }) => ({
+      x: left / scale,
+      y: top / scale,
+      colors,
+      from: firstTile,
+      count: tileCount,
+      columns: 10,
+      pattern: index,
+      faint: [faintTile, card],
+      plain: side < SMALLEST_PATTERNED,
+    })),
+  );
   const markedTile = mark === undefined ? -1 : Math.floor(mark / wall.unit);
+  const marked = panels.find(({ index }) => index === Math.floor(markedTile / SHEET_SIZE));
+  const place = (nth: number) => (((nth % 10) + 0.5) * side) / 10 - MARK / 2;
   return (
-    <View style={styles.wall}>
-      {panels.map((panel) => (
-        <WallPanel
-          key={panel.index}
-          panel={panel}
-          unit={wall.unit}
-          side={side}
-          of={of}
-          marked={
-            Math.floor(markedTile / SHEET_SIZE) === panel.index
-              ? markedTile % SHEET_SIZE
-              : undefined
-          }
-        />
-      ))}
+    <View style={{ width, height }}>
+      <View aria-hidden>
+        <Svg width={width} height={height} viewBox={`0 0 ${width / scale} ${height / scale}`}>
+          <TilePaths paths={paths} />
+        </Svg>
+      </View>
+      {panels
+        .filter(({ colors, firstTile }) => colors.length > firstTile)
+        .map(({ index, left, top }) => (
+          <PanelButton
+            key={index}
+            index={index}
+            unit={wall.unit}
+            of={of}
+            box={{ left, top, width: side, height: side }}
+          />
+        ))}
+      {marked && (
+        <View
+          testID="pace-mark"
+          style={[
+            styles.mark,
+            {
+              left: marked.left + place(markedTile),
+              top: marked.top + place(Math.floor(markedTile / 10)),
+            },
+          ]}
+        >
+          <View style={styles.markInside} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  wall: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  raised: { zIndex: 1 },
+  button: { position: 'absolute' },
+  pressed: { backgroundColor: colors.card, opacity: 0.35 },
   mark: {
     position: 'absolute',
     width: MARK,

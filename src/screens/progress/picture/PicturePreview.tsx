@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 import { handOver } from '@/application/transfer/handOver';
+import { Stopped } from '@/application/transfer/task';
 import { announce } from '@/components/announce';
 import { Button } from '@/components/common/Button';
 import { TilePaths } from '@/components/common/Tiles';
@@ -13,7 +14,7 @@ import { radius } from '@/theme';
 import { fontStack } from '@/theme/fonts';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { PICTURE, type PictureLayout } from './layout';
-import { toPng } from './toPng';
+import { layoutWidth, toPng } from './toPng';
 
 const RATIO = PICTURE.width / PICTURE.height;
 /** The header, the button and the note. */
@@ -28,6 +29,8 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
   const [failure, setFailure] = useState<string>();
   const room = Math.max(260, useWindowDimensions().height - AROUND_HEIGHT);
   const width = Math.min(useColumn().innerWidth, room * RATIO);
+  const laidOut = layoutWidth(width);
+  const { x, y, scale, paths } = layout.tiles;
 
   async function save() {
     setWorking(true);
@@ -39,9 +42,11 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
       if (!shared)
         app.notices.show({ kind: 'info', text: t('progress.picture.saved', { name: fileName }) });
     } catch (error) {
-      const text = t('progress.picture.failed', { cause: causeText(error) });
-      setFailure(text);
-      announce(text);
+      if (!(error instanceof Stopped)) {
+        const text = t('progress.picture.failed', { cause: causeText(error) });
+        setFailure(text);
+        announce(text);
+      }
     }
     setWorking(false);
   }
@@ -55,24 +60,31 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
         aria-label={layout.texts.map(({ text }) => text).join(' ')}
         style={[styles.frame, { width, height: width / RATIO }]}
       >
-        <Svg
-          ref={preview}
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}
+        <View
+          testID="picture-canvas"
+          style={{
+            width: laidOut,
+            height: laidOut / RATIO,
+            transform: [{ scale: width / laidOut }],
+          }}
         >
-          <Rect {...PICTURE} fill={layout.background} />
-          {layout.texts.map(({ text, size, font, ...place }) => (
-            <Text key={place.y} {...place} fontSize={size} fontFamily={fontStack(font)}>
-              {text}
-            </Text>
-          ))}
-          {layout.blocks.map(({ x, y, scale, paths }, index) => (
-            <G key={index} transform={`translate(${x} ${y}) scale(${scale})`}>
+          <Svg
+            ref={preview}
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}
+          >
+            <Rect {...PICTURE} fill={layout.background} />
+            {layout.texts.map(({ text, size, font, ...place }) => (
+              <Text key={place.y} {...place} fontSize={size} fontFamily={fontStack(font)}>
+                {text}
+              </Text>
+            ))}
+            <G transform={`translate(${x} ${y}) scale(${scale})`}>
               <TilePaths paths={paths} />
             </G>
-          ))}
-        </Svg>
+          </Svg>
+        </View>
       </View>
       <Button
         testID="share-save"
@@ -89,5 +101,11 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: radius.hero, overflow: 'hidden' },
+  frame: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.hero,
+    overflow: 'hidden',
+  },
 });

@@ -1,5 +1,11 @@
 import { SHEET_SIZE } from '@/domain/progress/sheets';
-import { drawTiles, type TileColor, type TilePath, tileSpan } from '@/domain/tiles/drawTiles';
+import {
+  drawPanels,
+  drawTiles,
+  type TileColor,
+  type TilePath,
+  tileSpan,
+} from '@/domain/tiles/drawTiles';
 import type { TilePicture } from '@/domain/tiles/pictureLink';
 import { formatNumber } from '@/i18n/format';
 import { light } from '@/theme/colors';
@@ -25,7 +31,7 @@ export interface PictureText {
   fill: string;
 }
 
-export interface PictureBlock {
+interface PictureTiles {
   x: number;
   y: number;
   scale: number;
@@ -36,7 +42,7 @@ export interface PictureBlock {
 export interface PictureLayout {
   background: string;
   texts: PictureText[];
-  blocks: PictureBlock[];
+  tiles: PictureTiles;
 }
 
 type Words = Pick<TilePicture, 'count' | 'caption' | 'footer'>;
@@ -56,9 +62,9 @@ function line(text: string, y: number, largest: number, font: FontName, fill: st
   };
 }
 
-const framed = ({ count, caption, footer }: Words, blocks: PictureBlock[]): PictureLayout => ({
+const framed = ({ count, caption, footer }: Words, tiles: PictureTiles): PictureLayout => ({
   background: light.hero,
-  blocks,
+  tiles,
   texts: [
     line(formatNumber(count), 280, 240, 'Inter_700Bold', light.accent),
     line(caption, 416, 76, 'Inter_600SemiBold', light.onHero),
@@ -77,19 +83,19 @@ function gridOf(count: number, gap: number, fewestColumns: number) {
 /** The last row is made up with faint panels. */
 export function wallPicture(phrases: Words, panels: readonly (readonly TileColor[])[]) {
   const { columns, places, pitch, y } = gridOf(panels.length, PANEL_GAP, 1);
-  const blocks = Array.from({ length: places }, (_, index) => ({
-    x: TILES.x + (index % columns) * pitch,
-    y: y + Math.floor(index / columns) * pitch,
-    scale: (pitch - PANEL_GAP) / tileSpan(10),
-    paths: drawTiles({
+  const scale = (pitch - PANEL_GAP) / tileSpan(10);
+  const paths = drawPanels(
+    Array.from({ length: places }, (_, index) => ({
+      x: ((index % columns) * pitch) / scale,
+      y: (Math.floor(index / columns) * pitch) / scale,
       colors: panels[index] ?? [],
       count: SHEET_SIZE,
       columns: 10,
       pattern: index,
       faint: FAINT,
-    }).paths,
-  }));
-  return framed(phrases, blocks);
+    })),
+  );
+  return framed(phrases, { x: TILES.x, y, scale, paths });
 }
 
 /** The square is made up with faint tiles. */
@@ -97,5 +103,5 @@ export function tilePicture({ colors, pattern, tones, ...phrases }: TilePicture)
   const { columns } = gridOf(colors.length, 0, FEWEST_COLUMNS);
   const count = columns * columns;
   const { paths, width } = drawTiles({ colors, pattern, tones, columns, count, faint: FAINT });
-  return framed(phrases, [{ x: TILES.x, y: TILES.y, scale: TILES.side / width, paths }]);
+  return framed(phrases, { x: TILES.x, y: TILES.y, scale: TILES.side / width, paths });
 }

@@ -6,14 +6,17 @@ import { PICTURE, type PictureLayout } from './layout';
 /** The library never calls back for a view that has gone. */
 const PATIENCE_MS = 15_000;
 
+/** iOS takes the size in points, and Android in pixels. */
+const inSystemUnits = (pixels: number) =>
+  Math.round(pixels / (Platform.OS === 'ios' ? PixelRatio.get() : 1));
+
+/** How wide to lay out a preview that shows at `shown`. iOS draws the file at the size of that layout. */
+export const layoutWidth = (shown: number) =>
+  Platform.OS === 'ios' ? inSystemUnits(PICTURE.width) : shown;
+
 /** A phone draws the preview again at full size. */
 export async function toPng(_layout: PictureLayout, preview: Svg | null): Promise<Uint8Array> {
-  // iOS takes the size in points, and Android in pixels.
-  const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-  const size = {
-    width: Math.round(PICTURE.width / scale),
-    height: Math.round(PICTURE.height / scale),
-  };
+  const size = { width: inSystemUnits(PICTURE.width), height: inSystemUnits(PICTURE.height) };
   const base64 = await new Promise<string | undefined>((resolve) => {
     const timer = setTimeout(() => resolve(undefined), preview ? PATIENCE_MS : 0);
     preview?.toDataURL((data) => {

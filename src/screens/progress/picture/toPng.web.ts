@@ -4,8 +4,10 @@ import { PICTURE, type PictureLayout, type PictureText } from './layout';
 
 const fontOf = ({ size, font }: PictureText) => `${size}px ${fontStack(font)}`;
 
+export const layoutWidth = (shown: number) => shown;
+
 /** Drawn on a canvas, because an SVG that a browser turns into an image loses the app's fonts. */
-export async function toPng({ background, blocks, texts }: PictureLayout): Promise<Uint8Array> {
+export async function toPng({ background, tiles, texts }: PictureLayout): Promise<Uint8Array> {
   // A font that cannot be had gives way to the system's.
   await Promise.allSettled(texts.map((text) => document.fonts.load(fontOf(text))));
   const canvas = Object.assign(document.createElement('canvas'), PICTURE);
@@ -19,12 +21,10 @@ export async function toPng({ background, blocks, texts }: PictureLayout): Promi
     context.fillStyle = text.fill;
     context.fillText(text.text, text.x, text.y);
   }
-  for (const { x, y, scale, paths } of blocks) {
-    context.setTransform(scale, 0, 0, scale, x, y);
-    for (const { fill, d } of paths) {
-      context.fillStyle = fill;
-      context.fill(new Path2D(d));
-    }
+  context.setTransform(tiles.scale, 0, 0, tiles.scale, tiles.x, tiles.y);
+  for (const { fill, d } of tiles.paths) {
+    context.fillStyle = fill;
+    context.fill(new Path2D(d));
   }
 
   const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/png'));
