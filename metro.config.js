@@ -24,6 +24,12 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === 'react-native-linear-gradient') {
     return { type: 'sourceFile', filePath: require.resolve('./src/components/FlatGradient.tsx') };
   }
+  if (name === './wa-sqlite/AccessHandlePoolVFS') {
+    return {
+      type: 'sourceFile',
+      filePath: require.resolve('./src/services/device/sqliteFiles.web.ts'),
+    };
+  }
   return context.resolveRequest(context, name, platform);
 };
 

@@ -2,7 +2,10 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
@@ -48,6 +51,19 @@
         },
         true,
       );
+
+      // Safari ignores `interactive-widget`: its keyboard covers the page, which it may also slide up.
+      // The body is fitted to what is left, and its transform takes dialogs along.
+      function fitAboveKeyboard({ type }) {
+        const { height, pageTop, scale } = visualViewport;
+        const covered = scale < 1.01 && height < document.documentElement.clientHeight - 1;
+        document.body.style.height = covered ? `${height}px` : '';
+        document.body.style.transform = covered ? `translateY(${pageTop}px)` : '';
+        if (type === 'resize' && scale < 1.01 && document.activeElement?.matches('input, textarea'))
+          document.activeElement.scrollIntoView({ block: 'nearest' });
+      }
+      visualViewport.addEventListener('resize', fitAboveKeyboard);
+      visualViewport.addEventListener('scroll', fitAboveKeyboard);
 
       // The browser loads its locale and time zone data on first use. That is done here, while it
       // is otherwise only waiting for the app's bundle.

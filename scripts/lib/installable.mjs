@@ -35,8 +35,8 @@ export async function makeInstallable(folder, base) {
     // The default would leave out the fonts and SQLite, which Expo puts under assets/node_modules.
     globIgnores: ['404.html', 'metadata.json'],
     maximumFileSizeToCacheInBytes: 20_000_000,
+    // Every file is fetched past the browser's cache, where one cut short would fail its checksum for ever.
     manifestTransforms: [withChecksums(folder)],
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: 'index.html',
     navigateFallbackDenylist: [/^[^?]*\.\w+$/],
     cacheId: 'declutter',

@@ -18,7 +18,7 @@ export interface App extends Device, Writes {
   authorId: string;
   calendar: Calendar;
   today(): Day;
-  store: Omit<Store, 'write'>;
+  store: Omit<Store, 'write' | 'writeOnce'>;
   liveState: StoreApi<LiveState>;
   /** The time, updated every second and on resume. */
   ticker: StoreApi<{ now: number }>;

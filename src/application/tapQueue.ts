@@ -21,7 +21,7 @@ export interface TapQueue {
 }
 
 export async function openTapQueue(
-  { writeInBackground, showWrites }: Writes,
+  { writeOnce, showWrites }: Writes,
   liveState: LiveStateStore,
   device: Device,
 ): Promise<TapQueue> {
@@ -46,7 +46,7 @@ export async function openTapQueue(
   async function write() {
     let batch: Item[] | undefined;
     try {
-      await writeInBackground(async ({ records }) => {
+      await writeOnce(async ({ records }) => {
         writeQueued = false;
         batch = [...waiting];
         // A tap brought back from the stash may have been stored after all, and edited since.

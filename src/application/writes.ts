@@ -14,6 +14,8 @@ export interface Writes {
   write<T>(job: Job<T>): Promise<T>;
   /** For writes that come in a stream (taps, keys, batches), which share one refresh. */
   writeInBackground<T>(job: Job<T>): Promise<T>;
+  /** A background write of one statement. It commits while the screen renders, with no further trip. */
+  writeOnce<T>(job: Job<T>): Promise<T>;
   /** Refreshes at once what background writes have changed. */
   showWrites(): Promise<void>;
   onChange(listener: (changed: Changed) => void): () => void;
@@ -29,9 +31,9 @@ export function createWrites(
   const atLatest = createAlarm(clock, showWrites);
   let unshown = new Set<Topic>();
 
-  async function commit<T>(job: Job<T>) {
+  async function commit<T>(job: Job<T>, write = store.write) {
     const changed = new Set<Topic>();
-    const result = await store.write(job, changed);
+    const result = await write(job, changed);
     for (const topic of changed) unshown.add(topic);
     return result;
   }
@@ -51,6 +53,14 @@ export function createWrites(
     await refreshed;
   }
 
+  function showLater<T>(result: T) {
+    if (unshown.size === 0) return result;
+    afterPause.clear();
+    afterPause.set(PAUSE_MS);
+    atLatest.set(LONGEST_UNSHOWN_MS);
+    return result;
+  }
+
   const writes: Writes = {
     showWrites,
     async write(job) {
@@ -58,14 +68,8 @@ export function createWrites(
       await showWrites();
       return result;
     },
-    async writeInBackground(job) {
-      const result = await commit(job);
-      if (unshown.size === 0) return result;
-      afterPause.clear();
-      afterPause.set(PAUSE_MS);
-      atLatest.set(LONGEST_UNSHOWN_MS);
-      return result;
-    },
+    writeInBackground: (job) => commit(job).then(showLater),
+    writeOnce: (job) => commit(job, store.writeOnce).then(showLater),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -30,6 +30,8 @@ export interface Settings {
   lastBackup: { at: number; lastItem: number } | null;
   /** The one day on which Home mentions a backup. Null again after the next backup. */
   backupHint: Day | 'dismissed' | null;
+  /** A restore has begun and not ended. It is stored with the records, so no crash can part the two. */
+  restoreUnfinished: boolean;
   /** Home offers one small step. */
   smallSteps: boolean;
   /** The day on which "Welcome back" was last answered. */
@@ -55,6 +57,7 @@ export const DEFAULT_SETTINGS: Settings = {
   tapPresets: null,
   lastBackup: null,
   backupHint: null,
+  restoreUnfinished: false,
   smallSteps: true,
   welcomeClosedOn: null,
   dailyReminder: false,

@@ -34,22 +34,34 @@ export type DayStyle = keyof typeof DAY_STYLES;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-function cached(key: string, options: Intl.DateTimeFormatOptions) {
-  const format =
-    formats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, calendar: 'gregory' });
+const deviceLocale = () =>
+  cached('locale', () => new Intl.DateTimeFormat()).resolvedOptions().locale;
+
+/** Hermes on iOS takes no notice of the `calendar` option, so the calendar goes in the locale. */
+function gregorianFormat(options: Intl.DateTimeFormatOptions) {
+  const [language, keywords] = deviceLocale().split('-u-');
+  const digits = keywords?.match(/\bnu-\w+/) ?? [];
+  return new Intl.DateTimeFormat([language, 'u-ca-gregory', ...digits].join('-'), options);
+}
+
+function cached(key: string, make: () => Intl.DateTimeFormat) {
+  const format = formats.get(key) ?? make();
   formats.set(key, format);
   return format;
 }
 
 export const formatDay = (day: Day, style: DayStyle = 'full') =>
-  cached(style, { ...DAY_STYLES[style], timeZone: 'UTC' }).format(utcDateOf(day));
+  cached(style, () => gregorianFormat({ ...DAY_STYLES[style], timeZone: 'UTC' })).format(
+    utcDateOf(day),
+  );
 
 /** Shifted by hand, because a cached format would keep the time zone that it was made in. */
 export const formatTime = (moment: number, calendar: Calendar) =>
-  cached('time', { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
-    calendar.localTime(moment),
-  );
+  cached(
+    'time',
+    () =>
+      new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }),
+  ).format(calendar.localTime(moment));
 
 /** The device's locale as iOS names one, for a picker that would otherwise follow its calendar. */
-export const gregorianLocale = () =>
-  `${cached('locale', {}).resolvedOptions().locale.replace(/-u-.*/, '')}@calendar=gregorian`;
+export const gregorianLocale = () => `${deviceLocale().replace(/-u-.*/, '')}@calendar=gregorian`;

@@ -1,14 +1,15 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { t } from 'i18next';
-import { useEffect } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
 import { causeText } from '@/i18n/phrases';
-import { DownloadError } from '@/services/types/device';
+import { DownloadError, NoStorageError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
-import { space, themed } from '@/theme';
+import { space, themed, useColors } from '@/theme';
 
 function MessageScreen(props: Parameters<typeof EmptyMessage>[0]) {
   useEffect(() => SplashScreen.hide(), []);
@@ -29,8 +30,74 @@ export function OpenElsewhere() {
   );
 }
 
+export function Upgrading({ fraction }: { fraction: number }) {
+  const title = t('startup.upgradingTitle');
+  return (
+    <MessageScreen icon="arrow-up-circle-outline" title={title} body={t('startup.upgradingBody')}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuenow={Math.round(fraction * 100)}
+        style={useStyles().meter}
+      >
+        <ProgressBar fraction={fraction} />
+      </View>
+      <ActivityIndicator aria-hidden color={useColors().primary} />
+    </MessageScreen>
+  );
+}
+
+interface Failure {
+  error: unknown;
+  onRetry(): void;
+}
+
+/** `onSave` saves a backup, and resolves to the text for how that ended. */
+export function UpgradeFailed({
+  error,
+  onRetry,
+  onSave,
+}: Failure & { onSave(): Promise<string | undefined> }) {
+  const [saving, setSaving] = useState(false);
+  const [result, setResult] = useState<string>();
+  async function save() {
+    setSaving(true);
+    setResult(await onSave());
+    setSaving(false);
+  }
+  return (
+    <MessageScreen
+      icon="alert-circle-outline"
+      title={t('startup.notUpgradedTitle')}
+      body={causeText(error)}
+    >
+      <Button label={t('startup.tryAgain')} disabled={saving} onPress={onRetry} />
+      <Button
+        testID="backup-save"
+        variant="outline"
+        label={t('startup.saveBackup')}
+        disabled={saving}
+        onPress={save}
+      />
+      <Typography testID="backup-result" kind="caption" tone="muted" centered aria-live="polite">
+        {saving ? t('startup.savingBackup') : (result ?? t('startup.errorBody'))}
+      </Typography>
+    </MessageScreen>
+  );
+}
+
 /** For a crash or a database that will not open. Nothing here touches stored data. */
-export function StartupError({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function StartupError({ error, onRetry }: Failure) {
+  if (error instanceof NoStorageError) {
+    return (
+      <MessageScreen
+        icon="browsers-outline"
+        title={t('startup.noStorageTitle')}
+        body={t('startup.noStorageBody')}
+      />
+    );
+  }
   if (error instanceof NewerDatabaseError) {
     return (
       <MessageScreen
@@ -55,5 +122,6 @@ export function StartupError({ error, onRetry }: { error: unknown; onRetry(): vo
 }
 
 const useStyles = themed((colors) => ({
+  meter: { width: 240 },
   page: { flexGrow: 1, justifyContent: 'center', padding: space.xl, backgroundColor: colors.page },
 }));

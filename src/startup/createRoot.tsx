@@ -10,9 +10,10 @@ import { Navigation } from '@/navigation/Navigation';
 import { ConfirmProvider } from '@/screens/shared/ConfirmDialog';
 import { AppContext, FeaturesContext, FeaturesPromiseContext } from '@/screens/shared/hooks/useApp';
 import { loadFonts } from '@/theme/fonts';
+import { FileReady } from './FileReady';
 import { launch, type Setup } from './launch';
 import { screenSource } from './loadFeatures';
-import { OpenElsewhere, StartupError } from './StartupMessage';
+import { OpenElsewhere, StartupError, UpgradeFailed, Upgrading } from './StartupMessage';
 import { ThemeRoot } from './ThemeRoot';
 
 /** Long enough for Home to paint before the other features start. */
@@ -24,8 +25,16 @@ const Crashed = ({ error, resetErrorBoundary }: FallbackProps) => (
 
 /** Starts the app, and returns its root component. */
 export function createRoot(setup: Setup) {
-  const { state, queries, navigation, features, featuresPromise, startFeatures, retry } =
-    launch(setup);
+  const {
+    state,
+    queries,
+    navigation,
+    features,
+    featuresPromise,
+    startFeatures,
+    retry,
+    saveBackup,
+  } = launch(setup);
   void SplashScreen.preventAutoHideAsync();
   startTranslations();
 
@@ -66,6 +75,11 @@ export function createRoot(setup: Setup) {
             {(current.phase === 'opening' || app) && <Running app={app} />}
             {current.phase === 'openElsewhere' && <OpenElsewhere />}
             {current.phase === 'failed' && <StartupError error={current.error} onRetry={retry} />}
+            {current.phase === 'upgrading' && <Upgrading fraction={current.fraction} />}
+            {current.phase === 'upgradeFailed' && (
+              <UpgradeFailed error={current.error} onRetry={retry} onSave={saveBackup} />
+            )}
+            <FileReady />
           </ErrorBoundary>
         </FeaturesPromiseContext>
       </ThemeRoot>

@@ -18,11 +18,13 @@ import { photoSource } from '@/services/device/photoSource';
 import { createWakeLock } from '@/services/device/wakeLock';
 import { watchBrowser } from '@/services/device/watchBrowser';
 import { chooseBilling } from './billing';
+import { askForTap } from './FileReady';
 import { startNudges } from './nudges';
 import { reopenAfterPick } from './reopenAfterPick';
 import { startSync } from './sync';
 
 export { screens } from '@/navigation/screens';
+export { rescueBackup } from './rescueBackup';
 
 /** Lets the first taps and the first sync go ahead. */
 const HOUSEKEEPING_DELAY_MS = 10_000;
@@ -59,7 +61,7 @@ export function startFeatures(app: App, navigation: NavigationRef): Features {
   // If this fails, the next start tries again.
   app.clock.after(HOUSEKEEPING_DELAY_MS, () => void expireDeletedItems(app).catch(() => {}));
 
-  const files = createFileExchange();
+  const files = createFileExchange(askForTap);
   const transfer = createTransfer(app, photos.files, files);
   const importer = createImporter(app, files);
   const journalExport = createJournalExport(app, photos, files);

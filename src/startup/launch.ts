@@ -18,7 +18,8 @@ export interface Setup {
 
 type Launch =
   | { phase: 'opening' | 'openElsewhere' }
-  | { phase: 'failed'; error: unknown }
+  | { phase: 'upgrading'; fraction: number }
+  | { phase: 'failed' | 'upgradeFailed'; error: unknown }
   | { phase: 'ready'; app: App };
 
 /** Starts opening the database at once, and holds all that outlives a crash of the screens. */
@@ -31,11 +32,12 @@ export function launch({ device, connect, restart }: Setup) {
     enter({ phase: 'opening' });
     try {
       sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
-      const app = await openApp(await openStore(sql), device);
+      const store = await openStore(sql, (fraction) => enter({ phase: 'upgrading', fraction }));
+      const app = await openApp(store, device);
       app.onChange((changed) => repeatReads(queries, changed));
       enter({ phase: 'ready', app });
     } catch (error) {
-      enter({ phase: 'failed', error });
+      enter({ phase: state.getState().phase === 'upgrading' ? 'upgradeFailed' : 'failed', error });
     }
   }
   void open();
@@ -51,7 +53,7 @@ export function launch({ device, connect, restart }: Setup) {
   let startFeatures!: (app: App) => void;
   const featuresPromise = new Promise<App>((resolve) => (startFeatures = resolve)).then(
     async (app) => {
-      const started = (await loadFeatures())(app, navigation);
+      const started = (await loadFeatures()).startFeatures(app, navigation);
       features.setState(started, true);
       return started;
     },
@@ -63,6 +65,7 @@ export function launch({ device, connect, restart }: Setup) {
     features,
     featuresPromise,
     startFeatures,
+    saveBackup: async () => sql && (await loadFeatures()).rescueBackup(sql, device),
     retry: restart ?? open,
   };
 }

@@ -1,6 +1,6 @@
 import type { ScreenSource } from '@/navigation/types';
-import { screens, startFeatures } from './features';
+import { rescueBackup, screens, startFeatures } from './features';
 
-export const loadFeatures = async () => startFeatures;
+export const loadFeatures = async () => ({ startFeatures, rescueBackup });
 
 export const screenSource: ScreenSource = { get: (name) => screens[name]() };

@@ -16,9 +16,9 @@ const opensOnHome = location.pathname === `${BASE_PATH}/`;
 /** After a failure it never resolves, since only a reload can try again. */
 export const loadFeatures = () =>
   import('./features').then(
-    ({ screens, startFeatures }) => {
+    ({ screens, ...rest }) => {
       download.setState({ screens });
-      return startFeatures;
+      return rest;
     },
     () => {
       download.setState({ error: new Error(t('startup.downloadFailed')) });

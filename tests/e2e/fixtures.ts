@@ -6,8 +6,14 @@ import { openTestApp } from '../support/testApp';
 /** Runs in the page: while `window.storageFull` is set, SQLite's commits fail. */
 function makeStorageBreakable() {
   const post = Worker.prototype.postMessage;
+  const inserts = new Set();
+  let inTransaction = false;
   Worker.prototype.postMessage = function (message, ...rest) {
-    if (!window.storageFull || message.data?.source !== 'COMMIT') {
+    const { source = '', nativeStatementId: statement } = message.data ?? {};
+    if (source.startsWith('INSERT')) inserts.add(statement);
+    if (/^(BEGIN|COMMIT|ROLLBACK)/.test(source)) inTransaction = source.startsWith('BEGIN');
+    const commitsItself = message.type === 'run' && inserts.has(statement) && !inTransaction;
+    if (!window.storageFull || !(source === 'COMMIT' || commitsItself)) {
       return post.call(this, message, ...rest);
     }
     const data = { id: message.id, error: 'database or disk is full' };

@@ -18,6 +18,8 @@ export function nodeSql(source: string | Buffer = ':memory:') {
     async query(source, params = []) {
       await sql.before?.(source);
       const statement = database.prepare(source);
+      // Outside a transaction, a write is its own commit.
+      if (!statement.readonly && !database.inTransaction) await sql.before?.('COMMIT');
       if (statement.reader) return statement.all(params.map(bind));
       statement.run(params.map(bind));
       return [];

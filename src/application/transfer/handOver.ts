@@ -12,7 +12,10 @@ export async function handOver<T>(
   const file = await files.create(name, type);
   if (!file) throw new Stopped();
   try {
-    return [await write(file.append), await file.handOver()] as const;
+    const written = await write(file.append);
+    const handed = await file.handOver();
+    if (!handed) throw new Stopped();
+    return [written, handed] as const;
   } catch (error) {
     await file.discard().catch(() => {});
     throw error;

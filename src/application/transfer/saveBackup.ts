@@ -3,8 +3,9 @@ import { RECORD_KINDS } from '@/domain/records';
 import { isJpeg, PART_RECORDS } from '@/domain/transfer/backupFormat';
 import { createBackupWriter } from '@/domain/transfer/backupWriter';
 import type { ByteSink } from '@/domain/transfer/bytes';
+import type { Clock } from '@/services/types/device';
 import type { PhotoFiles } from '@/services/types/photoFiles';
-import type { App } from '../app';
+import type { Store } from '@/services/types/store';
 import { type OnProgress, trackProgress } from './progress';
 
 /** Items go first, so that a category or a run made for one of them meanwhile is still caught. */
@@ -12,7 +13,7 @@ const SAVE_ORDER = [...RECORD_KINDS].reverse();
 
 /** Writes every record and photo. Returns how many photos that records name are not on this device. */
 export async function writeBackup(
-  { store, clock }: App,
+  { store, clock }: { store: Pick<Store, 'read'>; clock: Clock },
   photoFiles: PhotoFiles,
   sink: ByteSink,
   onProgress: OnProgress,

@@ -3,7 +3,7 @@ import { type Backup, openBackup } from '@/domain/transfer/backupReader';
 import { csvFileName } from '@/domain/transfer/csv';
 import type { FileExchange, PickedFile } from '@/services/types/fileExchange';
 import type { PhotoFiles } from '@/services/types/photoFiles';
-import type { App } from '../app';
+import { type App, saveSettings } from '../app';
 import { writeCsv } from './exportCsv';
 import { handOver } from './handOver';
 import { type BackupReport, inspectBackup } from './inspectBackup';
@@ -11,9 +11,6 @@ import { restoreBackup, type Restored } from './restoreBackup';
 import { writeBackup } from './saveBackup';
 import { backupAt, noteBackup, type LastBackup } from './secondCopy';
 import { createTask, type Task } from './task';
-
-/** Set in the stash until a restore ends, so that one cut short is reported at the next start. */
-const RESTORING = 'restoring';
 
 export interface Exported {
   phase: 'exported';
@@ -51,7 +48,7 @@ export interface Transfer {
 export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExchange): Transfer {
   const csv = createTask<Exported>();
   const backup = createTask<BackupResult>();
-  if (app.stash.get(RESTORING))
+  if (app.liveState.getState().settings.restoreUnfinished)
     backup.status.setState({ phase: 'stopped', kind: 'restoring' }, true);
   let found: { file: PickedFile; contents: Backup } | undefined;
 
@@ -120,9 +117,9 @@ export function createTransfer(app: App, photoFiles: PhotoFiles, files: FileExch
       await backup.run('restoring', async (onProgress) => {
         const { total, startingCount } = app.liveState.getState().tally;
         const wasEmpty = total === startingCount;
-        app.stash.set(RESTORING, 'true');
+        await saveSettings(app, { restoreUnfinished: true });
         const restored = await restoreBackup(app, photoFiles, contents, { bringBack, onProgress });
-        app.stash.set(RESTORING, null);
+        await saveSettings(app, { restoreUnfinished: false });
         // On a new device, the file that was restored is the second copy.
         if (wasEmpty) await noteBackup(app, await backupAt(app, contents.manifest.createdAt));
         return { phase: 'restored', restored };

@@ -19,4 +19,7 @@ export function TextField({ label, error, hint, style, ...input }: FrameProps & 
   );
 }
 
-const styles = StyleSheet.create({ tall: { minHeight: 112, textAlignVertical: 'top' } });
+// A long text scrolls inside its field, so that the field fits above a small phone's keyboard.
+const styles = StyleSheet.create({
+  tall: { minHeight: 112, maxHeight: 168, textAlignVertical: 'top' },
+});

@@ -87,6 +87,14 @@ export const startup = {
   newerTitle: 'Update the app to open your data',
   newerBody:
     'Your data was saved by a newer version of this app. It has not been changed. Install the latest version to open it.',
+  noStorageTitle: 'This window cannot keep your records',
+  noStorageBody:
+    'It may be a private window, or site data may be blocked. Open this address in an ordinary window of an up-to-date browser, and let it store data.',
+  upgradingTitle: 'Updating your records',
+  upgradingBody: 'This happens once after an update. A long history takes a little while.',
+  notUpgradedTitle: 'Your records could not be updated for this version',
+  saveBackup: 'Save a backup',
+  savingBackup: 'Making your backup…',
   errorTitle: 'Something went wrong',
   errorBody: 'Everything you saved is still on this device.',
   downloadFailed: 'Part of the app did not download. Check your connection, then try again.',

@@ -42,6 +42,7 @@ export const transfer = {
     takingBack: 'Take it back again to finish.',
     exportingJournal: 'Your journal is as it was.',
   },
+  ready: { title: 'Your file is ready', share: 'Save or send' },
   csv: {
     heading: 'Export',
     about: 'All your items as a CSV file, ready for a spreadsheet.',

@@ -1,10 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { useInView } from '@/components/layout/inView';
 import { useColumn } from '@/components/layout/useColumn';
 import { MIN_TOUCH_SIZE, space, themed } from '@/theme';
@@ -68,13 +69,13 @@ export function Screen(props: Props) {
           {unscrolled ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView
+            <FormScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[column.style, styles.content]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {inView && <NoticeArea lift={props.toastLift} />}
         </View>

@@ -1,5 +1,5 @@
 import type { Sql } from '../sqlite/sql';
-import { DownloadError } from '../types/device';
+import { DownloadError, NoStorageError } from '../types/device';
 import { openExpoSql } from './expoSql';
 import { askToKeepData } from './keepData.web';
 
@@ -8,6 +8,16 @@ const HANDOVER_MS = 400;
 const RELOADS = 'declutter.reloads';
 const MAX_RELOADS = 8;
 const POOL = { folder: 'expo-sqlite', size: 6 };
+/** Safari names a file that another worker holds in the second way. */
+const FILE_IN_USE = /NoModificationAllowed|InvalidState/;
+
+async function openStorage() {
+  try {
+    return await navigator.storage.getDirectory();
+  } catch (error) {
+    throw (error as DOMException).name === 'QuotaExceededError' ? error : new NoStorageError();
+  }
+}
 
 /** Resolves once this is the only tab, and holds that place until the tab closes. */
 const becomeOnlyTab = (onOpenElsewhere: () => void) =>
@@ -28,8 +38,7 @@ const becomeOnlyTab = (onOpenElsewhere: () => void) =>
  * SQLite keeps its data in a pool of files, which it makes only when it finds none. A first start
  * that is cut short leaves too few for ever, so empty ones are added. None is ever removed.
  */
-async function completePool() {
-  const root = await navigator.storage.getDirectory();
+async function completePool(root: FileSystemDirectoryHandle) {
   const pool = await root.getDirectoryHandle(POOL.folder, { create: true });
   const names = [];
   for await (const name of pool.keys()) names.push(name);
@@ -56,8 +65,9 @@ function openWatchingWorker() {
 
 export async function connect(onOpenElsewhere: () => void): Promise<Sql> {
   if (!window.isSecureContext) throw new Error('Browser storage needs https or a local address.');
+  const root = await openStorage();
   await becomeOnlyTab(onOpenElsewhere);
-  await completePool();
+  await completePool(root);
   try {
     const sql = await openWatchingWorker();
     sessionStorage.removeItem(RELOADS);
@@ -67,7 +77,7 @@ export async function connect(onOpenElsewhere: () => void): Promise<Sql> {
     // The last tab's worker can outlive its lock by a moment, and SQLite's worker does not
     // recover from a failed open, so the way to try again is a reload.
     const reloads = Number(sessionStorage.getItem(RELOADS));
-    if (!String(error).includes('NoModificationAllowed') || reloads >= MAX_RELOADS) throw error;
+    if (!FILE_IN_USE.test(String(error)) || reloads >= MAX_RELOADS) throw error;
     sessionStorage.setItem(RELOADS, String(reloads + 1));
     return new Promise(() => setTimeout(() => location.reload(), HANDOVER_MS));
   }

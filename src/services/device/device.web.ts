@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { offsetFromDate } from '@/domain/calendar';
-import type { Weekday } from '@/domain/days';
 import type { Device } from '../types/device';
 import { systemClock } from './clock';
+import { weekStartOf } from './weekStart';
 
 const VIBRATIONS = { tap: 10, success: [20, 60, 40], warning: [60, 80, 60] };
 
-/** Not every browser has `getWeekInfo`. It counts from Monday as 1 to Sunday as 7. */
-const browserLocale = (): Intl.Locale & { getWeekInfo?(): { firstDay: number } } =>
+const browserLocale = () =>
   // "en-US@posix", which some systems report, is not a valid tag.
   new Intl.Locale(navigator.language.replace(/@.*/, ''));
 
@@ -38,7 +37,7 @@ export const device: Device = {
   },
   region: {
     utcOffset: offsetFromDate,
-    weekStart: () => ((browserLocale().getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
+    weekStart: () => weekStartOf(browserLocale()),
     country: () => browserLocale().region ?? null,
   },
 };

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { createRest } from '@/domain/rest';
-import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
+import { type AskForTap, type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
 
 const UNIFORM_TYPES = {
   csv: 'public.comma-separated-values-text',
@@ -69,7 +69,7 @@ async function pickIntoCache() {
   return { file: copy, name };
 }
 
-export function createFileExchange(): FileExchange {
+export function createFileExchange(_askForTap: AskForTap): FileExchange {
   let picking = false;
   // File handles are synchronous, so without a pause a long file would freeze the screen.
   const rest = createRest();

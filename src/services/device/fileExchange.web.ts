@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
+import { type AskForTap, type FileExchange, MEDIA_TYPES } from '../types/fileExchange';
 
 const SPOOL = 'outgoing';
 /** A file longer than this waits for its download on disk, in pieces of this size. */
@@ -34,7 +34,23 @@ async function spooled(name: string, piece: Blob): Promise<Blob> {
   }
 }
 
-export function createFileExchange(): FileExchange {
+/** Whether the share sheet took the file. It opens only straight after a tap, which long work outlasts. */
+async function share(file: File, askForTap?: AskForTap): Promise<boolean> {
+  try {
+    await navigator.share({ files: [file] });
+    return true;
+  } catch (error) {
+    const { name } = error as DOMException;
+    if (name === 'AbortError') return false;
+    if (name !== 'NotAllowedError' || !askForTap) throw error;
+    return (await askForTap(file.name)) && share(file);
+  }
+}
+
+/** In an app on an iPhone's home screen, a download can end without a file and without an error. */
+const mayLoseDownloads = () => 'standalone' in navigator && navigator.standalone === true;
+
+export function createFileExchange(askForTap: AskForTap): FileExchange {
   void removeOldPieces();
   return {
     async create(name, type) {
@@ -54,16 +70,16 @@ export function createFileExchange(): FileExchange {
           pieces.push(await spooled(prefix + pieces.length, new Blob(pending.splice(0))));
         },
         async handOver() {
-          const whole = new Blob([...pieces.splice(0), ...pending.splice(0)], {
+          const whole = new File([...pieces.splice(0), ...pending.splice(0)], name, {
             type: MEDIA_TYPES[type],
           });
+          setTimeout(discard, KEEP_MS);
+          if ((type === 'png' || mayLoseDownloads()) && navigator.canShare?.({ files: [whole] }))
+            return (await share(whole, askForTap)) ? { fileName: name, shared: true } : null;
           const href = URL.createObjectURL(whole);
           Object.assign(document.createElement('a'), { href, download: name }).click();
-          setTimeout(() => {
-            URL.revokeObjectURL(href);
-            void discard();
-          }, KEEP_MS);
-          return { fileName: name, shared: false };
+          setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
+          return { fileName: name, shared: mayLoseDownloads() };
         },
       };
     },

@@ -14,28 +14,68 @@ import { runQueries } from './queries/runs';
 import { settingQueries } from './queries/settings';
 import { syncQueries } from './queries/sync';
 import { totalQueries } from './queries/totals';
-import { inTransaction, type Sql } from './sql';
+import { inTransaction, rollBack, type Sql } from './sql';
 
 const WRITES = /^\s*(INSERT|UPDATE|DELETE)/;
 
-async function migrate(sql: Sql) {
+/** Where a migration can be cut to report progress: no trigger's body holds these words. */
+const BETWEEN_STATEMENTS = /^(?=CREATE |DROP |ALTER )/m;
+
+type OnUpgrade = (fraction: number) => void;
+
+async function readVersion(sql: Sql) {
   const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
     throw new NewerDatabaseError(`Database version ${version}; known: ${MIGRATIONS.length}`);
   }
-  if (version === MIGRATIONS.length) return;
-  await inTransaction(sql, async () => {
-    for (const migration of MIGRATIONS.slice(version)) await sql.script(migration);
-    await sql.script(`PRAGMA user_version = ${MIGRATIONS.length}`);
-    if (version === 0) return;
-    await upgradeStoredRecords(sql);
-    await refoldSearch(sql);
-  });
+  return version;
 }
 
-export async function openStore(sql: Sql): Promise<Store> {
-  await migrate(sql);
+async function migrate(sql: Sql, version: number, onUpgrade?: OnUpgrade) {
+  const script = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`].join(
+    '\n',
+  );
+  if (version === 0) return sql.script(script);
+  const parts = script.split(BETWEEN_STATEMENTS);
+  for (const [done, part] of parts.entries()) {
+    onUpgrade?.(done / parts.length);
+    await sql.script(part);
+  }
+  await upgradeStoredRecords(sql);
+  await refoldSearch(sql);
+}
+
+/** `onUpgrade` hears, from 0 to 1, how far the upgrade of an earlier release's database is. */
+export async function openStore(sql: Sql, onUpgrade?: OnUpgrade): Promise<Store> {
+  const version = await readVersion(sql);
+  if (version < MIGRATIONS.length) await inTransaction(sql, () => migrate(sql, version, onUpgrade));
+  return storeOn(sql);
+}
+
+/**
+ * Reads an earlier release's database where there is no room to upgrade it. The upgrade stays in
+ * SQLite's cache and is rolled back, so not a byte is written.
+ */
+export async function readUpgradedInMemory<T>(
+  sql: Sql,
+  work: (store: Pick<Store, 'read'>) => Promise<T>,
+) {
+  try {
+    await sql.script(
+      'PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; PRAGMA cache_spill = OFF; BEGIN',
+    );
+    await migrate(sql, await readVersion(sql));
+    return await work(storeOn(sql));
+  } finally {
+    await rollBack(sql);
+    await sql.script(
+      'PRAGMA journal_mode = DELETE; PRAGMA temp_store = DEFAULT; PRAGMA cache_spill = ON',
+    );
+  }
+}
+
+function storeOn(sql: Sql): Store {
   /** Where the running job's topics are noted. */
   let noted: { used?: Set<Topic>; changed?: Set<Topic> } = {};
 
@@ -80,6 +120,7 @@ export async function openStore(sql: Sql): Promise<Store> {
   return {
     hasWaitingJob: () => jobs > 1,
     read: (job, used) => enqueue({ used }, () => job(tables)),
+    writeOnce: (job, changed) => enqueue({ changed }, () => job(tables)),
     write: (job, changed) => enqueue({ changed }, () => inTransaction(sql, () => job(tables))),
   };
 }

@@ -11,6 +11,9 @@ export interface Sql {
 /** Matches against a list passed as one JSON parameter: `id ${IN_LIST}`. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** After some errors, such as a full disk, SQLite has already rolled back and refuses this. */
+export const rollBack = (sql: Sql) => sql.script('ROLLBACK').catch(() => {});
+
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
   try {
     await sql.script('BEGIN IMMEDIATE');
@@ -18,8 +21,7 @@ export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promis
     await sql.script('COMMIT');
     return result;
   } catch (error) {
-    // After some errors, such as a full disk, SQLite has already rolled back and refuses this.
-    await sql.script('ROLLBACK').catch(() => {});
+    await rollBack(sql);
     throw error;
   }
 }

@@ -43,3 +43,6 @@ export interface Device {
 
 /** A browser could not get one of the app's own files. */
 export class DownloadError extends Error {}
+
+/** A browser window gives the app nowhere to keep a database, as a private one may not. */
+export class NoStorageError extends Error {}

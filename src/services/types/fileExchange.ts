@@ -11,10 +11,16 @@ export type FileType = keyof typeof MEDIA_TYPES;
 
 export interface OutgoingFile {
   append: ByteSink;
-  /** Ends the file and hands it over. `shared` means by a share sheet, which may not have kept it. */
-  handOver(): Promise<{ fileName: string; shared: boolean }>;
+  /**
+   * Ends the file and hands it over. `shared` means in a way that may not have kept it, such as a
+   * share sheet. Null when the user is known to have cancelled.
+   */
+  handOver(): Promise<{ fileName: string; shared: boolean } | null>;
   discard(): Promise<void>;
 }
+
+/** Resolves on the user's next tap, to whether they still want the file. */
+export type AskForTap = (fileName: string) => Promise<boolean>;
 
 export interface PickedFile extends ByteSource {
   name: string;

@@ -1,3 +1,4 @@
+import { useLinkTo } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Suspense, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -90,12 +91,44 @@ function WhenDue() {
   return onlyCopy && due && <Mention />;
 }
 
-/** Where nothing syncs, mentions a backup that is due: on one day, and not again until the next. */
+function UnfinishedRestore() {
+  const app = useApp();
+  const attempt = useAttempt();
+  const linkTo = useLinkTo();
+  const { transfer } = useFeatures();
+  if (useStoreValue(transfer.backup.status, ({ phase }) => phase === 'working')) return null;
+  function restoreAgain() {
+    linkTo('/settings');
+    void transfer.chooseBackup();
+  }
+  return (
+    <Card testID="restore-unfinished">
+      <Typography kind="label">{t('transfer.failedTitle.restoring')}</Typography>
+      <Typography kind="caption" tone="muted">
+        {t('transfer.failedAfter.restoring')}
+      </Typography>
+      <View style={styles.actions}>
+        <Button
+          variant="plain"
+          label={t('common.dismiss')}
+          onPress={() => attempt(() => saveSettings(app, { restoreUnfinished: false }))}
+        />
+        <Button variant="plain" label={t('transfer.backup.restore')} onPress={restoreAgain} />
+      </View>
+    </Card>
+  );
+}
+
+/**
+ * Tells of a restore that did not finish. Otherwise, where nothing syncs, it mentions a backup that
+ * is due: on one day, and not again until the next.
+ */
 export function BackupCard() {
   const mayShow = useLiveState(
     ({ settings: { backupHint }, today }) => backupHint === null || backupHint === today,
   );
-  return <Suspense>{mayShow && <WhenDue />}</Suspense>;
+  const unfinished = useLiveState(({ settings }) => settings.restoreUnfinished);
+  return <Suspense>{unfinished ? <UnfinishedRestore /> : mayShow && <WhenDue />}</Suspense>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { saveSettings } from '@/application/app';
 import type { Reminders } from '@/application/nudges/reminders';
 import { Card } from '@/components/common/Card';
@@ -33,7 +34,10 @@ export function ReminderOffer({ run }: { run: Run }) {
   async function accept({ turnOn }: Reminders) {
     if (!(await turnOn(['dailyReminder', 'sprintReminder']))) return;
     const time = formatTime(reminderMoment(app.liveState.getState()), app.calendar);
-    app.notices.show({ kind: 'info', text: t('reminders.accepted', { time }) });
+    app.notices.show({
+      kind: 'info',
+      text: t('reminders.accepted', { time, context: Platform.OS }),
+    });
   }
 
   return (

@@ -42,19 +42,25 @@ export function ReminderTimeField() {
           accentColor={colors.primary}
         />
       ) : (
-        <Button
-          variant="outline"
-          icon="time-outline"
-          testID="reminder-time"
-          label={formatTime(moment, calendar)}
-          onPress={() => DateTimePickerAndroid.open(picker)}
-        />
+        <>
+          <Button
+            variant="outline"
+            icon="time-outline"
+            testID="reminder-time"
+            label={formatTime(moment, calendar)}
+            onPress={() => DateTimePickerAndroid.open(picker)}
+          />
+          <Typography kind="caption" tone="muted" style={styles.note}>
+            {t('reminders.mayBeLate')}
+          </Typography>
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
