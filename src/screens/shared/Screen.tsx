@@ -23,6 +23,8 @@ interface Props {
   footer?: ReactNode;
   /** The content brings its own list or layout, and uses `useColumn` and `TOAST_ROOM` itself. */
   unscrolled?: boolean;
+  /** A sheet of paper, whose content brings its own title. */
+  paper?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** Raises toasts by so many points, to keep them off a line at the foot of the content. */
   toastLift?: number;
@@ -33,7 +35,7 @@ interface Props {
 
 /** The frame of every screen: safe areas, header, column, keyboard and toasts. */
 export function Screen(props: Props) {
-  const { title, actions, footer, unscrolled, scrollRef, children } = props;
+  const { title, actions, footer, unscrolled, paper, scrollRef, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const column = useColumn();
@@ -49,7 +51,7 @@ export function Screen(props: Props) {
     paddingBottom: pushed ? insets.bottom : 0,
   };
   return (
-    <View role="main" style={[styles.page, safe]}>
+    <View role="main" style={[styles.page, paper && styles.paper, safe]}>
       <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
         <View style={styles.fill}>
           <View style={[column.style, styles.header]}>
@@ -61,9 +63,18 @@ export function Screen(props: Props) {
                 onPress={navigation.goBack}
               />
             )}
-            <Typography kind="title" role="heading" maxFontSizeMultiplier={1.6} style={styles.fill}>
-              {title}
-            </Typography>
+            {paper ? (
+              <View style={styles.fill} />
+            ) : (
+              <Typography
+                kind="title"
+                role="heading"
+                maxFontSizeMultiplier={1.6}
+                style={styles.fill}
+              >
+                {title}
+              </Typography>
+            )}
             {actions}
           </View>
           {unscrolled ? (
@@ -88,6 +99,7 @@ export function Screen(props: Props) {
 
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  paper: { backgroundColor: colors.card },
   fill: { flex: 1 },
   header: {
     minHeight: MIN_TOUCH_SIZE + 2 * space.sm,
