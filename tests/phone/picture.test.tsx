@@ -29,10 +29,28 @@ test('the picture is drawn at full size and goes to the share sheet', async () =
   const [uri, options] = shareAsync.mock.lastCall;
   expect(options).toEqual({ mimeType: 'image/png', UTI: 'public.png' });
   expect(Buffer.from(await new File(uri).bytes())).toEqual(PNG);
-  expect(svgModule.toDataURL.mock.lastCall[1].width * PixelRatio.get()).toBe(1440);
+  // RNSVGSvgView.mm makes a file of the size asked for, and draws in it at the view's own size.
+  const size = { width: 1440 / PixelRatio.get(), height: 1920 / PixelRatio.get() };
+  expect(svgModule.toDataURL.mock.lastCall[1]).toEqual(size);
+  expect(screen.getByTestId('picture-canvas')).toHaveStyle(size);
 });
 
 test('a picture that the phone cannot draw says so', async () => {
   await pressSave();
   expect(await screen.findByText(/could not draw it/)).toBeOnTheScreen();
+});
+
+test('a wall of 42 sheets in every category is a few dozen native paths', async () => {
+  function seed(app) {
+    const ids = [null, ...app.liveState.getState().catalog.categories.map(({ id }) => id)];
+    const pile = (_, index) => ({ quantity: 10, categoryId: ids[index % ids.length] });
+    return addItems(app, Array.from({ length: 420 }, pile));
+  }
+  await renderPhone({ path: 'progress', seed });
+  const wall = await screen.findByTestId('wall', {}, { timeout: 20_000 });
+  expect(await screen.findAllByTestId('sheet')).toHaveLength(42);
+  const { length } = wall.findAll(({ type }) => type === 'RNSVGPath');
+  // One for each fill: four to a category, and the warm tones of things that have none.
+  expect(length).toBeGreaterThan(24);
+  expect(length).toBeLessThanOrEqual(60);
 });

@@ -166,6 +166,22 @@ test('a phone that refuses to schedule is reported, and asked again', async () =
   expect([screen.queryByTestId('reminder-problem'), waiting().length]).toEqual([null, 5]);
 });
 
+test('on Android, where its alarm is inexact, the reminder is not promised to the minute', async () => {
+  await renderPhone({ path: 'challenges/season', seed: joinEvent });
+  const accept = await screen.findByTestId('reminder-accept');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  fireEvent.press(accept);
+  expect(await screen.findByText(/^Reminder set for .* or a while after/)).toBeOnTheScreen();
+  platform.restore();
+  screen.unmount();
+
+  await renderPhone({ path: 'settings' });
+  await screen.findByTestId('reminder-daily');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await flip('reminder-daily', true);
+  expect(screen.getByText(/up to an hour after this time/)).toBeOnTheScreen();
+});
+
 test('on Android the status decides, and data comes back from text', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const notifier = createNotifier({ daily: 'Daily', sprint: 'Sprint' });

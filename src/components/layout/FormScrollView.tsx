@@ -17,7 +17,8 @@ export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<
       content.current,
       (_x, y, _width, height) => {
         const top = y + height + ROOM_BELOW - shown.current.height;
-        if (top > shown.current.top) scroll.current?.scrollTo({ y: top });
+        // In a field too tall to show whole, the caret may be anywhere.
+        if (top > shown.current.top && top <= y) scroll.current?.scrollTo({ y: top });
       },
     );
   }

@@ -7,7 +7,7 @@ const SQLITE_FULL = 13;
 
 // The library lets a refused write throw straight through SQLite, which is left halfway through its
 // work and then finds the database malformed. Given an error code, SQLite rolls back.
-for (const name of ['jWrite', 'jTruncate', 'jSync']) {
+for (const name of ['jWrite', 'jTruncate', 'jSync', 'jClose', 'jDelete']) {
   const call = AccessHandlePoolVFS.prototype[name];
   AccessHandlePoolVFS.prototype[name] = function (...args: unknown[]) {
     try {

@@ -7,9 +7,9 @@ import { openTransferApp } from '../../support/transferApp';
 import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
 
-async function choose(page, buffer) {
+async function choose(page, buffer, button = page.getByTestId('backup-restore')) {
   const choosing = page.waitForEvent('filechooser');
-  await page.getByTestId('backup-restore').click();
+  await button.click();
   await (await choosing).setFiles({ name: 'renamed', mimeType: 'text/plain', buffer });
 }
 
@@ -105,7 +105,7 @@ test('a cut-off file, Cancel and full storage each change nothing', async ({ app
   expect(await app.rows('SELECT id FROM items')).toEqual([]);
 });
 
-test('a restore killed half way is finished by the next, while +1 answers', async ({
+test('a restore killed half way is reported, and finished by the next, while +1 answers', async ({
   app,
   page,
 }) => {
@@ -118,6 +118,8 @@ test('a restore killed half way is finished by the next, while +1 answers', asyn
       const bar = document.querySelector('[role=progressbar][aria-label=Restoring]');
       if (!bar || Number(bar.getAttribute('aria-valuenow')) < 20) return;
       Worker.prototype.postMessage = () => {};
+      // A browser that is killed loses its latest writes here.
+      localStorage.clear();
       location.reload();
     }).observe(document.body, { subtree: true, attributeFilter: ['aria-valuenow'] }),
   );
@@ -125,12 +127,14 @@ test('a restore killed half way is finished by the next, while +1 answers', asyn
   await page.getByTestId('tab-home').click();
   await expect(page.getByTestId('total-all')).toHaveText(/^[3-9],000$/);
 
-  await page.getByTestId('tab-settings').click();
-  await choose(page, file);
+  const notice = page.getByTestId('restore-unfinished');
+  await expect(notice).toContainText('The restore did not finish');
+  await choose(page, file, notice.getByRole('button', { name: /Restore/ }));
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('tab-home').click();
   await app.tap(2);
   await expect(page.getByTestId('total-today')).toHaveText('2');
   await expect(page.getByTestId('total-all')).toHaveText('12,002', { timeout: 60_000 });
+  await expect(notice).toBeHidden();
   expect(await app.rows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
 });

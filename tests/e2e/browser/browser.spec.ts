@@ -1,23 +1,19 @@
 import { expect, test } from '../fixtures';
 
-test('a second tab says that the app is open elsewhere, and takes over when the first closes', async ({
+test('the first tab asks to keep the data; a second waits, and takes over when it closes', async ({
   app,
   page,
   context,
 }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.asked = true)));
   await app.open();
+  expect(await page.evaluate(() => window.asked)).toBe(true);
   await app.tap(2);
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText('Open in another tab', { exact: true })).toBeVisible();
   await page.close();
   await expect(second.getByTestId('total-all')).toHaveText('2');
-});
-
-test('the app asks for persistent storage', async ({ app, page }) => {
-  await page.addInitScript(() => (navigator.storage.persist = async () => (window.asked = true)));
-  await app.open();
-  expect(await page.evaluate(() => window.asked)).toBe(true);
 });
 
 test('a database from a newer version is refused and left as it was', async ({ app, page }) => {

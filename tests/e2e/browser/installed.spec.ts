@@ -62,7 +62,8 @@ for (const [place, folder, base] of [
 }
 
 test('the browser finds a sound manifest and its icons', async ({ page, context, host }) => {
-  await install(page, host.url);
+  await page.route('**/*.js', (route) => route.abort());
+  await page.goto(host.url);
   const { errors, data, url } = await (
     await context.newCDPSession(page)
   ).send('Page.getAppManifest');
@@ -103,6 +104,20 @@ test('an update waits while the user types, comes with the next start, and keeps
     expect(await page.locator('[data-next]').count()).toBe(1);
   }).toPass({ timeout: 60_000 });
   await expect(page.getByTestId('latest-row')).toContainText('Half a na');
+});
+
+test('a bundle that is cut short in the HTTP cache is fetched again', async ({ page, host }) => {
+  const [bundle] = /_expo[^"]*features-\w+\.js/.exec(readFileSync('dist/sw.js', 'utf8'));
+  await page.goto(`${host.url}/metadata.json`);
+  host.intercept = (_, response) =>
+    response.writeHead(200, { 'Cache-Control': 'max-age=600' }).end('// cut');
+  await page.evaluate(async (path) => (await fetch(path)).text(), bundle);
+  host.intercept = undefined;
+  const ending = await page.evaluate(async () => {
+    const { installing } = await navigator.serviceWorker.register('sw.js');
+    return new Promise((done) => (installing.onstatechange = () => done(installing.state)));
+  });
+  expect(ending).toBe('installed');
 });
 
 test('an update with a file from another build is not taken', async ({ page, host }, {

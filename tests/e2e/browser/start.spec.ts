@@ -21,7 +21,7 @@ async function expectToLog(page, total = '1') {
   await expect(page.getByTestId('total-all')).toHaveText(total);
 }
 
-test('a first start that was cut off after one file of the pool does no lasting harm', async ({
+test('a pool with too few files does no harm, after a first start that was cut off or with data', async ({
   page,
   host,
 }) => {
@@ -33,11 +33,7 @@ test('a first start that was cut off after one file of the pool does no lasting 
   });
   await page.goto(host.url);
   await expectToLog(page);
-});
 
-test('a pool that holds data and too few files keeps its data', async ({ page, host }) => {
-  await page.goto(host.url);
-  await expectToLog(page);
   await page.goto(`${host.url}/metadata.json`);
   const removeSpareFiles = async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');

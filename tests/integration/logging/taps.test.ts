@@ -20,6 +20,17 @@ test('a tap counts before it is stored, and is stored undecided and unsent', asy
   ]);
 });
 
+test('a tap’s write is one statement, sent before the browser can paint', async () => {
+  const app = await openTestApp();
+  await app.settled();
+  const sent = [];
+  // No answer comes, as when the app is killed: only what has been sent can be stored.
+  app.sql.before = (statement) => new Promise(() => sent.push(statement));
+  logOne(app);
+  for (let microtask = 0; microtask < 20; microtask++) await null;
+  expect(sent).toEqual([expect.stringMatching(/^INSERT INTO items/)]);
+});
+
 test('two taps 80 ms apart make two', async () => {
   const app = await openTestApp();
   logOne(app);

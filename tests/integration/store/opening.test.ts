@@ -3,6 +3,7 @@ import { editRecords } from '@/application/records';
 import { MIGRATIONS } from '@/services/sqlite/migrations';
 import { openStore } from '@/services/sqlite/openStore';
 import { NewerDatabaseError } from '@/services/types/store';
+import { firstReleaseWith } from '../../support/firstRelease';
 import { failCommits, nodeSql } from '../../support/nodeSql';
 import { addItems, openTestApp } from '../../support/testApp';
 
@@ -22,6 +23,19 @@ test('a migration that fails leaves nothing behind, and can be run again', async
   expect(await sql.query('SELECT name FROM sqlite_master')).toEqual([]);
   sql.before = undefined;
   expect((await openTestApp({ sql })).liveState.getState().catalog.categories).toHaveLength(6);
+});
+
+test('an upgrade reports its progress from the start, and other starts report none', async () => {
+  const sql = firstReleaseWith(10);
+  const heard = [];
+  await openStore(sql, (fraction) => heard.push(fraction));
+  const fractions = heard.splice(0);
+  expect(fractions).toEqual([...new Set(fractions)].sort((a, b) => a - b));
+  expect(fractions[0]).toBe(0);
+  expect(fractions.at(-1)).toBeGreaterThan(0.9);
+
+  for (const other of [sql, nodeSql()]) await openStore(other, (fraction) => heard.push(fraction));
+  expect(heard).toEqual([]);
 });
 
 test('a failed write does not take the next one with it', async () => {
