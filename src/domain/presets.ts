@@ -4,6 +4,8 @@ import type { Settings, TapPresets } from './settings';
 
 const KEPT_MS = 2 * HOUR_MS;
 
+export const NO_PRESETS: TapPresets = { categoryId: null, outcome: null, tagId: null };
+
 /** Chips that were used this lately outlast the day on which they were set. */
 export const areInUse = (stored: Settings['tapPresets'], now: number) =>
   !!stored && Math.abs(now - stored.usedAt) < KEPT_MS;

@@ -44,6 +44,8 @@ export interface Settings {
   reminderDeclinedFor: string | null;
   /** The hour at which a day ends: 0 is midnight, up to 5. */
   dayEndHour: number;
+  /** When "Count for yesterday" was last chosen. */
+  countedForYesterday: number | null;
   /** Home offers a goal once. */
   goalOffered: boolean;
 }
@@ -65,5 +67,6 @@ export const DEFAULT_SETTINGS: Settings = {
   sprintReminder: false,
   reminderDeclinedFor: null,
   dayEndHour: 0,
+  countedForYesterday: null,
   goalOffered: false,
 };

@@ -65,6 +65,13 @@ export const test = base.extend({
       async tap(times = 1) {
         for (let count = 0; count < times; count++) await page.getByTestId('log-one').click();
       },
+      /** Sets a category, an outcome or a tag for the next taps, each by its name. */
+      async chooseDetails(...names) {
+        await page.getByTestId('tap-details').last().press('Enter');
+        for (const name of names) await page.getByRole('radio', { name }).press('Enter');
+        await page.getByTestId('tap-details-done').press('Enter');
+        await page.getByTestId('tap-details-done').waitFor({ state: 'detached' });
+      },
       setTime: (time) => page.clock.setSystemTime(new Date(time)),
       setStorageFull: (full) => page.evaluate((value) => (window.storageFull = value), full),
       /** Closes the app and queries its database. */

@@ -78,13 +78,14 @@ export const restoreItems = (app: App, itemIds: readonly string[]) =>
 
 /**
  * Moves the items dated since midnight to the day before, and returns how many things they are.
- * They keep their times, so come last in it.
+ * They keep their times, so come last in it. The rest of the bout follows them.
  */
 export const countForYesterday = (app: App) =>
   celebrating(app, () =>
     app.write(async (tables) => {
       const now = app.clock.now();
       const today = dateOnClocks(app.calendar, now);
+      await tables.settings.save({ countedForYesterday: now });
       const ids = (await tables.items.refs({ from: today, to: today })).map(({ id }) => id);
       return thingsIn(
         await reviseRecords(tables, 'item', ids, () => ({ day: addDays(today, -1) }), now),

@@ -1,9 +1,10 @@
 import { categoryOf, tagsOf } from '@/domain/catalog';
-import type { Day } from '@/domain/days';
+import { addDays, type Day } from '@/domain/days';
 import type { ItemDetails } from '@/domain/itemFields';
 import { newItem } from '@/domain/items';
 import { areInUse, detailsOf } from '@/domain/presets';
 import { boutAt } from '@/domain/progress/bout';
+import { lateNightAt } from '@/domain/progress/lateNight';
 import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import { removal } from '@/domain/reversal';
@@ -51,6 +52,12 @@ function notePresetsUsed(app: App) {
   noting.catch(() => {});
 }
 
+/** Today, unless this bout is being counted for yesterday. */
+export function dayOfNextTap(app: App): Day {
+  const isLate = lateNightAt(app.liveState.getState(), app.clock.now()) === 'counting';
+  return isLate ? addDays(app.today(), -1) : app.today();
+}
+
 function draftItem(app: App, details: Partial<ItemDetails>): Item {
   const runs = app.liveState.getState().tally.runs.map(({ run }) => run);
   return newItem(app.newId(), app.clock.now(), app.calendar, details, runs);
@@ -69,7 +76,9 @@ function acknowledge(app: App, item: Item, before: Tally, isTap: boolean) {
 export function logOne(app: App, details: Partial<ItemDetails> = {}): Item {
   const before = app.liveState.getState().tally;
   const presets = presetsNow(app);
-  const item = draftItem(app, { ...detailsOf(presets), ...details });
+  const day = details.day ?? dayOfNextTap(app);
+  // A tap that counts for yesterday keeps its real time, like those that were moved there.
+  const item = { ...draftItem(app, { ...detailsOf(presets), ...details }), day };
   app.taps.add(item);
   if (app.taps.failure.getState()) return item;
   acknowledge(app, item, before, true);

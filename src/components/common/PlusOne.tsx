@@ -27,8 +27,8 @@ export function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
 
   function press() {
     onPress();
-    face.current?.play();
-    halo.current?.play();
+    // From a timer, so that the frame which answers the tap is painted first.
+    setTimeout(() => [face, halo].forEach((part) => part.current?.play()));
   }
 
   const fingers = useEveryFinger(press, onLongPress);

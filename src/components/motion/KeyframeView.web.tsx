@@ -36,10 +36,7 @@ export function KeyframeView({
 }: KeyframeViewProps) {
   const view = useRef<View>(null);
   const keyframes = keyframesOf(frames);
-  // From a timer, so that the frame which answers a tap is painted first.
-  useImperativeHandle(ref, () => ({
-    play: () => void setTimeout(() => play(view.current, keyframes, durationMs)),
-  }));
+  useImperativeHandle(ref, () => ({ play: () => play(view.current, keyframes, durationMs) }));
   useEffect(() => {
     if (playOnMount) play(view.current, keyframes, durationMs);
   }, [playOnMount, keyframes, durationMs]);

@@ -2,7 +2,7 @@ import { SHEET_SIZE } from './sheets';
 import type { Tally } from './tally';
 
 /** A longer pause than this ends a bout of tapping. */
-const PAUSE_MS = 10 * 60_000;
+export const BOUT_PAUSE_MS = 10 * 60_000;
 
 export interface Bout {
   count: number;
@@ -19,7 +19,7 @@ export function boutAt({ latest, total }: Tally, now: number, previous: Bout | n
   const end = latest.findIndex(({ quantity, createdAt, removedAt }) => {
     const pause = Math.abs(later - createdAt);
     later = createdAt;
-    return quantity > 1 || removedAt !== createdAt || pause > PAUSE_MS;
+    return quantity > 1 || removedAt !== createdAt || pause > BOUT_PAUSE_MS;
   });
   const seen = end < 0 ? latest.length : end;
   const carried = seen === SHEET_SIZE && previous ? previous.count + total - previous.total : 0;

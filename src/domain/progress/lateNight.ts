@@ -3,6 +3,8 @@ import { daysMarked } from '../challenges/game';
 import { RULES, type RunStatus } from '../challenges/rules';
 import { statusOf } from '../challenges/status';
 import { addDays, DAY_MS, utcDayOf } from '../days';
+import type { Settings } from '../settings';
+import { BOUT_PAUSE_MS } from './bout';
 import { isWithin } from './goal';
 import type { Tally } from './tally';
 
@@ -11,14 +13,14 @@ const MORNING_HOUR = 6;
 /** The date that clocks show. It is a day ahead of today until a late day end has passed. */
 export const dateOnClocks = (calendar: Calendar, now: number) => utcDayOf(calendar.localTime(now));
 
-export const isSmallHours = (calendar: Calendar, now: number) =>
+const isSmallHours = (calendar: Calendar, now: number) =>
   calendar.localTime(now) % DAY_MS < MORNING_HOUR * HOUR_MS;
 
 const gameDaysMet = (status: RunStatus) =>
   status.type === 'minimalist30' ? daysMarked(status.marks, 'met').length : 0;
 
 /** Whether the things dated since midnight, counted for the day before, would save anything. */
-export function wouldHelpYesterday(
+function wouldHelpYesterday(
   { days, latest, runs, goal }: Tally,
   calendar: Calendar,
   now: number,
@@ -47,4 +49,24 @@ export function wouldHelpYesterday(
       gameDaysMet(after) > gameDaysMet(before)
     );
   });
+}
+
+/**
+ * Whether "Count for yesterday" is on offer, or is counting the taps of this bout. Anything dated
+ * today ends the counting, so an Undo of the move does. A later bout that night gets the offer again.
+ */
+export function lateNightAt(
+  { tally, settings, calendar }: { tally: Tally; settings: Settings; calendar: Calendar },
+  now: number,
+): 'offered' | 'counting' | null {
+  const today = dateOnClocks(calendar, now);
+  const chosenAt = settings.countedForYesterday;
+  const chosenTonight = chosenAt !== null && dateOnClocks(calendar, chosenAt) === today;
+  if (chosenTonight && !tally.days[today]) {
+    const lastUse = Math.max(chosenAt, tally.latest[0]?.removedAt ?? 0);
+    const isOn = Math.abs(now - lastUse) <= BOUT_PAUSE_MS && calendar.dayOf(now) === today;
+    return isOn ? 'counting' : null;
+  }
+  if (!isSmallHours(calendar, now)) return null;
+  return chosenTonight || wouldHelpYesterday(tally, calendar, now) ? 'offered' : null;
 }

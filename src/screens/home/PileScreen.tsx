@@ -31,7 +31,7 @@ export function PileScreen({
       ...DEFAULT_DETAILS,
       ...detailsFromChips(app),
       quantity: quantityField.safeParse(String(params?.quantity)).data ?? USUAL_PILE,
-      day: isDay(params?.day) ? params.day : today,
+      ...(isDay(params?.day) && { day: params.day }),
     }),
   );
   const [tried, setTried] = useState(false);

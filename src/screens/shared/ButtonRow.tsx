@@ -7,14 +7,12 @@ type ButtonProps = ComponentProps<typeof Button>;
 
 interface Props {
   buttons: readonly (ButtonProps | false)[];
-  /** For a card of fixed height: the words wrap instead of the row. */
-  neverStack?: boolean;
 }
 
 /** A card's choices side by side, the main one first. They stack when their words need the room. */
-export function ButtonRow({ buttons, neverStack }: Props) {
+export function ButtonRow({ buttons }: Props) {
   return (
-    <View style={[styles.row, !neverStack && styles.stackable]}>
+    <View style={styles.row}>
       {buttons
         .filter((button) => !!button)
         .map((button, index) => (
@@ -30,7 +28,6 @@ export function ButtonRow({ buttons, neverStack }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  stackable: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: space.sm },
 });

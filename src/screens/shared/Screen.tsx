@@ -28,8 +28,6 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
   /** Raises toasts by so many points, to keep them off a line at the foot of the content. */
   toastLift?: number;
-  /** The content celebrates a finished sheet itself, so that no banner is needed. */
-  showsSheet?: boolean;
   children: ReactNode;
 }
 
@@ -92,7 +90,7 @@ export function Screen(props: Props) {
         </View>
         {footer && <View style={[column.style, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
-      <CheerBanner skipsSheet={props.showsSheet} narrow={pushed} />
+      <CheerBanner top={insets.top} narrow={pushed} />
     </View>
   );
 }

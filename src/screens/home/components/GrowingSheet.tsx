@@ -1,78 +1,121 @@
-import { type Ref, useEffect, useRef } from 'react';
+import memoizeOne from 'memoize-one';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
-import { TilePaths, Tiles } from '@/components/common/Tiles';
+import Svg, { Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
+import type { LiveState } from '@/application/liveState/liveState';
+import { Tiles } from '@/components/common/Tiles';
 import { KeyframeView } from '@/components/motion/KeyframeView';
 import type { KeyframeHandle } from '@/components/motion/types';
-import { SHEET_SIZE } from '@/domain/progress/sheets';
-import { drawTiles, type TileColor, tileCorner, tileSpan } from '@/domain/tiles/drawTiles';
+import { categoryOf } from '@/domain/catalog';
+import { currentSheet, SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
+import { drawPanels, type TileColor, tileCorner, tileSpan } from '@/domain/tiles/drawTiles';
 import { TILE_SIZE } from '@/domain/tiles/motifs';
 import { motionMs, themed } from '@/theme';
+import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 
-/** The newest tile is drawn this many times its size and shrunk, so that it is sharp at its largest. */
-const ZOOM = 3.2;
-const AT_REST = 1.35 / ZOOM;
-/** Short, because a tap that lands during an animation is painted a frame later. */
-const ARRIVE = { scale: [1, 1, 1, 0.85, AT_REST], rotate: [-10, -10, -8, -4, 0] };
+const COLUMNS = 10;
+const SPAN = tileSpan(COLUMNS);
 const NONE: TileColor[] = [];
+/** The newest tile is drawn this many times its size and shrunk, so that it is sharp in flight. */
+const ZOOM = 2.8;
+const FLIGHT = { scale: [0.6, 0.9, 1, 1, 0.9, 1.25 / ZOOM], rotate: [-70, 0] };
 
-interface Props {
-  colors: readonly TileColor[];
-  columns: number;
-  pattern: number;
+/** The sheet being filled. Tiles from before the latest items have no category. */
+const sheetOf = memoizeOne(({ tally, catalog }: LiveState) => {
+  const { number, filled } = currentSheet(tally.total);
+  const newestFirst = squaresOf(tally.latest, 0, filled);
+  const colors = Array.from(
+    { length: filled },
+    (_, index) => categoryOf(catalog, newestFirst[filled - 1 - index]?.categoryId)?.color ?? null,
+  );
+  const [pattern, newest] = [number - 1, Math.max(0, filled - 1)];
+  const { x, y } = tileCorner(newest, COLUMNS);
+  const [ground, motif] = drawPanels([
+    { colors, columns: COLUMNS, pattern, from: newest, x: -x, y: -y },
+  ]);
+  return { colors, pattern, newest, ground, motif };
+});
+
+const useSheet = <T,>(select: (sheet: ReturnType<typeof sheetOf>) => T) =>
+  useDeferredLiveState(useShallow((state: LiveState) => select(sheetOf(state))));
+
+/** The tiles that have landed in a stretch of places. */
+function Landed({ from, to, pattern }: { from: number; to: number; pattern: number }) {
+  const own = useSheet(({ colors, newest }) => colors.slice(from, Math.min(to, newest)));
+  const colors = [...Array<TileColor>(from), ...own];
+  return drawPanels([{ colors, columns: COLUMNS, pattern, from }]).map((path, index) => (
+    <Path key={index} {...path} />
+  ));
 }
 
-/** Stands a little proud of the rest, which marks it under reduced motion too. */
-function NewestTile({ colors, columns, pattern, ref }: Props & { ref: Ref<KeyframeHandle> }) {
+function NewestMotif() {
+  return <Path {...useSheet(({ motif }) => motif)} />;
+}
+
+interface Props {
+  size: number;
+  /** Where a new tile flies in from, measured from the sheet's corner. */
+  source: { x: number; y: number };
+}
+
+/** Leaps from the +1 to its place, and stays a little proud, which marks it under reduced motion too. */
+function NewestTile({ size, source }: Props) {
   const styles = useStyles();
-  const index = colors.length - 1;
-  const { x, y } = tileCorner(index, columns);
-  const [width, height] = [tileSpan(columns), tileSpan(SHEET_SIZE / columns)];
-  const margin = (TILE_SIZE * (ZOOM - 1)) / 2;
-  const box = {
-    left: `${((x - margin) / width) * 100}%`,
-    top: `${((y - margin) / height) * 100}%`,
-    width: `${((TILE_SIZE * ZOOM) / width) * 100}%`,
-    height: `${((TILE_SIZE * ZOOM) / height) * 100}%`,
-  } as const;
+  const total = useDeferredLiveState(({ tally }) => tally.total);
+  const { x, y, fill } = useSheet(({ newest, ground }) => ({
+    ...tileCorner(newest, COLUMNS),
+    fill: ground?.fill,
+  }));
+  const flight = useRef<KeyframeHandle>(null);
+  const shown = useRef(total);
+  useLayoutEffect(() => {
+    if (total > shown.current) flight.current?.play();
+    shown.current = total;
+  }, [total]);
+  if (!fill) return null;
+
+  const unit = size / SPAN;
+  const side = TILE_SIZE * unit * ZOOM;
+  const frames = {
+    ...FLIGHT,
+    translateX: [source.x, (x + TILE_SIZE / 2) * unit],
+    translateY: [source.y, (y + TILE_SIZE / 2) * unit],
+  };
+  const box = { left: -side / 2, top: -side / 2, width: side, height: side, backgroundColor: fill };
   return (
-    <KeyframeView ref={ref} frames={ARRIVE} durationMs={motionMs.pop} style={[styles.newest, box]}>
-      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${TILE_SIZE} ${TILE_SIZE}`}>
-        <TilePaths paths={drawTiles({ colors, columns, pattern, from: index }).paths} />
+    <KeyframeView ref={flight} frames={frames} durationMs={motionMs.land} style={[styles.new, box]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}>
+        <NewestMotif />
       </Svg>
     </KeyframeView>
   );
 }
 
-/** The faint tiles are drawn once, and a tap redraws only the paths of its own colour. */
-export function GrowingSheet({ colors, columns, pattern }: Props) {
-  const newest = useRef<KeyframeHandle>(null);
-  const place = pattern * SHEET_SIZE + colors.length;
-  const shownPlace = useRef(place);
-  useEffect(() => {
-    if (place > shownPlace.current) newest.current?.play();
-    shownPlace.current = place;
-  }, [place]);
-
-  const { paths, width, height } = drawTiles({ colors, columns, pattern, count: SHEET_SIZE });
+/** Full rows share their paths. Each place in the open row has its own, so a tap draws one tile. */
+export function GrowingSheet({ size, source }: Props) {
+  const pattern = useSheet((sheet) => sheet.pattern);
+  const rowStart = useSheet(({ newest }) => newest - (newest % COLUMNS));
   return (
-    <View aria-hidden testID="sheet-tiles">
-      <Tiles colors={NONE} count={SHEET_SIZE} columns={columns} pattern={pattern} />
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${width} ${height}`}
-        style={StyleSheet.absoluteFill}
-      >
-        <TilePaths paths={paths} />
+    <View aria-hidden testID="sheet-tiles" style={{ width: size, height: size }}>
+      <Tiles onHero colors={NONE} count={SHEET_SIZE} columns={COLUMNS} pattern={pattern} />
+      <Svg width={size} height={size} viewBox={`0 0 ${SPAN} ${SPAN}`} style={StyleSheet.absoluteFill}>
+        <Landed from={0} to={rowStart} pattern={pattern} />
+        {Array.from({ length: COLUMNS - 1 }, (_, at) => (
+          <Landed key={at} from={rowStart + at} to={rowStart + at + 1} pattern={pattern} />
+        ))}
       </Svg>
-      {colors.length > 0 && (
-        <NewestTile ref={newest} colors={colors} columns={columns} pattern={pattern} />
-      )}
+      <NewestTile size={size} source={source} />
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  newest: { position: 'absolute', padding: 3, backgroundColor: colors.card, pointerEvents: 'none' },
+  new: {
+    position: 'absolute',
+    borderWidth: 4,
+    borderRadius: 6,
+    borderColor: colors.onHero,
+    pointerEvents: 'none',
+  },
 }));

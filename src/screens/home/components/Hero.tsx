@@ -1,152 +1,144 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { announce } from '@/components/announce';
 import { Card } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
-import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
-import { CountForYesterday } from '../../shared/logging/CountForYesterday';
-import { LogButton } from '../../shared/logging/LogButton';
-import { PresetChips } from '../../shared/logging/PresetChips';
-import type { RingTarget } from '../../shared/logging/ringTarget';
+import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
+import { sheetName } from '@/i18n/phrases';
+import { space } from '@/theme';
+import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
+import { CountForYesterday, useLateNight } from '../../shared/logging/CountForYesterday';
+import { LogButton, RingFill } from '../../shared/logging/LogButton';
+import { usePresetsSummary } from '../../shared/logging/usePresets';
+import type { HomeLayout } from '../hooks/useHomeLayout';
 import { useRingTarget } from '../hooks/useRingTarget';
-import { CountForAttack } from './CountForAttack';
+import { GrowingSheet } from './GrowingSheet';
+import { RingSentence } from './RingSentence';
+import { SideButton } from './SideButton';
 
-/** The most that the chips and their gap take beside the ring. */
-const BESIDE_WIDTH = 208;
-
-/** As tall whatever it says, so that the +1 under it never moves. */
-function useCaptionStyle() {
-  const scale = Math.min(useTextScale(), 2);
-  const stacked = scale > 1.15;
-  return [
-    styles.caption,
-    stacked && styles.stacked,
-    { height: stacked ? 44 * scale : MIN_TOUCH_SIZE },
-  ];
+export interface HeroProps {
+  onOpen(screen: 'Progress' | 'Journal' | 'Pile' | 'ItemEdit' | 'Challenge', params?: object): void;
+  onChooseDetails(): void;
+  /** The details for the next taps are open over it. */
+  covered?: boolean;
 }
 
-function Caption({ title, detail, fraction, onPress }: RingTarget) {
-  const navigation = useNavigation();
-  const wasFull = useRef(fraction >= 1);
-  useEffect(() => {
-    if (fraction >= 1 && !wasFull.current && typeof detail === 'string')
-      announce(`${title}. ${detail}`);
-    wasFull.current = fraction >= 1;
-  }, [fraction, title, detail]);
+function LiveRing({ size }: { size: number }) {
+  return <RingFill size={size} fraction={useRingTarget('fraction')} />;
+}
+
+function SheetName() {
+  const nth = useDeferredLiveState(({ tally }) => currentSheet(tally.total).number);
+  const isFull = useDeferredLiveState(({ tally }) => tally.total === nth * SHEET_SIZE);
   return (
-    <Tappable
-      testID="ring-target"
-      label={title}
-      // The figures are read too, and they change without this button rendering.
-      aria-label={undefined}
-      onPress={onPress ?? (() => navigation.navigate('Progress'))}
-      style={useCaptionStyle()}
+    <Typography
+      testID="sheet-name"
+      kind="overline"
+      tone={isFull ? 'accent' : 'onHeroMuted'}
+      maxFontSizeMultiplier={1.4}
+      style={styles.name}
     >
-      <Typography
-        kind="label"
-        tone="onHero"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.6}
-        style={styles.title}
-      >
-        {title}
-      </Typography>
-      <Typography kind="label" tone="onHeroMuted" numberOfLines={1} style={styles.detail}>
-        {detail}
-      </Typography>
-    </Tappable>
+      {isFull ? t('progress.sheetDone', { nth }) : sheetName(nth)}
+    </Typography>
   );
 }
 
-/** With the chips beside the ring, the arrow comes first, so that it is still over the +1. */
-function FirstItemPointer({ ringSize, chipsBeside }: Props) {
-  const overRing = { maxWidth: ringSize + BESIDE_WIDTH, paddingLeft: ringSize / 3 };
+function DetailsButton(props: { ringSize: number; onPress(): void }) {
+  const { label, names, color } = usePresetsSummary();
+  const isSet = names.length > 0;
   return (
-    <View
-      style={[useCaptionStyle(), styles.pointer, chipsBeside && [styles.pointerBeside, overRing]]}
-    >
-      <Typography kind="label" tone="onHero" centered style={styles.title}>
-        {t('home.firstItem')}
-      </Typography>
-      <Icon name="arrow-down" size={18} tone="accent" />
-    </View>
-  );
-}
-
-interface Props {
-  ringSize: number;
-  /** For a short screen. */
-  chipsBeside: boolean;
-}
-
-function RingAndButton({ ringSize, chipsBeside, chips }: Props & { chips: ReactNode }) {
-  const target = useRingTarget();
-  return (
-    <>
-      {target ? (
-        <Caption {...target} />
-      ) : (
-        <FirstItemPointer ringSize={ringSize} chipsBeside={chipsBeside} />
-      )}
-      <View style={chipsBeside ? styles.beside : styles.under}>
-        <LogButton holdForDetails size={ringSize} fraction={target?.fraction ?? 0} />
-        {chips}
-      </View>
-    </>
-  );
-}
-
-export function Hero(props: Props) {
-  const navigation = useNavigation();
-  const pile = (
-    <Chip
-      onHero
-      testID="add-pile"
-      label={t('logging.addPile')}
-      onPress={() => navigation.navigate('Pile')}
+    <SideButton
+      testID="tap-details"
+      icon={isSet ? 'pricetag' : 'pricetag-outline'}
+      label={label}
+      lines={isSet ? names : [t('logging.details')]}
+      filled={isSet}
+      color={color}
+      {...props}
     />
   );
+}
+
+/** The sheet, one sentence and the +1. Each part listens for itself, so a tap renders only what it moves. */
+export function Hero(props: HeroProps & { layout: HomeLayout }) {
+  const { onOpen, onChooseDetails, covered, layout } = props;
+  const { heroWidth, ringSize, sheetSize, lineHeight, padding, wordsBeside, cramped } = layout;
+  // It takes the place of the sheet's name, where no toast reaches and no thumb slips.
+  const isLate = !!useLateNight();
+  const line = { height: lineHeight };
+
+  const plusOne = {
+    x: wordsBeside ? heroWidth / 2 - padding : sheetSize / 2,
+    y: sheetSize + (wordsBeside ? 0 : lineHeight) + ringSize / 2,
+  };
+  const sheet = (
+    <Tappable testID="mosaic" label={t('home.openWall')} onPress={() => onOpen('Progress')}>
+      {!wordsBeside && !isLate && (
+        <View style={[styles.heading, line, { width: sheetSize }]}>
+          <SheetName />
+          <Typography kind="captionStrong" tone="onHeroMuted" maxFontSizeMultiplier={1.4}>
+            {t('home.wall')}
+          </Typography>
+          <Icon name="chevron-forward" size={14} tone="onHeroMuted" />
+        </View>
+      )}
+      <GrowingSheet size={sheetSize} source={plusOne} />
+    </Tappable>
+  );
+  const sentence = (
+    <RingSentence
+      beside={wordsBeside}
+      onPress={(type) => (type ? onOpen('Challenge', { type }) : onOpen('Progress'))}
+    />
+  );
+
   return (
-    <Card hero style={styles.hero}>
-      <RingAndButton
-        {...props}
-        chips={<PresetChips stacked={props.chipsBeside}>{pile}</PresetChips>}
-      />
-      {!props.chipsBeside && <CountForAttack />}
-      {!props.chipsBeside && <CountForYesterday />}
+    <Card hero style={[styles.hero, { width: heroWidth, paddingBottom: padding }]}>
+      {wordsBeside ? (
+        <View style={[styles.beside, { height: sheetSize, margin: padding, marginBottom: 0 }]}>
+          {sheet}
+          <View style={styles.words}>
+            {isLate ? <CountForYesterday /> : !cramped && <SheetName />}
+            {!(isLate && cramped) && sentence}
+          </View>
+        </View>
+      ) : (
+        <View style={styles.stacked}>
+          {isLate && (
+            <View style={[styles.heading, line]}>
+              <CountForYesterday />
+            </View>
+          )}
+          {sheet}
+          <View style={[styles.sentence, line]}>{sentence}</View>
+        </View>
+      )}
+      <View style={styles.controls}>
+        <DetailsButton ringSize={ringSize} onPress={onChooseDetails} />
+        <LogButton size={ringSize} covered={covered} onLongPress={() => onOpen('ItemEdit', {})}>
+          <LiveRing size={ringSize} />
+        </LogButton>
+        <SideButton
+          testID="add-pile"
+          icon="layers-outline"
+          label={t('home.pileTitle')}
+          lines={[t('home.pile')]}
+          ringSize={ringSize}
+          onPress={() => onOpen('Pile')}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 0, paddingTop: 0, paddingHorizontal: space.sm, paddingBottom: 10 },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-    paddingHorizontal: space.sm,
-  },
-  stacked: { flexDirection: 'column', justifyContent: 'center' },
-  pointer: { flexDirection: 'row', justifyContent: 'center' },
-  pointerBeside: {
-    width: '100%',
-    alignSelf: 'center',
-    flexDirection: 'row-reverse',
-    justifyContent: 'flex-end',
-  },
-  title: { flexShrink: 1, maxWidth: '100%' },
-  detail: { flexShrink: 0 },
-  under: { gap: space.sm },
-  beside: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-  },
+  hero: { padding: 0 },
+  stacked: { alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1, marginRight: 'auto' },
+  sentence: { alignSelf: 'stretch', paddingHorizontal: space.md },
+  beside: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, justifyContent: 'center' },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
 });

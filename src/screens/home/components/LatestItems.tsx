@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 import { Heading } from '@/components/common/Heading';
 import { Icon } from '@/components/common/Icon';
+import { Typography } from '@/components/common/Typography';
 import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import type { FoldedItem } from '@/services/types/queries/items';
-import { space } from '@/theme';
 import { useCalendar, useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { ClusterRow } from '../../shared/items/ClusterRow';
 import { ItemRow } from '../../shared/items/ItemRow';
+import { StartingCountRow } from '../../shared/progress/StartingCountRow';
 
 const ROWS = 5;
 
@@ -41,18 +42,25 @@ function LatestRow({ item, cluster }: FoldedItem) {
   );
 }
 
+/** The compiler does not memoise the rows of a list one by one, and a tap changes only the first. */
+const Row = memo(LatestRow);
+
 /** Taps join once they pause, so that nothing here is on a tap's path. */
 export function LatestItems() {
   const latest = useRead(['latest'], ({ items }) => items.latest(ROWS)).data;
-  if (!latest?.length) return null;
+  if (!latest) return null;
   return (
-    <View style={styles.list}>
+    <>
       <Heading title={t('home.latest')} />
       {latest.map(({ item, cluster }) => (
-        <LatestRow key={cluster?.oldest.seq ?? item.id} item={item} cluster={cluster} />
+        <Row key={cluster?.oldest.seq ?? item.id} item={item} cluster={cluster} />
       ))}
-    </View>
+      {latest.length === 0 && (
+        <>
+          <Typography tone="muted">{t('home.noLatest')}</Typography>
+          <StartingCountRow />
+        </>
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.sm } });

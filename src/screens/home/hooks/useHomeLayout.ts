@@ -1,52 +1,56 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColumn } from '@/components/layout/useColumn';
-import { useTextScale } from '@/theme';
+import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
 
-/** The header, counts, gaps, the ring's caption, the toast and the tab bar. */
-const FRAME_HEIGHT = 326;
-const CHIPS_HEIGHT = 56;
-const RING = { min: 144, max: 224 };
-/** The width that the chips need beside the ring. */
-const CHIPS_WIDTH = 140;
-/** The least that the cards which take the sheet's place can do with. */
-const SLOT_HEIGHT = 152;
+const TWO_COLUMNS_FROM = 700;
+const WIDEST = 1040;
+const TABS_HEIGHT = 58;
+/** A sheet that would be smaller than `alone` has the words beside it instead of above and below. */
+const LEAST_SHEET = { alone: 220, beside: 104 };
 
-export interface HomeLayout {
-  order: 'heroLast' | 'heroSecond' | 'heroFirst';
-  ringSize: number;
-  chipsBeside: boolean;
-  sheetColumns: number;
-  /** Set while the sheet is above the +1, which must not move whatever takes the sheet's place. */
-  slotHeight?: number;
-}
-
-const ringWithin = (room: number) => Math.floor(Math.min(RING.max, Math.max(RING.min, room)));
+export type HomeLayout = ReturnType<typeof useHomeLayout>;
 
 /**
- * Keeps what a tap changes in view and clear of the toast. A short screen has the chips beside the
- * ring and the sheet under it. With large text, or shorter still, the hero goes to the top.
+ * Sizes that keep all that a tap changes in view and clear of the toast. They follow the window and
+ * the text size, never the content, so the +1 cannot move. Only the sheet gives way to a low screen.
  */
-export function useHomeLayout(): HomeLayout {
-  const { height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const width = useColumn().innerWidth;
-  const scale = useTextScale();
-  if (scale > 1.15) {
-    const ringSize = ringWithin(height * 0.28);
-    return { order: 'heroFirst', ringSize, chipsBeside: false, sheetColumns: 20 };
-  }
-  const room = height - top - bottom - FRAME_HEIGHT;
-  const slotHeight = Math.max(SLOT_HEIGHT, Math.ceil(34 + 36 * scale + (width - 26) / 4));
-  const spare = room - slotHeight;
-  if (spare - CHIPS_HEIGHT >= RING.min) {
-    const ringSize = ringWithin(spare - CHIPS_HEIGHT);
-    return { order: 'heroLast', ringSize, chipsBeside: false, sheetColumns: 20, slotHeight };
-  }
+export function useHomeLayout() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const scale = Math.max(1, useTextScale());
+  const twoColumns = width >= TWO_COLUMNS_FROM;
+  const gutter = gutterFor(width) + Math.max(insets.left, insets.right);
+  const content = Math.min(width, twoColumns ? WIDEST : COLUMN) - 2 * gutter;
+  const widestHero = twoColumns ? Math.round(content * 0.6) : content;
+
+  const totalsHeight = Math.round(MIN_TOUCH_SIZE * Math.min(scale, 1.2)) + space.lg;
+  const toastRoom = scale > 1.3 ? 140 : 60;
+  const frame = insets.top + totalsHeight + TABS_HEIGHT + Math.max(insets.bottom, 6);
+  const room = height - frame - (twoColumns ? space.lg : toastRoom);
+
+  const [ringSize, padding] =
+    twoColumns && room > 800 ? [220, 20] : widestHero > 300 ? [164, 16] : [148, 12];
+  const lineHeight = Math.round(MIN_TOUCH_SIZE * Math.min(scale, 1.5));
+  const overRing = room - ringSize - space.sm - padding;
+  const widest = widestHero - 2 * padding;
+  const alone = Math.min(widest, overRing - 2 * lineHeight);
+  const wordsBeside = alone < LEAST_SHEET.alone;
+  const beside = Math.max(LEAST_SHEET.beside, Math.min(widest * 0.55, overRing - padding));
+  const sheetSize = Math.floor(wordsBeside ? beside : alone);
+
   return {
-    order: room >= RING.min ? 'heroSecond' : 'heroFirst',
-    ringSize: ringWithin(Math.min(spare, width - CHIPS_WIDTH)),
-    chipsBeside: true,
-    sheetColumns: spare >= RING.min - 24 ? 20 : 25,
+    twoColumns,
+    margin: (width - content) / 2,
+    heroWidth: twoColumns && !wordsBeside ? Math.max(340, sheetSize + 2 * padding) : widestHero,
+    totalsHeight,
+    toastRoom,
+    ringSize,
+    padding,
+    /** Of the line over the sheet, and of the sentence under it. */
+    lineHeight,
+    sheetSize,
+    wordsBeside,
+    /** Beside the sheet there is room for the sentence, but not for the sheet's name too. */
+    cramped: wordsBeside && sheetSize < 140 * scale,
   };
 }

@@ -4,7 +4,6 @@ import { isDay } from '@/domain/days';
 import { draftOf } from '@/domain/itemForm';
 import { DEFAULT_DETAILS } from '@/domain/items';
 import { useApp } from '../../shared/hooks/useApp';
-import { useToday } from '../../shared/hooks/useLiveState';
 import { detailsFromChips } from '../../shared/items/detailsFromChips';
 import type { ItemEditParams } from '../params';
 import { ItemForm } from './ItemForm';
@@ -12,12 +11,11 @@ import { ItemForm } from './ItemForm';
 /** A form that starts from the link's params and the chips beside +1. Only Save writes. */
 export function NewItem({ prefill }: { prefill: ItemEditParams }) {
   const app = useApp();
-  const today = useToday();
   const [start] = useState(() => {
     const chips = detailsFromChips(app);
     const category = categoryOf(app.liveState.getState().catalog, prefill.categoryId);
     return { ...chips, categoryId: category?.id ?? chips.categoryId };
   });
-  const day = isDay(prefill.day) ? prefill.day : today;
+  const day = isDay(prefill.day) ? prefill.day : start.day;
   return <ItemForm base={draftOf({ ...DEFAULT_DETAILS, ...start, day })} />;
 }

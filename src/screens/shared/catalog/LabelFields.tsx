@@ -14,7 +14,7 @@ interface FieldProps<T> {
   onChange(value: T): void;
 }
 
-function NewLabelChip({ kind, onSaved }: { kind: LabelKind; onSaved(id: string): void }) {
+export function NewLabelChip({ kind, onSaved }: { kind: LabelKind; onSaved(id: string): void }) {
   const { locked, start, dialog } = useNewLabel(kind, onSaved);
   return (
     <>

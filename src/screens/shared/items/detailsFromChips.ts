@@ -1,9 +1,9 @@
 import type { App } from '@/application/app';
-import { presetsOn } from '@/application/logging/commands';
+import { dayOfNextTap, presetsOn } from '@/application/logging/commands';
 import { detailsOf } from '@/domain/presets';
 
-/** What Home's chips would give a tap, for a form to start from. */
-export function detailsFromChips({ liveState }: App) {
-  const state = liveState.getState();
-  return detailsOf(presetsOn(state, state.today));
+/** What the next tap would get, for a form to start from. */
+export function detailsFromChips(app: App) {
+  const state = app.liveState.getState();
+  return { ...detailsOf(presetsOn(state, state.today)), day: dayOfNextTap(app) };
 }

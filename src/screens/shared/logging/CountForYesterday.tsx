@@ -1,34 +1,68 @@
 import { t } from 'i18next';
+import { View } from 'react-native';
+import { saveSettings } from '@/application/app';
 import { countForYesterday } from '@/application/items/commands';
-import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
+import { Icon } from '@/components/common/Icon';
+import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
+import { lateNightAt } from '@/domain/progress/lateNight';
+import { MIN_TOUCH_SIZE, radius, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useDeferredLiveState, useStoreValue } from '../hooks/useLiveState';
+import { useAttempt } from '../hooks/useAttempt';
+import { useDeferredStoreValue } from '../hooks/useLiveState';
 import { useUndoable } from '../hooks/useUndoable';
-import { HeroAction } from './HeroAction';
 
-function Offer({ onPage }: { onPage?: boolean }) {
+export function useLateNight() {
+  const { liveState, ticker, clock } = useApp();
+  const select = () => lateNightAt(liveState.getState(), clock.now());
+  useDeferredStoreValue(ticker, select);
+  return useDeferredStoreValue(liveState, select);
+}
+
+/** For a hero card. It offers to count a late bout for yesterday, then says so and can stop it. */
+export function CountForYesterday() {
   const app = useApp();
+  const styles = useStyles();
+  const attempt = useAttempt();
   const undoable = useUndoable();
-  const helps = useDeferredLiveState(({ tally }) =>
-    wouldHelpYesterday(tally, app.calendar, app.clock.now()),
-  );
+  const phase = useLateNight();
+  if (!phase) return null;
+
+  const counting = phase === 'counting';
+  const start = () => undoable(countForYesterday, (count) => t('home.movedToYesterday', { count }));
+  const stop = () => attempt(() => saveSettings(app, { countedForYesterday: null }));
+  const ink = counting ? 'onAccent' : 'accent';
   return (
-    helps && (
-      <HeroAction
-        testID="count-for-yesterday"
-        onPage={onPage}
-        icon="moon-outline"
-        label={t('home.countForYesterday')}
-        work={() => undoable(countForYesterday, (count) => t('home.movedToYesterday', { count }))}
-      />
-    )
+    <Tappable
+      testID={counting ? 'counting-for-yesterday' : 'count-for-yesterday'}
+      label={t(counting ? 'home.stopCountingForYesterday' : 'home.countForYesterday')}
+      onPress={counting ? stop : start}
+      style={styles.button}
+    >
+      <View style={[styles.pill, counting && styles.counting]}>
+        {!counting && <Icon name="moon" size={14} tone={ink} />}
+        <Typography kind="captionStrong" tone={ink} maxFontSizeMultiplier={1.4} style={styles.text}>
+          {t(counting ? 'home.countingForYesterday' : 'home.countForYesterday')}
+        </Typography>
+        {counting && <Icon name="close" size={14} tone={ink} />}
+      </View>
+    </Tappable>
   );
 }
 
-/** For a hero card. It shows in the night after a day has ended, and only when it would help. */
-export function CountForYesterday({ onPage }: { onPage?: boolean }) {
-  const { ticker, calendar } = useApp();
-  return (
-    useStoreValue(ticker, ({ now }) => isSmallHours(calendar, now)) && <Offer onPage={onPage} />
-  );
-}
+const useStyles = themed((colors) => ({
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingVertical: 5,
+    paddingHorizontal: 10,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  counting: { borderColor: colors.onHero, backgroundColor: colors.onHero },
+  text: { flexShrink: 1 },
+}));

@@ -1,78 +1,93 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { logOne, presetsOn } from '@/application/logging/commands';
+import type { App } from '@/application/app';
+import { logOne } from '@/application/logging/commands';
 import { announce } from '@/components/announce';
 import { PlusOne } from '@/components/common/PlusOne';
 import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
-import { useColors } from '@/theme';
+import { radius, themed, useColors } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useLiveState } from '../hooks/useLiveState';
+import { useCatalog } from '../hooks/useLiveState';
+import { usePresets } from './usePresets';
 
-interface Props {
-  /** The ring's diameter. */
-  size: number;
-  fraction: number;
-  /** Logs into this category, whatever the chips say. */
+const ringWidthOf = (size: number) => Math.max(8, Math.round(size / 21));
+
+/** The filled part of the ring. Its track is drawn apart, so that a tap does not draw it again. */
+export function RingFill({ size, fraction }: { size: number; fraction: number }) {
+  return (
+    <CircularProgress
+      size={size}
+      width={ringWidthOf(size)}
+      fill={fraction * 100}
+      rotation={0}
+      lineCap="round"
+      tintColor={useColors().onHero}
+    />
+  );
+}
+
+interface Tap {
+  /** Logs into this category, whatever is set for the next taps. */
   categoryId?: string;
-  /** A long press opens the item form. Without this, a press of any length counts one. */
-  holdForDetails?: boolean;
-  /** What a screen reader hears after a tap, when not today's count. */
+  /** What a screen reader hears after a tap, when not the day's count. */
   spokenCount?(): string;
 }
 
+export function logAndAnnounce(app: App, { categoryId, spokenCount }: Tap = {}) {
+  const { day } = logOne(app, categoryId ? { categoryId } : {});
+  function dayCount() {
+    const { tally, today } = app.liveState.getState();
+    const count = tally.days[day] ?? 0;
+    const inARow = app.notices.state.getState().bout?.count ?? 0;
+    if (day !== today) return t('home.movedToYesterday', { count });
+    const saysMore = inARow > 1 && inARow !== count;
+    return t(saysMore ? 'logging.announceBout' : 'logging.announce', { count, inARow });
+  }
+  announce(spokenCount ?? dayCount);
+}
+
+interface Props extends Tap {
+  /** The ring's diameter. */
+  size: number;
+  fraction?: number;
+  /** A `RingFill` that changes without this button rendering, in place of `fraction`. */
+  children?: ReactNode;
+  /** Without this, a press of any length counts one. */
+  onLongPress?(): void;
+  /** A sheet with a +1 of its own lies over it. */
+  covered?: boolean;
+}
+
 /** The +1 inside its progress ring, the same on every screen that has one. */
-export function LogButton({ size, fraction, categoryId, holdForDetails, spokenCount }: Props) {
+export function LogButton({ size, fraction = 0, children, onLongPress, covered, ...tap }: Props) {
   const app = useApp();
-  const navigation = useNavigation();
-  const colors = useColors();
-  const ringWidth = Math.max(7, Math.round(size / 21));
-  const color = useLiveState(
-    (state) =>
-      categoryOf(state.catalog, categoryId ?? presetsOn(state, state.today).categoryId)?.color,
-  );
-
-  const press = () => {
-    const { day } = logOne(app, categoryId ? { categoryId } : {});
-    function today() {
-      const count = app.liveState.getState().tally.days[day] ?? 0;
-      const inARow = app.notices.state.getState().bout?.count ?? 0;
-      const news = t('logging.announce', { count });
-      return inARow > 1 && inARow !== count
-        ? `${news}, ${t('home.inARow', { count: inARow })}`
-        : news;
-    }
-    announce(spokenCount ?? today);
-  };
-
-  const longPress = () => navigation.navigate('ItemEdit', {});
-
+  const styles = useStyles();
+  const inView = useInView();
+  const presets = usePresets();
+  const category = categoryOf(useCatalog(), tap.categoryId ?? presets.categoryId);
+  const ringWidth = ringWidthOf(size);
+  const { categoryId, spokenCount } = tap;
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
+      <View style={[styles.track, { borderWidth: ringWidth }]} />
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <CircularProgress
-          size={size}
-          width={ringWidth}
-          fill={fraction * 100}
-          rotation={0}
-          lineCap="round"
-          tintColor={colors.onHero}
-          backgroundColor={colors.heroTrack}
-        />
+        {children ?? <RingFill size={size} fraction={fraction} />}
       </View>
       <PlusOne
-        testID={useInView() ? 'log-one' : undefined}
+        testID={inView && !covered ? 'log-one' : undefined}
         size={size - 4 * ringWidth}
-        onPress={press}
-        color={color}
-        onLongPress={holdForDetails ? longPress : undefined}
+        color={category?.color}
+        onPress={() => logAndAnnounce(app, { categoryId, spokenCount })}
+        onLongPress={onLongPress}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
   frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-});
+  track: { ...StyleSheet.absoluteFill, borderRadius: radius.round, borderColor: colors.heroTrack },
+}));

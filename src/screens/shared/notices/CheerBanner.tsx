@@ -1,18 +1,21 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '@/components/announce';
 import { Icon } from '@/components/common/Icon';
+import { Tiles } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { Confetti } from '@/components/motion/Confetti';
 import { KeyframeView } from '@/components/motion/KeyframeView';
+import { daysBetween } from '@/domain/days';
 import type { Cheer } from '@/domain/progress/cheers';
+import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { MIN_TOUCH_SIZE, motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useDeferredStoreValue } from '../hooks/useLiveState';
+import { useDeferredStoreValue, useLiveState } from '../hooks/useLiveState';
 import { Emblem } from '../progress/Emblem';
+import { useSheet } from '../progress/useSheet';
 
 const ARRIVE = { translateY: [-40, 0], opacity: [0, 1] };
 
@@ -24,39 +27,60 @@ const newsOf = ({ goal, milestone, sheet }: Cheer) =>
     sheet && t('progress.sheetDone', { nth: sheet }),
   ].filter((news) => typeof news === 'string');
 
+/** The sheet itself in small, since the next tap starts a new one on Home. */
+function FinishedSheet({ nth }: { nth: number }) {
+  const styles = useStyles();
+  const startingCount = useLiveState(({ tally }) => tally.startingCount);
+  // Things past its end change nothing in it, so later taps do not change the key.
+  const { data, colors = [] } = useSheet(nth, { total: nth * SHEET_SIZE, startingCount });
+  const days = data?.days && !data.fromStart && daysBetween(data.days.first, data.days.last) + 1;
+  return (
+    <>
+      <Tiles colors={colors} count={SHEET_SIZE} columns={10} pattern={nth - 1} style={styles.sheet} />
+      <View testID="sheet-done" style={styles.text}>
+        <Typography testID="milestone" kind="label" tone="onAccent">
+          {t('progress.sheetDone', { nth })}
+        </Typography>
+        <Typography kind="caption" tone="onAccent">
+          {days ? t('progress.sheetTook', { count: days }) : t('progress.sheetJoins')}
+        </Typography>
+      </View>
+    </>
+  );
+}
+
 interface Props {
-  skipsSheet?: boolean;
+  /** How far down its parent it stands. */
+  top: number;
   /** Leaves the buttons at both ends of the header in view. */
   narrow?: boolean;
 }
 
-function Celebration({ cheer, skipsSheet, narrow }: Props & { cheer: Cheer }) {
+function Celebration({ cheer, top, narrow }: Props & { cheer: Cheer }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const { goal, milestone } = cheer;
+  const { goal, milestone, sheet } = cheer;
   const news = newsOf(cheer);
   const spoken = news.join('. ');
   useEffect(() => announce(spoken), [spoken]);
   return (
     <View style={[styles.stage, { top }, narrow && styles.narrow]}>
       <Confetti />
-      {(goal ?? milestone ?? !skipsSheet) && (
-        <KeyframeView
-          playOnMount
-          frames={ARRIVE}
-          durationMs={motionMs.arrive}
-          style={styles.banner}
-        >
-          {milestone && !goal ? (
-            <Emblem milestone={milestone} />
-          ) : (
-            <Icon name={goal ? 'trophy' : 'grid'} size={26} tone="onAccent" />
-          )}
-          <Typography testID="milestone" kind="label" tone="onAccent" style={styles.text}>
-            {news[0]}
-          </Typography>
-        </KeyframeView>
-      )}
+      <KeyframeView playOnMount frames={ARRIVE} durationMs={motionMs.arrive} style={styles.banner}>
+        {sheet && news.length === 1 ? (
+          <FinishedSheet nth={sheet} />
+        ) : (
+          <>
+            {milestone && !goal ? (
+              <Emblem milestone={milestone} />
+            ) : (
+              <Icon name="trophy" size={26} tone="onAccent" />
+            )}
+            <Typography testID="milestone" kind="label" tone="onAccent" style={styles.text}>
+              {news[0]}
+            </Typography>
+          </>
+        )}
+      </KeyframeView>
     </View>
   );
 }
@@ -97,5 +121,6 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.bar,
     backgroundColor: colors.accent,
   },
+  sheet: { width: 40, backgroundColor: colors.hero },
   text: { flexShrink: 1 },
 }));

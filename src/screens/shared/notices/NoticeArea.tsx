@@ -1,19 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { Notice } from '@/application/notices';
 import { useColumn } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import { useApp } from '../hooks/useApp';
 import { useDeferredStoreValue, useStoreValue } from '../hooks/useLiveState';
 import { FailedToast, LoggedToast, SpokenToast, UndoToast, UnsavedTapsToast } from './toasts';
 
+/** One tap's toast is like the last one's here, so that a further tap renders only its words. */
+const LOGGED = { kind: 'logged' } as const;
+const listOf = ({ notices }: { notices: Notice[] }) =>
+  notices.map((notice) => (notice.kind === 'logged' ? LOGGED : notice));
+
 /**
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
- * displaced moves over the header for the rest of its time, clear of the counts and the +1.
+ * displaced moves over the header for the rest of its time, clear of the +1.
  */
 export function NoticeArea({ lift = 0 }: { lift?: number }) {
   const { notices, taps } = useApp();
   const column = useColumn();
-  const list = useDeferredStoreValue(notices.state, (state) => state.notices);
+  const list = useDeferredStoreValue(notices.state, useShallow(listOf));
   const justExpired = useDeferredStoreValue(notices.state, (state) => state.justExpired);
   const [height, setHeight] = useState(0);
   const unsaved = useStoreValue(taps.failure, (failure) => failure);
@@ -38,7 +45,7 @@ export function NoticeArea({ lift = 0 }: { lift?: number }) {
       )}
       <View style={foot} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {unsaved && !newest && <UnsavedTapsToast {...unsaved} />}
-        {newest?.kind === 'logged' && <LoggedToast quantity={newest.quantity} />}
+        {newest?.kind === 'logged' && <LoggedToast />}
         {newest?.kind === 'undo' && <UndoToast notice={newest} testID="toast-undo" />}
         {newest?.kind === 'info' && <SpokenToast text={newest.text} />}
         {newest?.kind === 'failed' && <FailedToast notice={newest} />}

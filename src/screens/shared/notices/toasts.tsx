@@ -18,13 +18,18 @@ export function SpokenToast(props: { text: string; children?: ReactNode }) {
   return <Toast {...props} />;
 }
 
-function LoggedText({ quantity }: { quantity: number }) {
-  const count = useDeferredStoreValue(useApp().notices.state, ({ bout }) => bout?.count ?? 0);
+function LoggedText() {
+  const { state } = useApp().notices;
+  const count = useDeferredStoreValue(state, ({ bout }) => bout?.count ?? 0);
+  const quantity = useDeferredStoreValue(
+    state,
+    ({ notices }) => notices.find((one) => one.kind === 'logged')?.quantity ?? 1,
+  );
   return count > 1 ? t('home.inARow', { count }) : t('notices.logged', { count: quantity });
 }
 
 /** Looks up the newest item only when pressed, so that further taps change only its words. */
-export function LoggedToast({ quantity }: { quantity: number }) {
+export function LoggedToast() {
   const app = useApp();
   const navigation = useNavigation();
   const attempt = useAttempt({ overlap: true });
@@ -41,7 +46,7 @@ export function LoggedToast({ quantity }: { quantity: number }) {
     navigation.navigate('ItemEdit', { id, shown });
   }
   return (
-    <Toast text={<LoggedText quantity={quantity} />}>
+    <Toast text={<LoggedText />}>
       <ToastButton
         testID="toast-undo"
         label={t('common.undo')}

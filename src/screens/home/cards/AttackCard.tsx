@@ -1,13 +1,15 @@
 import { t } from 'i18next';
 import type { LiveState } from '@/application/liveState/liveState';
 import { presetsOn, setPresets } from '@/application/logging/commands';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { categoryOf } from '@/domain/catalog';
 import { statusOf } from '@/domain/challenges/status';
 import { useApp } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
-import { HeroAction } from '../../shared/logging/HeroAction';
+import { HomeCard, type Ranked } from './HomeCard';
 
-/** The category of an attack in play, when the chips say another. */
+/** The category of an attack in play, when the next taps would go to another. */
 function missedCategory(state: LiveState, now: number) {
   const { tally, catalog, today } = state;
   const attack = tally.runs.find(
@@ -17,18 +19,23 @@ function missedCategory(state: LiveState, now: number) {
   return category && category.id !== presetsOn(state, today).categoryId ? category : undefined;
 }
 
-export function CountForAttack({ onPage }: { onPage?: boolean }) {
+export function AttackCard({ next }: Ranked) {
   const app = useApp();
+  const attempt = useAttempt();
+  const guard = useDoubleTapGuard();
   const category = useDeferredLiveState((state) => missedCategory(state, app.clock.now()));
+  if (!category) return next;
+  const choose = () => {
+    guard();
+    void attempt(() => setPresets(app, { categoryId: category.id }));
+  };
   return (
-    category && (
-      <HeroAction
-        testID="count-for-attack"
-        onPage={onPage}
-        icon="locate-outline"
-        label={t('home.countForAttack', { category: category.name })}
-        work={() => setPresets(app, { categoryId: category.id })}
-      />
-    )
+    <HomeCard
+      testID="attack-card"
+      icon="locate-outline"
+      title={t('home.attackTitle', { category: category.name })}
+      detail={t('home.attackDetail')}
+      actions={[{ testID: 'count-for-attack', label: t('home.countForAttack'), color: category.color, onPress: choose }]}
+    />
   );
 }

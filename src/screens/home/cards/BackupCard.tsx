@@ -1,17 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { t } from 'i18next';
-import { Suspense, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
 import { saveSettings } from '@/application/app';
 import { readSinceBackup, syncsNowhere } from '@/application/transfer/secondCopy';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { Typography } from '@/components/common/Typography';
 import { useInView } from '@/components/layout/inView';
 import { isBackupDue } from '@/domain/transfer/secondCopy';
 import { causeText } from '@/i18n/phrases';
-import { space } from '@/theme';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useLiveState, useStoreValue, useToday } from '../../shared/hooks/useLiveState';
@@ -19,6 +14,7 @@ import { useRead } from '../../shared/hooks/useRead';
 import { backupResultText } from '../../shared/transfer/backupResultText';
 import { useBackupAge } from '../../shared/transfer/useBackupAge';
 import { WasItSaved } from '../../shared/transfer/WasItSaved';
+import { HomeCard, type Ranked } from './HomeCard';
 
 function Mention() {
   const app = useApp();
@@ -51,33 +47,32 @@ function Mention() {
   }
 
   return (
-    <Card testID="backup-hint">
-      <Typography kind="label">{title}</Typography>
-      <Typography kind="caption" tone="muted">
-        {t('transfer.secondCopy.hint')}
-      </Typography>
+    <HomeCard
+      testID="backup-hint"
+      icon="shield-checkmark-outline"
+      title={title}
+      detail={t('transfer.secondCopy.hint')}
+      actions={[
+        {
+          testID: 'backup-hint-save',
+          label: t('transfer.backup.save'),
+          disabled: percent !== null,
+          onPress: () => report(transfer.saveBackup()),
+        },
+      ]}
+      dismiss={{
+        testID: 'backup-hint-dismiss',
+        label: t('transfer.secondCopy.dismiss'),
+        onPress: () => attempt(() => saveSettings(app, { backupHint: 'dismissed' })),
+      }}
+    >
       {percent !== null && <ProgressBar fraction={percent / 100} />}
-      <View style={styles.actions}>
-        <Button
-          testID="backup-hint-dismiss"
-          variant="plain"
-          label={t('transfer.secondCopy.dismiss')}
-          onPress={() => attempt(() => saveSettings(app, { backupHint: 'dismissed' }))}
-        />
-        <Button
-          testID="backup-hint-save"
-          variant="plain"
-          label={t('transfer.backup.save')}
-          disabled={percent !== null}
-          onPress={() => report(transfer.saveBackup())}
-        />
-      </View>
       <WasItSaved onSaved={() => report(transfer.confirmSaved())} />
-    </Card>
+    </HomeCard>
   );
 }
 
-function WhenDue() {
+function WhenDue({ next }: Ranked) {
   const { ticker } = useApp();
   const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
   const { data } = useRead(['sinceBackup'], readSinceBackup);
@@ -88,49 +83,40 @@ function WhenDue() {
     ticker,
     ({ now }) => isCurrent && isBackupDue(data.things, data.since, now),
   );
-  return onlyCopy && due && <Mention />;
+  return onlyCopy && due ? <Mention /> : next;
 }
 
-function UnfinishedRestore() {
+/** Where nothing syncs, mentions a backup that is due: on one day, and not again until the next. */
+export function BackupCard({ next }: Ranked) {
+  const mayShow = useLiveState(
+    ({ settings: { backupHint }, today }) => backupHint === null || backupHint === today,
+  );
+  return mayShow ? <WhenDue next={next} /> : next;
+}
+
+export function UnfinishedRestoreCard({ next }: Ranked) {
   const app = useApp();
   const attempt = useAttempt();
   const linkTo = useLinkTo();
   const { transfer } = useFeatures();
-  if (useStoreValue(transfer.backup.status, ({ phase }) => phase === 'working')) return null;
+  const unfinished = useLiveState(({ settings }) => settings.restoreUnfinished);
+  const working = useStoreValue(transfer.backup.status, ({ phase }) => phase === 'working');
+  if (!unfinished || working) return next;
   function restoreAgain() {
     linkTo('/settings');
     void transfer.chooseBackup();
   }
   return (
-    <Card testID="restore-unfinished">
-      <Typography kind="label">{t('transfer.failedTitle.restoring')}</Typography>
-      <Typography kind="caption" tone="muted">
-        {t('transfer.failedAfter.restoring')}
-      </Typography>
-      <View style={styles.actions}>
-        <Button
-          variant="plain"
-          label={t('common.dismiss')}
-          onPress={() => attempt(() => saveSettings(app, { restoreUnfinished: false }))}
-        />
-        <Button variant="plain" label={t('transfer.backup.restore')} onPress={restoreAgain} />
-      </View>
-    </Card>
+    <HomeCard
+      testID="restore-unfinished"
+      icon="alert-circle-outline"
+      title={t('transfer.failedTitle.restoring')}
+      detail={t('transfer.failedAfter.restoring')}
+      actions={[{ selected: true, label: t('transfer.backup.restore'), onPress: restoreAgain }]}
+      dismiss={{
+        label: t('common.dismiss'),
+        onPress: () => attempt(() => saveSettings(app, { restoreUnfinished: false })),
+      }}
+    />
   );
 }
-
-/**
- * Tells of a restore that did not finish. Otherwise, where nothing syncs, it mentions a backup that
- * is due: on one day, and not again until the next.
- */
-export function BackupCard() {
-  const mayShow = useLiveState(
-    ({ settings: { backupHint }, today }) => backupHint === null || backupHint === today,
-  );
-  const unfinished = useLiveState(({ settings }) => settings.restoreUnfinished);
-  return <Suspense>{unfinished ? <UnfinishedRestore /> : mayShow && <WhenDue />}</Suspense>;
-}
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-});

@@ -1,0 +1,109 @@
+import { t } from 'i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { tickTask } from '@/application/challenges/commands';
+import { isSprinting } from '@/application/challenges/currentRuns';
+import type { LiveState } from '@/application/liveState/liveState';
+import { taskTitleAndText } from '@/application/nudges/notifications';
+import { announce } from '@/components/announce';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { type EventTask, taskOn } from '@/domain/nudges/asks';
+import { useApp, useFeatures } from '../../shared/hooks/useApp';
+import { useAttempt } from '../../shared/hooks/useAttempt';
+import {
+  useDeferredLiveState,
+  useDeferredStoreValue,
+  useStoreValue,
+} from '../../shared/hooks/useLiveState';
+import { useTwoMinutes } from '../hooks/useTwoMinutes';
+import { HomeCard, type Ranked } from './HomeCard';
+
+function useTimerAction() {
+  const app = useApp();
+  const { twoMinutes } = useFeatures().nudges;
+  const running = useTwoMinutes() !== null;
+  function start() {
+    twoMinutes.start();
+    announce(t('nudges.timerStarted'));
+  }
+  return {
+    testID: 'small-step-timer',
+    icon: running ? 'stop-outline' : 'timer-outline',
+    label: t(running ? 'nudges.stopTimer' : 'nudges.twoMinutes'),
+    disabled: useDeferredStoreValue(app.ticker, () => isSprinting(app)),
+    onPress: running ? twoMinutes.stop : start,
+  } as const;
+}
+
+function Step() {
+  const { steps } = useFeatures().nudges;
+  const { text, category } = useStoreValue(steps.state, (all) => all);
+  const timer = useTimerAction();
+  function shuffle() {
+    steps.shuffle();
+    announce(steps.state.getState().text);
+  }
+  return (
+    <HomeCard
+      testID="small-step"
+      icon="footsteps-outline"
+      title={text}
+      detail={category ? t('nudges.stepIn', { category }) : t('nudges.step')}
+      actions={[
+        timer,
+        {
+          testID: 'small-step-shuffle',
+          icon: 'shuffle-outline',
+          label: t('nudges.shuffle'),
+          onPress: shuffle,
+        },
+      ]}
+    />
+  );
+}
+
+function Task({ task }: { task: EventTask }) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const guard = useDoubleTapGuard();
+  const timer = useTimerAction();
+  const wording = taskTitleAndText(task);
+  if (!wording) return <Step />;
+  const { run, day, done } = task;
+
+  const toggle = () =>
+    attempt(async () => {
+      guard();
+      await tickTask(app, run.id, day, !done);
+      app.haptics.play(done ? 'tap' : 'success');
+    });
+
+  return (
+    <HomeCard
+      testID="small-step"
+      icon="leaf-outline"
+      title={wording.text}
+      detail={wording.title}
+      actions={[
+        {
+          testID: 'small-step-tick',
+          role: 'checkbox',
+          selected: done,
+          icon: done ? undefined : 'ellipse-outline',
+          label: t(done ? 'nudges.taskDone' : 'nudges.tick'),
+          onPress: toggle,
+        },
+        !done && timer,
+      ]}
+    />
+  );
+}
+
+/** One thing to do now: today's task in a joined event, and otherwise a two-minute step. */
+export function SmallStepCard({ next }: Ranked) {
+  const shown = useDeferredLiveState(({ settings }) => settings.smallSteps);
+  const task = useDeferredLiveState(
+    useShallow(({ tally, today }: LiveState) => taskOn(tally.runs, today)),
+  );
+  if (!shown) return next;
+  return task ? <Task task={task} /> : <Step />;
+}
