@@ -21,6 +21,9 @@
       #root {
         display: flex;
       }
+      [data-dims]:enabled:active {
+        opacity: 0.65;
+      }
       #splash {
         margin: auto;
         padding: 24px;

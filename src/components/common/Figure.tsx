@@ -1,5 +1,5 @@
-import { Text, type TextProps } from 'react-native';
 import { type ColorName, type, useColors } from '@/theme';
+import { textElement, type TextProps } from './textElement';
 
 interface Props extends TextProps {
   /** In points, whatever the user's text size: the caller fits it to the room there is. */
@@ -11,5 +11,5 @@ interface Props extends TextProps {
 export function Figure({ size, tone = 'text', style, ...rest }: Props) {
   const color = useColors()[tone];
   const sized = { fontSize: size, lineHeight: Math.round(size * 1.2), color };
-  return <Text allowFontScaling={false} style={[type.figure, sized, style]} {...rest} />;
+  return textElement({ allowFontScaling: false, style: [type.figure, sized, style], ...rest });
 }

@@ -1,6 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type ColorName, useColors } from '@/theme';
+import { textElement } from './textElement';
 
 export type IconName = keyof typeof glyphs;
 
@@ -13,15 +14,12 @@ interface Props {
 /** An Ionicons glyph. It is decoration: the control around it carries the label. */
 export function Icon({ name, size = 22, tone = 'primary' }: Props) {
   const color = useColors()[tone];
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size }]}
-    >
-      {String.fromCodePoint(glyphs[name])}
-    </Text>
-  );
+  return textElement({
+    'aria-hidden': true,
+    allowFontScaling: false,
+    style: [styles.glyph, { color, fontSize: size, lineHeight: size, width: size }],
+    children: String.fromCodePoint(glyphs[name]),
+  });
 }
 
 const styles = StyleSheet.create({

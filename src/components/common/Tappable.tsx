@@ -1,36 +1,35 @@
+import type { ReactNode, Ref } from 'react';
 import {
-  type GestureResponderEvent,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
-  StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+type Aria = Extract<keyof PressableProps, `aria-${string}`>;
+type PhoneOnly = 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction';
+
+export interface TappableProps extends Pick<PressableProps, 'testID' | 'role' | Aria | PhoneOnly> {
   /** What a screen reader says. */
   label: string;
+  onPress?(): void;
+  onLongPress?(): void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+  children?: ReactNode;
 }
 
-/** In a browser, Space presses only buttons unless it is handled; tabs and choices need it too. */
-const pressOnSpace = (onPress: PressableProps['onPress']): object => ({
-  onKeyDown(event: GestureResponderEvent & { key?: string }) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress?.(event);
-  },
-});
-
 /** Anything that can be tapped and has a look of its own. It dims while pressed. */
-export function Tappable({ label, role = 'button', style, disabled, ...rest }: TappableProps) {
+export function Tappable({ label, role = 'button', onPress, style, ...rest }: TappableProps) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(role !== 'button' && !disabled && pressOnSpace(rest.onPress))}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />
   );

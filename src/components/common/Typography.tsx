@@ -1,5 +1,6 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cappedAt, type ColorName, type, type TypeName, useInks } from '@/theme';
+import { textElement, type TextProps } from './textElement';
 
 interface Props extends TextProps {
   kind?: TypeName;
@@ -17,19 +18,12 @@ export function Typography({
   ...rest
 }: Props) {
   const inks = useInks();
-  return (
-    <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[
-        styles[kind],
-        centered && styles.centered,
-        cappedAt(kind, maxFontSizeMultiplier ?? 2),
-        inks[tone],
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  const capped = cappedAt(kind, maxFontSizeMultiplier ?? 2);
+  return textElement({
+    maxFontSizeMultiplier,
+    style: [styles[kind], centered && styles.centered, capped, inks[tone], style],
+    ...rest,
+  });
 }
 
 const styles = StyleSheet.create({ ...type, centered: { textAlign: 'center' } });

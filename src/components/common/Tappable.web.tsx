@@ -1,0 +1,82 @@
+import type { MouseEvent, PointerEvent, Ref } from 'react';
+import { cssSheet, domStyle } from './domStyle';
+import type { TappableProps } from './Tappable';
+
+const LONG_PRESS_MS = 500;
+/** A pointer that travels further than this is dragging. */
+const SLOP = 10;
+
+/** The last press on something that can be held. */
+let press: { x: number; y: number; timer: number; held?: EventTarget } | undefined;
+const stopHolding = () => clearTimeout(press?.timer);
+
+const longPressHandlers = (onLongPress: () => void) => ({
+  onPointerDown({ button, clientX: x, clientY: y, currentTarget }: PointerEvent) {
+    stopHolding();
+    if (button !== 0) return;
+    const timer = window.setTimeout(() => {
+      press = { x, y, timer, held: currentTarget };
+      onLongPress();
+    }, LONG_PRESS_MS);
+    press = { x, y, timer };
+  },
+  onPointerMove({ clientX, clientY }: PointerEvent) {
+    if (press && Math.hypot(clientX - press.x, clientY - press.y) > SLOP) stopHolding();
+  },
+  onPointerUp: stopHolding,
+  onPointerLeave: stopHolding,
+  onContextMenu: (event: MouseEvent) => event.preventDefault(),
+});
+
+/** A key's click has no `detail`. */
+const endsLongPress = (event: MouseEvent) =>
+  event.detail > 0 && press?.held === event.currentTarget;
+
+/**
+ * The browser's own button, which `public/index.html` dims while pressed. A Pressable would render
+ * again for each hover, focus, press and release.
+ */
+export function Tappable(props: TappableProps) {
+  const { label, role, onPress, onLongPress, style, testID, ref, ...others } = props;
+  const { accessibilityHint, accessibilityActions, onAccessibilityAction, ...attributes } = others;
+  return (
+    <button
+      type="button"
+      ref={ref as Ref<HTMLButtonElement>}
+      role={role ?? 'button'}
+      aria-label={label}
+      aria-disabled={props.disabled || undefined}
+      data-testid={testID}
+      data-dims
+      onClick={(event) => {
+        event.stopPropagation();
+        if (!(onLongPress && endsLongPress(event))) onPress?.();
+      }}
+      {...(onLongPress && longPressHandlers(onLongPress))}
+      {...domStyle([styles.reset$raw, style, props.disabled && styles.disabled])}
+      {...attributes}
+    />
+  );
+}
+
+const styles = cssSheet({
+  // Lays a button out as a View.
+  reset$raw: {
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: 0,
+    alignItems: 'stretch',
+    position: 'relative',
+    zIndex: 0,
+    boxSizing: 'border-box',
+    minHeight: 0,
+    minWidth: 0,
+    margin: 0,
+    padding: 0,
+    border: '0 solid',
+    backgroundColor: 'transparent',
+    cursor: 'pointer',
+    touchAction: 'manipulation',
+  },
+  disabled: { opacity: 0.5, cursor: 'default' },
+});
