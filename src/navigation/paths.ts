@@ -27,6 +27,8 @@ export const STACK_PATHS: Record<StackName, string | object> = {
     stringify: { type: (type: RunType) => SLUGS[type] ?? type },
   },
   RunSummary: 'challenges/summary',
+  Past: 'challenges/past',
+  GoalEnding: 'progress/ending',
   Journal: 'journal',
   JournalEntry: 'journal/entry',
   Upgrade: 'upgrade',

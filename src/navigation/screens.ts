@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { CatalogScreen } from '@/screens/catalog/CatalogScreen';
 import { ChallengeScreen } from '@/screens/challenges/ChallengeScreen';
 import { ChallengesScreen } from '@/screens/challenges/ChallengesScreen';
+import { PastScreen } from '@/screens/challenges/PastScreen';
 import { RunSummaryScreen } from '@/screens/challenges/RunSummaryScreen';
 import { DecideScreen } from '@/screens/decide/DecideScreen';
 import { KeptScreen } from '@/screens/decide/KeptScreen';
@@ -15,6 +16,7 @@ import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { JournalExportScreen } from '@/screens/journal/export/JournalExportScreen';
 import { JournalEntryScreen } from '@/screens/journal/JournalEntryScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
+import { GoalEndingScreen } from '@/screens/progress/GoalEndingScreen';
 import { GoalScreen } from '@/screens/progress/GoalScreen';
 import { PictureScreen } from '@/screens/progress/PictureScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
@@ -40,6 +42,8 @@ export const screens = {
   Catalog: () => CatalogScreen,
   Challenge: () => ChallengeScreen,
   RunSummary: () => RunSummaryScreen,
+  Past: () => PastScreen,
+  GoalEnding: () => GoalEndingScreen,
   Journal: () => JournalScreen,
   JournalEntry: () => JournalEntryScreen,
   Upgrade: () => UpgradeScreen,

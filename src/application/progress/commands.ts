@@ -1,31 +1,43 @@
-import { GOAL_ID, repaced, type GoalPlan } from '@/domain/progress/goal';
+import { arrangeGoals, isSamePlan, isWithin, repaced, type GoalPlan, type Repacing } from '@/domain/progress/goal';
 import type { StartingCount } from '@/domain/records';
 import type { App } from '../app';
-import { deleteRecords, upsert } from '../records';
+import { deleteRecords, editRecords, reviseRecords, upsert } from '../records';
 
 /** The starting count that the user types has the same id on every device. Imports add others. */
 export const OWN_START_ID = 'own';
 
-/** A new or changed goal takes its pace from today. */
-export const saveGoal = (app: App, goalPlan: GoalPlan) =>
+/**
+ * Sets a goal, or changes the one named, with its pace from today. One that runs today replaces the
+ * goal that was running. One that starts later leaves it alone.
+ */
+export const saveGoal = (app: App, goalPlan: GoalPlan, goalId?: string) =>
   app.write(async (tables) => {
     const { target, startDay, endDay } = goalPlan;
-    const [goal] = await tables.records.live('goal');
-    if (goal?.target === target && goal.startDay === startDay && goal.endDay === endDay) return;
+    const [now, today] = [app.clock.now(), app.today()];
+    const goals = await tables.records.live('goal');
+    const same = goals.find((goal) => isSamePlan(goal, goalPlan) && goal.id === (goalId ?? goal.id));
+    const runsToday = isWithin(goalPlan, today);
+    if (same && (!runsToday || same === arrangeGoals(goals, today).current)) return;
+
+    // Two devices that set the same goal end up with one.
+    const id = goalId ?? same?.id ?? `goal-${target}-${startDay}-${endDay}`;
+    const rivals = goals.filter((goal) => runsToday && goal.id !== id && isWithin(goal, today));
+    const rivalIds = rivals.map((goal) => goal.id);
+    await reviseRecords(tables, 'goal', rivalIds, () => ({ replaced: true }), now);
+    const fields = { target, startDay, endDay, paceDay: today, replaced: false, deleted: false };
+    await upsert(tables, 'goal', id, fields, now);
     await tables.settings.save({ goalOffered: true });
-    const fields = { target, startDay, endDay, paceDay: app.today(), deleted: false };
-    await upsert(tables, 'goal', GOAL_ID, fields, app.clock.now());
   });
 
-/** Keeps the target and the daily rate, and moves the end so that nothing is behind. */
-export async function repaceGoal(app: App) {
+/** Starts the running goal's pace again from today, so that nothing is behind. */
+export async function repaceGoal(app: App, keeping: Repacing) {
   const { goal } = app.liveState.getState().tally;
-  const plan = goal && repaced(goal, app.today());
-  if (plan) await saveGoal(app, plan);
-  return plan;
+  if (!goal) return;
+  const { id, endDay, paceDay } = repaced(goal, keeping, app.today()).record;
+  await editRecords(app, 'goal', [id], () => ({ endDay, paceDay }));
 }
 
-export const deleteGoal = (app: App) => deleteRecords(app, 'goal', [GOAL_ID]);
+export const deleteGoal = (app: App, goalId: string) => deleteRecords(app, 'goal', [goalId]);
 
 export const saveStartingCount = (app: App, start: Pick<StartingCount, 'count' | 'day'>) =>
   app.write((tables) =>

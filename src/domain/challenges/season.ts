@@ -42,7 +42,8 @@ function seasonStatus({ run }: RunCounts, { today }: CurrentTime): SeasonStatus 
   const openDays = Array.from({ length: LATE_DAYS + 1 }, (_, late) => day - late).filter(isTask);
   const count = taskDays.filter((one) => run.completedDays.includes(one)).length;
   const state = count === taskCount ? 'completed' : openDays.length ? 'active' : 'failed';
-  const live = state === 'active';
+  // A late joiner can have completed it while tasks from before the joining are still open.
+  const live = openDays.some((one) => !run.completedDays.includes(one)) || state === 'active';
   const fraction = count / taskCount;
   const met = run.completedDays.includes(day);
   const dayTarget = isTask(day) ? { done: count, target: taskCount, met, day } : null;

@@ -13,7 +13,7 @@ export function closedStatus(counts: RunCounts): RunStatus {
   const status = RULES[type].status(counts, { now: closedAt ?? 0, today: closedDay ?? startDay });
   return {
     ...status,
-    state: status.live ? 'abandoned' : status.state,
+    state: status.state === 'active' ? 'abandoned' : status.state,
     live: false,
     waiting: false,
   };
@@ -43,8 +43,8 @@ export const isSummaryDue = (status: RunStatus) =>
 
 /** Whether a closed run could still be won. Its type's slot must be free too. */
 export function canCarryOn(counts: RunCounts, time: CurrentTime) {
-  const { live, waiting } = statusOf({ ...counts, run: { ...counts.run, ...REOPENED } }, time);
-  return live || !!waiting;
+  const status = statusOf({ ...counts, run: { ...counts.run, ...REOPENED } }, time);
+  return (status.live && status.state === 'active') || !!status.waiting;
 }
 
 /** The highest count among the runs that were finished; 0 for none. */

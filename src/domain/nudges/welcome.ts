@@ -2,10 +2,11 @@ import type { Calendar } from '../calendar';
 import { addDays, type Day } from '../days';
 import type { Tally } from '../progress/tally';
 
-export const BREAK_DAYS = 7;
+/** Long enough that someone who clears once a week never meets it. */
+export const BREAK_DAYS = 14;
 
 /**
- * Whether the last thing done before today was a week or more ago: an item logged, a run started,
+ * Whether the last thing done before today was two weeks or more ago: an item logged, a run started,
  * a task ticked or a welcome answered. What is done today does not end it, so it holds all day.
  */
 export function followsBreak(
@@ -14,9 +15,9 @@ export function followsBreak(
   today: Day,
   calendar: Calendar,
 ): boolean {
-  const weekAgo = addDays(today, -BREAK_DAYS);
-  const inLastWeek = (day: Day) => weekAgo < day && day < today;
-  if (Object.keys(days).some((day) => days[day] && inLastWeek(day))) return false;
+  const breakStart = addDays(today, -BREAK_DAYS);
+  const isRecent = (day: Day) => breakStart < day && day < today;
+  if (Object.keys(days).some((day) => days[day] && isRecent(day))) return false;
 
   const dayOfLast = (moments: number[]) =>
     moments.length ? [calendar.dayOf(Math.max(...moments))] : [];
@@ -27,6 +28,6 @@ export function followsBreak(
     .filter((day) => day < today);
   const active = [...logged, ...played];
   return (
-    active.length > 0 && active.every((day) => day <= weekAgo) && !inLastWeek(welcomeClosedOn ?? '')
+    active.length > 0 && active.every((day) => day <= breakStart) && !isRecent(welcomeClosedOn ?? '')
   );
 }

@@ -1,9 +1,6 @@
 import { addDays, type Day, daysBetween, LAST_DAY } from '../days';
 import type { Goal } from '../records';
 
-/** There is one goal, with the same id on every device. */
-export const GOAL_ID = 'goal';
-
 /** Re-pacing is offered to someone who is behind by this many days of an even pace. */
 const FAR_BEHIND_DAYS = 5;
 
@@ -36,11 +33,36 @@ export const isWithin = ({ startDay, endDay }: Omit<GoalPlan, 'target'>, day: Da
 export const paceStart = (goal: Goal) =>
   goal.paceDay && isWithin(goal, goal.paceDay) ? goal.paceDay : goal.startDay;
 
-/** The straight line to the target. */
-function evenPace({ record, paceCount }: GoalProgress) {
+export const isSamePlan = (a: GoalPlan, b: GoalPlan) =>
+  a.target === b.target && a.startDay === b.startDay && a.endDay === b.endDay;
+
+/**
+ * Gives each goal its place. The last to take effect is the one that runs, so a planned goal takes over
+ * on its first day, and two devices that each set one agree. `begun` is latest first.
+ */
+export function arrangeGoals(goals: readonly Goal[], today: Day) {
+  const inOrder = [...goals].sort(
+    (a, b) =>
+      daysBetween(paceStart(a), paceStart(b)) || b.updatedAt - a.updatedAt || (a.id < b.id ? 1 : -1),
+  );
+  const begun = inOrder.filter(({ startDay }) => startDay <= today);
+  const standing = begun.filter(({ replaced }) => !replaced);
+  const [latest] = standing;
+  return {
+    begun,
+    current: latest && today <= latest.endDay ? latest : undefined,
+    lastEnded: standing.find(({ endDay }) => endDay < today),
+    planned: inOrder.filter(({ startDay, replaced }) => startDay > today && !replaced).reverse(),
+  };
+}
+
+/** The straight line to the target: so many things in so many days, from a day and a count. */
+export function evenPace({ record, paceCount }: Pick<GoalProgress, 'record' | 'paceCount'>) {
   const from = { day: paceStart(record), count: paceCount };
   return { from, items: record.target - paceCount, days: daysBetween(from.day, record.endDay) + 1 };
 }
+
+export type Pace = ReturnType<typeof evenPace>;
 
 /** Today is still open: behind is measured from last night, ahead from tonight. */
 function leadOn(goal: GoalProgress, today: Day) {
@@ -80,12 +102,20 @@ export function needsRepacing(goal: GoalProgress | null, today: Day) {
   return -status.lead >= Math.floor(Math.max(1, (FAR_BEHIND_DAYS * items) / days));
 }
 
-/** The same target at the same daily rate, from today, and so with a later end. */
-export function repaced(goal: GoalProgress, today: Day): GoalPlan {
-  const { target, startDay } = goal.record;
+export const REPACINGS = ['date', 'rate'] as const;
+
+/** What re-pacing keeps. */
+export type Repacing = (typeof REPACINGS)[number];
+
+/** The goal with its pace starting today. Keeping the daily rate moves its end. */
+export function repaced(goal: GoalProgress, keeping: Repacing, today: Day): GoalProgress {
   const { items, days } = evenPace(goal);
-  const left = target - goal.count + goal.todayCount;
+  const paceCount = goal.count - goal.todayCount;
+  const left = goal.record.target - paceCount;
   const daysNeeded = Math.max(1, Math.ceil((left * days) / Math.max(1, items)));
-  const endDay = addDays(today, Math.min(daysNeeded - 1, daysBetween(today, LAST_DAY)));
-  return { target, startDay, endDay };
+  const endDay =
+    keeping === 'date'
+      ? goal.record.endDay
+      : addDays(today, Math.min(daysNeeded - 1, daysBetween(today, LAST_DAY)));
+  return { ...goal, paceCount, record: { ...goal.record, endDay, paceDay: today } };
 }

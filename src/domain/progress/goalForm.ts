@@ -8,7 +8,7 @@ export const goalForm = (today: Day, storedEnd?: Day) =>
   z
     .object({
       target: wholeNumberField(1, LIMITS.goalTarget),
-      startDay: dayUpTo(today),
+      startDay: dayField,
       endDay: dayField.superRefine(
         rule((day) => day < today && day !== storedEnd && { code: 'pastDay' }),
       ),
@@ -16,7 +16,7 @@ export const goalForm = (today: Day, storedEnd?: Day) =>
     .superRefine(
       rule(
         ({ startDay, endDay }) =>
-          startDay <= today && endDay < startDay && { code: 'endsBeforeStart' },
+          endDay < startDay && { code: 'endsBeforeStart' },
         'endDay',
       ),
     );

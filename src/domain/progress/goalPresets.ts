@@ -1,13 +1,10 @@
 import { addDays, type Day, daysBetween } from '../days';
-import { monthEnd } from '../insights/periods';
+import { monthEnd, monthStart } from '../insights/periods';
 import type { GoalPlan } from './goal';
 
 export interface GoalPreset extends GoalPlan {
-  name: 'year' | 'thousand' | 'daily' | 'month' | 'thirtyDays';
+  name: 'year' | 'nextYear' | 'thousand' | 'daily' | 'month' | 'thirtyDays';
 }
-
-/** With less of the month left than this, a hundred gets thirty days instead. */
-const SHORTEST_MONTH_DAYS = 10;
 
 export const oneADay = (today: Day): GoalPreset => ({
   name: 'daily',
@@ -21,20 +18,34 @@ export function calendarYear(today: Day): GoalPreset {
   return { name: 'year', target: Number(year), startDay: `${year}-01-01`, endDay: `${year}-12-31` };
 }
 
-/** Past this many a day, the year's number is out of reach, and a thousand is offered instead. */
+export const calendarMonth = (today: Day): GoalPreset => ({
+  name: 'month',
+  target: 100,
+  startDay: monthStart(today),
+  endDay: monthEnd(today),
+});
+
+/** Offered in December, and otherwise null. */
+export const nextYear = (today: Day): GoalPreset | null =>
+  today.slice(5, 7) === '12' ? { ...calendarYear(monthStart(today, 1)), name: 'nextYear' } : null;
+
+/** Past this many a day, a goal is out of reach. */
 const MOST_A_DAY = 12;
 
-/** All but the calendar year count from today. `thisYear` is what it has seen cleared so far. */
-export function goalPresets(today: Day, thisYear: number): GoalPreset[] {
-  const year = calendarYear(today);
-  const hundred = { target: 100, startDay: today };
+/**
+ * The calendar's year and month count what they have seen `soFar`. Where that leaves one reached
+ * already, or out of reach, a goal from today takes its place.
+ */
+export function goalPresets(today: Day, soFar: { year: number; month: number }): GoalPreset[] {
+  const isOpen = ({ target, endDay }: GoalPlan, count: number) =>
+    count < target && target - count <= MOST_A_DAY * (daysBetween(today, endDay) + 1);
+  const [year, month, next] = [calendarYear(today), calendarMonth(today), nextYear(today)];
   return [
-    year.target - thisYear <= MOST_A_DAY * (daysBetween(today, year.endDay) + 1)
-      ? year
-      : { ...oneADay(today), name: 'thousand', target: 1000 },
+    ...(next ? [next] : []),
+    isOpen(year, soFar.year) ? year : { ...oneADay(today), name: 'thousand', target: 1000 },
     oneADay(today),
-    daysBetween(today, monthEnd(today)) + 1 >= SHORTEST_MONTH_DAYS
-      ? { name: 'month', ...hundred, endDay: monthEnd(today) }
-      : { name: 'thirtyDays', ...hundred, endDay: addDays(today, 29) },
+    isOpen(month, soFar.month)
+      ? month
+      : { name: 'thirtyDays', target: 100, startDay: today, endDay: addDays(today, 29) },
   ];
 }

@@ -5,7 +5,6 @@ import { statusOf } from '../challenges/status';
 import { addDays, DAY_MS, utcDayOf } from '../days';
 import type { Settings } from '../settings';
 import { BOUT_PAUSE_MS } from './bout';
-import { isWithin } from './goal';
 import type { Tally } from './tally';
 
 const MORNING_HOUR = 6;
@@ -21,7 +20,7 @@ const gameDaysMet = (status: RunStatus) =>
 
 /** Whether the things dated since midnight, counted for the day before, would save anything. */
 function wouldHelpYesterday(
-  { days, latest, runs, goal }: Tally,
+  { days, latest, runs, endedGoal }: Tally,
   calendar: Calendar,
   now: number,
 ) {
@@ -33,8 +32,8 @@ function wouldHelpYesterday(
   const yesterday = addDays(today, -1);
   if (!days[yesterday] && days[addDays(today, -2)]) return true;
 
-  const short = goal && !isWithin(goal.record, today) ? goal.record.target - goal.count : 0;
-  if (goal?.record.endDay === yesterday && short > 0 && short <= count) return true;
+  const short = endedGoal ? endedGoal.record.target - endedGoal.count : 0;
+  if (endedGoal?.record.endDay === yesterday && short > 0 && short <= count) return true;
 
   const moved = latest
     .filter(({ day }) => day === today)

@@ -19,7 +19,10 @@ export interface Tally {
   /** Newest first, and enough of them to fill a sheet. */
   latest: Item[];
   streak: Streak | null;
+  /** The goal whose period holds today, reached or not. */
   goal: GoalProgress | null;
+  /** The last one whose period is over. */
+  endedGoal: GoalProgress | null;
   /** The runs that are not yet closed, earliest start first. */
   runs: RunCounts[];
 }
@@ -27,22 +30,23 @@ export interface Tally {
 /** The tally as it will read once this item is stored. */
 export function addToTally(tally: Tally, item: Item, today: Day): Tally {
   const { day, quantity } = item;
-  const { goal } = tally;
+  const addToGoal = (goal: GoalProgress | null) =>
+    goal && isWithin(goal.record, day)
+      ? {
+          record: goal.record,
+          count: goal.count + quantity,
+          paceCount: goal.paceCount + (day < paceStart(goal.record) ? quantity : 0),
+          todayCount: goal.todayCount + (day === today ? quantity : 0),
+        }
+      : goal;
   return {
     total: tally.total + quantity,
     startingCount: tally.startingCount,
     days: { ...tally.days, [day]: (tally.days[day] ?? 0) + quantity },
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
     streak: extendStreak(tally.streak, day),
-    goal:
-      goal && isWithin(goal.record, day)
-        ? {
-            record: goal.record,
-            count: goal.count + quantity,
-            paceCount: goal.paceCount + (day < paceStart(goal.record) ? quantity : 0),
-            todayCount: goal.todayCount + (day === today ? quantity : 0),
-          }
-        : goal,
+    goal: addToGoal(tally.goal),
+    endedGoal: addToGoal(tally.endedGoal),
     runs: tally.runs.map((counts) => RULES[counts.run.type].addItem(counts, item)),
   };
 }

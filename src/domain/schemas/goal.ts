@@ -9,5 +9,7 @@ export const goalSchema = tracked
     endDay: day,
     /** The day on which it was set or last re-paced. */
     paceDay: day.optional(),
+    /** The user set another before its end. */
+    replaced: z.boolean().optional(),
   })
   .refine(({ startDay, endDay }) => startDay <= endDay, 'ends before it starts');

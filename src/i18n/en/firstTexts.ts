@@ -1,4 +1,3 @@
-import { challenges } from './challenges';
 import * as shared from './common';
 import events from './events.json';
 import { home } from './home';
@@ -11,7 +10,6 @@ import { ring } from './ring';
 /** What Home can show before the features have started. A browser loads the rest with them. */
 export const firstTexts = {
   ...shared,
-  challenges,
   events,
   home,
   items,

@@ -1,6 +1,8 @@
 import { catalog } from './catalog';
+import { challenges } from './challenges';
 import { decide } from './decide';
 import { firstTexts } from './firstTexts';
+import { goals } from './goals';
 import { insights } from './insights';
 import { journal } from './journal';
 import { journalExport } from './journalExport';
@@ -13,7 +15,9 @@ import { transfer } from './transfer';
 export const en = {
   ...firstTexts,
   catalog,
+  challenges,
   decide,
+  goals,
   insights,
   journal,
   premium,

@@ -2,7 +2,8 @@ import { StackActions } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Keyboard } from 'react-native';
 import type { App } from '@/application/app';
-import { isSprinting } from '@/application/challenges/currentRuns';
+import type { Notice } from '@/application/notices';
+import { currentRuns, isSprinting } from '@/application/challenges/currentRuns';
 import { watchEndings } from '@/application/challenges/endings';
 import { followSprint } from '@/application/challenges/followSprint';
 import type { Features } from '@/application/features';
@@ -23,7 +24,13 @@ const IDLE_SCREENS: readonly string[] = [
 /** After a break, Home's greeting speaks of the game, and more kindly. */
 function mentionMiss(app: App, alreadyInView: boolean) {
   if (alreadyInView || isBackAfterBreak(app.liveState.getState())) return;
-  app.notices.show({ kind: 'info', text: t('challenges.game.slippedNotice') });
+  const text = t('challenges.game.slippedNotice');
+  const isMention = (notice: Notice) => notice.kind === 'info' && notice.text === text;
+  app.notices.show({ kind: 'info', text });
+  const stop = app.liveState.subscribe(() => {
+    if (!app.notices.state.getState().notices.some(isMention)) stop();
+    else if (!currentRuns(app).some(({ waiting }) => waiting)) app.notices.dismiss(isMention);
+  });
 }
 
 /** Nobody is greeted with what ran out while they were away. It waits under Past challenges. */
@@ -32,7 +39,7 @@ function endedInAbsence(app: App, { state, run }: RunStatus) {
   return state === 'failed' && (longAgo || isBackAfterBreak(app.liveState.getState()));
 }
 
-/** Opens each summary when it is due, and accompanies a sprint on whatever screen is showing. */
+/** Opens each summary or goal's ending when it is due, and accompanies a sprint on whatever screen is showing. */
 export function watchChallenges(
   app: App,
   { sync, importer }: Pick<Features, 'sync' | 'importer'>,
@@ -40,24 +47,26 @@ export function watchChallenges(
   navigation: NavigationRef,
 ) {
   let holds = 0;
-  const endings = watchEndings(app, (status, tapping) => {
+  const endings = watchEndings(app, (ending, tapping) => {
     const route = navigation.isReady() && navigation.getCurrentRoute();
     if (!route || importer.task.status.getState().phase === 'working') return false;
-    const { id } = status.run;
+    const { id } = ending;
+    const status = ending.kind === 'run' ? ending.status : undefined;
+    const screen = status ? 'RunSummary' : 'GoalEnding';
     const params: Record<string, unknown> = route.params ?? {};
-    if (route.name === 'RunSummary') return params.id === id;
+    if (route.name === screen) return params.id === id;
     if (!IDLE_SCREENS.includes(route.name) || holds > 0 || Keyboard.isVisible()) return false;
 
     // Nothing interrupts a sprint but its own end, and nothing else interrupts a run of taps.
-    const onOwnScreen = params.type === status.type;
-    const timeUp = status.type === 'sprint' && onOwnScreen;
+    const onOwnScreen = params.type === status?.type;
+    const timeUp = status?.type === 'sprint' && onOwnScreen;
     if (!timeUp && (tapping || isSprinting(app) || sync.isCatchingUp())) return false;
     // The toast's Undo would lie under a thumb that is still tapping.
     if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
 
-    if (status.waiting) mentionMiss(app, onOwnScreen || route.name === 'Challenges');
-    else if (endedInAbsence(app, status)) return false;
-    else navigation.dispatch(StackActions.push('RunSummary', { id }));
+    if (status?.waiting) mentionMiss(app, onOwnScreen || route.name === 'Challenges');
+    else if (status && endedInAbsence(app, status)) return false;
+    else navigation.dispatch(StackActions.push(screen, { id }));
     return true;
   });
   navigation.addListener('state', endings.check);

@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { readFirstDay, readWall, type WallData } from '@/application/progress/wall';
+import { readPastGoals } from '@/application/progress/goals';
+import { readFirstDay, readWall, scopeOfGoal, type WallData } from '@/application/progress/wall';
 import { LoadingView } from '@/components/common/LoadingView';
-import type { Day } from '@/domain/days';
+import { earlierDay, type Day } from '@/domain/days';
 import { allSheets } from '@/domain/progress/wall';
 import { unpackPicture } from '@/domain/tiles/pictureLink';
 import { useToday } from '../shared/hooks/useLiveState';
@@ -19,14 +20,14 @@ interface Progress {
   count: number;
   wall: WallData;
   since: Day | null;
+  until: Day;
 }
 
-function WallPreview({ count, wall, since }: Progress) {
-  const today = useToday();
+function WallPreview({ count, wall, since, until }: Progress) {
   const panels = usePanels(wall).map(({ colors }) => colors);
   const caption = t('progress.picture.caption', { count });
   const scale = wall.unit > 1 && t('progress.picture.unit', { count: wall.unit });
-  const footer = [datesText(since ?? today, today), scale].filter(Boolean).join(' · ');
+  const footer = [datesText(since ?? until, until), scale].filter(Boolean).join(' · ');
   const phrases = { count, caption, footer };
   // The first few things are shown larger than a whole sheet would allow.
   const layout =
@@ -36,29 +37,33 @@ function WallPreview({ count, wall, since }: Progress) {
   return <PicturePreview layout={layout} />;
 }
 
-function ProgressPicture() {
+function ProgressPicture({ goalId }: { goalId?: string }) {
   const counts = useCounts();
+  const today = useToday();
   const { data, error, refetch } = useRead(
-    ['picture', counts],
+    ['picture', counts, goalId, today],
     async (tables): Promise<Progress> => {
+      const [goal] = goalId ? await readPastGoals(tables, today, goalId) : [];
+      const scope = goal ? scopeOfGoal(goal) : counts;
       const [wall, since] = await Promise.all([
-        readWall(tables, allSheets(counts.total), counts),
-        readFirstDay(tables),
+        readWall(tables, allSheets(scope.total), scope),
+        goal?.record.startDay ?? readFirstDay(tables),
       ]);
-      return { count: counts.total, wall, since };
+      const until = earlierDay(today, goal?.record.endDay ?? today);
+      return { count: scope.total, wall, since, until };
     },
   );
   return data ? <WallPreview {...data} /> : <LoadingView error={error} onRetry={refetch} />;
 }
 
-/** `picture` comes from `packPicture`. Without it, the picture is of all progress so far. */
-export function PictureScreen({ route }: StaticScreenProps<{ picture: string } | undefined>) {
+/** `picture` comes from `packPicture`. Without it, the picture is of a past goal, or of all progress so far. */
+export function PictureScreen({ route }: StaticScreenProps<{ picture?: string; goalId?: string } | undefined>) {
   const picture = unpackPicture(String(route.params?.picture));
   const { total } = useCounts();
   if (!picture && total === 0) return <StillToCome />;
   return (
     <Screen title={t('progress.picture.title')}>
-      {picture ? <PicturePreview layout={tilePicture(picture)} /> : <ProgressPicture />}
+      {picture ? <PicturePreview layout={tilePicture(picture)} /> : <ProgressPicture goalId={route.params?.goalId} />}
     </Screen>
   );
 }

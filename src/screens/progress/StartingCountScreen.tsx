@@ -23,6 +23,7 @@ import { useSave } from '../shared/hooks/useSave';
 import { useUndoable } from '../shared/hooks/useUndoable';
 import { Screen } from '../shared/Screen';
 import { ImportRow } from '../shared/spreadsheet/ImportRow';
+import { GoalsJoined } from './goal/GoalsJoined';
 
 function StartingCountForm({ starts }: { starts: StartingCount[] }) {
   const app = useApp();
@@ -46,13 +47,13 @@ function StartingCountForm({ starts }: { starts: StartingCount[] }) {
   return (
     <Screen
       title={t('progress.start.title')}
-      footer={<Button testID="start-save" label={t('progress.start.save')} onPress={save} />}
+      footer={<Button testID="start-save" label={t('goals.start.save')} onPress={save} />}
     >
-      <Typography tone="muted">{t('progress.start.intro')}</Typography>
+      <Typography tone="muted">{t('goals.start.intro')}</Typography>
       <TextField
         testID="start-count"
-        label={t('progress.start.count')}
-        hint={imported ? t('progress.start.imported', { count: imported }) : undefined}
+        label={t('goals.start.count')}
+        hint={imported ? t('goals.start.imported', { count: imported }) : undefined}
         inputMode="numeric"
         value={draft.count}
         onChangeText={(count) => change({ count })}
@@ -60,19 +61,20 @@ function StartingCountForm({ starts }: { starts: StartingCount[] }) {
       />
       <DayField
         testID="start-day"
-        label={t('progress.start.since')}
+        label={t('goals.start.since')}
         max={today}
         value={draft.day}
         onChange={(day) => change({ day })}
         error={problemText(problems.day)}
       />
-      <Heading title={t('progress.start.orImport')} />
+      <GoalsJoined day={draft.day} />
+      <Heading title={t('goals.start.orImport')} />
       <ImportRow testID="start-import" />
       {own && (
         <Button
           variant="danger"
-          label={t('progress.start.remove')}
-          onPress={() => undoable(deleteStartingCount, t('progress.start.removed'), leave)}
+          label={t('goals.start.remove')}
+          onPress={() => undoable(deleteStartingCount, t('goals.start.removed'), leave)}
         />
       )}
     </Screen>

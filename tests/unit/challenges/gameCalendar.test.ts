@@ -25,7 +25,7 @@ function play(days) {
   return counts;
 }
 
-test('late items never leave fewer days met than were played, and no date serves two days', () =>
+test('no late item ever lowers the met count, and no date serves two days', () =>
   fc.assert(
     fc.property(
       fc.array(fc.record({ count: fc.nat(9), carryOn: fc.boolean() }), {
@@ -35,14 +35,14 @@ test('late items never leave fewer days met than were played, and no date serves
       fc.array(fc.tuple(fc.nat(13), fc.nat(8))),
       (days, late) => {
         const counts = play(days);
-        const played = daysMet(counts);
         for (const [place, count] of late) {
+          const before = daysMet(counts);
           counts.dayTotals[dateOf(place)] += count;
-          expect(daysMet(counts)).toBeGreaterThanOrEqual(played);
+          expect(daysMet(counts)).toBeGreaterThanOrEqual(before);
           const dates = statusOn(counts, 13).days.flatMap((day) => day.dates);
           expect(new Set(dates).size).toBe(dates.length);
         }
       },
     ),
-    { numRuns: 150 },
+    { numRuns: 20000 },
   ));

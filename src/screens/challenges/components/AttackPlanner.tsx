@@ -14,6 +14,7 @@ import { useInView } from '@/components/layout/inView';
 import { categoryOf } from '@/domain/catalog';
 import { ATTACK_TARGET, attackPace } from '@/domain/challenges/attack';
 import { attackForm } from '@/domain/challenges/attackForm';
+import type { MonthTheme } from '@/domain/challenges/themes';
 import { addDays, type Day } from '@/domain/days';
 import { checkForm } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
@@ -39,9 +40,11 @@ interface Props {
   /** Given while another attack is running, to go back to it. */
   onCancel?(): void;
   onStarted(): void;
+  /** A month's theme whose own category is gone. */
+  theme?: MonthTheme;
 }
 
-export function AttackPlanner({ onCancel, onStarted }: Props) {
+export function AttackPlanner({ onCancel, onStarted, theme }: Props) {
   const { holdSummaries } = useFeatures();
   const catalog = useCatalog();
   const today = useToday();
@@ -49,12 +52,13 @@ export function AttackPlanner({ onCancel, onStarted }: Props) {
   const scroll = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const newCategory = useNewLabel('category', setChosenId);
-  const [target, setTarget] = useState(USUAL_TARGET);
-  const [span, setSpan] = useState<Span>('noDeadline');
-  const [date, setDate] = useState<Day>('');
+  const first = { target: String(theme?.target ?? USUAL_TARGET), date: theme?.deadline ?? '' };
+  const [target, setTarget] = useState(first.target);
+  const [span, setSpan] = useState<Span>(theme ? 'onADate' : 'noDeadline');
+  const [date, setDate] = useState<Day>(first.date);
   const [tried, setTried] = useState(false);
 
-  useLeaveGuard(target !== USUAL_TARGET || date !== '');
+  useLeaveGuard(target !== first.target || date !== first.date);
   const inUse =
     useInView() && (chosenId !== null || target !== USUAL_TARGET || span !== 'noDeadline');
   useEffect(() => (inUse ? holdSummaries() : undefined), [holdSummaries, inUse]);

@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { useDeferredValue } from 'react';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { Tiles } from '@/components/common/Tiles';
@@ -14,7 +13,6 @@ import { useSpokenCount } from '../hooks/useSpokenCount';
 import { countTiles, patternOfRun, withColumns } from '../logic/runTiles';
 import { FigureTiles } from './FigureTiles';
 import { PlayHero } from './PlayHero';
-import { RunExit } from './RunExit';
 
 const figures = ({ count, run }: Pick<RunCounts, 'count' | 'run'>) =>
   t('common.xOfY', { x: count, y: run.target ?? 0 });
@@ -26,10 +24,9 @@ function stageOf(fraction: number) {
 
 interface Props {
   status: AttackStatus;
-  onPlanAnother(): void;
 }
 
-function AttackDetails({ status, onPlanAnother }: Props) {
+function AttackDetails({ status }: Props) {
   const { run, count, target, pace, fraction, live } = status;
   const color = categoryOf(useCatalog(), run.categoryId)?.color;
   return (
@@ -54,21 +51,12 @@ function AttackDetails({ status, onPlanAnother }: Props) {
           </Typography>
         )}
       </Card>
-      {live && (
-        <Button
-          variant="outline"
-          testID="attack-another"
-          label={t('challenges.attack.another')}
-          onPress={onPlanAnother}
-        />
-      )}
-      <RunExit run={run} live={live} />
     </>
   );
 }
 
 /** What is under the +1 follows a frame behind, so that a tap's count paints first. */
-export function AttackPlay({ status, onPlanAnother }: Props) {
+export function AttackPlay({ status }: Props) {
   const { run, itemsLeft, fraction } = status;
   return (
     <>
@@ -89,7 +77,7 @@ export function AttackPlay({ status, onPlanAnother }: Props) {
         won={itemsLeft === 0}
         below={figures(status)}
       />
-      <AttackDetails status={useDeferredValue(status)} onPlanAnother={onPlanAnother} />
+      <AttackDetails status={useDeferredValue(status)} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function CarryOnRow({ closed }: { closed: RunCounts }) {
     <LinkRow
       testID="game-pick-up"
       icon="play-outline"
-      title={day ? t('challenges.game.carryOn', { day }) : t('challenges.carryOn')}
+      title={day ? t('ring.carryOn', { day }) : t('challenges.carryOn')}
       onPress={() => carryOn(run)}
     />
   );

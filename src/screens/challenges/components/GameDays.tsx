@@ -57,6 +57,7 @@ export function GameDays({ status }: { status: GameStatus }) {
         marks={status.marks}
         dayCounts={status.days.map(({ count }) => count)}
         today={status.live ? status.day : undefined}
+        waitingAt={status.waiting ? status.resumeDay : null}
         onOpen={setDay}
       />
       {opened && <DayDialog gameDay={opened} onClose={() => setDay(0)} />}

@@ -1,26 +1,32 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/components/common/Figure';
-import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { useInView } from '@/components/layout/inView';
 import { KeyframeView } from '@/components/motion/KeyframeView';
 import { GAME_DAY_NUMBERS, type GameMark } from '@/domain/challenges/game';
-import { motionMs, radius, space, themed, useTextScale } from '@/theme';
+import { motionMs, radius, themed, useTextScale } from '@/theme';
+import { gameDayColor } from '../logic/runTiles';
 
-const COLUMNS = 5;
+const COLUMNS = 6;
+/** Leaves each day 44 points on the narrowest phone. */
+const GAP = 6;
 const ROWS = GAME_DAY_NUMBERS.filter((day) => day % COLUMNS === 1).map((first) =>
   GAME_DAY_NUMBERS.slice(first - 1, first - 1 + COLUMNS),
 );
-const STAMP = { scale: [0, 1.8, 1], rotate: [-30, 10, 0] };
+const STAMP = { scale: [0.3, 1.2, 1], rotate: [-90, 10, 0] };
+const INKS = { met: 'onAccent', today: 'text', missed: 'text', ahead: 'muted' } as const;
+
+/** Each four leaves make a flower. */
+const leansRight = (day: number) => (day + Math.ceil(day / COLUMNS)) % 2 === 1;
 
 interface CellProps {
   day: number;
   mark: GameMark;
   count: number | undefined;
   current: boolean;
-  /** Follows another missed day. Only the first of a gap says the word, so that none scolds. */
+  /** It went by after the day at which the game waits, and so looks like one still to come. */
   quiet: boolean;
   preview?: boolean;
   onOpen?(day: number): void;
@@ -35,21 +41,26 @@ function Cell(props: CellProps) {
   const played = count !== undefined && mark !== 'ahead';
   const values = { day, count: count ?? 0, mark: t(`challenges.game.marks.${mark}`) };
   const label = t(played ? 'challenges.game.cellWithCount' : 'challenges.game.cell', values);
-  const style = [styles.cell, styles[mark], current && styles.current];
-  const ink = mark === 'met' ? 'onPrimary' : mark === 'today' ? 'text' : 'muted';
+  const look = quiet && mark !== 'met' ? 'ahead' : mark;
+  const style = [styles.cell, styles[look], current && styles.current];
 
   const face = (
     <>
-      <Figure size={17 * scale} tone={ink}>
-        {day}
-      </Figure>
       {mark === 'met' && (
-        <KeyframeView playOnMount={firstMark !== 'met'} frames={STAMP} durationMs={motionMs.arrive}>
-          <Icon name="checkmark" size={16} tone={ink} />
+        <KeyframeView
+          playOnMount={firstMark !== 'met'}
+          frames={STAMP}
+          durationMs={motionMs.arrive}
+          style={[styles.tile, { backgroundColor: gameDayColor(day) }]}
+        >
+          <View style={[styles.leaf, leansRight(day) ? styles.right : styles.left]} />
         </KeyframeView>
       )}
-      {(mark === 'today' || (mark === 'missed' && !quiet)) && (
-        <Figure size={Math.min(13, 11 * scale)} tone="muted" style={styles.note}>
+      <Figure size={17 * scale} tone={INKS[look]}>
+        {day}
+      </Figure>
+      {(look === 'today' || look === 'missed') && (
+        <Figure size={11} tone="muted" style={styles.note}>
           {values.mark}
         </Figure>
       )}
@@ -70,13 +81,15 @@ interface Props {
   marks: readonly GameMark[];
   dayCounts?: readonly number[];
   today?: number;
+  waitingAt?: number | null;
   /** Shows a game that has not been started. */
   preview?: boolean;
   onOpen?(day: number): void;
 }
 
-export function GameGrid({ marks, dayCounts, today, preview, onOpen }: Props) {
+export function GameGrid({ marks, dayCounts, today, waitingAt, preview, onOpen }: Props) {
   const styles = useStyles();
+  const lastPlayed = today ?? waitingAt ?? marks.lastIndexOf('met') + 2;
   return (
     <View style={styles.grid}>
       {ROWS.map((days) => (
@@ -88,7 +101,7 @@ export function GameGrid({ marks, dayCounts, today, preview, onOpen }: Props) {
               mark={marks[day - 1] ?? 'ahead'}
               count={dayCounts?.[day - 1]}
               current={day === today}
-              quiet={marks[day - 2] === 'missed'}
+              quiet={day > lastPlayed}
               preview={preview}
               onOpen={onOpen}
             />
@@ -100,20 +113,24 @@ export function GameGrid({ marks, dayCounts, today, preview, onOpen }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  grid: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
+  grid: { gap: GAP, width: '100%', maxWidth: 480, alignSelf: 'center' },
+  row: { flexDirection: 'row', gap: GAP },
   cell: {
     flex: 1,
-    minHeight: 54,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.button,
+    borderRadius: 8,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  met: { backgroundColor: colors.primary, borderColor: colors.primary },
-  missed: { backgroundColor: colors.page, borderColor: colors.outline, borderStyle: 'dashed' },
+  tile: { position: 'absolute', inset: -1, borderRadius: 8, overflow: 'hidden' },
+  leaf: { ...StyleSheet.absoluteFill, backgroundColor: colors.onHero, opacity: 0.55 },
+  right: { borderTopLeftRadius: radius.round, borderBottomRightRadius: radius.round },
+  left: { borderTopRightRadius: radius.round, borderBottomLeftRadius: radius.round },
+  met: {},
+  missed: { borderColor: colors.primary, borderStyle: 'dashed' },
   today: {},
   ahead: {},
   current: { borderColor: colors.primary, boxShadow: `0 0 0 1.5px ${colors.primary}` },

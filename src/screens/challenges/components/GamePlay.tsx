@@ -1,23 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useDeferredValue } from 'react';
-import { startGame } from '@/application/challenges/commands';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
 import { formatDay } from '@/i18n/format';
 import { CountForYesterday } from '../../shared/logging/CountForYesterday';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { useStartRun, useStopGame } from '../hooks/useRunActions';
-import { gameDayText } from '../logic/runText';
+import { gameDayText, pair, runName } from '../logic/runText';
 import { CarryOnCard } from './CarryOnCard';
 import { GameDays } from './GameDays';
-import { JournalRow } from './JournalRow';
+import { JournalRow } from '../../shared/challenges/JournalRow';
 import { PlayHero } from './PlayHero';
-import { RunExit } from './RunExit';
 
 function GameHero({ status }: { status: GameStatus }) {
   const today = useToday();
@@ -43,48 +36,26 @@ function GameHero({ status }: { status: GameStatus }) {
 }
 
 function GameBoard({ status }: { status: GameStatus }) {
-  const navigation = useNavigation();
-  const start = useStartRun('minimalist30');
-  const stop = useStopGame();
-  const { run, count, day, todayCount, live, waiting } = status;
+  const { run, count, day, todayCount, live, resumeDay } = status;
+  const today = useToday();
   return (
     <>
-      {live && <ReminderOffer run={run} />}
-      <Card>
-        <Heading
-          inCard
-          title={t('challenges.game.towards', { count: GAME_ITEMS })}
-          aside={t('challenges.game.soFar', { count })}
-        />
-        <ProgressBar fraction={count / GAME_ITEMS} />
-      </Card>
+      <Heading
+        title={t('challenges.game.days')}
+        aside={t('common.xOfY', { x: count, y: GAME_ITEMS })}
+      />
       <GameDays status={status} />
-      {live && (
-        <JournalRow
-          entryId={`about-${run.id}-${status.days[day - 1]?.date}`}
-          title={t('challenges.game.write')}
-          detail={t('challenges.game.writeHint')}
-          entry={t('challenges.game.entry', { day, count: todayCount })}
-        />
-      )}
-      {(waiting || (live && day > 1)) && (
-        <Button
-          variant="outline"
-          testID="game-again"
-          label={t('challenges.game.again')}
-          onPress={() => start(startGame)}
-        />
-      )}
-      {waiting ? (
-        <Button
-          variant="plain"
-          testID="game-stop"
-          label={t('challenges.game.stop')}
-          onPress={() => stop(run, () => navigation.navigate('RunSummary', { id: run.id }))}
-        />
-      ) : (
-        <RunExit run={run} live={live} />
-      )}
+      <JournalRow
+        entryId={`about-${run.id}-${today}`}
+        title={t('challenges.game.write')}
+        detail={t('challenges.game.writeHint')}
+        entry={
+          resumeDay
+            ? pair(runName(run), t('challenges.game.waiting', { day: resumeDay }))
+            : t('challenges.game.entry', { day, count: todayCount })
+        }
+      />
+      {live && <ReminderOffer run={run} />}
     </>
   );
 }

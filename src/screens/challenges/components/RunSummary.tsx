@@ -1,18 +1,20 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/common/Button';
+import { Menu } from '@/components/common/Menu';
 import type { RunStatus } from '@/domain/challenges/rules';
 import { formatDay } from '@/i18n/format';
+import { useStackNavigation } from '../../routes';
+import { ButtonRow } from '../../shared/ButtonRow';
+import { useCatalog } from '../../shared/hooks/useLiveState';
 import { SharePictureButton } from '../../shared/progress/SharePictureButton';
 import { Screen } from '../../shared/Screen';
-import { useBest } from '../hooks/useRecords';
-import { useRemoveRun } from '../hooks/useRunActions';
+import { useBest, useEdition } from '../hooks/useRecords';
+import { useRemoveRun, useStartRun } from '../hooks/useRunActions';
 import { useWonTiles } from '../hooks/useWonTiles';
 import { runName } from '../logic/runText';
 import { describeRun, viewOf } from '../views';
-import { JournalRow } from './JournalRow';
+import { JournalRow } from '../../shared/challenges/JournalRow';
 import { RunHistory } from './RunHistory';
-import { SummaryFooter } from './SummaryFooter';
 import { SummaryHero } from './SummaryHero';
 
 interface Props {
@@ -20,6 +22,28 @@ interface Props {
   /** Stands under the result. */
   children: ReactNode;
   onDone(): void;
+}
+
+function Footer({ status, onDone }: Omit<Props, 'children'>) {
+  const { run, type } = status;
+  const navigation = useStackNavigation();
+  const start = useStartRun(type);
+  const { edition, phase } = useEdition();
+  const openEventId = phase === 'open' ? edition.id : null;
+  const again = viewOf(status).again(run, { catalog: useCatalog(), openEventId });
+  return (
+    <ButtonRow
+      buttons={[
+        !!again && {
+          variant: 'outline',
+          testID: 'summary-again',
+          label: t('challenges.summary.again'),
+          onPress: () => start(again, () => navigation.popTo('Challenge', { type })),
+        },
+        { variant: 'primary', testID: 'summary-done', label: t('common.done'), onPress: onDone },
+      ]}
+    />
+  );
 }
 
 /** What was won, how it compares, and what can follow. */
@@ -42,8 +66,24 @@ export function RunSummary({ status, children, onDone }: Props) {
   return (
     <Screen
       title={runName(run)}
-      actions={count > 0 && <SharePictureButton picture={picture} />}
-      footer={<SummaryFooter run={run} onDone={onDone} />}
+      actions={
+        <>
+          {count > 0 && <SharePictureButton picture={picture} />}
+          <Menu
+            testID="summary-menu"
+            actions={[
+              {
+                testID: 'summary-remove',
+                icon: 'trash-outline',
+                label: t('challenges.remove.action'),
+                danger: true,
+                onPress: () => remove(run, onDone),
+              },
+            ]}
+          />
+        </>
+      }
+      footer={<Footer status={status} onDone={onDone} />}
     >
       <SummaryHero
         status={status}
@@ -63,12 +103,6 @@ export function RunSummary({ status, children, onDone }: Props) {
             entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(status) })}
           />
         }
-      />
-      <Button
-        variant="plain"
-        testID="summary-remove"
-        label={t('challenges.remove.action')}
-        onPress={() => remove(run, onDone)}
       />
     </Screen>
   );

@@ -1,14 +1,15 @@
 import { t } from 'i18next';
 import { loggedToday } from '@/application/liveState/liveState';
+import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { Tiles } from '@/components/common/Tiles';
 import type { SeasonStatus } from '@/domain/challenges/season';
 import { eventStyle } from '../../shared/challenges/eventStyle';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { ReminderOffer } from '../../shared/reminders/ReminderOffer';
+import { useStopRun } from '../hooks/useRunActions';
 import { taskTiles, withColumns } from '../logic/runTiles';
 import { PlayHero } from './PlayHero';
-import { RunExit } from './RunExit';
 import { TaskCard } from './TaskCard';
 import { TaskRecord } from './TaskRecord';
 
@@ -36,7 +37,8 @@ function SeasonHero({ status: { run, day, length, count, taskCount, fraction } }
 }
 
 export function SeasonPlay({ status }: Props) {
-  const { run, day, openDays, live } = status;
+  const { run, day, openDays, live, state } = status;
+  const { label, onPress } = useStopRun(status);
   const lateDays = openDays.filter((one) => one < day);
   return (
     <>
@@ -47,15 +49,15 @@ export function SeasonPlay({ status }: Props) {
           <TaskCard key={day} run={run} day={day} late={0} />
         </>
       )}
-      {live && <ReminderOffer run={run} />}
+      {state === 'active' && <ReminderOffer run={run} />}
       {lateDays.length > 0 && <Heading title={t('challenges.season.stillOpen')} />}
       {lateDays.map((one) => (
         <TaskCard key={one} run={run} day={one} late={day - one} />
       ))}
+      {live && state === 'completed' && <Button testID="season-finish" label={label} onPress={onPress} />}
       <TaskRecord run={run} openDays={openDays}>
         <Tiles {...withColumns(taskTiles(run))} />
       </TaskRecord>
-      <RunExit run={run} live={live} />
     </>
   );
 }

@@ -20,7 +20,6 @@ import { LogButton } from '../../shared/logging/LogButton';
 import { PresetChips } from '../../shared/logging/PresetChips';
 import { TOAST_ROOM } from '../../shared/Screen';
 import { useSpokenCount } from '../hooks/useSpokenCount';
-import { RunExit } from './RunExit';
 
 const SMALLEST_BUTTON = 120;
 const LARGEST_BUTTON = 420;
@@ -43,7 +42,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
   const textScale = useTextScale();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT * Math.sqrt(textScale);
   const [room, setRoom] = useState(SMALLEST_BUTTON);
-  const { run, count, best, live } = status;
+  const { run, count, best } = status;
   const size = Math.min(LARGEST_BUTTON, room, column.innerWidth - 2 * space.lg);
 
   const spokenCount = useSpokenCount(run.id, (counts) =>
@@ -100,9 +99,6 @@ export function SprintArena({ status }: { status: SprintStatus }) {
           </View>
         </View>
         <PresetChips>{undo}</PresetChips>
-        <View style={styles.toastRoom}>
-          <RunExit onHero run={run} live={live} />
-        </View>
       </Card>
     </ScrollView>
   );
@@ -110,12 +106,11 @@ export function SprintArena({ status }: { status: SprintStatus }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.sm },
-  hero: { flexGrow: 1, paddingBottom: 0, paddingHorizontal: space.sm },
+  hero: { flexGrow: 1, paddingBottom: TOAST_ROOM, paddingHorizontal: space.sm },
   stacked: { gap: space.lg, paddingVertical: space.sm },
   sideBySide: { flexDirection: 'row' },
   reading: { alignItems: 'center' },
   half: { flex: 1 },
   stage: { flexGrow: 1, minHeight: SMALLEST_BUTTON },
   centred: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
-  toastRoom: { minHeight: TOAST_ROOM - space.sm, alignItems: 'center', justifyContent: 'center' },
 });

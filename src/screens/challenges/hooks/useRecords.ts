@@ -41,7 +41,7 @@ export function useRecentRuns(type: RunType, before?: Run): RunStatus[] {
 }
 
 export function usePastRuns() {
-  const { pages = [], ...list } = usePages(
+  const { pages, ...list } = usePages(
     ['runs', 'past'],
     PAGE_SIZE,
     async (tables, after: RunKey | null, size) => {
@@ -50,8 +50,9 @@ export function usePastRuns() {
       return { runs: runs.slice(0, size), next: runs[size] && runs[size - 1]?.run };
     },
   );
-  const closed = pages.flatMap(({ runs }) => runs);
-  return { ...list, runs: endedRuns(closed, useRunStatuses()) };
+  const closed = pages?.flatMap(({ runs }) => runs);
+  const open = useRunStatuses();
+  return { ...list, runs: closed && endedRuns(closed, open) };
 }
 
 /** The event in season, or else the next one. */

@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { App } from '@/application/app';
 import { closeRun, removeRun } from '@/application/challenges/commands';
 import { runInPlay } from '@/application/challenges/currentRuns';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import type { RunType } from '@/domain/challenges/counts';
+import type { RunStatus } from '@/domain/challenges/rules';
+import { LATE_DAYS } from '@/domain/challenges/season';
+import { addDays } from '@/domain/days';
 import type { Run } from '@/domain/records';
+import { formatDay } from '@/i18n/format';
 import { useConfirmedWrite } from '../../shared/hooks/useConfirmedWrite';
 import { useConfirm } from '../../shared/ConfirmDialog';
 import { useApp } from '../../shared/hooks/useApp';
@@ -40,33 +45,39 @@ export function useStartRun(type: RunType) {
     });
 }
 
-export function useGiveUp() {
-  const confirmed = useConfirmedWrite();
-  return (run: Run) =>
-    confirmed(
-      {
-        title: t('challenges.giveUp.title', { name: runName(run) }),
-        body: t(`challenges.giveUp.${run.eventId ? 'eventBody' : 'body'}`),
-        confirm: t('challenges.giveUp.action'),
-        cancel: t('challenges.giveUp.cancel'),
-        danger: true,
-      },
-      (app) => closeRun(app, run.id),
-    );
+function stopQuestion(run: Run) {
+  if (run.type === 'minimalist30') {
+    return {
+      title: t('challenges.game.stopTitle'),
+      body: t('challenges.game.stopBody'),
+      confirm: t('challenges.game.stopAction'),
+    };
+  }
+  const lastChance = run.eventId && run.endDay && addDays(run.endDay, LATE_DAYS);
+  return {
+    title: t('challenges.giveUp.title', { name: runName(run) }),
+    body: lastChance
+      ? t('challenges.giveUp.eventBody', { date: formatDay(lastChance, 'dayMonth') })
+      : t('challenges.giveUp.body'),
+    confirm: t('challenges.giveUp.action'),
+  };
 }
 
-export function useStopGame() {
+/** The action that closes a run. It asks first, unless the run is already won. */
+export function useStopRun({ run, state, count }: RunStatus) {
+  const navigation = useNavigation();
   const confirmed = useConfirmedWrite();
-  return (run: Run, then: () => void) =>
-    confirmed(
-      {
-        title: t('challenges.game.stopTitle'),
-        body: t('challenges.game.stopBody'),
-        confirm: t('challenges.game.stopAction'),
-        danger: true,
-      },
-      (app) => closeRun(app, run.id).then(then),
-    );
+  const won = state === 'completed';
+  const question = { ...stopQuestion(run), cancel: t('challenges.giveUp.cancel'), danger: true };
+  const sumsUp = state !== 'active' && count > 0;
+  return {
+    label: won ? t('challenges.season.finish') : question.confirm,
+    onPress: () =>
+      confirmed(won ? null : question, async (app) => {
+        await closeRun(app, run.id);
+        if (sumsUp) navigation.navigate('RunSummary', { id: run.id });
+      }),
+  };
 }
 
 export function useRemoveRun() {

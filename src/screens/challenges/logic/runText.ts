@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Edition } from '@/domain/challenges/events';
-import { daysMarked, type GameStatus } from '@/domain/challenges/game';
+import type { GameStatus } from '@/domain/challenges/game';
 import type { Day } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
@@ -25,12 +25,6 @@ export function editionNote({ id, firstDate }: Edition, phase: 'ahead' | 'done')
 
 export const dateRange = (from: Day, to: Day) =>
   t('challenges.dateRange', { from: formatDay(from, 'short'), to: formatDay(to, 'short') });
-
-/** One missed day is named. More are never counted up. */
-export function waitingText({ marks }: GameStatus) {
-  const [day = 1, another] = daysMarked(marks, 'missed');
-  return t(`challenges.game.${another ? 'waiting' : 'slipped'}`, { day });
-}
 
 export function gameDayText({ day, unofficial }: GameStatus) {
   const text = t('challenges.day', { day });

@@ -1,3 +1,4 @@
+import { LABEL_COLORS } from '@/domain/catalog';
 import { seasonSpan } from '@/domain/challenges/season';
 import type { Run } from '@/domain/records';
 import type { TileColor, TileSpec } from '@/domain/tiles/drawTiles';
@@ -24,6 +25,12 @@ export function countTiles(won: number, target: number, pattern: number, color: 
 
 /** Each run has a pattern of its own, the same on every device. */
 export const patternOfRun = ({ startedAt }: Run) => Math.floor(startedAt / 1000) % 97;
+
+const { clay, denim, ochre, fern, rose, teal, orchid } = LABEL_COLORS;
+/** Seven colours over the game's six columns, so that no two neighbours match. */
+const DAY_COLORS = [clay, denim, ochre, fern, rose, teal, orchid];
+
+export const gameDayColor = (day: number) => DAY_COLORS[(day - 1) % DAY_COLORS.length];
 
 /** A tile for each of an event's tasks, in its colours once ticked. */
 export function taskTiles(run: Run): RunTiles {

@@ -3,18 +3,19 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { repeatAttack } from '@/application/challenges/commands';
 import { LinkRow } from '@/components/common/LinkRow';
-import { categoryOf } from '@/domain/catalog';
+import { categoryOf, LABEL_COLORS } from '@/domain/catalog';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { Screen } from '../../shared/Screen';
 import { AttackPlanner } from '../components/AttackPlanner';
 import { AttackPlay } from '../components/AttackPlay';
 import { FigureTiles } from '../components/FigureTiles';
+import { RunMenu } from '../components/RunMenu';
 import { countTiles, patternOfRun } from '../logic/runTiles';
 import { newBestText, pair, runName } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 export const attackView: ChallengeView<'categoryAttack'> = {
-  icon: 'locate-outline',
+  face: { pattern: 4, color: LABEL_COLORS.fern },
   progressText({ count, target, pace }) {
     const figures = t('common.xOfY', { x: count, y: target });
     return pace
@@ -37,13 +38,17 @@ export const attackView: ChallengeView<'categoryAttack'> = {
 
   Screen({ status }) {
     const [planning, setPlanning] = useState(false);
-    const plan = () => setPlanning(true);
+    const another = {
+      testID: 'attack-another',
+      label: t('challenges.attack.another'),
+      onPress: () => setPlanning(true),
+    };
     const stopPlanning = () => setPlanning(false);
     return !status || planning ? (
       <AttackPlanner onCancel={status && stopPlanning} onStarted={stopPlanning} />
     ) : (
-      <Screen title={runName(status.run)}>
-        <AttackPlay status={status} onPlanAnother={plan} />
+      <Screen title={runName(status.run)} actions={<RunMenu status={status} anew={another} />}>
+        <AttackPlay status={status} />
       </Screen>
     );
   },

@@ -2,7 +2,8 @@ import { t } from 'i18next';
 import { startGame } from '@/application/challenges/commands';
 import { gameItems } from '@/application/challenges/wonItems';
 import { Heading } from '@/components/common/Heading';
-import { daysMarked, GAME_ITEMS } from '@/domain/challenges/game';
+import { LABEL_COLORS } from '@/domain/catalog';
+import { daysMarked, GAME_ITEMS, type GameStatus } from '@/domain/challenges/game';
 import { GAME_DAYS } from '@/domain/challenges/gameCalendar';
 import { addDays } from '@/domain/days';
 import { formatNumber } from '@/i18n/format';
@@ -13,8 +14,10 @@ import { GameDays } from '../components/GameDays';
 import { GameGrid } from '../components/GameGrid';
 import { GamePlay } from '../components/GamePlay';
 import { IntroScreen } from '../components/Intro';
-import { countTiles, patternOfRun } from '../logic/runTiles';
-import { dateRange, gameDayText, pair, waitingText } from '../logic/runText';
+import { RunMenu } from '../components/RunMenu';
+import { useStartRun } from '../hooks/useRunActions';
+import { countTiles, gameDayColor, patternOfRun } from '../logic/runTiles';
+import { dateRange, pair } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 function DaysAhead() {
@@ -28,14 +31,27 @@ function DaysAhead() {
   );
 }
 
+function GameMenu({ status }: { status: GameStatus }) {
+  const start = useStartRun('minimalist30');
+  const again = {
+    testID: 'game-again',
+    label: t('challenges.game.again'),
+    onPress: () => start(startGame),
+  };
+  return <RunMenu status={status} anew={again} />;
+}
+
 export const gameView: ChallengeView<'minimalist30'> = {
-  icon: 'grid-outline',
-  progressText(status) {
-    if (status.waiting) return waitingText(status);
-    const count = status.day - status.todayCount;
-    const today =
-      count > 0 ? t('challenges.game.moreToday', { count }) : t('challenges.game.doneToday');
-    return pair(gameDayText(status), today);
+  face: { pattern: 9, color: LABEL_COLORS.denim },
+  strip: ({ marks }) => ({
+    colors: marks.map((mark, index) => (mark === 'met' ? gameDayColor(index + 1) : undefined)),
+    pattern: 0,
+  }),
+  progressText({ resumeDay, day, todayCount }) {
+    if (resumeDay) return t('challenges.game.waiting', { day: resumeDay });
+    const count = day - todayCount;
+    const today = count > 0 ? t('challenges.game.more', { count }) : t('challenges.game.doneToday');
+    return pair(t('challenges.day', { day }), today);
   },
   unitText: () => t('challenges.summary.itemsOf', { count: GAME_ITEMS }),
   pictureCaption: ({ count }) => t('challenges.picture.minimalist30', { count }),
@@ -52,14 +68,14 @@ export const gameView: ChallengeView<'minimalist30'> = {
   Screen: ({ status }) =>
     status ? (
       // A new run begins scrolled to the top.
-      <Screen key={status.run.id} title={t('challenges.names.minimalist30')}>
+      <Screen key={status.run.id} title={t('challenges.names.minimalist30')} actions={<GameMenu status={status} />}>
         <GamePlay status={status} />
       </Screen>
     ) : (
       <IntroScreen
         type="minimalist30"
         tiles={() => countTiles(GAME_ITEMS, 0, 1)}
-        headline={t('challenges.game.title')}
+        headline={t('challenges.game.headline')}
         pitch={t('challenges.game.pitch')}
         start={startGame}
         rules={[

@@ -33,5 +33,5 @@ export function describeRun(status: RunStatus) {
   };
   const unit = view.unitText(status);
   const result = `${formatNumber(status.count)} ${unit}`;
-  return { icon: view.icon, unit, result, verdict, finished: finished && status.count > 0 };
+  return { unit, result, verdict, finished: finished && status.count > 0 };
 }

@@ -1,9 +1,11 @@
 import { t } from 'i18next';
 import { joinEvent } from '@/application/challenges/commands';
+import { LABEL_COLORS } from '@/domain/catalog';
 import { seasonSpan } from '@/domain/challenges/season';
 import { formatDay } from '@/i18n/format';
 import { Screen } from '../../shared/Screen';
 import { EventIntro } from '../components/EventIntro';
+import { RunMenu } from '../components/RunMenu';
 import { SeasonPlay } from '../components/SeasonPlay';
 import { TaskRecord } from '../components/TaskRecord';
 import { taskTiles } from '../logic/runTiles';
@@ -11,12 +13,12 @@ import { pair, runName } from '../logic/runText';
 import type { ChallengeView } from './types';
 
 export const seasonView: ChallengeView<'seasonal'> = {
-  icon: 'leaf-outline',
+  face: { pattern: 0, color: LABEL_COLORS.olive },
   progressText({ run, count, day, length, taskCount }) {
     const figures = t('challenges.season.doneOf', { x: count, y: taskCount });
     if (day > length) return pair(t('challenges.season.lateDays'), figures);
     const today = run.completedDays.includes(day) ? 'ticked' : 'waiting';
-    return pair(pair(t('challenges.day', { day }), t(`challenges.season.${today}`)), figures);
+    return pair(t('challenges.day', { day }), t(`challenges.season.${today}`));
   },
   unitText: ({ taskCount }) => t('challenges.summary.tasksOf', { count: taskCount }),
   pictureCaption: ({ run, count }) =>
@@ -35,7 +37,7 @@ export const seasonView: ChallengeView<'seasonal'> = {
 
   Screen: ({ status }) =>
     status ? (
-      <Screen title={runName(status.run)}>
+      <Screen title={runName(status.run)} actions={<RunMenu status={status} />}>
         <SeasonPlay status={status} />
       </Screen>
     ) : (

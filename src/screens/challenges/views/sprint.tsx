@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { startSprint } from '@/application/challenges/commands';
 import { sprintItems } from '@/application/challenges/wonItems';
 import { LinkRow } from '@/components/common/LinkRow';
+import { LABEL_COLORS } from '@/domain/catalog';
 import { itemsPerMinute } from '@/domain/challenges/sprint';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
@@ -10,6 +11,7 @@ import { SprintReminderOffer } from '../../shared/reminders/SprintReminderOffer'
 import { Screen } from '../../shared/Screen';
 import { FigureTiles } from '../components/FigureTiles';
 import { IntroScreen } from '../components/Intro';
+import { RunMenu } from '../components/RunMenu';
 import { SprintArena } from '../components/SprintArena';
 import { countTiles, MOST_TILES, patternOfRun } from '../logic/runTiles';
 import { newBestText } from '../logic/runText';
@@ -19,7 +21,8 @@ import type { ChallengeView } from './types';
 const PREVIEW = { places: 30, filled: 13 };
 
 export const sprintView: ChallengeView<'sprint'> = {
-  icon: 'timer-outline',
+  face: { pattern: 2, color: LABEL_COLORS.clay },
+  strip: ({ run, count, best }) => countTiles(count, best || PREVIEW.places, patternOfRun(run)),
   progressText: ({ count }) => t('common.items', { count }),
   unitText: ({ count }) => t('challenges.summary.items', { count }),
   pictureCaption: ({ state, count }) =>
@@ -37,7 +40,7 @@ export const sprintView: ChallengeView<'sprint'> = {
 
   Screen: ({ status }) =>
     status ? (
-      <Screen unscrolled title={t('challenges.names.sprint')}>
+      <Screen unscrolled title={t('challenges.names.sprint')} actions={<RunMenu status={status} />}>
         <SprintArena key={status.run.id} status={status} />
       </Screen>
     ) : (

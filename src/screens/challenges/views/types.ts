@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from 'react';
-import type { IconName } from '@/components/common/Icon';
 import type { Catalog } from '@/domain/catalog';
 import type { RunType } from '@/domain/challenges/counts';
 import type { StatusOf } from '@/domain/challenges/rules';
@@ -8,6 +7,11 @@ import type { WonItem } from '@/services/types/queries/runs';
 import type { Tables } from '@/services/types/store';
 import type { StartCommand } from '../hooks/useRunActions';
 import type { RunTiles } from '../logic/runTiles';
+
+export interface Face {
+  pattern: number;
+  color: string;
+}
 
 export interface SummaryProps<T extends RunType> {
   status: StatusOf<T>;
@@ -19,7 +23,10 @@ export interface SummaryProps<T extends RunType> {
 
 /** How one type of challenge looks and reads. */
 export interface ChallengeView<T extends RunType> {
-  icon: IconName;
+  /** Four tiles that stand for the type in a list. */
+  face: Face;
+  /** The tiles of a run in play, where they differ from its summary's. */
+  strip?(status: StatusOf<T>): RunTiles;
   /** Its own screen, which offers to start a run while it is given none. */
   Screen: ComponentType<{ status?: StatusOf<T> }>;
   /** What a summary shows under the result and the comparison. */

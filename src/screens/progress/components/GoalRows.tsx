@@ -1,50 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { repaceGoal } from '@/application/progress/commands';
 import { LinkRow } from '@/components/common/LinkRow';
 import type { Day } from '@/domain/days';
-import { type GoalProgress, goalStatus, needsRepacing, repaced } from '@/domain/progress/goal';
+import { goalStatus, type GoalProgress } from '@/domain/progress/goal';
+import { nextYear } from '@/domain/progress/goalPresets';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
-import { useUndoable } from '../../shared/hooks/useUndoable';
-import { goalName, repacedText } from '../../shared/progress/goalText';
+import { goalName } from '../../shared/progress/goalText';
+import { RepaceChoices } from '../goal/RepaceChoices';
+import { NEW_GOAL, useGoals } from '../goal/useGoals';
 
 function whatIsLeft(goal: GoalProgress, today: Day) {
   const status = goalStatus(goal, today);
-  if (status.phase !== 'running') return t(`progress.goal.${status.phase}`);
+  if (status.phase !== 'running') return t('challenges.seeSummary');
   const { share, perDay } = status;
-  if (perDay === null)
-    return t('progress.goal.lastDay', { count: goal.record.target - goal.count });
+  if (perDay === null) return t('goals.lastDay', { count: goal.record.target - goal.count });
   const done = goal.todayCount;
-  const todays = done < share ? t('progress.goal.share', { done, share }) : t('home.shareMet');
+  const todays = done < share ? t('goals.share', { done, share }) : t('ring.met.share');
   // Before today's first thing, the days after would seem to owe today's share as well.
-  return done ? `${todays} · ${t('progress.goal.perDay', { count: perDay })}` : todays;
+  return done ? `${todays} · ${t('goals.perDay', { count: perDay })}` : todays;
 }
 
-/** The way to set or change the goal, and to re-pace one that has fallen far behind. */
+/** The ways to set, change and re-pace the goal, to see its ending and to plan the next. */
 export function GoalRows({ goal }: { goal: GoalProgress | null }) {
-  const undoable = useUndoable();
   const navigation = useNavigation();
   const today = useToday();
+  const planned = useGoals('progress').data?.planned;
+  const year = nextYear(today)?.target;
   return (
     <>
-      {goal && needsRepacing(goal, today) && (
-        <LinkRow
-          testID="goal-repace"
-          icon="refresh-outline"
-          trailingIcon={null}
-          title={t('progress.goal.repace')}
-          detail={t('progress.goal.repaceDetail', { day: formatDay(repaced(goal, today).endDay) })}
-          onPress={() => undoable(repaceGoal, repacedText)}
-        />
-      )}
       <LinkRow
         testID={goal ? 'goal' : 'goal-set'}
         icon="golf-outline"
         title={goal ? goalName(goal.record) : t('progress.goal.offer')}
         detail={goal ? whatIsLeft(goal, today) : t('progress.goal.offerDetail')}
-        onPress={() => navigation.navigate('Goal')}
+        onPress={() =>
+          goal && goalStatus(goal, today).phase !== 'running'
+            ? navigation.navigate('GoalEnding', { id: goal.record.id })
+            : navigation.navigate('Goal')
+        }
       />
+      {planned?.map((next) => (
+        <LinkRow
+          key={next.id}
+          testID="goal-planned"
+          icon="calendar-outline"
+          title={goalName(next)}
+          detail={t('goals.begins', { date: formatDay(next.startDay) })}
+          onPress={() => navigation.navigate('Goal', { id: next.id })}
+        />
+      ))}
+      {goal && year && planned?.length === 0 && (
+        <LinkRow
+          testID="goal-plan"
+          icon="calendar-outline"
+          title={t('goals.planYear', { year: String(year) })}
+          detail={t('goals.planYearDetail')}
+          onPress={() => navigation.navigate('Goal', { id: NEW_GOAL })}
+        />
+      )}
+      <RepaceChoices />
     </>
   );
 }

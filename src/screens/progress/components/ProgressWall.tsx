@@ -7,6 +7,7 @@ import { allSheets } from '@/domain/progress/wall';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { goalName, paceText } from '../../shared/progress/goalText';
+import { rateFromText } from '../goal/rateText';
 import { useCounts } from '../hooks/useCounts';
 import { WallCard } from './WallCard';
 
@@ -31,18 +32,22 @@ export function GoalWall({ goal }: { goal: GoalProgress }) {
   return (
     <WallCard
       title={goalName(goal.record)}
-      aside={t('progress.soFar', { count: goal.count })}
+      aside={t('common.xOfY', { x: goal.count, y: goal.record.target })}
       wall={data}
       // A goal that holds everything has the same sheets as Home.
       of={goal.count < counts.total ? 'goal' : undefined}
       mark={running ? Math.max(0, goal.count - status.lead - 1) : undefined}
     >
-      <Typography testID="goal-pace" kind="caption" tone="muted">
-        <Typography kind="captionStrong">
-          {running ? `${paceText(status.lead)}. ` : t(`progress.goal.${status.phase}Short`)}
-        </Typography>
-        {running && t('progress.wall.marked')}
+      <Typography testID="goal-pace" kind="label">
+        {running
+          ? `${paceText(status.lead)} · ${rateFromText(goal)}`
+          : t(`goals.verdicts.${status.phase}`)}
       </Typography>
+      {running && (
+        <Typography kind="caption" tone="muted">
+          {t('progress.wall.marked')}
+        </Typography>
+      )}
     </WallCard>
   );
 }

@@ -10,12 +10,14 @@ import { formatDay, gregorianLocale } from '@/i18n/format';
 import { useColors } from '@/theme';
 import { useCalendar, useToday } from '../hooks/useLiveState';
 import type { DayFieldProps } from './DayField.types';
+import { useClockDate } from './useClockDate';
 
 /**
  * The system's date picker: a dialog on Android, and a popover on iOS. The inline iOS calendar
  * needs about 330 points, which a dialog or a small phone does not have.
  */
-export function DayField({ value, onChange, min, max, testID, ...frame }: DayFieldProps) {
+export function DayField(props: DayFieldProps) {
+  const { value, onChange, min, max, testID, ...frame } = useClockDate(props);
   const calendar = useCalendar();
   const today = useToday();
   const box = useInputStyles();

@@ -1,9 +1,11 @@
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { radius, space, type, useColors } from '@/theme';
 import type { DayFieldProps } from './DayField.types';
+import { useClockDate } from './useClockDate';
 
 /** The browser's date picker, whose value is already a calendar day. */
-export function DayField({ value, onChange, min, max, testID, ...frame }: DayFieldProps) {
+export function DayField(props: DayFieldProps) {
+  const { value, onChange, min, max, testID, ...frame } = useClockDate(props);
   const colors = useColors();
   return (
     <FieldFrame {...frame}>

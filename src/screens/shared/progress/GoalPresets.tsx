@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
-import { readGoalCount } from '@/application/liveState/snapshot';
+import { readGoalCount } from '@/application/liveState/readGoals';
 import { saveGoal } from '@/application/progress/commands';
 import { Chip, Chips } from '@/components/common/Chip';
-import { calendarYear, type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
+import { calendarMonth, calendarYear, type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
 import { useToday } from '../hooks/useLiveState';
 import { useRead } from '../hooks/useRead';
 import { useUndoable } from '../hooks/useUndoable';
@@ -12,22 +12,24 @@ import { useUndoable } from '../hooks/useUndoable';
 export function GoalPresets({ onStarted }: { onStarted?(): void }) {
   const undoable = useUndoable();
   const today = useToday();
-  const { data: thisYear = 0 } = useRead(['thisYear', today], async (tables) =>
-    readGoalCount(tables, calendarYear(today), await tables.records.live('startingCount')),
-  );
+  const { data: soFar = { year: 0, month: 0 } } = useRead(['soFar', today], async (tables) => {
+    const starts = await tables.records.live('startingCount');
+    const count = (preset: GoalPreset) => readGoalCount(tables, preset, starts);
+    return { year: await count(calendarYear(today)), month: await count(calendarMonth(today)) };
+  });
 
   const start = (preset: GoalPreset) =>
     undoable((app) => saveGoal(app, preset), t('progress.goal.set'), onStarted);
 
   return (
     <Chips style={styles.chips}>
-      {goalPresets(today, thisYear).map((preset) => (
+      {goalPresets(today, soFar).map((preset) => (
         <Chip
           key={preset.name}
           testID={`goal-preset-${preset.name}`}
-          label={t(`progress.goal.presets.${preset.name}`, {
+          label={t(`progress.goal.presets.${preset.name === 'nextYear' ? 'year' : preset.name}`, {
             target: preset.target,
-            year: today.slice(0, 4),
+            year: preset.startDay.slice(0, 4),
           })}
           onPress={() => start(preset)}
           style={styles.chip}

@@ -1,10 +1,9 @@
 import { t } from 'i18next';
 import type { GoalPlan } from '@/domain/progress/goal';
-import type { Goal } from '@/domain/records';
 import { formatDay } from '@/i18n/format';
 
-/** "2,027 in 2027" for a calendar year, and otherwise "365 items by 5 Jan 2028". */
-export function goalName({ target, startDay, endDay }: Goal) {
+/** "2,027 in 2027" for a calendar year, and otherwise "365 by 5 Jan 2028". */
+export function goalName({ target, startDay, endDay }: GoalPlan) {
   const year = startDay.slice(0, 4);
   return startDay === `${year}-01-01` && endDay === `${year}-12-31`
     ? t('progress.goal.presets.year', { target, year })
@@ -15,6 +14,3 @@ export function paceText(lead: number) {
   if (lead === 0) return t('progress.goal.onPace');
   return t(lead > 0 ? 'progress.goal.ahead' : 'progress.goal.behind', { count: Math.abs(lead) });
 }
-
-export const repacedText = (plan: GoalPlan | null) =>
-  plan ? t('progress.goal.repaced', { day: formatDay(plan.endDay) }) : '';

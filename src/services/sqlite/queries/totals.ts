@@ -36,6 +36,15 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
     return row?.total ?? 0;
   },
 
+  async rehomed(from, to) {
+    const [row] = await sql.query<{ total: number | null }>(
+      `SELECT sum(quantity) AS total FROM items INDEXED BY items_by_date
+       WHERE deleted = 0 AND day BETWEEN ? AND ? AND outcome IN ('donated', 'sold')`,
+      [from, to],
+    );
+    return row?.total ?? 0;
+  },
+
   latestItems: (count) =>
     selectRecords(
       sql,

@@ -26,6 +26,8 @@ export interface TotalQueries {
   /** Both ends included; days with nothing are left out. */
   byDay(from: Day, to: Day): Promise<DayTotals>;
   between(from: Day, to: Day): Promise<number>;
+  /** The things donated or sold, both ends included. */
+  rehomed(from: Day, to: Day): Promise<number>;
   latestItems(count: number): Promise<Item[]>;
   bests(): Promise<{ streak: Streak | null; day: { day: Day; total: number } | null }>;
   positions(nths: readonly number[]): Promise<Position[]>;

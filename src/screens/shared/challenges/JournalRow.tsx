@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow } from '@/components/common/LinkRow';
 import { useInView } from '@/components/layout/inView';
-import { useIsPremium } from '../../shared/hooks/useLiveState';
-import { usePremiumGate } from '../../shared/premium/usePremiumGate';
+import { useIsPremium } from '../hooks/useLiveState';
+import { usePremiumGate } from '../premium/usePremiumGate';
 
 interface Props {
   /** The same every time, so that the row leads back to the entry that it began. */
   entryId: string;
   title: string;
-  detail: string;
+  detail?: string;
   /** The entry's first line. */
   entry: string;
 }
