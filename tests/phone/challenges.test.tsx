@@ -2,9 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
-import { startSprint } from '@/application/challenges/commands';
+import { joinEvent, startSprint } from '@/application/challenges/commands';
+import { deleteRecords } from '@/application/records';
 import * as arena from '@/screens/challenges/components/SprintArena';
-import { attackKitchen, playGame, startAllFour } from '../support/challenges';
+import { at, attackKitchen, finishSprint, playGame, startAllFour } from '../support/challenges';
 import { renderPhone } from '../support/renderPhone';
 
 jest.mock('expo-keep-awake', () => ({
@@ -67,6 +68,7 @@ test('a lapsed game is carried on, and today counts for its first unmet day', as
 
 test('a different attack replaces the running one only after a question', async () => {
   const { sql } = await renderPhone({ path: 'challenges/attack', seed: attackKitchen });
+  await press('challenge-menu');
   await press('attack-another');
   fireEvent.press(screen.getByRole('radio', { name: 'Books' }));
   await press('challenge-start');
@@ -87,4 +89,68 @@ test('the tab lists all four, and leads to the event’s task', async () => {
   await press('season-task');
   await screen.findByText('1 of 26 done');
   expect(screen.getByTestId('season-task')).toBeChecked();
+});
+
+const attacks = (sql) => sql.query('SELECT type, categoryId, target, endDay FROM runs');
+
+test('the month’s theme starts with one tap', async () => {
+  const { sql } = await renderPhone({ path: 'challenges', now: '2027-05-01T10:00' });
+  expect(await screen.findByTestId('month-theme')).toHaveTextContent(/May is for paper30 things from Paperwork/);
+  await press('month-theme');
+  expect(await screen.findByTestId('run-headline')).toHaveTextContent('30 to go');
+  expect(await attacks(sql)).toEqual([
+    { type: 'categoryAttack', categoryId: 'category-paperwork', target: 30, endDay: '2027-05-31' },
+  ]);
+});
+
+test('a theme scales to the days left, and asks for a category when its own is gone', async () => {
+  const seed = (app) => deleteRecords(app, 'category', ['category-paperwork']);
+  const { sql } = await renderPhone({ path: 'challenges', now: '2027-05-22T10:00', seed });
+  await press('month-theme');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Books' }));
+  await press('challenge-start');
+  expect(await screen.findByTestId('run-headline')).toHaveTextContent('10 to go');
+  expect(await attacks(sql)).toMatchObject([{ categoryId: 'category-books', endDay: '2027-05-31' }]);
+});
+
+test('an event joined on its last day keeps its other two tasks open', async () => {
+  await renderPhone({ path: 'challenges/season', now: '2027-01-31T10:00', seed: joinEvent });
+  await press('season-task');
+  await pass(3000);
+  await press('season-late-30');
+  await pass(3000);
+  await press('season-finish');
+  expect(await screen.findByTestId('summary-count')).toHaveTextContent('2');
+  expect(screen.getByTestId('summary-verdict')).toHaveTextContent(/^Completed · joined on day 31/);
+  expect(screen.queryByTestId('game-pick-up')).toBeNull();
+});
+
+test('an event given up in its late days can be carried on, as the question says', async () => {
+  const seed = (app) => at(app, '2027-01-30T10:00', () => joinEvent(app));
+  await renderPhone({ path: 'challenges', now: '2027-02-01T10:00', seed });
+  for (const id of ['running-seasonal', 'challenge-menu', 'challenge-stop']) await press(id);
+  await screen.findByText(/carry on until (2 February|February 2)/);
+  for (const id of ['dialog-confirm', 'back', 'past', 'past-run', 'game-pick-up']) await press(id);
+  expect(await screen.findByTestId('season-late-31')).not.toBeChecked();
+});
+
+test('the toast about a missed day goes when the game is carried on', async () => {
+  await renderPhone({ path: 'items', seed: (app) => playGame(app, '2027-01-04', [1, 1]) });
+  await screen.findByText(/slipped by/, {}, { timeout: 2000 });
+  for (const id of ['tab-challenges', 'running-minimalist30']) await press(id);
+  expect(screen.getByText(/slipped by/)).toBeOnTheScreen();
+  await press('game-pick-up');
+  await pass(100);
+  expect(screen.queryByText(/slipped by/)).toBeNull();
+});
+
+test('the first of two sprints is compared with nothing', async () => {
+  async function seed(app) {
+    await finishSprint(app, '2027-01-04T10:00', 25);
+    await finishSprint(app, '2027-01-05T10:00', 18);
+  }
+  await renderPhone({ path: 'challenges/past', seed });
+  fireEvent.press((await screen.findAllByTestId('past-run'))[1]);
+  await screen.findByText('Your first best is set');
+  expect(screen.queryByTestId('run-history')).toBeNull();
 });

@@ -51,6 +51,7 @@ export async function livedIn(app, { earlierItems = 12_245, sprinting = true } =
       })),
     );
   });
+  await saveGoal(app, { target: 5, startDay: '2027-01-01', endDay: '2027-01-31' });
   await saveGoal(app, { target: 2027, startDay: '2027-01-01', endDay: '2027-12-31' });
   await startGame(app);
   await joinEvent(app);
@@ -85,6 +86,7 @@ export const everyPath = ({ sprintId, itemId, entryId }) => [
   '/',
   '/progress',
   '/progress/goal',
+  '/progress/ending?id=goal-5-2027-01-01-2027-01-31',
   '/progress/start',
   '/progress/picture',
   '/progress/sheet?number=1',
@@ -94,6 +96,7 @@ export const everyPath = ({ sprintId, itemId, entryId }) => [
   `/items/edit?id=${itemId}`,
   '/items/group?day=2027-01-12',
   '/challenges',
+  '/challenges/past',
   '/challenges/sprint',
   '/challenges/game',
   '/challenges/attack',

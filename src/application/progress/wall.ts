@@ -82,7 +82,11 @@ export async function readSheet(tables: Tables, number: number, scope: WallScope
   const [first, last] = [squares[0]?.day, squares.at(-1)?.day];
   return {
     categoryIds: tileCategories(squares, start, filled, 1),
-    itemIds: squares.map(({ id }) => id),
+    // A pile can lie across two sheets, and each lists only its own part.
+    parts: squares.map(({ id, before, quantity }) => {
+      const from = start + before - (squares[0]?.before ?? 0);
+      return { id, quantity: Math.min(filled.to, from + quantity) - Math.max(filled.from, from) };
+    }),
     fromStart: Math.max(0, Math.min(filled.to, bounds.startingCount) - filled.from),
     days: first && last ? { first, last } : null,
   };

@@ -46,7 +46,7 @@ function Sheet({ number, scope }: { number: number; scope: WallScope }) {
           onPress={() => navigation.navigate('StartingCount')}
         />
       )}
-      <SheetItems ids={data.itemIds} />
+      <SheetItems parts={data.parts} />
     </>
   );
 }

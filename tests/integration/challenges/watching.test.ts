@@ -38,7 +38,7 @@ test('a resume renews the lock without a late warning, and giving up is silent',
 test('an ending is offered once the taps pause, and again only if it is reopened', async () => {
   const app = await openTestApp();
   const shown = [];
-  watchEndings(app, ({ count }, tapping) => !tapping && shown.push(count) > 0);
+  watchEndings(app, ({ status: { count } }, tapping) => !tapping && shown.push(count) > 0);
   await attackKitchen(app);
   const taps = [];
   for (let tap = 0; tap < 6; tap++) {
@@ -57,7 +57,7 @@ test('an ending is offered once the taps pause, and again only if it is reopened
 
 test('a run that an import completes opens no summary, until it is completed by hand', async () => {
   const shown = [];
-  const watch = (one) => watchEndings(one, ({ count }) => shown.push(count) > 0);
+  const watch = (one) => watchEndings(one, ({ status: { count } }) => shown.push(count) > 0);
   let app = await openImportApp();
   const { stop, skipWins } = watch(app);
   await attackKitchen(app);

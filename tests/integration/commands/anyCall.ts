@@ -93,6 +93,7 @@ const ARGUMENTS = {
   earlier: fc.constant(({ run }) => run.find(({ type }) => type === 'categoryAttack')),
   entryId: one('journal'),
   entryIds: some('journal'),
+  goalId: one('goal'),
   goalPlan: fields({
     target: fc.integer({ min: 100, max: 900 }),
     startDay: day,
@@ -101,6 +102,7 @@ const ARGUMENTS = {
   itemId: one('item'),
   itemIds: some('item'),
   keepId: one('keep'),
+  keeping: plain(fc.constantFrom('date', 'rate')),
   kind: plain(fc.constantFrom('category', 'tag')),
   label: place.map((index) => (records, { kind }) => {
     const { id } = nth(records[kind], index);
@@ -110,7 +112,10 @@ const ARGUMENTS = {
   name: plain(text),
   plan: fields({ categoryId: fc.constant(KITCHEN), target: count, deadline: fc.constant(null) }),
   replacing: optional(one('run')),
-  runId: one('run'),
+  runId: place.map((index) => ({ run }, _, command) => {
+    const fitting = run.filter(({ type }) => command !== 'tickTask' || type === 'seasonal');
+    return nth(fitting, index).id;
+  }),
   sorting: fields({ ...sortable, addTags: fc.constant(['boxed']) }, []),
   start: fields({ count, day }),
   taskDay: plain(fc.integer({ min: 1, max: 6 })),
@@ -125,7 +130,7 @@ function anyCallOf(name) {
     .tuple(...parameters.map((parameter) => ARGUMENTS[parameter]))
     .map((picks) => (records) => {
       const given = {};
-      parameters.forEach((parameter, index) => (given[parameter] = picks[index](records, given)));
+      parameters.forEach((parameter, index) => (given[parameter] = picks[index](records, given, name)));
       return {
         name,
         label: `${name} ${JSON.stringify(given)}`,

@@ -16,12 +16,12 @@ async function loggedOnThe6th() {
   return app;
 }
 
-test('a break is a week or more, by the user’s own days', async () => {
+test('a break is two weeks or more, by the user’s own days', async () => {
   const app = await loggedOnThe6th();
-  expect(await isBackAt(app, '2027-01-12T23:59')).toBe(false);
-  expect(await isBackAt(app, '2027-01-13T00:40')).toBe(true);
+  expect(await isBackAt(app, '2027-01-19T23:59')).toBe(false);
+  expect(await isBackAt(app, '2027-01-20T00:40')).toBe(true);
   await saveSettings(app, { dayEndHour: 3 });
-  expect(await isBackAt(app, '2027-01-13T00:40')).toBe(false);
+  expect(await isBackAt(app, '2027-01-20T00:40')).toBe(false);
 });
 
 test('the first day back lasts all day, and the next is an ordinary one', async () => {
@@ -39,12 +39,12 @@ test('a new user is not welcomed back, even after entering old things', async ()
   expect(await isBackAt(app, '2027-02-06T10:01')).toBe(false);
 });
 
-test('an answered welcome rests for a week', async () => {
+test('an answered welcome rests for two weeks', async () => {
   const app = await loggedOnThe6th();
   await app.wakeAt('2027-01-27T10:00');
   await closeWelcome(app);
-  expect(await isBackAt(app, '2027-02-02T10:00')).toBe(false);
-  expect(await isBackAt(app, '2027-02-03T10:00')).toBe(true);
+  expect(await isBackAt(app, '2027-02-09T10:00')).toBe(false);
+  expect(await isBackAt(app, '2027-02-10T10:00')).toBe(true);
 });
 
 test('ticking a task, or starting a game, is being here', async () => {
@@ -52,8 +52,8 @@ test('ticking a task, or starting a game, is being here', async () => {
   const event = await joinEvent(app);
   await app.wakeAt('2027-01-11T10:00');
   await tickTask(app, event.id, 11);
-  expect(await isBackAt(app, '2027-01-17T10:00')).toBe(false);
+  expect(await isBackAt(app, '2027-01-24T10:00')).toBe(false);
   await startGame(app);
-  expect(await isBackAt(app, '2027-01-23T10:00')).toBe(false);
-  expect(await isBackAt(app, '2027-01-24T10:00')).toBe(true);
+  expect(await isBackAt(app, '2027-02-06T10:00')).toBe(false);
+  expect(await isBackAt(app, '2027-02-07T10:00')).toBe(true);
 });

@@ -72,7 +72,7 @@ test('a milestone passed by an edit is celebrated, and Undo ends a celebration',
 test.each(['2027-01-02', '2027-01-06', '2027-10-20'])(
   'no preset opens behind on %s',
   async (today) => {
-    for (const preset of [calendarYear(today), ...goalPresets(today, 0)]) {
+    for (const preset of [calendarYear(today), ...goalPresets(today, { year: 0, month: 0 })]) {
       const app = await openTestApp({ now: `${today}T10:00` });
       const { undo } = await withUndo(app, (noting) => saveGoal(noting, preset));
       expect(goalStatus(tallyOf(app).goal, today).lead).toBe(0);
@@ -96,10 +96,10 @@ test('re-pacing clears the debt, outlasts a restart and can be undone', async ()
   await app.wakeAt('2027-03-02T10:00');
   await addItems(app, [{ day: '2027-01-10', quantity: 10 }]);
   expect(needsRepacing(tallyOf(app).goal, app.today())).toBe(true);
-  const { undo } = await withUndo(app, repaceGoal);
+  const { undo } = await withUndo(app, (noting) => repaceGoal(noting, 'rate'));
   await undo();
   expect(goalStatus(tallyOf(app).goal, app.today()).lead).toBe(-50);
-  await repaceGoal(app);
+  await repaceGoal(app, 'rate');
   const { goal } = tallyOf(await app.restart());
   expect(goal).toMatchObject({ count: 10, record: { target: 365, endDay: '2028-02-19' } });
   expect(goalStatus(goal, '2027-03-02')).toMatchObject({ lead: 0, share: 1 });
@@ -114,7 +114,7 @@ test('a goal’s wall holds its own things only, from its own first tile', async
     { quantity: 50 },
   ]);
   const tally = tallyOf(app);
-  expect(await app.store.read((tables) => readGoalWall(tables, tally.goal))).toMatchObject({
+  expect(await app.store.read((tables) => readGoalWall(tables, tally.endedGoal))).toMatchObject({
     categoryIds: [KITCHEN, KITCHEN, KITCHEN],
     panels: [{ index: 0, firstTile: 0, tileCount: 100 }],
   });
@@ -152,3 +152,12 @@ test.each([2027, 20_270])(
     expect(sheet).toMatchObject({ categoryIds: { length: 5 }, days: { first: '2027-02-10' } });
   },
 );
+
+test('a pile of 50 after 89 things lists 11 in the first sheet and 39 in the second', async () => {
+  const app = await openTestApp();
+  await addItems(app, [{ day: '2027-01-05', quantity: 89 }, { quantity: 50 }]);
+  const partsOf = async (number) =>
+    (await app.store.read((tables) => readSheet(tables, number, tallyOf(app)))).parts;
+  expect(await partsOf(1)).toMatchObject([{ quantity: 89 }, { quantity: 11 }]);
+  expect(await partsOf(2)).toMatchObject([{ quantity: 39 }]);
+});

@@ -10,6 +10,9 @@ import { useColors } from '@/theme';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 
+/** As much of an item as lies in the sheet. */
+type Part = Pick<Item, 'id' | 'quantity'>;
+
 interface Line {
   first: Item;
   quantity: number;
@@ -17,15 +20,17 @@ interface Line {
 }
 
 /** Items with no name that follow each other in one day and category make one line. */
-function linesOf(items: readonly Item[]) {
+function linesOf(parts: readonly Part[], items: readonly Item[]) {
   const lines: Line[] = [];
-  for (const item of items) {
+  for (const { id, quantity } of parts) {
+    const item = items.find((one) => one.id === id);
+    if (!item) continue;
     const last = lines.at(-1);
     const { name, day, categoryId } = last?.first ?? {};
     if (last && !name && !item.name && day === item.day && categoryId === item.categoryId) {
-      last.quantity += item.quantity;
+      last.quantity += quantity;
       last.items++;
-    } else lines.push({ first: item, quantity: item.quantity, items: 1 });
+    } else lines.push({ first: item, quantity, items: 1 });
   }
   return lines;
 }
@@ -51,12 +56,11 @@ function LineRow({ first, quantity, items }: Line) {
   );
 }
 
-/** In the order of the ids. */
-export function SheetItems({ ids }: { ids: string[] }) {
-  const { data, error, refetch } = useRead(['sheetItems', ids], async ({ records }) => {
-    const byId = new Map((await records.get('item', ids)).map((item) => [item.id, item]));
-    return linesOf(ids.flatMap((id) => byId.get(id) ?? []));
-  });
+export function SheetItems({ parts }: { parts: Part[] }) {
+  const ids = parts.map(({ id }) => id);
+  const { data, error, refetch } = useRead(['sheetItems', parts], async ({ records }) =>
+    linesOf(parts, await records.get('item', ids)),
+  );
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
   return data.map((line) => <LineRow key={line.first.id} {...line} />);
 }

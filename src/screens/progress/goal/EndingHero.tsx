@@ -1,17 +1,43 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { WallData } from '@/application/progress/wall';
 import type { GoalEnding } from '@/application/progress/goals';
 import { Card } from '@/components/common/Card';
-import { Tiles } from '@/components/common/Tiles';
+import { TilePaths } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { Confetti } from '@/components/motion/Confetti';
 import { daysBetween } from '@/domain/days';
+import { drawPanels, tileSpan } from '@/domain/tiles/drawTiles';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { usePanels } from '../hooks/usePanels';
 
-const GAP = 4;
+const SIDE = tileSpan(10);
+const PITCH = Math.round(1.06 * SIDE);
+
+/** The sheets in a square, which ends with the last tile. */
+function WholeWall({ wall }: { wall: WallData }) {
+  const colored = usePanels(wall);
+  const across = Math.ceil(Math.sqrt(colored.length));
+  const panels = colored.map(({ index, colors }) => ({
+    x: (index % across) * PITCH,
+    y: Math.floor(index / across) * PITCH,
+    colors,
+    columns: 10,
+    pattern: index,
+  }));
+  const width = (across - 1) * PITCH + SIDE;
+  const height = Math.max(...panels.map(({ y, colors }) => y + tileSpan(Math.ceil(colors.length / 10))));
+  return (
+    <View aria-hidden style={[styles.wall, { aspectRatio: width / height }]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <TilePaths paths={drawPanels(panels)} />
+      </Svg>
+    </View>
+  );
+}
 
 export function resultText({ record: { target, endDay }, count, reachedOn }: GoalEnding) {
   if (count < target) return t('goals.ending.short', { count, target });
@@ -26,8 +52,6 @@ export function resultText({ record: { target, endDay }, count, reachedOn }: Goa
 export function EndingHero({ ending }: { ending: GoalEnding }) {
   const { wall, count, verdict, reachedOn } = ending;
   const today = useToday();
-  const panels = usePanels(wall);
-  const width = `${Math.floor(1000 / Math.ceil(Math.sqrt(panels.length))) / 10}%` as const;
   const headline = verdict === 'reached' ? verdict : count ? 'ended' : 'empty';
   return (
     <Card hero testID="goal-ending" style={styles.hero}>
@@ -39,13 +63,7 @@ export function EndingHero({ ending }: { ending: GoalEnding }) {
           {resultText(ending)}
         </Typography>
       )}
-      <View style={styles.wall}>
-        {panels.map(({ index, colors }) => (
-          <View key={index} style={[styles.panel, { width }]}>
-            <Tiles colors={colors} columns={10} pattern={index} />
-          </View>
-        ))}
-      </View>
+      {count > 0 && <WholeWall wall={wall} />}
       {wall.unit > 1 && (
         <Typography kind="caption" tone="onHeroMuted">
           {t('goals.ending.unit', { count: wall.unit })}
@@ -58,6 +76,5 @@ export function EndingHero({ ending }: { ending: GoalEnding }) {
 
 const styles = StyleSheet.create({
   hero: { gap: space.xs, zIndex: 1 },
-  wall: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -GAP / 2, marginTop: space.sm },
-  panel: { padding: GAP / 2 },
+  wall: { marginTop: space.sm },
 });

@@ -20,7 +20,8 @@ export function PlanPreview({ plan, stored }: { plan: GoalPlan; stored?: Goal })
     readGoal(tables, record, await tables.records.live('startingCount')),
   );
   if (!goal || plan.endDay < today) return null;
-  const other = running?.id !== (stored ?? same)?.id && running;
+  const { id } = stored ?? record;
+  const other = running && running.id !== id && running;
   return (
     <Card testID="goal-preview">
       {goal.count < goal.record.target && <Typography kind="label">{rateFromText(goal)}</Typography>}
