@@ -95,7 +95,9 @@ const attacks = (sql) => sql.query('SELECT type, categoryId, target, endDay FROM
 
 test('the month’s theme starts with one tap', async () => {
   const { sql } = await renderPhone({ path: 'challenges', now: '2027-05-01T10:00' });
-  expect(await screen.findByTestId('month-theme')).toHaveTextContent(/May is for paper30 things from Paperwork/);
+  expect(await screen.findByTestId('month-theme')).toHaveTextContent(
+    /May is for paper30 things from Paperwork/,
+  );
   await press('month-theme');
   expect(await screen.findByTestId('run-headline')).toHaveTextContent('30 to go');
   expect(await attacks(sql)).toEqual([
@@ -110,7 +112,9 @@ test('a theme scales to the days left, and asks for a category when its own is g
   fireEvent.press(await screen.findByRole('radio', { name: 'Books' }));
   await press('challenge-start');
   expect(await screen.findByTestId('run-headline')).toHaveTextContent('10 to go');
-  expect(await attacks(sql)).toMatchObject([{ categoryId: 'category-books', endDay: '2027-05-31' }]);
+  expect(await attacks(sql)).toMatchObject([
+    { categoryId: 'category-books', endDay: '2027-05-31' },
+  ]);
 });
 
 test('an event joined on its last day keeps its other two tasks open', async () => {

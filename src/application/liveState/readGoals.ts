@@ -18,7 +18,11 @@ export async function readGoalCount(
 }
 
 /** Its count for today is left to the live state, which knows when the day turns. */
-export async function readGoal(tables: Tables, record: Goal, starts: Starts): Promise<GoalProgress> {
+export async function readGoal(
+  tables: Tables,
+  record: Goal,
+  starts: Starts,
+): Promise<GoalProgress> {
   const beforePace = { startDay: record.startDay, endDay: addDays(paceStart(record), -1) };
   const [count, paceCount] = await Promise.all([
     readGoalCount(tables, record, starts),

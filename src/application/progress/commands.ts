@@ -1,4 +1,11 @@
-import { arrangeGoals, isSamePlan, isWithin, repaced, type GoalPlan, type Repacing } from '@/domain/progress/goal';
+import {
+  arrangeGoals,
+  isSamePlan,
+  isWithin,
+  repaced,
+  type GoalPlan,
+  type Repacing,
+} from '@/domain/progress/goal';
 import type { StartingCount } from '@/domain/records';
 import type { App } from '../app';
 import { deleteRecords, editRecords, reviseRecords, upsert } from '../records';
@@ -15,7 +22,9 @@ export const saveGoal = (app: App, goalPlan: GoalPlan, goalId?: string) =>
     const { target, startDay, endDay } = goalPlan;
     const [now, today] = [app.clock.now(), app.today()];
     const goals = await tables.records.live('goal');
-    const same = goals.find((goal) => isSamePlan(goal, goalPlan) && goal.id === (goalId ?? goal.id));
+    const same = goals.find(
+      (goal) => isSamePlan(goal, goalPlan) && goal.id === (goalId ?? goal.id),
+    );
     const runsToday = isWithin(goalPlan, today);
     if (same && (!runsToday || same === arrangeGoals(goals, today).current)) return;
 

@@ -64,7 +64,10 @@ export async function readGoalEnding(tables: Tables, id: string, today: Day) {
     bestMonth: largest(days.map(([day, total]) => [monthStart(day), total])),
     bestDay: largest(days),
     mostFrom: largest(
-      stretches.map(({ categoryId, quantity }) => [categoryOf(catalog, categoryId)?.name, quantity]),
+      stretches.map(({ categoryId, quantity }) => [
+        categoryOf(catalog, categoryId)?.name,
+        quantity,
+      ]),
     ),
     rehomed,
   };

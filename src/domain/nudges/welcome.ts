@@ -28,6 +28,8 @@ export function followsBreak(
     .filter((day) => day < today);
   const active = [...logged, ...played];
   return (
-    active.length > 0 && active.every((day) => day <= breakStart) && !isRecent(welcomeClosedOn ?? '')
+    active.length > 0 &&
+    active.every((day) => day <= breakStart) &&
+    !isRecent(welcomeClosedOn ?? '')
   );
 }

@@ -43,7 +43,9 @@ export const isSamePlan = (a: GoalPlan, b: GoalPlan) =>
 export function arrangeGoals(goals: readonly Goal[], today: Day) {
   const inOrder = [...goals].sort(
     (a, b) =>
-      daysBetween(paceStart(a), paceStart(b)) || b.updatedAt - a.updatedAt || (a.id < b.id ? 1 : -1),
+      daysBetween(paceStart(a), paceStart(b)) ||
+      b.updatedAt - a.updatedAt ||
+      (a.id < b.id ? 1 : -1),
   );
   const begun = inOrder.filter(({ startDay }) => startDay <= today);
   const standing = begun.filter(({ replaced }) => !replaced);

@@ -14,11 +14,7 @@ export const goalForm = (today: Day, storedEnd?: Day) =>
       ),
     })
     .superRefine(
-      rule(
-        ({ startDay, endDay }) =>
-          endDay < startDay && { code: 'endsBeforeStart' },
-        'endDay',
-      ),
+      rule(({ startDay, endDay }) => endDay < startDay && { code: 'endsBeforeStart' }, 'endDay'),
     );
 
 export const startingCountForm = (today: Day) =>

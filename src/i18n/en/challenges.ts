@@ -20,7 +20,8 @@ export const challenges = {
     action: 'Give up',
     title: 'Give up “{{name}}”?',
     body: 'Everything you logged still counts, and you can start again whenever you like.',
-    eventBody: 'Your ticks are kept, and you can carry on until {{date}}, from Past challenges and goals.',
+    eventBody:
+      'Your ticks are kept, and you can carry on until {{date}}, from Past challenges and goals.',
     replaceTitle: 'Give up “{{name}}” and start anew?',
     replaceBody: 'Only one of these runs at a time. Everything you logged still counts.',
     replace: 'Start anew',

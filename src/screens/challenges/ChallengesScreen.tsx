@@ -26,7 +26,9 @@ function StartRow({ type }: { type: Exclude<RunType, 'seasonal'> }) {
       testID={`start-${type}`}
       face={VIEWS[type].face}
       title={t(`challenges.names.${type}`)}
-      detail={best ? t('challenges.list.best', { count: best }) : t(`challenges.list.pitch.${type}`)}
+      detail={
+        best ? t('challenges.list.best', { count: best }) : t(`challenges.list.pitch.${type}`)
+      }
       onPress={() => navigation.navigate('Challenge', { type })}
     />
   );

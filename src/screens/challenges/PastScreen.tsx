@@ -41,7 +41,9 @@ export function PastScreen() {
   const navigation = useStackNavigation();
   const today = useToday();
   const { runs, ...past } = usePastRuns();
-  const { data: goals, ...read } = useRead(['pastGoals', today], (tables) => readPastGoals(tables, today));
+  const { data: goals, ...read } = useRead(['pastGoals', today], (tables) =>
+    readPastGoals(tables, today),
+  );
   const title = t('challenges.past.title');
   if (!goals || !runs) {
     const { error, refetch } = goals ? past : read;

@@ -68,7 +68,8 @@ function GoalForm({ opened, isNext }: { opened?: Goal; isNext?: boolean }) {
           icon: 'trash-outline',
           label: t('goals.remove'),
           danger: true,
-          onPress: () => undoable((noting) => deleteGoal(noting, goal.id), t('goals.removed'), leave),
+          onPress: () =>
+            undoable((noting) => deleteGoal(noting, goal.id), t('goals.removed'), leave),
         },
       ]}
     />
@@ -112,7 +113,8 @@ function GoalForm({ opened, isNext }: { opened?: Goal; isNext?: boolean }) {
 
 function StoredGoalForm({ id }: { id: string }) {
   const { data, error, refetch } = useGoals('form');
-  if (data) return <GoalForm opened={[...data.begun, ...data.planned].find((one) => one.id === id)} />;
+  if (data)
+    return <GoalForm opened={[...data.begun, ...data.planned].find((one) => one.id === id)} />;
   return (
     <Screen title={t('goals.title')}>
       <LoadingView error={error} onRetry={refetch} />

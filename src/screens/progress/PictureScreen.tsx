@@ -57,13 +57,19 @@ function ProgressPicture({ goalId }: { goalId?: string }) {
 }
 
 /** `picture` comes from `packPicture`. Without it, the picture is of a past goal, or of all progress so far. */
-export function PictureScreen({ route }: StaticScreenProps<{ picture?: string; goalId?: string } | undefined>) {
+export function PictureScreen({
+  route,
+}: StaticScreenProps<{ picture?: string; goalId?: string } | undefined>) {
   const picture = unpackPicture(String(route.params?.picture));
   const { total } = useCounts();
   if (!picture && total === 0) return <StillToCome />;
   return (
     <Screen title={t('progress.picture.title')}>
-      {picture ? <PicturePreview layout={tilePicture(picture)} /> : <ProgressPicture goalId={route.params?.goalId} />}
+      {picture ? (
+        <PicturePreview layout={tilePicture(picture)} />
+      ) : (
+        <ProgressPicture goalId={route.params?.goalId} />
+      )}
     </Screen>
   );
 }

@@ -130,7 +130,9 @@ function anyCallOf(name) {
     .tuple(...parameters.map((parameter) => ARGUMENTS[parameter]))
     .map((picks) => (records) => {
       const given = {};
-      parameters.forEach((parameter, index) => (given[parameter] = picks[index](records, given, name)));
+      parameters.forEach(
+        (parameter, index) => (given[parameter] = picks[index](records, given, name)),
+      );
       return {
         name,
         label: `${name} ${JSON.stringify(given)}`,

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { watchEndings } from '@/application/challenges/endings';
 import { logOne } from '@/application/logging/commands';
-import { deleteGoal, repaceGoal, saveGoal, saveStartingCount } from '@/application/progress/commands';
+import {
+  deleteGoal,
+  repaceGoal,
+  saveGoal,
+  saveStartingCount,
+} from '@/application/progress/commands';
 import { readGoalEnding, readPastGoals } from '@/application/progress/goals';
 import { addDays } from '@/domain/days';
 import { evenPace, goalStatus } from '@/domain/progress/goal';
@@ -28,7 +33,13 @@ function standing(app) {
   return [goal.count, goalStatus(goal, app.today()).lead, Math.ceil(items / days), from.day];
 }
 
-test.each([[begin, byHand], [byHand, begin], [begin, byPreset], [byPreset, begin], [byHand, asPile]])(
+test.each([
+  [begin, byHand],
+  [byHand, begin],
+  [begin, byPreset],
+  [byPreset, begin],
+  [byHand, asPile],
+])(
   '600 things and the year’s goal on 1 July are on pace at 8 a day, however entered (%#)',
   async (first, second) => {
     const app = await openTestApp({ now: '2027-07-01T10:00' });
@@ -78,7 +89,10 @@ test('next year’s goal waits for 1 January, and each ending is offered once', 
   await app.wakeAt('2029-01-01T10:00');
   await app.clock.advance(3000);
   expect([goalOf(app), shown]).toEqual([null, [true, false]]);
-  expect(await past(app)).toEqual([[2028, 3, 'ended'], [2027, 2027, 'reached']]);
+  expect(await past(app)).toEqual([
+    [2028, 3, 'ended'],
+    [2027, 2027, 'reached'],
+  ]);
 });
 
 test('a replaced goal follows its items, and stays past when its successor is removed', async () => {
@@ -115,7 +129,13 @@ test('an ending says when, the best month, where most came from and what found a
 const dateOf = (day) => addDays('2027-01-06', day);
 const steps = fc.array(
   fc.oneof(
-    { weight: 3, arbitrary: fc.record({ quantity: fc.integer({ min: 1, max: 30 }), ago: fc.constantFrom(0, 0, 1, 9) }) },
+    {
+      weight: 3,
+      arbitrary: fc.record({
+        quantity: fc.integer({ min: 1, max: 30 }),
+        ago: fc.constantFrom(0, 0, 1, 9),
+      }),
+    },
     { weight: 2, arbitrary: fc.record({ wait: fc.integer({ min: 1, max: 9 }) }) },
     fc.record({ set: fc.integer({ min: 1, max: 9 }), back: fc.nat(9), length: fc.nat(40) }),
     fc.record({ start: fc.integer({ min: 1, max: 60 }), ago: fc.nat(20) }),
@@ -130,7 +150,11 @@ test('goals agree with a naive model, through late items, re-pacing and replacin
       const app = await openTestApp();
       const start = { day: 0, quantity: 0 };
       const [things, goals] = [[start], []];
-      const sum = (from, to) => things.reduce((all, { day, quantity }) => all + (from <= day && day <= to ? quantity : 0), 0);
+      const sum = (from, to) =>
+        things.reduce(
+          (all, { day, quantity }) => all + (from <= day && day <= to ? quantity : 0),
+          0,
+        );
       let today = 0;
       // A starting count is in no day, so even today's was there when the day began.
       const atDawn = (from) => sum(from, today - 1) + (start.day === today ? start.quantity : 0);
@@ -147,16 +171,26 @@ test('goals agree with a naive model, through late items, re-pacing and replacin
           await saveStartingCount(app, { day: dateOf(start.day), count: step.start });
         }
         if (step.set) {
-          const [target, from, to] = [40 * step.set + index, today - step.back, today + step.length];
+          const [target, from, to] = [
+            40 * step.set + index,
+            today - step.back,
+            today + step.length,
+          ];
           if (last && today <= last.to) last.replaced = true;
           goals.unshift({ target, from, to, paced: today });
           await saveGoal(app, { target, startDay: dateOf(from), endDay: dateOf(to) });
         }
         if (step.keep && last && today <= last.to && sum(last.from, last.to) < last.target) {
-          const [span, owed] = [last.to - last.paced + 1, last.target - sum(last.from, last.paced - 1)];
+          const [span, owed] = [
+            last.to - last.paced + 1,
+            last.target - sum(last.from, last.paced - 1),
+          ];
           let days = 1;
           while (days * owed < span * (last.target - atDawn(last.from))) days++;
-          Object.assign(last, { paced: today, to: step.keep === 'rate' ? today + days - 1 : last.to });
+          Object.assign(last, {
+            paced: today,
+            to: step.keep === 'rate' ? today + days - 1 : last.to,
+          });
           await repaceGoal(app, step.keep);
         }
         await app.settled();
@@ -164,7 +198,10 @@ test('goals agree with a naive model, through late items, re-pacing and replacin
         const verdictOf = ({ target, from, to, replaced }) =>
           sum(from, to) >= target ? 'reached' : replaced ? 'replaced' : to < today && 'ended';
         expect((await past(app)).sort()).toEqual(
-          goals.filter(verdictOf).map((one) => [one.target, sum(one.from, one.to), verdictOf(one)]).sort(),
+          goals
+            .filter(verdictOf)
+            .map((one) => [one.target, sum(one.from, one.to), verdictOf(one)])
+            .sort(),
         );
         if (!goals[0] || verdictOf(goals[0])) continue;
         const { target, from, to, paced } = goals[0];

@@ -3,7 +3,14 @@ import { startAttack, tickTask } from '@/application/challenges/commands';
 import { saveGoal } from '@/application/progress/commands';
 import { monthTheme } from '@/domain/challenges/themes';
 import { ringFraction, ringOf } from '@/domain/progress/ring';
-import { attackKitchen, KITCHEN, playGame, runStatus, startAllFour, upTo } from '../../support/challenges';
+import {
+  attackKitchen,
+  KITCHEN,
+  playGame,
+  runStatus,
+  startAllFour,
+  upTo,
+} from '../../support/challenges';
 import { addItems, openTestApp } from '../../support/testApp';
 
 async function ring(app) {
@@ -56,6 +63,10 @@ test('every month has a theme that a fresh install can start, even on its last d
     const lastDay = new Date(Date.UTC(2028, month, 0)).toISOString().slice(0, 10);
     await app.wakeAt(`${lastDay}T10:00`);
     await startAttack(app, monthTheme(lastDay));
-    expect(runStatus(app, 'categoryAttack')).toMatchObject({ live: true, target: 5, pace: { daysLeft: 1 } });
+    expect(runStatus(app, 'categoryAttack')).toMatchObject({
+      live: true,
+      target: 5,
+      pace: { daysLeft: 1 },
+    });
   }
 });

@@ -31,11 +31,19 @@ const SKIPS_A_LATER_RESUME = [
     count,
     carryOn: [2, 6, 7, 9, 10].includes(place),
   })),
-  [[11, 4], [10, 6], [7, 5], [8, 6]],
+  [
+    [11, 4],
+    [10, 6],
+    [7, 5],
+    [8, 6],
+  ],
 ];
 
 test('a game carried on 25 times is official again once an import fills every date', () => {
-  const resumes = Array.from({ length: 25 }, (_, at) => ({ day: at + 2, date: dateOf(2 * at + 2) }));
+  const resumes = Array.from({ length: 25 }, (_, at) => ({
+    day: at + 2,
+    date: dateOf(2 * at + 2),
+  }));
   const dayTotals = Object.fromEntries(Array.from({ length: 60 }, (_, at) => [dateOf(at), 30]));
   expect(statusOn({ run: { startDay, resumes, closedAt: null }, dayTotals }, 59)).toMatchObject({
     count: 465,

@@ -13,7 +13,9 @@ import { sheetName } from '@/i18n/phrases';
 beforeAll(loadTranslations);
 
 test('milestones go 10, 25, 50, 100, 250, then every 500 to 5,000', () => {
-  expect(milestonesReached(25_000)).toEqual([10, 25, 50, 100, 250, 500, 1000, 1500, 2000, 2500, 3000, 3500, 4000, 4500, 5000, 10_000, 25_000]);
+  expect(milestonesReached(25_000)).toEqual([
+    10, 25, 50, 100, 250, 500, 1000, 1500, 2000, 2500, 3000, 3500, 4000, 4500, 5000, 10_000, 25_000,
+  ]);
   expect([0, 9, 10, 100_000].map(nextMilestone)).toEqual([10, 10, 25, 250_000]);
   expect([10, 25, 50, 100, 1000].map(milestoneIndex)).toEqual([0, 1, 2, 3, 6]);
   expect(milestoneCrossed(9, 10)).toBe(10);

@@ -43,7 +43,11 @@ export function RunningCard({ status }: { status: RunStatus }) {
             )}
           </Typography>
         </View>
-        <TileStrip {...tiles} colors={colors} {...(event && { faint: [event.faint, event.ground] })} />
+        <TileStrip
+          {...tiles}
+          colors={colors}
+          {...(event && { faint: [event.faint, event.ground] })}
+        />
       </Card>
     </Tappable>
   );

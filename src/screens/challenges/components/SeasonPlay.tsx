@@ -54,7 +54,9 @@ export function SeasonPlay({ status }: Props) {
       {lateDays.map((one) => (
         <TaskCard key={one} run={run} day={one} late={day - one} />
       ))}
-      {live && state === 'completed' && <Button testID="season-finish" label={label} onPress={onPress} />}
+      {live && state === 'completed' && (
+        <Button testID="season-finish" label={label} onPress={onPress} />
+      )}
       <TaskRecord run={run} openDays={openDays}>
         <Tiles {...withColumns(taskTiles(run))} />
       </TaskRecord>

@@ -35,7 +35,10 @@ export function ThemeCard() {
   const won = useRecentRuns(type).find((status) => status.state === 'completed' && isTheme(status));
 
   const title = t(`challenges.theme.months.${month}`);
-  const face = { pattern: Number(deadline.slice(5, 7)) + 2, color: category?.color ?? LABEL_COLORS.teal };
+  const face = {
+    pattern: Number(deadline.slice(5, 7)) + 2,
+    color: category?.color ?? LABEL_COLORS.teal,
+  };
   if (running) {
     return (
       <FaceRow
@@ -72,7 +75,11 @@ export function ThemeCard() {
         )
       : navigation.navigate('Challenge', { type, plan: 'theme' });
   return (
-    <Tappable testID="month-theme" label={`${title}. ${plan}. ${t('challenges.start')}`} onPress={begin}>
+    <Tappable
+      testID="month-theme"
+      label={`${title}. ${plan}. ${t('challenges.start')}`}
+      onPress={begin}
+    >
       <Card hero style={styles.card}>
         <TileStrip {...countTiles(columns, 0, face.pattern, face.color)} />
         <Typography kind="title" tone="onHero">

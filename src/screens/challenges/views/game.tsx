@@ -68,7 +68,11 @@ export const gameView: ChallengeView<'minimalist30'> = {
   Screen: ({ status }) =>
     status ? (
       // A new run begins scrolled to the top.
-      <Screen key={status.run.id} title={t('challenges.names.minimalist30')} actions={<GameMenu status={status} />}>
+      <Screen
+        key={status.run.id}
+        title={t('challenges.names.minimalist30')}
+        actions={<GameMenu status={status} />}
+      >
         <GamePlay status={status} />
       </Screen>
     ) : (

@@ -29,7 +29,9 @@ function WholeWall({ wall }: { wall: WallData }) {
     pattern: index,
   }));
   const width = (across - 1) * PITCH + SIDE;
-  const height = Math.max(...panels.map(({ y, colors }) => y + tileSpan(Math.ceil(colors.length / 10))));
+  const height = Math.max(
+    ...panels.map(({ y, colors }) => y + tileSpan(Math.ceil(colors.length / 10))),
+  );
   return (
     <View aria-hidden style={[styles.wall, { aspectRatio: width / height }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>

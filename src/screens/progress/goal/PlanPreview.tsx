@@ -24,7 +24,9 @@ export function PlanPreview({ plan, stored }: { plan: GoalPlan; stored?: Goal })
   const other = running && running.id !== id && running;
   return (
     <Card testID="goal-preview">
-      {goal.count < goal.record.target && <Typography kind="label">{rateFromText(goal)}</Typography>}
+      {goal.count < goal.record.target && (
+        <Typography kind="label">{rateFromText(goal)}</Typography>
+      )}
       {goal.count > 0 && (
         <Typography kind="caption" tone="muted">
           {t('goals.counted', { count: goal.count })}

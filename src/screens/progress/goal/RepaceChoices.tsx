@@ -28,7 +28,9 @@ export function RepaceChoices({ onChosen }: { onChosen?(): void }) {
           trailingIcon={null}
           title={t(`goals.repace.${keeping}`)}
           detail={rateUntilText(repaced(goal, keeping, today))}
-          onPress={() => undoable((app) => repaceGoal(app, keeping), t('goals.repace.done'), onChosen)}
+          onPress={() =>
+            undoable((app) => repaceGoal(app, keeping), t('goals.repace.done'), onChosen)
+          }
         />
       ))}
     </>

@@ -10,5 +10,9 @@ export function useClockDate(props: DayFieldProps): DayFieldProps {
   const today = useToday();
   const date = useStoreValue(ticker, ({ now }) => laterDay(today, dateOnClocks(calendar, now)));
   if (props.max !== today) return props;
-  return { ...props, max: date, onChange: (day: Day) => props.onChange(day === date ? today : day) };
+  return {
+    ...props,
+    max: date,
+    onChange: (day: Day) => props.onChange(day === date ? today : day),
+  };
 }

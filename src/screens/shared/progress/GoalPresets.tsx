@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 import { readGoalCount } from '@/application/liveState/readGoals';
 import { saveGoal } from '@/application/progress/commands';
 import { Chip, Chips } from '@/components/common/Chip';
-import { calendarMonth, calendarYear, type GoalPreset, goalPresets } from '@/domain/progress/goalPresets';
+import {
+  calendarMonth,
+  calendarYear,
+  type GoalPreset,
+  goalPresets,
+} from '@/domain/progress/goalPresets';
 import { useToday } from '../hooks/useLiveState';
 import { useRead } from '../hooks/useRead';
 import { useUndoable } from '../hooks/useUndoable';
