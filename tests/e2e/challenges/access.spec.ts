@@ -11,14 +11,14 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
       await startAllFour(seeded);
     },
   });
-  await page.getByTestId('past-run').waitFor();
+  await page.getByTestId('past').waitFor();
   await expectAccessible(page);
   for (const row of [
     'running-sprint',
     'running-minimalist30',
     'running-categoryAttack',
     'running-seasonal',
-    'past-run',
+    'past',
   ]) {
     await page.getByTestId(row).press('Enter');
     await page.getByTestId('back').waitFor();

@@ -29,6 +29,7 @@ test('a plan is checked at each field, then played to a win', async ({ app, page
   await expect(page.getByTestId('run-headline')).toHaveText('1 to go');
   await app.tap();
   await page.getByTestId('summary-done').click();
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toContainText('5 of 5 items · Completed');
   await waitForWrites(page);
   expect(await app.rows('SELECT closedDay, categoryName FROM runs')).toEqual([
@@ -50,6 +51,7 @@ test('a lost attack is shown once, and an item dated in time still wins it', asy
   await app.setTime('2027-01-07T08:00');
   await expect(page.getByTestId('summary-verdict')).toContainText('Time ran out');
   await page.getByTestId('summary-done').click();
+  await page.getByTestId('past').click();
   await page.getByTestId('past-run').click();
   await page.getByTestId('attack-repair').click();
   await page.getByTestId('item-save').click();
@@ -64,8 +66,10 @@ test('an attack whose category is gone reads as abandoned', async ({ app, page }
       await deleteRecords(seeded, 'category', [KITCHEN]);
     },
   });
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toContainText(
     'Kitchen attack2 of 5 items · Stopped early',
   );
+  await page.goBack();
   await expect(page.getByTestId('start-categoryAttack')).toBeVisible();
 });

@@ -17,7 +17,7 @@ test('day 3 is met, day 4 is missed, and a late entry repairs it', async ({ app,
 
   await app.setTime('2027-01-07T23:59:57');
   await expectDay(page, 4, 'missed');
-  await expect(page.getByTestId('game-missed')).toContainText('Day 4 slipped by');
+  await expect(page.getByTestId('game-missed')).toContainText('Day 4 is waiting');
 
   await page.getByTestId('game-day-4').click();
   await page.getByTestId('game-add-items').click();
@@ -41,6 +41,7 @@ test('a whole game is 465 items', async ({ app, page }) => {
   await expect(page.getByTestId('summary-count')).toHaveText('465');
   await expect(page.getByText('Thirty days, every one met')).toBeVisible();
   await page.getByTestId('summary-done').click();
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toContainText('465 of 465 items · Completed');
   await waitForWrites(page);
   expect(
@@ -55,8 +56,9 @@ test('after a miss, one tap carries on, also from the summary of a stopped game'
   await app.open('/', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 1]) });
   await expect(page.getByTestId('toast')).toContainText('slipped by');
   await page.getByTestId('tab-challenges').click();
-  await page.getByRole('button', { name: '30-Day Game. Day 2 slipped by' }).click();
-  await page.getByTestId('game-stop').click();
+  await page.getByRole('button', { name: '30-Day Game. Day 2 is waiting' }).click();
+  await page.getByTestId('challenge-menu').click();
+  await page.getByTestId('challenge-stop').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('summary-count')).toHaveText('2');
   await expect(page.getByTestId('summary-verdict')).toContainText('Ended after a missed day');
@@ -67,6 +69,7 @@ test('after a miss, one tap carries on, also from the summary of a stopped game'
 
 test('starting again asks before it abandons the running game', async ({ app, page }) => {
   await app.open('/challenges/game', { seed: (seeded) => playGame(seeded, '2027-01-04', [1, 2]) });
+  await page.getByTestId('challenge-menu').click();
   await page.getByTestId('game-again').click();
   await page.getByTestId('dialog-confirm').click();
   await expectDay(page, 1, 'today');
@@ -79,10 +82,11 @@ test('starting again asks before it abandons the running game', async ({ app, pa
 test('after three weeks away, carrying on is the main action', async ({ app, page }) => {
   const seed = (seeded) => playGame(seeded, '2027-01-01', [1, 2, 3]);
   await app.open('/challenges/game', { now: '2027-01-25T10:00', seed });
-  await expect(page.getByTestId('game-missed')).toContainText('Waiting at day 4');
+  await expect(page.getByTestId('game-missed')).toContainText('Day 4 is waiting');
   await expect(page.getByText('25 more')).toHaveCount(0);
 
-  await page.getByTestId('game-stop').click();
+  await page.getByTestId('challenge-menu').click();
+  await page.getByTestId('challenge-stop').click();
   await page.getByTestId('dialog-cancel').click();
   await page.getByTestId('game-pick-up').dblclick();
   await expectDay(page, 4, 'today, 0 of 4');
@@ -93,7 +97,8 @@ test('after three weeks away, carrying on is the main action', async ({ app, pag
   await expect(page.getByTestId('run-figures')).toHaveText('1 of 4 today');
 
   await app.setTime('2027-01-26T08:00');
-  await page.getByTestId('game-stop').click();
+  await page.getByTestId('challenge-menu').click();
+  await page.getByTestId('challenge-stop').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('summary-count')).toHaveText('7');
   await expect(page.getByTestId('game-pick-up')).toContainText('Carry on with day 4');
@@ -117,7 +122,7 @@ test('carrying on from Home keeps the days that were met after the miss', async 
     at(seeded, '2027-01-15T20:00', () =>
       playGame(seeded, '2027-01-01', [1, 2, 2, ...upTo(15).slice(3)]),
     );
-  await app.open('/', { now: '2027-01-25T10:00', seed });
+  await app.open('/', { now: '2027-01-30T10:00', seed });
   await expect(page.getByTestId('welcome-pick-up')).toHaveText('Carry on with day 16');
   await page.getByTestId('welcome-pick-up').click();
   await page.getByTestId('tab-challenges').click();
@@ -125,6 +130,7 @@ test('carrying on from Home keeps the days that were met after the miss', async 
   await expectDay(page, 3, 'missed');
   await expectDay(page, 15, 'met');
   await expectDay(page, 16, 'today');
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toHaveCount(0);
 });
 
@@ -139,7 +145,9 @@ test('what ran out during a month away does not open over the welcome', async ({
   await expect(page.getByTestId('welcome-back')).toBeVisible();
 
   await app.open('/challenges', { now: '2027-03-03T10:00' });
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toHaveCount(2);
+  await page.goBack();
   await page.getByTestId('season-about').click();
   await page.waitForTimeout(1500);
   await expect(page.getByTestId('challenge-start')).toHaveText('Join');

@@ -30,6 +30,7 @@ test('four items, then eleven minutes away: the summary shows 4, once', async ({
   await page.getByTestId('summary-done').dblclick();
   await page.getByTestId('tab-challenges').click();
   await expect(page.getByTestId('start-sprint')).toContainText('Your best is 4 items');
+  await page.getByTestId('past').click();
   await expect(page.getByTestId('past-run')).toContainText('4 items · Completed');
   await waitForWrites(page);
   expect(await app.rows('SELECT closedDay, endsAt - startedAt AS ms FROM runs')).toEqual([
@@ -65,7 +66,7 @@ test('the summary waits for a form to be left, and Back leaves the run open', as
   page,
 }) => {
   await app.open('/', { seed: (seeded) => sprintOf(seeded, 2) });
-  await expect(page.getByText('Sprint · 2 items')).toBeVisible();
+  await expect(page.getByText('2 things this sprint')).toBeVisible();
   await app.tap();
   await page.getByTestId('toast-details').click();
   await page.getByTestId('item-name').waitFor();
@@ -123,10 +124,12 @@ test.describe('on a small phone', () => {
 
 test('giving up asks first and keeps the items', async ({ app, page }) => {
   await app.open('/challenges/sprint', { seed: (seeded) => sprintOf(seeded, 2) });
-  await page.getByTestId('challenge-give-up').click();
+  await page.getByTestId('challenge-menu').click();
+  await page.getByTestId('challenge-stop').click();
   await page.getByTestId('dialog-cancel').click();
   await expect(page.getByTestId('sprint-count')).toHaveText('2');
-  await page.getByTestId('challenge-give-up').click();
+  await page.getByTestId('challenge-menu').click();
+  await page.getByTestId('challenge-stop').click();
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('challenge-start').waitFor();
   expect(
@@ -143,12 +146,14 @@ test('a past sprint follows its items, goes again, and can be removed', async ({
       await editRecords(seeded, 'item', [pile.id], () => ({ quantity: 5 }));
     },
   });
+  await page.getByTestId('past').click();
   await page.getByTestId('past-run').first().click();
   await expect(page.getByTestId('summary-count')).toHaveText('7');
   await expect(page.getByTestId('summary-sort')).toContainText('Sort these 7 items');
   await expect(page.getByText('12Personal best')).toBeVisible();
   await expect(page.getByTestId('run-history').getByRole('img')).toHaveText([/^12/, /^7/]);
 
+  await page.getByTestId('summary-menu').click();
   await page.getByTestId('summary-remove').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('past-run')).toHaveText([/12 items/]);

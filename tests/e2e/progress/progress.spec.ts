@@ -90,11 +90,11 @@ test('a goal of a million fits the screen, zooms in to a sheet, and can be re-pa
     seed: async (a) => {
       await addItems(a, HISTORY);
       await saveGoal(a, { target: 1_000_000, startDay: '2026-12-01', endDay: '2027-12-31' });
-      await editRecords(a, 'goal', ['goal'], () => ({ paceDay: '2026-12-01' }));
+      await editRecords(a, 'goal', ['goal-1000000-2026-12-01-2027-12-31'], () => ({ paceDay: '2026-12-01' }));
     },
   });
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
-  await page.getByTestId('goal-repace').click();
+  await page.getByTestId('goal-keep-rate').click();
   await expect(page.getByTestId('goal-pace')).toContainText('Right on pace');
   await page.getByRole('button', { name: 'Things 1 to 100,000' }).click();
   await page.getByRole('button', { name: 'Things 1 to 10,000' }).click();
