@@ -25,7 +25,7 @@ test('a tap, Item Edit, Progress and a sheet keep to their budgets', async () =>
     itemEdit: await commitsOfVisit(`/items/edit?id=${itemId}`),
   };
   const lastPart = {
-    tap: 'GrowingSheet',
+    tap: 'RowCard',
     progress: 'Milestones',
     sheet: 'LineRow',
     itemEdit: 'TextField',
@@ -48,10 +48,8 @@ test('a tap first renders its three counts, and nothing in the tabs that were bu
     tap();
     await pass(2000);
   });
-  expect(first.filter((name) => !/Text|View/.test(name))).toEqual(
-    Array(3).fill(['LiveFigure', 'TileFigure', 'Figure']).flat(),
-  );
-  expect(later.flat()).toContain('GrowingSheet');
+  expect(first).toEqual(['Count', 'Count', 'Count']);
+  expect(later.flat()).toEqual(expect.arrayContaining(['NewestTile', 'CircularProgress']));
   expect(later.flat().filter((name) => IN_OTHER_TABS.includes(name))).toEqual([]);
 });
 

@@ -1,10 +1,9 @@
 import { categoryOf, tagsOf } from '@/domain/catalog';
-import { addDays, type Day } from '@/domain/days';
+import type { Day } from '@/domain/days';
 import type { ItemDetails } from '@/domain/itemFields';
 import { newItem } from '@/domain/items';
 import { areInUse, detailsOf } from '@/domain/presets';
 import { boutAt } from '@/domain/progress/bout';
-import { lateNightAt } from '@/domain/progress/lateNight';
 import type { Tally } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import { removal } from '@/domain/reversal';
@@ -13,6 +12,7 @@ import type { App } from '../app';
 import { celebrate } from '../cheers';
 import type { LiveState } from '../liveState/liveState';
 import { editRecords } from '../records';
+import { dayOfNextTap } from './dayOfNextTap';
 
 /** The chips' last use is stored no more often than this, so that a burst of taps writes it once. */
 const USE_PRECISION_MS = 10_000;
@@ -50,12 +50,6 @@ function notePresetsUsed(app: App) {
     if (tapPresets) await settings.save({ tapPresets: { ...tapPresets, usedAt } });
   });
   noting.catch(() => {});
-}
-
-/** Today, unless this bout is being counted for yesterday. */
-export function dayOfNextTap(app: App): Day {
-  const isLate = lateNightAt(app.liveState.getState(), app.clock.now()) === 'counting';
-  return isLate ? addDays(app.today(), -1) : app.today();
 }
 
 function draftItem(app: App, details: Partial<ItemDetails>): Item {

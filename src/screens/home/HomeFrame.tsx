@@ -13,6 +13,8 @@ import { useTwoMinutes } from './hooks/useTwoMinutes';
 interface Props extends HeroProps {
   toasts?: ReactNode;
   cheer?: ReactNode;
+  /** Across the foot of a screen that has room left under its two columns. */
+  shelf?: ReactNode;
   /** Under the hero, or beside it on a wide screen. */
   children?: ReactNode;
 }
@@ -21,7 +23,7 @@ interface Props extends HeroProps {
  * Home's first frame: the counts and the hero, with a working +1. It needs only the live state, so
  * nothing that it imports may import React Navigation, Paper or TanStack Query.
  */
-export function HomeFrame({ toasts, cheer, children, ...hero }: Props) {
+export function HomeFrame({ toasts, cheer, shelf, children, ...hero }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const layout = useHomeLayout();
@@ -38,7 +40,10 @@ export function HomeFrame({ toasts, cheer, children, ...hero }: Props) {
         {t('tabs.Home')}
       </Typography>
       <View style={[styles.header, { height: totalsHeight, marginHorizontal: margin }]}>
-        <Totals width={heroWidth - (twoColumns ? 0 : MIN_TOUCH_SIZE + space.sm)} />
+        <Totals
+          large={twoColumns}
+          width={heroWidth - (twoColumns ? 0 : MIN_TOUCH_SIZE + space.sm)}
+        />
         <IconButton
           testID="open-journal"
           icon="book-outline"
@@ -49,14 +54,23 @@ export function HomeFrame({ toasts, cheer, children, ...hero }: Props) {
       <ScrollView
         ref={scroll}
         contentContainerStyle={[
-          twoColumns ? styles.columns : styles.column,
+          styles.content,
           { paddingHorizontal: margin, paddingBottom: layout.toastRoom + space.sm },
         ]}
       >
-        <Hero layout={layout} {...hero} />
-        <View style={[styles.rest, twoColumns && styles.fill]}>{children}</View>
+        <View style={twoColumns ? styles.columns : styles.rest}>
+          <Hero layout={layout} {...hero} />
+          <View style={[styles.rest, twoColumns && styles.fill]}>{children}</View>
+        </View>
+        {layout.hasShelf && shelf}
       </ScrollView>
-      <View style={[styles.over, twoColumns && { left: margin + heroWidth, right: margin - GAP }]}>
+      <View
+        style={[
+          styles.over,
+          { top },
+          twoColumns && { left: margin + heroWidth, right: margin - GAP },
+        ]}
+      >
         {toasts}
       </View>
       <View style={[styles.over, { top: top + totalsHeight - 14, left: margin, width: heroWidth }]}>
@@ -73,7 +87,7 @@ const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   spokenOnly: { position: 'absolute', color: 'transparent', pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  column: { gap: space.md },
+  content: { gap: GAP },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
   rest: { gap: space.sm },
   fill: { flex: 1 },

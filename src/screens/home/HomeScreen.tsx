@@ -7,6 +7,7 @@ import { CheerBanner } from '../shared/notices/CheerBanner';
 import { NoticeArea } from '../shared/notices/NoticeArea';
 import { TopCard } from './cards/TopCard';
 import { LatestItems } from './components/LatestItems';
+import { SheetShelf } from './components/SheetShelf';
 import { HomeFrame } from './HomeFrame';
 
 /** Gives `HomeFrame` its navigation, and the parts that its first frame can do without. */
@@ -25,6 +26,7 @@ export function HomeScreen() {
         onChooseDetails={() => setChoosing(true)}
         covered={choosing}
         toasts={inView && <NoticeArea />}
+        shelf={hasFeatures && <SheetShelf />}
         cheer={<CheerBanner top={0} />}
       >
         {hasFeatures && <TopCard />}

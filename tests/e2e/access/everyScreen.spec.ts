@@ -119,8 +119,9 @@ test('an item can be logged, sorted and reached by keyboard alone', async ({ app
     throw new Error('The keyboard never reached it');
   }
   await app.open();
-  await tabTo(page.getByTestId('chip-outcome'), 'Enter');
+  await tabTo(page.getByTestId('tap-details'), 'Enter');
   await tabTo(page.getByRole('radio', { name: 'Sold' }), 'Space');
+  await tabTo(page.getByTestId('tap-details-done'), 'Enter');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await tabTo(page.getByTestId('log-one'), 'Space');
   await page.keyboard.press('Enter');

@@ -1,5 +1,9 @@
+import { attackKitchen, playGame } from '../../support/challenges';
 import { addItems } from '../../support/testApp';
+import { expectAccessible } from '../axe';
 import { expect, test } from '../fixtures';
+
+const THUMB_SLIP = 24;
 
 async function expectTotals(page, today, week, all) {
   for (const [name, total] of Object.entries({ today, week, all })) {
@@ -59,13 +63,16 @@ for (const [width, height] of [
     await app.open();
     const button = page.getByTestId('log-one');
     const box = await button.boundingBox();
-    await page.getByTestId('chip-category').click();
-    await page.getByRole('radio', { name: 'Paperwork' }).press('Enter');
-    await expect(page.getByRole('radio')).toHaveCount(0);
-    await page.getByTestId('chip-outcome').press('Enter');
-    await page.getByRole('radio', { name: 'Thrown away' }).press('Enter');
-    await expect(page.getByRole('radio')).toHaveCount(0);
-    await expect(page.getByTestId('add-pile')).toHaveText('Add a pile');
+    await app.chooseDetails('Paperwork', 'Thrown away');
+    for (const id of ['tap-details', 'add-pile', 'ring-target', 'mosaic']) {
+      const other = await page.getByTestId(id).boundingBox();
+      const gaps = [
+        box.x - other.x - other.width,
+        other.x - box.x - box.width,
+        box.y - other.y - other.height,
+      ];
+      expect(Math.max(...gaps), id).toBeGreaterThanOrEqual(THUMB_SLIP);
+    }
     await app.tap(10);
     await expect(page.getByTestId('milestone')).toContainText('10 things');
     await app.tap();
@@ -101,15 +108,76 @@ test('midnight clears today without a reload, and the chips last until the bout 
   page,
 }) => {
   await app.open('/', { now: '2027-01-06T23:50' });
-  await page.getByTestId('chip-outcome').click();
-  await page.getByRole('radio', { name: 'Donated' }).click();
+  const details = page.getByTestId('tap-details');
+  await app.chooseDetails('Donated');
   await app.tap(3);
-  await expect(page.getByTestId('chip-outcome')).toHaveText('Donated');
   await app.setTime('2027-01-07T00:00:01');
   await expectTotals(page, 0, 3, 3);
-  await expect(page.getByTestId('chip-outcome')).toHaveText('Donated');
+  await expect(details).toContainText('Donated');
   await app.setTime('2027-01-07T02:00');
-  await expect(page.getByTestId('chip-outcome')).toHaveText('Outcome');
+  await expect(details).toContainText('Details');
+});
+
+test('one tap sets the attack’s category, and the sheet makes a tag in place and logs', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { seed: (a) => attackKitchen(a) });
+  await page.getByTestId('count-for-attack').click();
+  await page.getByTestId('tap-details').click();
+  await page.getByTestId('item-new-tag').click();
+  await page.getByTestId('label-name').fill('Garage');
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByRole('radio', { name: 'Garage' })).toBeChecked();
+  await expectAccessible(page);
+  await app.tap();
+  await expect(page.getByTestId('tap-details')).toContainText('KitchenGarage');
+  await expect(page.getByTestId('ring-target')).toHaveText('Kitchen: 4 to go');
+  await expect(page.getByTestId('log-rim')).toHaveCSS('border-top-color', 'rgb(192, 88, 58)');
+  await page.getByTestId('ring-target').click();
+  await page.getByTestId('log-one').click({ delay: 700 });
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('latest-row')).toHaveCount(2);
+  expect(await app.rows('SELECT count(*) AS n FROM item_tags')).toEqual([{ n: 2 }]);
+});
+
+test('“Count for yesterday” stays clear of the toast and covers the bout; Settings can move the day’s end', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/', { now: '2027-01-06T00:20', seed: (a) => playGame(a, '2027-01-04', [1]) });
+  await app.tap(3);
+  const offer = page.getByTestId('count-for-yesterday');
+  const { y, height } = await offer.boundingBox();
+  expect(y + height).toBeLessThan((await page.getByTestId('toast').boundingBox()).y);
+  await offer.click();
+  await expect(page.getByTestId('counting-for-yesterday')).toBeVisible();
+  await app.tap(4);
+  await expectTotals(page, 0, 8, 8);
+  await app.setTime('2027-01-06T00:40');
+  await expect(page.getByTestId('counting-for-yesterday')).toBeHidden();
+  await page.getByTestId('tab-settings').click();
+  await page.getByTestId('settings-day-end').click();
+  await page.getByTestId('day-end-3').click();
+  await page.getByTestId('tab-home').click();
+  await expectTotals(page, 7, 8, 8);
+  await expect(page.getByTestId('ring-target')).toContainText('Day 2 is done');
+});
+
+test('a tablet has Latest beside the hero, and the finished sheets under both', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.open('/', { seed: (a) => addItems(a, [{ quantity: 230 }]) });
+  const sheet = await page.getByTestId('sheet-tiles').boundingBox();
+  const row = await page.getByTestId('latest-row').boundingBox();
+  expect(row.x).toBeGreaterThan(sheet.x + sheet.width);
+  await expect(page.getByTestId('shelf-sheet')).toHaveText([
+    'Your 1st hundred',
+    'Your 2nd hundred',
+  ]);
 });
 
 for (const [locale, week] of [

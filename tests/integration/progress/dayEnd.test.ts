@@ -5,20 +5,15 @@ import { countForYesterday } from '@/application/items/commands';
 import { logOne, presetsOn, setPresets } from '@/application/logging/commands';
 import { withUndo } from '@/application/undo';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
-import { isSmallHours, wouldHelpYesterday } from '@/domain/progress/lateNight';
+import { lateNightAt } from '@/domain/progress/lateNight';
 import { currentStreak } from '@/domain/progress/streak';
 import { playGame, runStatus } from '../../support/challenges';
 import { addItems, openTestApp } from '../../support/testApp';
 
 const KIDS = { categoryId: 'category-kids', outcome: 'donated' };
 
-function isOffered(app) {
-  const { tally } = app.liveState.getState();
-  return (
-    isSmallHours(app.calendar, app.clock.now()) &&
-    wouldHelpYesterday(tally, app.calendar, app.clock.now())
-  );
-}
+const lateNight = (app) => lateNightAt(app.liveState.getState(), app.clock.now());
+const isOffered = (app) => lateNight(app) === 'offered';
 
 async function twoTapsAfterMidnight(dayEndHour) {
   const app = await openTestApp({ now: '2027-01-06T00:40' });
@@ -53,6 +48,40 @@ test('with a day that ends at midnight, one tap counts them for yesterday, and U
   expectDayTwoMet(app);
   await undo();
   expect(app.liveState.getState().tally.days).toEqual({ '2027-01-04': 1, '2027-01-06': 2 });
+  expect(logOne(app).day).toBe('2027-01-06');
+});
+
+async function threeCountedForYesterday() {
+  const app = await openTestApp({ now: '2027-01-06T00:20' });
+  await addItems(app, [{ day: '2027-01-04' }]);
+  for (let tap = 0; tap < 3; tap++) logOne(app);
+  await countForYesterday(app);
+  return app;
+}
+
+test('3 taps at 00:20, “Count for yesterday” and 4 more at 00:22 are all on yesterday, through a restart', async () => {
+  const app = await (await threeCountedForYesterday()).restart();
+  await app.wakeAt('2027-01-06T00:22');
+  for (let tap = 0; tap < 4; tap++) logOne(app);
+  await app.settled();
+  expect(app.liveState.getState().tally.days).toEqual({ '2027-01-04': 1, '2027-01-05': 7 });
+  expect(lateNight(app)).toBe('counting');
+});
+
+test('each tap keeps the bout on yesterday; after a pause it is offered again, but not the next night', async () => {
+  const app = await threeCountedForYesterday();
+  for (const time of ['00:29', '00:38', '00:47']) {
+    await app.wakeAt(`2027-01-06T${time}`);
+    expect(logOne(app).day).toBe('2027-01-05');
+  }
+  await app.wakeAt('2027-01-06T00:58');
+  expect([lateNight(app), logOne(app).day, lateNight(app)]).toEqual([
+    null,
+    '2027-01-06',
+    'offered',
+  ]);
+  await app.wakeAt('2027-01-07T00:20');
+  expect([logOne(app).day, lateNight(app)]).toEqual(['2027-01-07', null]);
 });
 
 test('taps made just before the day’s end is moved can still be counted for the day before', async () => {

@@ -35,7 +35,7 @@ export function AttackCard({ next }: Ranked) {
       icon="locate-outline"
       title={t('home.attackTitle', { category: category.name })}
       detail={t('home.attackDetail')}
-      actions={[{ testID: 'count-for-attack', label: t('home.countForAttack'), color: category.color, onPress: choose }]}
+      actions={[{ testID: 'count-for-attack', label: t('home.countForAttack'), onPress: choose }]}
     />
   );
 }

@@ -73,17 +73,15 @@ function Mention() {
 }
 
 function WhenDue({ next }: Ranked) {
-  const { ticker } = useApp();
+  const { clock } = useApp();
   const onlyCopy = useStoreValue(useFeatures().sync.state, syncsNowhere);
-  const { data } = useRead(['sinceBackup'], readSinceBackup);
   const backupAt = useLiveState(({ settings }) => settings.lastBackup?.at);
+  const due = useRead(['backupDue', useToday(), backupAt], async (tables) => {
+    const { things, since } = await readSinceBackup(tables);
+    return isBackupDue(things, since, clock.now());
+  });
   // A card that outlived a new backup, by going on an old read, would use up the next mention.
-  const isCurrent = data && data.since === (backupAt ?? data.since);
-  const due = useStoreValue(
-    ticker,
-    ({ now }) => isCurrent && isBackupDue(data.things, data.since, now),
-  );
-  return onlyCopy && due ? <Mention /> : next;
+  return onlyCopy && due.data && !due.isPlaceholderData ? <Mention /> : next;
 }
 
 /** Where nothing syncs, mentions a backup that is due: on one day, and not again until the next. */
@@ -112,7 +110,7 @@ export function UnfinishedRestoreCard({ next }: Ranked) {
       icon="alert-circle-outline"
       title={t('transfer.failedTitle.restoring')}
       detail={t('transfer.failedAfter.restoring')}
-      actions={[{ selected: true, label: t('transfer.backup.restore'), onPress: restoreAgain }]}
+      actions={[{ label: t('transfer.backup.restore'), onPress: restoreAgain }]}
       dismiss={{
         label: t('common.dismiss'),
         onPress: () => attempt(() => saveSettings(app, { restoreUnfinished: false })),

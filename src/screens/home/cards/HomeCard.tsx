@@ -1,8 +1,8 @@
 import { t } from 'i18next';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Chip, Chips } from '@/components/common/Chip';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
@@ -13,60 +13,61 @@ export interface Ranked {
   next: ReactNode;
 }
 
-type Action = ComponentProps<typeof Chip>;
-
 interface Props {
   testID: string;
-  icon: IconName;
+  /** Or a control in its place. */
+  icon: IconName | ReactElement;
   title: string;
-  detail?: string;
-  actions?: readonly (Action | false)[];
+  detail: string;
+  /** The main one last. They are plain, so that nothing competes with the +1. */
+  actions: readonly (ComponentProps<typeof Button> | false)[];
   dismiss?: { testID?: string; label?: string; onPress(): void };
   children?: ReactNode;
 }
 
 /** The shape of every card on Home. Give it one number at most: the counts and the hero have six. */
-export function HomeCard({ testID, icon, title, detail, actions = [], dismiss, children }: Props) {
+export function HomeCard({ testID, icon, title, detail, actions, dismiss, children }: Props) {
   const guard = useDoubleTapGuard();
   function close() {
     guard();
     dismiss?.onPress();
   }
+  const buttons = [
+    dismiss && { label: t('nudges.notNow'), ...dismiss, onPress: close },
+    ...actions,
+  ];
   return (
     <Card testID="home-card" style={styles.card}>
-      <View testID={testID} style={styles.content}>
+      <View testID={testID}>
         <View style={styles.words}>
-          <Icon name={icon} />
+          {typeof icon === 'string' ? <Icon name={icon} /> : icon}
           <View style={styles.texts}>
             <Typography kind="label" testID={`${testID}-text`}>
               {title}
             </Typography>
-            {!!detail && (
-              <Typography kind="caption" tone="muted">
-                {detail}
-              </Typography>
-            )}
+            <Typography kind="caption" tone="muted">
+              {detail}
+            </Typography>
           </View>
         </View>
-        <Chips>
-          {actions.map(
-            (action, index) => action && <Chip key={index} style={styles.action} {...action} />,
-          )}
-          {dismiss && (
-            <Chip label={t('nudges.notNow')} {...dismiss} onPress={close} style={styles.dismiss} />
-          )}
-        </Chips>
         {children}
+        <View style={styles.actions}>
+          {buttons.map((button, at) => button && <Button key={at} variant="plain" {...button} />)}
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.md },
-  content: { gap: 10 },
+  card: { paddingTop: space.md, paddingBottom: 0 },
   words: { flexDirection: 'row', gap: space.md },
   texts: { flex: 1, gap: 2 },
-  action: { flexGrow: 1 },
-  dismiss: { borderColor: 'transparent' },
+  actions: {
+    minHeight: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginHorizontal: -space.md,
+  },
 });

@@ -5,6 +5,7 @@ import { isSprinting } from '@/application/challenges/currentRuns';
 import type { LiveState } from '@/application/liveState/liveState';
 import { taskTitleAndText } from '@/application/nudges/notifications';
 import { announce } from '@/components/announce';
+import { IconButton } from '@/components/common/IconButton';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { type EventTask, taskOn } from '@/domain/nudges/asks';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
@@ -49,13 +50,13 @@ function Step() {
       title={text}
       detail={category ? t('nudges.stepIn', { category }) : t('nudges.step')}
       actions={[
-        timer,
         {
           testID: 'small-step-shuffle',
           icon: 'shuffle-outline',
           label: t('nudges.shuffle'),
           onPress: shuffle,
         },
+        timer,
       ]}
     />
   );
@@ -80,20 +81,20 @@ function Task({ task }: { task: EventTask }) {
   return (
     <HomeCard
       testID="small-step"
-      icon="leaf-outline"
+      icon={
+        <IconButton
+          testID="small-step-tick"
+          role="checkbox"
+          aria-checked={done}
+          variant={done ? 'primary' : 'card'}
+          icon={done ? 'checkmark' : 'ellipse-outline'}
+          label={t('nudges.taskDone')}
+          onPress={toggle}
+        />
+      }
       title={wording.text}
-      detail={wording.title}
-      actions={[
-        {
-          testID: 'small-step-tick',
-          role: 'checkbox',
-          selected: done,
-          icon: done ? undefined : 'ellipse-outline',
-          label: t(done ? 'nudges.taskDone' : 'nudges.tick'),
-          onPress: toggle,
-        },
-        !done && timer,
-      ]}
+      detail={done ? t('nudges.taskDone') : wording.title}
+      actions={done ? [] : [timer, { label: t('nudges.tick'), onPress: toggle }]}
     />
   );
 }

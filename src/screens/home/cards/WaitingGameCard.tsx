@@ -19,7 +19,6 @@ export function useCarryOnAction(testID: string, then?: () => unknown) {
   return (
     game && {
       testID,
-      selected: true,
       label: t('ring.carryOn', { day: game.day }),
       onPress: () => carryOn(game.run, then),
     }
@@ -38,12 +37,12 @@ export function WaitingGameCard({ next }: Ranked) {
       title={t('nudges.gameWaits')}
       detail={t('nudges.daysStayMet')}
       actions={[
-        carryOn,
         {
           testID: 'waiting-choices',
           label: t('nudges.openGame'),
           onPress: () => navigation.navigate('Challenge', { type: 'minimalist30' }),
         },
+        carryOn,
       ]}
     />
   );

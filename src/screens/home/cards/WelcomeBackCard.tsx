@@ -25,12 +25,12 @@ function Welcome({ next }: Ranked) {
       title={t('nudges.welcome')}
       detail={t(`nudges.${hasBegun ? 'begunAgain' : hasHistory ? 'stillGone' : 'oneIsPlenty'}`)}
       actions={[
-        carryOn,
         behind && {
           testID: 'welcome-repace',
           label: t('nudges.repace'),
           onPress: () => navigation.navigate('Goal'),
         },
+        carryOn,
       ]}
       dismiss={{ testID: 'welcome-close', onPress: () => attempt(() => closeWelcome(app)) }}
     />

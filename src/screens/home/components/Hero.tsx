@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
@@ -9,7 +10,7 @@ import { sheetName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
 import { CountForYesterday, useLateNight } from '../../shared/logging/CountForYesterday';
-import { LogButton, RingFill } from '../../shared/logging/LogButton';
+import { LogButton, useRingFill } from '../../shared/logging/LogButton';
 import { usePresetsSummary } from '../../shared/logging/usePresets';
 import type { HomeLayout } from '../hooks/useHomeLayout';
 import { useRingTarget } from '../hooks/useRingTarget';
@@ -25,7 +26,7 @@ export interface HeroProps {
 }
 
 function LiveRing({ size }: { size: number }) {
-  return <RingFill size={size} fraction={useRingTarget('fraction')} />;
+  return <CircularProgress {...useRingFill(size, useRingTarget('fraction'))} />;
 }
 
 function SheetName() {
@@ -44,7 +45,7 @@ function SheetName() {
   );
 }
 
-function DetailsButton(props: { ringSize: number; onPress(): void }) {
+function DetailsButton(props: { layout: HomeLayout; onPress(): void }) {
   const { label, names, color } = usePresetsSummary();
   const isSet = names.length > 0;
   return (
@@ -73,7 +74,7 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
     y: sheetSize + (wordsBeside ? 0 : lineHeight) + ringSize / 2,
   };
   const sheet = (
-    <Tappable testID="mosaic" label={t('home.openWall')} onPress={() => onOpen('Progress')}>
+    <Tappable testID="mosaic" label={t('home.openWall')} style={styles.sheet} onPress={() => onOpen('Progress')}>
       {!wordsBeside && !isLate && (
         <View style={[styles.heading, line, { width: sheetSize }]}>
           <SheetName />
@@ -96,7 +97,7 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
   return (
     <Card hero style={[styles.hero, { width: heroWidth, paddingBottom: padding }]}>
       {wordsBeside ? (
-        <View style={[styles.beside, { height: sheetSize, margin: padding, marginBottom: 0 }]}>
+        <View style={[styles.beside, { height: sheetSize, margin: padding, marginBottom: 4 }]}>
           {sheet}
           <View style={styles.words}>
             {isLate ? <CountForYesterday /> : !cramped && <SheetName />}
@@ -115,7 +116,7 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
         </View>
       )}
       <View style={styles.controls}>
-        <DetailsButton ringSize={ringSize} onPress={onChooseDetails} />
+        <DetailsButton layout={layout} onPress={onChooseDetails} />
         <LogButton size={ringSize} covered={covered} onLongPress={() => onOpen('ItemEdit', {})}>
           <LiveRing size={ringSize} />
         </LogButton>
@@ -124,7 +125,7 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
           icon="layers-outline"
           label={t('home.pileTitle')}
           lines={[t('home.pile')]}
-          ringSize={ringSize}
+          layout={layout}
           onPress={() => onOpen('Pile')}
         />
       </View>
@@ -134,6 +135,8 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
 
 const styles = StyleSheet.create({
   hero: { padding: 0 },
+  // A new tile flies over the sentence.
+  sheet: { zIndex: 1 },
   stacked: { alignItems: 'center' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flexShrink: 1, marginRight: 'auto' },

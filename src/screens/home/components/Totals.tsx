@@ -1,56 +1,67 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { type LiveState, loggedToday } from '@/application/liveState/liveState';
 import { Figure } from '@/components/common/Figure';
 import { startOfWeek } from '@/domain/days';
 import { weekTotal } from '@/domain/progress/tally';
 import { formatNumber } from '@/i18n/format';
-import { SELF_CONTAINED, space, type, useTextScale } from '@/theme';
+import { SELF_CONTAINED, type, useTextScale } from '@/theme';
 import { useDeferredLiveState, useLiveState } from '../../shared/hooks/useLiveState';
 
 const week = ({ tally, today, weekStart }: LiveState) =>
   weekTotal(tally.days, startOfWeek(today, weekStart));
 
 const TOTALS = [
-  { name: 'today', size: 28, select: loggedToday },
-  { name: 'week', size: 19, select: week },
-  { name: 'all', size: 19, select: ({ tally }: LiveState) => tally.total },
+  { name: 'today', select: loggedToday },
+  { name: 'week', select: week },
+  { name: 'all', select: ({ tally }: LiveState) => tally.total },
 ] as const;
 
-const LABEL_SIZE = 13;
-const GAP = 14;
+/** Today's count leads while the words stand beside the counts. */
+const SIZE = { lead: 30, count: 20, label: 13 };
+const MOST_SHRUNK = 0.86;
+const GAP = { least: 12, most: 24 };
 /** The width of a digit and of an average letter, as parts of the font size. */
-const [DIGIT, LETTER] = [0.65, 0.5];
+const [DIGIT, LETTER] = [0.64, 0.5];
 
 const sum = (values: number[]) => values.reduce((all, one) => all + one);
+/** In digits. A separator is half of one. */
+const lengthOf = (count: number) => (String(count).length + formatNumber(count).length) / 2;
 
 function Count({ select }: { select(state: LiveState): number }) {
   return formatNumber(useLiveState(select));
 }
 
 /** The three counts in one line. Their words go under them when they would not fit beside them. */
-export function Totals({ width }: { width: number }) {
-  const textScale = Math.min(useTextScale(), 1.3);
-  const digits = useDeferredLiveState((state) =>
-    TOTALS.map(({ select }) => String(select(state)).length).join(),
-  ).split(',');
-  const widths = TOTALS.map(({ name, size }, index) => ({
-    figure: Number(digits[index]) * size * DIGIT + space.xs,
-    label: t(`home.totals.${name}`).length * LABEL_SIZE * LETTER,
-  }));
-  const room = width - 2 * GAP;
-  const beside = sum(widths.map(({ figure, label }) => figure + label)) * textScale <= room;
-  const under = sum(widths.map(({ figure, label }) => Math.max(figure, label)));
-  const scale = Math.min(textScale, room / under);
+export function Totals({ width, large }: { width: number; large: boolean }) {
+  const wanted = Math.min(useTextScale() * (large ? 1.2 : 1), 1.3);
+  const lengths = useDeferredLiveState(
+    useShallow((state: LiveState) => TOTALS.map(({ select }) => lengthOf(select(state)))),
+  );
+  const labels = TOTALS.map(({ name }) => t(`home.totals.${name}`).length * SIZE.label * LETTER);
+  const inLine =
+    sum(labels) + sum(lengths.map((one, at) => one * DIGIT * (at ? SIZE.count : SIZE.lead) + 5));
+  const stacked = sum(
+    lengths.map((one, at) => Math.max(one * DIGIT * SIZE.count, labels[at] ?? 0)),
+  );
+  const room = width - 2 * GAP.least;
+  const beside = inLine * wanted * MOST_SHRUNK <= room;
+  const needed = beside ? inLine : stacked;
+  const scale = Math.min(wanted, room / needed);
+  const gap = Math.min(GAP.most, (width - needed * scale) / 2);
   return (
     <View style={[styles.line, { width }]}>
-      <View style={[styles.totals, !beside && { gap: Math.min(28, (width - under * scale) / 2) }]}>
-        {TOTALS.map(({ name, size, select }) => (
+      <View style={[styles.beside, { gap }]}>
+        {TOTALS.map(({ name, select }, at) => (
           <View key={name} accessible style={beside && styles.beside}>
-            <Figure testID={`total-${name}`} size={size * scale}>
+            <Figure
+              testID={`total-${name}`}
+              size={(beside && !at ? SIZE.lead : SIZE.count) * scale}
+            >
               <Count select={select} />
             </Figure>
-            <Figure size={LABEL_SIZE * scale} tone="muted" style={styles.label}>
+            <Figure size={SIZE.label * scale} tone="muted" style={styles.label}>
               {t(`home.totals.${name}`)}
             </Figure>
           </View>
@@ -62,7 +73,6 @@ export function Totals({ width }: { width: number }) {
 
 const styles = StyleSheet.create({
   line: { ...SELF_CONTAINED, alignSelf: 'stretch', justifyContent: 'center' },
-  totals: { flexDirection: 'row', alignItems: 'baseline', gap: GAP },
-  beside: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  beside: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   label: { fontFamily: type.caption.fontFamily, letterSpacing: 0 },
 });

@@ -21,7 +21,7 @@ export function useHomeLayout() {
   const twoColumns = width >= TWO_COLUMNS_FROM;
   const gutter = gutterFor(width) + Math.max(insets.left, insets.right);
   const content = Math.min(width, twoColumns ? WIDEST : COLUMN) - 2 * gutter;
-  const widestHero = twoColumns ? Math.round(content * 0.6) : content;
+  const widestHero = twoColumns ? Math.round(content * 0.56) : content;
 
   const totalsHeight = Math.round(MIN_TOUCH_SIZE * Math.min(scale, 1.2)) + space.lg;
   const toastRoom = scale > 1.3 ? 140 : 60;
@@ -50,6 +50,7 @@ export function useHomeLayout() {
     lineHeight,
     sheetSize,
     wordsBeside,
+    hasShelf: twoColumns && overRing - 2 * lineHeight - sheetSize > content / 5,
     /** Beside the sheet there is room for the sentence, but not for the sheet's name too. */
     cramped: wordsBeside && sheetSize < 140 * scale,
   };

@@ -40,38 +40,49 @@ export function RowCard(props: Props) {
   const styles = useStyles();
   const colors = useColors();
   const tagNames = tags.map((tag) => tag.name);
-  return (
-    <View style={[styles.row, selected && styles.selected]}>
-      <Tappable
-        role={selected === undefined ? 'button' : 'checkbox'}
-        aria-checked={selected}
-        label={[title, ...facts, ...spoken, ...tagNames].join(', ')}
-        style={styles.main}
-        {...press}
-      >
-        <View style={[styles.stripe, { backgroundColor: color ?? colors.uncategorised }]} />
-        <View style={styles.texts}>
-          <Typography kind="label">{title}</Typography>
+  const frame = [styles.row, selected && styles.selected];
+  const factsText = (
+    <Typography kind="caption" tone="muted" style={styles.fitted}>
+      {facts.join(' · ')}
+    </Typography>
+  );
+  const main = (
+    <Tappable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      label={[title, ...facts, ...spoken, ...tagNames].join(', ')}
+      style={[styles.main, trailing ? styles.fill : frame]}
+      {...press}
+    >
+      <View style={[styles.texts, { borderColor: color ?? colors.uncategorised }]}>
+        <Typography kind="label">{title}</Typography>
+        {factIcon ? (
           <View style={styles.line}>
-            <Typography kind="caption" tone="muted" style={styles.fitted}>
-              {facts.join(' · ')}
-            </Typography>
-            {factIcon && <Icon name={factIcon} size={14} tone="muted" />}
+            {factsText}
+            <Icon name={factIcon} size={14} tone="muted" />
           </View>
-          {tags.length > 0 && (
-            <View style={styles.line}>
-              <Icon name="pricetag-outline" size={12} tone="muted" />
-              <Typography kind="caption" tone="muted" style={styles.fitted}>
-                {tagNames.join(', ')}
-              </Typography>
-            </View>
-          )}
-        </View>
-        {end}
-        {selected !== undefined && (
-          <Icon name={MARKS[`${selected}`]} size={24} tone={selected ? 'primary' : 'outline'} />
+        ) : (
+          factsText
         )}
-      </Tappable>
+        {tags.length > 0 && (
+          <View style={styles.line}>
+            <Icon name="pricetag-outline" size={12} tone="muted" />
+            <Typography kind="caption" tone="muted" style={styles.fitted}>
+              {tagNames.join(', ')}
+            </Typography>
+          </View>
+        )}
+      </View>
+      {end}
+      {selected !== undefined && (
+        <Icon name={MARKS[`${selected}`]} size={24} tone={selected ? 'primary' : 'outline'} />
+      )}
+    </Tappable>
+  );
+  if (!trailing) return main;
+  return (
+    <View style={frame}>
+      {main}
       {trailing}
     </View>
   );
@@ -86,8 +97,8 @@ const useStyles = themed((colors) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -96,8 +107,7 @@ const useStyles = themed((colors) => ({
     paddingRight: space.md,
     borderRadius: radius.row,
   },
-  stripe: { alignSelf: 'stretch', width: 4, marginVertical: 2, borderRadius: 2 },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingLeft: space.md, borderLeftWidth: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fitted: { flexShrink: 1 },
   selected: { borderColor: colors.primary },

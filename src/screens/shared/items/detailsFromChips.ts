@@ -1,5 +1,6 @@
 import type { App } from '@/application/app';
-import { dayOfNextTap, presetsOn } from '@/application/logging/commands';
+import { presetsOn } from '@/application/logging/commands';
+import { dayOfNextTap } from '@/application/logging/dayOfNextTap';
 import { detailsOf } from '@/domain/presets';
 
 /** What the next tap would get, for a form to start from. */

@@ -15,19 +15,16 @@ import { usePresets } from './usePresets';
 
 const ringWidthOf = (size: number) => Math.max(8, Math.round(size / 21));
 
-/** The filled part of the ring. Its track is drawn apart, so that a tap does not draw it again. */
-export function RingFill({ size, fraction }: { size: number; fraction: number }) {
-  return (
-    <CircularProgress
-      size={size}
-      width={ringWidthOf(size)}
-      fill={fraction * 100}
-      rotation={0}
-      lineCap="round"
-      tintColor={useColors().onHero}
-    />
-  );
-}
+/** Props for the ring's filled part. Its track is drawn apart, so that a tap does not draw it again. */
+export const useRingFill = (size: number, fraction: number) =>
+  ({
+    size,
+    width: ringWidthOf(size),
+    fill: fraction * 100,
+    rotation: 0,
+    lineCap: 'round',
+    tintColor: useColors().onHero,
+  }) as const;
 
 interface Tap {
   /** Logs into this category, whatever is set for the next taps. */
@@ -53,7 +50,7 @@ interface Props extends Tap {
   /** The ring's diameter. */
   size: number;
   fraction?: number;
-  /** A `RingFill` that changes without this button rendering, in place of `fraction`. */
+  /** A filled part that changes without this button rendering, in place of `fraction`. */
   children?: ReactNode;
   /** Without this, a press of any length counts one. */
   onLongPress?(): void;
@@ -62,19 +59,20 @@ interface Props extends Tap {
 }
 
 /** The +1 inside its progress ring, the same on every screen that has one. */
-export function LogButton({ size, fraction = 0, children, onLongPress, covered, ...tap }: Props) {
+export function LogButton(props: Props) {
+  const { size, fraction = 0, children, onLongPress, covered, categoryId, spokenCount } = props;
   const app = useApp();
   const styles = useStyles();
   const inView = useInView();
   const presets = usePresets();
-  const category = categoryOf(useCatalog(), tap.categoryId ?? presets.categoryId);
+  const category = categoryOf(useCatalog(), categoryId ?? presets.categoryId);
   const ringWidth = ringWidthOf(size);
-  const { categoryId, spokenCount } = tap;
+  const fill = useRingFill(size, fraction);
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
       <View style={[styles.track, { borderWidth: ringWidth }]} />
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {children ?? <RingFill size={size} fraction={fraction} />}
+        {children ?? <CircularProgress {...fill} />}
       </View>
       <PlusOne
         testID={inView && !covered ? 'log-one' : undefined}

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setPresets } from '@/application/logging/commands';
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -26,25 +26,26 @@ interface Props {
   onClose(): void;
 }
 
-/** The details for the next taps. A choice holds at once, and its own +1 saves the tap on Done. */
+/** The details for the next taps. A choice holds at once, and logging from here saves the tap on Done. */
 export function PresetsSheet({ withoutCategory, onClose }: Props) {
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const { categories, tags } = useCatalog();
   const presets = usePresets();
-  const saving = useRef<Promise<unknown>>(Promise.resolve());
+  const [saving, setSaving] = useState(() => Promise.resolve());
 
   const choose = (changes: Partial<TapPresets>) =>
     attempt(() => {
-      saving.current = setPresets(app, changes);
+      const write = setPresets(app, changes);
+      setSaving(write);
       // The toast that tells of a failure would lie behind the sheet.
-      saving.current.catch(onClose);
-      return saving.current;
+      write.catch(onClose);
+      return write;
     });
 
   /** Waits for the last choice to be stored, so that no tap can overtake it. */
-  const close = () => saving.current.then(onClose, onClose);
-  const logAndClose = () => saving.current.then(() => logAndAnnounce(app)).then(onClose, onClose);
+  const close = () => saving.then(onClose, onClose);
+  const logAndClose = () => saving.then(() => logAndAnnounce(app)).then(onClose, onClose);
 
   /** Choosing what is already chosen takes it off. */
   const field = <Key extends keyof TapPresets>(key: Key, choices: Choice<TapPresets[Key]>[]) => ({
@@ -80,7 +81,7 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
             <Button
               testID="log-one"
               variant="accent"
-              label={t('logging.plusOne')}
+              label={t('logging.logOne')}
               onPress={logAndClose}
               style={styles.button}
             />
@@ -89,7 +90,10 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
       }
     >
       {!withoutCategory && (
-        <ChoiceField label={t('common.category')} {...field('categoryId', categories.map(choiceOf))}>
+        <ChoiceField
+          label={t('common.category')}
+          {...field('categoryId', categories.map(choiceOf))}
+        >
           <NewLabelChip kind="category" onSaved={(categoryId) => choose({ categoryId })} />
         </ChoiceField>
       )}
@@ -105,6 +109,6 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: space.xl },
-  button: { flex: 1 },
+  footer: { flexDirection: 'row', gap: space.md },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

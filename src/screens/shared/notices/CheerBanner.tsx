@@ -36,7 +36,14 @@ function FinishedSheet({ nth }: { nth: number }) {
   const days = data?.days && !data.fromStart && daysBetween(data.days.first, data.days.last) + 1;
   return (
     <>
-      <Tiles colors={colors} count={SHEET_SIZE} columns={10} pattern={nth - 1} style={styles.sheet} />
+      <Tiles
+        onHero
+        colors={colors}
+        count={SHEET_SIZE}
+        columns={10}
+        pattern={nth - 1}
+        style={styles.sheet}
+      />
       <View testID="sheet-done" style={styles.text}>
         <Typography testID="milestone" kind="label" tone="onAccent">
           {t('progress.sheetDone', { nth })}
@@ -121,6 +128,6 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.bar,
     backgroundColor: colors.accent,
   },
-  sheet: { width: 40, backgroundColor: colors.hero },
+  sheet: { width: 44, padding: 2, borderRadius: 4, backgroundColor: colors.hero },
   text: { flexShrink: 1 },
 }));
