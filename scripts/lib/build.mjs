@@ -16,6 +16,7 @@ const SOURCES = [
   'package-lock.json',
   'scripts/lib/build.mjs',
   'scripts/lib/installable.mjs',
+  'scripts/lib/usedGlyphs.cjs',
 ];
 
 /** Expo's report goes to standard error, which leaves standard output to the calling command. */

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import * as z from 'zod';
 import type { Day } from './days';
 import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
@@ -54,18 +55,16 @@ export function filledFields(draft: ItemDraft) {
   return ITEM_FIELD_NAMES.filter((field) => field in filled);
 }
 
-const partialForm = (today: Day) =>
-  z
-    .object(Object.fromEntries(ITEM_FIELD_NAMES.map((field) => [field, ruleOf(field, today)])))
-    .partial();
-/** Building it takes far longer than a check, and a form is checked at every key. */
-let built: { today: Day; form: ReturnType<typeof partialForm> } | undefined;
+/** Building one takes far longer than a check, and a form is checked at every key. */
+const formOf = memoizeOne((today: Day, ...fields: ItemField[]) =>
+  z.object(Object.fromEntries(fields.map((field) => [field, ruleOf(field, today)]))).partial(),
+);
 
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be
  * edited for as long as its date is left alone.
  */
 export function checkItem(fields: Partial<ItemDraft>, today: Day): Checked<Partial<ItemDetails>> {
-  if (built?.today !== today) built = { today, form: partialForm(today) };
-  return checkForm(built.form, fields);
+  const given = ITEM_FIELD_NAMES.filter((field) => field in fields);
+  return given.length > 0 ? checkForm(formOf(today, ...given), fields) : { ok: true, value: {} };
 }

@@ -15,9 +15,8 @@ import { oncePerScheme } from '@/theme/useColors';
 import { linking } from './linking';
 import { STACK_PATHS } from './paths';
 import { FocusFrame, ScreenLayout } from './ScreenLayout';
-import type { StackName } from './screens';
+import { screens, type StackName } from './screens';
 import { Tabs } from './Tabs';
-import type { ScreenSource } from './types';
 
 const Stack = createNativeStackNavigator();
 
@@ -39,11 +38,10 @@ const STACK_OPTIONS = {
 } as const;
 
 interface Props {
-  screens: ScreenSource;
   navigationRef: ReturnType<typeof createNavigationRef>;
 }
 
-export function Navigation({ screens, navigationRef }: Props) {
+export function Navigation({ navigationRef }: Props) {
   const guard = useDoubleTapGuard();
   const shownKey = useRef<string>(undefined);
   function guardNewScreen() {
@@ -64,7 +62,7 @@ export function Navigation({ screens, navigationRef }: Props) {
         <Stack.Screen name="Tabs">
           {() => (
             <FocusFrame>
-              <Tabs {...screens} />
+              <Tabs />
             </FocusFrame>
           )}
         </Stack.Screen>
@@ -72,12 +70,8 @@ export function Navigation({ screens, navigationRef }: Props) {
           <Stack.Screen
             key={name}
             name={name}
-            layout={({ route, children }) => (
-              <ScreenLayout route={route} fallback={screens.fallback}>
-                {children}
-              </ScreenLayout>
-            )}
-            getComponent={() => screens.get(name) as ComponentType}
+            layout={({ route, children }) => <ScreenLayout route={route}>{children}</ScreenLayout>}
+            getComponent={screens[name] as () => ComponentType}
           />
         ))}
       </Stack.Navigator>

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
 import { InViewContext, IsTabContext } from '@/components/layout/inView';
 import { useFocusScope } from '@/components/layout/useFocusScope';
-import { AppContext, FeaturesContext } from '@/screens/shared/hooks/useApp';
+import { FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { OUT_OF_VIEW } from '@/theme';
 
 interface Props {
   route: { name: string };
   children: ReactNode;
-  fallback?: ReactNode;
 }
 
 /** Hides a screen that is covered or behind another tab. */
@@ -18,17 +17,16 @@ export function FocusFrame(props: ComponentPropsWithRef<typeof View>) {
   return <View style={[styles.fill, !useIsFocused() && OUT_OF_VIEW]} {...props} />;
 }
 
-/** The navigators are built while the database opens. Home waits for it, and other screens for the features too. */
-export function ScreenLayout({ route, children, fallback }: Props) {
-  const app = use(AppContext);
-  const ready = route.name === 'Home' ? app : use(FeaturesContext);
+/** Every screen but Home waits for the features to start. */
+export function ScreenLayout({ route, children }: Props) {
+  const ready = !!use(FeaturesContext) || route.name === 'Home';
   const scope = useFocusScope();
   const focused = useIsFocused();
   const [inView] = useState(() => createStore(() => focused));
   useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
   return (
     <FocusFrame ref={use(IsTabContext) ? undefined : scope}>
-      <InViewContext value={inView}>{ready ? children : app && fallback}</InViewContext>
+      <InViewContext value={inView}>{ready && children}</InViewContext>
     </FocusFrame>
   );
 }

@@ -7,10 +7,8 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import type { Routes } from '@/screens/routes';
+import { BASE_PATH } from './basePath';
 import { OTHER_TABS, STACK_PATHS } from './paths';
-
-/** The folder of the site that the web app is served from, such as `/declutter`, or nothing. */
-export const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
 
 /** React Navigation drops Home's closing slash, which would put it outside the service worker's scope. */
 const withinScope = (path: string) => (path === BASE_PATH ? `${BASE_PATH}/` : path);

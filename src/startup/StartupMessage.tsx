@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
@@ -10,6 +10,8 @@ import { causeText } from '@/i18n/phrases';
 import { DownloadError, NoStorageError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
 import { space, themed, useColors } from '@/theme';
+
+// These are in a browser's first bundle, so their buttons are chips, which do not need Paper.
 
 function MessageScreen(props: Parameters<typeof EmptyMessage>[0]) {
   useEffect(() => SplashScreen.hide(), []);
@@ -48,6 +50,14 @@ export function Upgrading({ fraction }: { fraction: number }) {
   );
 }
 
+/** Stands for a screen whose code a browser does not have yet. */
+export function Downloading({ failed, onRetry }: { failed?: boolean; onRetry(): void }) {
+  const styles = useStyles();
+  const color = useColors().primary;
+  if (failed) return <StartupError error={new DownloadError()} onRetry={onRetry} />;
+  return <ActivityIndicator aria-label={t('common.loading')} color={color} style={styles.page} />;
+}
+
 interface Failure {
   error: unknown;
   onRetry(): void;
@@ -72,14 +82,8 @@ export function UpgradeFailed({
       title={t('startup.notUpgradedTitle')}
       body={causeText(error)}
     >
-      <Button label={t('startup.tryAgain')} disabled={saving} onPress={onRetry} />
-      <Button
-        testID="backup-save"
-        variant="outline"
-        label={t('startup.saveBackup')}
-        disabled={saving}
-        onPress={save}
-      />
+      <Chip selected label={t('startup.tryAgain')} disabled={saving} onPress={onRetry} />
+      <Chip testID="backup-save" label={t('startup.saveBackup')} disabled={saving} onPress={save} />
       <Typography testID="backup-result" kind="caption" tone="muted" centered aria-live="polite">
         {saving ? t('startup.savingBackup') : (result ?? t('startup.errorBody'))}
       </Typography>
@@ -116,7 +120,7 @@ export function StartupError({ error, onRetry }: Failure) {
       <Typography kind="caption" tone="muted" centered selectable>
         {error instanceof DownloadError ? t('startup.downloadFailed') : causeText(error)}
       </Typography>
-      <Button label={t('startup.tryAgain')} onPress={onRetry} />
+      <Chip selected label={t('startup.tryAgain')} onPress={onRetry} />
     </MessageScreen>
   );
 }

@@ -1,10 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { dark, light } from '@/theme/colors';
-import { paperTheme } from '@/theme/paper';
 import { ColorsContext } from '@/theme/useColors';
 
 /** Light or dark, following the system. */
@@ -14,7 +12,7 @@ export function ThemeRoot({ children }: { children: ReactNode }) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ColorsContext value={colors}>
         <StatusBar style="auto" />
-        <ThemeProvider theme={paperTheme(colors)}>{children}</ThemeProvider>
+        {children}
       </ColorsContext>
     </SafeAreaProvider>
   );

@@ -9,7 +9,6 @@ import { createPremium } from '@/application/premium/premium';
 import { noteTimeForDeletions } from '@/application/deleted/recentlyDeleted';
 import { createImporter } from '@/application/spreadsheet/importer';
 import { createTransfer } from '@/application/transfer/transfer';
-import { loadTranslations } from '@/i18n';
 import { watchChallenges } from '@/screens/challenges/watchChallenges';
 import type { NavigationRef } from '@/screens/routes';
 import { createFileExchange } from '@/services/device/fileExchange';
@@ -22,9 +21,6 @@ import { askForTap } from './FileReady';
 import { startNudges } from './nudges';
 import { reopenAfterPick } from './reopenAfterPick';
 import { startSync } from './sync';
-
-export { screens } from '@/navigation/screens';
-export { rescueBackup } from './rescueBackup';
 
 /** Lets the first taps and the first sync go ahead. */
 const HOUSEKEEPING_DELAY_MS = 10_000;
@@ -40,8 +36,6 @@ function keepAwakeDuring(name: string, status: Pick<StoreApi<{ phase: string }>,
 }
 
 export function startFeatures(app: App, navigation: NavigationRef): Features {
-  loadTranslations();
-
   // Ahead of sync, which can bring deletions. If it fails, they count from the time noted before.
   const noteTime = () => void noteTimeForDeletions(app).catch(() => {});
   noteTime();

@@ -12,6 +12,9 @@ export const COLUMN = 640;
 
 export const gutterFor = (windowWidth: number) => (windowWidth < 360 ? space.md : space.xl);
 
+/** The tab bar's, with the home bar's room under it. */
+export const tabsHeight = (bottomInset: number) => 58 + Math.max(bottomInset, 6);
+
 /** For a box of fixed size: tells a browser that a change inside it moves nothing outside. */
 export const SELF_CONTAINED: object = Platform.select({ web: { contain: 'strict' }, default: {} });
 

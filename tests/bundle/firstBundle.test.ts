@@ -4,8 +4,15 @@ import { FIRST_BUNDLE_KB } from '../budgets';
 
 const FOLDER = 'dist/_expo/static/js/web';
 
-/** Text that minifying keeps, from zod, the charts and the gesture library. */
-const HEAVY = ['$ZodString', 'focusedPieIndex', 'onSwipeableWillOpen'];
+/** Text that minifying keeps, from zod, the charts, gestures, navigation, Paper and queries. */
+const HEAVY = [
+  '$ZodString',
+  'focusedPieIndex',
+  'onSwipeableWillOpen',
+  'getRehydratedState',
+  'rippleEffectEnabled',
+  'invalidateQueries',
+];
 
 const found = (file) =>
   HEAVY.filter((mark) => readFileSync(`${FOLDER}/${file}`, 'utf8').includes(mark));
@@ -21,5 +28,5 @@ test('the JavaScript that loads before Home paints keeps to its budget', () => {
 
 test('the heavy libraries are in the second web bundle, and not in the first', () => {
   expect(first.flatMap(found)).toEqual([]);
-  expect(found(readdirSync(FOLDER).find((name) => name.startsWith('features-')))).toEqual(HEAVY);
+  expect(found(readdirSync(FOLDER).find((name) => name.startsWith('screens-')))).toEqual(HEAVY);
 });

@@ -1,21 +1,8 @@
 import * as shared from './common';
-import events from './events.json';
 import { home } from './home';
-import { items } from './items';
-import { nudges, reminders } from './nudges';
-import { photos } from './photos';
+import { nudges } from './nudges';
 import { progress } from './progress';
 import { ring } from './ring';
 
-/** What Home can show before the features have started. A browser loads the rest with them. */
-export const firstTexts = {
-  ...shared,
-  events,
-  home,
-  items,
-  nudges,
-  reminders,
-  photos,
-  progress,
-  ring,
-};
+/** What Home's frame can show. A browser loads the rest with the other screens. */
+export const firstTexts = { ...shared, home, nudges, progress, ring };

@@ -1,11 +1,15 @@
 import { catalog } from './catalog';
 import { challenges } from './challenges';
 import { decide } from './decide';
+import events from './events.json';
 import { firstTexts } from './firstTexts';
 import { goals } from './goals';
 import { insights } from './insights';
+import { items } from './items';
 import { journal } from './journal';
 import { journalExport } from './journalExport';
+import { reminders } from './nudges';
+import { photos } from './photos';
 import { premium } from './premium';
 import { settings } from './settings';
 import { spreadsheet } from './spreadsheet';
@@ -18,7 +22,11 @@ export const en = {
   challenges,
   decide,
   goals,
+  events,
   insights,
+  items,
+  photos,
+  reminders,
   journal,
   premium,
   settings,

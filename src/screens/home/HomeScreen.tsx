@@ -8,7 +8,7 @@ import { NoticeArea } from '../shared/notices/NoticeArea';
 import { TopCard } from './cards/TopCard';
 import { LatestItems } from './components/LatestItems';
 import { SheetShelf } from './components/SheetShelf';
-import { HomeFrame } from './HomeFrame';
+import { PlacedFrame } from './PlacedFrame';
 
 /** Gives `HomeFrame` its navigation, and the parts that its first frame can do without. */
 export function HomeScreen() {
@@ -21,7 +21,7 @@ export function HomeScreen() {
   const [choosing, setChoosing] = useState(false);
   return (
     <>
-      <HomeFrame
+      <PlacedFrame
         onOpen={(screen, params) => navigation.dispatch(CommonActions.navigate(screen, params))}
         onChooseDetails={() => setChoosing(true)}
         covered={choosing}
@@ -31,7 +31,7 @@ export function HomeScreen() {
       >
         {hasFeatures && <TopCard />}
         {hasFeatures && <LatestItems />}
-      </HomeFrame>
+      </PlacedFrame>
       {choosing && <PresetsSheet onClose={() => setChoosing(false)} />}
     </>
   );

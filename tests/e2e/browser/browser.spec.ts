@@ -73,7 +73,7 @@ test('Back works between tabs and screens, and an unknown link opens Home', asyn
 });
 
 test('once started, the app works offline', async ({ app, page, context }) => {
-  const rest = page.waitForResponse(/features-/);
+  const rest = page.waitForResponse(/screens-/);
   await app.open();
   await (await rest).finished();
   await context.setOffline(true);

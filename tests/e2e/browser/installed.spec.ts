@@ -107,7 +107,7 @@ test('an update waits while the user types, comes with the next start, and keeps
 });
 
 test('a bundle that is cut short in the HTTP cache is fetched again', async ({ page, host }) => {
-  const [bundle] = /_expo[^"]*features-\w+\.js/.exec(readFileSync('dist/sw.js', 'utf8'));
+  const [bundle] = /_expo[^"]*screens-\w+\.js/.exec(readFileSync('dist/sw.js', 'utf8'));
   await page.goto(`${host.url}/metadata.json`);
   host.intercept = (_, response) =>
     response.writeHead(200, { 'Cache-Control': 'max-age=600' }).end('// cut');

@@ -84,24 +84,23 @@ for (const [file, pattern] of [
   }
 }
 
-test('when the second bundle comes as a page, Home still logs and Retry opens Settings', async ({
+test('when the second bundle comes as a page, Home still logs and a retry brings the rest', async ({
   page,
   host,
 }) => {
-  host.intercept = answerWithPage(/features-/);
+  host.intercept = answerWithPage(/screens-/);
   await page.goto(host.url);
   await page.getByTestId('log-one').click();
   await page.getByTestId('tab-settings').click();
   await expect(page.getByText(NOT_DOWNLOADED)).toBeVisible();
   host.intercept = undefined;
-  await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByTestId('backup-save')).toBeVisible();
-  await page.getByTestId('tab-home').click();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByTestId('latest-row')).toBeVisible();
   await expect(page.getByTestId('total-all')).toHaveText('1');
 });
 
 test('while the host is down, Retry leaves the working app in place', async ({ page, host }) => {
-  host.intercept = refuse(/features-/);
+  host.intercept = refuse(/screens-/);
   await page.goto(host.url);
   await page.getByTestId('log-one').waitFor();
   await page.getByTestId('tab-settings').click();
@@ -109,7 +108,7 @@ test('while the host is down, Retry leaves the working app in place', async ({ p
   host.intercept = refuse(/./);
   await Promise.all([
     page.waitForResponse(/scripts.json/),
-    page.getByRole('button', { name: 'Retry' }).click(),
+    page.getByRole('button', { name: 'Try again' }).click(),
   ]);
   await page.getByTestId('tab-home').click();
   await page.getByTestId('log-one').click();
@@ -126,9 +125,25 @@ test('a screen asked for before the second bundle arrives opens once it has', as
   page,
   host,
 }) => {
-  const arrival = new Promise((resolve) => void page.route(/features-/, resolve));
+  const arrival = new Promise((resolve) => void page.route(/screens-/, resolve));
   await page.goto(host.url);
   await page.getByTestId('add-pile').click();
   await (await arrival).continue();
   await expect(page.getByTestId('pile-save')).toBeVisible();
+});
+
+test('the +1 works before the second bundle arrives, and is the same button afterwards', async ({
+  page,
+  host,
+}) => {
+  const arrival = new Promise((resolve) => void page.route(/screens-/, resolve));
+  await page.goto(host.url);
+  await page.getByTestId('log-one').click();
+  await expect(page.getByTestId('total-all')).toHaveText('1');
+  const button = await page.getByTestId('log-one').elementHandle();
+  await (await arrival).continue();
+  await expect(page.getByTestId('latest-row')).toBeVisible();
+  expect(await button.evaluate((same) => same === document.activeElement)).toBe(true);
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('total-all')).toHaveText('2');
 });

@@ -9,6 +9,7 @@ import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
 import { sheetName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
+import type { Routes, TabName } from '../../routes';
 import { CountForYesterday, useLateNight } from '../../shared/logging/CountForYesterday';
 import { LogButton, useRingFill } from '../../shared/logging/LogButton';
 import { usePresetsSummary } from '../../shared/logging/usePresets';
@@ -19,7 +20,7 @@ import { RingSentence } from './RingSentence';
 import { SideButton } from './SideButton';
 
 export interface HeroProps {
-  onOpen(screen: 'Progress' | 'Journal' | 'Pile' | 'ItemEdit' | 'Challenge', params?: object): void;
+  onOpen(screen: keyof Routes | TabName, params?: object): void;
   onChooseDetails(): void;
   /** The details for the next taps are open over it. */
   covered?: boolean;

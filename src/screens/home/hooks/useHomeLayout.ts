@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
+import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, tabsHeight, useTextScale } from '@/theme';
 
 const TWO_COLUMNS_FROM = 700;
 const WIDEST = 1040;
-const TABS_HEIGHT = 58;
 /** A sheet that would be smaller than `alone` has the words beside it instead of above and below. */
 const LEAST_SHEET = { alone: 220, beside: 104 };
 
@@ -25,7 +24,7 @@ export function useHomeLayout() {
 
   const totalsHeight = Math.round(MIN_TOUCH_SIZE * Math.min(scale, 1.2)) + space.lg;
   const toastRoom = scale > 1.3 ? 140 : 60;
-  const frame = insets.top + totalsHeight + TABS_HEIGHT + Math.max(insets.bottom, 6);
+  const frame = insets.top + totalsHeight + tabsHeight(insets.bottom);
   const room = height - frame - (twoColumns ? space.lg : toastRoom);
 
   const [ringSize, padding] =
