@@ -14,7 +14,7 @@ export interface Tally {
   total: number;
   /** The part of `total` that was cleared before the app. It has no items and is in no day. */
   startingCount: number;
-  /** The days of this week and last. */
+  /** The last two weeks, and any days just ahead. */
   days: DayTotals;
   /** Newest first, and enough of them to fill a sheet. */
   latest: Item[];

@@ -1,6 +1,18 @@
 export const goals = {
   title: 'Your goal',
   nextTitle: 'Your next goal',
+  presets: {
+    year: '{{target, number}} in {{year}}',
+    thousand: '1,000 in a year',
+    daily: 'One a day',
+    month: '100 this month',
+    thirtyDays: '100 in 30 days',
+  },
+  name: '{{target, number}} by {{day}}',
+  set: 'Goal set',
+  ahead: '{{count, number}} ahead',
+  behind: '{{count, number}} behind',
+  onPace: 'Right on pace',
   quick: 'Start with one tap',
   orOwn: 'Or your own',
   orNew: 'Or start a new one',

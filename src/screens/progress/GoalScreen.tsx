@@ -19,7 +19,7 @@ import { useDraft } from '../shared/hooks/useDraft';
 import { useLiveState, useToday } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
 import { useUndoable } from '../shared/hooks/useUndoable';
-import { GoalPresets } from '../shared/progress/GoalPresets';
+import { GoalPresets } from './goal/GoalPresets';
 import { Screen } from '../shared/Screen';
 import { PlanPreview } from './goal/PlanPreview';
 import { RepaceChoices } from './goal/RepaceChoices';

@@ -65,7 +65,7 @@ test('deleting an attack’s category warns, then abandons the attack', async ({
   await expect(page.getByRole('dialog')).toContainText('it will be abandoned');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('category-row')).toHaveCount(5);
-  await page.goto('/challenges');
+  await page.goto('/challenges/past');
   await expect(page.getByTestId('past-run')).toContainText(/Kids.*3 of 10.*Stopped early/);
 });
 

@@ -36,7 +36,7 @@ test('a tap finishes a sheet, which joins the wall and opens with its items', as
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Your 1st hundred' }).press('Enter');
   await expect(page.getByTestId('sheet-large')).toContainText('20 Dec to 21 Dec 2026');
-  await expect(page.getByTestId('sheet-item')).toContainText(['Jam jars ×30Kitchen', '80 things']);
+  await expect(page.getByTestId('sheet-item')).toContainText(['Jam jars ×30Kitchen', '70 things']);
   await expectAccessible(page);
 });
 
@@ -51,15 +51,16 @@ test('a starting count and a one-tap goal fill the wall, and its picture downloa
   await expect(page.getByRole('main').getByText(/Enter a whole number/)).toBeVisible();
   await page.getByTestId('start-count').fill('600');
   await page.getByTestId('start-save').click();
+  await page.getByTestId('goal-offer-open').click();
   await page.getByTestId('goal-preset-year').click();
   await app.tap(5);
-  await expect(page.getByTestId('goal-line')).toHaveText('605 of 2,027');
-  await expect(page.getByTestId('ring-target')).toHaveText('Today’s share5 of 6');
+  await expect(page.getByTestId('ring-target')).toHaveText('1 more for today’s share');
   await expect(page.getByTestId('goal-offer')).toHaveCount(0);
   await app.tap(3);
-  await expect(page.getByTestId('goal-line')).toHaveText('608 of 2,027 · 2 ahead');
 
   await page.getByTestId('mosaic').click();
+  await expect(page.getByTestId('wall')).toContainText('608 of 2,027');
+  await expect(page.getByTestId('goal-pace')).toHaveText('2 ahead · 6 a day, from 10 April');
   await expect(page.getByTestId('best-day')).toHaveText('8');
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('pace-mark')).toBeVisible();
@@ -103,13 +104,14 @@ test('a goal of a million fits the screen, zooms in to a sheet, and can be re-pa
 });
 
 test('changing only the end of an ended goal makes the same goal longer', async ({ app, page }) => {
-  await app.open('/progress/goal', {
+  await app.open('/challenges/past', {
     now: '2027-01-20T10:00',
     seed: (a) => saveGoal(a, { target: 100, startDay: '2027-01-06', endDay: '2027-01-15' }),
   });
+  for (const id of ['past-goal', 'goal-menu', 'goal-change']) await page.getByTestId(id).click();
   await page.getByLabel('Until').fill('2027-02-28');
   await page.getByTestId('goal-save').click();
-  await expect(page.getByTestId('goal-line')).toHaveText('0 of 100');
+  await expect(page.getByText('Nothing has ended yet')).toBeVisible();
   expect(await app.rows('SELECT target, startDay, endDay FROM goals')).toEqual([
     { target: 100, startDay: '2027-01-06', endDay: '2027-02-28' },
   ]);

@@ -13,6 +13,7 @@ import { addDays } from '@/domain/days';
 import { evenPace, goalStatus } from '@/domain/progress/goal';
 import { calendarYear, goalPresets, nextYear } from '@/domain/progress/goalPresets';
 import { KITCHEN } from '../../support/challenges';
+import { openPair, syncAll } from '../../support/sync/syncedApp';
 import { addItems, openTestApp } from '../../support/testApp';
 
 const YEAR = { target: 2027, startDay: '2027-01-01', endDay: '2027-12-31' };
@@ -102,6 +103,19 @@ test('a replaced goal follows its items, and stays past when its successor is re
   await addItems(app, [{ day: '2027-01-02', quantity: 7 }]);
   await deleteGoal(app, goalOf(app).record.id);
   expect([goalOf(app), await past(app)]).toEqual([null, [[2027, 7, 'replaced']]]);
+});
+
+test('two devices that each set goals agree on the one that runs, and keep the rest', async () => {
+  const { phone, pad } = await openPair();
+  for (const [app, target] of [[phone, 500], [pad, 900]]) {
+    await byHand(app);
+    await saveGoal(app, { ...YEAR, target });
+  }
+  await syncAll(phone, pad);
+  for (const app of [phone, pad]) {
+    await app.settled();
+    expect([goalOf(app).record.target, (await past(app)).sort()]).toEqual([900, [[2027, 0, 'replaced'], [500, 0, 'replaced']]]);
+  }
 });
 
 test('an ending says when, the best month, where most came from and what found a new home', async () => {

@@ -63,7 +63,7 @@ export function ThemeCard() {
     );
   }
 
-  const figures = { count: target, date: formatDay(deadline, 'dayMonth') };
+  const figures = { count: target, date: formatDay(deadline, 'short') };
   const plan = category
     ? t('challenges.theme.plan', { ...figures, category: category.name })
     : t('challenges.theme.planAnywhere', figures);

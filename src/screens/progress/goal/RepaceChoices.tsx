@@ -14,6 +14,7 @@ export function RepaceChoices({ onChosen }: { onChosen?(): void }) {
   const today = useToday();
   const goal = useLiveState(({ tally }) => tally.goal);
   if (!goal || !needsRepacing(goal, today)) return null;
+  const ways = { date: repaced(goal, 'date', today), rate: repaced(goal, 'rate', today) };
   return (
     <>
       <Heading title={t('goals.repace.title')} />
@@ -27,7 +28,7 @@ export function RepaceChoices({ onChosen }: { onChosen?(): void }) {
           icon={keeping === 'date' ? 'calendar-outline' : 'footsteps-outline'}
           trailingIcon={null}
           title={t(`goals.repace.${keeping}`)}
-          detail={rateUntilText(repaced(goal, keeping, today))}
+          detail={rateUntilText(ways[keeping], keeping === 'date' ? ways.rate : ways.date)}
           onPress={() =>
             undoable((app) => repaceGoal(app, keeping), t('goals.repace.done'), onChosen)
           }

@@ -6,11 +6,11 @@ import { formatDay } from '@/i18n/format';
 export function goalName({ target, startDay, endDay }: GoalPlan) {
   const year = startDay.slice(0, 4);
   return startDay === `${year}-01-01` && endDay === `${year}-12-31`
-    ? t('progress.goal.presets.year', { target, year })
-    : t('progress.goal.name', { target, day: formatDay(endDay) });
+    ? t('goals.presets.year', { target, year })
+    : t('goals.name', { target, day: formatDay(endDay) });
 }
 
 export function paceText(lead: number) {
-  if (lead === 0) return t('progress.goal.onPace');
-  return t(lead > 0 ? 'progress.goal.ahead' : 'progress.goal.behind', { count: Math.abs(lead) });
+  if (lead === 0) return t('goals.onPace');
+  return t(lead > 0 ? 'goals.ahead' : 'goals.behind', { count: Math.abs(lead) });
 }

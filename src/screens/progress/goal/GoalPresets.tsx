@@ -9,9 +9,9 @@ import {
   type GoalPreset,
   goalPresets,
 } from '@/domain/progress/goalPresets';
-import { useToday } from '../hooks/useLiveState';
-import { useRead } from '../hooks/useRead';
-import { useUndoable } from '../hooks/useUndoable';
+import { useToday } from '../../shared/hooks/useLiveState';
+import { useRead } from '../../shared/hooks/useRead';
+import { useUndoable } from '../../shared/hooks/useUndoable';
 
 /** Goals that start with one tap. */
 export function GoalPresets({ onStarted }: { onStarted?(): void }) {
@@ -24,7 +24,7 @@ export function GoalPresets({ onStarted }: { onStarted?(): void }) {
   });
 
   const start = (preset: GoalPreset) =>
-    undoable((app) => saveGoal(app, preset), t('progress.goal.set'), onStarted);
+    undoable((app) => saveGoal(app, preset), t('goals.set'), onStarted);
 
   return (
     <Chips style={styles.chips}>
@@ -32,7 +32,7 @@ export function GoalPresets({ onStarted }: { onStarted?(): void }) {
         <Chip
           key={preset.name}
           testID={`goal-preset-${preset.name}`}
-          label={t(`progress.goal.presets.${preset.name === 'nextYear' ? 'year' : preset.name}`, {
+          label={t(`goals.presets.${preset.name === 'nextYear' ? 'year' : preset.name}`, {
             target: preset.target,
             year: preset.startDay.slice(0, 4),
           })}
