@@ -1,4 +1,4 @@
-import { contentOf, hasText } from '@/domain/journal/content';
+import { contentOf, type EntryContent, hasText } from '@/domain/journal/content';
 import { rewrite } from '@/domain/journal/draft';
 import type { App } from '../app';
 import { editRecords } from '../records';
@@ -25,6 +25,24 @@ export const restoreText = (app: App, entryId: string, text: string) =>
     if (!stored || stored.deleted || hasText(stored)) return;
     const entry = rewrite(stored, { ...contentOf(stored), text }, authorOf(app));
     if (entry) await records.put('journal', [entry]);
+  });
+
+/** Adds photos to an entry that has no editor: in the journal, or under Recently deleted. */
+export const addLatePhotos = (app: App, entryId: string, names: readonly string[]) =>
+  app.write(async ({ journal, records }) => {
+    const added = <Content extends EntryContent>(content: Content) => ({
+      ...content,
+      photos: [...new Set([...content.photos, ...names])],
+    });
+    const [stored] = await records.get('journal', [entryId]);
+    if (stored && !stored.deleted) {
+      const entry = rewrite(stored, added(contentOf(stored)), authorOf(app));
+      return records.put('journal', entry ? [entry] : []);
+    }
+    const kept = (await journal.versions(entryId, 0)).find(({ reason }) => reason === 'deleted');
+    if (!kept) return;
+    await journal.dropVersion(kept.seq);
+    await journal.keepVersion(entryId, added(kept));
   });
 
 /** Makes the other version of an entry an entry like any other. */

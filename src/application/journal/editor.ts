@@ -9,6 +9,7 @@ import {
   type EntryContent,
 } from '@/domain/journal/content';
 import { type Draft, followEntry } from '@/domain/journal/draft';
+import { without } from '@/domain/journal/photos';
 import { splitText } from '@/domain/journal/split';
 import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
@@ -17,6 +18,7 @@ import type { JournalEntry } from '@/domain/records';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
 import { withUndo } from '../undo';
+import { addLatePhotos } from './commands';
 import type { DraftStash } from './draftStash';
 import { photoEditing } from './editorPhotos';
 import { offerBack } from './offerBack';
@@ -49,6 +51,7 @@ export function createEditor(
   let visit = newVisit();
   let failure: { error: unknown } | null = null;
   let removed = false;
+  let everStored = !isBlank(draft.base);
   let screens = 0;
   const saveSoon = createAlarm(app.clock, saveNow);
   const typing = createAlarm(app.clock, () => show());
@@ -82,7 +85,7 @@ export function createEditor(
 
   function follow(entry: JournalEntry | undefined) {
     if (entry && !entry.deleted) {
-      removed = false;
+      [removed, everStored] = [false, true];
       const hadText = hasText(draft.base);
       if (offered) {
         [offered, draft] = [false, { ...draft, base: draft.content }];
@@ -105,7 +108,18 @@ export function createEditor(
     }
   }
 
+  /** Photos that were still being prepared when the entry was deleted follow it. */
+  async function saveLatePhotos() {
+    const late = without(draft.content.photos, draft.base.photos);
+    if (removed && late.length > 0) await addLatePhotos(app, id, late);
+  }
+
   async function save(splitting = false) {
+    if (removed) {
+      await saveLatePhotos().catch((error: unknown) =>
+        app.notices.show({ kind: 'failed', error, retry: closeAgain }),
+      );
+    }
     if (!hasEdits() && !splitting) return void setAside();
     const before = draft;
     const unasked = !splitting && before.content.text.length > LONGEST_UNSPLIT;
@@ -221,13 +235,20 @@ export function createEditor(
 
     remove: () =>
       enqueue(async () => {
+        // Words that were cleared on the way to Delete are deleted with the entry, and return with it.
+        if (!hasText(draft.content) && visit.written) editor.edit({ text: visit.written });
         await save();
         const blank = { ...draft, content: blankOn(draft.base.day) };
         const { undo } = await withUndo(app, ({ write }) =>
           write((tables) => storeDraft(tables, authorOf(app), blank)),
         );
         removed = true;
-        return undo;
+        if (!undo) return null;
+        return async () => {
+          await undo();
+          await saveLatePhotos();
+          if (removed) draft = { ...draft, base: draft.content };
+        };
       }),
 
     attach() {
@@ -240,7 +261,7 @@ export function createEditor(
       const stopDating = app.liveState.subscribe(({ today }, before) => {
         // An editor that nothing has been written in yet stays today's.
         if (today === before.today || draft.content.day !== before.today) return;
-        if (!isBlank(draft.base) || hasEdits()) return;
+        if (everStored || hasEdits()) return;
         draft = { ...draft, content: { ...draft.content, day: today }, base: blankOn(today) };
         show();
       });

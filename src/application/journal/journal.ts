@@ -8,6 +8,7 @@ import type { EditorStart, EntryEditor } from './editor.types';
 
 /** Lets the first taps and the first sync go ahead. */
 const EXPIRE_DELAY_MS = 10_000;
+const LONGEST_ID = 100;
 
 /** Words that the database would not take. */
 export interface HeldDraft extends EntryContent {
@@ -20,7 +21,10 @@ export type Opening = Partial<Pick<EntryContent, 'day' | 'text'>>;
 export interface Journal {
   held: StoreApi<{ drafts: HeldDraft[] }>;
   begin(opening?: Opening): EntryEditor;
-  /** When there is no such entry, this begins one with that id if given an opening, or is null. */
+  /**
+   * When there is no such entry, this begins one with that id if given an opening, or is null.
+   * Offered text never takes a deleted entry's place: it gets the next id, the same every time.
+   */
   open(id: string, opening?: Opening): Promise<EntryEditor | null>;
 }
 
@@ -70,19 +74,19 @@ export function openJournal(app: App): Journal {
     return start({ draft: { id, editCount, content, base }, offered });
   }
 
-  return {
-    held,
-    begin,
-    async open(id, opening) {
-      await resume();
-      const [[entry], { [id]: editCount = 0 }] = await app.store.read(({ records, journal }) =>
-        Promise.all([records.get('journal', [id]), journal.editCounts([id])]),
-      );
-      const editor = editors.get(id);
-      if (editor) return editor;
-      if (!entry || entry.deleted) return opening ? begin(opening, id, editCount) : null;
-      const draft = { id, editCount, content: contentOf(entry), base: contentOf(entry) };
-      return start({ draft, otherVersionOf: entry.otherVersionOf });
-    },
-  };
+  async function open(firstId: string, opening?: Opening, turn = 0): Promise<EntryEditor | null> {
+    const id = turn === 0 ? firstId : `${firstId}_${turn}`.slice(-LONGEST_ID);
+    await resume();
+    const [[entry], { [id]: editCount = 0 }] = await app.store.read(({ records, journal }) =>
+      Promise.all([records.get('journal', [id]), journal.editCounts([id])]),
+    );
+    const editor = editors.get(id);
+    if (editor) return editor;
+    if (entry?.deleted && opening?.text) return open(firstId, opening, turn + 1);
+    if (!entry || entry.deleted) return opening ? begin(opening, id, editCount) : null;
+    const draft = { id, editCount, content: contentOf(entry), base: contentOf(entry) };
+    return start({ draft, otherVersionOf: entry.otherVersionOf });
+  }
+
+  return { held, begin, open };
 }

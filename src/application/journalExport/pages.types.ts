@@ -1,7 +1,6 @@
 import type { Day } from '@/domain/days';
-import type { JournalEntry } from '@/domain/records';
+import type { Item, JournalEntry } from '@/domain/records';
 import type { TileColor } from '@/domain/tiles/drawTiles';
-import type { DaySummary } from '@/services/types/queries/journal';
 
 /** What left the house, and the colours of its first tiles. */
 export interface Things {
@@ -10,6 +9,8 @@ export interface Things {
 }
 
 export interface Cover {
+  /** Empty when the user gave none. */
+  title: string;
   first: Day;
   last: Day;
   entries: number;
@@ -19,21 +20,14 @@ export interface Cover {
   months: Day[];
 }
 
-export interface PhotoGroup {
-  start: string;
-  /** The JPEG is null when it is not on this device. */
-  photos: { name: string; markup(jpeg: Uint8Array | null): string }[];
-  end: string;
-}
+/** Markup, or a photo to be read when its turn comes. The JPEG is null when it is not on this device. */
+export type Part = string | { photo: string; markup(jpeg: Uint8Array | null): string };
 
-/** The parts of the file, as markup, in the order in which they are written. */
+/** The parts of the file, in the order in which they are written. */
 export interface JournalPages {
   cover(cover: Cover): string;
   month(day: Day): string;
-  /** `things` is given for a day's first entry. */
-  entryStart(entry: JournalEntry, things: Things | null): string;
-  /** The entry's own photos, then those of the day's items. Empty groups are allowed. */
-  photoGroups(entry: JournalEntry, day: DaySummary | undefined): PhotoGroup[];
-  entryEnd: string;
+  /** A day's entries, then what left the house. */
+  day(day: Day, entries: readonly JournalEntry[], things: Things, named: readonly Item[]): Part[];
   end(today: Day): string;
 }

@@ -1,12 +1,10 @@
 import { strToU8 } from 'fflate';
 import { type Catalog, categoryOf } from '@/domain/catalog';
-import { type Day, LAST_DAY } from '@/domain/days';
-import { inReadingOrder } from '@/domain/journal/split';
+import type { Day } from '@/domain/days';
 import { SHEET_SIZE, squaresOf } from '@/domain/progress/sheets';
 import { createRest } from '@/domain/rest';
 import { isJpeg } from '@/domain/transfer/backupFormat';
 import type { ByteSink } from '@/domain/transfer/bytes';
-import type { OutlinedEntry } from '@/services/types/queries/journal';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from '../transfer/progress';

@@ -1,6 +1,7 @@
 import type { Day } from '../days';
 import { foldForSearch } from '../text';
 import type { EntryContent } from './content';
+import { longest } from './longest';
 
 export interface JournalFilter {
   /** Folded words that the text must all contain. */
@@ -37,13 +38,9 @@ const whole = (text: string, index: number) =>
 
 /** Folding changes lengths, so a place in folded text is found in the original by halving. */
 function unfoldedIndex(text: string, foldedIndex: number): number {
-  let [low, high] = [0, text.length];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldForSearch(text.slice(0, whole(text, middle))).length <= foldedIndex) low = middle;
-    else high = middle - 1;
-  }
-  return whole(text, low);
+  const foldedLength = (end: number) => foldForSearch(text.slice(0, whole(text, end))).length;
+  const index = longest(text.length, (end) => foldedLength(end) <= foldedIndex);
+  return whole(text, index);
 }
 
 export function excerptOf(source: string, [term]: readonly string[]): Excerpt {

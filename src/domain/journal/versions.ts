@@ -1,4 +1,5 @@
 import { type EntryContent, isBlank, sameContent } from './content';
+import { longest } from './longest';
 import { without } from './photos';
 
 /** About four words. Losing less than this is ordinary editing, unless it is half of the text. */

@@ -47,7 +47,6 @@ export const journal = {
   morePhotos: '+{{count, number}}',
 
   versions: {
-    short: 'Versions',
     title: 'Earlier versions',
     about:
       'An entry is kept as it was before each editing visit and each large cut, on this device, for {{days, number}} days.',
@@ -60,6 +59,7 @@ export const journal = {
   },
 
   mood: 'Mood',
+  addMood: 'Add a mood',
   moodFilter: 'Filter by mood',
   moods: { level1: 'Rough', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Great' },
   clearMood: 'Clear mood',
@@ -71,8 +71,12 @@ export const journal = {
   entry: 'Entry',
   text: 'Your entry',
   changeDate: 'Change the date',
-  itemsLeft_one: '{{count, number}} thing left the house',
-  itemsLeft_other: '{{count, number}} things left the house',
+  dayTitle: '{{weekday}} {{date}}',
+  earlier: 'Earlier entry',
+  later: 'Later entry',
+  thingsThatDay_one: '{{count, number}} thing that day',
+  thingsThatDay_other: '{{count, number}} things that day',
+  allThings: 'See all of that day',
   status: {
     blank: 'Saves as you type',
     offered: 'Not kept yet',

@@ -1,5 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
@@ -11,7 +12,8 @@ import type { Day } from '@/domain/days';
 import { searchTerms } from '@/domain/journal/search';
 import { space } from '@/theme';
 import { useStackNavigation } from '../routes';
-import { useIsPremium, useToday } from '../shared/hooks/useLiveState';
+import { useApp } from '../shared/hooks/useApp';
+import { useIsPremium } from '../shared/hooks/useLiveState';
 import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { usePremiumGate } from '../shared/premium/usePremiumGate';
 import { Screen, TOAST_ROOM } from '../shared/Screen';
@@ -45,35 +47,35 @@ export function JournalScreen() {
   const hasEntries = rows.length > 0 || narrowed || search !== '' || isNarrowed(filter);
   // A screen that opens under the search's keyboard would not be told to make room for it.
   useEffect(() => navigation.addListener('blur', Keyboard.dismiss), [navigation]);
-  const showAll = () => {
-    setSearch('');
-    setMood(null);
-    setUpTo(undefined);
-  };
+  useEffect(() => {
+    if (writtenId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [writtenId]);
 
-  function showCalendar(shown: boolean) {
-    setShowsCalendar(shown);
+  function showFromTop(changes: Partial<typeof view>) {
+    change(changes);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  /** With no day, this is the top of the whole list. */
-  function jumpTo(day?: Day) {
-    showAll();
-    setUpTo(day);
-    showCalendar(false);
-  }
+  const page = params?.id || startsNew ? { ...params } : rows[0] && { id: rows[0].card.id };
+  const openId = twoPanes ? page?.id : undefined;
+  const open = (entry: EntryParams) =>
+    twoPanes ? navigation.replaceParams(entry) : navigation.navigate('JournalEntry', entry);
 
   const write = (day?: Day) =>
     gate('journal', () => {
-      // So that the new entry is in view on the way back.
-      jumpTo(day === today ? undefined : day);
-      navigation.navigate('JournalEntry', day ? { day } : undefined);
+      const id = app.newId();
+      awaitEntry(id);
+      open({ id, day: day ?? app.today() });
     });
 
   const header = (
     <View style={styles.header}>
       {showsCalendar && (
-        <JournalCalendar start={upTo} hasEntries={hasEntries} onRead={jumpTo} onWrite={write} />
+        <JournalCalendar
+          start={upTo}
+          onRead={(day) => showFromTop({ ...WHOLE_LIST, upTo: day })}
+          onWrite={write}
+        />
       )}
       {hasEntries && (
         <>
@@ -82,16 +84,16 @@ export function JournalScreen() {
             testID="journal-search"
             label={t('journal.search')}
             value={search}
-            onChange={setSearch}
+            onChange={(typed) => change({ search: typed })}
           />
           <ListChips
             mood={mood}
             upTo={upTo}
-            onMood={setMood}
-            onNewest={() => setUpTo(undefined)}
+            onMood={(chosen) => change({ mood: chosen })}
+            onNewest={() => change({ upTo: undefined })}
             onWrite={write}
           />
-          {upTo && <LaterDay after={upTo} onPress={setUpTo} />}
+          {upTo && <LaterDay after={upTo} onPress={(day) => change({ upTo: day })} />}
         </>
       )}
     </View>
@@ -103,7 +105,7 @@ export function JournalScreen() {
       title={t('journal.noMatchTitle')}
       body={t('journal.noMatchBody')}
     >
-      <Button variant="outline" label={t('journal.showAll')} onPress={showAll} />
+      <Button variant="outline" label={t('journal.showAll')} onPress={() => change(WHOLE_LIST)} />
     </EmptyMessage>
   ) : (
     <>
@@ -119,7 +121,7 @@ export function JournalScreen() {
     </>
   );
 
-  return (
+  const listScreen = (
     <Screen
       unscrolled
       title={t('journal.title')}
@@ -130,7 +132,7 @@ export function JournalScreen() {
             icon={showsCalendar ? 'calendar' : 'calendar-outline'}
             label={t('journal.calendar.title')}
             aria-expanded={showsCalendar}
-            onPress={() => showCalendar(!showsCalendar)}
+            onPress={() => showFromTop({ showsCalendar: !showsCalendar })}
           />
           <IconButton
             testID="journal-new"
@@ -146,11 +148,13 @@ export function JournalScreen() {
         ref={list}
         testID="journal-list"
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item }: { item: EntryListRow }) => (
+          <EntryRow {...item} isOpen={item.card.id === openId} onOpen={open} />
+        )}
         keyExtractor={keyOf}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
-        windowSize={7}
+        windowSize={5}
         onEndReached={readMore}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
@@ -163,9 +167,19 @@ export function JournalScreen() {
       />
     </Screen>
   );
+
+  return (
+    <View style={styles.panes}>
+      <View style={twoPanes && page ? styles.side : styles.fill}>{listScreen}</View>
+      {twoPanes && page && <OpenEntry params={page} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { width: LIST_WIDTH },
+  fill: { flex: 1 },
   list: { paddingTop: space.xs, paddingBottom: TOAST_ROOM },
   header: { gap: space.sm },
 });

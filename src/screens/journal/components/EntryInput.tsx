@@ -1,124 +1,101 @@
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
-import { Platform, ScrollView, TextInput, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Platform, Pressable, TextInput } from 'react-native';
 import type { EntryEditor } from '@/application/journal/editor.types';
-import { Button } from '@/components/common/Button';
+import { Chip, Chips } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
 import { isBlank } from '@/domain/journal/content';
-import { radius, space, themed, type, useColors } from '@/theme';
+import { MIN_TOUCH_SIZE, space, themed, type, useColors } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
+import { useFieldText } from '../hooks/useFieldText';
 import { OWN_DIRECTION } from '../logic/direction';
 
-/** The words of an entry that cannot be edited. */
-export function ReadOnlyEntry({ editor }: { editor: EntryEditor }) {
-  const styles = useStyles();
-  const text = useEditorState(editor, ({ content }) => content.text);
-  // Android disables a read-only field, which then neither scrolls nor lets its text be copied.
-  return Platform.OS === 'android' ? (
-    <ScrollView style={styles.frame} contentContainerStyle={styles.margins}>
-      <Typography testID="journal-text" selectable>
-        {text}
-      </Typography>
-    </ScrollView>
-  ) : (
-    <TextInput
-      multiline
-      readOnly
-      testID="journal-text"
-      aria-label={t('journal.text')}
-      maxFontSizeMultiplier={2}
-      value={text}
-      style={[styles.frame, styles.margins, styles.field]}
-    />
-  );
+/** A phone's field grows with its text. A browser's has to be told to. */
+const GROWS: object = Platform.select({
+  web: { fieldSizing: 'content', overflow: 'hidden', flexShrink: 0 },
+  default: {},
+});
+
+interface Props {
+  editor: EntryEditor;
+  writable: boolean;
+  /** What follows the words. A touch on the blank paper under it starts writing too. */
+  children: ReactNode;
 }
 
-/**
- * The field fills the room above the keyboard and scrolls by itself, so the system keeps
- * the caret in view. A prompt is only a placeholder until it is used.
- */
-export function EntryInput({ editor }: { editor: EntryEditor }) {
+/** The words, straight on the page. A prompt is only a placeholder until it is used. */
+export function EntryInput({ editor, writable, children }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const field = useRef<TextInput>(null);
-  const text = useEditorState(editor, ({ content }) => content.text);
+  const value = useFieldText(editor, field);
+  const isEmpty = useEditorState(editor, ({ content }) => content.text === '');
   const [isNew] = useState(() => isBlank(editor.state.getState().content));
-  const [prompts] = useState(() => t('journal.prompts', { returnObjects: true }));
-  const [turn, setTurn] = useState(() => Math.floor(Math.random() * prompts.length));
-  const [focused, setFocused] = useState(false);
-  const prompt = prompts[turn % prompts.length];
+  const [turn, setTurn] = useState(() => Math.floor(Math.random() * 1000));
+  const prompts = isEmpty && writable ? t('journal.prompts', { returnObjects: true }) : undefined;
+  const prompt = prompts?.[turn % prompts.length];
+  const focus = () => field.current?.focus();
 
   function takePrompt() {
     editor.edit({ text: `${prompt}\n\n` });
-    field.current?.focus();
+    focus();
   }
 
   return (
-    <View style={[styles.frame, focused && styles.focused]}>
-      <TextInput
-        ref={field}
-        multiline
-        testID="journal-text"
-        aria-label={t('journal.text')}
-        autoFocus={isNew}
-        maxFontSizeMultiplier={2}
-        placeholder={prompt}
-        placeholderTextColor={colors.muted}
-        value={text}
-        onChangeText={(typed) => editor.edit({ text: typed })}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={[styles.margins, styles.field, styles.ringless]}
-      />
-      {text === '' && (
-        <View style={styles.prompts}>
-          <Button
-            variant="plain"
-            testID="journal-prompt"
-            label={t('journal.usePrompt')}
-            onPress={takePrompt}
-            style={styles.use}
-          />
+    <>
+      {/* Android disables a read-only field, and its text then cannot be copied. */}
+      {!writable && Platform.OS === 'android' ? (
+        <Typography selectable kind="prose" testID="journal-text">
+          {value}
+        </Typography>
+      ) : (
+        <TextInput
+          ref={field}
+          multiline
+          scrollEnabled={false}
+          readOnly={!writable}
+          testID="journal-text"
+          aria-label={t('journal.text')}
+          autoFocus={isNew}
+          maxFontSizeMultiplier={2}
+          placeholder={prompt}
+          placeholderTextColor={colors.muted}
+          value={value}
+          onChangeText={(text) => editor.edit({ text })}
+          style={styles.field}
+        />
+      )}
+      {prompt && (
+        <Chips>
+          <Chip testID="journal-prompt" label={t('journal.usePrompt')} onPress={takePrompt} />
           <IconButton
             variant="bare"
             icon="shuffle"
             label={t('journal.anotherPrompt')}
             onPress={() => setTurn(turn + 1)}
           />
-        </View>
+        </Chips>
       )}
-    </View>
+      {children}
+      <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.blank} />
+    </>
   );
 }
 
 const useStyles = themed((colors) => ({
-  frame: {
-    flex: 1,
-    borderRadius: radius.tile,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.outline },
-  margins: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   field: {
-    ...type.body,
+    ...type.prose,
     ...OWN_DIRECTION,
-    flex: 1,
-    minHeight: 0,
+    ...GROWS,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
     color: colors.text,
     textAlignVertical: 'top',
+    // The caret shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  // The frame's border shows the focus.
-  ringless: { outlineStyle: 'solid', outlineWidth: 0 },
-  prompts: {
-    borderTopWidth: 1,
-    borderColor: colors.page,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.xs,
-  },
-  use: { flexShrink: 1 },
+  blank: { flexGrow: 1, cursor: 'auto' },
 }));

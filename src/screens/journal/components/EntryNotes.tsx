@@ -8,12 +8,10 @@ import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import { useEditorState } from '../hooks/useEditorState';
 import { Note } from './Note';
-import { ReadOnlyNote } from './ReadOnlyNote';
 
 interface Props {
   editor: EntryEditor;
   writable: boolean;
-  onSplit(): void;
 }
 
 const limit = LIMITS.journalText;
@@ -58,6 +56,19 @@ export function EntryNotes({ editor, writable, onSplit }: Props) {
           action={writable ? { label: t('journal.continue'), onPress: onSplit } : undefined}
         />
       )}
+    </>
+  );
+}
+
+/** What has happened to the entry from outside this page. */
+export function SyncNotes({ editor, writable }: Props) {
+  const app = useApp();
+  const attempt = useAttempt();
+  const interruption = useEditorState(editor, (state) => state.interruption);
+  const isOtherVersion = useEditorState(editor, (state) => state.otherVersionOf !== null);
+  const keepBoth = () => attempt(() => keepBothVersions(app, editor.id));
+  return (
+    <>
       {interruption && (
         <Note
           testID="journal-elsewhere"
@@ -74,7 +85,6 @@ export function EntryNotes({ editor, writable, onSplit }: Props) {
           action={writable ? { label: t('journal.keepBoth'), onPress: keepBoth } : undefined}
         />
       )}
-      {!writable && <ReadOnlyNote />}
     </>
   );
 }

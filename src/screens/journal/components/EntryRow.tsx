@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Text, View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
-import { Heading } from '@/components/common/Heading';
-import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { formatDay } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
-import { radius, space, themed, type } from '@/theme';
+import { space, themed, type } from '@/theme';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
-import { dayPhotos, daySummaryText } from '../logic/day';
+import { daySummaryText, photosOfThing } from '../logic/day';
 import { OWN_DIRECTION } from '../logic/direction';
 import { moodName } from '../logic/phrases';
 import type { EntryListRow } from '../logic/rows';
@@ -17,61 +14,58 @@ import { DayTiles } from './DayTiles';
 import { MoodFace } from './MoodFace';
 import { RowPhotos } from './RowPhotos';
 
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={14} />
-      <Typography kind="captionStrong" tone="primary" style={styles.shrink}>
-        {text}
-      </Typography>
-    </View>
-  );
+interface Props extends EntryListRow {
+  /** Its page stands beside the list. */
+  isOpen: boolean;
+  onOpen(params: { id: string }): void;
 }
 
-export function EntryRow({ card, heading, section, opensDay }: EntryListRow) {
+export function EntryRow({ card, heading, section, opensDay, isOpen, onOpen }: Props) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const catalog = useCatalog();
   const date = dayName(card.day, useToday());
   const { before, match, after } = card.excerpt;
   const text = before + match + after;
   const mood = card.mood !== null && moodName(card.mood);
-  const summary = card.summary && daySummaryText(card.summary, catalog);
-  const held =
-    section === 'drafts' ? t('journal.notSavedTag') : card.tooLong && t('journal.tooLongTag');
+  const day = opensDay ? card.summary : undefined;
+  const summary = day && daySummaryText(day, catalog);
+  const flags = [
+    section === 'drafts' ? t('journal.notSavedTag') : card.tooLong && t('journal.tooLongTag'),
+    card.otherVersionOf && t('journal.otherVersion'),
+  ].filter(Boolean);
   const own = card.photos.map((name) => ({ name }));
-  const photos = own.length === 0 && opensDay && card.summary ? dayPhotos(card.summary) : own;
+  const photos = own.length === 0 && day ? day.pictured.flatMap(photosOfThing) : own;
   const photoCount = own.length > 0 && t('journal.photoCount', { count: own.length });
-  const other = card.otherVersionOf && t('journal.otherVersion');
   return (
-    <View style={styles.row}>
+    <>
       {heading && (
-        <Heading
-          title={
-            section === 'month' ? formatDay(card.day, 'month') : t(`journal.sections.${section}`)
-          }
-        />
+        <Typography kind="overline" tone="muted" role="heading" aria-level={2} style={styles.heading}>
+          {section === 'month' ? formatDay(card.day, 'month') : t(`journal.sections.${section}`)}
+        </Typography>
       )}
       <TappableCard
         testID={section === 'yearAgo' ? 'journal-year-ago' : 'journal-row'}
-        label={[date, held, other, mood, text, photoCount, summary].filter(Boolean).join('. ')}
-        onPress={() => navigation.navigate('JournalEntry', { id: card.id })}
+        label={[date, ...flags, mood, text, photoCount, summary].filter(Boolean).join('. ')}
+        aria-current={isOpen}
+        onPress={() => onOpen({ id: card.id })}
+        style={[styles.card, isOpen && styles.open]}
       >
-        <View style={styles.top}>
-          <Typography kind="label" style={styles.shrink}>
+        <View style={styles.line}>
+          <Typography kind="label" style={styles.fill}>
             {date}
           </Typography>
-          {card.mood !== null && (
-            <View style={styles.mood}>
-              <MoodFace mood={card.mood} size={18} />
-              <Typography kind="captionStrong">{mood}</Typography>
-            </View>
+          {card.mood !== null && <MoodFace mood={card.mood} size={18} />}
+          {mood && (
+            <Typography kind="captionStrong" tone="primary">
+              {mood}
+            </Typography>
           )}
         </View>
-        {held && <Fact icon="alert-circle-outline" text={held} />}
-        {other && <Fact icon="copy-outline" text={other} />}
-        {photos.length > 0 && <RowPhotos photos={photos} />}
+        {flags.length > 0 && (
+          <Typography kind="captionStrong" tone="primary">
+            {flags.join(' · ')}
+          </Typography>
+        )}
         {(text !== '' || own.length === 0) && (
           <Typography numberOfLines={3} style={OWN_DIRECTION} tone={text ? 'text' : 'muted'}>
             {text ? before : t('journal.moodOnly')}
@@ -79,47 +73,26 @@ export function EntryRow({ card, heading, section, opensDay }: EntryListRow) {
             {after}
           </Typography>
         )}
-        {card.summary && (
-          <View style={styles.day}>
-            <DayTiles day={card.day} summary={card.summary} size={14} columns={10} rows={1} />
-            <Typography kind="caption" tone="muted" style={styles.shrink}>
+        {photos.length > 0 && <RowPhotos photos={photos} />}
+        {day && (
+          <View style={styles.line}>
+            <DayTiles day={card.day} summary={day} size={14} columns={10} rows={1} />
+            <Typography kind="caption" tone="muted" style={styles.fill}>
               {summary}
             </Typography>
           </View>
         )}
       </TappableCard>
-    </View>
+    </>
   );
 }
 
 const useStyles = themed((colors) => ({
-  row: { gap: space.sm, paddingTop: space.sm },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
-  mood: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: space.xs,
-    paddingLeft: 6,
-    paddingRight: 10,
-    borderRadius: radius.round,
-    backgroundColor: colors.page,
-  },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
-  shrink: { flexShrink: 1 },
+  heading: { marginTop: space.lg },
+  card: { marginTop: space.sm },
+  open: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   match: {
     fontFamily: type.label.fontFamily,
     color: colors.onAccent,

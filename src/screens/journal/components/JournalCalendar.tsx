@@ -15,7 +15,6 @@ import { MIN_TOUCH_SIZE, space, useTextScale } from '@/theme';
 import { MonthGrid } from '../../shared/calendar/MonthGrid';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
-import { ExportDatesButton } from '../export/JournalExport';
 import { CalendarDay } from './CalendarDay';
 
 /** A fixed width, so that the arrows stay under the thumb whatever the month's name. */
@@ -33,13 +32,12 @@ const ARROWS = [
 interface Props {
   /** It opens on this day's month, or on today's. */
   start?: Day;
-  hasEntries: boolean;
   onRead(day: Day): void;
   onWrite(day: Day): void;
 }
 
 /** The days that have entries, with their moods. */
-export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
+export function JournalCalendar({ start, onRead, onWrite }: Props) {
   const textScale = useTextScale();
   // On a narrow phone the card takes some of the gutter, so that each day stays a thumb wide.
   const overhang = Math.max(0, (LEAST_WIDTH - useColumn().innerWidth) / 2);
@@ -97,7 +95,6 @@ export function JournalCalendar({ start, hasEntries, onRead, onWrite }: Props) {
       <Typography kind="caption" tone="muted">
         {t('journal.calendar.hint')}
       </Typography>
-      {hasEntries && <ExportDatesButton />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Chip, Chips } from '@/components/common/Chip';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
-import { JournalExportButton } from '../export/JournalExport';
+import { useStackNavigation } from '../../routes';
 import { moodName } from '../logic/phrases';
 import { DeletedChip } from './DeletedChip';
 import { MoodDialog } from './MoodDialog';
@@ -18,6 +18,7 @@ interface Props {
 
 /** What narrows the list, and the ways out of it. */
 export function ListChips({ mood, upTo, onMood, onNewest, onWrite }: Props) {
+  const navigation = useStackNavigation();
   const [choosing, setChoosing] = useState(false);
   const moodText = mood === null ? t('journal.mood') : moodName(mood);
   return (
@@ -52,7 +53,12 @@ export function ListChips({ mood, upTo, onMood, onNewest, onWrite }: Props) {
         text={moodText}
         onPress={() => setChoosing(true)}
       />
-      <JournalExportButton />
+      <Chip
+        testID="journal-export"
+        icon="share-outline"
+        label={t('journalExport.confirm')}
+        onPress={() => navigation.navigate('JournalExport')}
+      />
       <DeletedChip />
       {choosing && (
         <MoodDialog filter={mood} onFilter={onMood} onClose={() => setChoosing(false)} />

@@ -23,7 +23,6 @@ const escaped = (text: string) => text.replace(/[&<>"]/g, (mark) => `&#${mark.ch
 const markup = (parts: TemplateStringsArray, ...values: (string | number)[]) =>
   parts.reduce((whole, part, index) => whole + escaped(String(values[index - 1])) + part);
 
-const thingsText = ({ total }: Things) => t('journalExport.page.things', { count: total });
 const anchorOf = (day: Day) => `month-${day.slice(0, 7)}`;
 
 function tileStrip({ colors }: Things, pattern: number, tilePoints: number) {
@@ -46,8 +45,8 @@ function contents(months: readonly Day[]) {
   return markup`<nav aria-label="${t('journalExport.page.months')}">` + `${lines.join('')}</nav>`;
 }
 
-function cover({ first, last, entries, photos, things, months }: Cover) {
-  const title = t('journalExport.page.title');
+function cover({ title: ownTitle, first, last, entries, photos, things, months }: Cover) {
+  const title = ownTitle || t('journalExport.page.title');
   const dates = { first: formatDay(first), last: formatDay(last) };
   const span = first === last ? dates.first : t('journalExport.page.span', dates);
   const counts = [
@@ -60,10 +59,8 @@ function cover({ first, last, entries, photos, things, months }: Cover) {
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     markup`<title>${title}, ${span}</title>`,
     `<style>${PAGE_STYLES}</style></head><body>`,
-    markup`<header class="cover"><h1>${title}</h1><p>${span}</p><p>${counts.join(' · ')}</p>`,
-    things.total > 0
-      ? tileStrip(things, 0, COVER_TILE_POINTS) + markup`<p class="total">${thingsText(things)}</p>`
-      : '',
+    markup`<header class="cover"><h1 dir="auto">${title}</h1><p>${span}</p><p>${counts.join(' · ')}</p>`,
+    things.total > 0 ? wall(things) : '',
     '</header>',
     contents(months),
     '<main>',
@@ -88,44 +85,13 @@ const photoMarkup = (jpeg: Uint8Array | null, description: string) =>
 export const journalPages: JournalPages = {
   cover,
   month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
-  entryStart(entry, things) {
-    const { day, mood, otherVersionOf } = entry;
-    const phrases = wholeText(entry).replace(/^\n+|\s+$/g, '');
-    return [
-      markup`\n<article class="${phrases.length > LONG_TEXT ? 'long' : 'short'}"><header><h3><time datetime="${day}">${formatDay(day, 'weekdayFull')}</time></h3>`,
-      otherVersionOf && markup`<span class="other">${t('journal.otherVersion')}</span>`,
-      mood && moodMarkup(mood as Mood),
-      '</header>',
-      things?.total && dayMarkup(day, things),
-      phrases && markup`<p class="words" dir="auto">${phrases}</p>`,
-    ]
-      .filter(Boolean)
-      .join('');
-  },
-  photoGroups: ({ day, photos = [] }, summary) => [
-    {
-      start: '<div class="photos">',
-      photos: photos.map((name, index) => ({
-        name,
-        markup: (jpeg) =>
-          photoMarkup(
-            jpeg,
-            t('journalExport.page.photo', { number: index + 1, day: formatDay(day) }),
-          ),
-      })),
-      end: '</div>',
-    },
-    {
-      start: '<div class="day-photos">',
-      photos: (summary ? dayPhotos(summary) : []).map(({ name, title }) => ({
-        name,
-        markup: (jpeg) =>
-          `<figure>${photoMarkup(jpeg, '')}<figcaption dir="auto">${escaped(title)}</figcaption></figure>`,
-      })),
-      end: '</div>',
-    },
+  day: (day, entries, things, named) => [
+    markup`\n<section><h3><time datetime="${day}">${dayTitle(day)}</time></h3>`,
+    ...entries.flatMap(entryParts),
+    things.total > 0 ? dayTiles(day, things) : '',
+    ...named.flatMap(thingParts),
+    '</section>',
   ],
-  entryEnd: '</article>',
   end: (today) =>
     markup`\n</main><footer>${t('journalExport.page.made', { day: formatDay(today), app: t('common.appName') })}</footer></body></html>\n`,
 };

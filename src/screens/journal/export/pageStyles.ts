@@ -1,7 +1,6 @@
 import { type Colors, dark, light } from '@/theme/colors';
 
 const USED = [
-  'page',
   'card',
   'cardBorder',
   'hero',

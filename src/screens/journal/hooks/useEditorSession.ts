@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import type { EntryEditor } from '@/application/journal/editor.types';
@@ -14,6 +15,7 @@ import { useEditorState } from './useEditorState';
 export function useEditorSession(editor: EntryEditor) {
   const { notices } = useApp();
   const navigation = useStackNavigation();
+  const { name } = useRoute();
   const attempt = useAttempt();
   const guard = useDoubleTapGuard();
   const inView = useInView();
@@ -34,15 +36,14 @@ export function useEditorSession(editor: EntryEditor) {
     if (exists) navigation.replaceParams({ id: editor.id });
   }, [exists, navigation, editor]);
 
-  const leave = () => navigation.isFocused() && navigation.goBack();
   return {
-    exists,
-    leave,
     remove: () =>
       attempt(async () => {
         const undo = await editor.remove();
         if (undo) notices.show({ kind: 'undo', text: t('journal.deleted'), undo });
-        leave();
+        // Beside the list, there is no screen to leave.
+        if (name === 'Journal') navigation.replaceParams({});
+        else if (navigation.isFocused()) navigation.goBack();
       }),
     split: () =>
       attempt(async () => {

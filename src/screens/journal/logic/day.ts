@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Catalog } from '@/domain/catalog';
 import { PHOTO_SLOTS } from '@/domain/itemFields';
+import type { Item } from '@/domain/records';
 import type { DaySummary } from '@/services/types/queries/journal';
 
 const CATEGORIES_NAMED = 3;
@@ -42,12 +43,21 @@ export function tileColors(summary: DaySummary, catalog: Catalog, most: number) 
   });
 }
 
-/** The before and after photos of the day's items. */
-export const dayPhotos = ({ pictured }: DaySummary) =>
-  pictured.flatMap((item) =>
-    PHOTO_SLOTS.flatMap((slot) => {
-      const name = item[slot];
-      const title = [t(`photos.${slot}.name`), item.name].filter(Boolean).join(' · ');
-      return name ? { name, title, caption: t(`photos.${slot}.caption`) } : [];
-    }),
-  );
+/** An item's before and after photos. */
+export const photosOfThing = (item: DaySummary['pictured'][number]) =>
+  PHOTO_SLOTS.flatMap((slot) => {
+    const name = item[slot];
+    const title = [t(`photos.${slot}.name`), item.name].filter(Boolean).join(' · ');
+    return name ? { name, title, caption: t(`photos.${slot}.caption`) } : [];
+  });
+
+/** All that a page or an export says of a named thing. Its line is like "Shirts ×40 · Donated". */
+export function describeThing(item: Item) {
+  const { name, quantity: count, outcome, note } = item;
+  const counted = name && count > 1 ? `${name} ${t('common.quantity', { count })}` : name;
+  const facts = [
+    counted ?? t('journal.things', { count }),
+    outcome !== 'undecided' && t(`outcomes.${outcome}`),
+  ];
+  return { line: facts.filter(Boolean).join(' · '), note, photos: photosOfThing(item) };
+}

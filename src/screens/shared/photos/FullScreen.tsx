@@ -1,9 +1,10 @@
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
+import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
 import { space, themed } from '@/theme';
 
 interface Props {
@@ -19,6 +20,9 @@ export function FullScreen({ title, onClose, actions, children }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  // Close lies over the Back button of the screen beneath.
+  const guard = useDoubleTapGuard();
+  useLayoutEffect(() => guard, [guard]);
   return (
     <Modal
       statusBarTranslucent

@@ -72,12 +72,13 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
       [from, to],
     ),
 
-  async dayAfter(day) {
-    const [row] = await sql.query<{ day: Day | null }>(
-      'SELECT min(day) AS day FROM journal WHERE deleted = 0 AND day > ?',
-      [day],
+  async daysAround(day) {
+    const [row] = await sql.query<{ before: Day | null; after: Day | null }>(
+      `SELECT (SELECT max(day) FROM journal WHERE deleted = 0 AND day < ?) AS "before",
+              (SELECT min(day) FROM journal WHERE deleted = 0 AND day > ?) AS "after"`,
+      [day, day],
     );
-    return row?.day ?? null;
+    return row ?? { before: null, after: null };
   },
 
   createdBefore: (day, moment) =>
@@ -112,23 +113,24 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
     );
   },
 
-  async itemNames(day, count) {
-    const rows = await sql.query<{ name: string }>(
-      `SELECT name FROM items WHERE deleted = 0 AND day = ? AND name IS NOT NULL
-       ORDER BY removedAt DESC, seq DESC LIMIT ?`,
+  namedThings: (day, count = -1) =>
+    selectRecords(
+      sql,
+      'item',
+      `WHERE deleted = 0 AND day = ? AND coalesce(name, note, beforePhoto, afterPhoto) IS NOT NULL
+       ORDER BY removedAt, seq LIMIT ?`,
       [day, count],
-    );
-    return rows.map(({ name }) => name);
-  },
+    ),
 
   async outline(from, to) {
     const [row] = await sql.query<{ json: string }>(
       `SELECT json_group_array(json_object(
-         'id', id, 'day', day, 'createdAt', createdAt, 'photos', photos, 'dayPhotos', (
+         'id', id, 'day', day, 'createdAt', createdAt, 'opening', opening, 'photos', photos, 'dayPhotos', (
            SELECT count(beforePhoto) + count(afterPhoto) FROM items INDEXED BY items_pictured_by_date
            WHERE deleted = 0 AND coalesce(beforePhoto, afterPhoto) IS NOT NULL AND day = entry.day
          ))) AS json
-       FROM (SELECT id, day, createdAt, coalesce(json_array_length(extra, '$.photos'), 0) AS photos
+       FROM (SELECT id, day, createdAt, substr(${OPENING}, 1, 100) AS opening,
+                    coalesce(json_array_length(extra, '$.photos'), 0) AS photos
              FROM journal WHERE deleted = 0 AND day BETWEEN ? AND ? ORDER BY day, createdAt, seq) AS entry`,
       [from, to],
     );

@@ -38,6 +38,8 @@ export interface OutlinedEntry {
   id: string;
   day: Day;
   createdAt: number;
+  /** Its first few words. */
+  opening: string;
   photos: number;
   /** The before and after photos of its day's items. */
   dayPhotos: number;
@@ -50,14 +52,14 @@ export interface JournalQueries extends VersionQueries {
   moods(count: number): Promise<number[]>;
   /** The days in a range that have entries. */
   writtenDays(from: Day, to: Day): Promise<WrittenDay[]>;
-  /** The first day after this one that has entries. */
-  dayAfter(day: Day): Promise<Day | null>;
+  /** The nearest days on either side of this one that have entries. */
+  daysAround(day: Day): Promise<{ before: Day | null; after: Day | null }>;
   /** A day's entries that were created before a moment, newest first. */
   createdBefore(day: Day, moment: number): Promise<JournalEntry[]>;
   /** Days with no items are left out. */
   daySummaries(days: readonly Day[], pictured: number): Promise<Partial<Record<Day, DaySummary>>>;
-  /** The names of a day's latest named items. */
-  itemNames(day: Day, count: number): Promise<string[]>;
-  /** The entries from one day to another, oldest first, without their words. */
+  /** A day's items that have a name, a note or a photo, in the order in which they left. */
+  namedThings(day: Day, count?: number): Promise<Item[]>;
+  /** The entries from one day to another, oldest first. */
   outline(from: Day, to: Day): Promise<OutlinedEntry[]>;
 }

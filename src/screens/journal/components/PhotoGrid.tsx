@@ -9,15 +9,14 @@ import { PhotoViewer, type TitledPhoto } from '../../shared/photos/PhotoViewer';
 interface Props {
   /** `label` is what a screen reader says for the small photo, if not its title. */
   photos: readonly (TitledPhoto & { label?: string; caption?: string })[];
-  size: number;
+  /** Thumbnails, where the default is two to a line across the page. */
+  small?: boolean;
   testID: string;
   actions?(name: string, close: () => void): ReactNode;
-  /** Follows the last photo. */
-  children?: ReactNode;
 }
 
-/** Small photos in a line. Each opens full screen. */
-export function PhotoStrip({ photos, size, testID, actions, children }: Props) {
+/** Photos that each open full screen. Of an odd number, the first has a line to itself. */
+export function PhotoGrid({ photos, small, testID, actions }: Props) {
   const [viewed, setViewed] = useState<number | null>(null);
   const close = () => setViewed(null);
 
@@ -27,10 +26,16 @@ export function PhotoStrip({ photos, size, testID, actions, children }: Props) {
   }
 
   return (
-    <View style={styles.strip}>
+    <View style={styles.grid}>
       {photos.map(({ name, title, label = title, caption }, index) => (
-        <Tappable key={name} testID={testID} label={label} onPress={() => view(index)}>
-          <Photo name={name} style={[styles.photo, { width: size, height: size }]} />
+        <Tappable
+          key={name}
+          testID={testID}
+          label={label}
+          onPress={() => view(index)}
+          style={small ? styles.small : index < photos.length % 2 ? styles.whole : styles.half}
+        >
+          <Photo name={name} explained={!small} style={styles.photo} />
           {caption && (
             <Typography kind="caption" tone="muted">
               {caption}
@@ -38,7 +43,6 @@ export function PhotoStrip({ photos, size, testID, actions, children }: Props) {
           )}
         </Tappable>
       ))}
-      {children}
       {viewed !== null && (
         <PhotoViewer
           photos={photos}
