@@ -19,7 +19,8 @@ test('every screen opens by its link under the app’s scheme', async () => {
   for (const path of paths) {
     await act(async () => onLink({ url: `declutter://${path.slice(1)}` }));
     await act(() => jest.advanceTimersByTimeAsync(500));
-    titles.push(screen.getAllByRole('heading')[0].props.children);
+    const [heading] = screen.getAllByRole('heading');
+    titles.push(heading.findAll(({ props }) => typeof props.children === 'string')[0].props.children);
   }
   expect(titles).toEqual([
     'Home',
@@ -42,7 +43,7 @@ test('every screen opens by its link under the app’s scheme', async () => {
     'Fresh Start',
     '10-Minute Sprint',
     'Journal',
-    'Entry',
+    expect.stringMatching(/^\w+day .*January/),
     'Export the journal',
     'Insights',
     'Settings',

@@ -48,6 +48,8 @@ test('the journal goes to the share sheet as HTML', async () => {
     seed: (app) => addEntries(app, [{ text: 'Dad’s <bench>' }]),
   });
   fireEvent.press(await find('journal-export'));
+  await find('journal-export-row');
+  fireEvent.press(await find('dialog-confirm'));
   await find('journal-export-result');
   const [address, options] = shareAsync.mock.lastCall;
   expect(options).toEqual({ mimeType: 'text/html', UTI: 'public.html' });

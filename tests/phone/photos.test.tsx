@@ -199,7 +199,7 @@ test('each chosen photo is stored at once, and a bad one is reported even after 
   expect(await sql.query('SELECT id FROM journal')).toHaveLength(1);
   expect(screen.getByTestId('journal-status')).toHaveTextContent('Saving…');
 
-  fireEvent.press(screen.getByTestId('journal-done'));
+  fireEvent.press(screen.getByTestId('back'));
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.queryByTestId('journal-text')).toBeNull();
   refuse(new Error('Not a picture'));

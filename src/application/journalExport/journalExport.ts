@@ -5,17 +5,11 @@ import type { Photos } from '../photos/photos';
 import { readStashed, writeStashed } from '../stashed';
 import { handOver } from '../transfer/handOver';
 import { createTask, type Task } from '../transfer/task';
+import type { ExportChoices } from './choices';
 import type { JournalPages } from './pages.types';
-import { ALL_DAYS, type DayRange, writeJournal } from './writeJournal';
+import { writeJournal } from './writeJournal';
 
-export const PHOTO_SIZES = ['full', 'small', 'none'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
-
-/** At full size, more than this make a file of over 100 MB, which not every browser opens. */
-const MOST_FULL_PHOTOS = 200;
-
-export const suggestedPhotoSize = (photos: number): PhotoSize =>
-  photos > MOST_FULL_PHOTOS ? 'small' : 'full';
+const STASH_KEY = 'journal-export';
 
 export interface JournalExported {
   phase: 'exported';

@@ -8,25 +8,19 @@ import type { ByteSink } from '@/domain/transfer/bytes';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { type OnProgress, trackProgress } from '../transfer/progress';
-import type { JournalPages, PhotoGroup, Things } from './pages.types';
+import { ALL_DAYS, type DayRange, type ExportChoices, type PhotoSize, planExport } from './choices';
+import type { JournalPages, Part, Things } from './pages.types';
 
-const PAGE_ENTRIES = 25;
-const DAY_TILES = 40;
+const DAYS_PER_READ = 20;
+const COVER_TILES = 20 * SHEET_SIZE;
 /** An entry takes about as long as this many records of a backup. */
 const ENTRY_WEIGHT = 10;
 
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
-
-export const ALL_DAYS: DayRange = { from: '0000-01-01', to: LAST_DAY };
-
 interface Options {
-  range: DayRange;
+  choices: ExportChoices;
   pages: JournalPages;
-  /** How to read a photo when the entries have so many. Null leaves them out. */
-  readerFor(photos: number): ((name: string) => Promise<Uint8Array | null>) | null;
+  /** How to read a photo in each size. Null leaves photos out. */
+  readers: Record<PhotoSize, ((name: string) => Promise<Uint8Array | null>) | null>;
   onProgress: OnProgress;
 }
 
@@ -45,93 +39,78 @@ async function readThings(
   return { total, colors };
 }
 
-/** A day's item photos are shown once, with its first entry. */
-export const countPhotos = (outline: readonly OutlinedEntry[]) =>
-  outline.reduce(
-    (sum, { day, photos, dayPhotos }, index) =>
-      sum + photos + (day === outline[index - 1]?.day ? 0 : dayPhotos),
-    0,
-  );
-
 const monthOf = (day: Day | undefined) => day?.slice(0, 7);
 
 /**
- * Writes the entries that exist now, oldest first. It holds a page of entries and one photo at a
+ * Writes the chosen entries that exist now, oldest first. It holds a few days and one photo at a
  * time, however long the journal is.
  */
 export async function writeJournal(app: App, sink: ByteSink, options: Options) {
-  const { range, pages, readerFor, onProgress } = options;
+  const { choices, pages, readers, onProgress } = options;
   const { catalog } = app.liveState.getState();
   const rest = createRest();
   const write = (markup: string) => sink(strToU8(markup)).then(rest);
 
-  const outline = inReadingOrder(
-    await app.store.read(({ journal }) => journal.outline(range.from, range.to)),
-  );
-  const days = outline.map(({ day }) => day);
-  const [first = app.today(), last = first] = [days[0], days.at(-1)];
-  const held = countPhotos(outline);
-  const readPhoto = readerFor(held);
-  const photos = readPhoto ? held : 0;
-  const advance = trackProgress(outline.length * ENTRY_WEIGHT, photos, onProgress);
-  const span = { from: first, to: last };
+  const { from, to } = choices.range ?? ALL_DAYS;
+  const outline = await app.store.read(({ journal }) => journal.outline(from, to));
+  const { entries, photos, photoSize } = planExport(outline, choices);
+  const idsByDay = new Map<Day, string[]>();
+  for (const { day, id } of entries) idsByDay.set(day, [...(idsByDay.get(day) ?? []), id]);
+  const days = [...idsByDay.keys()];
+  const period = choices.range ?? { from: days[0] ?? app.today(), to: days.at(-1) ?? app.today() };
+  const advance = trackProgress(entries.length * ENTRY_WEIGHT, photos, onProgress);
   await write(
     pages.cover({
-      first,
-      last,
+      title: choices.title?.trim() ?? '',
+      first: period.from,
+      last: period.to,
       photos,
-      entries: outline.length,
-      things: await app.store.read((tables) => readThings(tables, catalog, span, SHEET_SIZE)),
+      entries: entries.length,
+      things: await app.store.read((tables) => readThings(tables, catalog, period, COVER_TILES)),
       months: days.filter((day, index) => monthOf(day) !== monthOf(days[index - 1])),
     }),
   );
 
+  async function readDay(tables: Tables, day: Day) {
+    const ids = idsByDay.get(day) ?? [];
+    const [stored, things, named] = await Promise.all([
+      tables.records.get('journal', ids),
+      readThings(tables, catalog, { from: day, to: day }, SHEET_SIZE),
+      choices.withoutThings ? [] : tables.journal.namedThings(day),
+    ]);
+    const live = ids.flatMap((id) => stored.find((one) => one.id === id && !one.deleted) ?? []);
+    return { day, live, things, named };
+  }
+
   const written = { entries: 0, missingPhotos: 0 };
-  async function writePhotos(group: PhotoGroup) {
-    if (!readPhoto || group.photos.length === 0) return;
-    await write(group.start);
-    for (const { name, markup } of group.photos) {
-      const bytes = await readPhoto(name);
-      const jpeg = bytes && isJpeg(bytes) ? bytes : null;
-      if (!jpeg) written.missingPhotos++;
-      await write(markup(jpeg));
-      advance({ photos: 1 });
+  const readPhoto = readers[photoSize];
+  async function writeParts(parts: readonly Part[]) {
+    let text = '';
+    for (const part of parts) {
+      if (typeof part === 'string') text += part;
+      else if (readPhoto) {
+        const bytes = await readPhoto(part.photo);
+        const jpeg = bytes && isJpeg(bytes) ? bytes : null;
+        if (!jpeg) written.missingPhotos++;
+        await write(text + part.markup(jpeg));
+        text = '';
+        advance({ photos: 1 });
+      }
     }
-    await write(group.end);
+    await write(text);
   }
 
   let previous: Day | undefined;
-  for (let at = 0; at < outline.length; at += PAGE_ENTRIES) {
-    const page = outline.slice(at, at + PAGE_ENTRIES);
-    const [stored, things] = await app.store.read((tables) =>
-      Promise.all([
-        tables.records.get(
-          'journal',
-          page.map(({ id }) => id),
-        ),
-        Promise.all(
-          page.map(({ day }, index) =>
-            day === days[at + index - 1]
-              ? null
-              : readThings(tables, catalog, { from: day, to: day }, DAY_TILES),
-          ),
-        ),
-      ]),
+  for (let at = 0; at < days.length; at += DAYS_PER_READ) {
+    const read = await app.store.read((tables) =>
+      Promise.all(days.slice(at, at + DAYS_PER_READ).map((day) => readDay(tables, day))),
     );
-    for (const [index, { id, day, dayPhotos }] of page.entries()) {
-      const entry = stored.find((one) => one.id === id && !one.deleted);
-      if (!entry) continue;
+    for (const { day, live, things, named } of read.filter((one) => one.live.length > 0)) {
       const month = monthOf(day) === monthOf(previous) ? '' : pages.month(day);
-      const pictured = readPhoto && dayPhotos > 0 && day !== previous;
       previous = day;
-      await write(month + pages.entryStart(entry, things[index] ?? null));
-      const summaries = pictured
-        ? await app.store.read(({ journal }) => journal.daySummaries([day], dayPhotos))
-        : {};
-      for (const group of pages.photoGroups(entry, summaries[day])) await writePhotos(group);
-      await write(pages.entryEnd);
-      written.entries++;
-      advance({ records: ENTRY_WEIGHT });
+      await writeParts([month, ...pages.day(day, live, things, named)]);
+      written.entries += live.length;
+      advance({ records: live.length * ENTRY_WEIGHT });
     }
   }
   await write(pages.end(app.today()));

@@ -16,9 +16,8 @@ export interface Version extends EntryContent {
 /** What is left of `before` once the start and the end that it shares with `after` are taken off. */
 function changedLength(before: string, after: string) {
   const shortest = Math.min(before.length, after.length);
-  let [start, end] = [0, 0];
-  while (start < shortest && before[start] === after[start]) start++;
-  while (start + end < shortest && before.at(-1 - end) === after.at(-1 - end)) end++;
+  const start = longest(shortest, (length) => before.slice(0, length) === after.slice(0, length));
+  const end = longest(shortest - start, (length) => before.slice(-length) === after.slice(-length));
   return before.slice(start, before.length - end).trim().length;
 }
 

@@ -22,23 +22,31 @@ import { EntryRow } from './components/EntryRow';
 import { JournalCalendar } from './components/JournalCalendar';
 import { LaterDay } from './components/LaterDay';
 import { ListChips } from './components/ListChips';
+import { OpenEntry } from './components/OpenEntry';
 import { ReadOnlyNote } from './components/ReadOnlyNote';
 import { useEntries } from './hooks/useEntries';
+import type { EntryParams } from './hooks/useEntryEditor';
+import { useListView, WHOLE_LIST } from './hooks/useListView';
+import { LIST_WIDTH, useTwoPanes } from './hooks/useTwoPanes';
 import { type EntryListRow, isNarrowed } from './logic/rows';
 
-const renderRow = ({ item }: { item: EntryListRow }) => <EntryRow {...item} />;
 const keyOf = ({ id }: EntryListRow) => id;
 
-export function JournalScreen() {
+/** The params say which page stands beside the list, where there is room for one. */
+interface Props extends StaticScreenProps<EntryParams | undefined> {
+  /** Params with no id mean a new entry, where the default is the first in the list. */
+  startsNew?: boolean;
+}
+
+export function JournalScreen({ route: { params }, startsNew }: Props) {
+  const app = useApp();
   const navigation = useStackNavigation();
   const column = useColumn();
+  const twoPanes = useTwoPanes();
   const writable = useIsPremium();
-  const today = useToday();
   const gate = usePremiumGate();
-  const [search, setSearch] = useState('');
-  const [mood, setMood] = useState<number | null>(null);
-  const [upTo, setUpTo] = useState<Day>();
-  const [showsCalendar, setShowsCalendar] = useState(false);
+  const { view, writtenId, change, awaitEntry } = useListView();
+  const { search, mood, upTo, showsCalendar } = view;
   const list = useRef<FlatList>(null);
   const filter = { terms: searchTerms(search), mood, upTo };
   const { rows, answered, error, refetch, readMore } = useEntries(filter);

@@ -21,6 +21,7 @@ test('items and an entry are restored or erased from Recently deleted', async ({
   await page.getByTestId('journal-text').fill('The loft is done.');
   await shown(page, 'back').click();
   await page.getByTestId('journal-row').click();
+  await page.getByTestId('journal-menu').click();
   await page.getByTestId('journal-delete').click();
   await page.getByTestId('toast-undo').waitFor();
 

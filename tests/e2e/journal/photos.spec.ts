@@ -16,7 +16,7 @@ test.use({
 const widthsIn = (locator) =>
   locator.locator('img').evaluateAll((all) => all.map((one) => one.naturalWidth));
 
-test('photos alone make an entry: four at most, small in the list and whole when opened', async ({
+test('photos alone make an entry: four at most, small in the list, and whole in a viewer that a double tap closes alone', async ({
   app,
   page,
 }) => {
@@ -35,6 +35,9 @@ test('photos alone make an entry: four at most, small in the list and whole when
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect.poll(() => widthsIn(row)).toEqual([640, 640, 640, 640]);
   await row.click();
+  await photos.first().click();
+  await page.getByTestId('photo-close').dblclick({ delay: 20 });
+  await expect(page.getByTestId('photo-large')).toHaveCount(0);
   await photos.nth(1).click();
   await expect.poll(() => widthsIn(page.getByTestId('photo-large'))).toEqual([1200]);
   await page.getByRole('button', { name: 'Next photo' }).click();
@@ -50,6 +53,7 @@ test('photos alone make an entry: four at most, small in the list and whole when
   await page.getByTestId('journal-camera').click();
   await page.getByTestId('photo-shutter').click();
   await expect(photos).toHaveCount(4);
+  await page.getByTestId('journal-menu').click();
   await page.getByTestId('journal-delete').click();
   await page.getByTestId('journal-deleted').click();
   await page.getByTestId('deleted-restore').click();

@@ -48,7 +48,7 @@ test('entries by month, with search, a mood filter and the way to the oldest', a
   }).toPass({ intervals: [100] });
 });
 
-test('the list and the editor pass axe, and a link to nothing says so', async ({ app, page }) => {
+test('the list and a page pass axe, pages turn, a dead link says so, and a tablet shows both', async ({ app, page }) => {
   await app.open('/journal', { seed });
   await page.getByTestId('journal-open-calendar').click();
   await page.getByTestId('journal-calendar').waitFor();
@@ -57,10 +57,26 @@ test('the list and the editor pass axe, and a link to nothing says so', async ({
   await page.getByTestId('journal-items').waitFor();
   await expectAccessible(page);
 
+  const text = page.getByTestId('journal-text');
+  await expect(text).not.toBeFocused();
+  await page.getByTestId('journal-earlier-entry').click();
+  await expect(text).toHaveValue('The jug stays.');
+
   await page.goto('/journal/entry?id=nothing');
   await expect(page.getByText('This entry is no longer here')).toBeVisible();
   await page.getByRole('button', { name: 'Open the journal' }).click();
   await expect(page).toHaveURL('/journal');
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(text).toHaveValue('The CAFÉ jug went.');
+  const row = page.getByTestId('journal-row').nth(2);
+  await row.click();
+  await expect(text).toHaveValue('Shelf 1.');
+  await text.fill('Written beside the list.');
+  await expect(row).toContainText('Written beside the list.');
+  await page.getByTestId('journal-menu').click();
+  await page.getByTestId('journal-delete').click();
+  await expect(text).toHaveValue('The CAFÉ jug went.');
 });
 
 test('the calendar jumps to a day and starts an entry on another', async ({ app, page }) => {
@@ -90,7 +106,7 @@ test('the calendar jumps to a day and starts an entry on another', async ({ app,
   await expect(rows.first()).toContainText('The loft, at last.');
   await page.getByTestId('journal-new').click();
   await page.getByTestId('journal-text').fill('Written after a jump.');
-  await page.getByTestId('journal-done').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(rows.first()).toContainText('Written after a jump.');
 
   await page.setViewportSize({ width: 320, height: 568 });

@@ -11,6 +11,11 @@ const withEntries = (...entries) => ({
 const LIVE = 'SELECT day, mood, text FROM journal WHERE deleted = 0 ORDER BY seq';
 const back = (page) => page.getByRole('button', { name: 'Back', exact: true }).click();
 
+async function chooseMood(page, name) {
+  await page.getByTestId('journal-mood').click();
+  await page.getByRole('radio', { name }).click();
+}
+
 test('Back with no wait keeps the words exactly, and none of them reach the address', async ({
   app,
   page,
@@ -91,17 +96,18 @@ test('the date, the mood and the day’s items', async ({ app, page }) => {
       await addItems(seeded, [{ day: '2027-01-04', name: 'Teapot', quantity: 3 }]);
     },
   });
-  await page.getByRole('radio', { name: 'Great' }).click();
+  await chooseMood(page, 'Great');
+  await page.getByTestId('journal-mood').click();
   await page.getByRole('button', { name: 'Clear mood' }).click();
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
-  await page.getByRole('radio', { name: 'Low' }).click();
+  await expect(page.getByTestId('journal-mood')).toContainText('Add a mood');
+  await chooseMood(page, 'Low');
   await page.getByTestId('journal-day').click();
   await page.getByTestId('journal-day-field').fill('2027-01-07');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByRole('dialog')).toContainText('That date is in the future');
   await page.getByTestId('journal-day-field').fill('2027-01-04');
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('journal-items')).toContainText('3 things left the house');
+  await expect(page.getByTestId('journal-items')).toContainText('3 things that day');
   await expect(page.getByTestId('journal-status')).toHaveText('Saved');
   await page.getByTestId('journal-items').click();
   await expect(page.getByRole('main')).toContainText('Teapot');
@@ -120,6 +126,7 @@ test('an earlier version, a delete, an emptying and cleared text can each be tak
     'journal-status',
   ].map((id) => page.getByTestId(id));
   async function restoreLatest() {
+    await page.getByTestId('journal-menu').click();
     await page.getByTestId('journal-versions').click();
     await page.getByTestId('journal-version-restore').first().click();
   }
@@ -133,6 +140,7 @@ test('an earlier version, a delete, an emptying and cleared text can each be tak
   await restoreLatest();
   await expect(text).toHaveValue('Second');
 
+  await page.getByTestId('journal-menu').click();
   await page.getByTestId('journal-delete').click();
   await expect(page.getByText('A place for the rest of it')).toBeVisible();
   await undo.click();
@@ -147,7 +155,7 @@ test('an earlier version, a delete, an emptying and cleared text can each be tak
 
   await row.click();
   await expect(text).toHaveValue('Second');
-  await page.getByRole('radio', { name: 'Good' }).click();
+  await chooseMood(page, 'Good');
   await text.fill('');
   await back(page);
   await expect(row).toContainText('A mood, and no words');
@@ -208,7 +216,7 @@ test('an entry that was emptied before a reload is offered back', async ({ app, 
   const text = page.getByTestId('journal-text');
   await app.open('/journal/entry?id=bench', withEntries({ id: 'bench', text: 'The workbench.' }));
   await text.fill('');
-  await expect(page.getByTestId('journal-versions')).toBeVisible();
+  await expect(page.getByTestId('journal-menu')).toBeVisible();
   await expect(page.getByTestId('journal-status')).toHaveText('Saves as you type');
   await page.reload();
   await page.getByTestId('journal-restore').click();

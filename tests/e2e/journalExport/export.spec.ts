@@ -40,12 +40,13 @@ test('without premium, the export holds every word and photo, and needs no netwo
 }, { outputDir }) => {
   await app.open('/journal', { seed });
   await storePhotos(page, ['bench.jpg'], { width: 800, height: 600 });
-  const { copy, requests } = await openDownload(page, 'journal-export', `${outputDir}/all.html`);
+  await page.getByTestId('journal-export').click();
+  const { copy, requests } = await openDownload(page, 'dialog-confirm', `${outputDir}/all.html`);
   await copy.emulateMedia({ media: 'print' });
   expect(await copy.locator('.words').allInnerTexts()).toEqual(TEXTS);
   await expect(copy).toHaveTitle('A decluttering journal, 2 Nov 2026 to 6 Jan 2027');
-  await expect(copy.locator('article').nth(1)).toContainText(
-    /30 Dec 2026.*Good.*8 things left the house.*had not arrived/s,
+  await expect(copy.locator('section').nth(1)).toContainText(
+    /Wednesday 30 December.*Good.*had not arrived.*8 things that day/s,
   );
   expect(
     await copy.locator('img').evaluateAll((all) => all.map((one) => one.naturalWidth)),
@@ -60,13 +61,15 @@ test('without premium, the export holds every word and photo, and needs no netwo
   );
   await page.getByRole('radio', { name: 'Between two dates' }).click();
   await page.getByTestId('journal-export-to').fill('2026-10-01');
-  await expect(page.getByTestId('journal-export-run')).toBeDisabled();
+  await expect(page.getByTestId('dialog-confirm')).toBeDisabled();
   await page.getByTestId('journal-export-to').fill('2026-12-31');
-  await page.getByTestId('journal-export-from').fill('2026-12-01');
-  await expect(page.getByTestId('journal-export-count')).toHaveText('1 entry · 2 photos');
+  await page.getByTestId('journal-export-title').fill('For Ruth');
+  await page.getByTestId('journal-export-row').first().click();
+  await expect(page.getByTestId('journal-export-count')).toHaveText('1 entry · 2 photos · 1 entry left out');
   await page.getByRole('radio', { name: 'Small' }).click();
   await expectAccessible(page);
-  const part = await openDownload(page, 'journal-export-run', `${outputDir}/part.html`);
+  const part = await openDownload(page, 'dialog-confirm', `${outputDir}/part.html`);
+  await expect(part.copy.locator('h1')).toHaveText('For Ruth');
   await expect(part.copy.locator('article')).toHaveCount(1);
   await expect(part.copy.locator('img')).toHaveJSProperty('naturalWidth', 640);
 });

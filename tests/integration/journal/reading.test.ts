@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { openJournal } from '@/application/journal/journal';
+import { readNeighbours } from '@/application/journal/neighbours';
 import { addDays } from '@/domain/days';
 import { searchTerms } from '@/domain/journal/search';
 import { inReadingOrder } from '@/domain/journal/split';
@@ -85,7 +86,7 @@ test('a day names a category for its total only when all its items were in it', 
       .map((color) => Number(!!color))
       .join('');
   expect([coloured(10), coloured(3)]).toEqual(['11111000', '110']);
-  expect(await app.store.read(({ journal }) => journal.itemNames(days[0], 3))).toEqual(['Teapot']);
+  expect(await app.store.read(({ journal }) => journal.namedThings(days[0]))).toMatchObject([{ name: 'Teapot' }]);
 });
 
 test('the calendar has each day’s entries and its latest mood', async () => {
@@ -123,6 +124,24 @@ test('a text reads in order, however often its parts are split again', async () 
   expect(names(inReadingOrder([...listed].reverse()))).toBe('earlier a b c d e');
 });
 
+test('pages turn in reading order, past deleted entries and from one not yet written', async () => {
+  const app = await openTestApp();
+  await addEntries(app, [
+    { id: 'old', day: '2025-03-01' },
+    { id: 'deleted', day: '2026-01-01', deleted: true },
+    { id: 'start', day: '2027-01-02', createdAt: 101 },
+    { id: 'rest', day: '2027-01-02', createdAt: 100 },
+  ]);
+  async function around(id, day) {
+    const { earlier, later } = await app.store.read((tables) => readNeighbours(tables, id, day));
+    return [earlier?.id, later?.id];
+  }
+  expect(await around('old', '2025-03-01')).toEqual([undefined, 'start']);
+  expect(await around('start', '2027-01-02')).toEqual(['old', 'rest']);
+  expect(await around('rest', '2027-01-02')).toEqual(['start', undefined]);
+  expect(await around('new', '2026-06-01')).toEqual(['old', 'start']);
+});
+
 test('no read sorts the journal or scans the items', async () => {
   const app = await openTestApp();
   const steps = [];
@@ -141,7 +160,9 @@ test('no read sorts the journal or scans the items', async () => {
     await journal.page({ ...ALL, upTo: '2026-01-01' }, null, 10);
     await journal.versions('entry', 0, 1);
     await journal.deleted(0, 10);
-    await journal.itemNames('2027-01-01', 3);
+    await journal.namedThings('2027-01-01', 3);
+    await journal.daysAround('2027-01-01');
+    await journal.outline('2027-01-01', '2027-01-03');
   });
   expect(
     steps.filter((step) => /TEMP B-TREE|SCAN items|SCAN journal(_versions)?$/.test(step)),

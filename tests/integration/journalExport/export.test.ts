@@ -27,7 +27,7 @@ async function open() {
         photos: all(/base64,(.*?)"/g).map((data) =>
           Buffer.from(data, 'base64').subarray(2).toString(),
         ),
-        counts: all(/>([\d,]+) things? left/g),
+        counts: all(/>([\d,]+) things? (?:left|that day)/g),
       };
     },
   });
@@ -62,6 +62,41 @@ test('a range holds both of its ends and nothing else', async () => {
   );
   const { words } = await app.exportJournal({ range: { from: '2027-01-02', to: '2027-01-03' } });
   expect(words).toEqual(['2', '3']);
+});
+
+test('an entry that is left out leaves no trace, and a title is only text', async () => {
+  const app = await open();
+  await addItems(app, [{ day: '2026-12-01', name: 'Secret letters' }, { name: 'Clock' }]);
+  await addEntries(app, [
+    { id: 'alone', day: '2026-12-01', text: 'Secret', photos: ['secret.jpg'] },
+    { id: 'morning', text: 'Secret too', mood: 1, createdAt: 5 },
+    { text: 'For all' },
+  ]);
+  const choices = { title: ' <i>Dad’s</i> ', leftOutIds: ['alone', 'morning'] };
+  const { page, words, counts } = await app.exportJournal(choices);
+  expect([words, counts]).toEqual([['For all'], ['1', '1']]);
+  expect(page).not.toMatch(/Secret|Rough|Dec|<figure>|<i>/);
+  expect(page).toMatch(/>&#60;i&#62;Dad’s&#60;\/i&#62;<\/h1>.*Clock/s);
+});
+
+test('named things come with their notes and photos, or not at all', async () => {
+  const app = await open();
+  await app.photos.write('suits.jpg', jpegOf('suits'));
+  await addItems(app, [
+    { name: 'Suits', quantity: 40, outcome: 'donated', note: '<b>Tweed', beforePhoto: 'suits.jpg' },
+  ]);
+  await addEntries(app, [{ text: 'The wardrobe' }]);
+  expect((await app.exportJournal()).page).toMatch(/1 photo.*Suits ×40 · Donated.*&#60;b&#62;Tweed.*<img/s);
+  const { page, counts } = await app.exportJournal({ withoutThings: true });
+  expect(page).not.toMatch(/1 photo|Suits|Tweed|<img/);
+  expect(counts).toEqual(['40', '40']);
+});
+
+test('the title and what was left out are remembered after a restart', async () => {
+  const app = await open();
+  const start = () => createJournalExport(app, { files: app.photos, small: app.photos }, app.files);
+  start().remembered.setState({ title: 'For Ruth', leftOutIds: ['private'] });
+  expect(start().remembered.getState()).toEqual({ title: 'For Ruth', leftOutIds: ['private'] });
 });
 
 test('photos come in the chosen size, and one that has not arrived is marked', async () => {

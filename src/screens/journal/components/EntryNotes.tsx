@@ -16,10 +16,8 @@ interface Props {
 
 const limit = LIMITS.journalText;
 
-/** Warnings about the entry: not saved, too long, or changed on another device. */
-export function EntryNotes({ editor, writable, onSplit }: Props) {
-  const app = useApp();
-  const attempt = useAttempt();
+/** Not saved, or too long. These stay in view, however far down the page the writer is. */
+export function SaveWarnings({ editor, writable, onSplit }: Props & { onSplit(): void }) {
   const cause = useEditorState(
     editor,
     ({ status, error }) => status === 'failed' && causeText(error),
@@ -31,9 +29,6 @@ export function EntryNotes({ editor, writable, onSplit }: Props) {
     editor,
     ({ status }) => status !== 'offered' && status !== 'failed',
   );
-  const interruption = useEditorState(editor, (state) => state.interruption);
-  const isOtherVersion = useEditorState(editor, (state) => state.otherVersionOf !== null);
-  const keepBoth = () => attempt(() => keepBothVersions(app, editor.id));
 
   return (
     <>

@@ -56,6 +56,9 @@ export function PhotoGrid({ photos, small, testID, actions }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  photo: { borderRadius: radius.button },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  small: { width: 96 },
+  half: { flexBasis: '40%', flexGrow: 1 },
+  whole: { width: '100%' },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.button },
 });

@@ -1,19 +1,18 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import i18next, { t } from 'i18next';
-import type { Cover, JournalPages, Things } from '@/application/journalExport/pages.types';
-import { type Day, daysBetween } from '@/domain/days';
+import type { Cover, JournalPages, Part, Things } from '@/application/journalExport/pages.types';
+import type { Day } from '@/domain/days';
 import { type Mood, wholeText } from '@/domain/journal/content';
+import { SHEET_SIZE } from '@/domain/progress/sheets';
+import type { Item, JournalEntry } from '@/domain/records';
 import { tilesMarkup } from '@/domain/tiles/drawTiles';
 import { formatDay } from '@/i18n/format';
-import { dayPhotos } from '../logic/day';
-import { MOOD_FACES } from '../logic/moodFaces';
+import { describeThing } from '../logic/day';
+import { facePath } from '../logic/moodFaces';
+import { dayTitle, moodName } from '../logic/phrases';
 import { PAGE_STYLES } from './pageStyles';
 
-const TILES_ACROSS = 20;
-const DAY_TILE_POINTS = 16;
-const COVER_TILE_POINTS = 32;
-/** Shorter entries are printed whole. A longer one would leave most of a page blank before it. */
-const LONG_TEXT = 1200;
+const DAY_TILES_ACROSS = 25;
 /** Nothing in the file can run or reach the network, whatever the entries hold. */
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
@@ -25,9 +24,20 @@ const markup = (parts: TemplateStringsArray, ...values: (string | number)[]) =>
 
 const anchorOf = (day: Day) => `month-${day.slice(0, 7)}`;
 
-function tileStrip({ colors }: Things, pattern: number, tilePoints: number) {
-  const columns = Math.min(colors.length, TILES_ACROSS);
-  return `<div class="tiles" style="width:${columns * tilePoints}px">${tilesMarkup({ colors, columns, pattern })}</div>`;
+/** The period's things in sheets of a hundred, and their total. */
+function wall({ total, colors }: Things) {
+  const sheets = Array.from({ length: Math.ceil(colors.length / SHEET_SIZE) }, (_, pattern) => {
+    const own = colors.slice(pattern * SHEET_SIZE, (pattern + 1) * SHEET_SIZE);
+    return tilesMarkup({ colors: own, columns: Math.sqrt(SHEET_SIZE), pattern });
+  });
+  const key =
+    total > colors.length
+      ? t('journalExport.page.firstTiles', { shown: colors.length })
+      : t('journalExport.page.tiles');
+  return [
+    `<div class="wall" style="--across:${Math.ceil(Math.sqrt(sheets.length))}">${sheets.join('')}</div>`,
+    markup`<p class="total">${t('journalExport.page.things', { count: total })}</p><p>${key}</p>`,
+  ].join('');
 }
 
 /** Links to the months, a line for each year. */
@@ -68,18 +78,53 @@ function cover({ title: ownTitle, first, last, entries, photos, things, months }
 }
 
 const moodMarkup = (mood: Mood) =>
-  markup`<span class="mood"><svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="10.5"/><path d="${MOOD_FACES[mood]}"/></svg>${t(`journal.moods.level${mood}`)}</span>`;
+  markup`<p class="mood"><svg viewBox="0 0 24 24" aria-hidden="true"><path d="${facePath(mood)}"/></svg>${moodName(mood)}</p>`;
 
-function dayMarkup(day: Day, things: Things) {
-  const strip = tileStrip(things, Math.abs(daysBetween('2000-01-01', day)), DAY_TILE_POINTS);
-  return `<div class="things">${strip}${escaped(thingsText(things))}</div>`;
+const figure = (photo: string, description: string, caption?: string): Part => ({
+  photo,
+  markup(jpeg) {
+    const picture = jpeg
+      ? markup`<img decoding="async" alt="${description}"` + ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
+      : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`;
+    return `<figure>${picture}${caption ? markup`<figcaption>${caption}</figcaption>` : ''}</figure>`;
+  },
+});
+
+/** Two to a row, and a row is never split between pages. Of an odd number, the first stands alone. */
+function photoRows(figures: readonly Part[]): Part[] {
+  if (figures.length === 0) return [];
+  const count = figures.length % 2 || 2;
+  return ['<div class="photos">', ...figures.slice(0, count), '</div>', ...photoRows(figures.slice(count))];
 }
 
-const photoMarkup = (jpeg: Uint8Array | null, description: string) =>
-  jpeg
-    ? markup`<img decoding="async" alt="${description}"` +
-      ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
-    : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`;
+function entryParts(entry: JournalEntry): Part[] {
+  const { day, mood, otherVersionOf, photos = [] } = entry;
+  const words = wholeText(entry).replace(/^\n+/, '').trimEnd();
+  const describe = (number: number) => t('journalExport.page.photo', { number, day: formatDay(day) });
+  return [
+    '<article>',
+    mood ? moodMarkup(mood as Mood) : '',
+    otherVersionOf ? markup`<p class="mood">${t('journal.otherVersion')}</p>` : '',
+    words && markup`<p class="words" dir="auto">${words}</p>`,
+    ...photoRows(photos.map((name, index) => figure(name, describe(index + 1)))),
+    '</article>',
+  ];
+}
+
+function dayTiles(day: Day, { total, colors }: Things) {
+  const tiles = tilesMarkup({ colors, columns: DAY_TILES_ACROSS, pattern: Number(day.slice(8)) });
+  return markup`<div class="things"><p>${t('journal.thingsThatDay', { count: total })}</p>` + `${tiles}</div>`;
+}
+
+function thingParts(item: Item): Part[] {
+  const { line, note, photos } = describeThing(item);
+  return [
+    markup`<div class="thing"><p dir="auto">${line}</p>`,
+    note ? markup`<p class="note" dir="auto">${note}</p>` : '',
+    ...photoRows(photos.map(({ name, title, caption }) => figure(name, title, caption))),
+    '</div>',
+  ];
+}
 
 /** The journal as a page that needs no script, font or network. */
 export const journalPages: JournalPages = {

@@ -19,52 +19,58 @@ export const PAGE_STYLES = `
 :root { ${variables(light)} color-scheme: light dark; }
 @media screen and (prefers-color-scheme: dark) { :root { ${variables(dark)} } }
 * { box-sizing: border-box; }
-body { margin: 0 auto; padding: 24px 16px 48px; max-width: 720px; background: var(--page); color: var(--text);
-  font: 1rem/1.55 Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif; -webkit-text-size-adjust: 100%; }
-h1, h2, h3, p { margin: 0; }
-svg { display: block; }
-.cover { padding: 28px 24px; border-radius: 22px; background: var(--hero); color: var(--onHero); }
-h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -0.02em; }
-.cover p { margin-top: 6px; color: var(--onHeroMuted); }
-.cover .tiles { margin-top: 20px; }
-.cover .total { margin-top: 12px; color: var(--accent); font-size: 1.375rem; font-weight: 700; line-height: 1.3; }
+body { margin: 0 auto; padding: 24px 20px 48px; max-width: 680px; background: var(--card); color: var(--text);
+  font: 1rem/1.5 Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif; overflow-wrap: anywhere;
+  -webkit-text-size-adjust: 100%; }
+h1, h2, h3, p, figure { margin: 0; }
+h1, h2, h3, .words, .note, .total { font-family: "Iowan Old Style", Charter, Georgia, serif; }
+svg, img { display: block; }
+.cover { padding: 48px 24px; border-radius: 22px; background: var(--hero); color: var(--onHero); text-align: center; }
+h1 { margin-bottom: 16px; font-size: 2.5rem; line-height: 1.15; text-wrap: balance; }
+.cover p { color: var(--onHeroMuted); }
+.wall { display: grid; grid-template-columns: repeat(var(--across), 1fr); align-items: start; gap: 6px;
+  max-width: 420px; margin: 40px auto 24px; }
+.cover .total { color: var(--accent); font-size: 1.5rem; font-weight: 700; }
 nav { margin-top: 16px; }
 nav p { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; margin-top: 6px; }
 nav b { width: 3em; }
 nav a { min-width: 44px; padding: 10px 12px; border: 1px solid var(--cardBorder); border-radius: 22px;
   background: var(--card); color: var(--primary); font-size: 0.875rem; font-weight: 600; text-align: center; text-decoration: none; }
-h2 { margin-top: 32px; color: var(--muted); font-size: 0.8125rem; letter-spacing: 0.08em; text-transform: uppercase; }
-article { margin-top: 12px; padding: 16px 20px; border: 1px solid var(--cardBorder); border-radius: 16px; background: var(--card); }
-article header { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; }
-h3 { flex: 1 1 auto; font-size: 1rem; }
-.mood, .other, .things, footer { color: var(--muted); font-size: 0.875rem; }
-.mood { display: flex; align-items: center; gap: 6px; color: var(--primary); font-weight: 600; }
-.mood svg { width: 22px; fill: none; stroke: currentColor; stroke-width: 1.5; stroke-linecap: round; stroke-linejoin: round; }
-.things { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 10px; margin-top: 6px; }
-.tiles { max-width: 100%; }
-.words { margin-top: 10px; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; text-align: start; }
-.photos { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8px; margin-top: 12px; }
-.photos > * { max-width: calc(50% - 4px); max-height: 420px; border-radius: 12px; }
-.photos > img:only-child { max-width: 100%; }
-.missing { width: 50%; padding: 40px 12px; border: 1px dashed var(--muted); color: var(--muted); font-size: 0.875rem; text-align: center; }
-.day-photos { display: grid; grid-template-columns: repeat(auto-fill, minmax(130px, 1fr)); gap: 8px; margin-top: 12px; }
-figure { margin: 0; break-inside: avoid; }
-figure img, figure .missing { display: block; width: 100%; border-radius: 12px; }
-figcaption { margin-top: 2px; color: var(--muted); font-size: 0.8125rem; overflow-wrap: anywhere; }
-footer { margin-top: 32px; text-align: center; }
-@page { margin: 18mm 16mm 20mm; @bottom-center { content: counter(page); color: ${light.muted}; font: 9pt sans-serif; } }
+h2 { margin-top: 56px; padding-bottom: 12px; border-bottom: 2px solid; color: var(--primary); font-size: 2rem; font-weight: 400; }
+section { margin-top: 36px; }
+h3 { font-size: 1.375rem; line-height: 1.3; }
+article + article { margin-top: 16px; padding-top: 12px; border-top: 1px solid var(--cardBorder); }
+.mood { display: flex; align-items: center; gap: 6px; margin-top: 4px; color: var(--primary); font-size: 0.8125rem; font-weight: 600; }
+.mood svg { width: 18px; fill: none; stroke: currentColor; stroke-width: 1.5; stroke-linecap: round; stroke-linejoin: round; }
+.words, .note { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
+.words { margin-top: 10px; font-size: 1.125rem; line-height: 1.6; }
+.photos { display: flex; align-items: flex-start; gap: 8px; margin-top: 12px; }
+.photos:empty { display: none; }
+figure { min-width: 0; }
+img { max-width: 100%; max-height: 440px; border-radius: 8px; }
+.missing { padding: 32px 16px; border: 1px dashed; border-radius: 8px; }
+.things { margin-top: 16px; font-weight: 600; }
+.things svg { max-width: 400px; margin-top: 4px; }
+.thing { margin-top: 8px; font-size: 0.875rem; }
+.thing .photos { margin-top: 4px; }
+.thing img { max-height: 150px; }
+.note { color: var(--muted); font-size: 0.9375rem; font-style: italic; }
+.things, .missing, figcaption, footer { color: var(--muted); font-size: 0.8125rem; }
+footer { margin-top: 40px; text-align: center; }
+@page { margin: 20mm 24mm 22mm; @bottom-center { content: counter(page); color: ${light.muted}; font: 9pt sans-serif; } }
+@page :first { @bottom-center { content: none; } }
 @media print {
   :root { color-scheme: light; }
-  body { max-width: none; padding: 0; background: none; font-size: 11pt; orphans: 3; widows: 3; }
-  .cover { padding: 55mm 0 0; background: none; color: var(--text); text-align: center; break-after: page; }
+  body { max-width: 150mm; padding: 0; background: none; orphans: 3; widows: 3; }
+  .cover { padding: 12vh 0 0; background: none; color: var(--text); }
   .cover p { color: var(--muted); }
-  .cover .tiles { max-width: 130mm; margin: 16mm auto 8mm; }
   .cover .total { color: var(--primary); }
+  .wall { max-width: 45vh; }
   nav { display: none; }
-  h2 { margin-top: 10mm; color: var(--primary); break-after: avoid; }
-  article { margin-top: 4mm; padding: 4mm 0 0; border-width: 1px 0 0; border-radius: 0; background: none; }
-  article header, .things { break-inside: avoid; break-after: avoid; }
-  .short { break-inside: avoid; }
-  .photos > * { max-height: 65mm; break-inside: avoid; }
-  footer { break-before: avoid; }
+  h2 { margin-top: 0; padding-top: 14mm; break-before: page; }
+  h2, h3, .mood:not(:last-child), .things:not(:last-child) { break-after: avoid; }
+  .photos, .things, .thing { break-inside: avoid; }
+  .words { font-size: 12pt; }
+  img { max-height: 72mm; }
+  .things, footer { break-before: avoid; }
 }`;

@@ -54,7 +54,7 @@ export const photosOfThing = (item: DaySummary['pictured'][number]) =>
 /** All that a page or an export says of a named thing. Its line is like "Shirts ×40 · Donated". */
 export function describeThing(item: Item) {
   const { name, quantity: count, outcome, note } = item;
-  const counted = name && count > 1 ? `${name} ${t('common.quantity', { count })}` : name;
+  const counted = name && count > 1 ? `${name} ${t('logging.quantity', { count })}` : name;
   const facts = [
     counted ?? t('journal.things', { count }),
     outcome !== 'undecided' && t(`outcomes.${outcome}`),

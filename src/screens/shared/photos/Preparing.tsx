@@ -6,17 +6,13 @@ import { Typography } from '@/components/common/Typography';
 import { space, useColors } from '@/theme';
 
 /** Holds a photo's place while it is shrunk and stored. */
-export function Preparing({ wordless }: { wordless?: boolean }) {
+export function Preparing() {
   const text = t('photos.preparing');
   useEffect(() => announce(text), [text]);
   return (
     <View style={styles.preparing}>
       <ActivityIndicator aria-hidden color={useColors().primary} />
-      {!wordless && (
-        <Typography kind="caption" tone="muted" centered>
-          {text}
-        </Typography>
-      )}
+      <Typography kind="caption" tone="muted" centered>{text}</Typography>
     </View>
   );
 }
