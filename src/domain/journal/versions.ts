@@ -1,4 +1,4 @@
-import { type EntryContent, isBlank, sameContent } from './content';
+import { type EntryContent, hasText, isBlank, sameContent } from './content';
 import { longest } from './longest';
 import { without } from './photos';
 
@@ -55,10 +55,10 @@ export function isLargeCut(before: EntryContent, after: EntryContent) {
   return large || losesPhoto(before, after);
 }
 
-/** A version brings back its text and photos. Later photos, the mood and the date stay. */
+/** A version brings back any text and photos that it has. Later photos, the mood and the date stay. */
 export const withVersion = (current: EntryContent, version: EntryContent): EntryContent => ({
   ...current,
-  text: version.text,
+  text: hasText(version) ? version.text : current.text,
   photos: [...version.photos, ...without(current.photos, version.photos)],
 });
 
