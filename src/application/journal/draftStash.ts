@@ -17,6 +17,7 @@ function upgraded({ id, words, step = 1, base, sent, ...draft }: StashedDraft): 
     content: whole(words ?? draft.content),
     base: whole(base),
     sent: sent && whole(sent),
+    written: draft.written,
   };
 }
 

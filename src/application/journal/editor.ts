@@ -15,6 +15,7 @@ import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
 import { createQueue } from '@/domain/queue';
 import type { JournalEntry } from '@/domain/records';
+import { lengthOf } from '@/domain/text';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
 import { withUndo } from '../undo';
@@ -41,14 +42,14 @@ export function createEditor(
   report: (editor: EntryEditor, isNeeded: boolean) => void,
 ): EntryEditor {
   const { id } = draft;
-  const newVisit = (): Visit => ({
-    written: draft.content.text || draft.base.text,
+  const newVisit = (written = draft.content.text || draft.base.text): Visit => ({
+    written,
     untouched: true,
     paused: true,
   });
   // One job at a time, so that each starts from what the last one stored.
   const enqueue = createQueue();
-  let visit = newVisit();
+  let visit = newVisit(draft.written);
   let failure: { error: unknown } | null = null;
   let removed = false;
   let everStored = !isBlank(draft.base);
@@ -69,17 +70,20 @@ export function createEditor(
   const state = createStore<EditorState>(() => ({
     content: draft.content,
     status: status(),
+    length: lengthOf(draft.content.text),
     error: null,
     emptied: false,
     interruption: null,
     otherVersionOf,
   }));
 
+  const showKey = (more?: Partial<EditorState>) =>
+    state.setState({ content: draft.content, status: status(), ...more });
   const show = (more?: Partial<EditorState>) =>
-    state.setState({ content: draft.content, status: status(), error: failure?.error, ...more });
+    showKey({ length: lengthOf(draft.content.text), error: failure?.error, ...more });
 
   function setAside() {
-    stash.set(id, hasEdits() ? draft : undefined);
+    stash.set(id, hasEdits() ? { ...draft, written: visit.written } : undefined);
     report(editor, screens > 0 || hasEdits());
   }
 
@@ -213,7 +217,7 @@ export function createEditor(
       typing.clear();
       typing.set(SETTLE_MS);
       saveSoon.set(SAVE_MS);
-      show();
+      showKey();
     },
 
     keep: () => editAndSave({}),
@@ -222,7 +226,7 @@ export function createEditor(
     async restore(version) {
       // Words that cannot be saved must not be replaced, so a failure here is the caller's.
       await enqueue(() => save());
-      visit = { ...newVisit(), written: version.text || visit.written };
+      visit = newVisit(hasText(version) ? version.text : visit.written);
       await editAndSave(withVersion(draft.content, version));
     },
 
@@ -253,7 +257,7 @@ export function createEditor(
 
     attach() {
       if (screens++ === 0) {
-        visit = newVisit();
+        visit = newVisit(hasEdits() ? visit.written : undefined);
         show({ interruption: null, emptied: false });
       }
       report(editor, true);

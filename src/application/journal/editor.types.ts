@@ -26,6 +26,8 @@ export interface EditorStart {
 export interface EditorState {
   content: EntryContent;
   status: SaveStatus;
+  /** In characters. It follows each save, so that a key costs no more near the limit. */
+  length: number;
   /** Why the last save failed. */
   error: unknown;
   /** This visit has cleared the entry or its text, so leaving offers Undo. */

@@ -37,11 +37,11 @@ async function addParts(
 }
 
 /** An emptied entry goes to Recently deleted with what was written, not with its last letters. */
-async function keepEmptied({ journal }: Tables, id: string, { written }: Visit) {
+async function keepEmptied({ journal }: Tables, { id, content }: Draft, { written }: Visit) {
   const [remnant] = await journal.versions(id, 0, 1);
   if (!remnant) return;
   await journal.dropVersion(remnant.seq);
-  await journal.keepVersion(id, { ...remnant, text: written });
+  await journal.keepVersion(id, { ...remnant, day: content.day, text: written });
 }
 
 /**
@@ -73,7 +73,7 @@ export async function storeDraft(
     'journal',
     [entry, otherVersion].flatMap((record) => record ?? []),
   );
-  if (edited && entry.deleted) await keepEmptied(tables, draft.id, visit);
+  if (edited && entry.deleted) await keepEmptied(tables, draft, visit);
   await tables.journal.saveEditCount(draft.id, draft.editCount);
 
   const first = entry ?? stored ?? newEntry(draft.id, draft.content, author);

@@ -21,6 +21,8 @@ export interface Draft {
   base: EntryContent;
   /** Words on their way to the database. If the app closes, they may or may not have arrived. */
   sent?: EntryContent;
+  /** In a draft that is set aside: the text after the last key that added something. */
+  written?: string;
 }
 
 export interface Author {

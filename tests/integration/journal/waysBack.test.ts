@@ -88,6 +88,13 @@ async function play(steps, count) {
     editor.edit(changes);
   }
 
+  /** On a blank page, the entry begins with its first save. */
+  async function add(text) {
+    const begins = !expected.text;
+    edit({ text: (written = text) });
+    if (begins) await app.clock.advance(300);
+  }
+
   async function goBack() {
     app.notices.dismiss(() => true);
     leave();
@@ -117,8 +124,8 @@ async function play(steps, count) {
   }
 
   const moves = {
-    type: () => edit({ text: (written = `${expected.text} word${++made}`.trim()) }),
-    overwrite: () => edit({ text: (written = `new${++made} start`) }),
+    type: () => add(`${expected.text} word${++made}`.trim()),
+    overwrite: () => add(`new${++made} start`),
     eraseWord: () => edit({ text: withoutLastWord(expected.text) }),
     async eraseAll(pick) {
       while (expected.text) {
@@ -127,7 +134,10 @@ async function play(steps, count) {
       }
     },
     wait: (pick) => app.clock.advance(pick * 100),
-    mood: (pick) => expected.text && edit({ mood: pick % 2 ? null : 1 + (pick % 5) }),
+    async mood(pick) {
+      if (expected.text) edit({ mood: pick % 2 ? null : 1 + (pick % 5) });
+      await editor.flush();
+    },
     redate: (pick) => expected.text && edit({ day: `2027-01-0${1 + (pick % 6)}` }),
     async addPhoto() {
       expected = { ...expected, photos: [...expected.photos, newPhoto()] };
@@ -167,7 +177,7 @@ async function play(steps, count) {
       await editor.restore(version);
       const photos = [...new Set([...version.photos, ...expected.photos])];
       expected = { ...expected, text: version.text || expected.text, photos };
-      written = expected.text || written;
+      written = version.text || written;
     },
     async restart() {
       if (!expected.text && !isBlank()) return;

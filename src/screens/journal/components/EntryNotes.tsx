@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import { keepBothVersions } from '@/application/journal/commands';
 import type { EntryEditor } from '@/application/journal/editor.types';
 import { LIMITS } from '@/domain/limits';
-import { lengthOf } from '@/domain/text';
 import { causeText } from '@/i18n/phrases';
 import { useApp } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
@@ -22,8 +21,7 @@ export function SaveWarnings({ editor, writable, onSplit }: Props & { onSplit():
     editor,
     ({ status, error }) => status === 'failed' && causeText(error),
   );
-  const excess = useEditorState(editor, ({ content }) =>
-    Math.max(0, lengthOf(content.text) - limit),
+  const excess = useEditorState(editor, ({ length }) => Math.max(0, length - limit),
   );
   const isSaved = useEditorState(
     editor,

@@ -44,8 +44,8 @@ export function EntryPager({ id, day }: { id: string; day: Day }) {
 }
 
 const styles = StyleSheet.create({
-  side: { width: 80, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: 2 },
-  earlier: { flexDirection: 'row' },
-  later: { flexDirection: 'row-reverse' },
+  side: { width: 80, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  earlier: { flexDirection: 'row', paddingRight: 6 },
+  later: { flexDirection: 'row-reverse', paddingLeft: 6 },
   date: { flexShrink: 1 },
 });

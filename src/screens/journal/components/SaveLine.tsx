@@ -4,7 +4,6 @@ import type { SaveStatus, EntryEditor } from '@/application/journal/editor.types
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { LIMITS } from '@/domain/limits';
-import { lengthOf } from '@/domain/text';
 import { type ColorName, space } from '@/theme';
 import { useEditorState } from '../hooks/useEditorState';
 
@@ -41,8 +40,7 @@ function Status({ editor, addingPhotos }: Props) {
 }
 
 function Counter({ editor }: { editor: EntryEditor }) {
-  const length = useEditorState(editor, ({ content }) =>
-    Math.max(COUNT_FROM - 1, lengthOf(content.text)),
+  const length = useEditorState(editor, (state) => Math.max(COUNT_FROM - 1, state.length),
   );
   if (length < COUNT_FROM) return null;
   return (

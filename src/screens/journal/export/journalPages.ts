@@ -111,6 +111,10 @@ function entryParts(entry: JournalEntry): Part[] {
   ];
 }
 
+/** A short day is printed on one page. A longer one would leave most of a page blank before it. */
+const isShort = (entries: readonly JournalEntry[], named: readonly Item[]) =>
+  entries.length === 1 && entries.every(({ text }) => text.length <= 1000) && named.length <= 4;
+
 function dayTiles(day: Day, { total, colors }: Things) {
   const tiles = tilesMarkup({ colors, columns: DAY_TILES_ACROSS, pattern: Number(day.slice(8)) });
   return markup`<div class="things"><p>${t('journal.thingsThatDay', { count: total })}</p>` + `${tiles}</div>`;
@@ -131,7 +135,7 @@ export const journalPages: JournalPages = {
   cover,
   month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
   day: (day, entries, things, named) => [
-    markup`\n<section><h3><time datetime="${day}">${dayTitle(day)}</time></h3>`,
+    markup`\n<section class="${isShort(entries, named) ? 'short' : 'long'}"><h3><time datetime="${day}">${dayTitle(day)}</time></h3>`,
     ...entries.flatMap(entryParts),
     things.total > 0 ? dayTiles(day, things) : '',
     ...named.flatMap(thingParts),

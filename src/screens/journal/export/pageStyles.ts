@@ -69,8 +69,8 @@ footer { margin-top: 40px; text-align: center; }
   nav { display: none; }
   h2 { margin-top: 0; padding-top: 14mm; break-before: page; }
   h2, h3, .mood:not(:last-child), .things:not(:last-child) { break-after: avoid; }
-  .photos, .things, .thing { break-inside: avoid; }
+  .short, .photos, .things, .thing { break-inside: avoid; }
   .words { font-size: 12pt; }
-  img { max-height: 72mm; }
+  img { max-height: 58mm; }
   .things, footer { break-before: avoid; }
 }`;
