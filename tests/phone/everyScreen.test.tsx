@@ -20,7 +20,9 @@ test('every screen opens by its link under the app’s scheme', async () => {
     await act(async () => onLink({ url: `declutter://${path.slice(1)}` }));
     await act(() => jest.advanceTimersByTimeAsync(500));
     const [heading] = screen.getAllByRole('heading');
-    titles.push(heading.findAll(({ props }) => typeof props.children === 'string')[0].props.children);
+    titles.push(
+      heading.findAll(({ props }) => typeof props.children === 'string')[0].props.children,
+    );
   }
   expect(titles).toEqual([
     'Home',

@@ -7,7 +7,9 @@ import { addItems, setPremium } from '../support/testApp';
 
 const seed = (premium) => async (app) => {
   await setPremium(app, premium);
-  await addItems(app, [{ name: 'Mugs', outcome: 'donated', quantity: 9, categoryId: 'category-kitchen' }]);
+  await addItems(app, [
+    { name: 'Mugs', outcome: 'donated', quantity: 9, categoryId: 'category-kitchen' },
+  ]);
   await addEntries(app, [
     { id: 'today', text: 'The cupboard closes.', mood: 5 },
     { day: '2026-12-30', mood: 2 },
@@ -48,7 +50,9 @@ test('without premium an entry can be read and deleted, and not changed', async 
   fireEvent.press(screen.getByTestId('journal-menu'));
   fireEvent.press(screen.getByTestId('journal-delete'));
   await screen.findByText('Entry deleted');
-  expect(await sql.query("SELECT deleted FROM journal WHERE id = 'today'")).toEqual([{ deleted: 1 }]);
+  expect(await sql.query("SELECT deleted FROM journal WHERE id = 'today'")).toEqual([
+    { deleted: 1 },
+  ]);
 });
 
 test('an earlier version is restored from the editor', async () => {

@@ -8,8 +8,7 @@ import {
   storable,
   type EntryContent,
 } from '@/domain/journal/content';
-import { type Draft, followEntry } from '@/domain/journal/draft';
-import { without } from '@/domain/journal/photos';
+import { followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
 import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
@@ -18,13 +17,12 @@ import type { JournalEntry } from '@/domain/records';
 import { lengthOf } from '@/domain/text';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
-import { withUndo } from '../undo';
-import { addLatePhotos } from './commands';
 import type { DraftStash } from './draftStash';
 import { photoEditing } from './editorPhotos';
 import { offerBack } from './offerBack';
+import { type Removal, removeEntry } from './removeEntry';
 import { authorOf, storeDraft } from './storeDraft';
-import type { Visit } from './versions';
+import { startVisit } from './versions';
 import type { EditorStart, EditorState, SaveStatus, EntryEditor } from './editor.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
@@ -42,16 +40,11 @@ export function createEditor(
   report: (editor: EntryEditor, isNeeded: boolean) => void,
 ): EntryEditor {
   const { id } = draft;
-  const newVisit = (written = draft.content.text || draft.base.text): Visit => ({
-    written,
-    untouched: true,
-    paused: true,
-  });
   // One job at a time, so that each starts from what the last one stored.
   const enqueue = createQueue();
-  let visit = newVisit(draft.written);
+  let visit = startVisit(draft, draft.written);
   let failure: { error: unknown } | null = null;
-  let removed = false;
+  let removed: Removal | null = null;
   let everStored = !isBlank(draft.base);
   let screens = 0;
   const saveSoon = createAlarm(app.clock, saveNow);
@@ -89,7 +82,7 @@ export function createEditor(
 
   function follow(entry: JournalEntry | undefined) {
     if (entry && !entry.deleted) {
-      [removed, everStored] = [false, true];
+      [removed, everStored] = [null, true];
       const hadText = hasText(draft.base);
       if (offered) {
         [offered, draft] = [false, { ...draft, base: draft.content }];
@@ -98,7 +91,7 @@ export function createEditor(
       const { text } = draft.content;
       draft = followEntry(draft, contentOf(entry));
       const replaced = draft.content.text !== text;
-      if (replaced) visit = newVisit();
+      if (replaced) visit = startVisit(draft);
       const elsewhere = replaced && hadText && entry.textSeen[app.authorId] !== writtenAt(entry);
       show({
         otherVersionOf: entry.otherVersionOf,
@@ -112,18 +105,8 @@ export function createEditor(
     }
   }
 
-  /** Photos that were still being prepared when the entry was deleted follow it. */
-  async function saveLatePhotos() {
-    const late = without(draft.content.photos, draft.base.photos);
-    if (removed && late.length > 0) await addLatePhotos(app, id, late);
-  }
-
   async function save(splitting = false) {
-    if (removed) {
-      await saveLatePhotos().catch((error: unknown) =>
-        app.notices.show({ kind: 'failed', error, retry: closeAgain }),
-      );
-    }
+    if (removed) await removed.keepPhotos(draft.content.photos);
     if (!hasEdits() && !splitting) return void setAside();
     const before = draft;
     const unasked = !splitting && before.content.text.length > LONGEST_UNSPLIT;
@@ -226,7 +209,7 @@ export function createEditor(
     async restore(version) {
       // Words that cannot be saved must not be replaced, so a failure here is the caller's.
       await enqueue(() => save());
-      visit = newVisit(hasText(version) ? version.text : visit.written);
+      visit = startVisit(draft, hasText(version) ? version.text : visit.written);
       await editAndSave(withVersion(draft.content, version));
     },
 
@@ -242,22 +225,13 @@ export function createEditor(
         // Words that were cleared on the way to Delete are deleted with the entry, and return with it.
         if (!hasText(draft.content) && visit.written) editor.edit({ text: visit.written });
         await save();
-        const blank = { ...draft, content: blankOn(draft.base.day) };
-        const { undo } = await withUndo(app, ({ write }) =>
-          write((tables) => storeDraft(tables, authorOf(app), blank)),
-        );
-        removed = true;
-        if (!undo) return null;
-        return async () => {
-          await undo();
-          await saveLatePhotos();
-          if (removed) draft = { ...draft, base: draft.content };
-        };
+        removed = await removeEntry(app, draft);
+        return removed.undo;
       }),
 
     attach() {
       if (screens++ === 0) {
-        visit = newVisit(hasEdits() ? visit.written : undefined);
+        visit = startVisit(draft, hasEdits() ? visit.written : undefined);
         show({ interruption: null, emptied: false });
       }
       report(editor, true);

@@ -1,4 +1,5 @@
 import { contentOf, type EntryContent, sameContent } from '@/domain/journal/content';
+import type { Draft } from '@/domain/journal/draft';
 import { without } from '@/domain/journal/photos';
 import { holdsAll, isLargeCut, worthShowing } from '@/domain/journal/versions';
 import { keptSince } from '@/domain/recentlyDeleted';
@@ -16,6 +17,12 @@ export interface Visit {
   /** The stored entry was left alone for long enough to be shown as saved. */
   paused: boolean;
 }
+
+export const startVisit = ({ content, base }: Draft, written = content.text || base.text): Visit => ({
+  written,
+  untouched: true,
+  paused: true,
+});
 
 /**
  * Keeps an entry as it stands before a save that would lose something. While a key is held down,

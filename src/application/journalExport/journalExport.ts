@@ -34,7 +34,9 @@ export function createJournalExport(
 ): JournalExport {
   const task = createTask<JournalExported>();
   const readers = { full: photos.files.read, small: photos.small.read, none: null };
-  const remembered = createStore(() => ({ ...readStashed<ExportChoices>(app.stash, STASH_KEY)[0] }));
+  const remembered = createStore(() => ({
+    ...readStashed<ExportChoices>(app.stash, STASH_KEY)[0],
+  }));
   remembered.subscribe((choices) => writeStashed(app.stash, STASH_KEY, [choices]));
   return {
     task,

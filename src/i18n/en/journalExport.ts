@@ -1,6 +1,7 @@
 export const journalExport = {
   title: 'Export the journal',
-  about: 'One file to keep or to give. It opens in any browser, with no network, and prints as a small book.',
+  about:
+    'One file to keep or to give. It opens in any browser, with no network, and prints as a small book.',
   ownTitle: 'Title',
   withThings: 'Each day’s named things',
   withThingsDetail: 'With their notes and photos',

@@ -48,7 +48,10 @@ test('entries by month, with search, a mood filter and the way to the oldest', a
   }).toPass({ intervals: [100] });
 });
 
-test('the list and a page pass axe, pages turn, a dead link says so, and a tablet shows both', async ({ app, page }) => {
+test('the list and a page pass axe, pages turn, a dead link says so, and a tablet shows both', async ({
+  app,
+  page,
+}) => {
   await app.open('/journal', { seed });
   await page.getByTestId('journal-open-calendar').click();
   await page.getByTestId('journal-calendar').waitFor();

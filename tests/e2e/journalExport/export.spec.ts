@@ -65,7 +65,9 @@ test('without premium, the export holds every word and photo, and needs no netwo
   await page.getByTestId('journal-export-to').fill('2026-12-31');
   await page.getByTestId('journal-export-title').fill('For Ruth');
   await page.getByTestId('journal-export-row').first().click();
-  await expect(page.getByTestId('journal-export-count')).toHaveText('1 entry · 2 photos · 1 entry left out');
+  await expect(page.getByTestId('journal-export-count')).toHaveText(
+    '1 entry · 2 photos · 1 entry left out',
+  );
   await page.getByRole('radio', { name: 'Small' }).click();
   await expectAccessible(page);
   const part = await openDownload(page, 'dialog-confirm', `${outputDir}/part.html`);

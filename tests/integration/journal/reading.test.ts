@@ -86,7 +86,9 @@ test('a day names a category for its total only when all its items were in it', 
       .map((color) => Number(!!color))
       .join('');
   expect([coloured(10), coloured(3)]).toEqual(['11111000', '110']);
-  expect(await app.store.read(({ journal }) => journal.namedThings(days[0]))).toMatchObject([{ name: 'Teapot' }]);
+  expect(await app.store.read(({ journal }) => journal.namedThings(days[0]))).toMatchObject([
+    { name: 'Teapot' },
+  ]);
 });
 
 test('the calendar has each day’s entries and its latest mood', async () => {

@@ -3,7 +3,17 @@ import { describe, expect, test } from 'vitest';
 import { restoreEntries } from '@/application/journal/commands';
 import { contentOf } from '@/domain/journal/content';
 import { settle } from '../../support/fakeDevice';
-import { afterKill, deletedEntries, live, newestNotice, openEditor, save, stored, texts, versionsOf } from './editing';
+import {
+  afterKill,
+  deletedEntries,
+  live,
+  newestNotice,
+  openEditor,
+  save,
+  stored,
+  texts,
+  versionsOf,
+} from './editing';
 
 const TEXT = 'I found a bus ticket from 1974 in his best suit';
 const withoutLastWord = (text) => text.replace(/\s*\S+$/, '');
@@ -15,7 +25,7 @@ describe.each([
 ])('by %s', (_way, takeBack) => {
   test('an entry erased a word at a time, with pauses, comes back whole', async () => {
     const { app, editor, leave } = await openEditor({ text: TEXT });
-    for (let text = TEXT; text; ) await save(app, editor, { text: (text = withoutLastWord(text)) });
+    for (let text = TEXT; text;) await save(app, editor, { text: (text = withoutLastWord(text)) });
     leave();
     await settle();
     await takeBack(app, editor.id, newestNotice(app).undo);
@@ -43,7 +53,10 @@ describe.each([
     await takeBack(app, editor.id, undo);
     expect((await contentNow(app, editor.id)).photos).toEqual(['a.jpg', 'b.jpg']);
     await editor.addPhotos(['c.jpg']);
-    expect(await contentNow(app, editor.id)).toMatchObject({ text: TEXT, photos: ['a.jpg', 'b.jpg', 'c.jpg'] });
+    expect(await contentNow(app, editor.id)).toMatchObject({
+      text: TEXT,
+      photos: ['a.jpg', 'b.jpg', 'c.jpg'],
+    });
   });
 });
 
@@ -119,7 +132,8 @@ async function play(steps, count) {
     count(way);
     expect(live(app)).toEqual([]);
     if (way.endsWith('restart')) await restart();
-    for (let times = 0; times < 2; times++) await (way === 'Undo' ? undo() : restoreEntries(app, [id]));
+    for (let times = 0; times < 2; times++)
+      await (way === 'Undo' ? undo() : restoreEntries(app, [id]));
     expect(await deletedEntries(app)).toEqual([]);
   }
 
@@ -196,7 +210,8 @@ async function play(steps, count) {
 }
 
 test('after any typing, erasing, photos, deletes and restarts, each way back gives the whole entry', async () => {
-  const names = `type type overwrite eraseWord eraseAll eraseAll wait mood redate addPhoto removePhoto
+  const names =
+    `type type overwrite eraseWord eraseAll eraseAll wait mood redate addPhoto removePhoto
     removePhoto leave delete restoreVersion restart`.split(/\s+/);
   const step = fc.tuple(fc.constantFrom(...names), fc.nat(11));
   const taken: Record<string, number> = {};

@@ -86,7 +86,9 @@ test('named things come with their notes and photos, or not at all', async () =>
     { name: 'Suits', quantity: 40, outcome: 'donated', note: '<b>Tweed', beforePhoto: 'suits.jpg' },
   ]);
   await addEntries(app, [{ text: 'The wardrobe' }]);
-  expect((await app.exportJournal()).page).toMatch(/1 photo.*Suits ×40 · Donated.*&#60;b&#62;Tweed.*<img/s);
+  expect((await app.exportJournal()).page).toMatch(
+    /1 photo.*Suits ×40 · Donated.*&#60;b&#62;Tweed.*<img/s,
+  );
   const { page, counts } = await app.exportJournal({ withoutThings: true });
   expect(page).not.toMatch(/1 photo|Suits|Tweed|<img/);
   expect(counts).toEqual(['40', '40']);

@@ -22,7 +22,13 @@ export function EntryFooter({ editor, photos }: Props) {
   return (
     <>
       {problem && (
-        <Note danger testID="journal-photo-problem" icon="image-outline" text={problem} spoken={problem} />
+        <Note
+          danger
+          testID="journal-photo-problem"
+          icon="image-outline"
+          text={problem}
+          spoken={problem}
+        />
       )}
       {offered && <Button testID="journal-keep" label={t('journal.keep')} onPress={editor.keep} />}
       <View style={styles.line}>

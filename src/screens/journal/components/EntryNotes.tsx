@@ -21,8 +21,7 @@ export function SaveWarnings({ editor, writable, onSplit }: Props & { onSplit():
     editor,
     ({ status, error }) => status === 'failed' && causeText(error),
   );
-  const excess = useEditorState(editor, ({ length }) => Math.max(0, length - limit),
-  );
+  const excess = useEditorState(editor, ({ length }) => Math.max(0, length - limit));
   const isSaved = useEditorState(
     editor,
     ({ status }) => status !== 'offered' && status !== 'failed',

@@ -66,7 +66,11 @@ function EntryActions({ editor, writable, onDelete }: Props & { onDelete(): void
         />
       )}
       {showsVersions && (
-        <VersionsDialog editor={editor} writable={writable} onClose={() => setShowsVersions(false)} />
+        <VersionsDialog
+          editor={editor}
+          writable={writable}
+          onClose={() => setShowsVersions(false)}
+        />
       )}
     </>
   );

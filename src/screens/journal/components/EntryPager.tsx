@@ -35,7 +35,12 @@ export function EntryPager({ id, day }: { id: string; day: Day }) {
         style={[styles.side, styles[side]]}
       >
         <Icon name={icon} size={16} />
-        <Typography kind="captionStrong" tone="primary" maxFontSizeMultiplier={1.2} style={styles.date}>
+        <Typography
+          kind="captionStrong"
+          tone="primary"
+          maxFontSizeMultiplier={1.2}
+          style={styles.date}
+        >
           {entry && formatDay(entry.day, 'short')}
         </Typography>
       </Tappable>
@@ -44,7 +49,13 @@ export function EntryPager({ id, day }: { id: string; day: Day }) {
 }
 
 const styles = StyleSheet.create({
-  side: { width: 80, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  side: {
+    width: 80,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
   earlier: { flexDirection: 'row', paddingRight: 6 },
   later: { flexDirection: 'row-reverse', paddingLeft: 6 },
   date: { flexShrink: 1 },

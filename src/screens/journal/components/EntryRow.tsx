@@ -39,7 +39,13 @@ export function EntryRow({ card, heading, section, opensDay, isOpen, onOpen }: P
   return (
     <>
       {heading && (
-        <Typography kind="overline" tone="muted" role="heading" aria-level={2} style={styles.heading}>
+        <Typography
+          kind="overline"
+          tone="muted"
+          role="heading"
+          aria-level={2}
+          style={styles.heading}
+        >
           {section === 'month' ? formatDay(card.day, 'month') : t(`journal.sections.${section}`)}
         </Typography>
       )}

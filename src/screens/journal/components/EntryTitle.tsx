@@ -67,9 +67,18 @@ export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable
       )}
       {choosing === 'mood' && (
         <BottomSheet title={t('journal.mood')} onClose={close}>
-          <MoodPicker testID="journal-mood" label={t('journal.mood')} value={mood} onChange={setMood} />
+          <MoodPicker
+            testID="journal-mood"
+            label={t('journal.mood')}
+            value={mood}
+            onChange={setMood}
+          />
           {mood !== null && (
-            <Button variant="outline" label={t('journal.clearMood')} onPress={() => setMood(null)} />
+            <Button
+              variant="outline"
+              label={t('journal.clearMood')}
+              onPress={() => setMood(null)}
+            />
           )}
         </BottomSheet>
       )}

@@ -8,7 +8,9 @@ import { useRead } from '../../shared/hooks/useRead';
 /** After a jump, adds the next day that has entries to the top of the list. */
 export function LaterDay({ after, onPress }: { after: Day; onPress(day: Day): void }) {
   const today = useToday();
-  const { data } = useRead(['journal', 'around', after], ({ journal }) => journal.daysAround(after));
+  const { data } = useRead(['journal', 'around', after], ({ journal }) =>
+    journal.daysAround(after),
+  );
   const day = data?.after;
   if (!day) return null;
   return (

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumn } from '@/components/layout/useColumn';
 import { MIN_TOUCH_SIZE, space, themed } from '@/theme';
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '../../shared/Screen';
 import { useTwoPanes } from '../hooks/useTwoPanes';
 
@@ -26,12 +27,12 @@ export function PageFrame(props: Props) {
     <View role="region" aria-label={title} style={[styles.pane, safe]}>
       <KeyboardAvoidingView behavior="padding" style={styles.pane}>
         <View style={[column.style, styles.header]}>{props.actions}</View>
-        <ScrollView
+        <FormScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column.style, styles.content]}
         >
           {props.children}
-        </ScrollView>
+        </FormScrollView>
         <View style={[column.style, styles.footer]}>{props.footer}</View>
       </KeyboardAvoidingView>
     </View>

@@ -40,8 +40,7 @@ function Status({ editor, addingPhotos }: Props) {
 }
 
 function Counter({ editor }: { editor: EntryEditor }) {
-  const length = useEditorState(editor, (state) => Math.max(COUNT_FROM - 1, state.length),
-  );
+  const length = useEditorState(editor, (state) => Math.max(COUNT_FROM - 1, state.length));
   if (length < COUNT_FROM) return null;
   return (
     <Typography

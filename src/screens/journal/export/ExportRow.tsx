@@ -41,6 +41,12 @@ export function ExportRow({ entry: { day, opening, photos }, included, onChange 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, marginBottom: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    marginBottom: space.sm,
+  },
   texts: { flex: 1 },
 });

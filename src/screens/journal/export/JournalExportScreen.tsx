@@ -2,7 +2,13 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { ALL_DAYS, type DayRange, PHOTO_SIZES, type PhotoSize, planExport } from '@/application/journalExport/choices';
+import {
+  ALL_DAYS,
+  type DayRange,
+  PHOTO_SIZES,
+  type PhotoSize,
+  planExport,
+} from '@/application/journalExport/choices';
 import type { JournalExported } from '@/application/journalExport/journalExport';
 import type { TaskStatus } from '@/application/transfer/task';
 import { Button } from '@/components/common/Button';
@@ -62,9 +68,11 @@ export function JournalExportScreen() {
   useUnloadWarning(working);
   useEffect(() => task.clear, [task]);
   const drafts = useStoreValue(journal.held, (held) => held.drafts.length);
-  const { data: outline, error, refetch } = useRead(['journalOutline'], (tables) =>
-    tables.journal.outline(ALL_DAYS.from, ALL_DAYS.to),
-  );
+  const {
+    data: outline,
+    error,
+    refetch,
+  } = useRead(['journalOutline'], (tables) => tables.journal.outline(ALL_DAYS.from, ALL_DAYS.to));
 
   const range = between ? { from: outline?.[0]?.day ?? today, to: today, ...typed } : undefined;
   const checkedRange = range && checkDayRange(range);
@@ -131,7 +139,10 @@ export function JournalExportScreen() {
           <ChoiceField
             label={t('journalExport.photoSize')}
             hint={t('journalExport.sizeHint')}
-            choices={PHOTO_SIZES.map((value) => ({ value, label: t(`journalExport.sizes.${value}`) }))}
+            choices={PHOTO_SIZES.map((value) => ({
+              value,
+              label: t(`journalExport.sizes.${value}`),
+            }))}
             value={plan.photoSize}
             onChange={setPhotoSize}
           />
@@ -197,5 +208,10 @@ const styles = StyleSheet.create({
   list: { paddingBottom: TOAST_ROOM },
   header: { gap: space.md },
   form: { gap: space.lg },
-  listTitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  listTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

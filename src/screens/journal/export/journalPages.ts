@@ -84,7 +84,8 @@ const figure = (photo: string, description: string, caption?: string): Part => (
   photo,
   markup(jpeg) {
     const picture = jpeg
-      ? markup`<img decoding="async" alt="${description}"` + ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
+      ? markup`<img decoding="async" alt="${description}"` +
+        ` src="data:image/jpeg;base64,${toBase64(jpeg)}">`
       : markup`<p class="missing">${t('journalExport.page.missingPhoto')}</p>`;
     return `<figure>${picture}${caption ? markup`<figcaption>${caption}</figcaption>` : ''}</figure>`;
   },
@@ -94,13 +95,19 @@ const figure = (photo: string, description: string, caption?: string): Part => (
 function photoRows(figures: readonly Part[]): Part[] {
   if (figures.length === 0) return [];
   const count = figures.length % 2 || 2;
-  return ['<div class="photos">', ...figures.slice(0, count), '</div>', ...photoRows(figures.slice(count))];
+  return [
+    '<div class="photos">',
+    ...figures.slice(0, count),
+    '</div>',
+    ...photoRows(figures.slice(count)),
+  ];
 }
 
 function entryParts(entry: JournalEntry): Part[] {
   const { day, mood, otherVersionOf, photos = [] } = entry;
   const words = wholeText(entry).replace(/^\n+/, '').trimEnd();
-  const describe = (number: number) => t('journalExport.page.photo', { number, day: formatDay(day) });
+  const describe = (number: number) =>
+    t('journalExport.page.photo', { number, day: formatDay(day) });
   return [
     '<article>',
     mood ? moodMarkup(mood as Mood) : '',
@@ -117,7 +124,10 @@ const isShort = (entries: readonly JournalEntry[], named: readonly Item[]) =>
 
 function dayTiles(day: Day, { total, colors }: Things) {
   const tiles = tilesMarkup({ colors, columns: DAY_TILES_ACROSS, pattern: Number(day.slice(8)) });
-  return markup`<div class="things"><p>${t('journal.thingsThatDay', { count: total })}</p>` + `${tiles}</div>`;
+  return (
+    markup`<div class="things"><p>${t('journal.thingsThatDay', { count: total })}</p>` +
+    `${tiles}</div>`
+  );
 }
 
 function thingParts(item: Item): Part[] {

@@ -10,7 +10,12 @@ interface ListView {
   showsCalendar: boolean;
 }
 
-export const WHOLE_LIST: ListView = { search: '', mood: null, upTo: undefined, showsCalendar: false };
+export const WHOLE_LIST: ListView = {
+  search: '',
+  mood: null,
+  upTo: undefined,
+  showsCalendar: false,
+};
 
 /** What the list shows. It moves to an entry begun from it only once that entry has been written. */
 export function useListView() {

@@ -12,7 +12,9 @@ export function Preparing() {
   return (
     <View style={styles.preparing}>
       <ActivityIndicator aria-hidden color={useColors().primary} />
-      <Typography kind="caption" tone="muted" centered>{text}</Typography>
+      <Typography kind="caption" tone="muted" centered>
+        {text}
+      </Typography>
     </View>
   );
 }
