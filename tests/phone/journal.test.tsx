@@ -1,9 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Keyboard } from 'react-native';
 import { addEntries } from '../support/journalEntries';
 import { renderPhone } from '../support/renderPhone';
 import { addItems, setPremium } from '../support/testApp';
+
+// Jest's own window is as wide as a tablet.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const seed = (premium) => async (app) => {
   await setPremium(app, premium);

@@ -18,7 +18,10 @@ export interface Visit {
   paused: boolean;
 }
 
-export const startVisit = ({ content, base }: Draft, written = content.text || base.text): Visit => ({
+export const startVisit = (
+  { content, base }: Draft,
+  written = content.text || base.text,
+): Visit => ({
   written,
   untouched: true,
   paused: true,

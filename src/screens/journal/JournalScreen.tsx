@@ -163,7 +163,8 @@ export function JournalScreen({ route: { params }, startsNew }: Props) {
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
-        onEndReached={readMore}
+        // Always given. A list reports each length's end once, and must hear of the lengths between.
+        onEndReached={() => readMore?.()}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { TappableCard } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
 import { formatDay } from '@/i18n/format';
@@ -75,7 +75,7 @@ export function EntryRow({ card, heading, section, opensDay, isOpen, onOpen }: P
         {(text !== '' || own.length === 0) && (
           <Typography numberOfLines={3} style={OWN_DIRECTION} tone={text ? 'text' : 'muted'}>
             {text ? before : t('journal.moodOnly')}
-            {match ? <Text style={styles.match}>{match}</Text> : null}
+            {match ? <Typography style={styles.match}>{match}</Typography> : null}
             {after}
           </Typography>
         )}
