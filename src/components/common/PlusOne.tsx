@@ -1,10 +1,11 @@
 import { t } from 'i18next';
 import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { motionMs, PRESSED_SCALE, radius, themed } from '@/theme';
 import { KeyframeView } from '../motion/KeyframeView';
 import type { KeyframeHandle } from '../motion/types';
 import { Figure } from './Figure';
+import { Tappable } from './Tappable';
 import { useEveryFinger } from './useEveryFinger';
 
 const BOUNCE = { scale: [PRESSED_SCALE, 1.03, 1] };
@@ -34,19 +35,14 @@ export function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
   const fingers = useEveryFinger(press, onLongPress);
 
   return (
-    <Pressable
+    <Tappable
       testID={testID}
-      role="button"
-      aria-label={t('logging.logOne')}
+      label={t('logging.logOne')}
       accessibilityHint={onLongPress && t('logging.logOneHint')}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('logging.withDetails') }]}
       onAccessibilityAction={onLongPress}
       {...fingers}
-      style={({ pressed }) => [
-        styles.button,
-        { width: size, height: size },
-        pressed && styles.held,
-      ]}
+      style={[styles.button, { width: size, height: size }]}
     >
       <KeyframeView
         ref={halo}
@@ -66,13 +62,12 @@ export function PlusOne({ size, color, onPress, onLongPress, testID }: Props) {
           {t('logging.plusOne')}
         </Figure>
       </KeyframeView>
-    </Pressable>
+    </Tappable>
   );
 }
 
 const useStyles = themed((colors) => ({
   button: { borderRadius: radius.round, userSelect: 'none', touchAction: 'manipulation' },
-  held: { opacity: 0.8 },
   face: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -6,7 +6,7 @@ const SLOP = 16;
 const IN_BROWSER = Platform.OS === 'web';
 
 /**
- * Handlers for a `Pressable` on which every finger counts, also when two overlap. Left alone, a
+ * Handlers for a `Tappable` on which every finger counts, also when two overlap. Left alone, a
  * phone reports one press for them all, and a browser none. In a browser this takes over from the
  * click, which also keeps the end of a long press from landing on the screen that it opened.
  */

@@ -31,7 +31,7 @@ test('three weeks away: nothing is owed, +1 stays put, and the game and the goal
   await page.getByTestId('welcome-pick-up').click();
   await expect(ring).toHaveText('3 more for day 4');
   // Playwright scrolls to a button whenever its first try at a click is intercepted.
-  await page.getByTestId('total-today').evaluate((node) => node.scrollIntoView({ block: 'end' }));
+  await page.getByTestId('mosaic').evaluate((node) => node.scrollIntoView({ block: 'end' }));
   await expect.poll(() => page.getByTestId('log-one').boundingBox()).toEqual(place);
   await page.getByTestId('welcome-repace').click();
   await expect(page).toHaveURL(/progress\/goal/);
@@ -40,6 +40,7 @@ test('three weeks away: nothing is owed, +1 stays put, and the game and the goal
 test('after "Not now" the game waits on Home until it is picked up', async ({ app, page }) => {
   await app.open('/', { now: '2027-03-28T10:00', seed: threeDaysOfGame });
   await page.getByTestId('welcome-close').click();
+  await page.getByTestId('backup-hint-dismiss').click();
   await expect(page.getByTestId('waiting-game')).toContainText('Carry on with day 4');
   await page.reload();
   await page.getByTestId('waiting-pick-up').click();
