@@ -16,7 +16,7 @@ module.exports = {
     '^react-native-linear-gradient$': '<rootDir>/src/components/FlatGradient.tsx',
   },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(gifted-charts-core|@exodus/bytes|read-excel-file|'),
+    pattern.replace('(?!(', '(?!(gifted-charts-core|@exodus/bytes|hucre|'),
   ),
   testTimeout: 300_000,
 };

@@ -5,6 +5,9 @@ const config = getDefaultConfig(__dirname);
 
 /** What libraries import for features that this app does not use, as `importer > module`. */
 const UNUSED = [
+  // All of the workbook library but its .xlsx reader.
+  /hucre\/dist\/xlsx\.mjs > \.\/(?!xlsx\/reader)/,
+
   / > moment$/,
   / > .*\/MaterialCommunityIcons$/,
   /\/zod\/.* > \.\.\/locales\/index/,

@@ -2,23 +2,20 @@ import { t } from 'i18next';
 import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { destinationPhrases } from '@/application/spreadsheet/destination';
+import { destinationPhrases, deviceLocale } from '@/application/spreadsheet/destination';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { buildCatalog } from '@/domain/catalog';
-import { planImport } from '@/domain/spreadsheet/plan';
-import {
-  type Answers,
-  type Destination,
-  type Plan,
-  UNDATED_CHOICES,
-} from '@/domain/spreadsheet/plan.types';
+import { piecesOf } from '@/domain/spreadsheet/ids';
+import { includedRows, planImport } from '@/domain/spreadsheet/plan';
+import type { Answers, Destination, Plan } from '@/domain/spreadsheet/plan.types';
+import { answering } from '@/domain/spreadsheet/questions';
 import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
 import { loadTranslations } from '@/i18n';
 import * as phrases from '@/i18n/spreadsheetPhrases';
 import { basics } from '@/services/sqlite/migrations/v1/basics';
 
 const USAGE = `Usage: npm run -s read-sheet -- FILE [--accept] [--answers JSON] [--premium]
-  --accept    take the suggested columns, outcomes and dates from above
+  --accept    take the app's suggestions
   --answers   answer the other questions, as in '{"order":"dayFirst"}'
   --premium   allow more than five tags`;
 
@@ -62,73 +59,37 @@ function freshInstall(premium: boolean): Destination {
     today: createCalendar(offsetFromDate).dayOf(Date.now()),
     catalog: buildCatalog(categories, []),
     premium,
-    findItems: async () => new Map(),
+    memory: { byHeadings: {} },
+    items: async () => [],
     importedOn: async () => [],
-    hasStartingCount: async () => false,
+    startingCounts: async () => [],
     phrases: destinationPhrases(),
   };
 }
 
 /** What the preview would ask, each with the option that answers it. */
 function questionsOf(plan: Plan, accept = false) {
-  const { answers, questions, columns } = plan;
-  const { worksheet, months, order, year, decimal, outcomes } = questions;
-  const { things, choice } = plan.undated;
-  const unplaced = !choice || (choice === 'rowAbove' ? !answers.undated && !accept : plan.waiting);
-  const either = (key: keyof Answers, choices: [string, unknown][]) =>
-    choices
-      .map(([label, value]) => `\n  ${label}: --answers '${JSON.stringify({ [key]: value })}'`)
-      .join('');
-  return [
-    worksheet &&
-      answers.worksheet === undefined &&
-      t('spreadsheet.ask.sheet') +
-        either('worksheet', [
-          ...worksheet.choices.map(({ name, index }): [string, unknown] => [name, index]),
-          ...(worksheet.all ? [[t('spreadsheet.ask.allSheets'), 'all'] as [string, unknown]] : []),
-        ]),
-    months &&
-      !answers.months &&
-      t('spreadsheet.ask.months', months) +
-        either(
-          'months',
-          phrases.monthChoices(months).map(({ label, value }) => [label, value]),
-        ),
-    things > 0 &&
-      unplaced &&
-      `${t('spreadsheet.ask.undated', { count: things })}.` +
-        either(
-          'undated',
-          UNDATED_CHOICES.map((one) => [t(`spreadsheet.ask.undatedChoices.${one}`), one]),
-        ) +
-        '\n  A date to pick goes in the same object, as "undatedDay":"2026-01-31".',
-    order &&
-      !answers.order &&
-      t('spreadsheet.ask.order', { example: order.example }) +
-        either(
-          'order',
-          order.choices.map((one) => [phrases.orderText(one), one.order]),
-        ),
-    year &&
-      !answers.year &&
-      t('spreadsheet.ask.year', year) + either('year', [['For example', 2026]]),
-    decimal &&
-      !answers.decimal &&
-      t('spreadsheet.ask.decimal', decimal) +
-        either(
-          'decimal',
-          (['.', ','] as const).map((mark) => [phrases.decimalText(decimal.example, mark), mark]),
-        ),
-    plan.unsureOfColumns &&
-      !accept &&
-      `The headings do not settle every column. Suggested (--accept): ${columns.map(phrases.columnText).join('; ')}`,
-    ...outcomes.map(
-      ({ key, text, outcome }) =>
-        !accept &&
-        !answers.outcomes?.[key] &&
-        `${t('spreadsheet.ask.outcome', { text })} Suggested (--accept): ${t(`outcomes.${outcome}`)}`,
-    ),
-  ].filter(Boolean);
+  const open = plan.questions.filter(
+    ({ answer, suggestion }) => answer === undefined && !(accept && suggestion !== undefined),
+  );
+  const lines = open.flatMap((question) => [
+    phrases.questionText(question),
+    ...question.choices.map((choice) => {
+      const option = `--answers '${JSON.stringify(answering(question, choice.value))}'`;
+      const suggested = choice.value === question.suggestion ? ' (suggested: --accept)' : '';
+      return `  ${phrases.choiceText(choice)}: ${option}${suggested}`;
+    }),
+  ]);
+  if (plan.doubtfulColumns.length > 0 && !accept) {
+    lines.push(
+      `These columns could be read another way: ${plan.doubtfulColumns.map(phrases.columnName).join(', ')}`,
+      `  Suggested (--accept): ${plan.columns.map(phrases.columnText).join('; ')}`,
+    );
+  }
+  if (lines.length > 0 || !plan.waiting) return lines;
+  return plan.list
+    ? [`Give a date up to today for the rows without one, as "undatedDay":"2026-01-31".`]
+    : [`Say which column holds the name, the quantity or the date, as "roles":{"A":"name"}.`];
 }
 
 async function main() {
@@ -141,23 +102,32 @@ async function main() {
     return buffer.subarray(0, bytesRead);
   }
   const pause = async () => {};
-  const worksheets = await readSpreadsheet({ size, read }, pause).finally(() => file.close());
-  const plan = await planImport(worksheets, answers, freshInstall(premium), pause);
+  const spreadsheet = await readSpreadsheet({ size, read }, deviceLocale()).finally(() =>
+    file.close(),
+  );
+  const plan = await planImport(spreadsheet, answers, freshInstall(premium), pause);
 
   const questions = questionsOf(plan, accept);
   if (questions.length > 0) stop(questions.join('\n'));
-  for (const row of plan.leftOut) {
-    console.error(`Left out. ${phrases.reasonText(row.reason)}. ${phrases.rowText(row)}`);
+  for (const { topic, answer, choices } of plan.questions) {
+    if (topic !== 'codePage') continue;
+    const readings = choices.map(({ value, text }) => `${value} “${text}”`).join(', ');
+    console.error(`Not Unicode, so read as ${answer}. "codePage" chooses among: ${readings}`);
+  }
+  for (const column of plan.columns)
+    if (column.role === 'none') console.error(phrases.columnText(column));
+  for (const row of plan.rows.filter(({ remark, included }) => remark || !included)) {
+    console.error(`${phrases.remarkText(row)}: ${phrases.cellsText(row)}`);
   }
   if (plan.things === 0) stop(`${t('spreadsheet.result.nothing')}.`);
-  if (plan.undated.things > 0 && plan.undated.choice === 'startingCount') {
-    console.error(
-      t('spreadsheet.result.startingCount', { things: phrases.thingsText(plan.undated.things) }),
+  if (plan.list?.counted)
+    console.error(t('spreadsheet.result.startingCount', { count: plan.list.count }));
+  const items = includedRows(plan.rows).flatMap(({ thing }) => {
+    const { day, name, category, outcome, tags, note } = thing;
+    return piecesOf(thing).map(({ quantity }) =>
+      JSON.stringify({ day, name, quantity, category, outcome, tags, note }),
     );
-  }
-  const items = plan.entries.map(({ day, name, quantity, category, outcome, tags, note }) =>
-    JSON.stringify({ day, name, quantity, category, outcome, tags, note }),
-  );
+  });
   console.log(`[\n${items.join(',\n')}\n]`);
 }
 

@@ -1,10 +1,13 @@
-import type { Tracked } from './fieldStamps';
 import { LIMITS } from './limits';
+import type { Importable } from './merge/imports';
 import type { Item } from './records';
 import type { DetailLevel } from './settings';
 
 /** What the user can say about an item. A new field of the schema is one unless it is named here. */
-export type ItemDetails = Omit<Item, keyof Tracked | 'createdAt' | 'removedAt' | 'challengeRunId'>;
+export type ItemDetails = Omit<
+  Item,
+  keyof Importable | 'createdAt' | 'removedAt' | 'challengeRunId'
+>;
 
 export type ItemField = keyof ItemDetails;
 

@@ -1,5 +1,6 @@
 import type { Day, Weekday } from './days';
 import type { Outcome } from './outcomes';
+import type { ImportMemory } from './spreadsheet/plan.types';
 
 export const DETAIL_LEVELS = ['simple', 'standard', 'full'] as const;
 export type DetailLevel = (typeof DETAIL_LEVELS)[number];
@@ -32,6 +33,7 @@ export interface Settings {
   backupHint: Day | 'dismissed' | null;
   /** A restore has begun and not ended. It is stored with the records, so no crash can part the two. */
   restoreUnfinished: boolean;
+  importMemory: ImportMemory;
   /** Home offers one small step. */
   smallSteps: boolean;
   /** The day on which "Welcome back" was last answered. */
@@ -55,6 +57,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weekStart: null,
   syncEnabled: true,
   lastSyncAt: null,
+  importMemory: { byHeadings: {} },
   entitlement: { premium: false, verifiedAt: 0 },
   tapPresets: null,
   lastBackup: null,

@@ -1,13 +1,20 @@
 import { t } from 'i18next';
+import { thingsIn } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
-import { withWesternDigits } from '@/domain/numbers';
-import type { Column, Field } from '@/domain/spreadsheet/columns';
-import type { OrderQuestion } from '@/domain/spreadsheet/dates';
-import { LARGEST_QUANTITY } from '@/domain/spreadsheet/entries';
-import type { Reason, Source } from '@/domain/spreadsheet/plan.types';
-import type { DecimalMark } from '@/domain/spreadsheet/quantities';
-import { RefusedSpreadsheet, SPREADSHEET_LIMITS } from '@/domain/spreadsheet/worksheet';
+import { OUTCOMES } from '@/domain/outcomes';
+import type { Column } from '@/domain/spreadsheet/columns';
+import type {
+  ASKED_REMARKS,
+  Choice,
+  Plan,
+  Question,
+  Row,
+  Thing,
+} from '@/domain/spreadsheet/plan.types';
+import { LARGEST_QUANTITY } from '@/domain/spreadsheet/rows';
+import { letterOf, RefusedSpreadsheet, SPREADSHEET_LIMITS } from '@/domain/spreadsheet/worksheet';
 import { MEGABYTE } from '@/domain/transfer/refusal';
+import type { spreadsheet } from './en/spreadsheet';
 import { formatDay } from './format';
 import { causeText } from './phrases';
 
@@ -30,60 +37,63 @@ export function refusalText(error: unknown): string {
   }
 }
 
-export const reasonText = (reason: Reason) =>
-  t(`spreadsheet.leftOut.reasons.${reason}`, {
-    largestQuantity: LARGEST_QUANTITY,
-    longestNote: LIMITS.itemNote,
-  });
-
 const CELL_LENGTH = 60;
 
 /** Enough of a cell to know it by, on one line. */
 export const shortCell = (text: string) =>
   (text.length > CELL_LENGTH ? `${text.slice(0, CELL_LENGTH)}…` : text).replace(/\s+/g, ' ');
 
-/** "Row 5: Total, 1204". */
-export function rowText({ worksheet, row, cells }: Source) {
-  const label = worksheet
-    ? t('spreadsheet.leftOut.rowOfSheet', { worksheet, row: String(row) })
-    : t('spreadsheet.leftOut.row', { row: String(row) });
-  const value = cells.filter(Boolean).slice(0, 8).map(shortCell).join(', ');
-  return t('common.labelled', { label, value });
+const joined = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+
+export const cellsText = ({ cells }: Row) =>
+  joined(cells.filter(Boolean).slice(0, 8).map(shortCell));
+
+/** "Row 5 · Left out · A row of totals". */
+export function remarkText({ worksheet, number, included, remark, replaced = [] }: Row) {
+  const limits = { largestQuantity: LARGEST_QUANTITY, longestNote: LIMITS.itemNote };
+  const count = thingsIn(replaced.filter(({ deleted }) => !deleted));
+  return joined([
+    t(`spreadsheet.rows.${worksheet ? 'rowOfSheet' : 'row'}`, { worksheet, row: String(number) }),
+    included ? count && t('spreadsheet.rows.updates', { count }) : t('spreadsheet.rows.leftOut'),
+    remark && t(`spreadsheet.remarks.${remark}`, limits),
+  ]);
 }
 
-const letterOf = (index: number): string =>
-  (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') +
-  String.fromCharCode(65 + (index % 26));
+export function thingText({ name, quantity, day, category, outcome, tags, note }: Thing) {
+  const named = name && quantity > 1 ? t('spreadsheet.rows.several', { name, quantity }) : name;
+  const words = [category, outcome !== 'undecided' && t(`outcomes.${outcome}`), ...tags, note];
+  const detail = joined([day && formatDay(day), ...words.map((text) => text && shortCell(text))]);
+  return { title: named ?? thingsText(quantity), detail };
+}
 
 export const columnName = ({ heading, index }: Column) =>
   shortCell(heading) || t('spreadsheet.columns.unnamed', { letter: letterOf(index) });
-
-export const fieldText = (field: Field | null) =>
-  t(field ? `spreadsheet.fields.${field}` : 'spreadsheet.columns.ignored');
 
 /** "Qty → Quantity". */
 export const columnText = (column: Column) =>
   t('spreadsheet.columns.becomes', {
     heading: columnName(column),
-    field: fieldText(column.field),
+    field: t(`spreadsheet.roles.${column.role}`),
   });
 
-export const orderText = ({ order, day, lacksYear }: OrderQuestion['choices'][number]) =>
-  day ? formatDay(day, lacksYear ? 'dayMonth' : 'full') : t(`spreadsheet.ask.orders.${order}`);
+export const doubtText = ({ doubtfulColumns }: Plan) =>
+  t('spreadsheet.columns.unsure', {
+    list: [...new Set(doubtfulColumns.map(columnName))].join(', '),
+  });
 
-/** "1.200" as "1200" or "1.2", with no grouping that could be misread in turn. */
-export const decimalText = (example: string, mark: DecimalMark) =>
-  String(
-    Number(
-      withWesternDigits(example)
-        .replace(mark === '.' ? /[^\d.]/g : /[^\d,]/g, '')
-        .replace(',', '.'),
-    ),
-  );
+export function questionText({ topic, part, example = '', count = 0 }: Question) {
+  if (topic === 'only' && !example) return t('spreadsheet.ask.unmarked');
+  const key = topic === 'remarks' ? (part as (typeof ASKED_REMARKS)[number]) : topic;
+  return t(`spreadsheet.ask.${key}`, { example: shortCell(example), count });
+}
 
-export const monthChoices = ({ mayBeDay }: { mayBeDay: boolean }) =>
-  (['first', 'days', 'skip'] as const)
-    .filter((value) => value !== 'days' || mayBeDay)
-    .map((value) => ({ value, label: t(`spreadsheet.ask.monthChoices.${value}`) }));
+export function choiceText({ value, text, day, lacksYear, count }: Choice) {
+  if (text) return shortCell(text);
+  if (day) return formatDay(day, lacksYear ? 'dayMonth' : 'full');
+  if (count) return t('spreadsheet.replaceList', { count });
+  const outcome = OUTCOMES.find((one) => one === value);
+  const word = value as keyof typeof spreadsheet.choices;
+  return t(outcome ? `outcomes.${outcome}` : `spreadsheet.choices.${word}`);
+}
 
 export const thingsText = (count: number) => t('spreadsheet.things', { count });

@@ -1,5 +1,6 @@
 import { createImporter } from '@/application/spreadsheet/importer';
 import { categoryOf, tagsOf } from '@/domain/catalog';
+import { includedRows } from '@/domain/spreadsheet/plan';
 import { loadTranslations } from '@/i18n';
 import { refusalText } from '@/i18n/spreadsheetPhrases';
 import { selectRecords } from '@/services/sqlite/queries/records';
@@ -9,9 +10,9 @@ import { sourceOf } from './transferApp';
 loadTranslations();
 
 /** Adds the importer to a test app. A file is text, bytes or a byte source. */
-export function withImporter(app) {
+export function withImporter(app, locale = 'en-GB') {
   let next = null;
-  const importer = createImporter(app, { pick: async () => next });
+  const importer = createImporter(app, { pick: async () => next }, () => locale);
   const status = () => importer.task.status.getState();
   const past = () => app.store.read(({ imports }) => imports.list());
 
@@ -59,5 +60,18 @@ export function withImporter(app) {
 
 export const openImportApp = async (options = {}) => withImporter(await openTestApp(options));
 
-export const reasonsOf = ({ leftOut }) =>
-  Object.fromEntries(leftOut.map(({ row, reason }) => [row, reason]));
+/** Why rows are left out, by their numbers. */
+export const reasonsOf = ({ rows }) =>
+  Object.fromEntries(
+    rows.filter((row) => !row.included).map(({ number, remark }) => [number, remark]),
+  );
+
+export const thingsOf = ({ rows }) => includedRows(rows).map(({ thing }) => thing);
+
+export const questionOf = ({ questions }, topic) => questions.find((one) => one.topic === topic);
+
+/** What the preview wants the user to look at. */
+export const askedBy = ({ questions, doubtfulColumns }) => [
+  ...new Set(questions.filter(({ answer }) => answer === undefined).map(({ topic }) => topic)),
+  ...doubtfulColumns.map(({ key }) => key),
+];

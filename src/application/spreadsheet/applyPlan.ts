@@ -2,8 +2,12 @@ import type { Label } from '@/domain/catalog';
 import type { Day } from '@/domain/days';
 import { DEFAULT_DETAILS, isErased, thingsIn } from '@/domain/items';
 import { freshColor, type LabelKind, labelsOf } from '@/domain/labelForm';
-import type { Item } from '@/domain/records';
-import type { Entry, Plan } from '@/domain/spreadsheet/plan.types';
+import { importStamp, isTakenBack } from '@/domain/merge/imports';
+import { isSame } from '@/domain/merge/order';
+import { type Changes, type Item, nextStamp, type RecordOf, revise } from '@/domain/records';
+import { hashOf, piecesOf } from '@/domain/spreadsheet/ids';
+import { includedRows } from '@/domain/spreadsheet/plan';
+import type { Plan, ThingRow } from '@/domain/spreadsheet/plan.types';
 import type { Pause } from '@/domain/spreadsheet/worksheet';
 import { nameKey } from '@/domain/text';
 import type { Tables } from '@/services/types/store';
@@ -11,13 +15,7 @@ import type { App } from '../app';
 import { putLabels } from '../catalog/putLabels';
 import { readCatalog } from '../liveState/readCatalog';
 
-const BATCH_ITEMS = 1000;
-
-/**
- * The oldest stamp that will do. A device that imports the same file later then cannot overwrite
- * what was edited or deleted here, and an exported item gives way to its original.
- */
-const stampOver = (tombstone?: { updatedAt: number }) => (tombstone?.updatedAt ?? 0) + 1;
+const BATCH_ROWS = 1000;
 
 /** Makes the labels that are missing, and returns a function that gives a name's id. */
 async function addLabels(app: App, tables: Tables, importId: number, kind: LabelKind, plan: Plan) {
@@ -35,99 +33,126 @@ async function addLabels(app: App, tables: Tables, importId: number, kind: Label
   await tables.imports.addBatch(importId, {
     kind,
     things: 0,
-    stamps: added.map((one) => [one.id, one.updatedAt]),
+    log: { added: added.map(({ id }) => id) },
   });
   return (name: string | null) => (name && ids.get(nameKey(name))) || null;
 }
 
-async function addStartingCount({ records, imports }: Tables, importId: number, plan: Plan) {
-  const entries = plan.entries.filter(({ day }) => !day);
-  const id = plan.startingCountId;
-  const [stored] = await records.get('startingCount', [id]);
-  if (entries.length === 0 || (stored && !stored.deleted)) return 0;
-  const [count, updatedAt] = [thingsIn(entries), stampOver(stored)];
-  await records.put('startingCount', [
-    { id, updatedAt, deleted: false, count, day: plan.undated.day },
-  ]);
-  await imports.addBatch(importId, {
-    kind: 'startingCount',
-    things: count,
-    stamps: [[id, updatedAt]],
-  });
-  await imports.addCounted(
-    importId,
-    entries.map((entry) => entry.id),
-  );
-  return count;
+/** A record as it is added, and what changes in it if it is already here. */
+interface Write<R> {
+  id: string;
+  fresh?: Changes<R>;
+  changes?: Changes<R>;
 }
+
+/** Writes records and their line in the import's log. */
+async function writeBatch<K extends 'item' | 'startingCount'>(
+  { records, imports }: Tables,
+  { importId, key, stamp }: { importId: number; key: string; stamp: number },
+  kind: K,
+  writes: readonly Write<RecordOf<K>>[],
+  things: number,
+) {
+  // Read again, because sync may have brought some of them since the preview.
+  const ids = writes.map(({ id }) => id);
+  const stored = new Map((await records.get(kind, ids)).map((record) => [record.id, record]));
+  const added: RecordOf<K>[] = [];
+  const updated: [RecordOf<K>, RecordOf<K>][] = [];
+  for (const { id, fresh, changes = {} } of writes) {
+    const here = stored.get(id);
+    if (here && !isTakenBack(here)) {
+      const revised = revise(here, changes, stamp);
+      if (revised) updated.push([here, revised]);
+    } else if (fresh) {
+      const [updatedAt, imports] = [
+        nextStamp(here?.updatedAt ?? 0, stamp),
+        { ...here?.imports, [key]: true },
+      ];
+      added.push({ ...fresh, id, updatedAt, imports } as RecordOf<K>);
+    }
+  }
+  await records.put(kind, [...added, ...updated.map(([, after]) => after)], 'unsent', 'elsewhere');
+  const log = { key, added: added.map(({ id }) => id), updated };
+  await imports.addBatch(importId, { kind, things, log });
+}
+
+/** A blank cell erases nothing that was added in the app. */
+const withoutBlanks = (details: Changes<Item>) =>
+  Object.fromEntries(
+    Object.entries(details).filter(
+      ([field, value]) => !isSame(value, DEFAULT_DETAILS[field as 'name']),
+    ),
+  );
 
 /**
  * Writes a plan in short transactions, each with its line in the import's log, so that one cut
- * short can be finished or taken back. Returns how many things it added.
+ * short can be finished or taken back.
  */
 export async function applyPlan(app: App, fileName: string, plan: Plan, pause: Pause) {
   const now = app.clock.now();
   const { importId, categoryId, tagId } = await app.writeInBackground(async (tables) => {
     const id = await tables.imports.begin(fileName, now);
+    await tables.settings.save({ importMemory: plan.memory });
     return {
       importId: id,
       categoryId: await addLabels(app, tables, id, 'category', plan),
       tagId: await addLabels(app, tables, id, 'tag', plan),
     };
   });
+  const run = { importId, key: hashOf(app.newId()), stamp: importStamp(now) };
 
   const noons = new Map<Day, number>();
-  function itemOf(
-    { id, name, quantity, category, outcome, tags, note }: Entry,
-    day: Day,
-    updatedAt: number,
-  ): Item {
+  function writesOf({ thing, replaced = [] }: ThingRow): Write<Item>[] {
+    const { day, name, outcome, note, exported } = thing;
+    if (!day) return [];
     const noon = noons.get(day) ?? Math.min(app.calendar.noonOf(day), now);
     noons.set(day, noon);
-    return {
-      id,
+    const details = {
+      ...{
+        name,
+        outcome,
+        note,
+        deleted: false,
+        ...(!exported && { importedAs: thing.fingerprint }),
+      },
+      categoryId: categoryId(thing.category),
+      tagIds: thing.tags.flatMap((tag) => tagId(tag) ?? []),
+    };
+    const date = { day, removedAt: noon };
+    const fresh = {
       ...DEFAULT_DETAILS,
-      ...{ name, quantity, outcome, note, day, updatedAt },
-      categoryId: categoryId(category),
-      tagIds: tags.flatMap((tag) => tagId(tag) ?? []),
-      removedAt: noon,
+      ...details,
+      ...date,
       createdAt: noon,
       challengeRunId: null,
-      deleted: false,
     };
+    const [first] = replaced;
+    const changes = { ...withoutBlanks(details), ...(exported && first?.day !== day && date) };
+    // An item whose piece of a large quantity is no longer needed is deleted.
+    const writes = new Map<string, Write<Item>>(
+      replaced.map(({ id }) => [id, { id, changes: { deleted: true } }]),
+    );
+    for (const { id, quantity } of piecesOf({ ...thing, id: first?.id ?? thing.id })) {
+      const update = first && { ...(replaced.some(isErased) ? fresh : changes), quantity };
+      writes.set(id, { id, fresh: { ...fresh, quantity }, changes: update });
+    }
+    return [...writes.values()];
   }
 
-  let things = 0;
-  for (let at = 0; at < plan.entries.length; at += BATCH_ITEMS) {
-    const batch = plan.entries.slice(at, at + BATCH_ITEMS);
-    things += await app.writeInBackground(async ({ records, imports }) => {
-      // Read again, because sync may have brought some of them since the preview.
-      const found = await records.get(
-        'item',
-        batch.map(({ id }) => id),
-      );
-      const stored = new Map(found.map((item) => [item.id, item]));
-      const items = batch.flatMap((entry) => {
-        const here = stored.get(entry.id);
-        return entry.day && (!here || isErased(here))
-          ? itemOf(entry, entry.day, stampOver(here))
-          : [];
-      });
-      await records.put('item', items, 'unsent', 'elsewhere');
-      await imports.addBatch(importId, {
-        kind: 'item',
-        things: thingsIn(items),
-        stamps: items.map(({ id, updatedAt, createdAt }) => [id, updatedAt, createdAt]),
-      });
-      return thingsIn(items);
-    });
-    if (at + BATCH_ITEMS < plan.entries.length)
-      await pause((at + BATCH_ITEMS) / plan.entries.length);
+  const rows = includedRows(plan.rows).filter(({ thing }) => thing.day);
+  for (let at = 0; at < rows.length; at += BATCH_ROWS) {
+    if (at > 0) await pause(at / rows.length);
+    const batch = rows.slice(at, at + BATCH_ROWS);
+    const [writes, things] = [batch.flatMap(writesOf), thingsIn(batch.map(({ thing }) => thing))];
+    await app.writeInBackground((tables) => writeBatch(tables, run, 'item', writes, things));
   }
 
-  return app.write(async (tables) => {
-    const counted = await addStartingCount(tables, importId, plan);
+  await app.write(async (tables) => {
+    if (plan.list?.counted && plan.list.count > 0) {
+      const { id, counted: _counted, replaced: _replaced, ...list } = plan.list;
+      const fresh = { ...list, deleted: false };
+      await writeBatch(tables, run, 'startingCount', [{ id, fresh, changes: fresh }], list.count);
+    }
     await tables.imports.setState(importId, 'done');
-    return things + counted;
   });
 }

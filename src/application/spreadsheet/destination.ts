@@ -2,8 +2,11 @@ import { t } from 'i18next';
 import type { Destination } from '@/domain/spreadsheet/plan.types';
 import type { App } from '../app';
 
+/** Chooses the code page for text that is not Unicode. */
+export const deviceLocale = () => new Intl.DateTimeFormat().resolvedOptions().locale;
+
 export function destinationPhrases(): Destination['phrases'] {
-  const labels = { category: t('common.category'), tag: t('spreadsheet.fields.tags') };
+  const labels = { category: t('common.category'), tag: t('spreadsheet.roles.tags') };
   return {
     uncategorised: t('common.uncategorised'),
     inNote: (kind, names) => `${labels[kind]}: ${names}`,
@@ -17,12 +20,10 @@ export function destinationOf({ liveState, store, today }: App): Destination {
     today: today(),
     catalog,
     premium: settings.entitlement.premium,
-    findItems: (ids) => store.read(({ imports }) => imports.findItems(ids)),
+    memory: settings.importMemory,
+    items: (ids) => store.read(({ records }) => records.get('item', ids)),
     importedOn: (days) => store.read(({ imports }) => imports.importedOn(days)),
-    async hasStartingCount(id) {
-      const [record] = await store.read(({ records }) => records.get('startingCount', [id]));
-      return !!record && !record.deleted;
-    },
+    startingCounts: () => store.read(({ records }) => records.live('startingCount')),
     phrases: destinationPhrases(),
   };
 }

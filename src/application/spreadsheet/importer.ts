@@ -2,25 +2,26 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRest } from '@/domain/rest';
 import { planImport } from '@/domain/spreadsheet/plan';
 import type { Answers, Plan } from '@/domain/spreadsheet/plan.types';
-import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
-import { type Pause, type Worksheet, stage } from '@/domain/spreadsheet/worksheet';
+import { withAnswers } from '@/domain/spreadsheet/questions';
+import { readSpreadsheet, type Spreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
+import type { Pause } from '@/domain/spreadsheet/worksheet';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { PastImport } from '@/services/types/queries/imports';
 import type { App } from '../app';
 import { createTask, type Task, type TaskKind } from '../transfer/task';
 import { applyPlan } from './applyPlan';
-import { destinationOf } from './destination';
+import { destinationOf, deviceLocale } from './destination';
 import { takeBack } from './takeBack';
 
 export type ImportResult =
   /** The preview is up to date, and waits for `confirm` or `discard`. */
   | { phase: 'planned' }
   | { phase: 'imported'; things: number }
-  | { phase: 'takenBack'; fileName: string };
+  | { phase: 'takenBack'; fileName: string; staying: number };
 
 export interface Preview {
   fileName: string;
-  worksheets: readonly Worksheet[];
+  spreadsheet: Spreadsheet;
   /** Ahead of the plan's own while it is worked out again. */
   answers: Answers;
   plan: Plan;
@@ -39,7 +40,7 @@ export interface Importer {
   takeBack(past: PastImport): Promise<void>;
 }
 
-export function createImporter(app: App, files: FileExchange): Importer {
+export function createImporter(app: App, files: FileExchange, locale = deviceLocale): Importer {
   const task = createTask<ImportResult>();
   const preview = createStore<Preview | null>(() => null);
   const show = (next: Preview | null) => preview.setState(() => next, true);
@@ -66,12 +67,10 @@ export function createImporter(app: App, files: FileExchange): Importer {
       await run('reading', async (pause) => {
         show(null);
         const file = (await picking)!;
-        const worksheets = await readSpreadsheet(file, stage(pause, 0, 0.4)).finally(() =>
-          file.close(),
-        );
-        const plan = await planImport(worksheets, {}, destinationOf(app), stage(pause, 0.4, 1));
+        const spreadsheet = await readSpreadsheet(file, locale()).finally(() => file.close());
+        const plan = await planImport(spreadsheet, {}, destinationOf(app), pause);
         await pause(1);
-        show({ fileName: file.name, worksheets, answers: plan.answers, plan });
+        show({ fileName: file.name, spreadsheet, answers: {}, plan });
         return { phase: 'planned' };
       });
     },
@@ -79,15 +78,20 @@ export function createImporter(app: App, files: FileExchange): Importer {
     async answer(changes) {
       const shown = preview.getState();
       if (!shown) return;
-      // What was said about one sheet's columns and cells does not hold for another's.
+      // What was said about one sheet's cells does not hold for another's.
       show({
         ...shown,
-        answers: 'worksheet' in changes ? changes : { ...shown.answers, ...changes },
+        answers: withAnswers('worksheet' in changes ? {} : shown.answers, changes),
       });
       await run('reading', async (pause) => {
         // An answer given meanwhile finds the task busy, and is picked up here.
         for (let asked = preview.getState(); asked; asked = preview.getState()) {
-          const plan = await planImport(asked.worksheets, asked.answers, destinationOf(app), pause);
+          const plan = await planImport(
+            asked.spreadsheet,
+            asked.answers,
+            destinationOf(app),
+            pause,
+          );
           if (preview.getState() !== asked) continue;
           show({ ...asked, plan });
           break;
@@ -101,10 +105,8 @@ export function createImporter(app: App, files: FileExchange): Importer {
       if (!shown?.plan.things || phase() !== 'planned') return;
       await run('importing', async (pause) => {
         show(null);
-        return {
-          phase: 'imported',
-          things: await applyPlan(app, shown.fileName, shown.plan, pause).finally(app.showWrites),
-        };
+        await applyPlan(app, shown.fileName, shown.plan, pause).finally(app.showWrites);
+        return { phase: 'imported', things: shown.plan.things };
       });
     },
 
@@ -117,8 +119,8 @@ export function createImporter(app: App, files: FileExchange): Importer {
 
     takeBack: (past) =>
       run('takingBack', async (pause) => {
-        await takeBack(app, past, pause).finally(app.showWrites);
-        return { phase: 'takenBack', fileName: past.fileName };
+        const staying = await takeBack(app, past, pause).finally(app.showWrites);
+        return { phase: 'takenBack', fileName: past.fileName, staying };
       }),
   };
 }

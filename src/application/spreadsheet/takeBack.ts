@@ -1,46 +1,68 @@
 import { erasure } from '@/domain/items';
-import { photosOf } from '@/domain/recordPhotos';
-import type { Changes, Item } from '@/domain/records';
+import { EARLIER_IMPORT, importsOf, isOnlyImported, isTakenBack } from '@/domain/merge/imports';
+import type { Item, StartingCount } from '@/domain/records';
+import { reversal } from '@/domain/reversal';
 import type { Pause } from '@/domain/spreadsheet/worksheet';
 import type { ImportBatch, PastImport } from '@/services/types/queries/imports';
 import type { Tables } from '@/services/types/store';
 import type { App } from '../app';
 import { reviseRecords } from '../records';
 
-function removalOf(
-  item: Item,
-  [, updatedAt, createdAt]: ImportBatch['stamps'][number],
-): Changes<Item> {
-  if (item.deleted) return {};
-  if (item.updatedAt === updatedAt) return erasure(item);
-  // The original of an exported item has arrived since, by sync or from a backup.
-  if (item.createdAt !== createdAt && !item.id.startsWith('import-')) return {};
-  // Edited since, so these may be in no file. Recently deleted keeps them for a while.
-  return item.note || photosOf('item', item).length > 0 ? { deleted: true } : erasure(item);
+/** A record that was edited since, or that also came some other way, stays. */
+function withoutImport(record: Item | StartingCount, key: string) {
+  if (!isOnlyImported(record)) return {};
+  const imports = { ...importsOf(record), [key]: false };
+  if (!isTakenBack({ ...record, imports })) return { imports };
+  return { ...('quantity' in record && erasure(record)), deleted: true, imports };
 }
 
-async function removeBatch(tables: Tables, { kind, stamps }: ImportBatch, now: number) {
-  const byId = new Map(stamps.map((stamp) => [stamp[0], stamp]));
-  const ids = [...byId.keys()];
-  if (kind === 'item') {
-    return reviseRecords(tables, kind, ids, (item) => removalOf(item, byId.get(item.id)!), now);
+/** Returns how many of the things that the batch added are still here. */
+async function undoBatch(tables: Tables, { kind, log }: ImportBatch, now: number) {
+  const { key = EARLIER_IMPORT, added, updated = [] } = log;
+  if (kind === 'category' || kind === 'tag') {
+    const unused = await tables.imports.unused(kind, added);
+    await reviseRecords(tables, kind, unused, () => ({ deleted: true }), now);
+    return 0;
   }
-  const unwanted = kind === 'startingCount' ? ids : await tables.imports.unused(kind, ids);
-  return reviseRecords(tables, kind, unwanted, () => ({ deleted: true }), now);
+  // Stamped just after the record itself, so that this wins over nothing else on any device.
+  const versions = new Map(updated.map((pair) => [pair[0].id, pair]));
+  const revert = (record: Item | StartingCount) =>
+    reversal(kind, [...versions.get(record.id)!, record], now);
+  await reviseRecords(
+    tables,
+    kind,
+    [...versions.keys()],
+    (one) => (isTakenBack(one) ? {} : revert(one)),
+    0,
+  );
+  let staying = 0;
+  function remove(record: Item | StartingCount) {
+    const changes = withoutImport(record, key);
+    if (!record.deleted && !('deleted' in changes))
+      staying += 'count' in record ? record.count : record.quantity;
+    return changes;
+  }
+  await reviseRecords(tables, kind, added, remove, 0);
+  return staying;
 }
 
-/** Removes what an import added, last first, so its labels are looked at once its items are gone. */
+/**
+ * Undoes an import, last batch first, so its labels are looked at once its items are gone. Returns
+ * how many of its things stay.
+ */
 export async function takeBack(app: App, { id, things }: PastImport, pause: Pause) {
   await app.write(({ imports }) => imports.setState(id, 'takingBack'));
-  for (let removed = 0; ;) {
+  let staying = 0;
+  for (let undone = 0; ;) {
     const batch = await app.writeInBackground(async (tables) => {
       const last = await tables.imports.takeBatch(id);
-      if (last) await removeBatch(tables, last, app.clock.now());
+      if (last) staying += await undoBatch(tables, last, app.clock.now());
       return last;
     });
     if (!batch) break;
-    removed += batch.things;
-    if (removed < things) await pause(removed / things);
+    undone += batch.things;
+    if (undone < things) await pause(undone / things);
   }
   await app.write(({ imports }) => imports.forget(id));
+  return staying;
 }

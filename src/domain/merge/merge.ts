@@ -1,8 +1,9 @@
 import { uniteResumes } from '../challenges/gameCalendar';
 import { uniteTicks } from '../challenges/season';
-import { isErased } from '../items';
+import { erasure, isErased } from '../items';
 import type { RecordKind, RecordOf } from '../records';
 import { mergeFields } from './fields';
+import { mergeImported } from './imports';
 import { mergeEntries } from './journal';
 import { isSame, newerOf } from './order';
 
@@ -16,10 +17,14 @@ type Rule<R> = (a: R, b: R) => Merged<R>;
 
 const alone = <R>(record: R): Merged<R> => ({ record, rescued: [] });
 
+/** An erased item has no fields to give, and must take on no words. */
+const mergeItems = (a: RecordOf<'item'>, b: RecordOf<'item'>) =>
+  isErased(a) || isErased(b) ? newerOf(a, b) : mergeFields(a, b);
+
 /** The kinds that need more than a merge by field. */
 const RULES: { [K in RecordKind]?: Rule<RecordOf<K>> } = {
-  // An erased item has no fields to give, and must take on no words.
-  item: (a, b) => alone(isErased(a) || isErased(b) ? newerOf(a, b) : mergeFields(a, b)),
+  item: (a, b) => alone(mergeImported(a, b, mergeItems, erasure)),
+  startingCount: (a, b) => alone(mergeImported(a, b, mergeFields, () => ({ deleted: true }))),
   run: (a, b) =>
     alone({
       ...mergeFields(a, b),

@@ -17,5 +17,13 @@ export const tracked = z.object({
   changedAt: z.record(z.string(), moment).optional(),
 });
 
+/** A record that a spreadsheet can bring. */
+export const importable = tracked.extend({
+  /** Each import that added it, and whether that import still stands. */
+  imports: z.record(z.string(), z.boolean()).optional(),
+  /** A hash of what the file said, which tells a change in the file from an edit in the app. */
+  importedAs: id.optional(),
+});
+
 /** A bare file name, never a path: the folder that holds photos moves between app updates. */
 export const photoName = z.string().regex(/^[\w-]{1,100}\.jpg$/);

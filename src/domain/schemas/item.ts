@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { OUTCOMES } from '../outcomes';
-import { day, id, moment, photoName, textUpTo, tracked } from './fields';
+import { day, id, importable, moment, photoName, textUpTo } from './fields';
 
-export const itemSchema = tracked.extend({
+export const itemSchema = importable.extend({
   name: textUpTo(LIMITS.itemName).nullable(),
   quantity: z.int().min(1).max(LIMITS.quantity),
   categoryId: id.nullable(),

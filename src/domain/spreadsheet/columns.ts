@@ -1,157 +1,143 @@
-import { CSV_HEADINGS } from '../transfer/csv';
 import { looksLikeDate } from './dates';
-import { findHeadingRow, type Meaning, meaningOf, wordKey } from './headings';
+import { type Meaning, meaningOf } from './headings';
 import { firstOfMonth } from './partialDates';
 import { isQuantity } from './quantities';
-import { isFilled, type Worksheet } from './worksheet';
+import { TICKED, UNTICKED, wordKey } from './words';
+import { letterOf } from './worksheet';
 
-/** What the user can say that a column holds. */
-export const FIELDS = ['name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const;
-export type Field = (typeof FIELDS)[number] | 'id';
+/** What the user can say that a column holds. `only` picks the rows to import. */
+export const ROLES = [
+  'name',
+  'quantity',
+  'date',
+  'category',
+  'outcome',
+  'tags',
+  'note',
+  'only',
+  'none',
+] as const;
+export type Role = (typeof ROLES)[number] | 'id';
 
-/** Several columns can go into these. */
-const takesMany = (field: Field | null) => field === 'tags' || field === 'note';
+type Contents = 'dates' | 'ticks' | 'numbering' | 'numbers' | 'text';
 
 export interface Column {
-  /** From 0 for column A. */
+  /** Its heading, or else its letter. Columns of several sheets with one key share a role. */
+  key: string;
   index: number;
   heading: string;
+  meaning: Meaning | undefined;
+  contents: Contents;
   examples: string[];
-  /** Null leaves the column out. */
-  field: Field | null;
-  /** Its heading could be an outcome or a category, so it can be one of several quantities. */
-  isPart: boolean;
+  role: Role;
 }
 
-export interface Layout {
-  /** -1 when the sheet has no headings. */
-  headingRow: number;
-  /** Those with anything under the heading. */
-  columns: Column[];
-  /** The headings did not settle every column that matters, so the user should look. */
-  unsure: boolean;
-  /** It has every heading of the app's own export, so its text is read exactly. */
-  ownExport: boolean;
-}
+/**
+ * The first column that fits a line takes its role, unless that role or the one in `without` is
+ * taken. A line with no heading is for headings that are not known. A guess is asked about.
+ */
+const SUGGESTIONS: {
+  role: Role;
+  heading?: Meaning;
+  holds?: Contents;
+  without?: Role;
+  guess?: true;
+}[] = [
+  { role: 'date', heading: 'dateGone' },
+  ...(['id', 'name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const).map(
+    (role) => ({ role, heading: role }),
+  ),
+  { role: 'date', heading: 'day', holds: 'dates' },
+  { role: 'date', heading: 'things', holds: 'dates' },
+  { role: 'date', heading: 'tallied', holds: 'dates' },
+  { role: 'date', heading: 'done', holds: 'dates' },
+  { role: 'name', heading: 'things', holds: 'text' },
+  { role: 'name', heading: 'tallied', holds: 'text', without: 'quantity' },
+  { role: 'name', heading: 'description' },
+  { role: 'note', heading: 'description' },
+  { role: 'category', heading: 'place' },
+  { role: 'tags', heading: 'place' },
+  { role: 'quantity', heading: 'things', holds: 'numbers' },
+  { role: 'quantity', heading: 'number', holds: 'numbers' },
+  { role: 'quantity', heading: 'tallied', holds: 'numbers', without: 'name' },
+  { role: 'quantity', holds: 'numbers', without: 'name', guess: true },
+  { role: 'quantity', heading: 'amount', holds: 'numbers', guess: true },
+  { role: 'quantity', heading: 'value', holds: 'numbers', without: 'name' },
+  { role: 'quantity', heading: 'done', holds: 'numbers', without: 'name', guess: true },
+  { role: 'date', holds: 'dates', guess: true },
+  { role: 'name', holds: 'text', guess: true },
+  { role: 'only', heading: 'done', guess: true },
+  { role: 'only', heading: 'things', holds: 'ticks', guess: true },
+  { role: 'only', heading: 'kept', holds: 'ticks', guess: true },
+];
 
-const SAMPLE_CELLS = 40;
-const MOST_COLUMNS = 60;
+/** Its heading could be an outcome or a category, so it can be one of a tally's several quantities. */
+export const isPart = ({ heading, meaning }: Column) =>
+  heading !== '' && (!meaning || meaning === 'tallied');
 
-/** Figures under these headings may be things, so they are never passed over without a word. */
-const COUNTING: Meaning[] = ['quantity', 'things', 'tallied', 'amount'];
-
-type Contents = 'dates' | 'numbering' | 'numbers' | 'text';
-
-function contentsOf(sample: readonly string[]): Contents {
-  const most = (test: (cell: string) => boolean) => sample.filter(test).length * 2 >= sample.length;
-  if (most((cell) => looksLikeDate(firstOfMonth(cell) ?? cell))) return 'dates';
-  if (sample.length > 2 && sample.every((cell, row) => cell === `${row + 1}`)) return 'numbering';
-  return most(isQuantity) ? 'numbers' : 'text';
-}
-
-type Candidate = Column & { meaning: Meaning | undefined; contents: Contents };
-
-/** Gives columns their fields, the clearest headings first. Returns whether any is in doubt. */
-function assignFields(columns: readonly Candidate[]) {
-  const has = (field: Field) => columns.some((column) => column.field === field);
-  function assign(field: Field, meaning: Meaning | undefined, ...contents: Contents[]) {
-    const fitting = columns.filter(
-      (column) =>
-        !column.field &&
-        column.meaning === meaning &&
-        (contents.length === 0 || contents.includes(column.contents)),
-    );
-    const taken = fitting.slice(0, has(field) && !takesMany(field) ? 0 : 1);
-    for (const column of taken) column.field = field;
-    return taken.length > 0;
-  }
-
-  for (const field of ['id', ...FIELDS] as const) assign(field, field);
-  assign('date', 'day', 'dates');
-  assign('date', 'things', 'dates');
-  assign('date', 'tallied', 'dates');
-  assign('name', 'things', 'text');
-  if (!has('name') && !has('quantity')) assign('name', 'tallied', 'text');
-  assign('name', 'description');
-  assign('note', 'description');
-  assign('category', 'place');
-  assign('tags', 'place');
-  const counts: Contents[] = has('name') ? ['numbers'] : ['numbers', 'numbering'];
-  assign('quantity', 'things', ...counts);
-  assign('quantity', 'number', 'numbers');
-
-  // A tally can have a column for each outcome or category. A lone one beside a total is not that.
-  const parts = columns.filter(
-    ({ isPart, field, contents }) => isPart && !field && counts.includes(contents),
+/** The columns that must give up a role for this one to have it. */
+export const rivalsFor = (role: Role, column: Column, columns: readonly Column[]) =>
+  columns.filter(
+    (other) =>
+      other.role === role &&
+      !['tags', 'note', 'none'].includes(role) &&
+      !(role === 'quantity' && isPart(column) && isPart(other)),
   );
-  const isBreakdown =
-    !has('name') &&
-    !has('quantity') &&
-    (parts.length > 1 || !columns.some(({ meaning }) => meaning === 'amount'));
-  if (isBreakdown) for (const part of parts) part.field = 'quantity';
-
-  const guessed = [
-    isBreakdown && parts.some(({ meaning }) => !meaning),
-    assign('date', undefined, 'dates'),
-    assign('quantity', 'amount', ...counts),
-    !has('name') && assign('quantity', undefined, ...counts),
-    !has('quantity') && assign('name', undefined, 'text'),
-  ];
-  // With no headings, a list still has its names.
-  if (columns.every(({ heading }) => !heading)) assign('name', undefined, 'text');
-  const passedOver = ({ field, meaning, contents }: Candidate) =>
-    !field &&
-    counts.includes(contents) &&
-    (meaning
-      ? COUNTING.includes(meaning) && !(meaning === 'amount' && has('name'))
-      : !has('quantity'));
-  return guessed.includes(true) || columns.some(passedOver) || !isEnough(columns);
-}
 
 /** One of a name, a quantity or a date is enough. */
 export const isEnough = (columns: readonly Column[]) =>
-  columns.some(({ field }) => field === 'name' || field === 'quantity' || field === 'date');
+  columns.some(({ role }) => role === 'name' || role === 'quantity' || role === 'date');
 
-/** The changes that give a column a field, taking it from any column that had it alone. */
-export function reassign(columns: readonly Column[], index: number, field: Field | null) {
-  const joins = field === 'quantity' && columns.some((one) => one.index === index && one.isPart);
-  const displaced = columns.filter(
-    (other) => other.field === field && !takesMany(field) && !(joins && other.isPart),
-  );
-  return { ...Object.fromEntries(displaced.map((other) => [other.index, null])), [index]: field };
+function contentsOf(sample: readonly string[], meaning?: Meaning): Contents {
+  const most = (test: (cell: string) => boolean) => sample.filter(test).length * 2 >= sample.length;
+  if (most((cell) => looksLikeDate(firstOfMonth(cell) ?? cell))) return 'dates';
+  const counts = sample.length > 2 && sample.every((cell, row) => cell === `${row + 1}`);
+  if (counts && meaning === 'number') return 'numbering';
+  if (most(isQuantity)) return 'numbers';
+  return sample.map(wordKey).every((key) => TICKED.test(key) || UNTICKED.test(key))
+    ? 'ticks'
+    : 'text';
 }
 
-/** Finds the headings of sheets that are laid out alike, and what each column holds. */
-export function layoutOf(worksheets: readonly Worksheet[]): Layout {
+const SAMPLE_CELLS = 40;
+const MOST_COLUMNS = 100;
+
+/** The columns that have anything under their heading, with no roles yet. */
+export function findColumns(headings: readonly string[], rows: readonly string[][]): Column[] {
   const samples: string[][] = [];
-  const headingRows = worksheets.map(({ rows }) => findHeadingRow(rows));
-  worksheets.forEach(({ rows }, worksheet) => {
-    for (let row = (headingRows[worksheet] ?? -1) + 1; row < rows.length; row++) {
-      rows[row]?.forEach((cell, index) => {
-        if (!cell || index >= MOST_COLUMNS) return;
-        const sample = (samples[index] ??= []);
-        if (sample.length < SAMPLE_CELLS) sample.push(cell);
-      });
-    }
-  });
-  const headingRow = headingRows[0] ?? -1;
-  const headings = worksheets[0]?.rows[headingRow] ?? [];
-  const candidates = samples.flatMap((sample, index): Candidate => {
+  for (const cells of rows) {
+    cells.slice(0, MOST_COLUMNS).forEach((cell, index) => {
+      if (cell && (samples[index] ??= []).length < SAMPLE_CELLS) samples[index].push(cell);
+    });
+  }
+  return samples.flatMap((sample, index) => {
     const heading = headings[index] ?? '';
-    const examples = [...new Set(sample)].slice(0, 3);
-    const [meaning, contents] = [meaningOf(heading), contentsOf(sample)];
-    const isPart = heading !== '' && (!meaning || meaning === 'tallied');
-    return { index, heading, examples, isPart, field: null, meaning, contents };
+    const key = heading && headings.indexOf(heading) === index ? heading : letterOf(index);
+    const [meaning, examples] = [meaningOf(heading), [...new Set(sample)].slice(0, 3)];
+    const contents = contentsOf(sample, meaning);
+    return { key, index, heading, meaning, examples, contents, role: 'none' };
   });
-  // One known word under other rows may be just another row of a list with no headings.
-  const loneHeading =
-    headings.filter(Boolean).length === 1 && worksheets[0]?.rows.findIndex(isFilled) !== headingRow;
-  const unsure = assignFields(candidates) || loneHeading;
-  const keys = headings.map(wordKey);
-  return {
-    headingRow,
-    unsure,
-    columns: candidates.map(({ meaning: _meaning, contents: _contents, ...column }) => column),
-    ownExport: CSV_HEADINGS.every((heading) => keys.includes(heading)),
-  };
+}
+
+/** Gives the columns their roles, and returns those that could be read another way. */
+export function suggestRoles(columns: readonly Column[]): Column[] {
+  const has = (role?: Role) => columns.some((column) => column.role === role);
+  const guessed: Column[] = [];
+  for (const { role, heading, holds, without, guess } of SUGGESTIONS) {
+    for (const column of columns) {
+      const fits = column.meaning === heading && (!holds || holds === column.contents);
+      const isFree = column.role === 'none' && rivalsFor(role, column, columns).length === 0;
+      if (!fits || !isFree || has(without)) continue;
+      column.role = role;
+      if (guess) guessed.push(column);
+    }
+  }
+  const mayCount: (Meaning | undefined)[] = ['quantity', 'things', 'tallied'];
+  if (!has('name')) mayCount.push('amount');
+  if (!has('quantity')) mayCount.push(undefined);
+  const mayMatter = ({ contents, meaning }: Column) =>
+    contents === 'numbers'
+      ? mayCount.includes(meaning)
+      : contents === 'dates' || contents === 'ticks';
+  return columns.filter((one) => guessed.includes(one) || (one.role === 'none' && mayMatter(one)));
 }

@@ -1,26 +1,12 @@
 import { addDays, type Day, isDay } from '../days';
 import { withWesternDigits } from '../numbers';
 import { foldForSearch } from '../text';
+import { MONTHS } from './words';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** How month names begin in English, German, French, Spanish, Italian, Dutch and Portuguese. */
-const MONTHS = [
-  /^(jan|ene|gen)/,
-  /^fe[bv]/,
-  /^(mar|maa|mrt|mrz)/,
-  /^a[pvb]r/,
-  /^(ma[yig]|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|aou|ago)/,
-  /^se[pt]/,
-  /^(o[ckt]t|out)/,
-  /^nov/,
-  /^(de[cz]|dic)/,
-];
-const TIME = /(?:t|,?\s+(?:at\s+)?)\d{1,2}(?::\d\d|\s*[ap]m).*$/i;
+const TIME = /(?:^|t|,?\s+(?:at\s+)?)\d{1,2}(?::\d\d|\s*[ap]m).*$/i;
 /** Spreadsheets store a date as the number of days since this one. */
 const SERIAL_START = '1899-12-30';
 
@@ -45,7 +31,8 @@ function partsOf(cell: string): Parts | null {
   // From the end, since a weekday comes first and the French "mardi" begins like March.
   const month = words
     .reverse()
-    .map((word) => MONTHS.findIndex((start) => start.test(word)) + 1)
+    .filter((word) => word.length >= 3)
+    .map((word) => MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1)
     .find(Boolean);
   if (month) return numbers.length === 1 || numbers.length === 2 ? { numbers, month } : null;
   const fits = numbers.length === 3 || (numbers.length === 2 && /\d[/-]\d|\d\.\d+\./.test(text));
@@ -91,10 +78,10 @@ const isReadable = (readings: Readings) => DATE_ORDERS.some((order) => readings[
 export const looksLikeDate = (cell: string) => isReadable(readDate(cell, LEAP_YEAR));
 
 /** Asked when the file does not settle the order of day and month. */
-export interface OrderQuestion {
+interface OrderQuestion {
   example: string;
   /** What the example is under each order. Null when it is no date that way. */
-  choices: { order: DateOrder; day: Day | null; lacksYear: boolean }[];
+  choices: { value: DateOrder; day: Day | null; lacksYear: boolean }[];
 }
 
 /** The one order that reads every date of a file, or the question that settles it. */
@@ -111,7 +98,7 @@ export function settleOrder(dates: ReadonlyMap<string, Readings>): DateOrder | O
   const [example, days] = shown;
   return {
     example,
-    choices: orders.map((order) => ({ order, day: days[order], lacksYear: days.lacksYear })),
+    choices: orders.map((order) => ({ value: order, day: days[order], lacksYear: days.lacksYear })),
   };
 }
 

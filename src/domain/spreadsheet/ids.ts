@@ -1,37 +1,53 @@
 import MurmurHash3 from 'imurmurhash';
+import type { Day } from '../days';
+import { LIMITS } from '../limits';
+import { nameKey } from '../text';
+import type { Thing } from './plan.types';
 
-const SEEDS = [1, 2];
-const MADE_HERE = /^([0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|import-[\w-]{16,80})$/i;
-const ANY_WITH_HYPHEN = /^\w[\w-]{0,40}-[\w-]{1,40}$/;
+// Stored ids and fingerprints come from these, also those of 1.1.0, so their results must not change.
 
-/** 64 bits of a text that comes in parts. */
-export function createFingerprint() {
-  const hashes = SEEDS.map((seed) => new MurmurHash3('', seed));
-  return {
-    add: (text: string) => hashes.forEach((hash) => hash.hash(text)),
-    read: () => hashes.map((hash) => hash.result().toString(16).padStart(8, '0')).join(''),
-  };
-}
+/** 64 bits of a text. */
+export const hashOf = (text: string) =>
+  [1, 2].map((seed) => new MurmurHash3(text, seed).result().toString(16).padStart(8, '0')).join('');
+
+const plain = (text: string | null) => (text ? nameKey(text).replace(/\s+/g, ' ') : '');
+
+export const nameHash = (name: string | null) => hashOf(plain(name));
+
+/** `outcome` is the word in the file, so that a different answer about it changes nothing. */
+export const fingerprintOf = (
+  {
+    quantity,
+    name,
+    category,
+    tags,
+    note,
+  }: Pick<Thing, 'quantity' | 'name' | 'category' | 'tags' | 'note'>,
+  outcome: string,
+) =>
+  hashOf(JSON.stringify([quantity, outcome, ...[name, category, tags.join(';'), note].map(plain)]));
 
 /**
- * Gives a row the same id on every device and in every import, so that nothing is added twice. A
- * row of the app's own export keeps its id. Any other is known by what it says, and by how many
- * equal rows came before it.
+ * An imported item's id is this and a number. The hash is of its name, or in 1.1.0 its fingerprint.
+ * The day comes first, so that a day's items are side by side in the index.
  */
-export function createRowIds(ownExport: boolean) {
-  const seen = new Map<string, number>();
-  function count(key: string) {
-    seen.set(key, (seen.get(key) ?? 0) + 1);
-    return seen.get(key);
-  }
-  return (written: string, day: string, contents: () => unknown[]) => {
-    // A column that numbers its rows 1, 2, 3 would match the rows of any other such file.
-    const isId = MADE_HERE.test(written) || (ownExport && ANY_WITH_HYPHEN.test(written));
-    if (isId && count(written) === 1) return written;
-    const fingerprint = createFingerprint();
-    fingerprint.add(JSON.stringify(contents()));
-    // The day comes first, so that rows in order of date are stored side by side in the index.
-    const stem = `import-${day.replace(/-/g, '')}-${fingerprint.read()}`;
-    return `${stem}-${count(stem)}`;
+export const stemOf = (day: Day | null, hash: string) =>
+  `import-${(day ?? '').replace(/-/g, '')}-${hash}`;
+
+/** A large quantity is stored as several items. */
+export const piecesOf = ({ id, quantity }: Pick<Thing, 'id' | 'quantity'>) =>
+  Array.from({ length: Math.ceil(quantity / LIMITS.quantity) }, (_, index) => ({
+    id: index ? `${id}-part${index + 1}` : id,
+    quantity: Math.min(quantity - index * LIMITS.quantity, LIMITS.quantity),
+  }));
+
+/** Returns a function that gives a stem's next id that is not taken. */
+export function createNumbering(taken: ReadonlySet<string> = new Set()) {
+  const last = new Map<string, number>();
+  return (stem: string) => {
+    let number = (last.get(stem) ?? 0) + 1;
+    while (taken.has(`${stem}-${number}`)) number++;
+    last.set(stem, number);
+    return `${stem}-${number}`;
   };
 }

@@ -1,7 +1,7 @@
 import { type LabelKind, labelsOf, NAME_LIMIT } from '../labelForm';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
-import type { Destination, Entry, Labels } from './plan.types';
+import type { Destination, Thing, Labels } from './plan.types';
 
 /** A column with more different names than this is free text, and would swamp every picker. */
 const MOST_NEW_LABELS = 200;
@@ -48,14 +48,14 @@ export function createLabelling({ catalog, premium, phrases }: Destination, ownE
   return {
     newLabels,
     inNotes,
-    /** Rewrites an entry's category, tags and note. */
-    label(entry: Entry) {
-      const lines = [entry.note];
-      const { category } = entry;
+    /** Rewrites a thing's category, tags and note. */
+    label(thing: Thing) {
+      const lines = [thing.note];
+      const { category } = thing;
       const named = category && !noCategory.includes(nameKey(category)) ? [category] : [];
-      entry.category = sort('category', named, lines)[0] ?? null;
-      entry.tags = sort('tag', entry.tags, lines);
-      entry.note = lines.filter(Boolean).join('\n') || null;
+      thing.category = sort('category', named, lines)[0] ?? null;
+      thing.tags = sort('tag', thing.tags, lines);
+      thing.note = lines.filter(Boolean).join('\n') || null;
     },
   };
 }

@@ -1,105 +1,144 @@
-import type { Day } from '../days';
 import { dayUpTo } from '../forms';
+import { thingsIn } from '../items';
 import { LIMITS } from '../limits';
 import { lengthOf } from '../text';
 import { isEnough } from './columns';
-import { readEntries } from './entries';
 import { createLabelling } from './labels';
-import type { Answers, Destination, Entry, Plan } from './plan.types';
-import { findRepeats } from './repeats';
+import { matchExported, matchImported } from './matches';
 import {
-  checkLimit,
-  eachInTurn,
-  type Pause,
-  refuseSpreadsheet,
-  type Worksheet,
-  stage,
-} from './worksheet';
+  type Answers,
+  ASKED_REMARKS,
+  type Destination,
+  type Plan,
+  type Remark,
+  type Row,
+  type ThingRow,
+} from './plan.types';
+import { answerTo, type Ask, choicesOf, withAnswers } from './questions';
+import type { Spreadsheet } from './readSpreadsheet';
+import { createRowReader } from './rows';
 import { settleSpellings } from './spellings';
-import { chooseWorksheets, openTable } from './table';
+import { chooseTables, linesOf } from './table';
 import { placeUndated } from './undated';
+import { checkLimit, eachInTurn, type Pause, stage } from './worksheet';
 
-const emptyPlan = (answers: Answers, today: Day): Plan => ({
-  answers,
-  questions: { outcomes: [] },
-  waiting: true,
-  columns: [],
-  unsureOfColumns: false,
-  entries: [],
-  leftOut: [],
-  things: 0,
-  span: null,
-  undated: { things: 0, choice: 'startingCount', day: today, anyDated: false },
-  startingCountId: '',
-  bareDates: 0,
-  equalRows: 0,
-  editedRows: 0,
-  newLabels: { category: [], tag: [] },
-  inNotes: { category: [], tag: [] },
-});
+export const includedRows = (rows: readonly Row[]) =>
+  rows.filter((row): row is ThingRow => row.included && !!row.thing);
 
-function add(plan: Plan, entry: Entry) {
-  const { day, quantity } = entry;
-  plan.entries.push(entry);
-  plan.things += quantity;
-  if (!entry.dated) plan.undated.things += quantity;
-  if (!day) return;
-  const [first, last] = plan.span ?? [day, day];
-  plan.span = [day < first ? day : first, day > last ? day : last];
+/** Settles which of these rows come in: by a tap on the row, or else by the answer for its remark. */
+function decide(rows: readonly Row[], answers: Answers, ask: Ask) {
+  const countOf = (remark: Remark) => rows.filter((row) => row.remark === remark).length;
+  const wanted = new Set<Remark | undefined>([undefined, 'bareFigure']);
+  for (const part of ASKED_REMARKS.filter(countOf)) {
+    const [count, choices] = [countOf(part), choicesOf('skip', 'include')];
+    // Only a hidden row could as well be meant.
+    const unanswered = part === 'hidden' ? { suggestion: 'skip' } : { answer: 'skip' };
+    if (ask({ topic: 'remarks', part, count, choices, ...unanswered }) !== 'skip') wanted.add(part);
+  }
+  const [count, choices] = [countOf('changed'), choicesOf('update', 'add', 'skip')];
+  const changed = count && ask({ topic: 'changed', count, choices, suggestion: 'update' });
+  if (changed !== 'skip') wanted.add('changed');
+  for (const row of rows) {
+    if (row.remark === 'changed' && changed === 'add') row.replaced = undefined;
+    row.included = !!row.thing && (answers.rows?.[row.key] ?? wanted.has(row.remark));
+  }
+}
+
+function summarise(plan: Plan) {
+  const rows = includedRows(plan.rows);
+  const things = rows.map(({ thing }) => thing);
+  checkLimit(
+    'items',
+    things.reduce((sum, one) => sum + Math.ceil(one.quantity / LIMITS.quantity), 0),
+  );
+  plan.things = thingsIn(things);
+  plan.replaced = thingsIn(rows.flatMap((row) => row.replaced ?? []).filter((one) => !one.deleted));
+  const days = [...new Set(things.flatMap(({ day }) => day ?? []))].sort();
+  if (days[0]) plan.span = [days[0], days.at(-1)!];
+  if (plan.list?.counted) {
+    plan.list.count = thingsIn(things.filter(({ day }) => !day));
+    if (plan.list.count > 0) plan.replaced += plan.list.replaced ?? 0;
+    checkLimit('startingCount', plan.list.count);
+  } else if (plan.list) plan.memory.list = plan.list;
 }
 
 /** Works out what importing would do. It writes nothing. */
 export async function planImport(
-  worksheets: readonly Worksheet[],
-  answers: Answers,
+  file: Spreadsheet,
+  given: Answers,
   destination: Destination,
   pause: Pause,
 ): Promise<Plan> {
-  const { today } = destination;
-  const { question, worksheet, chosen } = chooseWorksheets(worksheets, answers.worksheet);
-  const plan = emptyPlan({ ...answers, worksheet }, today);
-  plan.questions.worksheet = question;
-  if (chosen.length === 0) return plan;
+  const { today, memory } = destination;
+  const noLabels = { category: [], tag: [] };
+  const plan: Plan = {
+    ...{ questions: [], waiting: true, columns: [], doubtfulColumns: [], rows: [] },
+    ...{ things: 0, replaced: 0, newLabels: noLabels, inNotes: noLabels, memory: { ...memory } },
+  };
+  let answers = given;
+  const ask: Ask = (question) => {
+    const answer = answerTo(question, answers) ?? question.answer;
+    plan.questions.push({ ...question, answer });
+    return answer ?? question.suggestion;
+  };
+  const isOpen = () => plan.questions.some((one) => (one.answer ?? one.suggestion) === undefined);
 
-  const table = openTable(chosen, answers.fields);
-  if (table.columns.length === 0 && !question) refuseSpreadsheet({ code: 'onlyHeadings' });
-  plan.columns = table.columns;
-  plan.unsureOfColumns = table.unsure && !answers.fields;
-  if (!isEnough(table.columns)) return plan;
+  const [own] = file.readings;
+  const codePage = own && ask({ topic: 'codePage', choices: file.readings, answer: own.value });
+  const tables = chooseTables(file.worksheets(codePage), ask);
+  const headings = [...new Set(tables.flatMap((table) => table.headings))].join('\n');
+  answers = withAnswers(memory.byHeadings[headings] ?? {}, given);
+  const { roles, outcomes, only } = answers;
+  if (headings && (roles || outcomes || only)) {
+    plan.memory.byHeadings = { ...memory.byHeadings, [headings]: { roles, outcomes, only } };
+  }
+  const columns = tables.flatMap((table) => table.columns);
+  const chosenRoles = new Map(Object.entries(roles ?? {}));
+  for (const column of columns) column.role = chosenRoles.get(column.key) ?? column.role;
+  plan.columns = columns.filter((one) => one === columns.find(({ key }) => key === one.key));
+  plan.doubtfulColumns = roles ? [] : tables.flatMap(({ doubtful }) => doubtful);
+  if (!isEnough(columns)) return plan;
 
-  const { questions, spellings } = await settleSpellings(table, answers, stage(pause, 0, 0.2));
-  Object.assign(plan.questions, questions);
-  if (!spellings) return plan;
-
-  const read = await readEntries(table, spellings, { ...answers, today }, stage(pause, 0.2, 0.6));
-  Object.assign(plan, { waiting: false, bareDates: read.bareDates });
-  plan.leftOut = table.leftOut.concat(read.leftOut);
-  Object.assign(plan, await placeUndated(read.entries, answers, today, stage(pause, 0.6, 0.6)));
-
-  const { startingCountId } = plan;
-  const { reasons, ...repeats } = await findRepeats(
-    read.entries,
-    { ...answers, startingCountId },
-    destination,
-    stage(pause, 0.6, 0.9),
+  await pause(0.1);
+  const lines = tables.flatMap(linesOf);
+  const spellings = settleSpellings(
+    lines.filter(({ apart }) => !apart),
+    today,
+    ask,
   );
-  Object.assign(plan, repeats);
-  const labelling = createLabelling(destination, table.ownExport);
-  let lastLeftOut: Entry['source'] | undefined;
-  await eachInTurn(read.entries, stage(pause, 0.9, 1), (entry) => {
-    if (entry.day && !reasons.has(entry)) labelling.label(entry);
-    const tooLong = entry.day && lengthOf(entry.note ?? '') > LIMITS.itemNote;
-    const reason = reasons.get(entry) ?? (tooLong && 'longNote');
-    if (!reason) return add(plan, entry);
-    // The parts of a split row are one row to the user.
-    if (entry.source !== lastLeftOut) plan.leftOut.push({ ...entry.source, reason });
-    lastLeftOut = entry.source;
-  });
+  if (isOpen()) return plan;
+  const readers = new Map(tables.map((table) => [table, createRowReader(table, spellings, today)]));
+  const rows: Row[] = [];
+  await eachInTurn(lines, stage(pause, 0.2, 0.6), (line) =>
+    rows.push(...readers.get(line.table)!(line)),
+  );
+  decide(rows, answers, ask);
 
-  const { things, choice, day } = plan.undated;
-  if (choice === 'startingCount') checkLimit('startingCount', things);
-  // The rest stands, so that the question stays in view. A browser lets any date be typed.
-  const unplaced = things > 0 && !(choice && dayUpTo(today).safeParse(day).success);
-  if (unplaced) return { ...plan, waiting: true, entries: [], things: 0 };
-  return { ...plan, newLabels: labelling.newLabels, inNotes: labelling.inNotes };
+  const remarksInFile = new Map(rows.map((row) => [row, row.remark]));
+  // A row that only a tap leaves out is matched too, so that the tap changes no other row.
+  const offered = () =>
+    rows.filter((row): row is ThingRow => !!row.thing && (row.included || !remarksInFile.get(row)));
+  plan.list = await placeUndated(offered(), answers, destination, ask);
+  // A browser lets any date be typed.
+  if (isOpen() || (plan.list && !dayUpTo(today).safeParse(plan.list.day).success)) return plan;
+  await matchExported(offered(), destination, stage(pause, 0.6, 0.7));
+  await matchImported(offered(), destination, stage(pause, 0.7, 0.9));
+  const matched = rows.filter((row) => row.remark !== remarksInFile.get(row));
+  // Putting back a row that the file leaves out does not also say to add it a second time.
+  for (const row of matched) if (remarksInFile.get(row)) row.key += ' again';
+  decide(matched, answers, ask);
+
+  const { label, ...labels } = createLabelling(
+    destination,
+    tables.some((one) => one.ownExport),
+  );
+  await eachInTurn(includedRows(rows), stage(pause, 0.9, 1), (row) => {
+    if (!row.thing.day) return;
+    label(row.thing);
+    if (lengthOf(row.thing.note ?? '') <= LIMITS.itemNote) return;
+    Object.assign(row, { remark: 'longNote', thing: undefined, included: false });
+  });
+  Object.assign(plan, { ...labels, rows, waiting: false });
+  summarise(plan);
+  return plan;
 }

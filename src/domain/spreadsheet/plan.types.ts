@@ -1,90 +1,87 @@
 import type { Catalog } from '../catalog';
 import type { Day } from '../days';
+import type { LabelKind } from '../labelForm';
 import type { Outcome } from '../outcomes';
-import type { Item } from '../records';
-import type { Column, Field } from './columns';
-import type { DateOrder, OrderQuestion } from './dates';
+import type { Item, StartingCount } from '../records';
+import type { Column, Role } from './columns';
+import type { DateOrder } from './dates';
 import type { DecimalMark } from './quantities';
-
-export const UNDATED_CHOICES = ['startingCount', 'day', 'rowAbove'] as const;
-type UndatedChoice = (typeof UNDATED_CHOICES)[number];
+import type { OutcomeMeaning } from './words';
 
 /** What the user has chosen in the preview. */
 export interface Answers {
+  codePage?: string;
   worksheet?: number | 'all';
-  /** By the column's index. */
-  fields?: Record<number, Field | null>;
+  /** By the column's key. */
+  roles?: Record<string, Role>;
   order?: DateOrder;
   year?: number;
-  decimal?: DecimalMark;
-  /** By the `key` of the question. */
-  outcomes?: Record<string, Outcome>;
-  undated?: UndatedChoice;
-  /** The day for rows with no date, or on which their starting count began. */
-  undatedDay?: Day;
-  /** Counts 1 for a date with no name and a blank quantity. In a tally that is a day of nothing. */
-  countBareDates?: boolean;
   /** For cells such as "Feb-26": the month's first day, a day with no year, or left out. */
   months?: 'first' | 'days' | 'skip';
-  /** Adds rows that are equal to ones imported before. */
-  addEqual?: boolean;
-  /** Leaves out rows that look like edits of ones imported before. */
-  skipEdited?: boolean;
+  decimal?: DecimalMark;
+  /** These two are by a cell's `wordKey`. */
+  outcomes?: Record<string, OutcomeMeaning>;
+  only?: Record<string, 'include' | 'skip'>;
+  undated?: 'startingCount' | 'day' | 'rowAbove';
+  /** The day for rows with no date, or on which their starting count began. */
+  undatedDay?: Day;
+  /** The id of the undated list that this one replaces, or "none". */
+  replaces?: string;
+  changed?: 'update' | 'add' | 'skip';
+  /** For all the rows with one remark, and then for single rows by their key. */
+  remarks?: Partial<Record<Remark, 'include' | 'skip'>>;
+  rows?: Record<string, boolean>;
 }
 
-/** What the file leaves open. A question stays here once answered, so that it can be changed. */
-export interface Questions {
-  /** `all` is offered when more than one has headings. */
-  worksheet?: { choices: { index: number; name: string }[]; all: boolean };
-  order?: OrderQuestion;
-  year?: { example: string };
-  months?: { example: string; mayBeDay: boolean };
-  decimal?: { example: string };
-  /** `outcome` is the answer, or else the suggestion. */
-  outcomes: { key: string; text: string; outcome: Outcome }[];
+export type Topic = Exclude<keyof Answers, 'roles' | 'rows' | 'undatedDay'>;
+export type Value = string | number;
+
+/** It is shown as its text or its day, or else in the app's words for its value. */
+export interface Choice<V = Value> {
+  value: V;
+  text?: string;
+  day?: Day | null;
+  lacksYear?: boolean;
+  count?: number;
 }
 
-/** Why a row is left out. Those that the user may want to fix come first. */
-export const REASONS = [
-  'badDate',
-  'futureDate',
-  'badQuantity',
-  'hugeQuantity',
-  'extraCells',
-  'longNote',
-  'nothing',
+/** What the file leaves open. A question stays once answered, so that it can be changed. */
+export interface Question<V = Value> {
+  topic: Topic;
+  /** Which one, for a topic that has several. */
+  part?: string;
+  example?: string;
+  count?: number;
+  choices: readonly Choice<V>[];
+  suggestion?: V;
+  answer?: V;
+}
+
+/** Rows with these remarks are left out, and one answer puts them all back. */
+export const ASKED_REMARKS = [
+  'hidden',
   'bareDate',
-  'zero',
-  'total',
-  'title',
-  'headings',
-  'edited',
+  'differs',
   'deletedHere',
   'alreadyHere',
 ] as const;
-export type Reason = (typeof REASONS)[number];
 
-/** A row of the file, numbered as a spreadsheet shows it. */
-export interface Source {
-  worksheet: string;
-  row: number;
-  cells: readonly string[];
-}
+export type Remark =
+  | (typeof ASKED_REMARKS)[number]
+  | ('badDate' | 'futureDate' | 'badQuantity' | 'hugeQuantity' | 'zero' | 'nothing' | 'longNote')
+  | (
+      'title' | 'headings' | 'extraCells' | 'total' | 'kept' | 'unticked' | 'changed' | 'bareFigure'
+    );
 
-export interface LeftOut extends Source {
-  reason: Reason;
-}
-
-/** An item to add. Its category and tags are names, since some do not exist yet. */
-export interface Entry {
+/** What a row says. Its category and tags are names, since some do not exist yet. */
+export interface Thing {
+  /** Matching gives it one, unless the row is one of the app's own export. */
   id: string;
-  /** The id is the file's own. */
   exported: boolean;
-  source: Source;
+  /** Of all that the row says but its day. */
+  fingerprint: string;
   /** Null joins the starting count. */
   day: Day | null;
-  /** False when the day, if any, is the user's answer. */
-  dated: boolean;
   name: string | null;
   quantity: number;
   category: string | null;
@@ -93,45 +90,71 @@ export interface Entry {
   note: string | null;
 }
 
-export interface Labels {
-  category: string[];
-  tag: string[];
+/** A row of the file as it will be. A tally's row is one of these for each of its figures. */
+export interface Row {
+  key: string;
+  worksheet: string;
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: readonly string[];
+  /** A row without one cannot be put back. */
+  thing?: Thing;
+  /** The nearest date at or above it. Null if that one cannot be used. */
+  dayAbove?: Day | null;
+  remark?: Remark;
+  included: boolean;
+  /** The stored items that it updates. */
+  replaced?: Item[];
+}
+
+export type ThingRow = Row & { thing: Thing };
+export type Labels = Record<LabelKind, string[]>;
+
+/** The rows of one file that had no date. `counted` is false when they were given a day. */
+export type UndatedList = Pick<
+  StartingCount,
+  'id' | 'count' | 'day' | 'importedAs' | 'firstRows'
+> & {
+  counted: boolean;
+  /** The count of the list whose place it takes. */
+  replaced?: number;
+};
+
+/** What a device keeps from one import for the next. */
+export interface ImportMemory {
+  byHeadings: Record<string, Pick<Answers, 'roles' | 'outcomes' | 'only'>>;
+  /** The last undated list that was given a day. */
+  list?: UndatedList;
 }
 
 /** All that the preview shows, and all that confirming it writes. */
 export interface Plan {
-  answers: Answers;
-  questions: Questions;
+  questions: Question[];
   /** A question has no answer and no suggestion, so nothing can be added yet. */
   waiting: boolean;
   columns: Column[];
-  unsureOfColumns: boolean;
-  entries: Entry[];
-  leftOut: LeftOut[];
+  doubtfulColumns: Column[];
+  rows: Row[];
   things: number;
-  span: [first: Day, last: Day] | null;
-  /** The things in rows with no date, and what becomes of them, by the answers or else by suggestion. */
-  undated: { things: number; choice?: UndatedChoice; day: Day; anyDated: boolean };
-  /** The record that entries with no day add up to. */
-  startingCountId: string;
-  bareDates: number;
-  equalRows: number;
-  editedRows: number;
+  /** The things from earlier imports whose place those take. */
+  replaced: number;
+  span?: [first: Day, last: Day];
+  list?: UndatedList;
   newLabels: Labels;
   /** Names that cannot become labels, and are written in their items' notes. */
   inNotes: Labels;
+  memory: ImportMemory;
 }
-
-export type Presence = 'alreadyHere' | 'deletedHere';
 
 /** The app that a file is planned against. */
 export interface Destination {
   today: Day;
   catalog: Catalog;
   premium: boolean;
-  /** Those of these items that must not be added. */
-  findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
-  importedOn(days: readonly Day[]): Promise<Pick<Item, 'id' | 'day' | 'name'>[]>;
-  hasStartingCount(id: string): Promise<boolean>;
-  phrases: { uncategorised: string; inNote(kind: keyof Labels, names: string): string };
+  memory: ImportMemory;
+  items(ids: readonly string[]): Promise<Item[]>;
+  /** The items, deleted or not, that were imported for these days. */
+  importedOn(days: readonly Day[]): Promise<Item[]>;
+  startingCounts(): Promise<StartingCount[]>;
+  phrases: { uncategorised: string; inNote(kind: LabelKind, names: string): string };
 }

@@ -1,11 +1,10 @@
 import Papa from 'papaparse';
 import { findHeadingRow, HEADING_SEARCH_ROWS } from './headings';
-import { checkLimit, isFilled, type Pause, refuseSpreadsheet, type Worksheet } from './worksheet';
+import { checkLimit, isFilled, refuseSpreadsheet, type Worksheet } from './worksheet';
 
 const OPENING_LENGTH = 32_768;
-const PIECE_LENGTH = 131_072;
-/** Shared, since a sheet that was formatted to its end is saved with a million of them. */
-const EMPTY_ROW: string[] = [];
+/** A sheet that was formatted to its end is saved with a million empty rows. */
+const MOST_LINES = 1_100_000;
 
 /** A title above the headings misleads papaparse, so it is asked about the heading line alone. */
 function dialectOf(text: string) {
@@ -24,32 +23,30 @@ function dialectOf(text: string) {
   };
 }
 
-/** Parses a piece at a time. A row that a piece cuts short is left for the next one. */
-export async function readCsv(text: string, pause: Pause): Promise<Worksheet> {
+/** Quotes a cell that only begins with a quotation, such as `"Dune" paperback`, which papaparse refuses. */
+function quoteWhole(text: string, delimiter: string) {
+  const cell = new RegExp(`(^|[${delimiter}\\r\\n])((?:"[^"]*")+)([^${delimiter}\\r\\n]*)`, 'g');
+  return text.replace(cell, (whole, before: string, quoted: string, rest: string) =>
+    rest.trim() && !/[\r\n]/.test(quoted)
+      ? `${before}"${(quoted + rest).replace(/"/g, '""')}"`
+      : whole,
+  );
+}
+
+export function readCsv(text: string): Worksheet {
   const dialect = dialectOf(text);
-  const rows: string[][] = [];
-  let filled = 0;
-  for (let at = 0, length = PIECE_LENGTH; at < text.length;) {
-    const more = at + length < text.length;
-    const piece = more ? text.slice(at, at + length) : text.slice(at).trimEnd();
-    const { data, errors, meta }: Papa.ParseResult<string[]> = new Papa.Parser(dialect).parse(
-      piece,
-      0,
-      more,
-    );
-    const broken = errors.find(({ row = 0 }) => row < data.length);
-    if (broken) refuseSpreadsheet({ code: 'openQuote', row: rows.length + (broken.row ?? 0) + 1 });
-    for (const row of data) {
-      const cells = row.map((cell) => cell.trim());
-      rows.push(isFilled(cells) ? cells : EMPTY_ROW);
-      if (rows.at(-1) !== EMPTY_ROW) filled++;
-    }
-    checkLimit('rows', filled - HEADING_SEARCH_ROWS);
-    checkLimit('cells', rows.length);
-    if (!more) break;
-    at += meta.cursor;
-    length = data.length > 0 ? PIECE_LENGTH : length * 2;
-    await pause(at / text.length);
-  }
-  return { name: '', rows };
+  const { data, errors, meta } = Papa.parse<string[]>(
+    quoteWhole(text.trimEnd(), dialect.delimiter),
+    {
+      ...dialect,
+      preview: MOST_LINES,
+      transform: (cell) => cell.trim(),
+    },
+  );
+  if (errors[0]) refuseSpreadsheet({ code: 'openQuote', row: (errors[0].row ?? 0) + 1 });
+  checkLimit(
+    'rows',
+    meta.truncated ? Infinity : data.filter(isFilled).length - HEADING_SEARCH_ROWS,
+  );
+  return { name: '', rows: data };
 }

@@ -1,129 +1,71 @@
-import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
-import { zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
+import { readXlsx } from 'hucre/xlsx';
 import { utcDayOf } from '../days';
-import type { ByteSource } from '../transfer/bytes';
 import { MEGABYTE } from '../transfer/refusal';
-import { unpack, type ZipEntry } from '../transfer/zipReader';
+import type { ZipEntry } from '../transfer/zipReader';
 import { HEADING_SEARCH_ROWS } from './headings';
-import { checkLimit, type Pause, refuseSpreadsheet, type Worksheet, stage } from './worksheet';
-import { EMPTY_WORKSHEET, piecesOf } from './worksheetPieces';
+import { checkLimit, isFilled, letterOf, refuseSpreadsheet, type Worksheet } from './worksheet';
 
-/** The most rows that are allowed, in a dozen columns, unpack to less than this. */
-const UNPACKED_BYTES = 300 * MEGABYTE;
-/** Real workbooks unpack to between 5 and 30 times their size. A small one may do more. */
-const SWELLING = 100;
-const SMALL_BYTES = 10 * MEGABYTE;
-/** The library cannot pause, so a sheet's XML that is longer than this is given to it in pieces. */
-const PIECE_LENGTH = 500_000;
-const CELLS_AT_ONCE = 5000;
+type Sheet = Awaited<ReturnType<typeof readXlsx>>['sheets'][number];
 
-const NEEDED_PART = /^xl\/(?!drawings|charts|pivot|theme|calcChain).*\.xml(\.rels)?$/;
-const SHEET_DATA = /<(?:\w+:)?sheetData[\s/>]/;
-/** The address of a cell that is not empty. */
-const FILLED_CELL =
-  /<(?:\w+:)?c [^>]*?\br="([A-Z]+)(\d+)"[^>]*?(?:[^/>]>|>)(?=\s*<(?!\/|(?:\w+:)?c ))/g;
+/** The most rows that are allowed, in twenty columns, unpack to less than this. */
+const UNPACKED_BYTES = 60 * MEGABYTE;
+const FIRST_100_COLUMNS = 'A1:CV1048576';
 
-/** The library reads "#DIV/0!" as an empty cell, which would count as 1. It is made text instead. */
-const ERROR_CELL = /(<(?:\w+:)?c [^>]*?\bt=)"e"/g;
-
-const columnNumber = (letters: string) =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-
-/** A sheet that is too large must be refused before it is held in memory as rows. */
-async function measure(xml: string, rest: () => Promise<void>) {
-  let [filled, rows, lastRow, lastColumn] = [0, 0, '0', ''];
-  for (const [, column = '', row = ''] of xml.matchAll(FILLED_CELL)) {
-    if (++filled % CELLS_AT_ONCE === 0) await rest();
-    if (row !== lastRow) checkLimit('rows', ++rows - HEADING_SEARCH_ROWS);
-    lastRow = row;
-    const wider = column.length - lastColumn.length;
-    if (wider > 0 || (wider === 0 && column > lastColumn)) lastColumn = column;
+/** The library stops at a tab that is only a chart, and names it. It is then asked for the others. */
+async function readSheets(
+  bytes: Uint8Array,
+  charts: number,
+  skipped: string[] = [],
+): Promise<Sheet[]> {
+  try {
+    const sheets = ({ name }: { name: string }) => !skipped.includes(name);
+    return (await readXlsx(bytes, { sheets, range: FIRST_100_COLUMNS })).sheets;
+  } catch (error) {
+    const chart = /missing worksheet file for sheet "(.*)"/.exec(String(error))?.[1];
+    if (chart && skipped.length < charts) return readSheets(bytes, charts, [...skipped, chart]);
+    return refuseSpreadsheet({ code: / cells\)/.test(String(error)) ? 'tooManyCells' : 'damaged' });
   }
-  return { rows, cells: Number(lastRow) * columnNumber(lastColumn) };
 }
 
 /** The library gives a date as that time in UTC, which can be a hair before the second meant. */
 const cellText = (cell: unknown) =>
-  cell instanceof Date ? utcDayOf(cell.getTime() + 500) : String(cell ?? '');
+  cell instanceof Date ? utcDayOf(cell.getTime() + 500) : String(cell ?? '').trim();
 
-/** The XML of a workbook's parts by path. It has a character for each byte, which is far quicker on a phone. */
-type Parts = Record<string, string>;
+function sumsColumn(formula: string, column: number) {
+  const [, from, to] = /SUM\(\$?([A-Z]+)[$\d]*:\$?([A-Z]+)/.exec(formula) ?? [];
+  return formula.startsWith('SUBTOTAL(') || (from === to && from === letterOf(column));
+}
 
-async function unpackParts(source: ByteSource, entries: readonly ZipEntry[], pause: Pause) {
-  const needed = entries.filter(({ name }) => NEEDED_PART.test(name));
-  const size = needed.reduce((sum, entry) => sum + entry.size, 0);
-  if (size > Math.max(SMALL_BYTES, source.size * SWELLING)) refuseSpreadsheet({ code: 'swollen' });
-  if (size > UNPACKED_BYTES) refuseSpreadsheet({ code: 'overLimit', limit: 'cells' });
-
-  const parts: Parts = {};
-  const total = { bytes: 0, rows: 0, cells: 0 };
-  const rest = () => pause(total.bytes / size);
-  for (const entry of needed) {
-    const bytes = (await unpack(source, entry, rest)) ?? refuseSpreadsheet({ code: 'damaged' });
-    total.bytes += bytes.length;
-    await rest();
-    const xml = isomorphicDecode(bytes);
-    parts[entry.name] = xml.includes(' t="e"') ? xml.replace(ERROR_CELL, '$1"str"') : xml;
-    const { rows, cells } = await measure(xml, rest);
-    checkLimit('rows', (total.rows += rows) - HEADING_SEARCH_ROWS);
-    checkLimit('cells', (total.cells += cells));
+function worksheetOf({ name, rows: values, merges = [], cells, rowDefs }: Sheet): Worksheet {
+  const rows = values.map((row) => row.map(cellText));
+  // Merged words and dates hold for each of their rows. A merged figure counts once.
+  for (const { startRow, endRow, startCol } of merges) {
+    const value = values[startRow]?.[startCol];
+    if (typeof value === 'number') continue;
+    for (const row of rows.slice(startRow, endRow + 1).filter(isFilled))
+      row[startCol] = cellText(value);
   }
-  return parts;
-}
-
-/**
- * The library unzips large parts in a Worker, which phones lack, and trusts their stated sizes.
- * So it is given the parts already unpacked, in an archive without compression.
- */
-function readParts(parts: Parts): Promise<Worksheet[]> {
-  const files = Object.entries(parts).map(([path, xml]) => [path, isomorphicEncode(xml)] as const);
-  return readXlsxFile(zipSync(Object.fromEntries(files), { level: 0, mtime: '2000-01-01' }))
-    .then((worksheets) =>
-      worksheets.map(({ sheet: worksheet, data }) => ({
-        name: worksheet,
-        rows: data.map((row) => row.map(cellText)),
-      })),
-    )
-    .catch(() => refuseSpreadsheet({ code: 'damaged' }));
-}
-
-const lengthOf = (parts: [string, string][]) => parts.reduce((sum, [, xml]) => sum + xml.length, 0);
-
-function append({ rows }: Worksheet, more: readonly string[][], rowsAbove = rows.length) {
-  if (more.length === 0) return;
-  if (rowsAbove < rows.length) refuseSpreadsheet({ code: 'damaged' });
-  while (rows.length < rowsAbove) rows.push([]);
-  for (const row of more) rows.push(row);
-}
-
-/** As the library does for a sheet that it reads whole. */
-function padRows({ rows }: Worksheet) {
-  const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
-  for (const row of rows) while (row.length < width) row.push('');
-}
-
-export async function readWorkbook(source: ByteSource, entries: readonly ZipEntry[], pause: Pause) {
-  const parts = Object.entries(await unpackParts(source, entries, stage(pause, 0, 0.3)));
-  const allSheets = parts.filter(([, xml]) => SHEET_DATA.test(xml));
-  const long = allSheets.filter(([, xml]) => xml.length > PIECE_LENGTH);
-  const without = (worksheets: typeof parts): Parts =>
-    Object.fromEntries([...parts, ...worksheets.map(([path]) => [path, EMPTY_WORKSHEET])]);
-  await pause(0.3);
-  const worksheets = await readParts(without(long));
-
-  // The shared strings and styles are read again with each piece, so no piece is shorter than they are.
-  const pieceLength = Math.max(PIECE_LENGTH, lengthOf(parts) - lengthOf(allSheets));
-  let done = 0;
-  for (const [path, whole] of long) {
-    for (const { xml, rowsAbove, size } of piecesOf(whole, pieceLength)) {
-      await pause(0.3 + (0.7 * done) / lengthOf(long));
-      const found = await readParts({ ...without(allSheets), [path]: xml });
-      found.forEach(({ rows }, nth) => append(worksheets[nth]!, rows, rowsAbove));
-      done += size;
-    }
+  const sums = new Set<string>();
+  // A formula that was filled across is written out only in its first cell.
+  const sharedSums = new Set<number | undefined>();
+  for (const [place, { formula, formulaSharedIndex, value }] of cells ?? []) {
+    if (formula === undefined) continue;
+    const column = Number(place.split(',')[1]);
+    if (formula ? sumsColumn(formula, column) : sharedSums.has(formulaSharedIndex)) {
+      sums.add(place);
+      sharedSums.add(formulaSharedIndex);
+    } else if (value === null) refuseSpreadsheet({ code: 'unsavedFormulas' });
   }
-  worksheets.forEach(padRows);
-  await pause(1);
+  const hidden = new Set([...(rowDefs ?? [])].flatMap(([row, { hidden }]) => (hidden ? row : [])));
+  return { name, rows, sums, hidden };
+}
+
+export async function readWorkbook(bytes: Uint8Array, entries: readonly ZipEntry[]) {
+  const unpacked = entries.reduce((sum, { size }) => sum + size, 0);
+  if (unpacked > UNPACKED_BYTES) refuseSpreadsheet({ code: 'tooManyCells' });
+  const charts = entries.filter(({ name }) => /^xl\/chartsheets\/[^/]+$/.test(name));
+  const worksheets = (await readSheets(bytes, charts.length)).map(worksheetOf);
+  const filled = worksheets.flatMap(({ rows }) => rows.filter(isFilled));
+  checkLimit('workbookRows', filled.length - HEADING_SEARCH_ROWS);
   return worksheets;
 }

@@ -1,84 +1,103 @@
-import { isDay } from '../days';
-import type { Outcome } from '../outcomes';
-import { LEAP_YEAR, looksLikeDate, readDate, type Readings, settleOrder } from './dates';
-import { wordKey } from './headings';
-import { readOutcome } from './outcomeWords';
+import { type Day, isDay } from '../days';
+import { withWesternDigits } from '../numbers';
+import { OUTCOMES } from '../outcomes';
+import type { Role } from './columns';
+import { LEAP_YEAR, looksLikeDate, readDate, settleOrder } from './dates';
 import { firstOfMonth, yearsFromFirst } from './partialDates';
-import type { Answers, Questions, Source } from './plan.types';
-import { readQuantity, settleDecimal } from './quantities';
-import { eachInTurn, type Pause } from './worksheet';
-import type { Table } from './table';
+import { settleDecimal } from './quantities';
+import { type Ask, choicesOf } from './questions';
+import { cellOf, columnsOf, type Line, textOf } from './table';
+import { type OutcomeMeaning, readOutcome, TICKED, UNTICKED, wordKey } from './words';
 
-/**
- * Settles, for the whole file, how its dates, numbers and outcomes are written. Each distinct cell
- * is read once.
- */
-export async function settleSpellings(table: Table, answers: Answers, pause: Pause) {
-  const dates = new Map<string, Readings>();
-  const figures = new Set<string>();
-  const outcomes = new Map<string, { key: string; outcome: Outcome }>();
-  const unclear = new Map<string, Questions['outcomes'][number]>();
-  let yearless: string | undefined;
-  let monthOnly: string | undefined;
+// How a file writes its dates, numbers, outcomes and ticks is settled once, for all of its rows.
 
-  await eachInTurn(table.rows, pause, (row) => {
-    for (const column of table.columnsOf('quantity')) figures.add(table.textOf(row, column));
-    const date = table.cell(row, 'date');
-    if (!dates.has(date)) {
-      const first = firstOfMonth(date);
-      if (first) monthOnly ??= date;
-      const read =
-        !first || answers.months === 'days' ? date : answers.months === 'skip' ? '' : first;
-      const readings = readDate(read, LEAP_YEAR);
-      dates.set(date, readings);
-      if (readings.lacksYear) yearless ??= date;
-    }
-    const text = table.cell(row, 'outcome');
-    if (outcomes.has(text)) return;
-    const { outcome: read, certain } = readOutcome(text);
-    const key = certain ? read : wordKey(text);
-    const answer = Object.hasOwn(answers.outcomes ?? {}, key) ? answers.outcomes?.[key] : undefined;
-    const outcome = answer ?? read;
-    outcomes.set(text, { key, outcome });
-    if (!certain && !unclear.has(key)) unclear.set(key, { key, text, outcome });
-  });
+const YEARS_OFFERED = 6;
 
-  const settledOrder = settleOrder(dates);
-  const settledDecimal = settleDecimal(figures);
-  const questions: Questions = {
-    order: typeof settledOrder === 'string' ? undefined : settledOrder,
-    decimal: typeof settledDecimal === 'string' ? undefined : settledDecimal,
-    year: yearless ? { example: yearless } : undefined,
-    months: monthOnly ? { example: monthOnly, mayBeDay: looksLikeDate(monthOnly) } : undefined,
-    outcomes: [...unclear.values()],
-  };
-  const order = typeof settledOrder === 'string' ? settledOrder : answers.order;
-  const decimal = typeof settledDecimal === 'string' ? settledDecimal : answers.decimal;
-  const open = (yearless && !answers.year) || (monthOnly && !answers.months);
-  if (!order || !decimal || open) return { questions, spellings: null };
+const distinct = (lines: readonly Line[], role: Role) => [
+  ...new Set(lines.flatMap((line) => columnsOf(line.table, role).map((one) => textOf(line, one)))),
+];
 
-  const readingsOf = (row: Source) => dates.get(table.cell(row, 'date'));
-  const dayOf = (row: Source) => readingsOf(row)?.[order] ?? null;
-  const lackingYear = yearless
-    ? table.rows.filter((row) => readingsOf(row)?.lacksYear && dayOf(row))
-    : [];
-  const years = yearsFromFirst(lackingYear.flatMap((row) => dayOf(row) ?? []));
-  const completed = new Map(
-    lackingYear.map((row, index) => {
-      const day = `${(answers.year ?? 0) + (years[index] ?? 0)}${dayOf(row)?.slice(4)}`;
-      return [row, isDay(day) ? day : null];
+function settleDays(lines: readonly Line[], today: Day, ask: Ask) {
+  const cells = distinct(lines, 'date');
+  const month = cells.find(firstOfMonth);
+  const ways = choicesOf('first', 'days', 'skip').filter(
+    ({ value }) => value !== 'days' || looksLikeDate(month ?? ''),
+  );
+  const months = month && ask({ topic: 'months', example: month, choices: ways });
+  const dates = new Map(
+    cells.map((cell) => {
+      const first = months === 'days' ? null : firstOfMonth(cell);
+      return [cell, readDate(first && months !== 'first' ? '' : (first ?? cell), LEAP_YEAR)];
     }),
   );
 
-  const quantities = new Map([...figures].map((text) => [text, readQuantity(text, decimal)]));
-  return {
-    questions,
-    spellings: {
-      day: (row: Source) => (completed.has(row) ? (completed.get(row) ?? null) : dayOf(row)),
-      quantity: (text: string) => quantities.get(text) ?? null,
-      outcome: (text: string) => outcomes.get(text) ?? { key: '', outcome: 'undecided' as const },
-    },
-  };
+  const settled = settleOrder(dates);
+  const order = typeof settled === 'string' ? settled : ask({ topic: 'order', ...settled });
+  const readingOf = (line: Line) => dates.get(cellOf(line, 'date'));
+  const days = new Map(lines.map((line) => [line, order && readingOf(line)?.[order]]));
+
+  const example = cells.find((cell) => dates.get(cell)?.lacksYear);
+  if (!example) return days;
+  const years = Array.from({ length: YEARS_OFFERED }, (_, ago) => parseInt(today, 10) - ago);
+  const choices = years.map((value) => ({ value, text: `${value}` }));
+  const year = ask({ topic: 'year', example, choices }) ?? LEAP_YEAR;
+  const yearless = lines.filter((line) => readingOf(line)?.lacksYear && days.get(line));
+  const offsets = yearsFromFirst(yearless.map((line) => days.get(line)!));
+  yearless.forEach((line, index) => {
+    const day = `${year + offsets[index]!}${days.get(line)!.slice(4)}`;
+    days.set(line, isDay(day) ? day : null);
+  });
+  return days;
 }
 
-export type Spellings = NonNullable<Awaited<ReturnType<typeof settleSpellings>>['spellings']>;
+function settleMark(lines: readonly Line[], ask: Ask) {
+  const settled = settleDecimal(distinct(lines, 'quantity'));
+  if (typeof settled === 'string') return settled;
+  // As "1200" and "1.2", with no grouping that could be misread in turn.
+  const choices = (['.', ','] as const).map((value) => {
+    const digits = withWesternDigits(settled.example).replace(
+      new RegExp(`[^\\d${value}]`, 'g'),
+      '',
+    );
+    return { value, text: `${Number(digits.replace(',', '.'))}` };
+  });
+  return ask({ topic: 'decimal', ...settled, choices }) ?? '.';
+}
+
+/** By the cell. `key` is the same for all spellings of one word. */
+function settleOutcomes(lines: readonly Line[], ask: Ask) {
+  const choices = choicesOf<OutcomeMeaning>(...OUTCOMES, 'leaveOut');
+  const asked = new Map<string, OutcomeMeaning | undefined>();
+  return new Map(
+    distinct(lines, 'outcome').map((example) => {
+      const { outcome: suggestion, certain } = readOutcome(example);
+      const key = certain ? suggestion : wordKey(example);
+      if (!certain && !asked.has(key)) {
+        asked.set(key, ask({ topic: 'outcomes', part: key, example, choices, suggestion }));
+      }
+      return [example, { key, meaning: asked.get(key) ?? suggestion }];
+    }),
+  );
+}
+
+/** The cells of the "only rows where" column whose rows are left out, by their `wordKey`. */
+function settleUnticked(lines: readonly Line[], ask: Ask) {
+  const ticksKeep = lines.some(({ table }) => columnsOf(table, 'only')[0]?.meaning === 'kept');
+  const choices = choicesOf('include', 'skip');
+  const unticked = new Map(distinct(lines, 'only').map((cell) => [wordKey(cell), cell]));
+  for (const [part, example] of [...unticked]) {
+    const suggestion = (ticksKeep ? TICKED : UNTICKED).test(part) ? 'skip' : 'include';
+    if (ask({ topic: 'only', part, example, choices, suggestion }) !== 'skip')
+      unticked.delete(part);
+  }
+  return unticked;
+}
+
+export const settleSpellings = (lines: readonly Line[], today: Day, ask: Ask) => ({
+  days: settleDays(lines, today, ask),
+  decimal: settleMark(lines, ask),
+  outcomes: settleOutcomes(lines, ask),
+  unticked: settleUnticked(lines, ask),
+});
+
+export type Spellings = ReturnType<typeof settleSpellings>;

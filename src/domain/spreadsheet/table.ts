@@ -1,78 +1,81 @@
-import { unescapeCell } from '../transfer/csv';
-import { alignWorksheets } from './alignWorksheets';
-import { type Column, type Field, isEnough, layoutOf } from './columns';
+import { CSV_HEADINGS, unescapeCell } from '../transfer/csv';
+import { type Column, findColumns, isEnough, type Role, suggestRoles } from './columns';
 import { findHeadingRow } from './headings';
-import type { Answers, LeftOut, Questions, Source } from './plan.types';
-import { checkLimit, isFilled, type Worksheet } from './worksheet';
+import type { Choice } from './plan.types';
+import { type Ask, choicesOf } from './questions';
+import { PLACEHOLDER, wordKey } from './words';
+import { isFilled, refuseSpreadsheet, type Worksheet } from './worksheet';
+
+/** A sheet, with its headings and what each column holds. */
+function tableOf(worksheet: Worksheet) {
+  const headingRow = findHeadingRow(worksheet.rows);
+  const headings = worksheet.rows[headingRow] ?? [];
+  const columns = findColumns(headings, worksheet.rows.slice(headingRow + 1));
+  const keys = headings.map(wordKey);
+  // The text of the app's own export is read exactly.
+  const ownExport = CSV_HEADINGS.every((heading) => keys.includes(heading));
+  return {
+    ...worksheet,
+    headingRow,
+    headings,
+    columns,
+    ownExport,
+    doubtful: suggestRoles(columns),
+  };
+}
+
+export type Table = ReturnType<typeof tableOf>;
 
 /** The sheets to read. With more than one that could be meant, none until the user says. */
-export function chooseWorksheets(worksheets: readonly Worksheet[], answer: Answers['worksheet']) {
-  const all = worksheets.map((worksheet, index) => ({ ...worksheet, index }));
-  const headed = all.filter(({ rows }) => findHeadingRow(rows) >= 0);
-  const usable = headed.filter(
-    (worksheet) => all.length === 1 || isEnough(layoutOf([worksheet]).columns),
-  );
-  const likely = usable.length > 0 ? usable : all;
-  const question: Questions['worksheet'] =
-    all.length > 1
-      ? { choices: all.map(({ index, name }) => ({ index, name })), all: usable.length > 1 }
-      : undefined;
-  const worksheet = answer ?? (likely.length === 1 ? likely[0]?.index : undefined);
-  const chosen =
-    worksheet === 'all' ? alignWorksheets(usable) : all.filter(({ index }) => index === worksheet);
-  return { question, worksheet, chosen };
-}
-
-const PLACEHOLDER = /^([-–—?]+|#?n\/?a|none|null|nan)$/i;
-
-/** The rows under the headings, and their cells by field. */
-export function openTable(worksheets: readonly Worksheet[], fields: Answers['fields'] = {}) {
-  const layout = layoutOf(worksheets);
-  const columns = layout.columns.map((column): Column => {
-    const field = fields[column.index];
-    return field === undefined ? column : { ...column, field };
+export function chooseTables(worksheets: readonly Worksheet[], ask: Ask): Table[] {
+  const all = worksheets.map(tableOf);
+  if (all.every(({ columns }) => columns.length === 0)) refuseSpreadsheet({ code: 'onlyHeadings' });
+  if (all.length === 1) return all;
+  const usable = all.filter(({ headingRow, columns }) => headingRow >= 0 && isEnough(columns));
+  const choices: Choice[] = all.map(({ name }, value) => ({ value, text: name }));
+  const chosen = ask({
+    topic: 'worksheet',
+    choices: usable.length > 1 ? [...choices, ...choicesOf('all')] : choices,
+    answer: usable.length === 1 ? all.indexOf(usable[0]!) : undefined,
   });
-  const rows: Source[] = [];
-  const leftOut: LeftOut[] = [];
-  for (const { name: worksheet, rows: all } of worksheets) {
-    const headingRow = findHeadingRow(all);
-    const headings = all[headingRow];
-    all.forEach((cells, index) => {
-      if (index === headingRow || !isFilled(cells)) return;
-      const source = { worksheet, row: index + 1, cells };
-      if (index < headingRow) leftOut.push({ ...source, reason: 'title' });
-      else if (headings?.every((heading, at) => heading === (cells[at] ?? ''))) {
-        leftOut.push({ ...source, reason: 'headings' });
-      } else if (
-        headings &&
-        cells.length > headings.length &&
-        isFilled(cells.slice(headings.length))
-      ) {
-        // A comma that was not quoted has moved the cells after it.
-        leftOut.push({ ...source, reason: 'extraCells' });
-      } else rows.push(source);
-    });
-  }
-  checkLimit('rows', rows.length);
-
-  const byField = new Map<Field | null, Column[]>();
-  for (const column of columns)
-    byField.set(column.field, [...(byField.get(column.field) ?? []), column]);
-  const columnsOf = (field: Field) => byField.get(field) ?? [];
-
-  function textOf({ cells }: Source, { index, field }: Column) {
-    const text = unescapeCell(cells[index] ?? '');
-    const isWords =
-      layout.ownExport || field === 'name' || field === 'note' || field === 'quantity';
-    return !isWords && PLACEHOLDER.test(text) ? '' : text;
-  }
-
-  function cell(source: Source, field: Field) {
-    const column = byField.get(field)?.[0];
-    return column ? textOf(source, column) : '';
-  }
-
-  return { ...layout, columns, rows, leftOut, columnsOf, textOf, cell };
+  return chosen === 'all' ? usable : all.filter((_, index) => index === chosen);
 }
 
-export type Table = ReturnType<typeof openTable>;
+/** A filled row of a sheet. */
+export interface Line {
+  table: Table;
+  index: number;
+  cells: readonly string[];
+  /** Why it is no part of the table. */
+  apart?: 'title' | 'headings' | 'extraCells';
+}
+
+export function linesOf(table: Table): Line[] {
+  const { rows, headingRow, headings } = table;
+  function apart(cells: string[], index: number) {
+    if (headingRow < 0) return undefined;
+    if (index < headingRow) return 'title';
+    if (headings.every((heading, at) => heading === (cells[at] ?? ''))) return 'headings';
+    // A comma that was not quoted has moved the cells after it.
+    return isFilled(cells.slice(headings.length)) ? 'extraCells' : undefined;
+  }
+  return rows.flatMap((cells, index) =>
+    index !== headingRow && isFilled(cells)
+      ? { table, index, cells, apart: apart(cells, index) }
+      : [],
+  );
+}
+
+export const columnsOf = ({ columns }: Table, role: Role) =>
+  columns.filter((column) => column.role === role);
+
+export function textOf({ table, cells }: Line, { index, role }: Column) {
+  const text = unescapeCell(cells[index] ?? '');
+  const isExact = table.ownExport || role === 'name' || role === 'note' || role === 'quantity';
+  return !isExact && PLACEHOLDER.test(text) ? '' : text;
+}
+
+export function cellOf(line: Line, role: Role) {
+  const column = line.table.columns.find((one) => one.role === role);
+  return column ? textOf(line, column) : '';
+}

@@ -1,49 +1,47 @@
-import { GONE, THINGS, wordKey } from './headings';
-import type { Source } from './plan.types';
-import type { Table } from './table';
+import { cellOf, columnsOf, type Line } from './table';
+import { TOTAL_LABEL, TOTAL_PART, TOTAL_WORD, wordKey } from './words';
 
-const PERIOD =
-  '(grand|sub|running|overall|(dai|week|month|year)ly|week|month|year|jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]{0,6}';
-const COUNTED = `(${THINGS}|${GONE}|count|qty|number|of|for|sofar|todate)*`;
-/** Says "total", and nothing that could name a thing. */
-const PLAIN_LABEL = new RegExp(
-  `^(${PERIOD}|${COUNTED})\\d*(totals?|sum|summe|gesamt|totaal|totale)${COUNTED}(${PERIOD})?\\d*$`,
-);
-const TOTAL_WORD = /\b((sub)?totals?|sum|summe|gesamt|totaal|totale)\b/i;
-const MAYBE_TOTAL = /tota|sum|gesamt/i;
+/** Tells one sheet's totals from its things. It is given each row in turn, with its figure if any. */
+export function createTotalsCheck() {
+  const above = { rows: 0, dated: true, named: false };
+  // A spreadsheet sums only the figures, and a person also counts the rows without one.
+  const [figures, things] = [
+    { all: 0, atTotal: 0 },
+    { all: 0, atTotal: 0 },
+  ];
+  const sums = [figures, things];
 
-/** Tells rows of totals from rows of things, by their words and by the sums of the rows above. */
-export function createTotalsCheck({ columns, ownExport, cell }: Table) {
-  const above = { rows: 0, all: 0, sinceTotal: 0, dated: false, named: false };
-
-  function isTotal(source: Source, quantity: number | null) {
-    const [date, name] = [cell(source, 'date'), cell(source, 'name')];
-    if (ownExport && date && cell(source, 'id')) return false;
-    const labels = columns
-      .filter(({ field }) => field !== 'note' || !(name || date))
-      .map(({ index }) => source.cells[index] ?? '')
-      .filter((text) => MAYBE_TOTAL.test(text));
-    if (labels.some((text) => PLAIN_LABEL.test(wordKey(text)))) return true;
-    const isSum = above.rows > 1 && (quantity === above.all || quantity === above.sinceTotal);
-    const lacksDate = above.dated && !date;
+  function isTotal(line: Line, figure: number | null, date: string, name: string) {
+    const { table, index, cells } = line;
+    if (table.ownExport && date && cellOf(line, 'id')) return false;
+    if (columnsOf(table, 'quantity').some((one) => table.sums?.has(`${index},${one.index}`)))
+      return true;
+    // Beside a name or a date, the word belongs to a note or to another table.
+    const labels = table.columns
+      .filter(({ role }) => !(name || date) || (role !== 'note' && role !== 'none'))
+      .map((column) => cells[column.index] ?? '')
+      .filter((text) => TOTAL_PART.test(text));
+    if (labels.some((text) => TOTAL_LABEL.test(wordKey(text)))) return true;
+    const isSum =
+      above.rows > 1 && sums.some(({ all, atTotal }) => figure === all || figure === all - atTotal);
+    const lacksDate = above.rows > 0 && above.dated && !date;
     if (labels.some((text) => TOTAL_WORD.test(text))) return isSum || lacksDate;
-    return quantity === above.all && isSum && (lacksDate || (above.named && !name && !date));
+    return isSum && (lacksDate || (above.named && !name && !date));
   }
 
-  return {
-    /** `quantity` is the row's figure, if it has one. */
-    isTotal(source: Source, quantity: number | null) {
-      const found = isTotal(source, quantity);
-      if (found) above.sinceTotal = 0;
-      return found;
-    },
-    count(source: Source, quantity: number) {
-      above.rows++;
-      above.all += quantity;
-      above.sinceTotal += quantity;
-      above.named ||= !!cell(source, 'name');
-      // Where some rows leave the date to the row above, a missing one says nothing.
-      above.dated = (above.dated || above.rows === 1) && !!cell(source, 'date');
-    },
+  return (line: Line, figure: number | null) => {
+    const [date, name] = [cellOf(line, 'date'), cellOf(line, 'name')];
+    if (isTotal(line, figure, date, name)) {
+      for (const sum of sums) sum.atTotal = sum.all;
+      return true;
+    }
+    if (!figure && !name) return false;
+    figures.all += figure || 0;
+    things.all += (figure ?? 1) || 0;
+    above.rows++;
+    above.named ||= !!name;
+    // Where some rows leave the date to the row above, a missing one says nothing.
+    above.dated &&= !!date;
+    return false;
   };
 }

@@ -6,6 +6,10 @@ export interface Worksheet {
   /** Empty for a CSV file. */
   name: string;
   rows: string[][];
+  /** The indexes of the rows that a workbook hides. */
+  hidden?: ReadonlySet<number>;
+  /** The cells whose formula sums their own column, as "row,column" from 0. */
+  sums?: ReadonlySet<string>;
 }
 
 /** Long work awaits this often, with how far it is from 0 to 1. It stops the work by throwing. */
@@ -13,9 +17,8 @@ export type Pause = (fraction: number) => Promise<void>;
 
 export const SPREADSHEET_LIMITS = {
   bytes: 50 * MEGABYTE,
-  rows: 500_000,
-  /** Of a workbook's sheets as rectangles, which is how its library holds them. */
-  cells: 20_000_000,
+  rows: 100_000,
+  workbookRows: 50_000,
   /** After large quantities are split. */
   items: 1_000_000,
   startingCount: LIMITS.startingCount,
@@ -24,7 +27,7 @@ export const SPREADSHEET_LIMITS = {
 /** Why a file cannot be imported. Screens turn it into a sentence. */
 export type SpreadsheetRefusal =
   | { code: 'empty' | 'photo' | 'backup' | 'oldWorkbook' | 'otherSpreadsheet' }
-  | { code: 'notASheet' | 'damaged' | 'swollen' | 'onlyHeadings' }
+  | { code: 'notASheet' | 'damaged' | 'tooManyCells' | 'onlyHeadings' | 'unsavedFormulas' }
   | { code: 'otherFile'; extension: string }
   | { code: 'openQuote'; row: number }
   | { code: 'overLimit'; limit: keyof typeof SPREADSHEET_LIMITS };
@@ -63,3 +66,8 @@ export const stage =
   (pause: Pause, from: number, to: number): Pause =>
   (fraction) =>
     pause(from + (to - from) * fraction);
+
+/** "A" for column 0. */
+export const letterOf = (index: number): string =>
+  (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') +
+  String.fromCharCode(65 + (index % 26));

@@ -13,12 +13,17 @@ import { useStoreValue } from '../shared/hooks/useLiveState';
 import { useUnloadWarning } from '../shared/hooks/useUnloadWarning';
 import { Screen } from '../shared/Screen';
 import { TaskReport } from '../shared/transfer/TaskReport';
+import { ColumnList } from './components/ColumnList';
 import { PastImports } from './components/PastImports';
-import { PlanPreview } from './components/PlanPreview';
+import { PlanQuestions } from './components/PlanQuestions';
+import { PlanResult } from './components/PlanResult';
+import { RowList } from './components/RowList';
 
 function describe(status: TaskStatus<ImportResult>) {
   if (status.phase === 'imported') return t('spreadsheet.imported', { count: status.things });
-  return status.phase === 'takenBack' ? t('spreadsheet.past.done', status) : undefined;
+  if (status.phase !== 'takenBack') return undefined;
+  const { fileName, staying: count } = status;
+  return t(count ? 'spreadsheet.past.doneBut' : 'spreadsheet.past.done', { fileName, count });
 }
 
 export function ImportScreen() {
@@ -58,7 +63,12 @@ export function ImportScreen() {
   return (
     <Screen title={t('spreadsheet.title')} footer={footer} scrollRef={scroll}>
       {preview ? (
-        <PlanPreview {...preview} onAnswer={importer.answer} />
+        <>
+          <PlanResult {...preview} />
+          <PlanQuestions {...preview} onAnswer={importer.answer} />
+          <RowList {...preview} onAnswer={importer.answer} />
+          <ColumnList {...preview} onAnswer={importer.answer} />
+        </>
       ) : (
         <>
           <Card>

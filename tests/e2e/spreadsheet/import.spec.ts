@@ -37,9 +37,12 @@ test('a list is asked about, corrected, imported, and taken back after a reload'
   await page.getByTestId('import-column').filter({ hasText: 'Stück' }).click();
   await page.getByRole('radio', { name: 'Quantity' }).click();
   await expect(summary).toContainText('3 thingsFrom 3 Apr 2026 to 5 Apr 2026New categories: Loft.');
-  await expect(page.getByTestId('import-left-out').first()).toHaveText(
-    'A row of totalsRow 6: Total, 3',
-  );
+  const rows = page.getByTestId('import-row');
+  await expect(rows.nth(1)).toContainText('Row 6 · Left out · A row of totals');
+  await rows.last().click();
+  await expect(confirm).toHaveText('Import 2 things');
+  await rows.last().click();
+  await expect(confirm).toHaveText('Import 3 things');
   await expectAccessible(page);
 
   await confirm.click();
@@ -71,7 +74,7 @@ test('a photo is named, a workbook comes in once, and leaving a preview writes n
   await expect(page.getByTestId('import-result')).toHaveText('Imported 1,207 things.');
   await choose(page, 'import-choose', 'list.xlsx', workbook);
   await expect(page.getByTestId('import-summary')).toContainText('Nothing to add');
-  await expect(page.getByTestId('import-left-out')).toContainText('Already in the app');
+  await expect(page.getByTestId('import-row').first()).toContainText('Already in the app');
 
   await page.getByTestId('back').click();
   await choose(page, 'import-sheet', 'tally.csv', readFileSync('tests/fixtures/sheets/tally.csv'));

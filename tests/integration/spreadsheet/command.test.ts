@@ -22,7 +22,7 @@ test('read-sheet says what the app would ask and exits 1, then prints the items 
   expect(asked.stderr).toContain('Which date is “03/04/2026”?');
 
   const { status, stdout, stderr } = readSheet(file, '--answers', '{"order":"dayFirst"}');
-  expect([status, stderr]).toEqual([0, 'Left out. A row of totals. Row 3: Total\n']);
+  expect([status, stderr]).toEqual([0, 'Row 3 · Left out · A row of totals: Total\n']);
   expect(JSON.parse(stdout)).toEqual([
     {
       day: '2026-04-03',

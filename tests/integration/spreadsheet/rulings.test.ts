@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createLabel } from '@/application/catalog/commands';
-import { openImportApp, reasonsOf } from '../../support/importApp';
+import { openImportApp, questionOf, reasonsOf, thingsOf } from '../../support/importApp';
 import { setPremium } from '../../support/testApp';
 
 const TALLY = 'Date,Items\n13/02/2026,4\n01/03/2026,0\n02/03/2026,1200\nTotal,1204';
@@ -35,11 +35,14 @@ test('a titled list in Windows-1252 goes into Kitchen, and Donated is suggested'
   );
   expect(await app.preview(file)).toMatchObject({
     waiting: true,
-    undated: { things: 2, choice: undefined },
+    questions: [{ topic: 'codePage' }, { topic: 'outcomes' }, { count: 2, suggestion: undefined }],
   });
   expect((await app.preview(file, { undated: 'day' })).waiting).toBe(true);
   const plan = await app.import(file, { undated: 'day', undatedDay: '2027-01-05' });
-  expect(plan.questions.outcomes).toMatchObject([{ text: 'Charity shop', outcome: 'donated' }]);
+  expect(questionOf(plan, 'outcomes')).toMatchObject({
+    example: 'Charity shop',
+    suggestion: 'donated',
+  });
   expect(plan.newLabels.category).toEqual([]);
   expect(await app.shown()).toMatchObject([
     { name: 'Café jug', quantity: 2, category: 'Kitchen', outcome: 'donated', day: '2027-01-05' },
@@ -47,13 +50,13 @@ test('a titled list in Windows-1252 goes into Kitchen, and Donated is suggested'
   const other = await app.preview('Date,Item,Where to\n2026-01-01,Lamp,Charity shop', {
     outcomes: { charityshop: 'sold' },
   });
-  expect(other.entries[0].outcome).toBe('sold');
+  expect(thingsOf(other)[0].outcome).toBe('sold');
 });
 
 test('03/04/2026 is asked about, and nothing can be confirmed until it is answered', async () => {
   const app = await openImportApp();
   const { questions } = await app.import('date,name\n03/04/2026,Lamp');
-  expect(questions.order.choices.map(({ day }) => day)).toEqual(['2026-04-03', '2026-03-04']);
+  expect(questions[0].choices.map(({ day }) => day)).toEqual(['2026-04-03', '2026-03-04']);
   expect(app.total()).toBe(0);
   await app.importer.answer({ order: 'monthFirst' });
   await app.importer.confirm();
@@ -116,7 +119,7 @@ test('rows with no date become the starting count, or take a date', async () => 
 
   const other = await openImportApp();
   const days = async (answers) =>
-    (await other.preview(file, answers)).entries.map(({ day }) => day.slice(5));
+    thingsOf(await other.preview(file, answers)).map(({ day }) => day.slice(5));
   expect(await days({})).toEqual(['03-01', '03-01', '03-04', '03-04']);
   expect(await days({ undated: 'day', undatedDay: '2026-01-02' })).toEqual([
     '03-01',
@@ -161,14 +164,19 @@ test('names over their limits are kept whole in the note', async () => {
 test('each column can be corrected', async () => {
   const app = await openImportApp();
   const file = 'Date,Item,Stück,Price,Note\n2026-03-01,Lamp,3,12,Brass';
-  expect(await app.preview(file)).toMatchObject({ things: 1, unsureOfColumns: true });
-  await app.import(file, { fields: { 2: 'quantity', 3: 'note' } });
+  expect(await app.preview(file)).toMatchObject({ things: 1, doubtfulColumns: [{ key: 'Stück' }] });
+  await app.import(file, { roles: { Stück: 'quantity', Price: 'note' } });
   expect(await app.shown()).toMatchObject([{ quantity: 3, note: 'Price: 12\nNote: Brass' }]);
 });
 
 test('days left blank in a tally are nothing, unless the user counts them', async () => {
   const app = await openImportApp();
   const file = 'Day,Count\n2026-03-01,5\n2026-03-02,';
-  expect(await app.preview(file)).toMatchObject({ things: 5, bareDates: 1 });
-  expect(await app.preview(file, { countBareDates: true })).toMatchObject({ things: 6 });
+  expect(await app.preview(file)).toMatchObject({
+    things: 5,
+    questions: [{ part: 'bareDate', count: 1 }],
+  });
+  expect(await app.preview(file, { remarks: { bareDate: 'include' } })).toMatchObject({
+    things: 6,
+  });
 });

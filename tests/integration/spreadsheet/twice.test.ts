@@ -17,7 +17,7 @@ import { openTransferApp } from '../../support/transferApp';
 const FILE = 'Date,Item,Room,Tags\n2026-03-01,Lamp,Loft,old\n2026-03-01,Lamp,Loft,old\n,Rug,,\n';
 const long = (count) =>
   `Date,Item\n${Array.from({ length: count }, (_, index) => `2026-03-01,Box ${index}`).join('\n')}`;
-const storedItems = (app) => selectRecords(app.sql, 'item', 'ORDER BY id');
+const storedItems = (app) => selectRecords(app.sql, 'item', 'ORDER BY seq');
 const labelNames = ({ liveState }) => {
   const { categories, tags } = liveState.getState().catalog;
   return [...categories.slice(6), ...tags].map(({ name }) => name);
@@ -89,7 +89,7 @@ test(
             })),
           );
           const file = await exported(from);
-          expect((await to.import(file)).leftOut).toEqual([]);
+          expect(reasonsOf(await to.import(file))).toEqual({});
           expect(await to.shown()).toEqual(await from.shown());
           for (const item of await storedItems(to)) recordSchemas.item.parse(item);
           for (const app of [to, from]) expect((await app.import(file)).things).toBe(0);
@@ -128,7 +128,7 @@ test('an import overwrites neither an edit nor a deletion', async () => {
   await editItem(app, first.id, { name: 'Brass lamp' });
   await deleteRecords(app, 'item', [second.id]);
   expect(reasonsOf(await app.import(FILE))).toMatchObject({ 2: 'alreadyHere', 3: 'deletedHere' });
-  expect(await app.shown()).toMatchObject([{ name: 'Brass lamp' }]);
+  expect(await app.shown()).toMatchObject([{ name: 'Brass lamp' }, { name: 'Rug' }]);
 });
 
 test('two devices that import one file before they sync have it once, with the edit made on one', async () => {
@@ -173,16 +173,15 @@ test('after a restart an import is taken back whole, past Recently deleted, and 
   expect([app.total(), labelNames(app)]).toEqual([4, ['Loft', 'old']]);
 });
 
-test('taking back spares a label that is in use, and keeps a new photo in Recently deleted', async () => {
+test('taking back spares a label that is in use, and an item that was edited since', async () => {
   const app = await openImportApp();
   await app.import(FILE);
   const [{ id, categoryId }] = await storedItems(app);
-  await editItem(app, id, { beforePhoto: 'lamp.jpg' });
+  await editItem(app, id, { beforePhoto: 'lamp.jpg', tagIds: [] });
   await addItems(app, [{ categoryId }]);
   await app.takeBack();
-  expect([app.total(), labelNames(app)]).toEqual([1, ['Loft']]);
-  const restorable = (await storedItems(app)).filter((item) => item.deleted && !isErased(item));
-  expect(restorable).toMatchObject([{ id, beforePhoto: 'lamp.jpg' }]);
+  expect([app.total(), labelNames(app)]).toEqual([2, ['Loft']]);
+  expect(app.importStatus()).toMatchObject({ staying: 1 });
 });
 
 test('taking back an export leaves the originals that a backup has brought since', async () => {
@@ -243,4 +242,14 @@ test('the last of several quick answers is the one that is imported', async () =
   await Promise.all(['dayFirst', 'monthFirst'].map((order) => app.importer.answer({ order })));
   await app.importer.confirm();
   expect(await app.shown()).toMatchObject([{ day: '2026-03-04' }]);
+});
+
+test('matching a file finds earlier items through indexes', async () => {
+  const app = await openImportApp();
+  let query = '';
+  app.sql.before = (statement) => void (query = statement);
+  await app.store.read(({ imports }) => imports.importedOn(['2026-03-01']));
+  const steps = await app.sql.query(`EXPLAIN QUERY PLAN ${query}`, ['[]', '[]', '[]']);
+  const onItems = steps.map(({ detail }) => detail).filter((step) => / items /.test(`${step} `));
+  expect(onItems).toEqual(Array(4).fill(expect.stringMatching(/^SEARCH/)));
 });

@@ -4,5 +4,5 @@ import { jest } from '@jest/globals';
 // Expo's, which knows only UTF-8. So the library is loaded as on a phone, which has no Buffer.
 const { Buffer } = globalThis;
 globalThis.Buffer = undefined;
-jest.requireActual('@exodus/bytes/encoding-lite.js');
+jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = Buffer;

@@ -73,10 +73,10 @@ describe('runs', () => {
   const closing = (closedAt) => ({ closedAt, closedDay: `2027-01-1${closedAt}` });
   const closed = revise(run(), closing(2), 2);
 
-  test('a later write to the open run does not reopen it, and its decision is kept', () => {
+  test('carrying on later, without having seen the closing, opens the run again', () => {
     const resumes = [{ day: 2, date: '2027-01-09' }];
     expect(merge('run', closed, revise(run(), { resumes }, 9)).record).toMatchObject({
-      ...closing(2),
+      closedAt: null,
       resumes,
     });
   });

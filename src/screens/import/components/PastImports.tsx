@@ -18,10 +18,7 @@ export function PastImports({ onTakeBack }: { onTakeBack(past: PastImport): void
   async function ask(past: PastImport) {
     const yes = await confirm({
       title: t('spreadsheet.past.question'),
-      body: t('spreadsheet.past.body', {
-        things: thingsText(past.things),
-        fileName: past.fileName,
-      }),
+      body: t('spreadsheet.past.body', { fileName: past.fileName }),
       confirm: t('spreadsheet.past.takeBack'),
       danger: true,
     });

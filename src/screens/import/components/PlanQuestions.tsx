@@ -1,125 +1,61 @@
 import { t } from 'i18next';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import * as z from 'zod';
 import { Card } from '@/components/common/Card';
-import { type Choice, ChoiceField } from '@/components/common/ChoiceField';
-import { Heading } from '@/components/common/Heading';
-import { OUTCOMES } from '@/domain/outcomes';
-import type { Answers } from '@/domain/spreadsheet/plan.types';
-import { decimalText, monthChoices, orderText, shortCell } from '@/i18n/spreadsheetPhrases';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { checkForm, dayUpTo } from '@/domain/forms';
+import type { Question } from '@/domain/spreadsheet/plan.types';
+import { answering, answerTo } from '@/domain/spreadsheet/questions';
+import { problemText } from '@/i18n/phrases';
+import { choiceText, questionText } from '@/i18n/spreadsheetPhrases';
 import { space } from '@/theme';
+import { DayField } from '../../shared/fields/DayField';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { FirstFew } from './FirstFew';
 import type { AnswerProps } from './types';
-import { UndatedQuestion } from './UndatedQuestion';
 
-const YEARS_OFFERED = 6;
-
-const either = (no: string, yes: string) => [
-  { value: false, label: no },
-  { value: true, label: yes },
-];
+/** A file can have hundreds of these, and each has a suggestion. */
+const isAboutCell = ({ topic }: Question) => topic === 'outcomes' || topic === 'only';
 
 /** Whatever the file leaves open. */
-export function PlanQuestions({ plan, answers, onAnswer }: AnswerProps) {
-  const thisYear = Number(useToday().slice(0, 4));
-  const { worksheet, months, order, year, decimal, outcomes } = plan.questions;
-  const [skip, add] = [t('spreadsheet.ask.skip'), t('spreadsheet.ask.addAnyway')];
+export function PlanQuestions({ plan: { questions, list }, answers, onAnswer }: AnswerProps) {
+  const today = useToday();
+  const day = answers.undatedDay ?? list?.day ?? '';
+  const checked = checkForm(z.object({ day: dayUpTo(today) }), { day });
 
-  const ask = <K extends keyof Answers>(
-    key: K,
-    label: string,
-    choices: Choice<Answers[K]>[],
-    fallback?: Answers[K],
-  ) => (
-    <ChoiceField
-      key={key}
-      label={label}
-      choices={choices}
-      value={answers[key] ?? fallback}
-      onChange={(value) => onAnswer({ [key]: value })}
-    />
-  );
-
-  const questions = [
-    worksheet &&
-      ask('worksheet', t('spreadsheet.ask.sheet'), [
-        ...worksheet.choices.map(({ index, name }) => ({ value: index, label: name })),
-        ...(worksheet.all
-          ? [{ value: 'all' as const, label: t('spreadsheet.ask.allSheets') }]
-          : []),
-      ]),
-    months && ask('months', t('spreadsheet.ask.months', months), monthChoices(months)),
-    order &&
-      ask(
-        'order',
-        t('spreadsheet.ask.order', { example: order.example }),
-        order.choices.map((choice) => ({ value: choice.order, label: orderText(choice) })),
-      ),
-    year &&
-      ask(
-        'year',
-        t('spreadsheet.ask.year', year),
-        Array.from({ length: YEARS_OFFERED }, (_, ago) => ({
-          value: thisYear - ago,
-          label: `${thisYear - ago}`,
-        })),
-      ),
-    decimal &&
-      ask(
-        'decimal',
-        t('spreadsheet.ask.decimal', decimal),
-        (['.', ','] as const).map((value) => ({
-          value,
-          label: decimalText(decimal.example, value),
-        })),
-      ),
-    plan.undated.things > 0 && <UndatedQuestion key="undated" {...{ plan, answers, onAnswer }} />,
-    plan.bareDates > 0 &&
-      ask(
-        'countBareDates',
-        t('spreadsheet.ask.bareDates', { count: plan.bareDates }),
-        either(skip, t('spreadsheet.ask.countAsOne')),
-        false,
-      ),
-    plan.equalRows > 0 &&
-      ask(
-        'addEqual',
-        t('spreadsheet.ask.equal', { count: plan.equalRows }),
-        either(skip, add),
-        false,
-      ),
-    plan.editedRows > 0 &&
-      ask(
-        'skipEdited',
-        t('spreadsheet.ask.edited', { count: plan.editedRows }),
-        either(add, skip),
-        false,
-      ),
-    outcomes.length > 0 && (
-      <FirstFew
-        key="outcomes"
-        list={outcomes}
-        first={8}
-        render={({ key, text, outcome }) => (
-          <ChoiceField
-            key={key}
-            label={t('spreadsheet.ask.outcome', { text: shortCell(text) })}
-            choices={OUTCOMES.map((value) => ({ value, label: t(`outcomes.${value}`) }))}
-            value={outcome}
-            onChange={(value) => onAnswer({ outcomes: { ...answers.outcomes, [key]: value } })}
+  function render(question: Question) {
+    const value = answerTo(question, answers) ?? question.answer ?? question.suggestion;
+    const counted = value === 'startingCount';
+    return (
+      <Fragment key={`${question.topic} ${question.part}`}>
+        <ChoiceField
+          label={questionText(question)}
+          hint={counted ? t('spreadsheet.startingCountHint') : undefined}
+          choices={question.choices.map((one) => ({ value: one.value, label: choiceText(one) }))}
+          value={value}
+          onChange={(chosen) => onAnswer(answering(question, chosen))}
+        />
+        {(counted || value === 'day') && (
+          <DayField
+            testID="import-day"
+            label={t(counted ? 'spreadsheet.began' : 'common.date')}
+            value={day}
+            max={today}
+            error={checked.ok ? undefined : problemText(checked.problems.day)}
+            onChange={(undatedDay) => onAnswer({ undatedDay })}
           />
         )}
-      />
-    ),
-  ];
-  if (!questions.some(Boolean)) return null;
+      </Fragment>
+    );
+  }
+
+  if (questions.length === 0) return null;
   return (
-    <>
-      <Heading title={t('spreadsheet.ask.heading')} />
-      <Card testID="import-questions" style={styles.questions}>
-        {questions}
-      </Card>
-    </>
+    <Card testID="import-questions" style={styles.questions}>
+      {questions.filter((one) => !isAboutCell(one)).map(render)}
+      <FirstFew list={questions.filter(isAboutCell)} first={8} render={render} />
+    </Card>
   );
 }
 

@@ -5,7 +5,7 @@ import { LIMITS } from '@/domain/limits';
 import { isEnough } from '@/domain/spreadsheet/columns';
 import type { Plan } from '@/domain/spreadsheet/plan.types';
 import { formatDay } from '@/i18n/format';
-import { shortCell, thingsText } from '@/i18n/spreadsheetPhrases';
+import { doubtText, shortCell, thingsText } from '@/i18n/spreadsheetPhrases';
 import { useCatalog, useIsPremium } from '../../shared/hooks/useLiveState';
 
 const MOST_NAMES = 30;
@@ -23,16 +23,16 @@ function spanText([first, last]: NonNullable<Plan['span']>) {
 }
 
 function detailsOf(plan: Plan, atTagLimit: boolean) {
-  const { span, undated, leftOut, newLabels, inNotes } = plan;
+  const { span, list, replaced, newLabels, inNotes } = plan;
   if (plan.waiting) {
     const needsColumn = plan.columns.length > 0 && !isEnough(plan.columns);
     return [t(needsColumn ? 'spreadsheet.result.needsColumn' : 'spreadsheet.result.waiting')];
   }
-  const counted = undated.choice === 'startingCount' && undated.things > 0;
+  const leftOut = plan.rows.filter(({ included }) => !included);
   return [
     span && spanText(span),
-    !counted && undated.things > 0 && t('spreadsheet.result.undated', { count: undated.things }),
-    counted && t('spreadsheet.result.startingCount', { things: thingsText(undated.things) }),
+    list?.counted && list.count > 0 && t('spreadsheet.result.startingCount', { count: list.count }),
+    replaced > 0 && t('spreadsheet.result.replaced', { count: replaced }),
     newLabels.category.length > 0 &&
       t('spreadsheet.result.newCategories', listOf(newLabels.category)),
     newLabels.tag.length > 0 && t('spreadsheet.result.newTags', listOf(newLabels.tag)),
@@ -42,10 +42,8 @@ function detailsOf(plan: Plan, atTagLimit: boolean) {
       (atTagLimit
         ? t('spreadsheet.result.tagsPastLimit', { ...listOf(inNotes.tag), limit: LIMITS.freeTags })
         : t('spreadsheet.result.tagsInNotes', listOf(inNotes.tag))),
-    plan.editedRows > 0 &&
-      !plan.answers.skipEdited &&
-      t('spreadsheet.result.edited', { count: plan.editedRows }),
     leftOut.length > 0 && t('spreadsheet.result.leftOut', { count: leftOut.length }),
+    plan.doubtfulColumns.length > 0 && doubtText(plan),
   ].filter((line) => typeof line === 'string');
 }
 

@@ -1,5 +1,6 @@
 import type { ImportBatch, ImportQueries, PastImport } from '../../types/queries/imports';
 import { IN_LIST, type Sql } from '../sql';
+import { selectRecords } from './records';
 
 const USES = {
   category: `SELECT 1 FROM items WHERE deleted = 0 AND categoryId = value
@@ -24,55 +25,41 @@ export const importQueries = (sql: Sql): ImportQueries => ({
     await sql.query('UPDATE imports SET state = ? WHERE id = ?', [state, id]);
   },
 
-  async addBatch(id, { kind, things, stamps }) {
-    if (stamps.length === 0) return;
+  async addBatch(id, { kind, things, log }) {
     await sql.query(
-      'INSERT INTO import_batches (importId, kind, things, stamps) VALUES (?, ?, ?, ?)',
-      [id, kind, things, JSON.stringify(stamps)],
+      'INSERT INTO import_batches (importId, kind, things, log) VALUES (?, ?, ?, ?)',
+      [id, kind, things, JSON.stringify(log)],
     );
     await sql.query('UPDATE imports SET things = things + ? WHERE id = ?', [things, id]);
   },
 
   async takeBatch(id) {
-    const [row] = await sql.query<Omit<ImportBatch, 'stamps'> & { stamps: string }>(
+    const [row] = await sql.query<Omit<ImportBatch, 'log'> & { log: string }>(
       `DELETE FROM import_batches WHERE seq = (SELECT max(seq) FROM import_batches WHERE importId = ?)
-       RETURNING kind, things, stamps`,
+       RETURNING kind, things, log`,
       [id],
     );
     if (!row) return undefined;
     await sql.query('UPDATE imports SET things = things - ? WHERE id = ?', [row.things, id]);
-    if (row.kind === 'startingCount') {
-      await sql.query('DELETE FROM import_counted WHERE importId = ?', [id]);
-    }
-    return { ...row, stamps: JSON.parse(row.stamps) as ImportBatch['stamps'] };
-  },
-
-  async addCounted(id, rowIds) {
-    await sql.query('INSERT OR REPLACE INTO import_counted SELECT value, ? FROM json_each(?)', [
-      id,
-      JSON.stringify(rowIds),
-    ]);
+    return { ...row, log: JSON.parse(row.log) as ImportBatch['log'] };
   },
 
   async forget(id) {
     await sql.query('DELETE FROM imports WHERE id = ?', [id]);
   },
 
-  async findItems(ids) {
-    const list = JSON.stringify(ids);
-    const [row] = await sql.query<{ found: string }>(
-      `SELECT json_group_array(json_array(id, iif(deleted, 'deletedHere', 'alreadyHere'))) AS found
-       FROM (SELECT id, deleted FROM items WHERE id ${IN_LIST} AND NOT (deleted AND createdAt = 0)
-             UNION ALL SELECT entryId, 0 FROM import_counted WHERE entryId ${IN_LIST})`,
-      [list, list],
-    );
-    return new Map(JSON.parse(row?.found ?? '[]') as []);
-  },
-
+  // By the day in the id, which outlasts an edit, and by the stored day. 1.1.0 put no day in the id
+  // of a row that had none.
   importedOn: (days) =>
-    sql.query(
-      `SELECT id, day, name FROM items WHERE deleted = 0 AND day ${IN_LIST} AND +id GLOB 'import-*'`,
-      [JSON.stringify(days)],
+    selectRecords(
+      sql,
+      'item',
+      `WHERE seq IN (
+         SELECT seq FROM (SELECT 'import-' || replace(value, '-', '') AS stem FROM json_each(?))
+           CROSS JOIN items ON items.id > stem || '-' AND items.id < stem || '.'
+         UNION ALL SELECT seq FROM items WHERE deleted = 0 AND day ${IN_LIST} AND +id GLOB 'import-*'
+         UNION ALL SELECT seq FROM items WHERE id GLOB 'import--*' AND +deleted AND +day ${IN_LIST})`,
+      Array<string>(3).fill(JSON.stringify(days)),
     ),
 
   async unused(kind, ids) {

@@ -1,4 +1,5 @@
-import type { Destination, Presence } from '@/domain/spreadsheet/plan.types';
+import type { Item, StartingCount } from '@/domain/records';
+import type { Destination } from '@/domain/spreadsheet/plan.types';
 
 export interface PastImport {
   id: number;
@@ -9,12 +10,16 @@ export interface PastImport {
   state: 'importing' | 'done' | 'takingBack';
 }
 
-/** The records that one transaction of an import added. */
+/** The records that one transaction of an import wrote. */
 export interface ImportBatch {
   kind: 'item' | 'category' | 'tag' | 'startingCount';
   things: number;
-  /** Each record as the import stamped it. */
-  stamps: [id: string, updatedAt: number, createdAt?: number][];
+  log: {
+    /** What the added records call this import. */
+    key?: string;
+    added: string[];
+    updated?: [before: Item | StartingCount, after: Item | StartingCount][];
+  };
 }
 
 export interface ImportQueries {
@@ -26,11 +31,7 @@ export interface ImportQueries {
   addBatch(id: number, batch: ImportBatch): Promise<void>;
   /** Removes the latest batch and returns it. */
   takeBatch(id: number): Promise<ImportBatch | undefined>;
-  addCounted(id: number, rowIds: readonly string[]): Promise<void>;
   forget(id: number): Promise<void>;
-  /** Ids that are items, in Recently deleted or in a starting count. An erased item is none of these. */
-  findItems(ids: readonly string[]): Promise<Map<string, Presence>>;
-  /** The items on these days that were imported from rows with no id. */
   importedOn: Destination['importedOn'];
   /** Those of these categories or tags that no item or challenge has. */
   unused(kind: 'category' | 'tag', ids: readonly string[]): Promise<string[]>;

@@ -1,7 +1,9 @@
+import { imports } from './imports';
 import { runs } from './runs';
 import { settings } from './settings';
 
 export const v3 = [
+  imports,
   runs,
   settings,
   'ALTER TABLE journal_steps RENAME TO journal_edits; ALTER TABLE journal_edits RENAME step TO editCount;',
