@@ -90,7 +90,9 @@ test('a goal of a million fits the screen, zooms in to a sheet, and can be re-pa
     seed: async (a) => {
       await addItems(a, HISTORY);
       await saveGoal(a, { target: 1_000_000, startDay: '2026-12-01', endDay: '2027-12-31' });
-      await editRecords(a, 'goal', ['goal-1000000-2026-12-01-2027-12-31'], () => ({ paceDay: '2026-12-01' }));
+      await editRecords(a, 'goal', ['goal-1000000-2026-12-01-2027-12-31'], () => ({
+        paceDay: '2026-12-01',
+      }));
     },
   });
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });

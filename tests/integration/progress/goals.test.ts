@@ -107,14 +107,23 @@ test('a replaced goal follows its items, and stays past when its successor is re
 
 test('two devices that each set goals agree on the one that runs, and keep the rest', async () => {
   const { phone, pad } = await openPair();
-  for (const [app, target] of [[phone, 500], [pad, 900]]) {
+  for (const [app, target] of [
+    [phone, 500],
+    [pad, 900],
+  ]) {
     await byHand(app);
     await saveGoal(app, { ...YEAR, target });
   }
   await syncAll(phone, pad);
   for (const app of [phone, pad]) {
     await app.settled();
-    expect([goalOf(app).record.target, (await past(app)).sort()]).toEqual([900, [[2027, 0, 'replaced'], [500, 0, 'replaced']]]);
+    expect([goalOf(app).record.target, (await past(app)).sort()]).toEqual([
+      900,
+      [
+        [2027, 0, 'replaced'],
+        [500, 0, 'replaced'],
+      ],
+    ]);
   }
 });
 
