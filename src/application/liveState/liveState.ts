@@ -50,6 +50,8 @@ function keepUnchanged<T extends object>(previous: T, next: T): T {
 
 function withTodayInGoal(tally: Tally, today: Day): Tally {
   const { goal, days } = tally;
+  // The day can turn before the next snapshot.
+  if (goal && goal.record.endDay < today) return { ...tally, goal: null, endedGoal: goal };
   if (!goal || !isWithin(goal.record, today)) return tally;
   return { ...tally, goal: { ...goal, todayCount: days[today] ?? 0 } };
 }

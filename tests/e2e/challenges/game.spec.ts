@@ -130,8 +130,9 @@ test('carrying on from Home keeps the days that were met after the miss', async 
   await expectDay(page, 3, 'missed');
   await expectDay(page, 15, 'met');
   await expectDay(page, 16, 'today');
+  await page.goBack();
   await page.getByTestId('past').click();
-  await expect(page.getByTestId('past-run')).toHaveCount(0);
+  await expect(page.getByText('Nothing has ended yet')).toBeVisible();
 });
 
 test('what ran out during a month away does not open over the welcome', async ({ app, page }) => {

@@ -44,8 +44,7 @@ test('a starting count and a one-tap goal fill the wall, and its picture downloa
   app,
   page,
 }) => {
-  await app.open('/', { now: '2027-04-10T10:00' });
-  await page.getByTestId('starting-count').click();
+  await app.open('/progress/start', { now: '2027-04-10T10:00' });
   await page.getByTestId('start-count').fill('6.5');
   await page.getByTestId('start-save').click();
   await expect(page.getByRole('main').getByText(/Enter a whole number/)).toBeVisible();

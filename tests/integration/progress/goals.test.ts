@@ -96,6 +96,14 @@ test('next year’s goal waits for 1 January, and each ending is offered once', 
   ]);
 });
 
+test('a goal stops running as its last day turns, before the database is read again', async () => {
+  const app = await openTestApp({ now: '2027-12-31T23:00' });
+  await byHand(app);
+  const waking = app.wakeAt('2028-01-01T00:00');
+  expect(app.liveState.getState().tally).toMatchObject({ goal: null, endedGoal: { record: YEAR } });
+  await waking;
+});
+
 test('a replaced goal follows its items, and stays past when its successor is removed', async () => {
   const app = await openTestApp();
   await byHand(app);
