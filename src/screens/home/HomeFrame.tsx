@@ -62,7 +62,7 @@ export function HomeFrame({ toasts, cheer, shelf, children, ...hero }: Props) {
           <Hero layout={layout} {...hero} />
           <View style={[styles.rest, twoColumns && styles.fill]}>{children}</View>
         </View>
-        {layout.hasShelf && shelf}
+        {shelf}
       </ScrollView>
       <View
         style={[

@@ -49,9 +49,15 @@ function createSlot() {
     fill: (children: ReactNode) => createPortal(children, content),
   };
 }
-const slots = { toasts: createSlot(), cheer: createSlot(), children: createSlot() };
+const slots = {
+  toasts: createSlot(),
+  cheer: createSlot(),
+  shelf: createSlot(),
+  children: createSlot(),
+};
 
-export function PlacedFrame({ toasts, cheer, children, onOpen, onChooseDetails, covered }: Props) {
+export function PlacedFrame(props: Props) {
+  const { toasts, cheer, shelf, children, onOpen, onChooseDetails, covered } = props;
   const features = use(FeaturesContext);
   const shown = useInView();
   useLayoutEffect(() => inView.setState(shown, true), [shown]);
@@ -70,6 +76,7 @@ export function PlacedFrame({ toasts, cheer, children, onOpen, onChooseDetails, 
       {slots.children.fill(children)}
       {slots.toasts.fill(toasts)}
       {slots.cheer.fill(cheer)}
+      {slots.shelf.fill(shelf)}
     </>
   );
 }
@@ -102,6 +109,7 @@ export function EarlyHome({ opensOnHome, waiting, Tabs }: EarlyProps) {
                 covered={!!controls?.covered}
                 toasts={slots.toasts.place}
                 cheer={slots.cheer.place}
+                shelf={slots.shelf.place}
               >
                 {slots.children.place}
               </HomeFrame>
