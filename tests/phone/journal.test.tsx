@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Keyboard } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Keyboard, ScrollView } from 'react-native';
 import { addEntries } from '../support/journalEntries';
 import { renderPhone } from '../support/renderPhone';
 import { addItems, setPremium } from '../support/testApp';
@@ -44,6 +44,19 @@ test('a page opens without the keyboard, shows its day, and Done puts the keyboa
   dismiss.mockClear();
   fireEvent.press(screen.getByTestId('journal-done'));
   expect(dismiss).toHaveBeenCalled();
+});
+
+test('a touched line is lifted only when the keyboard covers it', async () => {
+  await renderPhone({ path: 'journal/entry?id=today', seed: seed(true) });
+  const text = await screen.findByTestId('journal-text');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  fireEvent(text, 'layout', { nativeEvent: { layout: { y: 100 } } });
+  for (const pageY of [200, 700]) {
+    fireEvent(text, 'pressIn', { nativeEvent: { pageY, locationY: 2000 } });
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  }
+  expect(scrollTo.mock.calls).toEqual([[{ y: 2016 }]]);
 });
 
 test('without premium an entry can be read and deleted, and not changed', async () => {

@@ -1,12 +1,13 @@
 import { t } from 'i18next';
-import { type ReactNode, useRef, useState } from 'react';
-import { Platform, Pressable, TextInput } from 'react-native';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { Platform, Pressable, type ScrollView, TextInput } from 'react-native';
 import type { EntryEditor } from '@/application/journal/editor.types';
 import { Chip, Chips } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
 import { isBlank } from '@/domain/journal/content';
 import { MIN_TOUCH_SIZE, space, themed, type, useColors } from '@/theme';
+import { useCaretInView } from '../hooks/useCaretInView';
 import { useEditorState } from '../hooks/useEditorState';
 import { useFieldText } from '../hooks/useFieldText';
 import { OWN_DIRECTION } from '../logic/direction';
@@ -20,16 +21,18 @@ const GROWS: object = Platform.select({
 interface Props {
   editor: EntryEditor;
   writable: boolean;
+  scrollRef: RefObject<ScrollView | null>;
   /** What follows the words. A touch on the blank paper under it starts writing too. */
   children: ReactNode;
 }
 
 /** The words, straight on the page. A prompt is only a placeholder until it is used. */
-export function EntryInput({ editor, writable, children }: Props) {
+export function EntryInput({ editor, writable, scrollRef, children }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const field = useRef<TextInput>(null);
   const value = useFieldText(editor, field);
+  const caretProps = useCaretInView(scrollRef);
   const isEmpty = useEditorState(editor, ({ content }) => content.text === '');
   const [isNew] = useState(() => isBlank(editor.state.getState().content));
   const [turn, setTurn] = useState(() => Math.floor(Math.random() * 1000));
@@ -64,6 +67,7 @@ export function EntryInput({ editor, writable, children }: Props) {
           value={value}
           onChangeText={(text) => editor.edit({ text })}
           style={styles.field}
+          {...caretProps}
         />
       )}
       {prompt && (

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 import type { EntryEditor } from '@/application/journal/editor.types';
 import { IconButton } from '@/components/common/IconButton';
 import { Menu } from '@/components/common/Menu';
@@ -81,8 +81,10 @@ export function EntryPage({ editor, writable }: Props) {
   const { remove, split } = useEditorSession(editor);
   const photos = useEntryPhotos(editor);
   const day = useEditorState(editor, ({ content }) => content.day);
+  const scroll = useRef<ScrollView>(null);
   return (
     <PageFrame
+      scrollRef={scroll}
       actions={<EntryActions editor={editor} writable={writable} onDelete={remove} />}
       footer={
         <>
@@ -93,7 +95,7 @@ export function EntryPage({ editor, writable }: Props) {
     >
       <EntryTitle editor={editor} writable={writable} />
       <SyncNotes editor={editor} writable={writable} />
-      <EntryInput editor={editor} writable={writable}>
+      <EntryInput editor={editor} writable={writable} scrollRef={scroll}>
         <EntryPhotos photos={photos} />
         <DayThings day={day} />
         {!writable && <ReadOnlyNote />}

@@ -39,16 +39,17 @@ export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable
 
   return (
     <View style={styles.top}>
-      <View role="heading">
+      <View style={styles.date}>
+        <Typography role="heading" kind="pageTitle" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Typography>
         <Tappable
           testID="journal-day"
           label={t('common.labelled', { label: t('common.date'), value: title })}
           onPress={() => choose('day')}
-          style={styles.date}
+          style={styles.changeDate}
         >
-          <Typography kind="pageTitle" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Typography>
+          <Icon name="chevron-down" size={16} tone="muted" />
         </Tappable>
       </View>
       {(writable || mood !== null) && (
@@ -88,7 +89,23 @@ export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable
 
 const useStyles = themed((colors) => ({
   top: { gap: space.xs },
-  date: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  date: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    paddingRight: 22,
+  },
+  // Over the title and not around it, so that a screen reader still finds a heading.
+  changeDate: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   mood: {
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',

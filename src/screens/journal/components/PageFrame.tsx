@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumn } from '@/components/layout/useColumn';
 import { MIN_TOUCH_SIZE, space, themed } from '@/theme';
@@ -11,16 +11,17 @@ import { useTwoPanes } from '../hooks/useTwoPanes';
 interface Props {
   actions?: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The paper that an entry is on: a screen, or a pane beside the list, which has Back and the toasts. */
-export function PageFrame(props: Props) {
+export function PageFrame({ scrollRef, ...props }: Props) {
   const styles = useStyles();
   const column = useColumn();
   const { top, right, bottom } = useSafeAreaInsets();
   const title = t('journal.entry');
-  if (!useTwoPanes()) return <Screen paper title={title} {...props} />;
+  if (!useTwoPanes()) return <Screen paper title={title} scrollRef={scrollRef} {...props} />;
 
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom };
   return (
@@ -28,6 +29,7 @@ export function PageFrame(props: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.pane}>
         <View style={[column.style, styles.header]}>{props.actions}</View>
         <FormScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column.style, styles.content]}
         >
