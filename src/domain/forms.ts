@@ -11,6 +11,7 @@ export type Problem =
   | {
       code:
         | 'required'
+        | 'notMoney'
         | 'notADay'
         | 'futureDay'
         | 'pastDay'

@@ -1,5 +1,6 @@
 import { LIMITS } from './limits';
 import type { Importable } from './merge/imports';
+import type { Outcome } from './outcomes';
 import type { Item } from './records';
 import type { DetailLevel } from './settings';
 
@@ -11,7 +12,8 @@ export type ItemDetails = Omit<
 
 export type ItemField = keyof ItemDetails;
 
-export type FieldType = 'text' | 'count' | 'day' | 'category' | 'outcome' | 'tags' | 'photo';
+export type FieldType =
+  'text' | 'count' | 'day' | 'category' | 'outcome' | 'money' | 'flag' | 'tags' | 'photo';
 
 export interface FieldSpec<Value = unknown> {
   /** Chooses its control, its check and its CSV cell. Text is also searched. */
@@ -20,11 +22,13 @@ export interface FieldSpec<Value = unknown> {
   blank?: Value;
   /** The lowest detail level whose form shows it. */
   level: DetailLevel;
+  /** With any other outcome it keeps its value, but is not shown, summed, searched or exported. */
+  onlyIf?: Outcome;
   /** Of text, in characters. */
   limit?: number;
   multiline?: boolean;
-  /** Its place after the id, and its heading. */
-  csv?: [place: number, heading: string];
+  /** Its place after the id, and the headings of its columns. */
+  csv?: [place: number, ...headings: string[]];
 }
 
 const TABLE = {
@@ -33,6 +37,15 @@ const TABLE = {
   day: { type: 'day', level: 'simple', csv: [1, 'date'] },
   categoryId: { type: 'category', blank: null, level: 'standard', csv: [4, 'category'] },
   outcome: { type: 'outcome', blank: 'undecided', level: 'standard', csv: [5, 'outcome'] },
+  soldFor: { type: 'money', level: 'simple', onlyIf: 'sold', csv: [9, 'soldFor', 'currency'] },
+  givenTo: {
+    type: 'text',
+    level: 'simple',
+    onlyIf: 'donated',
+    limit: LIMITS.givenTo,
+    csv: [10, 'givenTo'],
+  },
+  waiting: { type: 'flag', level: 'full', csv: [8, 'waiting'] },
   tagIds: { type: 'tags', blank: [], level: 'full', csv: [6, 'tags'] },
   beforePhoto: { type: 'photo', blank: null, level: 'full' },
   afterPhoto: { type: 'photo', blank: null, level: 'full' },
@@ -63,4 +76,11 @@ export const PHOTO_SLOTS = fieldsOfType('photo');
 export type PhotoSlot = FieldOfType<'photo'>;
 
 /** What sets one thing apart. An item with any of these is more than a tap, and is never folded. */
-export const PERSONAL_FIELDS: ItemField[] = [...TEXT_FIELDS, ...PHOTO_SLOTS];
+export const PERSONAL_FIELDS: ItemField[] = [...TEXT_FIELDS, ...PHOTO_SLOTS, ...fieldsOfType('money')];
+
+export const goesWith = (outcome: Outcome, field: ItemField) =>
+  (ITEM_FIELDS[field].onlyIf ?? outcome) === outcome;
+
+/** A field's value, unless it belongs to another outcome than the item's. */
+export const shownValue = <Field extends ItemField>(item: ItemDetails, field: Field) =>
+  goesWith(item.outcome, field) ? item[field] : undefined;

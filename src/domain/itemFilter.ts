@@ -2,7 +2,7 @@ import type { Span } from './clusters';
 import { type Catalog, categoryOf, tagsOf } from './catalog';
 import type { Day } from './days';
 import type { Outcome } from './outcomes';
-import { foldForSearch } from './text';
+import { foldForSearch, spellingsOf } from './text';
 
 /** Both ends are included, and an end that is left out is open. */
 export interface DayRange {
@@ -20,10 +20,11 @@ export interface ItemFilter extends DayRange {
   runId?: string;
 }
 
-/** It matches an item that has it in its name or note, or in its category's or a tag's name. */
+/** It matches an item that has it in its text, or in its category's or a tag's name. */
 export interface SearchWord {
-  /** Folded for search. */
-  text: string;
+  /** As `spellingsOf` gives them. */
+  spellings: string[];
+  uncategorised: boolean;
   categoryIds: string[];
   tagIds: string[];
 }
@@ -36,6 +37,7 @@ export interface ItemCriteria extends DayRange {
   /** Any of them. */
   tagIds?: string[];
   runId?: string;
+  waiting?: true;
   span?: Span;
   /** The `seq` of two items. It matches those, and all that were logged between them. */
   stored?: [number, number];
@@ -45,14 +47,31 @@ export interface ItemCriteria extends DayRange {
 /** More words than this are a pasted passage, which is looked for whole. */
 const MAX_WORDS = 12;
 
-function wordsOf(search: string, { categories, tags }: Catalog) {
-  const whole = foldForSearch(search).trim();
-  if (!whole) return undefined;
-  const words = whole.split(/\s+/);
-  return (words.length > MAX_WORDS ? [whole] : words).map((text): SearchWord => {
+/** So much of "Uncategorised" must be typed, or "cat" and "uncle" would list every bare tap. */
+const TELLING_START = 5;
+
+const startsName = (name: string, text: string) =>
+  foldForSearch(name)
+    .split(' ')
+    .some((word) => word === text || (text.length >= TELLING_START && word.startsWith(text)));
+
+function wordsOf(search: string, { categories, tags }: Catalog, uncategorised: string) {
+  const typed = search.trim().split(/\s+/);
+  const words = (typed.length > MAX_WORDS ? [search.trim()] : typed)
+    .map(spellingsOf)
+    .filter((spellings) => spellings.length > 0);
+  if (words.length === 0) return undefined;
+  return words.map((spellings): SearchWord => {
     const named = (labels: { name: string; ids: string[] }[]) =>
-      labels.flatMap(({ name, ids }) => (foldForSearch(name).includes(text) ? ids : []));
-    return { text, categoryIds: named(categories), tagIds: named(tags) };
+      labels.flatMap(({ name, ids }) =>
+        spellings.some((text) => foldForSearch(name).includes(text)) ? ids : [],
+      );
+    return {
+      spellings,
+      uncategorised: spellings.some((text) => startsName(uncategorised, text)),
+      categoryIds: named(categories),
+      tagIds: named(tags),
+    };
   });
 }
 
@@ -60,9 +79,10 @@ function wordsOf(search: string, { categories, tags }: Catalog) {
 export const criteriaOf = (
   { search = '', categoryId, tagId, ...rest }: ItemFilter,
   catalog: Catalog,
+  uncategorisedName = '',
 ): ItemCriteria => ({
   ...rest,
-  words: wordsOf(search, catalog),
+  words: wordsOf(search, catalog, uncategorisedName),
   category: categoryId === null ? 'uncategorised' : categoryOf(catalog, categoryId)?.ids,
   tagIds: tagId ? tagsOf(catalog, [tagId])[0]?.ids : undefined,
 });

@@ -1,8 +1,9 @@
 import memoizeOne from 'memoize-one';
 import * as z from 'zod';
 import type { Day } from './days';
-import { type Checked, checkForm, dayUpTo, quantityField, textField } from './forms';
+import { type Checked, checkForm, dayUpTo, quantityField, rule, textField } from './forms';
 import {
+  goesWith,
   ITEM_FIELD_NAMES,
   ITEM_FIELDS,
   TEXT_FIELDS,
@@ -11,6 +12,7 @@ import {
   type ItemField,
 } from './itemFields';
 import { DEFAULT_DETAILS } from './items';
+import { parseMoney, writeMoney } from './money';
 import { itemSchema } from './schemas/item';
 import { DETAIL_LEVELS, type DetailLevel } from './settings';
 
@@ -18,13 +20,23 @@ import { DETAIL_LEVELS, type DetailLevel } from './settings';
 type TypedField = FieldOfType<'text' | 'count'>;
 const TYPED_FIELDS: TypedField[] = [...TEXT_FIELDS, 'quantity'];
 
+/** `currency` is the one that the text is in unless it names another. It is empty until there is text. */
+const typedMoney = z.object({ text: z.string().trim(), currency: z.string() });
+
+const moneyField = typedMoney
+  .transform(({ text, currency }) => (text ? parseMoney(text, currency) : undefined))
+  .superRefine(rule((money) => money === null && { code: 'notMoney' }));
+
 /** An item's details as they stand in a form. */
-export type ItemDraft = Omit<ItemDetails, TypedField> & Record<TypedField, string>;
+export type ItemDraft = Omit<ItemDetails, TypedField | 'soldFor'> &
+  Record<TypedField, string> & { soldFor: z.input<typeof typedMoney> };
 
 function ruleOf(field: ItemField, today: Day): z.ZodType {
   const { type, blank, limit = Infinity } = ITEM_FIELDS[field];
   if (type === 'text') return textField(limit).transform((text) => text || blank);
   if (type === 'count') return quantityField;
+  if (type === 'money') return moneyField;
+  if (type === 'flag') return z.boolean().transform((on) => on || blank);
   return type === 'day' ? dayUpTo(today) : itemSchema.shape[field];
 }
 
@@ -32,9 +44,17 @@ export const draftOf = (item: ItemDetails) =>
   ({
     ...item,
     ...Object.fromEntries(TYPED_FIELDS.map((field) => [field, String(item[field] ?? '')])),
+    waiting: !!item.waiting,
+    soldFor: {
+      text: item.soldFor ? writeMoney(item.soldFor, 'decimal') : '',
+      currency: item.soldFor?.currency ?? '',
+    },
   }) as unknown as ItemDraft;
 
-const comparable = (value: unknown) => (Array.isArray(value) ? [...value].sort().join() : value);
+function comparable(value: ItemDraft[ItemField]) {
+  if (Array.isArray(value)) return [...value].sort().join();
+  return value && typeof value === 'object' ? value.text : value;
+}
 
 /** The edits that differ from the draft that they are laid over. */
 export const differing = (base: ItemDraft, edits: Partial<ItemDraft>): Partial<ItemDraft> =>
@@ -62,9 +82,15 @@ const formOf = memoizeOne((today: Day, ...fields: ItemField[]) =>
 
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be
- * edited for as long as its date is left alone.
+ * edited for as long as its date is left alone. Those that the item's `outcome` hides are left out.
  */
-export function checkItem(fields: Partial<ItemDraft>, today: Day): Checked<Partial<ItemDetails>> {
-  const given = ITEM_FIELD_NAMES.filter((field) => field in fields);
+export function checkItem(
+  fields: Partial<ItemDraft>,
+  today: Day,
+  outcome = fields.outcome,
+): Checked<Partial<ItemDetails>> {
+  const given = ITEM_FIELD_NAMES.filter(
+    (field) => field in fields && (!outcome || goesWith(outcome, field)),
+  );
   return given.length > 0 ? checkForm(formOf(today, ...given), fields) : { ok: true, value: {} };
 }

@@ -15,6 +15,7 @@ export interface TapPresets {
   categoryId: string | null;
   outcome: Outcome | null;
   tagId: string | null;
+  waiting?: boolean;
 }
 
 /** Stays on the device: never synced and never in a backup. */

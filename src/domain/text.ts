@@ -25,6 +25,12 @@ export const foldForSearch = (text: string) =>
     .replace(/[łøđæœς]/g, (letter) => PLAIN[letter] ?? letter)
     .normalize('NFC');
 
+/** A searched word, folded. "T-shirt" is looked for as "t shirt" and as "tshirt", in that order. */
+export function spellingsOf(word: string) {
+  const parts = word.split(/[\u2010-\u2013-]/).map(foldForSearch).filter(Boolean);
+  return parts.length > 1 ? [parts.join(' '), parts.join('')] : parts;
+}
+
 /** Length as limits count it: an emoji outside the basic plane is one character, not two. */
 export const lengthOf = (text: string) =>
   text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);

@@ -18,6 +18,10 @@ const FORMS = ['ItemEdit', 'Pile', 'Decide'];
 
 const tabPaths = Object.fromEntries(OTHER_TABS.map((name) => [name, name.toLowerCase()]));
 
+/** A screen about stored items has their list behind it, and not Home. */
+const isAboutItems = ({ name, params = {} }: { name: string; params?: object }) =>
+  name === 'ItemGroup' || (name === 'ItemEdit' ? 'id' : 'itemId') in params;
+
 export const linking: LinkingOptions<Routes> = {
   prefixes: ['declutter://'],
   getPathFromState: (state, config) => withinScope(getPathFromState(state, config)),
@@ -25,6 +29,8 @@ export const linking: LinkingOptions<Routes> = {
     const state = getStateFromPath(path, config);
     const route = state && findFocusedRoute(state);
     if (route?.path) Object.assign(route, { path: withinScope(route.path) });
+    if (route && isAboutItems(route))
+      Object.assign(state.routes[0]!, { state: { routes: [{ name: 'Items' }] } });
     return state;
   },
   getActionFromState(state, config) {

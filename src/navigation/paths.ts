@@ -32,7 +32,7 @@ export const STACK_PATHS: Record<StackName, string | object> = {
   Journal: 'journal',
   JournalEntry: 'journal/entry',
   Upgrade: 'upgrade',
-  Decide: 'decide',
+  Decide: { path: 'decide', stringify: { edits: () => 'undefined' } },
   Kept: 'decide/kept',
   Import: 'settings/import',
   Sheet: 'progress/sheet',

@@ -2,6 +2,7 @@ import { belongsToItem, keepIdOf } from '@/domain/decide';
 import { nameKey } from '@/domain/text';
 import type { App } from '../app';
 import { deleteRecords, reviseRecords, upsert } from '../records';
+import { readKept } from './kept';
 
 /** The item that a decision is about, if it has been logged. */
 interface Logged {
@@ -32,6 +33,17 @@ export const saveKept = (app: App, name: string, answers: boolean[], logged?: Lo
     const stillCounted = logged && !logged.uncount;
     const decision = { label: name, answers, decidedAt: now, stillCounted, deleted: false };
     await upsert(tables, 'keep', logged ? keepIdOf(logged.id) : app.newId(), decision, now);
+  });
+
+/** "Let go" replaces a decision to keep the thing: its own item's, or else the last of its name. */
+export const letGo = (app: App, name: string, itemId?: string) =>
+  app.write(async (tables) => {
+    const kept = await readKept(tables);
+    const earlier =
+      kept.find(({ id }) => itemId && id === keepIdOf(itemId)) ??
+      kept.find(({ label }) => name && nameKey(label) === nameKey(name));
+    const ids = earlier ? [earlier.id] : [];
+    await reviseRecords(tables, 'keep', ids, () => ({ deleted: true }), app.clock.now());
   });
 
 export const deleteKept = (app: App, keepId: string) => deleteRecords(app, 'keep', [keepId]);

@@ -25,11 +25,14 @@ export async function readDeleted(tables: Tables, now: number, count: number): P
     'keep',
     items.map(({ item }) => keepIdOf(item.id)),
   );
-  const keepIds = new Set(
-    keeps.flatMap((keep) => (keep.deleted || keep.stillCounted ? [] : keep.id)),
-  );
+  const keepsById = new Map(keeps.map((keep) => [keep.id, keep]));
+  /** By the decision that stood when it was deleted, whatever became of its card afterwards. */
+  function wasKept({ id, updatedAt }: Item) {
+    const keep = keepsById.get(keepIdOf(id));
+    return !!keep && !keep.stillCounted && (!keep.deleted || keep.updatedAt > updatedAt);
+  }
   return [
-    ...items.map((one) => ({ ...one, kept: keepIds.has(keepIdOf(one.item.id)) })),
+    ...items.map((one) => ({ ...one, kept: wasKept(one.item) })),
     ...entries.map((entry) => ({ entry, deletedAt: entry.deletedAt })),
   ]
     .sort((a, b) => b.deletedAt - a.deletedAt)

@@ -24,7 +24,7 @@ export async function editItem(app: App, itemId: string, details: Partial<ItemDe
   );
 }
 
-export interface Sorting extends Partial<Pick<ItemDetails, 'categoryId' | 'outcome' | 'day'>> {
+export interface Sorting extends Partial<Pick<ItemDetails, 'categoryId' | 'outcome' | 'day' | 'waiting' | 'givenTo'>> {
   addTags?: string[];
   removeTags?: string[];
 }
@@ -47,6 +47,14 @@ export async function sortItems(app: App, itemIds: readonly string[], sorting: S
   await celebrating(app, () => editRecords(app, 'item', itemIds, sort));
   return count;
 }
+
+/** Notes that waiting items have left the house, and returns how many things they are. */
+export const markGone = (app: App, criteria: ItemCriteria) =>
+  app.write(async (tables) => {
+    const ids = (await tables.items.refs({ ...criteria, waiting: true })).map(({ id }) => id);
+    const gone = () => ({ waiting: undefined });
+    return thingsIn(await reviseRecords(tables, 'item', ids, gone, app.clock.now()));
+  });
 
 /** Moves items to Recently deleted, and returns how many things went. */
 export async function deleteItems(app: App, criteria: ItemCriteria) {

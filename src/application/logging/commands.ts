@@ -24,6 +24,7 @@ export function presetsOn({ settings, catalog, presetsInUse }: LiveState, day: D
     categoryId: categoryOf(catalog, presets?.categoryId)?.id ?? null,
     outcome: presets?.outcome ?? null,
     tagId: (presets?.tagId && tagsOf(catalog, [presets.tagId])[0]?.id) || null,
+    waiting: presets?.waiting,
   };
 }
 

@@ -67,7 +67,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.hero,
     borderWidth: 1,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   page: { backgroundColor: colors.card, borderColor: colors.outline },
   pageOn: { backgroundColor: colors.primary, borderColor: colors.primary },
   hero: { borderColor: colors.heroLine },

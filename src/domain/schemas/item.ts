@@ -17,4 +17,11 @@ export const itemSchema = importable.extend({
   beforePhoto: photoName.nullable(),
   afterPhoto: photoName.nullable(),
   createdAt: moment,
+  /** It is counted, but still in the house. */
+  waiting: z.boolean().optional(),
+  /** For the whole item, in the currency's smallest unit. */
+  soldFor: z
+    .object({ amount: z.int().min(0).max(LIMITS.amount), currency: z.string().regex(/^[A-Z]{3}$/) })
+    .optional(),
+  givenTo: textUpTo(LIMITS.givenTo).optional(),
 });

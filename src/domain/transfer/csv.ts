@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { type Catalog, categoryOf, tagsOf } from '../catalog';
 import type { Day } from '../days';
-import { ITEM_FIELD_NAMES, ITEM_FIELDS, type FieldType } from '../itemFields';
+import { ITEM_FIELD_NAMES, ITEM_FIELDS, type FieldType, shownValue } from '../itemFields';
+import { plainAmount } from '../money';
 import type { Item } from '../records';
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -20,27 +21,48 @@ export const csvFileName = (day: Day) => `declutter-${day}.csv`;
 
 const nameOf = ({ name }: { name: string }) => name;
 
-type Cell = (item: Item, catalog: Catalog, uncategorised: string) => unknown;
+type Cells = (item: Item, catalog: Catalog, uncategorised: string) => unknown[];
 
 /** A field of any other type is written as it is. */
-const CELLS: Partial<Record<FieldType, Cell>> = {
-  category: (item, catalog, none) => categoryOf(catalog, item.categoryId)?.name ?? none,
-  tags: (item, catalog) => tagsOf(catalog, item.tagIds).map(nameOf).join(';'),
+const CELLS: Partial<Record<FieldType, Cells>> = {
+  category: (item, catalog, none) => [categoryOf(catalog, item.categoryId)?.name ?? none],
+  tags: (item, catalog) => [tagsOf(catalog, item.tagIds).map(nameOf).join(';')],
+  flag: (item) => [item.waiting ? 'yes' : null],
+  money(item) {
+    const money = shownValue(item, 'soldFor');
+    return [money && plainAmount(money), money?.currency];
+  },
 };
 
-const COLUMNS: [heading: string, Cell][] = [['id', (item) => item.id]];
+const COLUMNS: { headings: string[]; cells: Cells }[] = [
+  { headings: ['id'], cells: (item) => [item.id] },
+];
 for (const field of ITEM_FIELD_NAMES) {
   const { csv, type } = ITEM_FIELDS[field];
-  if (csv) COLUMNS[csv[0]] = [csv[1], CELLS[type] ?? ((item) => item[field])];
+  if (!csv) continue;
+  const [place, ...headings] = csv;
+  COLUMNS[place] = { headings, cells: CELLS[type] ?? ((item) => [shownValue(item, field)]) };
 }
 
-export const CSV_HEADINGS = COLUMNS.map(([heading]) => heading);
+/** Every file has the first eight. A `wide` one also says where things went. */
+const columnsOf = (wide: boolean) => (wide ? COLUMNS : COLUMNS.slice(0, 8));
+const headingsOf = (wide: boolean) => columnsOf(wide).flatMap(({ headings }) => headings);
 
-export const CSV_START = BYTE_ORDER_MARK + CSV_HEADINGS.join() + NEWLINE;
+export const CSV_HEADINGS = headingsOf(false);
+
+export const csvStart = (wide: boolean) => BYTE_ORDER_MARK + headingsOf(wide).join() + NEWLINE;
 
 /** One record for each item, each ending in a line break, so that pages can be joined. */
-export function csvRecords(items: readonly Item[], catalog: Catalog, uncategorised: string) {
+export function csvRecords(
+  items: readonly Item[],
+  catalog: Catalog,
+  uncategorised: string,
+  wide: boolean,
+) {
   if (items.length === 0) return '';
-  const rows = items.map((item) => COLUMNS.map(([, cell]) => cell(item, catalog, uncategorised)));
+  const columns = columnsOf(wide);
+  const rows = items.map((item) =>
+    columns.flatMap(({ cells }) => cells(item, catalog, uncategorised)),
+  );
   return Papa.unparse(rows, { newline: NEWLINE, escapeFormulae: FORMULA_START }) + NEWLINE;
 }

@@ -2,12 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { letGo } from '@/application/decide/commands';
 import { checkDecision } from '@/application/decide/kept';
 import { TextField } from '@/components/common/TextField';
 import { Typography } from '@/components/common/Typography';
 import { advise, type Leaning, type Question, QUESTIONS } from '@/domain/decide';
 import { problemText } from '@/i18n/phrases';
 import { space } from '@/theme';
+import { useApp } from '../shared/hooks/useApp';
 import { useLeaveGuard } from '../shared/hooks/useLeaveGuard';
 import { useIsPremium } from '../shared/hooks/useLiveState';
 import { useSave } from '../shared/hooks/useSave';
@@ -15,12 +17,23 @@ import { PremiumOffer } from '../shared/premium/PremiumOffer';
 import { Screen } from '../shared/Screen';
 import { AdviceCard } from './components/AdviceCard';
 import { QuestionCard } from './components/QuestionCard';
-import { useKeep } from './hooks/useKeep';
+import { type FormEdits, useKeep } from './hooks/useKeep';
 import { type Decision, useWayOut } from './hooks/useWayOut';
 
-export function DecideScreen({ route }: StaticScreenProps<{ name?: string } | undefined>) {
-  const { itemId, leaveWith } = useWayOut();
-  const keep = useKeep(itemId);
+type Params = {
+  name?: string;
+  /** The stored item that it is about. It is in the address, so that a reload keeps to it. */
+  itemId?: string;
+  edits?: FormEdits;
+};
+
+export function DecideScreen({ route }: StaticScreenProps<Params | undefined>) {
+  const app = useApp();
+  const itemId = route.params?.itemId ? String(route.params.itemId) : undefined;
+  const leaveWith = useWayOut(itemId);
+  // A link can give only a string here.
+  const edits = typeof route.params?.edits === 'object' ? route.params.edits : undefined;
+  const keep = useKeep(itemId, edits);
   const premium = useIsPremium();
   const scroll = useRef<ScrollView>(null);
   const givenName = typeof route.params?.name === 'string' ? route.params.name : '';
@@ -40,8 +53,9 @@ export function DecideScreen({ route }: StaticScreenProps<{ name?: string } | un
   async function choose(choice: Leaning) {
     if (made) return;
     if (!checked.ok) return scroll.current?.scrollTo({ y: 0 });
-    const stillCounted = choice === 'keep' && (await keep(checked.value.name, answers));
-    setMade({ choice, name: checked.value.name, stillCounted });
+    if (choice === 'letGo') await letGo(app, checked.value.name, itemId);
+    const leavesEdits = choice === 'keep' && (await keep(checked.value.name, answers));
+    setMade({ choice, name: checked.value.name, leavesEdits });
   }
   const save = useSave(choose);
 

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { readDeleted } from '@/application/deleted/recentlyDeleted';
+import { isKept, readDeleted } from '@/application/deleted/recentlyDeleted';
 import { Button } from '@/components/common/Button';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
@@ -37,13 +37,15 @@ export function DeletedScreen() {
       <Typography tone="muted">{intro}</Typography>
       {rows.length > 1 && (
         <View style={styles.buttons}>
-          <Button
-            variant="outline"
-            testID="restore-all"
-            label={t('items.deleted.restoreAll')}
-            onPress={restore}
-            style={styles.button}
-          />
+          {!rows.every(isKept) && (
+            <Button
+              variant="outline"
+              testID="restore-all"
+              label={t('items.deleted.restoreAll')}
+              onPress={restore}
+              style={styles.button}
+            />
+          )}
           <Button
             variant="danger"
             testID="erase-all"

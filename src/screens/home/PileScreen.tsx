@@ -18,7 +18,7 @@ import { ItemFields } from '../shared/items/ItemFields';
 import { Screen } from '../shared/Screen';
 
 const USUAL_PILE = 5;
-const FIELDS = ['quantity', 'name', 'day', 'categoryId', 'outcome', 'tagIds'] as const;
+const FIELDS = ['quantity', 'name', 'day', 'categoryId', 'outcome', 'soldFor', 'givenTo', 'waiting', 'tagIds'] as const;
 
 /** Several things as one item, on today or any day before. */
 export function PileScreen({
@@ -43,6 +43,7 @@ export function PileScreen({
   const save = useSave(async () => {
     setTried(true);
     if (checked.ok) await logItem(app, checked.value).then(leave);
+    else if (checked.problems.soldFor ?? checked.problems.givenTo) scroll.current?.scrollToEnd();
     else scroll.current?.scrollTo({ y: 0 });
   });
 

@@ -7,13 +7,15 @@ import { Screen } from '../shared/Screen';
 import { ClusterItems } from './components/ClusterItems';
 import { DayItems } from './components/DayItems';
 import { SprintItems } from './components/SprintItems';
+import { WaitingItems } from './components/WaitingItems';
 
-type Params = { day: Day } | { runId: string } | { first: number; last: number };
+type Params = { day: Day } | { runId: string } | { first: number; last: number } | { waiting: true };
 
-/** The items of a day, of a sprint, or of a cluster of taps from its first to its last. */
+/** The items of a day, a sprint or a cluster of taps, or those that are still in the house. */
 export function ItemGroupScreen({ route }: StaticScreenProps<Params>) {
-  const { day, runId, ...cluster }: Record<string, unknown> = route.params ?? {};
+  const { day, runId, waiting, ...cluster }: Record<string, unknown> = route.params ?? {};
   const [first, last] = [Number(cluster.first), Number(cluster.last)];
+  if (waiting) return <WaitingItems />;
   if (isDay(day)) return <DayItems key={day} day={day} />;
   if (typeof runId === 'string' && runId) return <SprintItems key={runId} runId={runId} />;
   if (Number.isInteger(first) && Number.isInteger(last))

@@ -8,13 +8,15 @@ import { useCatalog, useLiveState } from '../shared/hooks/useLiveState';
 import { DeletedLink } from './components/DeletedLink';
 import { FilterBar } from './components/FilterBar';
 import { ListScreen } from './components/ListScreen';
+import { ListTotal } from './components/ListTotal';
+import { WaitingCard } from './components/WaitingCard';
 import { useSelection } from './hooks/useSelection';
 
 export function ItemsScreen() {
   const navigation = useNavigation();
   const hasItems = useLiveState(({ tally }) => tally.total > tally.startingCount);
   const [filter, setFilter] = useState<ItemFilter>({});
-  const criteria = criteriaOf(filter, useCatalog());
+  const criteria = criteriaOf(filter, useCatalog(), t('common.uncategorised'));
   const selection = useSelection(criteria);
   const narrowed = narrows(criteria);
 
@@ -53,7 +55,12 @@ export function ItemsScreen() {
       link={<DeletedLink />}
       criteria={criteria}
       selection={selection}
-      header={<FilterBar filter={filter} onChange={changeFilter} />}
+      header={
+        <>
+          <FilterBar filter={filter} onChange={changeFilter} />
+          {narrowed ? <ListTotal key={JSON.stringify(criteria)} criteria={criteria} /> : <WaitingCard />}
+        </>
+      }
       empty={hasItems ? noMatch : nothingYet}
     />
   );

@@ -1,4 +1,4 @@
-import { PERSONAL_FIELDS, TEXT_FIELDS, type ItemField } from '@/domain/itemFields';
+import { PERSONAL_FIELDS, shownValue, TEXT_FIELDS, type ItemField } from '@/domain/itemFields';
 import { wholeText } from '@/domain/journal/content';
 import type { RecordKind, RecordOf } from '@/domain/records';
 import { foldForSearch } from '@/domain/text';
@@ -52,7 +52,7 @@ export const LAYOUTS: { [K in RecordKind]: Layout<RecordOf<K>> } = {
     },
     search: (item) =>
       foldForSearch(
-        TEXT_FIELDS.map((field) => item[field])
+        TEXT_FIELDS.map((field) => shownValue(item, field))
           .filter(Boolean)
           .join('\n'),
       ),

@@ -8,6 +8,7 @@ import { type Catalog, categoryOf } from '@/domain/catalog';
 import { daysLeft } from '@/domain/recentlyDeleted';
 import { photosOf } from '@/domain/recordPhotos';
 import { formatDay } from '@/i18n/format';
+import { outcomeText } from '@/i18n/money';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
 import { useCatalog, useStoreValue } from '../../shared/hooks/useLiveState';
@@ -23,7 +24,7 @@ function describe(deleted: Deleted, catalog: Catalog) {
     title: ids.length > 1 ? t('items.cluster.things', { count: ids.length }) : itemTitle(item),
     facts: [
       categoryOf(catalog, item.categoryId)?.name ?? t('common.uncategorised'),
-      t(kept ? 'items.deleted.kept' : `outcomes.${item.outcome}`),
+      kept ? t('items.deleted.kept') : outcomeText(item),
       formatDay(item.day),
     ],
     text: item.note,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { tickTask } from '@/application/challenges/commands';
@@ -7,6 +8,7 @@ import { taskTitleAndText } from '@/application/nudges/notifications';
 import { announce } from '@/components/announce';
 import { IconButton } from '@/components/common/IconButton';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
+import { daysBetween } from '@/domain/days';
 import { type EventTask, taskOn } from '@/domain/nudges/asks';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
@@ -14,7 +16,9 @@ import {
   useDeferredLiveState,
   useDeferredStoreValue,
   useStoreValue,
+  useToday,
 } from '../../shared/hooks/useLiveState';
+import { useMarkGone, useWaiting } from '../../shared/items/useWaiting';
 import { useTwoMinutes } from '../hooks/useTwoMinutes';
 import { HomeCard, type Ranked } from './HomeCard';
 
@@ -99,12 +103,39 @@ function Task({ task }: { task: EventTask }) {
   );
 }
 
-/** One thing to do now: today's task in a joined event, and otherwise a two-minute step. */
+/** Once things have stood in the house for this long, taking them out is the day's step. */
+const WAITING_DAYS = 14;
+
+function TakeOut({ count }: { count: number }) {
+  const navigation = useNavigation();
+  const markGone = useMarkGone();
+  return (
+    <HomeCard
+      testID="small-step"
+      icon="bag-handle-outline"
+      title={t('items.waiting.step', { count })}
+      detail={t('nudges.step')}
+      actions={[
+        {
+          label: t('items.waiting.see'),
+          onPress: () => navigation.navigate('ItemGroup', { waiting: true }),
+        },
+        { testID: 'small-step-gone', label: t('items.waiting.mark'), onPress: () => markGone({}) },
+      ]}
+    />
+  );
+}
+
+/** One thing to do now: an event's task, taking out what has waited long, or a two-minute step. */
 export function SmallStepCard({ next }: Ranked) {
   const shown = useDeferredLiveState(({ settings }) => settings.smallSteps);
   const task = useDeferredLiveState(
     useShallow(({ tally, today }: LiveState) => taskOn(tally.runs, today)),
   );
+  const today = useToday();
+  const waiting = useWaiting();
   if (!shown) return next;
+  if (waiting && daysBetween(waiting.since, today) >= WAITING_DAYS && (!task || task.done))
+    return <TakeOut count={waiting.things} />;
   return task ? <Task task={task} /> : <Step />;
 }

@@ -8,9 +8,11 @@ import { OUTCOMES } from '@/domain/outcomes';
 import { formatNumber } from '@/i18n/format';
 import { space, useColors } from '@/theme';
 import { useRead } from '../../shared/hooks/useRead';
+import { useSalesText } from '../../shared/items/useSalesText';
 
 export function OutcomeTotals() {
   const colors = useColors();
+  const sales = useSalesText();
   const { data, error, refetch } = useRead(['insights', 'outcomes'], ({ totals }) =>
     totals.byOutcome(),
   );
@@ -30,6 +32,14 @@ export function OutcomeTotals() {
           <ProgressBar fraction={(data[outcome] ?? 0) / all} color={colors[outcome]} />
         </View>
       ))}
+      {!!sales && (
+        <View accessible style={styles.line}>
+          <Typography>{t('items.salesTitle')}</Typography>
+          <Typography kind="label" style={styles.total} testID="insights-sales">
+            {sales}
+          </Typography>
+        </View>
+      )}
     </Card>
   );
 }

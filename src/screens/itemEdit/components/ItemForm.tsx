@@ -4,6 +4,8 @@ import type { ScrollView } from 'react-native';
 import { editItem } from '@/application/items/commands';
 import { logItem } from '@/application/logging/commands';
 import { Button } from '@/components/common/Button';
+import { pick } from '@/domain/fieldStamps';
+import { TEXT_FIELDS } from '@/domain/itemFields';
 import { checkItem, type ItemDraft } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
@@ -37,7 +39,7 @@ export function ItemForm({ base, item }: Props) {
   const saved = useRef(false);
 
   const toWrite = item ? edits : draft;
-  const checked = checkItem(toWrite, today);
+  const checked = checkItem(toWrite, today, draft.outcome);
   const problems = checked.ok ? {} : checked.problems;
 
   async function write() {
@@ -74,7 +76,7 @@ export function ItemForm({ base, item }: Props) {
         draft={draft}
         lastDay={item && item.day > today ? item.day : today}
         // A half-typed number or date is not a mistake until Save is pressed.
-        problems={refused ? problems : { name: problems.name, note: problems.note }}
+        problems={refused ? problems : pick(problems, TEXT_FIELDS)}
         onChange={change}
         photos={
           <PhotoSlots
@@ -94,7 +96,13 @@ export function ItemForm({ base, item }: Props) {
           onPress={showAll}
         />
       )}
-      <ItemLinks name={draft.name.trim()} />
+      <ItemLinks
+        about={{
+          name: draft.name.trim() || undefined,
+          itemId: item?.id,
+          edits: checked.ok && !item ? { ok: true, value: pick(checked.value, Object.keys(edits)) } : checked,
+        }}
+      />
     </Screen>
   );
 }

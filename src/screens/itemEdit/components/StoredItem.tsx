@@ -25,6 +25,8 @@ export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
   const item = replaceEqualDeep(shown, known);
 
   if (item) return <ItemForm item={item} base={draftOf(item)} />;
+  // The form brings its own frame, so none is built for the moment that the read takes.
+  if (!data && !error) return <LoadingView />;
   return (
     <Screen title={t('items.edit.title')}>
       {data ? (

@@ -8,16 +8,19 @@ import { useInView } from '@/components/layout/inView';
 import { thingsIn } from '@/domain/items';
 import { space } from '@/theme';
 import { useDeleteItems } from '../../shared/items/useDeleteItems';
+import { useMarkGone } from '../../shared/items/useWaiting';
 import type { Selected } from '../hooks/useSelection';
 import { useSorting } from '../hooks/useSorting';
 
 /** What can be done with the selected items. Doing it ends the selection. */
 export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(): void }) {
   const remove = useDeleteItems();
+  const markGone = useMarkGone();
   const sorting = useSorting(onDone);
   const inView = useInView();
   const ids = [...selected.keys()];
   const count = thingsIn([...selected.values()]);
+  const waiting = thingsIn([...selected.values()].filter((item) => item.waiting));
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !inView) return;
@@ -29,6 +32,15 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
   }, [inView, onDone]);
 
   return (
+    <>
+    {waiting > 0 && (
+      <Button
+        variant="outline"
+        testID="selection-gone"
+        label={t('items.waiting.markCount', { count: waiting })}
+        onPress={() => markGone({ ids }, onDone)}
+      />
+    )}
     <View style={styles.bar}>
       <Typography testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
         {count ? t('items.select.count', { count }) : t('items.select.none')}
@@ -49,6 +61,7 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
       />
       {sorting.dialog}
     </View>
+    </>
   );
 }
 

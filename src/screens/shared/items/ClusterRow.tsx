@@ -26,6 +26,7 @@ export function ClusterRow({ cluster, item, catalog, when, ...controls }: Props)
   const facts = [
     ...(item?.categoryId ? [category?.name ?? t('common.uncategorised')] : []),
     ...(item && item.outcome !== 'undecided' ? [t(`outcomes.${item.outcome}`)] : []),
+    ...(item?.waiting ? [t('common.waiting')] : []),
     when ?? (from === to ? to : t('items.cluster.times', { from, to })),
   ];
   return (

@@ -3,10 +3,11 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { CountField } from '@/components/common/CountField';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
 import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
-import { ITEM_FIELDS, type FieldOfType, type FieldType, type ItemField } from '@/domain/itemFields';
+import { goesWith, ITEM_FIELDS, type FieldOfType, type FieldType, type ItemField } from '@/domain/itemFields';
 import type { ItemDraft } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
 import { problemText } from '@/i18n/phrases';
@@ -15,6 +16,7 @@ import { CategoryField, TagsField } from '../catalog/LabelFields';
 import { DayField } from '../fields/DayField';
 import { PastDayField } from '../fields/PastDayField';
 import { outcomeChoices } from '../logging/choices';
+import { GivenToField, SoldForField } from './OutcomeFields';
 
 const WORDING = {
   item: { count: 'items.edit.quantity', day: 'common.date', example: 'items.edit.nameExample' },
@@ -36,16 +38,21 @@ interface Props {
 export function ItemFields({ form, shown, draft, lastDay, problems, onChange, photos }: Props) {
   function textControl(field: FieldOfType<'text'>) {
     const { multiline } = ITEM_FIELDS[field];
+    const input = {
+      testID: `${form}-${field}`,
+      value: draft[field],
+      error: problemText(problems[field]),
+    };
+    const change = (text: string) => onChange({ [field]: text });
+    if (field === 'givenTo') return <GivenToField {...input} onChange={change} />;
     return (
       <TextField
-        testID={`${form}-${field}`}
+        {...input}
         label={t(`items.edit.${field}`)}
         placeholder={field === 'name' ? t(WORDING[form].example) : undefined}
         multiline={multiline}
         enterKeyHint={multiline ? undefined : 'done'}
-        value={draft[field]}
-        error={problemText(problems[field])}
-        onChangeText={(text) => onChange({ [field]: text })}
+        onChangeText={change}
       />
     );
   }
@@ -81,13 +88,29 @@ export function ItemFields({ form, shown, draft, lastDay, problems, onChange, ph
         onChange={(outcome) => onChange({ outcome })}
       />
     ),
+    money: (
+      <SoldForField
+        testID={`${form}-soldFor`}
+        value={draft.soldFor}
+        error={problemText(problems.soldFor)}
+        onChange={(soldFor) => onChange({ soldFor })}
+      />
+    ),
+    flag: (
+      <SwitchRow
+        testID={`${form}-waiting`}
+        label={t('common.waiting')}
+        value={!!draft.waiting}
+        onChange={(waiting) => onChange({ waiting })}
+      />
+    ),
     tags: <TagsField value={draft.tagIds} onChange={(tagIds) => onChange({ tagIds })} />,
     photo: photos,
   };
 
   // Fields of one type share a control, as the two photos do, except that each text has its own.
   const rows = new Map(
-    shown.map((field): [string, ReactNode] => {
+    shown.filter((field) => goesWith(draft.outcome, field)).map((field): [string, ReactNode] => {
       const { type } = ITEM_FIELDS[field];
       return type === 'text'
         ? [field, textControl(field as FieldOfType<'text'>)]

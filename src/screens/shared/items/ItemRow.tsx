@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Catalog, categoryOf, tagsOf } from '@/domain/catalog';
 import { photosOf } from '@/domain/recordPhotos';
 import type { Item } from '@/domain/records';
+import { outcomeText } from '@/i18n/money';
 import { FeaturesContext } from '../hooks/useApp';
 import { Photo } from '../photos/Photo';
 import { RowCard, type RowControls } from './RowCard';
@@ -30,7 +31,7 @@ export function ItemRow({ item, catalog, when, ...controls }: Props) {
   return (
     <RowCard
       title={itemTitle(item)}
-      facts={[category?.name ?? t('common.uncategorised'), t(`outcomes.${item.outcome}`), when]}
+      facts={[category?.name ?? t('common.uncategorised'), outcomeText(item), ...(item.waiting ? [t('common.waiting')] : []), when]}
       tags={tagsOf(catalog, item.tagIds)}
       color={category?.color}
       factIcon={item.note ? 'document-text-outline' : undefined}

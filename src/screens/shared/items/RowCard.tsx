@@ -109,6 +109,6 @@ const useStyles = themed((colors) => ({
   },
   texts: { flex: 1, paddingLeft: space.md, borderLeftWidth: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  fitted: { flexShrink: 1 },
+  fitted: { flexShrink: 1, minWidth: 0 },
   selected: { borderColor: colors.primary },
 }));

@@ -5,6 +5,7 @@ import { setPresets } from '@/application/logging/commands';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { type Choice, ChoiceField } from '@/components/common/ChoiceField';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { Typography } from '@/components/common/Typography';
 import type { Label } from '@/domain/catalog';
 import { NO_PRESETS } from '@/domain/presets';
@@ -98,6 +99,12 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
         </ChoiceField>
       )}
       <ChoiceField label={t('common.outcome')} {...field('outcome', outcomes)} />
+      <SwitchRow
+        testID="tap-waiting"
+        label={t('common.waiting')}
+        value={!!presets.waiting}
+        onChange={(waiting) => choose({ waiting })}
+      />
       <ChoiceField label={t('logging.tag')} {...field('tagId', tags.map(choiceOf))}>
         <NewLabelChip kind="tag" onSaved={(tagId) => choose({ tagId })} />
       </ChoiceField>

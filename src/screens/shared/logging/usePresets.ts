@@ -12,10 +12,10 @@ export const usePresets = () =>
 /** What is set, for the button that opens the choices. */
 export function usePresetsSummary(withoutCategory = false) {
   const catalog = useCatalog();
-  const { categoryId, outcome, tagId } = usePresets();
+  const { categoryId, outcome, tagId, waiting } = usePresets();
   const category = withoutCategory ? undefined : categoryOf(catalog, categoryId);
   const [tag] = tagsOf(catalog, tagId ? [tagId] : []);
-  const names = [category?.name, outcome && t(`outcomes.${outcome}`), tag?.name].flatMap(
+  const names = [category?.name, outcome && t(`outcomes.${outcome}`), tag?.name, waiting && t('common.waiting')].flatMap(
     (name) => name || [],
   );
   const value = names.join(', ') || t('logging.none');

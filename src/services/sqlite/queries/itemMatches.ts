@@ -1,27 +1,30 @@
 import type { ItemKey } from '@/domain/clusters';
 import { type ItemCriteria, narrows, type SearchWord } from '@/domain/itemFilter';
+import { IS_WAITING } from '../migrations/v3/items';
 import { type Clause, isIn, joined, wrapped } from './clauses';
 import { categoryClauses, type Walk } from './itemWalks';
 
 export const NEWEST_FIRST = 'ORDER BY day DESC, removedAt DESC, seq DESC';
 
-const anyOf = (clauses: Clause[]) => wrapped('(', joined(clauses, ' OR '), ')');
+export const anyOf = (clauses: Clause[]) => wrapped('(', joined(clauses, ' OR '), ')');
 
 const hasTag = (ids: string[]) =>
   wrapped('EXISTS (SELECT 1 FROM json_each(tagIds) AS own WHERE ', isIn('own.value', ids), ')');
 
-const hasWord = ({ text, categoryIds, tagIds }: SearchWord) =>
+const hasWord = ({ spellings, uncategorised, categoryIds, tagIds }: SearchWord) =>
   anyOf([
-    ['instr(search, ?)', text],
+    ...spellings.map((text): Clause => ['instr(search, ?)', text]),
+    ...(uncategorised ? categoryClauses('uncategorised') : []),
     ...(categoryIds.length ? [isIn('categoryId', categoryIds)] : []),
     ...(tagIds.length ? [hasTag(tagIds)] : []),
   ]);
 
 /** What an item must hold. */
-function contentClauses({ runId, words = [], outcome, category, tagIds }: ItemCriteria) {
+function contentClauses({ runId, words = [], outcome, category, tagIds, waiting }: ItemCriteria) {
   const clauses: Clause[] = [['deleted = 0'], ...words.map(hasWord)];
   if (runId) clauses.push(['challengeRunId = ?', runId]);
   if (outcome) clauses.push(['outcome = ?', outcome]);
+  if (waiting) clauses.push([IS_WAITING]);
   if (tagIds) clauses.push(hasTag(tagIds));
   // As a value, so that the planner checks it and does not seek by it in place of the walk's own.
   if (category) clauses.push(wrapped('+', anyOf(categoryClauses(category)), ''));

@@ -1,5 +1,6 @@
 import type { ItemCriteria, SearchWord } from '@/domain/itemFilter';
 import { PART_LENGTH } from '../migrations/v2/words';
+import { IS_WAITING } from '../migrations/v3/items';
 import type { Sql } from '../sql';
 import { type Clause, isIn, joined, wrapped } from './clauses';
 
@@ -44,8 +45,8 @@ const sortingWalks = ({ outcome, category }: ItemCriteria) =>
     outcome ? walk('outcome', ['outcome = ?', outcome], seek) : walk('category', seek),
   );
 
-/** A query for the stored words that hold this text, or the longest word of it. */
-function wordsHolding(text: string): Clause {
+/** A query for the stored words that hold a word's longest piece, which every spelling has. */
+function wordsHolding({ spellings: [text = ''] }: SearchWord): Clause {
   const piece = text.split(/[\s\0]/).reduce((a, b) => (b.length > a.length ? b : a));
   const start = [...piece].slice(0, PART_LENGTH).join('');
   return [
@@ -67,9 +68,9 @@ async function valuesOf<Value>(sql: Sql, queries: Clause[]) {
 async function wordWalks(sql: Sql, words: SearchWord[]): Promise<Walk[][]> {
   const wordIds = await valuesOf<number[]>(
     sql,
-    words.map(({ text }) => wrapped('SELECT json_group_array(id) FROM (', wordsHolding(text), ')')),
+    words.map((word) => wrapped('SELECT json_group_array(id) FROM (', wordsHolding(word), ')')),
   );
-  return words.map(({ categoryIds, tagIds }, nth) => {
+  return words.map(({ uncategorised, categoryIds, tagIds }, nth) => {
     const ids = wordIds[nth]!;
     const textWalk =
       ids.length > MOST_WORDS
@@ -77,6 +78,7 @@ async function wordWalks(sql: Sql, words: SearchWord[]): Promise<Walk[][]> {
         : links('item_words', isIn('wordId', ids));
     return [
       ...(ids.length ? [textWalk] : []),
+      ...(uncategorised ? sortingWalks({ category: 'uncategorised' }) : []),
       ...(categoryIds.length ? sortingWalks({ category: categoryIds }) : []),
       ...(tagIds.length ? [tagWalk(tagIds)] : []),
     ];
@@ -103,12 +105,13 @@ function lengthOf(walks: Walk[]): Clause {
  * With none, nothing matches.
  */
 export async function chooseWalks(sql: Sql, criteria: ItemCriteria): Promise<Walk[]> {
-  const { ids, stored, runId, words, tagIds, outcome, category } = criteria;
+  const { ids, stored, runId, words, tagIds, outcome, category, waiting } = criteria;
   if (ids) return [{ from: 'items', seek: [isIn('id', ids)] }];
   if (stored) return [walk('logging')];
   if (runId) return [walk('run')];
   const choices = words?.length ? await wordWalks(sql, words) : [];
   if (choices.some((walks) => walks.length === 0)) return [];
+  if (waiting) choices.push([walk('waiting', [IS_WAITING])]);
   if (tagIds) choices.push([tagWalk(tagIds)]);
   if (outcome || category) choices.push(sortingWalks(criteria));
   if (choices.length < 2) return choices[0] ?? [walk('date')];

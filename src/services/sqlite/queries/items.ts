@@ -4,16 +4,21 @@ import { type ItemCriteria, narrows } from '@/domain/itemFilter';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { Item } from '@/domain/records';
 import type { ItemQueries, ItemRef, PageRow } from '../../types/queries/items';
+import { HAS_RECIPIENT } from '../migrations/v3/items';
 import type { Sql } from '../sql';
 import type { Clause } from './clauses';
 import { OUTLINE, type Outline, readClusters } from './itemClusters';
 import { keptSum, loggedIs, matchingSeqs, NEWEST_FIRST } from './itemMatches';
 import { deletedItemQueries } from './itemsDeleted';
+import { itemTotalQueries } from './itemTotals';
 import { chooseWalks, type Walk } from './itemWalks';
 import { recordJson } from './records';
 import { totalQueries } from './totals';
 
 type Total = { total: number | null };
+
+/** How many of the latest gifts are read for their names. */
+const GIFTS_READ = 500;
 
 export function itemQueries(sql: Sql): ItemQueries {
   async function select<Row>(columns: string, criteria: ItemCriteria, walks?: Walk[]) {
@@ -51,6 +56,17 @@ export function itemQueries(sql: Sql): ItemQueries {
 
   return {
     ...deletedItemQueries(sql),
+    ...itemTotalQueries(sql),
+
+    async recipients() {
+      const rows = await sql.query<{ name: string }>(
+        `SELECT name FROM (
+           SELECT extra ->> 'givenTo' AS name, updatedAt FROM items INDEXED BY items_with_recipient
+           WHERE deleted = 0 AND ${HAS_RECIPIENT} ORDER BY updatedAt DESC LIMIT ${GIFTS_READ}
+         ) GROUP BY name COLLATE NOCASE ORDER BY max(updatedAt) DESC`,
+      );
+      return rows.map(({ name }) => name);
+    },
 
     async sum(criteria) {
       const [kept, ...params] = keptSum(criteria) ?? [];
@@ -63,7 +79,7 @@ export function itemQueries(sql: Sql): ItemQueries {
       // As one text, which a browser's worker hands over far sooner than thousands of rows.
       const [row] = await select<{ refs: string }>(
         `json_group_array(json_object('id', id, 'quantity', quantity, 'tagIds', json(tagIds),
-           'day', day, 'removedAt', removedAt, 'seq', seq)) AS refs`,
+           'waiting', extra -> 'waiting', 'day', day, 'removedAt', removedAt, 'seq', seq)) AS refs`,
         criteria,
       );
       return JSON.parse(row?.refs ?? '[]') as ItemRef[];

@@ -1,5 +1,8 @@
 import type { Cluster, ItemKey, Span } from '@/domain/clusters';
+import type { Day } from '@/domain/days';
 import type { ItemCriteria } from '@/domain/itemFilter';
+import type { Money } from '@/domain/money';
+import type { Outcome } from '@/domain/outcomes';
 import type { DayTotals } from '@/domain/progress/tally';
 import type { DeletionClock } from '@/domain/recentlyDeleted';
 import type { Item } from '@/domain/records';
@@ -25,7 +28,7 @@ export interface ItemPage {
   more: boolean;
 }
 
-export type ItemRef = Pick<Item, 'id' | 'quantity' | 'tagIds'> & ItemKey;
+export type ItemRef = Pick<Item, 'id' | 'quantity' | 'tagIds' | 'waiting'> & ItemKey;
 
 /** A deleted item, or bare taps that say the same and were deleted together. */
 export interface DeletedItems {
@@ -46,8 +49,24 @@ export interface DeletedItemQueries {
   setDeletionClock(clock: DeletionClock): Promise<void>;
 }
 
+/** The things that are still in the house. */
+export interface Waiting {
+  things: number;
+  /** The date of the oldest. */
+  since: Day;
+  outcomes: { outcome: Outcome; things: number }[];
+}
+
+export interface ItemTotalQueries {
+  /** How many things match, and what they sold for in each currency. A word or tag reads its matches. */
+  total(criteria: ItemCriteria): Promise<{ things: number; money: Money[] }>;
+  waiting(): Promise<Waiting | null>;
+}
+
 /** Finding items. Deleted ones match no criteria. */
-export interface ItemQueries extends DeletedItemQueries {
+export interface ItemQueries extends DeletedItemQueries, ItemTotalQueries {
+  /** Who was given something lately, the latest first. */
+  recipients(): Promise<string[]>;
   /**
    * The matches that follow `after`, or the first ones when it is null. Given `opened`, each cluster
    * outside those spans is one row.

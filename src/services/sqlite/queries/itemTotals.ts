@@ -1,0 +1,73 @@
+import { addDays, LAST_DAY } from '@/domain/days';
+import { type DayRange, type ItemCriteria, narrows } from '@/domain/itemFilter';
+import type { Outcome } from '@/domain/outcomes';
+import type { ItemTotalQueries } from '../../types/queries/items';
+import { IS_WAITING, saleAmount, saleCurrency } from '../migrations/v3/items';
+import type { Sql } from '../sql';
+import { type Clause, joined, wrapped } from './clauses';
+import { anyOf, matchingSeqs } from './itemMatches';
+import { categoryClauses, chooseWalks } from './itemWalks';
+
+/** A range as its whole months, which lie strictly between two others, and the days at its ends. */
+function inMonths({ from, to }: DayRange) {
+  const after = from ? addDays(from, -1).slice(0, 7) : '';
+  const before = (to && to < LAST_DAY ? addDays(to, 1) : LAST_DAY).slice(0, 7);
+  if (after >= before) return { after, before, ends: [{ from, to }] };
+  const ends = [from && { from, to: `${after}-31` }, to && { from: `${before}-01`, to }];
+  return { after, before, ends: ends.flatMap((end) => end || []) };
+}
+
+export function itemTotalQueries(sql: Sql): ItemTotalQueries {
+  const fromItems = async (criteria: ItemCriteria) =>
+    wrapped(
+      `SELECT ${saleCurrency('items')} AS currency, quantity AS things, ${saleAmount('items')} AS amount
+       FROM items WHERE seq IN (`,
+      matchingSeqs(await chooseWalks(sql, criteria), criteria),
+      ')',
+    );
+
+  /** Queries whose rows add up to the total. Whole months come from the sums that triggers keep. */
+  async function partsOf(criteria: ItemCriteria) {
+    const { from, to, outcome, category, waiting, ...others } = criteria;
+    if (narrows(others)) return [await fromItems(criteria)];
+    const { after, before, ends } = inMonths({ from, to });
+    const where: Clause[] = [
+      ['waiting IN (1, ?) AND month > ? AND month < ?', Number(!!waiting), after, before],
+    ];
+    if (outcome) where.push(['outcome = ?', outcome]);
+    if (category) where.push(anyOf(categoryClauses(category)));
+    const parts = [
+      wrapped('SELECT currency, things, amount FROM item_totals WHERE ', joined(where, ' AND '), ''),
+    ];
+    for (const end of ends) parts.push(await fromItems({ ...criteria, ...end }));
+    return parts;
+  }
+
+  return {
+    async total(criteria) {
+      const [parts, ...params] = joined(await partsOf(criteria), ' UNION ALL ');
+      const rows = await sql.query<{ currency: string; things: number; amount: number }>(
+        `SELECT currency, sum(things) AS things, sum(amount) AS amount FROM (${parts})
+         GROUP BY currency ORDER BY currency`,
+        params,
+      );
+      return {
+        things: rows.reduce((sum, { things }) => sum + things, 0),
+        money: rows.flatMap(({ amount, currency }) => (currency ? { amount, currency } : [])),
+      };
+    },
+
+    async waiting() {
+      const outcomes = await sql.query<{ outcome: Outcome; things: number }>(
+        'SELECT outcome, sum(things) AS things FROM item_totals WHERE waiting = 1 GROUP BY outcome',
+      );
+      if (outcomes.length === 0) return null;
+      const [oldest] = await sql.query<{ day: string }>(
+        `SELECT day FROM items INDEXED BY items_by_waiting
+         WHERE deleted = 0 AND ${IS_WAITING} ORDER BY day LIMIT 1`,
+      );
+      const things = outcomes.reduce((sum, one) => sum + one.things, 0);
+      return { things, since: oldest!.day, outcomes };
+    },
+  };
+}
