@@ -66,7 +66,7 @@ function currencyNamed(sign: string, expected: string, locale?: string) {
 }
 
 /** A number, with any sign before or after it. */
-const SIGNED = /^(\D*[^\d\s.,]\.?|)\s*([.,٫]?\d(?:.*\d)?)(\D*)$/;
+const SIGNED = /^(\D*[^\d\s.,](?:\.\s)?|)\s*([.,٫]?\d(?:.*\d)?)(\D*)$/;
 const WITH_FRACTION = /^(.*)([.,٫])(\d+)$/;
 
 function amountOf(number: string, decimals: number, locale?: string) {
