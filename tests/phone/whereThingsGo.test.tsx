@@ -1,0 +1,88 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { saveKept } from '@/application/decide/commands';
+import { addLabels } from '../support/manyLabels';
+import { pass, renderPhone } from '../support/renderPhone';
+import { addItems } from '../support/testApp';
+
+async function press(target) {
+  fireEvent.press(typeof target === 'string' ? await screen.findByTestId(target) : target);
+  await pass(400);
+}
+const choice = (name) => screen.getByRole('radio', { name });
+const bags = (day) => (app) =>
+  addItems(app, [
+    { name: 'Coats', quantity: 9, outcome: 'donated', waiting: true, day },
+    { name: 'Papers', quantity: 4, outcome: 'recycled', waiting: true },
+    { name: 'Lamp', outcome: 'recycled', waiting: true },
+  ]);
+
+test('what waits is marked gone by outcome, by selection and all at once', async () => {
+  await renderPhone({ path: 'items', seed: bags('2027-01-02') });
+  expect(await screen.findByTestId('waiting-count')).toHaveTextContent('14');
+  await press('waiting-open');
+  await press(choice('Donated · 9'));
+  await press('group-gone');
+  fireEvent(screen.getByRole('button', { name: /^Lamp/ }), 'longPress');
+  await press('selection-gone');
+  await press('back');
+  expect(screen.getByTestId('waiting-count')).toHaveTextContent('4');
+  await press('waiting-gone');
+  expect(screen.queryByTestId('waiting-count')).toBeNull();
+});
+
+test.each([
+  ['2026-12-24', false],
+  ['2026-12-23', true],
+])('taking out what has waited since %s is the small step: %s', async (day, isStep) => {
+  await renderPhone({ seed: bags(day) });
+  await pass(300);
+  for (const notNow of screen.queryAllByText('Not now')) await press(notNow);
+  expect(screen.getByTestId('small-step')).toBeTruthy();
+  expect(!!screen.queryByText(/Take out the 14 things/)).toBe(isStep);
+});
+
+test('a pile takes a price once it is sold, and a search adds it up', async () => {
+  await renderPhone({ path: 'pile' });
+  fireEvent.changeText(await screen.findByTestId('pile-name'), 'Tools');
+  expect(screen.queryByTestId('pile-soldFor')).toBeNull();
+  await press(choice('Sold'));
+  fireEvent.changeText(screen.getByTestId('pile-soldFor'), 'plenty');
+  await press('pile-save');
+  expect(screen.getByText(/Enter an amount of money/)).toBeTruthy();
+  fireEvent.changeText(screen.getByTestId('pile-soldFor'), '3,50');
+  await press('pile-save');
+  await press('tab-items');
+  fireEvent.changeText(screen.getByTestId('item-search'), 'tools');
+  await pass(500);
+  expect(screen.getByTestId('list-total')).toHaveTextContent('5 things · Sold for £3.50');
+});
+
+test('Sort makes a category, and keeps its choices through a detour to Upgrade', async () => {
+  const seed = (app) => addLabels(app, 0, 5).then(() => addItems(app, [{ name: 'Clock' }]));
+  await renderPhone({ path: 'items', seed });
+  fireEvent(await screen.findByTestId('item-row'), 'longPress');
+  await press('selection-sort');
+  await press(choice('Donated'));
+  fireEvent.changeText(screen.getByTestId('sort-givenTo'), 'Ruth ');
+  fireEvent(screen.getByTestId('sort-waiting'), 'valueChange', true);
+  await press('item-new-category');
+  fireEvent.changeText(screen.getByTestId('label-name'), 'Lounge');
+  fireEvent(screen.getByTestId('label-name'), 'submitEditing');
+  await pass(400);
+  await press('item-new-tag');
+  expect(screen.getByTestId('upgrade-buy')).toBeTruthy();
+  await press('back');
+  await press('dialog-confirm');
+  expect(screen.getByText(/^Lounge · Given to Ruth · Still in the house/)).toBeTruthy();
+});
+
+test('with only kept things there is no "Restore all"', async () => {
+  async function seed(app) {
+    for (const { id, name } of await addItems(app, [{ name: 'Drum' }, { name: 'Tent' }]))
+      await saveKept(app, name, [true, true, false, true], { id, uncount: true });
+  }
+  await renderPhone({ path: 'settings/deleted', seed });
+  expect(await screen.findAllByTestId('deleted-row')).toHaveLength(2);
+  expect(screen.queryByTestId('restore-all')).toBeNull();
+});
