@@ -16,7 +16,7 @@ module.exports = {
     '^react-native-linear-gradient$': '<rootDir>/src/components/FlatGradient.tsx',
   },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(gifted-charts-core|@exodus/bytes|hucre|'),
+    pattern.replace('(?!(', '(?!(gifted-charts-core|@exodus/bytes|hucre|country-to-currency|'),
   ),
   testTimeout: 300_000,
 };

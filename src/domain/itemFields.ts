@@ -76,11 +76,17 @@ export const PHOTO_SLOTS = fieldsOfType('photo');
 export type PhotoSlot = FieldOfType<'photo'>;
 
 /** What sets one thing apart. An item with any of these is more than a tap, and is never folded. */
-export const PERSONAL_FIELDS: ItemField[] = [...TEXT_FIELDS, ...PHOTO_SLOTS, ...fieldsOfType('money')];
+export const PERSONAL_FIELDS: ItemField[] = [
+  ...TEXT_FIELDS,
+  ...PHOTO_SLOTS,
+  ...fieldsOfType('money'),
+];
 
 export const goesWith = (outcome: Outcome, field: ItemField) =>
   (ITEM_FIELDS[field].onlyIf ?? outcome) === outcome;
 
 /** A field's value, unless it belongs to another outcome than the item's. */
-export const shownValue = <Field extends ItemField>(item: ItemDetails, field: Field) =>
-  goesWith(item.outcome, field) ? item[field] : undefined;
+export const shownValue = <Field extends ItemField>(
+  item: Pick<ItemDetails, 'outcome' | Field>,
+  field: Field,
+) => (goesWith(item.outcome, field) ? item[field] : undefined);

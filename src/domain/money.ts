@@ -13,11 +13,14 @@ const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 export const decimalsOf = (currency: string) =>
   NO_DECIMALS.includes(currency) ? 0 : THREE_DECIMALS.includes(currency) ? 3 : 2;
 
-export const isCurrency = (code: string) => Object.values<string>(currencies).includes(code);
+const CODES = new Set<string>(Object.values(currencies));
+
+export const isCurrency = (code: string) => CODES.has(code);
 
 /** A browser may name a language alone. A phone has no `Intl.Locale`, and names its country. */
 const likelyCountry = () =>
-  Intl.Locale && new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale).maximize().region;
+  Intl.Locale &&
+  new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale).maximize().region;
 
 export const currencyOf = (country: string | null): string =>
   currencies[(country ?? likelyCountry()) as keyof typeof currencies] ?? 'USD';
@@ -25,7 +28,8 @@ export const currencyOf = (country: string | null): string =>
 const inWholeUnits = ({ amount, currency }: Money) => amount / 10 ** decimalsOf(currency);
 
 /** "1200.50", for files. */
-export const plainAmount = (money: Money) => inWholeUnits(money).toFixed(decimalsOf(money.currency));
+export const plainAmount = (money: Money) =>
+  inWholeUnits(money).toFixed(decimalsOf(money.currency));
 
 const formats = new Map<string, Intl.NumberFormat>();
 

@@ -4,7 +4,12 @@ import type { Settings, TapPresets } from './settings';
 
 const KEPT_MS = 2 * HOUR_MS;
 
-export const NO_PRESETS: TapPresets = { categoryId: null, outcome: null, tagId: null, waiting: false };
+export const NO_PRESETS: TapPresets = {
+  categoryId: null,
+  outcome: null,
+  tagId: null,
+  waiting: false,
+};
 
 /** Chips that were used this lately outlast the day on which they were set. */
 export const areInUse = (stored: Settings['tapPresets'], now: number) =>

@@ -27,7 +27,10 @@ export const foldForSearch = (text: string) =>
 
 /** A searched word, folded. "T-shirt" is looked for as "t shirt" and as "tshirt", in that order. */
 export function spellingsOf(word: string) {
-  const parts = word.split(/[\u2010-\u2013-]/).map(foldForSearch).filter(Boolean);
+  const parts = word
+    .split(/[\u2010-\u2013-]/)
+    .map(foldForSearch)
+    .filter(Boolean);
   return parts.length > 1 ? [parts.join(' '), parts.join('')] : parts;
 }
 

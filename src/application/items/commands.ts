@@ -24,7 +24,9 @@ export async function editItem(app: App, itemId: string, details: Partial<ItemDe
   );
 }
 
-export interface Sorting extends Partial<Pick<ItemDetails, 'categoryId' | 'outcome' | 'day' | 'waiting' | 'givenTo'>> {
+export interface Sorting extends Partial<
+  Pick<ItemDetails, 'categoryId' | 'outcome' | 'day' | 'waiting' | 'givenTo'>
+> {
   addTags?: string[];
   removeTags?: string[];
 }

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   },
   tall: { minHeight: 48, paddingHorizontal: space.lg },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   disabled: { opacity: 0.5 },
 });

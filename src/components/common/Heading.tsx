@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   section: { marginTop: space.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -18,7 +18,17 @@ import { ItemFields } from '../shared/items/ItemFields';
 import { Screen } from '../shared/Screen';
 
 const USUAL_PILE = 5;
-const FIELDS = ['quantity', 'name', 'day', 'categoryId', 'outcome', 'soldFor', 'givenTo', 'waiting', 'tagIds'] as const;
+const FIELDS = [
+  'quantity',
+  'name',
+  'day',
+  'categoryId',
+  'outcome',
+  'soldFor',
+  'givenTo',
+  'waiting',
+  'tagIds',
+] as const;
 
 /** Several things as one item, on today or any day before. */
 export function PileScreen({

@@ -9,7 +9,8 @@ import { DayItems } from './components/DayItems';
 import { SprintItems } from './components/SprintItems';
 import { WaitingItems } from './components/WaitingItems';
 
-type Params = { day: Day } | { runId: string } | { first: number; last: number } | { waiting: true };
+type Params =
+  { day: Day } | { runId: string } | { first: number; last: number } | { waiting: true };
 
 /** The items of a day, a sprint or a cluster of taps, or those that are still in the house. */
 export function ItemGroupScreen({ route }: StaticScreenProps<Params>) {

@@ -58,7 +58,11 @@ export function ItemsScreen() {
       header={
         <>
           <FilterBar filter={filter} onChange={changeFilter} />
-          {narrowed ? <ListTotal key={JSON.stringify(criteria)} criteria={criteria} /> : <WaitingCard />}
+          {narrowed ? (
+            <ListTotal key={JSON.stringify(criteria)} criteria={criteria} />
+          ) : (
+            <WaitingCard />
+          )}
         </>
       }
       empty={hasItems ? noMatch : nothingYet}

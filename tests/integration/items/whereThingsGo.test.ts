@@ -34,7 +34,10 @@ async function csvOf(app) {
 
 test('taps wait in the house, and go by outcome with no count or date changed', async () => {
   const app = await openTestApp();
-  await addItems(app, [{ quantity: 11, day: '2026-12-02', outcome: 'recycled', waiting: true }, {}]);
+  await addItems(app, [
+    { quantity: 11, day: '2026-12-02', outcome: 'recycled', waiting: true },
+    {},
+  ]);
   await setPresets(app, { outcome: 'donated', waiting: true });
   for (let tap = 0; tap < 3; tap++) logOne(app);
   const { tally } = await app.settled();
@@ -64,7 +67,9 @@ test('the CSV has eight columns until an item uses another', async () => {
   ]) {
     const app = await openTransferApp();
     await addItems(app, [details]);
-    const [header, row] = String(await csvOf(app)).slice(1).split('\r\n');
+    const [header, row] = String(await csvOf(app))
+      .slice(1)
+      .split('\r\n');
     expect(header).toBe(end ? `${eight},waiting,soldFor,currency,givenTo` : eight);
     expect(row).toMatch(new RegExp(`[a-z],,${end ?? ''}$`));
   }
@@ -82,7 +87,10 @@ test('"Delete for good" leaves no name or price', async () => {
 test('search finds a recipient, "T shirt" and Uncategorised, and earlier names are offered', async () => {
   const app = await openTestApp();
   const clothes = ['T shirt', 'Tshirt', 'T-shirt', 'Shirt', 'Cat bed'];
-  await addItems(app, [CLOCK, ...clothes.map((name) => ({ name, categoryId: 'category-clothes' }))]);
+  await addItems(app, [
+    CLOCK,
+    ...clothes.map((name) => ({ name, categoryId: 'category-clothes' })),
+  ]);
   expect(await found(app, 't-shirt')).toEqual(['T shirt', 'T-shirt', 'Tshirt']);
   expect(await found(app, 'cat')).toEqual(['Cat bed']);
   for (const search of ['ruth', 'uncategorised', 'Uncat clock'])
@@ -215,7 +223,10 @@ test('the waiting count and the sums read as many rows among 10,000 items as amo
   for (const count of [100, 10_000]) {
     const app = await openTestApp();
     const sale = { outcome: 'sold', soldFor: pounds(10), waiting: true };
-    const history = Array.from({ length: count }, (_, n) => ({ ...sale, day: `202${n % 5}-06-15` }));
+    const history = Array.from({ length: count }, (_, n) => ({
+      ...sale,
+      day: `202${n % 5}-06-15`,
+    }));
     await addItems(app, [...history, { ...sale, day: '2019-03-20' }]);
     const { query, database } = app.sql;
     let rows = 0;

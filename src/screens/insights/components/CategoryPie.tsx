@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   legend: { flexGrow: 3, flexShrink: 1, flexBasis: 280, gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   figures: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   share: { textAlign: 'right' },
 });

@@ -100,7 +100,10 @@ export function ItemForm({ base, item }: Props) {
         about={{
           name: draft.name.trim() || undefined,
           itemId: item?.id,
-          edits: checked.ok && !item ? { ok: true, value: pick(checked.value, Object.keys(edits)) } : checked,
+          edits:
+            checked.ok && !item
+              ? { ok: true, value: pick(checked.value, Object.keys(edits)) }
+              : checked,
         }}
       />
     </Screen>

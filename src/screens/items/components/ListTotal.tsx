@@ -23,7 +23,8 @@ export function ListTotal({ criteria }: { criteria: ItemCriteria }) {
     async ({ items }) => paused && items.total(criteria),
     UNCACHED,
   );
-  const parts: string[] = data && data.things > 0 ? [t('items.cluster.things', { count: data.things })] : [];
+  const parts: string[] =
+    data && data.things > 0 ? [t('items.cluster.things', { count: data.things })] : [];
   if (data && data.money.length > 0)
     parts.push(t('items.sales', { money: formatMoney(...data.money) }));
   return (

@@ -33,34 +33,34 @@ export function SelectionBar({ selected, onDone }: { selected: Selected; onDone(
 
   return (
     <>
-    {waiting > 0 && (
-      <Button
-        variant="outline"
-        testID="selection-gone"
-        label={t('items.waiting.markCount', { count: waiting })}
-        onPress={() => markGone({ ids }, onDone)}
-      />
-    )}
-    <View style={styles.bar}>
-      <Typography testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
-        {count ? t('items.select.count', { count }) : t('items.select.none')}
-      </Typography>
-      <IconButton
-        testID="selection-delete"
-        icon="trash-outline"
-        label={t('items.select.delete')}
-        disabled={count === 0}
-        onPress={() => remove({ ids }, onDone)}
-      />
-      <Button
-        testID="selection-sort"
-        label={t('items.select.sort')}
-        disabled={count === 0}
-        onPress={() => sorting.start({ ids })}
-        style={styles.sort}
-      />
-      {sorting.dialog}
-    </View>
+      {waiting > 0 && (
+        <Button
+          variant="outline"
+          testID="selection-gone"
+          label={t('items.waiting.markCount', { count: waiting })}
+          onPress={() => markGone({ ids }, onDone)}
+        />
+      )}
+      <View style={styles.bar}>
+        <Typography testID="selection-count" kind="label" aria-live="polite" style={styles.count}>
+          {count ? t('items.select.count', { count }) : t('items.select.none')}
+        </Typography>
+        <IconButton
+          testID="selection-delete"
+          icon="trash-outline"
+          label={t('items.select.delete')}
+          disabled={count === 0}
+          onPress={() => remove({ ids }, onDone)}
+        />
+        <Button
+          testID="selection-sort"
+          label={t('items.select.sort')}
+          disabled={count === 0}
+          onPress={() => sorting.start({ ids })}
+          style={styles.sort}
+        />
+        {sorting.dialog}
+      </View>
     </>
   );
 }

@@ -62,7 +62,8 @@ export function SortDialog({ items, onSort, onClose }: Props) {
       confirm={{
         label: t('common.save'),
         disabled: Object.keys(choices).length + addTags.length + removeTags.length === 0,
-        onPress: () => (checked.ok ? onSort({ ...checked.value, addTags, removeTags }) : setTried(true)),
+        onPress: () =>
+          checked.ok ? onSort({ ...checked.value, addTags, removeTags }) : setTried(true),
       }}
     >
       <Typography tone="muted">{t('items.select.sortHint')}</Typography>

@@ -16,7 +16,9 @@ export function WaitingItems() {
   const waiting = useWaiting();
   const markGone = useMarkGone();
   const [chosen, setChosen] = useState<Outcome>();
-  const groups = waiting ? [{ outcome: undefined, things: waiting.things }, ...waiting.outcomes] : [];
+  const groups = waiting
+    ? [{ outcome: undefined, things: waiting.things }, ...waiting.outcomes]
+    : [];
   const group = groups.find(({ outcome }) => outcome === chosen) ?? groups[0];
   const criteria: ItemCriteria = { waiting: true, outcome: group?.outcome };
   const selection = useSelection(criteria);

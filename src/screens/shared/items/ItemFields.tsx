@@ -7,7 +7,13 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
 import type { Day } from '@/domain/days';
 import type { Problem } from '@/domain/forms';
-import { goesWith, ITEM_FIELDS, type FieldOfType, type FieldType, type ItemField } from '@/domain/itemFields';
+import {
+  goesWith,
+  ITEM_FIELDS,
+  type FieldOfType,
+  type FieldType,
+  type ItemField,
+} from '@/domain/itemFields';
 import type { ItemDraft } from '@/domain/itemForm';
 import { LIMITS } from '@/domain/limits';
 import { problemText } from '@/i18n/phrases';
@@ -110,12 +116,14 @@ export function ItemFields({ form, shown, draft, lastDay, problems, onChange, ph
 
   // Fields of one type share a control, as the two photos do, except that each text has its own.
   const rows = new Map(
-    shown.filter((field) => goesWith(draft.outcome, field)).map((field): [string, ReactNode] => {
-      const { type } = ITEM_FIELDS[field];
-      return type === 'text'
-        ? [field, textControl(field as FieldOfType<'text'>)]
-        : [type, controls[type]];
-    }),
+    shown
+      .filter((field) => goesWith(draft.outcome, field))
+      .map((field): [string, ReactNode] => {
+        const { type } = ITEM_FIELDS[field];
+        return type === 'text'
+          ? [field, textControl(field as FieldOfType<'text'>)]
+          : [type, controls[type]];
+      }),
   );
   return (
     <View style={styles.fields}>

@@ -31,7 +31,12 @@ export function ItemRow({ item, catalog, when, ...controls }: Props) {
   return (
     <RowCard
       title={itemTitle(item)}
-      facts={[category?.name ?? t('common.uncategorised'), outcomeText(item), ...(item.waiting ? [t('common.waiting')] : []), when]}
+      facts={[
+        category?.name ?? t('common.uncategorised'),
+        outcomeText(item),
+        ...(item.waiting ? [t('common.waiting')] : []),
+        when,
+      ]}
       tags={tagsOf(catalog, item.tagIds)}
       color={category?.color}
       factIcon={item.note ? 'document-text-outline' : undefined}

@@ -15,9 +15,12 @@ export function usePresetsSummary(withoutCategory = false) {
   const { categoryId, outcome, tagId, waiting } = usePresets();
   const category = withoutCategory ? undefined : categoryOf(catalog, categoryId);
   const [tag] = tagsOf(catalog, tagId ? [tagId] : []);
-  const names = [category?.name, outcome && t(`outcomes.${outcome}`), tag?.name, waiting && t('common.waiting')].flatMap(
-    (name) => name || [],
-  );
+  const names = [
+    category?.name,
+    outcome && t(`outcomes.${outcome}`),
+    tag?.name,
+    waiting && t('common.waiting'),
+  ].flatMap((name) => name || []);
   const value = names.join(', ') || t('logging.none');
   return { names, color: category?.color, label: t('logging.detailsSet', { value }) };
 }

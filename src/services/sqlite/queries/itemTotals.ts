@@ -37,7 +37,11 @@ export function itemTotalQueries(sql: Sql): ItemTotalQueries {
     if (outcome) where.push(['outcome = ?', outcome]);
     if (category) where.push(anyOf(categoryClauses(category)));
     const parts = [
-      wrapped('SELECT currency, things, amount FROM item_totals WHERE ', joined(where, ' AND '), ''),
+      wrapped(
+        'SELECT currency, things, amount FROM item_totals WHERE ',
+        joined(where, ' AND '),
+        '',
+      ),
     ];
     for (const end of ends) parts.push(await fromItems({ ...criteria, ...end }));
     return parts;
