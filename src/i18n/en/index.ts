@@ -4,6 +4,7 @@ import { decide } from './decide';
 import events from './events.json';
 import { firstTexts } from './firstTexts';
 import { goals } from './goals';
+import { monthTheme } from './monthTheme';
 import { insights } from './insights';
 import { items } from './items';
 import { journal } from './journal';
@@ -22,6 +23,7 @@ export const en = {
   challenges,
   decide,
   goals,
+  monthTheme,
   events,
   insights,
   items,

@@ -34,7 +34,7 @@ export function ThemeCard() {
   const running = useRunStatuses(type).some((status) => status.live && isTheme(status));
   const won = useRecentRuns(type).find((status) => status.state === 'completed' && isTheme(status));
 
-  const title = t(`challenges.theme.months.${month}`);
+  const title = t(`monthTheme.months.${month}`);
   const face = {
     pattern: Number(deadline.slice(5, 7)) + 2,
     color: category?.color ?? LABEL_COLORS.teal,
@@ -45,7 +45,7 @@ export function ThemeCard() {
         testID="month-theme-running"
         face={face}
         title={title}
-        detail={t('challenges.theme.running')}
+        detail={t('monthTheme.running')}
         onPress={() => navigation.navigate('Challenge', { type })}
       />
     );
@@ -57,7 +57,7 @@ export function ThemeCard() {
         testID="month-theme-done"
         face={face}
         title={title}
-        detail={t('challenges.theme.done', { count: won.count })}
+        detail={t('monthTheme.done', { count: won.count })}
         onPress={() => navigation.navigate('RunSummary', { id: won.run.id })}
       />
     );
@@ -65,8 +65,8 @@ export function ThemeCard() {
 
   const figures = { count: target, date: formatDay(deadline, 'short') };
   const plan = category
-    ? t('challenges.theme.plan', { ...figures, category: category.name })
-    : t('challenges.theme.planAnywhere', figures);
+    ? t('monthTheme.plan', { ...figures, category: category.name })
+    : t('monthTheme.planAnywhere', figures);
   const begin = () =>
     category
       ? start(

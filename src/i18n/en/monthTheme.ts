@@ -1,0 +1,20 @@
+export const monthTheme = {
+  months: {
+    january: 'January is for boxes',
+    february: 'February is for the kitchen',
+    march: 'March is for the wardrobe',
+    april: 'April is for toys',
+    may: 'May is for paper',
+    june: 'June is for sheds and lofts',
+    july: 'July is for books',
+    august: 'August is for what’s outgrown',
+    september: 'September is for what you never wore',
+    october: 'October is for shelves',
+    november: 'November is for cupboards',
+    december: 'December is for a clear desk',
+  },
+  plan: '{{count, number}} things from {{category}} by {{date}}',
+  planAnywhere: '{{count, number}} things by {{date}}, from a category that you choose',
+  running: 'Under way',
+  done: 'Done, with {{count, number}} things',
+} as const;
