@@ -1,5 +1,5 @@
 const { readdirSync } = require('node:fs');
-const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
 
 const MOCKS = `${__dirname}/tests/support/jestMocks`;
 
@@ -15,6 +15,7 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^react-native-linear-gradient$': '<rootDir>/src/components/FlatGradient.tsx',
   },
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(gifted-charts-core|@exodus/bytes|hucre|country-to-currency|'),
   ),

@@ -7,7 +7,6 @@ const config = getDefaultConfig(__dirname);
 const UNUSED = [
   // All of the workbook library but its .xlsx reader.
   /hucre\/dist\/xlsx\.mjs > \.\/(?!xlsx\/reader)/,
-
   / > moment$/,
   / > .*\/MaterialCommunityIcons$/,
   /\/zod\/.* > \.\.\/locales\/index/,
