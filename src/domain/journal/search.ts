@@ -1,10 +1,10 @@
 import type { Day } from '../days';
-import { foldForSearch } from '../text';
+import { foldForSearch, spellingsOf } from '../text';
 import type { EntryContent } from './content';
 import { longest } from './longest';
 
 export interface JournalFilter {
-  /** Folded words that the text must all contain. */
+  /** Words that the text must all contain, each in one of its spellings. */
   terms: string[];
   mood: number | null;
   /** The list starts at this day. */
@@ -24,12 +24,15 @@ const LENGTH = 280;
 const MAX_TERMS = 32;
 
 export const searchTerms = (typed: string) =>
-  foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MAX_TERMS);
+  typed.split(/\s+/).filter(foldForSearch).slice(0, MAX_TERMS);
+
+const spellingIn = (folded: string, term: string) =>
+  spellingsOf(term).find((spelling) => folded.includes(spelling));
 
 export function matchesFilter(content: EntryContent, { terms, mood }: JournalFilter): boolean {
   if (mood !== null && content.mood !== mood) return false;
   const folded = terms.length ? foldForSearch(content.text) : '';
-  return terms.every((term) => folded.includes(term));
+  return terms.every((term) => spellingIn(folded, term));
 }
 
 /** Moves an index off the middle of a surrogate pair. */
@@ -43,12 +46,14 @@ function unfoldedIndex(text: string, foldedIndex: number): number {
   return whole(text, index);
 }
 
-export function excerptOf(source: string, [term]: readonly string[]): Excerpt {
+export function excerptOf(source: string, [first]: readonly string[]): Excerpt {
   // Paragraphs stay apart, since each can run in its own direction.
   const text = source.trim().replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '));
-  const at = term ? foldForSearch(text).indexOf(term) : -1;
+  const folded = first ? foldForSearch(text) : '';
+  const term = first && spellingIn(folded, first);
+  const at = term ? folded.indexOf(term) : -1;
   const [start, end] =
-    term && at >= 0 ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)] : [0, 0];
+    term ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)] : [0, 0];
   const paragraph = text.slice(text.lastIndexOf('\n', start) + 1, start);
   const lead = paragraph.slice(whole(paragraph, Math.max(0, paragraph.length - LEAD)));
   const fromWord = lead === paragraph ? lead : lead.slice(lead.indexOf(' ') + 1);

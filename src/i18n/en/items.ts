@@ -37,6 +37,8 @@ export const items = {
   sales: 'Sold for {{money}}',
   salesTitle: 'Raised by selling',
   givenTo: 'Given to {{name}}',
+  thingSold: '{{thing}}, sold for {{money}}',
+  thingGiven: '{{thing}}, given to {{name}}',
   waiting: {
     count_one: '{{count, number}} waiting to go',
     count_other: '{{count, number}} waiting to go',

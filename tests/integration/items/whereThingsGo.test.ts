@@ -8,7 +8,10 @@ import { logOne, setPresets } from '@/application/logging/commands';
 import { withUndo } from '@/application/undo';
 import { addDays } from '@/domain/days';
 import { criteriaOf } from '@/domain/itemFilter';
+import { searchTerms } from '@/domain/journal/search';
+import { describeThing } from '@/screens/journal/logic/day';
 import { openImportApp } from '../../support/importApp';
+import { addEntries } from '../../support/journalEntries';
 import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { openPair, syncAll } from '../../support/sync/syncedApp';
 import { addItems, openTestApp } from '../../support/testApp';
@@ -101,6 +104,20 @@ test('search finds a recipient, "T shirt" and Uncategorised, and earlier names a
   expect(await app.store.read(({ items }) => items.recipients())).toEqual(['Sam', 'Ruth']);
   await editItem(app, 'clock', { outcome: 'trashed' });
   expect(await found(app, 'ruth')).toEqual([]);
+});
+
+test('the journal says who has a thing and what it sold for, and finds "T shirt" too', async () => {
+  const app = await openTestApp();
+  await addItems(app, [LATHE, CLOCK]);
+  const named = await app.store.read(({ journal }) => journal.namedThings(app.today()));
+  expect(named.map((item) => describeThing(item).line)).toEqual([
+    '1 thing, sold for £220',
+    'Mantel clock, given to Ruth',
+  ]);
+  await addEntries(app, [{ text: 'His T shirt' }, { text: 'His shirt' }]);
+  const filter = { terms: searchTerms('t-shirt'), mood: null };
+  const page = JSON.stringify(await app.store.read(({ journal }) => journal.page(filter, null, 9)));
+  expect(page.match(/"match":".*?"/g)).toEqual(['"match":"T shirt"']);
 });
 
 test('a later Let go replaces the decision to keep', async () => {

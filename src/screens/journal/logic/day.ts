@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 import type { Catalog } from '@/domain/catalog';
-import { PHOTO_SLOTS } from '@/domain/itemFields';
+import { PHOTO_SLOTS, shownValue } from '@/domain/itemFields';
 import type { Item } from '@/domain/records';
+import { formatMoney } from '@/i18n/money';
 import type { DaySummary } from '@/services/types/queries/journal';
 
 const CATEGORIES_NAMED = 3;
@@ -51,13 +52,20 @@ export const photosOfThing = (item: DaySummary['pictured'][number]) =>
     return name ? { name, title, caption: t(`photos.${slot}.caption`) } : [];
   });
 
-/** All that a page or an export says of a named thing. Its line is like "Shirts ×40 · Donated". */
-export function describeThing(item: Item) {
-  const { name, quantity: count, outcome, note } = item;
+/** "Mantel clock, given to Ruth", or "Shirts ×40 · Donated". */
+function lineOf(item: Item) {
+  const { name, quantity: count, outcome } = item;
   const counted = name && count > 1 ? `${name} ${t('logging.quantity', { count })}` : name;
-  const facts = [
-    counted ?? t('journal.things', { count }),
-    outcome !== 'undecided' && t(`outcomes.${outcome}`),
-  ];
-  return { line: facts.filter(Boolean).join(' · '), note, photos: photosOfThing(item) };
+  const thing = counted ?? t('journal.things', { count });
+  const [price, recipient] = [shownValue(item, 'soldFor'), shownValue(item, 'givenTo')];
+  if (price) return t('items.thingSold', { thing, money: formatMoney(price) });
+  if (recipient) return t('items.thingGiven', { thing, name: recipient });
+  return outcome === 'undecided' ? thing : `${thing} · ${t(`outcomes.${outcome}`)}`;
 }
+
+/** All that a page or an export says of a named thing. */
+export const describeThing = (item: Item) => ({
+  line: lineOf(item),
+  note: item.note,
+  photos: photosOfThing(item),
+});

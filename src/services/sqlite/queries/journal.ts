@@ -1,5 +1,6 @@
 import type { Day } from '@/domain/days';
 import { excerptOf } from '@/domain/journal/search';
+import { spellingsOf } from '@/domain/text';
 import type {
   DaySummary,
   JournalQueries,
@@ -7,6 +8,7 @@ import type {
   OutlinedEntry,
   WrittenDay,
 } from '../../types/queries/journal';
+import { IS_PERSONAL } from '../layouts';
 import { IN_LIST, type Sql } from '../sql';
 import { type Clause, joined } from './clauses';
 import { versionQueries } from './journalVersions';
@@ -35,7 +37,7 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
     if (after) {
       conditions.push(['(day, createdAt, seq) < (?, ?, ?)', after.day, after.createdAt, after.seq]);
     }
-    for (const term of new Set(terms)) conditions.push(['instr(search, ?) > 0', term]);
+    for (const term of new Set(terms)) conditions.push(['EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search, value))', JSON.stringify(spellingsOf(term))]);
     const [where, ...params] = joined(conditions, ' AND ');
     const rows = await sql.query<ListedRow>(
       `SELECT id, day, createdAt, seq, mood, otherVersionOf,
@@ -117,7 +119,7 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
     selectRecords(
       sql,
       'item',
-      `WHERE deleted = 0 AND day = ? AND coalesce(name, note, beforePhoto, afterPhoto) IS NOT NULL
+      `WHERE deleted = 0 AND day = ? AND ${IS_PERSONAL}
        ORDER BY removedAt, seq LIMIT ?`,
       [day, count],
     ),
