@@ -51,6 +51,8 @@ export interface Settings {
   countedForYesterday: number | null;
   /** Home offers a goal once. */
   goalOffered: boolean;
+  /** The first day of the last month whose offer on Home was answered. */
+  monthOffered: Day | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -73,4 +75,5 @@ export const DEFAULT_SETTINGS: Settings = {
   dayEndHour: 0,
   countedForYesterday: null,
   goalOffered: false,
+  monthOffered: null,
 };

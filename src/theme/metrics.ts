@@ -10,6 +10,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Content sits in a centred column no wider than this. */
 export const COLUMN = 640;
 
+/** A window this wide has room for two columns, which together are no wider than `widest`. */
+export const TWO_COLUMNS = { from: 700, widest: 1040 } as const;
+
 export const gutterFor = (windowWidth: number) => (windowWidth < 360 ? space.md : space.xl);
 
 /** The tab bar's, with the home bar's room under it. */

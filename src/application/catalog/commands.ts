@@ -1,3 +1,4 @@
+import { categoryOf } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
 import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
 import { common } from '@/i18n/en/common';
@@ -46,6 +47,14 @@ export const editLabel = (app: App, kind: LabelKind, label: LabelIds, draft: Lab
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
     await reviseRecords(tables, kind, ids, () => checked.value, app.clock.now());
     return { status: 'saved', id };
+  });
+
+/** Marks a category done today, or takes the mark off. It can be logged into either way. */
+export const markCategoryDone = (app: App, categoryId: string, done: boolean) =>
+  app.write(async (tables) => {
+    const category = categoryOf(await readCatalog(tables), categoryId);
+    const doneDay = done ? (category?.doneDay ?? app.today()) : undefined;
+    await reviseRecords(tables, 'category', category?.ids ?? [], () => ({ doneDay }), app.clock.now());
   });
 
 /** Closes any attack on it. Items are not rewritten: they read as Uncategorised, or as without the tag. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { textUpTo, tracked } from './fields';
+import { day, textUpTo, tracked } from './fields';
 
 const color = z.string().regex(/^#[0-9a-f]{6}$/i);
 
@@ -8,6 +8,8 @@ export const categorySchema = tracked.extend({
   name: textUpTo(LIMITS.categoryName).regex(/\S/),
   color,
   sortOrder: z.int(),
+  /** The day on which the user marked it done. */
+  doneDay: day.optional(),
 });
 
 export const tagSchema = tracked.extend({

@@ -21,6 +21,9 @@ export interface TileSpec {
   plain?: boolean;
 }
 
+/** Tiles at a place, in drawing units. */
+export type Panel = TileSpec & { x?: number; y?: number };
+
 export interface TilePath {
   fill: string;
   d: string;
@@ -75,7 +78,7 @@ function fillsOf(color: TileColor, second: boolean, tones: Tones, faint: TileSpe
  * Panels of tiles, each at its place in drawing units. They share their paths, since each path is a
  * native view on a phone. Every fill is a `#RRGGBB` colour made here, so it is safe in markup.
  */
-export function drawPanels(panels: readonly (TileSpec & { x?: number; y?: number })[]): TilePath[] {
+export function drawPanels(panels: readonly Panel[]): TilePath[] {
   const grounds = new Map<string, string>();
   const motifs = new Map<string, string>();
   for (const { x = 0, y = 0, colors, columns, faint, plain, ...spec } of panels) {

@@ -1,74 +1,59 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { readPastGoals } from '@/application/progress/goals';
-import { readFirstDay, readWall, scopeOfGoal, type WallData } from '@/application/progress/wall';
-import { LoadingView } from '@/components/common/LoadingView';
-import { earlierDay, type Day } from '@/domain/days';
-import { allSheets } from '@/domain/progress/wall';
+import type { Things } from '@/application/progress/selection';
+import { type Selection, selectionOf } from '@/domain/progress/selection';
 import { unpackPicture } from '@/domain/tiles/pictureLink';
-import { useToday } from '../shared/hooks/useLiveState';
-import { useRead } from '../shared/hooks/useRead';
+import { formatDay } from '@/i18n/format';
+import { NoThings } from '../shared/progress/NoThings';
+import { datesText, periodName, squareName } from '../shared/progress/thingsText';
+import { useThings, useTiling } from '../shared/progress/useThings';
 import { Screen } from '../shared/Screen';
-import { StillToCome } from './components/StillToCome';
-import { datesText } from './datesText';
-import { useCounts } from './hooks/useCounts';
-import { usePanels } from './hooks/usePanels';
-import { tilePicture, wallPicture } from './picture/layout';
+import { layOutPicture } from './picture/layout';
 import { PicturePreview } from './picture/PicturePreview';
 
-interface Progress {
-  count: number;
-  wall: WallData;
-  since: Day | null;
-  until: Day;
+function titleOf(things: Things) {
+  const { categoryId, number, unit = 1, period } = things.selection;
+  if (categoryId) return things.category?.name ?? t('common.uncategorised');
+  if (!number) return periodName(things);
+  const isOwnHundred = unit === 1 && period === 'all';
+  return isOwnHundred ? t('progress.picture.sheet', { nth: number }) : squareName(things.selection);
 }
 
-function WallPreview({ count, wall, since, until }: Progress) {
-  const panels = usePanels(wall).map(({ colors }) => colors);
-  const caption = t('progress.picture.caption', { count });
-  const scale = wall.unit > 1 && t('progress.picture.unit', { count: wall.unit });
-  const footer = [datesText(since ?? until, until), scale].filter(Boolean).join(' · ');
-  const phrases = { count, caption, footer };
-  // The first few things are shown larger than a whole sheet would allow.
-  const layout =
-    panels.length > 1
-      ? wallPicture(phrases, panels)
-      : tilePicture({ ...phrases, colors: panels[0] ?? [], pattern: 0 });
-  return <PicturePreview layout={layout} />;
+function wordsOf(things: Things) {
+  const { total: count, dates, activeDays, unit, category, selection } = things;
+  const footer = [
+    selection.categoryId && periodName(things),
+    category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) }),
+    dates && datesText(dates),
+    activeDays > 1 && !things.fromStart && t('progress.activeDays', { count: activeDays }),
+    unit > 1 && t('progress.wall.unit', { count: unit }),
+  ];
+  return {
+    title: titleOf(things),
+    count,
+    caption: t('progress.picture.caption', { count }),
+    footer: footer.filter(Boolean).join(' · '),
+  };
 }
 
-function ProgressPicture({ goalId }: { goalId?: string }) {
-  const counts = useCounts();
-  const today = useToday();
-  const { data, error, refetch } = useRead(
-    ['picture', counts, goalId, today],
-    async (tables): Promise<Progress> => {
-      const [goal] = goalId ? await readPastGoals(tables, today, goalId) : [];
-      const scope = goal ? scopeOfGoal(goal) : counts;
-      const [wall, since] = await Promise.all([
-        readWall(tables, allSheets(scope.total), scope),
-        goal?.record.startDay ?? readFirstDay(tables),
-      ]);
-      const until = earlierDay(today, goal?.record.endDay ?? today);
-      return { count: scope.total, wall, since, until };
-    },
-  );
-  return data ? <WallPreview {...data} /> : <LoadingView error={error} onRetry={refetch} />;
+function SelectionPicture({ selection }: { selection: Selection | undefined }) {
+  const { data, error, refetch } = useThings(selection);
+  const tiling = useTiling(data);
+  if (!data?.total) return <NoThings data={data} error={error} refetch={refetch} />;
+  const { period, categoryId } = data.selection;
+  const isWall = !categoryId && (period === 'goal' || period === 'all');
+  return <PicturePreview layout={layOutPicture(wordsOf(data), tiling, isWall)} />;
 }
 
-/** `picture` comes from `packPicture`. Without it, the picture is of a past goal, or of all progress so far. */
-export function PictureScreen({
-  route,
-}: StaticScreenProps<{ picture?: string; goalId?: string } | undefined>) {
-  const picture = unpackPicture(String(route.params?.picture));
-  const { total } = useCounts();
-  if (!picture && total === 0) return <StillToCome />;
+/** The picture of a selection, or one that comes whole from `packPicture`. */
+export function PictureScreen({ route: { params } }: StaticScreenProps<Selection | { picture: string } | undefined>) {
+  const packed = params && 'picture' in params && unpackPicture(String(params.picture));
   return (
     <Screen title={t('progress.picture.title')}>
-      {picture ? (
-        <PicturePreview layout={tilePicture(picture)} />
+      {packed ? (
+        <PicturePreview layout={layOutPicture(packed, packed)} />
       ) : (
-        <ProgressPicture goalId={route.params?.goalId} />
+        <SelectionPicture selection={selectionOf(params)} />
       )}
     </Screen>
   );

@@ -1,97 +1,66 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
-import { StyleSheet, View } from 'react-native';
-import type { WallScope } from '@/application/progress/wall';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
-import { LoadingView } from '@/components/common/LoadingView';
-import { Tiles } from '@/components/common/Tiles';
-import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
-import { space } from '@/theme';
+import { Columns } from '@/components/layout/Columns';
+import { type Selection, selectionOf } from '@/domain/progress/selection';
+import { SHEET_SIZE } from '@/domain/progress/sheets';
+import { asSheets } from '@/domain/tiles/arrange';
 import { useStackNavigation } from '../routes';
-import { useSheet } from '../shared/progress/useSheet';
+import { Mosaic } from '../shared/progress/Mosaic';
+import { NoThings } from '../shared/progress/NoThings';
+import { SharePictureButton } from '../shared/progress/SharePictureButton';
+import { ThingsCard } from '../shared/progress/ThingsCard';
+import { datesText, periodName, squareName } from '../shared/progress/thingsText';
+import { useThings, useTiling } from '../shared/progress/useThings';
 import { Screen } from '../shared/Screen';
-import { ColorKey } from './components/ColorKey';
 import { SheetItems } from './components/SheetItems';
-import { StillToCome } from './components/StillToCome';
-import { datesText } from './datesText';
-import { useWallScope, type WallOf } from './hooks/useCounts';
-import { sheetTitle } from './sheetTitle';
+import { Wall } from './components/Wall';
 
-function Sheet({ number, scope }: { number: number; scope: WallScope }) {
+function Square({ selection }: { selection: Selection | undefined }) {
   const navigation = useStackNavigation();
-  const { data, colors, error, refetch } = useSheet(number, scope);
-  if (!data || !colors) return <LoadingView error={error} onRetry={refetch} />;
-  const left = SHEET_SIZE - colors.length;
+  const { data, error, refetch } = useThings(selection);
+  const tiling = useTiling(data);
+  if (!selection || !data?.total) return <NoThings data={data} error={error} refetch={refetch} />;
+  const { number = 1, unit = 1 } = selection;
+  const { dates, total, fromStart, periodTotal, parts } = data;
+  const at = (nth: number) =>
+    nth > 0 && (nth - 1) * SHEET_SIZE * unit < periodTotal ? { ...selection, number: nth } : undefined;
+  const undated = fromStart === total ? t('progress.start.before') : periodName(data);
+  const card = (
+    <ThingsCard
+      testID="sheet-large"
+      title={dates ? datesText(dates) : undated}
+      things={data}
+      arrows={{ previous: at(number - 1), next: at(number + 1), onTurn: navigation.setParams }}
+    >
+      {unit > 1 ? <Wall things={data} /> : <Mosaic of={asSheets(tiling, SHEET_SIZE)} />}
+    </ThingsCard>
+  );
+  if (unit > 1) return card;
   return (
-    <>
-      <Card testID="sheet-large" style={styles.card}>
-        <Heading
-          inCard
-          title={
-            data.days ? datesText(data.days.first, data.days.last) : t('progress.start.before')
-          }
-          aside={left ? t('progress.toGo', { count: left }) : undefined}
-        />
-        <Tiles colors={colors} count={SHEET_SIZE} columns={10} pattern={number - 1} />
-        <ColorKey categoryIds={data.categoryIds} />
-      </Card>
-      <Heading title={t('progress.wall.inSheet')} />
-      {data.fromStart > 0 && (
+    <Columns beside={parts.length > 0 && <SheetItems parts={parts} />}>
+      {card}
+      {fromStart > 0 && (
         <LinkRow
           icon="footsteps-outline"
-          title={t('progress.start.counted', { count: data.fromStart })}
+          title={t('progress.start.counted', { count: fromStart })}
           onPress={() => navigation.navigate('StartingCount')}
         />
       )}
-      <SheetItems parts={data.parts} />
-    </>
+    </Columns>
   );
 }
 
-/** One hundred, large, with its dates and its items. */
-export function SheetScreen({ route }: StaticScreenProps<{ number: number; of?: WallOf }>) {
-  const navigation = useStackNavigation();
-  const number = Number(route.params?.number);
-  const of = route.params?.of;
-  const scope = useWallScope(of);
-  const { total } = scope;
-  const last = total && currentSheet(total).number;
-  if (!Number.isInteger(number) || number < 1 || number > last) return <StillToCome />;
-  const turn = (by: number) => () => navigation.setParams({ number: number + by });
+/** One square of a wall: a hundred with its dates and items, or part of a large wall from closer. */
+export function SheetScreen({ route }: StaticScreenProps<Selection>) {
+  const selection = selectionOf({ number: 1, ...route.params });
   return (
     <Screen
-      title={sheetTitle(number, of)}
-      footer={
-        last > 1 && (
-          <View style={styles.pager}>
-            <Button
-              variant="outline"
-              label={t('progress.wall.earlier')}
-              disabled={number === 1}
-              onPress={turn(-1)}
-              style={styles.turn}
-            />
-            <Button
-              variant="outline"
-              label={t('progress.wall.later')}
-              disabled={number === last}
-              onPress={turn(1)}
-              style={styles.turn}
-            />
-          </View>
-        )
-      }
+      wide={(selection?.unit ?? 1) === 1}
+      title={selection ? squareName(selection) : t('progress.wall.title')}
+      actions={selection && <SharePictureButton of={selection} />}
     >
-      <Sheet key={number} number={number} scope={scope} />
+      <Square selection={selection} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: space.md },
-  pager: { flexDirection: 'row', gap: space.sm },
-  turn: { flex: 1, paddingHorizontal: space.xs },
-});

@@ -25,6 +25,8 @@ interface Props {
   unscrolled?: boolean;
   /** A sheet of paper, whose content brings its own title. */
   paper?: boolean;
+  /** Leaves room for `Columns`. */
+  wide?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** Raises toasts by so many points, to keep them off a line at the foot of the content. */
   toastLift?: number;
@@ -36,7 +38,7 @@ export function Screen(props: Props) {
   const { title, actions, footer, unscrolled, paper, scrollRef, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
-  const column = useColumn();
+  const column = useColumn(props.wide);
   const insets = useSafeAreaInsets();
   const inView = useInView();
   const { key } = useRoute();

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { Dot } from '@/components/common/Dot';
-import { LinkRow } from '@/components/common/LinkRow';
+import { StyleSheet } from 'react-native';
+import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
+import { Tappable } from '@/components/common/Tappable';
+import { Typography } from '@/components/common/Typography';
 import { categoryOf } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { dayName } from '@/i18n/phrases';
-import { useColors } from '@/theme';
+import { MIN_TOUCH_SIZE, space, useColors } from '@/theme';
 import { useCatalog, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
+import { ShortList } from './ShortList';
 
 /** As much of an item as lies in the sheet. */
 type Part = Pick<Item, 'id' | 'quantity'>;
@@ -41,18 +44,24 @@ function LineRow({ first, quantity, items }: Line) {
   const category = categoryOf(useCatalog(), categoryId);
   const { uncategorised } = useColors();
   const times = quantity > 1 ? ` ${t('logging.quantity', { count: quantity })}` : '';
+  const title = name ? name + times : t('progress.things', { count: quantity });
+  const detail = [category?.name, dayName(day, useToday())].filter(Boolean).join(' · ');
   return (
-    <LinkRow
+    <Tappable
       testID="sheet-item"
-      leading={<Dot color={category?.color ?? uncategorised} />}
-      title={name ? name + times : t('progress.things', { count: quantity })}
-      detail={[category?.name, dayName(day, useToday())].filter(Boolean).join(' · ')}
+      label={`${title}, ${detail}`}
+      style={[styles.row, { borderColor: category?.color ?? uncategorised }]}
       onPress={() =>
         items > 1
           ? navigation.navigate('ItemGroup', { day })
           : navigation.navigate('ItemEdit', { id, shown: first })
       }
-    />
+    >
+      <Typography kind="label">{title}</Typography>
+      <Typography kind="caption" tone="muted">
+        {detail}
+      </Typography>
+    </Tappable>
   );
 }
 
@@ -62,5 +71,21 @@ export function SheetItems({ parts }: { parts: Part[] }) {
     linesOf(parts, await records.get('item', ids)),
   );
   if (!data) return <LoadingView error={error} onRetry={refetch} />;
-  return data.map((line) => <LineRow key={line.first.id} {...line} />);
+  return (
+    <>
+      <Heading title={t('progress.wall.inSheet')} />
+      <ShortList>{data.map((line) => <LineRow key={line.first.id} {...line} />)}</ShortList>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginVertical: 6,
+    marginHorizontal: space.lg,
+    paddingLeft: space.md,
+    borderLeftWidth: 4,
+  },
+});

@@ -1,11 +1,6 @@
 import { SHEET_SIZE } from '@/domain/progress/sheets';
-import {
-  drawPanels,
-  drawTiles,
-  type TileColor,
-  type TilePath,
-  tileSpan,
-} from '@/domain/tiles/drawTiles';
+import { asBlock, asSheets, type Tiling } from '@/domain/tiles/arrange';
+import { drawPanels, type TilePath } from '@/domain/tiles/drawTiles';
 import type { TilePicture } from '@/domain/tiles/pictureLink';
 import { formatNumber } from '@/i18n/format';
 import { light } from '@/theme/colors';
@@ -15,9 +10,9 @@ import type { FontName } from '@/theme/fontFiles';
 export const PICTURE = { width: 1440, height: 1920 } as const;
 
 const MARGIN = 110;
-const TILES = { x: MARGIN, y: 490, side: PICTURE.width - 2 * MARGIN };
-const PANEL_GAP = 16;
-const FEWEST_COLUMNS = 4;
+const TILES = { x: MARGIN, y: 530, side: PICTURE.width - 2 * MARGIN };
+/** Sheets that would fill less of the square than this are joined into one block. */
+const LEAST_FILLED = 0.7;
 /** A wide character's width as a share of its size. */
 const CHARACTER_WIDTH = 0.6;
 
@@ -45,7 +40,7 @@ export interface PictureLayout {
   tiles: PictureTiles;
 }
 
-type Words = Pick<TilePicture, 'count' | 'caption' | 'footer'>;
+type Words = Pick<TilePicture, 'count' | 'caption' | 'footer'> & { title?: string };
 
 const FAINT = [light.heroTrack, light.hero] as const;
 
@@ -62,46 +57,30 @@ function line(text: string, y: number, largest: number, font: FontName, fill: st
   };
 }
 
-const framed = ({ count, caption, footer }: Words, tiles: PictureTiles): PictureLayout => ({
-  background: light.hero,
-  tiles,
-  texts: [
-    line(formatNumber(count), 280, 240, 'Inter_700Bold', light.accent),
-    line(caption, 416, 76, 'Inter_600SemiBold', light.onHero),
-    line(footer, 1820, 54, 'Inter_400Regular', light.onHeroMuted),
-  ].filter(({ text }) => text !== ''),
-});
-
-/** Whole rows of squares that are as wide as the tiles' area, and centred in its height. */
-function gridOf(count: number, gap: number, fewestColumns: number) {
-  const columns = Math.max(fewestColumns, Math.ceil(Math.sqrt(count)));
-  const rows = Math.max(1, Math.ceil(count / columns));
-  const pitch = (TILES.side + gap) / columns;
-  return { columns, places: rows * columns, pitch, y: TILES.y + ((columns - rows) * pitch) / 2 };
+/** Tiles grow or shrink to fill the square, and faint ones make up its last rows. */
+function fillSquare(tiling: Tiling, isWall: boolean) {
+  const { length } = tiling.colors;
+  const across = Math.ceil(Math.sqrt(length / SHEET_SIZE));
+  const places = across * across * SHEET_SIZE;
+  if (isWall && length >= LEAST_FILLED * places) return asSheets(tiling, places, across);
+  const columns = Math.max(2, Math.ceil(Math.sqrt(length)));
+  return asBlock(tiling, columns, columns);
 }
 
-/** The last row is made up with faint panels. */
-export function wallPicture(phrases: Words, panels: readonly (readonly TileColor[])[]) {
-  const { columns, places, pitch, y } = gridOf(panels.length, PANEL_GAP, 1);
-  const scale = (pitch - PANEL_GAP) / tileSpan(10);
-  const paths = drawPanels(
-    Array.from({ length: places }, (_, index) => ({
-      x: ((index % columns) * pitch) / scale,
-      y: (Math.floor(index / columns) * pitch) / scale,
-      colors: panels[index] ?? [],
-      count: SHEET_SIZE,
-      columns: 10,
-      pattern: index,
-      faint: FAINT,
-    })),
-  );
-  return framed(phrases, { x: TILES.x, y, scale, paths });
-}
-
-/** The square is made up with faint tiles. */
-export function tilePicture({ colors, pattern, tones, ...phrases }: TilePicture) {
-  const { columns } = gridOf(colors.length, 0, FEWEST_COLUMNS);
-  const count = columns * columns;
-  const { paths, width } = drawTiles({ colors, pattern, tones, columns, count, faint: FAINT });
-  return framed(phrases, { x: TILES.x, y: TILES.y, scale: TILES.side / width, paths });
+/** A wall keeps its sheets where they fill the frame. */
+export function layOutPicture(words: Words, tiling: Tiling, isWall = false): PictureLayout {
+  const { title = '', count, caption, footer } = words;
+  const { width, panels } = fillSquare(tiling, isWall);
+  const paths = drawPanels(panels.map((panel) => ({ ...panel, faint: FAINT })));
+  const lift = title ? 0 : 40;
+  return {
+    background: light.hero,
+    tiles: { x: TILES.x, y: TILES.y, scale: TILES.side / width, paths },
+    texts: [
+      line(title, 150, 64, 'Inter_600SemiBold', light.onHeroMuted),
+      line(formatNumber(count), 355 - lift, 210, 'Inter_700Bold', light.accent),
+      line(caption, 462 - lift, 68, 'Inter_600SemiBold', light.onHero),
+      line(footer, 1845, 48, 'Inter_400Regular', light.onHeroMuted),
+    ].filter(({ text }) => text !== ''),
+  };
 }

@@ -1,10 +1,26 @@
 import type { Day } from '@/domain/days';
+import { monthEnd } from '@/domain/insights/periods';
 import type { CategoryTotal } from '@/domain/insights/shares';
 import type { Streak } from '@/domain/progress/streak';
 import type { Stretch } from '@/domain/progress/wall';
-import type { Position, Square, TotalQueries } from '../../types/queries/totals';
+import type { Activity, Position, Square, TotalQueries } from '../../types/queries/totals';
 import type { Sql } from '../sql';
 import { selectRecords } from './records';
+
+/** Each month's sums by category. Items are read only for a month that lies partly outside. */
+function monthSums(from: Day, to: Day): [text: string, params: string[]] {
+  const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
+  const cutFirst = from.slice(8) > '01' ? first : '';
+  const cutLast = to && !to.endsWith('-31') && to < monthEnd(to) ? last : '';
+  const partOf = `SELECT substr(day, 1, 7), coalesce(categoryId, ''), sum(quantity)
+    FROM items INDEXED BY items_by_date
+    WHERE deleted = 0 AND day BETWEEN max(?, ? || '-01') AND min(?, ? || '-31') GROUP BY 1, 2`;
+  return [
+    `SELECT month, categoryId AS category, total FROM month_totals
+     WHERE month BETWEEN ? AND ? AND month NOT IN (?, ?) UNION ${partOf} UNION ${partOf}`,
+    [first, last, cutFirst, cutLast, ...[cutFirst, cutLast].flatMap((cut) => [from, cut, to, cut])],
+  ];
+}
 
 export const totalQueries = (sql: Sql): TotalQueries => ({
   async overall(today) {
@@ -34,6 +50,15 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
       [from, to],
     );
     return row?.total ?? 0;
+  },
+
+  async activity(from, to) {
+    const [row] = await sql.query<Activity>(
+      `SELECT ifnull(sum(total), 0) AS total, count(*) AS days, min(day) AS "first", max(day) AS "last"
+       FROM day_totals WHERE day BETWEEN ? AND ?`,
+      [from, to],
+    );
+    return row as Activity;
   },
 
   async rehomed(from, to) {
@@ -97,17 +122,19 @@ export const totalQueries = (sql: Sql): TotalQueries => ({
       [day, skip + count, skip, skip + count],
     ),
 
-  // The months at either end may lie partly outside, so those two are summed from their items.
   byMonthAndCategory(from, to) {
-    const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
-    const partOf = `SELECT substr(day, 1, 7), coalesce(categoryId, ''), sum(quantity) FROM items
-       WHERE deleted = 0 AND day BETWEEN max(?, ? || '-01') AND min(?, ? || '-31') GROUP BY 1, 2`;
+    const [sums, params] = monthSums(from, to);
     return sql.query<Stretch>(
-      `SELECT nullif(category, '') AS categoryId, total AS quantity FROM (
-         SELECT month, categoryId AS category, total FROM month_totals WHERE month > ? AND month < ?
-         UNION ${partOf} UNION ${partOf}
-       ) ORDER BY month, category`,
-      [first, last, from, first, to, first, from, last, to, last],
+      `SELECT nullif(category, '') AS categoryId, total AS quantity FROM (${sums}) ORDER BY month, category`,
+      params,
+    );
+  },
+
+  byCategoryBetween(from, to) {
+    const [sums, params] = monthSums(from, to);
+    return sql.query<CategoryTotal>(
+      `SELECT nullif(category, '') AS categoryId, sum(total) AS total FROM (${sums}) GROUP BY category`,
+      params,
     );
   },
 

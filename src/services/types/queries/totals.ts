@@ -19,6 +19,13 @@ export interface Square extends Pick<Item, 'id' | 'quantity' | 'categoryId' | 'd
   before: number;
 }
 
+export interface Activity {
+  total: number;
+  days: number;
+  first: Day | null;
+  last: Day | null;
+}
+
 /** Sums of quantity, read from totals that the database keeps current. */
 export interface TotalQueries {
   /** The total of all items and the latest streak that has begun by `today`. */
@@ -26,6 +33,8 @@ export interface TotalQueries {
   /** Both ends included; days with nothing are left out. */
   byDay(from: Day, to: Day): Promise<DayTotals>;
   between(from: Day, to: Day): Promise<number>;
+  /** The total, how many days have something, and the first and last of them. */
+  activity(from: Day, to: Day): Promise<Activity>;
   /** The things donated or sold, both ends included. */
   rehomed(from: Day, to: Day): Promise<number>;
   latestItems(count: number): Promise<Item[]>;
@@ -39,6 +48,7 @@ export interface TotalQueries {
   byOutcome(): Promise<Partial<Record<Outcome, number>>>;
   /** By the id that items hold, which may be a deleted or merged category's. */
   byCategory(): Promise<CategoryTotal[]>;
+  byCategoryBetween(from: Day, to: Day): Promise<CategoryTotal[]>;
   /** The first and last days with an item, or null when there are none. */
   span(): Promise<{ first: Day; last: Day } | null>;
 }

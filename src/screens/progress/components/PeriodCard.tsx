@@ -1,0 +1,82 @@
+import { t } from 'i18next';
+import type { PeriodData } from '@/application/progress/period';
+import type { Things } from '@/application/progress/selection';
+import { Typography } from '@/components/common/Typography';
+import { useTwoColumns } from '@/components/layout/useColumn';
+import { goalStatus } from '@/domain/progress/goal';
+import { neighbour, type Selection } from '@/domain/progress/selection';
+import { asBlock, columnsFor } from '@/domain/tiles/arrange';
+import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
+import { paceText } from '../../shared/progress/goalText';
+import { Mosaic } from '../../shared/progress/Mosaic';
+import { ThingsCard } from '../../shared/progress/ThingsCard';
+import { periodName } from '../../shared/progress/thingsText';
+import { useTiling } from '../../shared/progress/useThings';
+import { rateFromText } from '../goal/rateText';
+
+const FEWEST_COLUMNS = 8;
+
+/** Low enough on a phone to leave the first categories in view. */
+function Block({ things }: { things: Things }) {
+  const ratio = useTwoColumns() ? 0.8 : 1.5;
+  const columns = Math.max(FEWEST_COLUMNS, columnsFor(things.tiles.length, ratio));
+  return <Mosaic of={asBlock(useTiling(things), columns, ratio < 1 ? 8 : 4)} />;
+}
+
+function factsOf({ things: { total, activeDays, selection }, comparison }: PeriodData) {
+  const { period } = selection;
+  if (total === 0) return t('progress.wall.empty');
+  return [
+    activeDays > 0 && t('progress.activeDays', { count: activeDays }),
+    comparison &&
+      period !== 'all' &&
+      t(`progress.compared.${period}.${comparison.kind}`, { count: comparison.count }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface Props {
+  data: PeriodData;
+  /** The one last asked for, which `data` may not show yet. */
+  selection: Selection;
+  onTurn(to: Selection): void;
+}
+
+export function PeriodCard({ data, selection, onTurn }: Props) {
+  const { things, history } = data;
+  const today = useToday();
+  const goal = useLiveState(({ tally }) => (things.target ? tally.goal : null));
+  const status = goal && goalStatus(goal, today);
+  const running = goal && status?.phase === 'running' && { ...goal, lead: status.lead };
+  const facts = [factsOf(data), running && t('progress.wall.marked')].filter(Boolean).join('\n');
+  const previous = neighbour(selection, -1, history, today);
+  const next = neighbour(selection, 1, history, today);
+  return (
+    <ThingsCard
+      testID="wall"
+      totalTestID="period-total"
+      title={periodName(things)}
+      things={things}
+      arrows={{ previous, next, onTurn }}
+    >
+      {things.goal || things.selection.period === 'all' ? (
+        <Wall things={things} mark={running ? Math.max(0, running.count - running.lead - 1) : undefined} />
+      ) : (
+        <Block things={things} />
+      )}
+      {goal && status && (
+        <Typography testID="goal-pace" kind="label" tone="onHero">
+          {status.phase === 'running'
+            ? `${paceText(status.lead)} · ${rateFromText(goal)}`
+            : t(`goals.verdicts.${status.phase}`)}
+        </Typography>
+      )}
+      {facts !== '' && (
+        <Typography testID="period-facts" kind="caption" tone="onHeroMuted">
+          {facts}
+        </Typography>
+      )}
+    </ThingsCard>
+  );
+}
