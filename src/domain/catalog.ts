@@ -13,18 +13,36 @@ export interface Catalog {
   tags: Label<Tag>[];
 }
 
+/** Far apart from each other, and from the warm tones of Uncategorised. New labels take them in order. */
 export const LABEL_COLORS = {
-  clay: '#C0583A',
-  ochre: '#A1751A',
-  olive: '#74802C',
-  fern: '#35855A',
-  teal: '#1B8490',
   denim: '#4877BC',
-  iris: '#8369C4',
+  clay: '#C0583A',
+  fern: '#35855A',
   orchid: '#AE5CA3',
-  rose: '#C8506E',
-  stone: '#827870',
+  teal: '#1B8490',
+  olive: '#74802C',
+  rose: '#E45C8A',
+  iris: '#7E54C6',
+  sage: '#7E907E',
+  berry: '#C03866',
+  cornflower: '#6684F6',
+  leaf: '#36A036',
+  plum: '#78647E',
+  lilac: '#AE70E4',
+  blush: '#B47884',
+  heather: '#8A84BA',
 } as const;
+
+export type LabelColor = keyof typeof LABEL_COLORS;
+export const COLOR_NAMES = Object.keys(LABEL_COLORS) as LabelColor[];
+
+/** The palette's nearest colour. A label from an earlier release keeps one that may not be in it. */
+export function colorName(color: string): LabelColor {
+  const channel = (hex: string, at: number) => parseInt(hex.slice(at, at + 2), 16);
+  const distance = (name: LabelColor) =>
+    Math.hypot(...[1, 3, 5].map((at) => channel(color, at) - channel(LABEL_COLORS[name], at)));
+  return COLOR_NAMES.reduce((best, name) => (distance(name) < distance(best) ? name : best));
+}
 
 function groupByName<R extends Category | Tag>(records: readonly R[]): Label<R>[] {
   const labels = new Map<string, Label<R>>();

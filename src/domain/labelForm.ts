@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Catalog, type Label, LABEL_COLORS } from './catalog';
+import { type Catalog, COLOR_NAMES, colorName, type Label, LABEL_COLORS } from './catalog';
 import { checkForm, rule, textField } from './forms';
 import { LIMITS } from './limits';
 import { nameKey } from './text';
@@ -40,8 +40,7 @@ export const hasRoomForTag = ({ tags }: Catalog, premium: boolean) =>
 
 /** The first of the colours that these labels use least. */
 export function freshColor(labels: readonly Label[]): string {
-  const uses = (color: string) => labels.filter((label) => label.color === color).length;
-  return Object.values(LABEL_COLORS).reduce((best, color) =>
-    uses(color) < uses(best) ? color : best,
-  );
+  const used = labels.map(({ color }) => colorName(color));
+  const uses = (name: string) => used.filter((one) => one === name).length;
+  return LABEL_COLORS[COLOR_NAMES.reduce((best, name) => (uses(name) < uses(best) ? name : best))];
 }

@@ -17,7 +17,7 @@ const MOST_ACROSS = 6;
 /** A block wider than this changes its pattern every few rows, like a quilt. */
 const WIDEST_IN_ONE_PATTERN = 18;
 
-export const sheetsAcross = (places: number) =>
+const sheetsAcross = (places: number) =>
   Math.min(MOST_ACROSS, Math.ceil(Math.sqrt(places / SHEET_SIZE)));
 
 /** Sheets of 10 by 10, each in the next pattern. The last ends with the last place. */
@@ -57,3 +57,16 @@ export function asBlock(tiling: Tiling, columns: number, fewestRows = 1): Arrang
 /** For a block about `ratio` times as wide as tall. Patterns repeat in twos, so the number is even. */
 export const columnsFor = (tiles: number, ratio: number) =>
   2 * Math.ceil(Math.sqrt(tiles * ratio) / 2);
+
+/** Sheets that would fill less of a square than this are joined into one block. */
+const LEAST_FILLED = 0.7;
+
+/** Tiles that fill a square, however many they are. A wall keeps its sheets where they do. */
+export function asSquare(tiling: Tiling, isWall: boolean) {
+  const { length } = tiling.colors;
+  const across = Math.ceil(Math.sqrt(length / SHEET_SIZE));
+  const places = across * across * SHEET_SIZE;
+  if (isWall && length >= LEAST_FILLED * places) return asSheets(tiling, places, across);
+  const columns = Math.max(2, Math.ceil(Math.sqrt(length)));
+  return asBlock(tiling, columns, columns);
+}

@@ -17,8 +17,6 @@ export interface TileSpec {
   tones?: Tones;
   /** The colour of tiles still to come, and of what they lie on. Without it they are not drawn. */
   faint?: readonly [tile: string, behind: string];
-  /** Leaves out the motifs, for tiles too small to show them. */
-  plain?: boolean;
 }
 
 /** Tiles at a place, in drawing units. */
@@ -81,7 +79,7 @@ function fillsOf(color: TileColor, second: boolean, tones: Tones, faint: TileSpe
 export function drawPanels(panels: readonly Panel[]): TilePath[] {
   const grounds = new Map<string, string>();
   const motifs = new Map<string, string>();
-  for (const { x = 0, y = 0, colors, columns, faint, plain, ...spec } of panels) {
+  for (const { x = 0, y = 0, colors, columns, faint, ...spec } of panels) {
     const { motif, turn, tone } = patternOf(spec.pattern);
     const tones = spec.tones ?? warmTonesOf(spec.pattern);
     for (let index = spec.from ?? 0; index < (spec.count ?? colors.length); index++) {
@@ -92,7 +90,6 @@ export function drawPanels(panels: readonly Panel[]): TilePath[] {
       if (!ground || !light) continue;
       const corner = `M${Math.round(x) + column * TILE_PITCH} ${Math.round(y) + row * TILE_PITCH}`;
       grounds.set(ground, (grounds.get(ground) ?? '') + corner + GROUND);
-      if (plain) continue;
       const parts = motifParts(
         typeof motif === 'string' ? motif : motif(row, column),
         turn(row, column),

@@ -31,7 +31,6 @@ export const catalog = {
   },
   colours: {
     clay: 'Clay',
-    ochre: 'Ochre',
     olive: 'Olive',
     fern: 'Fern',
     teal: 'Teal',
@@ -39,6 +38,13 @@ export const catalog = {
     iris: 'Iris',
     orchid: 'Orchid',
     rose: 'Rose',
-    stone: 'Stone',
+    sage: 'Sage',
+    berry: 'Berry',
+    cornflower: 'Cornflower',
+    leaf: 'Leaf',
+    plum: 'Plum',
+    lilac: 'Lilac',
+    blush: 'Blush',
+    heather: 'Heather',
   },
 } as const;

@@ -29,10 +29,12 @@ test('a tap finishes a sheet, which joins the wall and opens with its items', as
   await expect(page.getByTestId('mosaic')).toContainText('Your 3rd hundred');
 
   await page.getByTestId('mosaic').click();
+  await expect(page.getByTestId('period-total')).toHaveText('90');
+  await page.getByTestId('period-all').click();
   await expect(page.getByTestId('streak-best')).toHaveText('3');
   await expect(page.getByTestId('best-day')).toHaveText('88');
   await expect(page.getByTestId('milestone-row').first()).toContainText('100 things21 Dec');
-  await expect(page.getByTestId('color-key')).toHaveText('KitchenUncategorised');
+  await expect(page.getByTestId('category-strip')).toHaveText(['Kitchen 30', 'Uncategorised 171']);
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Your 1st hundred' }).press('Enter');
   await expect(page.getByTestId('sheet-large')).toContainText('20 Dec to 21 Dec 2026');
@@ -58,14 +60,14 @@ test('a starting count and a one-tap goal fill the wall, and its picture downloa
   await app.tap(3);
 
   await page.getByTestId('mosaic').click();
-  await expect(page.getByTestId('wall')).toContainText('608 of 2,027');
+  await expect(page.getByTestId('wall')).toContainText(/608\s*of 2,027/);
   await expect(page.getByTestId('goal-pace')).toHaveText('2 ahead · 6 a day, from 10 April');
   await expect(page.getByTestId('best-day')).toHaveText('8');
   await expect(page.getByTestId('wall')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('pace-mark')).toBeVisible();
   await page.getByTestId('share-picture').click();
   await expect(page.getByTestId('picture')).toHaveAccessibleName(
-    '608 things have left my home 1 Jan to 10 Apr 2027',
+    '2,027 in 2027 608 things have left my home 1 Jan to 10 Apr 2027',
   );
   const downloading = page.waitForEvent('download');
   await page.getByTestId('share-save').click();
@@ -98,10 +100,8 @@ test('a goal of a million fits the screen, zooms in to a sheet, and can be re-pa
   await page.getByTestId('goal-keep-rate').click();
   await expect(page.getByTestId('goal-pace')).toContainText('Right on pace');
   await page.getByRole('button', { name: 'Things 1 to 100,000' }).click();
-  await page.getByRole('button', { name: 'Things 1 to 10,000' }).click();
-  await page.getByRole('button', { name: 'Things 1 to 1,000' }).click();
   await page.getByRole('button', { name: 'Your 2nd hundred' }).click();
-  await expect(page.getByTestId('sheet-large')).toContainText('1 to go');
+  await expect(page.getByTestId('sheet-large')).toContainText(/99\s*of 100/);
 });
 
 test('changing only the end of an ended goal makes the same goal longer', async ({ app, page }) => {

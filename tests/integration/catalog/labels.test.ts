@@ -16,7 +16,7 @@ test('a new category is trimmed and follows the first six', async () => {
   const app = await openTestApp();
   await create(app, 'category', '  Attic ');
   expect(names(app, 'category').join()).toBe('Clothes,Kitchen,Books,Kids,Paperwork,Storage,Attic');
-  expect(freshColor(catalog(app).categories)).toBe(LABEL_COLORS.ochre);
+  expect(freshColor(catalog(app).categories)).toBe(LABEL_COLORS.iris);
 });
 
 describe.each([

@@ -4,13 +4,13 @@ import { saveSettings } from '@/application/app';
 import { logItem, logOne } from '@/application/logging/commands';
 import { saveGoal, saveStartingCount } from '@/application/progress/commands';
 import { deleteRecords, editRecords } from '@/application/records';
-import { readAchievements, readGoalWall, readSheet, readWall } from '@/application/progress/wall';
+import { readAchievements } from '@/application/progress/achievements';
+import { readSelection } from '@/application/progress/selection';
 import { withUndo } from '@/application/undo';
 import { addDays } from '@/domain/days';
 import { OUTCOMES } from '@/domain/outcomes';
 import { milestonesReached } from '@/domain/progress/milestones';
 import { streakLength } from '@/domain/progress/streak';
-import { allSheets } from '@/domain/progress/wall';
 import { openTestApp } from '../../support/testApp';
 
 /** The evening before the clocks change in New York. Each wait moves on by up to seven hours. */
@@ -131,16 +131,15 @@ test('kept sums, streaks, milestones and sheets equal a recount after any mix of
       );
 
       const colours = squares.map(({ categoryId }) => categoryId);
-      const sheet = await app.store.read((tables) => readSheet(tables, 3, tally));
-      expect(sheet.categoryIds).toEqual(colours.slice(200, 300));
-      expect(sheet.days?.last ?? null).toBe(squares.slice(200, 300).at(-1)?.day ?? null);
-      const wall = await app.store.read((tables) =>
-        readWall(tables, allSheets(tally.total), tally),
-      );
-      expect(wall.categoryIds).toEqual(colours);
-      const goalWall = await app.store.read((tables) => readGoalWall(tables, tally.goal));
+      const read = (selection) =>
+        app.store.read((tables) => readSelection(tables, selection, app.today()));
+      const sheet = await read({ period: 'all', number: 3 });
+      expect(sheet.tiles).toEqual(colours.slice(200, 300));
+      expect(sheet.dates?.to ?? null).toBe(squares.slice(200, 300).at(-1)?.day ?? null);
+      expect((await read({ period: 'all' })).tiles).toEqual(colours);
+      const goalWall = await read({ period: 'goal' });
       const inGoal = squares.filter(({ day }) => (day ?? start.day) >= GOAL.startDay);
-      expect(goalWall.categoryIds).toEqual(inGoal.map(({ categoryId }) => categoryId));
+      expect(goalWall.tiles).toEqual(inGoal.map(({ categoryId }) => categoryId));
     }),
   );
 });

@@ -13,6 +13,7 @@ import { ThingsCard } from '../../shared/progress/ThingsCard';
 import { periodName } from '../../shared/progress/thingsText';
 import { useTiling } from '../../shared/progress/useThings';
 import { rateFromText } from '../goal/rateText';
+import { Wall } from './Wall';
 
 const FEWEST_COLUMNS = 8;
 
@@ -23,17 +24,21 @@ function Block({ things }: { things: Things }) {
   return <Mosaic of={asBlock(useTiling(things), columns, ratio < 1 ? 8 : 4)} />;
 }
 
-function factsOf({ things: { total, activeDays, selection }, comparison }: PeriodData) {
-  const { period } = selection;
+
+function comparisonText({ things, comparison }: PeriodData) {
+  const { period } = things.selection;
+  if (!comparison || period === 'all') return null;
+  const { kind, count } = comparison;
+  // Two goals can hold the same things, so their totals are never added up.
+  if (period === 'goal') return kind === 'more' && t('progress.compared.goal', { count });
+  return t(`progress.compared.${period}.${kind}`, { count });
+}
+
+function factsOf(data: PeriodData) {
+  const { total, activeDays } = data.things;
   if (total === 0) return t('progress.wall.empty');
-  return [
-    activeDays > 0 && t('progress.activeDays', { count: activeDays }),
-    comparison &&
-      period !== 'all' &&
-      t(`progress.compared.${period}.${comparison.kind}`, { count: comparison.count }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const active = activeDays > 0 && t('progress.activeDays', { count: activeDays });
+  return [active, comparisonText(data)].filter(Boolean).join(' · ');
 }
 
 interface Props {

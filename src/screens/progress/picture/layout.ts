@@ -1,5 +1,4 @@
-import { SHEET_SIZE } from '@/domain/progress/sheets';
-import { asBlock, asSheets, type Tiling } from '@/domain/tiles/arrange';
+import { asSquare, type Tiling } from '@/domain/tiles/arrange';
 import { drawPanels, type TilePath } from '@/domain/tiles/drawTiles';
 import type { TilePicture } from '@/domain/tiles/pictureLink';
 import { formatNumber } from '@/i18n/format';
@@ -11,8 +10,6 @@ export const PICTURE = { width: 1440, height: 1920 } as const;
 
 const MARGIN = 110;
 const TILES = { x: MARGIN, y: 530, side: PICTURE.width - 2 * MARGIN };
-/** Sheets that would fill less of the square than this are joined into one block. */
-const LEAST_FILLED = 0.7;
 /** A wide character's width as a share of its size. */
 const CHARACTER_WIDTH = 0.6;
 
@@ -57,20 +54,9 @@ function line(text: string, y: number, largest: number, font: FontName, fill: st
   };
 }
 
-/** Tiles grow or shrink to fill the square, and faint ones make up its last rows. */
-function fillSquare(tiling: Tiling, isWall: boolean) {
-  const { length } = tiling.colors;
-  const across = Math.ceil(Math.sqrt(length / SHEET_SIZE));
-  const places = across * across * SHEET_SIZE;
-  if (isWall && length >= LEAST_FILLED * places) return asSheets(tiling, places, across);
-  const columns = Math.max(2, Math.ceil(Math.sqrt(length)));
-  return asBlock(tiling, columns, columns);
-}
-
-/** A wall keeps its sheets where they fill the frame. */
 export function layOutPicture(words: Words, tiling: Tiling, isWall = false): PictureLayout {
   const { title = '', count, caption, footer } = words;
-  const { width, panels } = fillSquare(tiling, isWall);
+  const { width, panels } = asSquare(tiling, isWall);
   const paths = drawPanels(panels.map((panel) => ({ ...panel, faint: FAINT })));
   const lift = title ? 0 : 40;
   return {

@@ -3,18 +3,17 @@ import { View } from 'react-native';
 import { Dot } from '@/components/common/Dot';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { Tappable } from '@/components/common/Tappable';
-import { LABEL_COLORS } from '@/domain/catalog';
-import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
+import { COLOR_NAMES, colorName, LABEL_COLORS } from '@/domain/catalog';
+import { MIN_TOUCH_SIZE, radius, themed } from '@/theme';
 
-const NAMES = Object.keys(LABEL_COLORS) as (keyof typeof LABEL_COLORS)[];
-const ROWS = [NAMES.slice(0, NAMES.length / 2), NAMES.slice(NAMES.length / 2)];
+const ROWS = [0, 4, 8, 12].map((first) => COLOR_NAMES.slice(first, first + 4));
 
 /** The palette as swatches. The chosen one has a ring, and its name is written below. */
 export function ColorField({ value, onChange }: { value: string; onChange(color: string): void }) {
   const styles = useStyles();
-  const chosen = NAMES.find((name) => LABEL_COLORS[name] === value);
+  const chosen = colorName(value);
   return (
-    <FieldFrame label={t('catalog.colour')} hint={chosen && t(`catalog.colours.${chosen}`)}>
+    <FieldFrame label={t('catalog.colour')} hint={t(`catalog.colours.${chosen}`)}>
       <View role="radiogroup" aria-label={t('catalog.colour')} style={styles.rows}>
         {ROWS.map((names, row) => (
           <View key={row} style={styles.row}>
@@ -38,8 +37,8 @@ export function ColorField({ value, onChange }: { value: string; onChange(color:
 }
 
 const useStyles = themed((colors) => ({
-  rows: { gap: space.xs },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  rows: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
   swatch: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
