@@ -22,6 +22,8 @@ const DAY_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** January */
+  monthName: { month: 'long' },
   /** Jan */
   monthOnly: { month: 'short' },
   /** Wednesday */

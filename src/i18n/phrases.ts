@@ -27,7 +27,7 @@ export function causeText(error: unknown): string {
 }
 
 /** "Your 4th hundred". */
-export const sheetName = (nth: number) => t('progress.sheet', { nth });
+export const sheetName = (nth: number) => t('home.sheet', { nth });
 
 type EventText = { title: string; blurb: string; tasks: string[] };
 

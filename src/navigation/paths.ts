@@ -36,7 +36,7 @@ export const STACK_PATHS: Record<StackName, string | object> = {
   Kept: 'decide/kept',
   Import: 'settings/import',
   Sheet: 'progress/sheet',
-  WallPart: 'progress/wall',
+  CategoryItems: 'progress/category',
   Picture: 'progress/picture',
   StartingCount: 'progress/start',
   JournalExport: 'journal/export',

@@ -11,6 +11,7 @@ import { PileScreen } from '@/screens/home/PileScreen';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ItemEditScreen } from '@/screens/itemEdit/ItemEditScreen';
+import { CategoryItemsScreen } from '@/screens/items/CategoryItemsScreen';
 import { ItemGroupScreen } from '@/screens/items/ItemGroupScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { JournalExportScreen } from '@/screens/journal/export/JournalExportScreen';
@@ -22,7 +23,6 @@ import { PictureScreen } from '@/screens/progress/PictureScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { SheetScreen } from '@/screens/progress/SheetScreen';
 import { StartingCountScreen } from '@/screens/progress/StartingCountScreen';
-import { WallPartScreen } from '@/screens/progress/WallPartScreen';
 import type { TabName } from '@/screens/routes';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -51,7 +51,7 @@ export const screens = {
   Kept: () => KeptScreen,
   Import: () => ImportScreen,
   Sheet: () => SheetScreen,
-  WallPart: () => WallPartScreen,
+  CategoryItems: () => CategoryItemsScreen,
   Picture: () => PictureScreen,
   StartingCount: () => StartingCountScreen,
   JournalExport: () => JournalExportScreen,

@@ -29,7 +29,7 @@ test('every screen opens by its link under the app’s scheme', async () => {
     'Already started?',
     'Your picture',
     'Your 1st hundred',
-    'Your wall',
+    'Kitchen',
     'Add a pile',
     'Items',
     'Edit item',

@@ -46,7 +46,7 @@ test('a wall of 42 sheets in every category is a few dozen native paths', async 
     const pile = (_, index) => ({ quantity: 10, categoryId: ids[index % ids.length] });
     return addItems(app, Array.from({ length: 420 }, pile));
   }
-  await renderPhone({ path: 'progress', seed });
+  await renderPhone({ path: 'progress?period=all', seed });
   const wall = await screen.findByTestId('wall', {}, { timeout: 20_000 });
   expect(await screen.findAllByTestId('sheet')).toHaveLength(42);
   const { length } = wall.findAll(({ type }) => type === 'RNSVGPath');

@@ -26,7 +26,7 @@ test('a tap, Item Edit, Progress and a sheet keep to their budgets', async () =>
   };
   const lastPart = {
     tap: 'RowCard',
-    progress: 'Milestones',
+    progress: 'CategoryRow',
     sheet: 'LineRow',
     itemEdit: 'TextField',
   };

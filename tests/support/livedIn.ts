@@ -90,7 +90,7 @@ export const everyPath = ({ sprintId, itemId, entryId }) => [
   '/progress/start',
   '/progress/picture',
   '/progress/sheet?number=1',
-  '/progress/wall?from=0&to=200',
+  '/progress/category?period=year&categoryId=category-kitchen',
   '/pile',
   '/items',
   `/items/edit?id=${itemId}`,

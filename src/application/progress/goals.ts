@@ -5,7 +5,7 @@ import { arrangeGoals, type GoalProgress } from '@/domain/progress/goal';
 import type { Tables } from '@/services/types/store';
 import { readCatalog } from '../liveState/readCatalog';
 import { readGoal } from '../liveState/readGoals';
-import { readWall, scopeOfGoal } from './wall';
+import { readSelection } from './selection';
 
 export interface PastGoal extends GoalProgress {
   verdict: 'reached' | 'ended' | 'replaced';
@@ -44,7 +44,7 @@ export async function readGoalEnding(tables: Tables, id: string, today: Day) {
   const { totals } = tables;
   const { target, startDay, endDay } = goal.record;
   const [wall, byDay, stretches, rehomed, catalog] = await Promise.all([
-    readWall(tables, { from: 0, to: goal.count }, scopeOfGoal(goal)),
+    readSelection(tables, { period: 'goal', goalId: id }, today),
     totals.byDay(startDay, endDay),
     totals.byMonthAndCategory(startDay, endDay),
     totals.rehomed(startDay, endDay),

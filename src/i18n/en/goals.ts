@@ -59,7 +59,6 @@ export const goals = {
     beforeTheApp: 'You had reached {{target, number}} before the app',
     short_one: '{{count, number}} thing is gone for good, on the way to {{target, number}}',
     short_other: '{{count, number}} things are gone for good, on the way to {{target, number}}',
-    unit: 'Each tile is {{count, number}} things.',
     inAll: 'In all',
     bestMonth: 'Best month',
     mostFrom: 'Most from',

@@ -2,6 +2,8 @@ export const home = {
   /** Each follows a number, or stands under it. Keep them short. */
   totals: { today: 'today', week: 'this week', all: 'in all' },
   journal: 'Journal',
+  sheet: 'Your {{nth, ordinal}} hundred',
+  sheetDone: '{{nth, ordinal}} hundred, done',
   wall: 'Wall',
   openWall: 'Open your wall of tiles',
   pile: 'A pile',

@@ -12,6 +12,7 @@ import { journalExport } from './journalExport';
 import { reminders } from './nudges';
 import { photos } from './photos';
 import { premium } from './premium';
+import { progress } from './progress';
 import { settings } from './settings';
 import { spreadsheet } from './spreadsheet';
 import { sync } from './sync';
@@ -31,6 +32,7 @@ export const en = {
   reminders,
   journal,
   premium,
+  progress,
   settings,
   sync,
   transfer,

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { joinEvent } from '@/application/challenges/commands';
 import { Heading } from '@/components/common/Heading';
 import { LinkRow } from '@/components/common/LinkRow';
+import { Columns } from '@/components/layout/Columns';
 import type { RunType } from '@/domain/challenges/counts';
 import { RUN_TYPES } from '@/domain/challenges/rules';
 import { isInPlay } from '@/domain/challenges/status';
@@ -47,8 +48,29 @@ export function ChallengesScreen() {
   const free = RUN_TYPES.filter((type) => !running.some((one) => one.type === type));
   const joined = statuses.some(({ run }) => run.eventId === edition.id);
 
+  const anyTime = (<>
+      <Heading title={t('challenges.list.anyTime')} />
+      {free.map((type) => type !== 'seasonal' && <StartRow key={type} type={type} />)}
+      {phase !== 'open' && free.includes('seasonal') && (
+        <FaceRow
+          testID="start-seasonal"
+          face={VIEWS.seasonal.face}
+          title={t('challenges.names.seasonal')}
+          detail={editionNote(edition, phase)}
+          onPress={showEvent}
+        />
+      )}
+      <LinkRow
+        testID="past"
+        icon="trophy-outline"
+        title={t('challenges.past.title')}
+        detail={t('challenges.past.detail')}
+        onPress={() => navigation.navigate('Past')}
+      />
+</>);
+
   return (
-    <Screen title={t('tabs.Challenges')}>
+    <Screen wide title={t('tabs.Challenges')}><Columns beside={anyTime}>
       {running.length > 0 && <Heading title={t('challenges.list.running')} />}
       {running.map((status) => (
         <RunningCard key={status.run.id} status={status} />
@@ -76,25 +98,7 @@ export function ChallengesScreen() {
         </EventCard>
       )}
       <ThemeCard />
-
-      <Heading title={t('challenges.list.anyTime')} />
-      {free.map((type) => type !== 'seasonal' && <StartRow key={type} type={type} />)}
-      {phase !== 'open' && free.includes('seasonal') && (
-        <FaceRow
-          testID="start-seasonal"
-          face={VIEWS.seasonal.face}
-          title={t('challenges.names.seasonal')}
-          detail={editionNote(edition, phase)}
-          onPress={showEvent}
-        />
-      )}
-      <LinkRow
-        testID="past"
-        icon="trophy-outline"
-        title={t('challenges.past.title')}
-        detail={t('challenges.past.detail')}
-        onPress={() => navigation.navigate('Past')}
-      />
+</Columns>
     </Screen>
   );
 }

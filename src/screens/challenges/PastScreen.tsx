@@ -17,7 +17,7 @@ import { useBest, usePastRuns } from './hooks/useRecords';
 import { pair, runName } from './logic/runText';
 import { describeRun, viewOf } from './views';
 
-const GOAL_FACE = { pattern: 12, color: LABEL_COLORS.ochre };
+const GOAL_FACE = { pattern: 12, color: LABEL_COLORS.olive };
 
 function Bests() {
   const bests = [

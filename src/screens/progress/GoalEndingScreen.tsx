@@ -39,7 +39,7 @@ function Ending({ ending }: { ending: GoalEnding }) {
       title={name}
       actions={
         <>
-          {ending.count > 0 && <SharePictureButton goalId={id} />}
+          {ending.count > 0 && <SharePictureButton of={{ period: 'goal', goalId: id }} />}
           <Menu
             testID="goal-menu"
             actions={[

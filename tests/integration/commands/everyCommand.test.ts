@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readClosedRun } from '@/application/liveState/readRuns';
 import { undoLog } from '@/application/logging/commands';
-import { readAchievements } from '@/application/progress/wall';
+import { readAchievements } from '@/application/progress/achievements';
 import { withUndo } from '@/application/undo';
 import { statusOf } from '@/domain/challenges/status';
 import { LAST_DAY } from '@/domain/days';

@@ -153,7 +153,7 @@ test('an ending says when, the best month, where most came from and what found a
     bestMonth: { key: '2027-03-01', count: 700 },
     mostFrom: { key: 'Kitchen', count: 410 },
     rehomed: 727,
-    wall: { categoryIds: { length: 2037 } },
+    wall: { tiles: { length: 2037 } },
   });
 });
 

@@ -110,7 +110,7 @@ test('a goal of a million is coloured from the sums of each month', async () => 
   await addItems(app, [...piles({ day: '2027-01-20', categoryId: KITCHEN }), ...piles({}), {}]);
   expect(await thingsOf(app, { period: 'goal' })).toMatchObject({
     unit: 1000,
-    categoryIds: [KITCHEN, KITCHEN, null, null, null],
+    tiles: [KITCHEN, KITCHEN, null, null, null],
   });
 });
 

@@ -2,6 +2,7 @@ import { LABEL_COLORS } from '@/domain/catalog';
 import { seasonSpan } from '@/domain/challenges/season';
 import type { Run } from '@/domain/records';
 import type { TileColor, TileSpec } from '@/domain/tiles/drawTiles';
+import { light } from '@/theme/colors';
 import { eventStyle } from '../../shared/challenges/eventStyle';
 
 /** More would be too small to make out. */
@@ -26,9 +27,9 @@ export function countTiles(won: number, target: number, pattern: number, color: 
 /** Each run has a pattern of its own, the same on every device. */
 export const patternOfRun = ({ startedAt }: Run) => Math.floor(startedAt / 1000) % 97;
 
-const { clay, denim, ochre, fern, rose, teal, orchid } = LABEL_COLORS;
+const { clay, denim, fern, berry, teal, orchid } = LABEL_COLORS;
 /** Seven colours over the game's six columns, so that no two neighbours match. */
-const DAY_COLORS = [clay, denim, ochre, fern, rose, teal, orchid];
+const DAY_COLORS = [clay, denim, light.uncategorised, fern, berry, teal, orchid];
 
 export const gameDayColor = (day: number) => DAY_COLORS[(day - 1) % DAY_COLORS.length];
 

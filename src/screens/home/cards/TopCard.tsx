@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AttackCard } from './AttackCard';
 import { BackupCard, UnfinishedRestoreCard } from './BackupCard';
 import { GoalOfferCard } from './GoalOfferCard';
+import { MonthEndedCard } from './MonthEndedCard';
 import { SmallStepCard } from './SmallStepCard';
 import { WaitingGameCard } from './WaitingGameCard';
 import { WelcomeBackCard } from './WelcomeBackCard';
@@ -11,6 +12,7 @@ const RANKED = [
   UnfinishedRestoreCard,
   WelcomeBackCard,
   BackupCard,
+  MonthEndedCard,
   AttackCard,
   WaitingGameCard,
   GoalOfferCard,

@@ -41,7 +41,7 @@ function SheetName() {
       maxFontSizeMultiplier={1.4}
       style={styles.name}
     >
-      {isFull ? t('progress.sheetDone', { nth }) : sheetName(nth)}
+      {isFull ? t('home.sheetDone', { nth }) : sheetName(nth)}
     </Typography>
   );
 }

@@ -8,11 +8,11 @@ import type { TileColor } from '@/domain/tiles/drawTiles';
 import { sheetName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useDeferredLiveState } from '../../shared/hooks/useLiveState';
-import { useSheet } from '../../shared/progress/useSheet';
+import { useSheet } from '../../shared/progress/useThings';
 
 const PLACES = 4;
 
-function Face({ number, colors = [] }: { number: number; colors?: TileColor[] }) {
+function Face({ number, colors = [] }: { number: number; colors?: readonly TileColor[] }) {
   return (
     <>
       <Tiles colors={colors} count={SHEET_SIZE} columns={10} pattern={number - 1} />
@@ -25,13 +25,12 @@ function Face({ number, colors = [] }: { number: number; colors?: TileColor[] })
 
 function Finished({ number }: { number: number }) {
   const navigation = useNavigation();
-  const startingCount = useDeferredLiveState(({ tally }) => tally.startingCount);
-  const { colors } = useSheet(number, { total: number * SHEET_SIZE, startingCount });
+  const { colors } = useSheet(number);
   return (
     <TappableCard
       testID="shelf-sheet"
       label={sheetName(number)}
-      onPress={() => navigation.navigate('Sheet', { number })}
+      onPress={() => navigation.navigate('Sheet', { period: 'all', number })}
       style={styles.place}
     >
       <Face number={number} colors={colors} />

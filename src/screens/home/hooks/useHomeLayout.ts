@@ -1,9 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, tabsHeight, useTextScale } from '@/theme';
+import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, tabsHeight, TWO_COLUMNS, useTextScale } from '@/theme';
 
-const TWO_COLUMNS_FROM = 700;
-const WIDEST = 1040;
 /** A sheet that would be smaller than `alone` has the words beside it instead of above and below. */
 const LEAST_SHEET = { alone: 220, beside: 104 };
 
@@ -17,9 +15,9 @@ export function useHomeLayout() {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const scale = Math.max(1, useTextScale());
-  const twoColumns = width >= TWO_COLUMNS_FROM;
+  const twoColumns = width >= TWO_COLUMNS.from;
   const gutter = gutterFor(width) + Math.max(insets.left, insets.right);
-  const content = Math.min(width, twoColumns ? WIDEST : COLUMN) - 2 * gutter;
+  const content = Math.min(width, twoColumns ? TWO_COLUMNS.widest : COLUMN) - 2 * gutter;
   const widestHero = twoColumns ? Math.round(content * 0.56) : content;
 
   const totalsHeight = Math.round(MIN_TOUCH_SIZE * Math.min(scale, 1.2)) + space.lg;

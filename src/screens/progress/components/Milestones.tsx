@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Milestone } from '@/application/progress/wall';
+import type { Milestone } from '@/application/progress/achievements';
 import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { ProgressBar } from '@/components/common/ProgressBar';

@@ -13,9 +13,9 @@ import type { Cheer } from '@/domain/progress/cheers';
 import { SHEET_SIZE } from '@/domain/progress/sheets';
 import { MIN_TOUCH_SIZE, motionMs, radius, space, themed } from '@/theme';
 import { useApp } from '../hooks/useApp';
-import { useDeferredStoreValue, useLiveState } from '../hooks/useLiveState';
+import { useDeferredStoreValue } from '../hooks/useLiveState';
 import { Emblem } from '../progress/Emblem';
-import { useSheet } from '../progress/useSheet';
+import { useSheet } from '../progress/useThings';
 
 const ARRIVE = { translateY: [-40, 0], opacity: [0, 1] };
 
@@ -24,16 +24,14 @@ const newsOf = ({ goal, milestone, sheet }: Cheer) =>
   [
     goal && t('progress.goal.cheer', { count: goal }),
     milestone && t('notices.milestone', { count: milestone }),
-    sheet && t('progress.sheetDone', { nth: sheet }),
+    sheet && t('home.sheetDone', { nth: sheet }),
   ].filter((news) => typeof news === 'string');
 
 /** The sheet itself in small, since the next tap starts a new one on Home. */
 function FinishedSheet({ nth }: { nth: number }) {
   const styles = useStyles();
-  const startingCount = useLiveState(({ tally }) => tally.startingCount);
-  // Things past its end change nothing in it, so later taps do not change the key.
-  const { data, colors = [] } = useSheet(nth, { total: nth * SHEET_SIZE, startingCount });
-  const days = data?.days && !data.fromStart && daysBetween(data.days.first, data.days.last) + 1;
+  const { data, colors } = useSheet(nth);
+  const days = data?.dates && !data.fromStart && daysBetween(data.dates.from, data.dates.to) + 1;
   return (
     <>
       <Tiles
@@ -46,7 +44,7 @@ function FinishedSheet({ nth }: { nth: number }) {
       />
       <View testID="sheet-done" style={styles.text}>
         <Typography testID="milestone" kind="label" tone="onAccent">
-          {t('progress.sheetDone', { nth })}
+          {t('home.sheetDone', { nth })}
         </Typography>
         <Typography kind="caption" tone="onAccent">
           {days ? t('progress.sheetTook', { count: days }) : t('progress.sheetJoins')}

@@ -4,14 +4,13 @@ import { LABEL_COLORS } from '@/domain/catalog';
 import { milestoneIndex } from '@/domain/progress/milestones';
 import { radius, themed } from '@/theme';
 
-const COLORS = Object.values(LABEL_COLORS).filter((color) => color !== LABEL_COLORS.stone);
+const COLORS = Object.values(LABEL_COLORS);
 
 /** A milestone's medal: four tiles in a pattern and a colour of its own, faint until it is won. */
 export function Emblem({ milestone, toCome }: { milestone: number; toCome?: boolean }) {
   const styles = useStyles();
   const index = milestoneIndex(milestone);
-  // A step of four keeps neighbours far apart on the colour wheel.
-  const color = toCome ? undefined : COLORS[(index * 4) % COLORS.length];
+  const color = toCome ? undefined : COLORS[index % COLORS.length];
   return (
     <View style={[styles.medal, toCome && styles.toCome]}>
       <Tiles
