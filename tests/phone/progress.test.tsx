@@ -23,10 +23,14 @@ const pictureWords = () => screen.getByTestId('picture').props['aria-label'];
 
 test('Home offers the month that has ended once, and it leads to that month’s picture', async () => {
   await renderPhone({ seed });
-  expect(await screen.findByTestId('month-ended-text')).toHaveTextContent('December: 5 things let go');
+  expect(await screen.findByTestId('month-ended-text')).toHaveTextContent(
+    'December: 5 things let go',
+  );
   await press('month-ended-open');
   expect(screen.getByTestId('period-total')).toHaveTextContent('5');
-  expect(screen.getByTestId('period-facts')).toHaveTextContent('On 1 day · 3 more than the month before');
+  expect(screen.getByTestId('period-facts')).toHaveTextContent(
+    'On 1 day · 3 more than the month before',
+  );
   await press('share-picture');
   expect(pictureWords()).toMatch(/^December 2026 5 things/);
   await press('back', 'period-previous');

@@ -54,7 +54,13 @@ export const markCategoryDone = (app: App, categoryId: string, done: boolean) =>
   app.write(async (tables) => {
     const category = categoryOf(await readCatalog(tables), categoryId);
     const doneDay = done ? (category?.doneDay ?? app.today()) : undefined;
-    await reviseRecords(tables, 'category', category?.ids ?? [], () => ({ doneDay }), app.clock.now());
+    await reviseRecords(
+      tables,
+      'category',
+      category?.ids ?? [],
+      () => ({ doneDay }),
+      app.clock.now(),
+    );
   });
 
 /** Closes any attack on it. Items are not rewritten: they read as Uncategorised, or as without the tag. */

@@ -1,5 +1,11 @@
 import { type Day, earlierDay, laterDay } from '@/domain/days';
-import { compare, type History, neighbour, sameStretch, type Selection } from '@/domain/progress/selection';
+import {
+  compare,
+  type History,
+  neighbour,
+  sameStretch,
+  type Selection,
+} from '@/domain/progress/selection';
 import type { Tables } from '@/services/types/store';
 import { readFigures, readGoalsInOrder, readSelection, type Things } from './selection';
 

@@ -116,7 +116,13 @@ export async function readSelection(
 ) {
   const { categoryId, number, unit = 1 } = selection;
   const figures = await readFigures(tables, selection, today);
-  const whole = { ...figures, selection, periodTotal: figures.total, category: undefined, parts: [] };
+  const whole = {
+    ...figures,
+    selection,
+    periodTotal: figures.total,
+    category: undefined,
+    parts: [],
+  };
   const part = { ...whole, target: 0, activeDays: 0, dates: null };
   if (categoryId) return { ...part, ...(await readCategory(tables, figures, categoryId)) };
   if (number) {

@@ -48,7 +48,8 @@ export function ChallengesScreen() {
   const free = RUN_TYPES.filter((type) => !running.some((one) => one.type === type));
   const joined = statuses.some(({ run }) => run.eventId === edition.id);
 
-  const anyTime = (<>
+  const anyTime = (
+    <>
       <Heading title={t('challenges.list.anyTime')} />
       {free.map((type) => type !== 'seasonal' && <StartRow key={type} type={type} />)}
       {phase !== 'open' && free.includes('seasonal') && (
@@ -67,38 +68,40 @@ export function ChallengesScreen() {
         detail={t('challenges.past.detail')}
         onPress={() => navigation.navigate('Past')}
       />
-</>);
+    </>
+  );
 
   return (
-    <Screen wide title={t('tabs.Challenges')}><Columns beside={anyTime}>
-      {running.length > 0 && <Heading title={t('challenges.list.running')} />}
-      {running.map((status) => (
-        <RunningCard key={status.run.id} status={status} />
-      ))}
+    <Screen wide title={t('tabs.Challenges')}>
+      <Columns beside={anyTime}>
+        {running.length > 0 && <Heading title={t('challenges.list.running')} />}
+        {running.map((status) => (
+          <RunningCard key={status.run.id} status={status} />
+        ))}
 
-      <Heading title={t('challenges.list.thisMonth')} />
-      {phase === 'open' && !joined && (
-        <EventCard edition={edition}>
-          <ButtonRow
-            buttons={[
-              {
-                variant: 'accent',
-                testID: 'season-join',
-                label: t('challenges.season.join'),
-                onPress: () => join(joinEvent, showEvent),
-              },
-              {
-                variant: 'heroOutline',
-                testID: 'season-about',
-                label: t('challenges.season.about'),
-                onPress: showEvent,
-              },
-            ]}
-          />
-        </EventCard>
-      )}
-      <ThemeCard />
-</Columns>
+        <Heading title={t('challenges.list.thisMonth')} />
+        {phase === 'open' && !joined && (
+          <EventCard edition={edition}>
+            <ButtonRow
+              buttons={[
+                {
+                  variant: 'accent',
+                  testID: 'season-join',
+                  label: t('challenges.season.join'),
+                  onPress: () => join(joinEvent, showEvent),
+                },
+                {
+                  variant: 'heroOutline',
+                  testID: 'season-about',
+                  label: t('challenges.season.about'),
+                  onPress: showEvent,
+                },
+              ]}
+            />
+          </EventCard>
+        )}
+        <ThemeCard />
+      </Columns>
     </Screen>
   );
 }

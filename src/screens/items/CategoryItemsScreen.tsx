@@ -25,7 +25,8 @@ function CategoryItems({ things }: { things: Things }) {
   };
   const selection = useSelection(criteria);
   const block = asBlock(useTiling(things), Math.max(FEWEST_COLUMNS, columnsFor(tiles.length, 3)));
-  const done = category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) });
+  const done =
+    category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) });
   return (
     <ListScreen
       title={category?.name ?? t('common.uncategorised')}

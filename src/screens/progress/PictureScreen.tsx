@@ -46,7 +46,9 @@ function SelectionPicture({ selection }: { selection: Selection | undefined }) {
 }
 
 /** The picture of a selection, or one that comes whole from `packPicture`. */
-export function PictureScreen({ route: { params } }: StaticScreenProps<Selection | { picture: string } | undefined>) {
+export function PictureScreen({
+  route: { params },
+}: StaticScreenProps<Selection | { picture: string } | undefined>) {
   const packed = params && 'picture' in params && unpackPicture(String(params.picture));
   return (
     <Screen title={t('progress.picture.title')}>

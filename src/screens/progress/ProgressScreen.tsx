@@ -58,14 +58,25 @@ export function ProgressScreen({ route: { params } }: StaticScreenProps<Selectio
   const usual = useLiveState(({ tally }) => usualPeriod(tally));
   // A choice holds until a link asks for something else.
   const [choice, setChoice] = useState<{ selection: Selection; over: typeof params }>();
-  const linked = selectionOf({ period: params?.period ?? usual, day: params?.day, goalId: params?.goalId });
-  const selection = (choice && choice.over === params ? choice.selection : linked) ?? { period: usual };
+  const linked = selectionOf({
+    period: params?.period ?? usual,
+    day: params?.day,
+    goalId: params?.goalId,
+  });
+  const selection = (choice && choice.over === params ? choice.selection : linked) ?? {
+    period: usual,
+  };
   const choose = (next: Selection) => setChoice({ selection: next, over: params });
   return (
     <Screen wide title={t('progress.title')} actions={<Share selection={selection} />}>
       <PeriodTabs
         value={selection.period}
-        onChange={(period) => choose({ period, day: period === 'month' && selection.period === 'year' ? selection.day : undefined })}
+        onChange={(period) =>
+          choose({
+            period,
+            day: period === 'month' && selection.period === 'year' ? selection.day : undefined,
+          })
+        }
       />
       <PeriodView selection={selection} onTurn={choose} />
     </Screen>

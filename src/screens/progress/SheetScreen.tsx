@@ -24,7 +24,9 @@ function Square({ selection }: { selection: Selection | undefined }) {
   const { number = 1, unit = 1 } = selection;
   const { dates, total, fromStart, periodTotal, parts } = data;
   const at = (nth: number) =>
-    nth > 0 && (nth - 1) * SHEET_SIZE * unit < periodTotal ? { ...selection, number: nth } : undefined;
+    nth > 0 && (nth - 1) * SHEET_SIZE * unit < periodTotal
+      ? { ...selection, number: nth }
+      : undefined;
   const undated = fromStart === total ? t('progress.start.before') : periodName(data);
   const card = (
     <ThingsCard

@@ -17,8 +17,10 @@ import { addItems, openTestApp } from '../../support/testApp';
 const TODAY = '2027-02-10';
 const [BOOKS, KIDS] = ['category-books', 'category-kids'];
 const open = () => openTestApp({ now: `${TODAY}T10:00` });
-const periodOf = (app, selection) => app.store.read((tables) => readPeriod(tables, selection, TODAY));
-const thingsOf = (app, selection) => app.store.read((tables) => readSelection(tables, selection, TODAY));
+const periodOf = (app, selection) =>
+  app.store.read((tables) => readPeriod(tables, selection, TODAY));
+const thingsOf = (app, selection) =>
+  app.store.read((tables) => readSelection(tables, selection, TODAY));
 
 const anyDay = fc.nat(100).map((ago) => addDays(TODAY, -ago));
 const details = fc.record({
@@ -47,7 +49,9 @@ test('each period’s, sheet’s and category’s tiles equal a recount of the i
       await saveStartingCount(app, start);
       await saveGoal(app, { target: 100, startDay, endDay });
       const { catalog } = await app.settled();
-      const items = await app.sql.query('SELECT * FROM items WHERE deleted = 0 ORDER BY day, removedAt, seq');
+      const items = await app.sql.query(
+        'SELECT * FROM items WHERE deleted = 0 ORDER BY day, removedAt, seq',
+      );
 
       const calendar = (period, length) => (day) => ({
         selection: { period, day },
@@ -78,11 +82,19 @@ test('each period’s, sheet’s and category’s tiles equal a recount of the i
         expect(sheet.tiles).toEqual(all.slice(100 * (number - 1), 100 * number));
 
         const shares = categoryShares(catalog, byCategory);
-        for (const [categoryId, ids] of Object.entries({ [KITCHEN]: [KITCHEN], [BOOKS]: [BOOKS], [NO_CATEGORY]: [null, KIDS] })) {
+        for (const [categoryId, ids] of Object.entries({
+          [KITCHEN]: [KITCHEN],
+          [BOOKS]: [BOOKS],
+          [NO_CATEGORY]: [null, KIDS],
+        })) {
           const { length } = logged.filter((id) => ids.includes(id));
           const { total, tiles, unit } = await thingsOf(app, { ...selection, categoryId });
           const share = shares.find(({ category }) => (category?.id ?? NO_CATEGORY) === categoryId);
-          expect([total, share?.total ?? 0, tiles.length]).toEqual([length, length, Math.ceil(length / unit)]);
+          expect([total, share?.total ?? 0, tiles.length]).toEqual([
+            length,
+            length,
+            Math.ceil(length / unit),
+          ]);
         }
       }
     }),
@@ -92,16 +104,30 @@ test('each period’s, sheet’s and category’s tiles equal a recount of the i
 
 test('a period is compared kindly with the one before, and the arrows end with history', async () => {
   const app = await open();
-  const totals = { '2026-11-05': 112, '2026-12-05': 143, '2027-01-05': 4, '2027-01-25': 50, [TODAY]: 9 };
-  await addItems(app, Object.entries(totals).map(([day, quantity]) => ({ day, quantity })));
+  const totals = {
+    '2026-11-05': 112,
+    '2026-12-05': 143,
+    '2027-01-05': 4,
+    '2027-01-25': 50,
+    [TODAY]: 9,
+  };
+  await addItems(
+    app,
+    Object.entries(totals).map(([day, quantity]) => ({ day, quantity })),
+  );
   const said = [];
-  for (let selection = selectionOf({ period: 'month' }); selection; ) {
+  for (let selection = selectionOf({ period: 'month' }); selection;) {
     const { comparison, history } = await periodOf(app, selection);
     expect(!!neighbour(selection, 1, history, TODAY)).toBe(said.length > 0);
     said.push(comparison);
     selection = neighbour(selection, -1, history, TODAY);
   }
-  expect(said).toEqual([{ kind: 'ahead', count: 5 }, { kind: 'together', count: 197 }, { kind: 'more', count: 31 }, null]);
+  expect(said).toEqual([
+    { kind: 'ahead', count: 5 },
+    { kind: 'together', count: 197 },
+    { kind: 'more', count: 31 },
+    null,
+  ]);
 });
 
 test('a done category keeps its date through a restart and more logging, until the mark is taken off', async () => {
@@ -120,12 +146,18 @@ test('a link that names no selection is refused, and an unknown goal holds nothi
   expect(links.map(selectionOf)).toEqual(links.map(() => undefined));
   const app = await open();
   await addItems(app, [{}]);
-  expect(await periodOf(app, { period: 'goal', goalId: 'gone' })).toMatchObject({ things: { total: 0, tiles: [] }, byCategory: [] });
+  expect(await periodOf(app, { period: 'goal', goalId: 'gone' })).toMatchObject({
+    things: { total: 0, tiles: [] },
+    byCategory: [],
+  });
 });
 
 test('no period scans the items, and a large one reads sums alone', async () => {
   const app = await open();
-  const items = [...madeUpItems(2000, 1, app.clock.now())].map((item) => ({ ...item, quantity: 50 }));
+  const items = [...madeUpItems(2000, 1, app.clock.now())].map((item) => ({
+    ...item,
+    quantity: 50,
+  }));
   await app.write(({ records }) => records.put('item', items));
   const { query, database } = app.sql;
   async function costOf(selection) {
@@ -144,7 +176,9 @@ test('no period scans the items, and a large one reads sums alone', async () => 
     return cost.itemRows;
   }
   const day = '2026-05-01';
-  expect(await costOf({ period: 'month', day })).toBe(items.filter((item) => item.day.startsWith('2026-05')).length);
+  expect(await costOf({ period: 'month', day })).toBe(
+    items.filter((item) => item.day.startsWith('2026-05')).length,
+  );
   expect(await costOf({ period: 'year', day })).toBe(0);
   expect(await costOf({ period: 'all' })).toBe(0);
 });

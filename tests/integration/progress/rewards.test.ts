@@ -137,8 +137,7 @@ test.each([2027, 20_270])(
 test('a pile of 50 after 89 things lists 11 in the first sheet and 39 in the second', async () => {
   const app = await openTestApp();
   await addItems(app, [{ day: '2027-01-05', quantity: 89 }, { quantity: 50 }]);
-  const partsOf = async (number) =>
-    (await thingsOf(app, { period: 'all', number })).parts;
+  const partsOf = async (number) => (await thingsOf(app, { period: 'all', number })).parts;
   expect(await partsOf(1)).toMatchObject([{ quantity: 89 }, { quantity: 11 }]);
   expect(await partsOf(2)).toMatchObject([{ quantity: 39 }]);
 });

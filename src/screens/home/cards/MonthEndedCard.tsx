@@ -16,7 +16,9 @@ import { HomeCard, type Ranked } from './HomeCard';
 function monthToOffer({ today, settings, tally }: LiveState) {
   const month = monthStart(today, -1);
   if (today.slice(8) > '07' || settings.monthOffered === month) return null;
-  return tally.total - tally.startingCount > weekTotal(tally.days, monthStart(today)) ? month : null;
+  return tally.total - tally.startingCount > weekTotal(tally.days, monthStart(today))
+    ? month
+    : null;
 }
 
 function Offer({ month, next }: Ranked & { month: Day }) {
@@ -38,7 +40,9 @@ function Offer({ month, next }: Ranked & { month: Day }) {
       icon="grid-outline"
       title={t('progress.monthEnded.title', { month: formatDay(month, 'monthName'), count })}
       detail={t('progress.monthEnded.detail')}
-      actions={[{ testID: 'month-ended-open', label: t('progress.monthEnded.open'), onPress: open }]}
+      actions={[
+        { testID: 'month-ended-open', label: t('progress.monthEnded.open'), onPress: open },
+      ]}
       dismiss={{ label: t('progress.monthEnded.dismiss'), onPress: answer }}
     />
   );

@@ -75,7 +75,12 @@ export function Hero(props: HeroProps & { layout: HomeLayout }) {
     y: sheetSize + (wordsBeside ? 0 : lineHeight) + ringSize / 2,
   };
   const sheet = (
-    <Tappable testID="mosaic" label={t('home.openWall')} style={styles.sheet} onPress={() => onOpen('Progress')}>
+    <Tappable
+      testID="mosaic"
+      label={t('home.openWall')}
+      style={styles.sheet}
+      onPress={() => onOpen('Progress')}
+    >
       {!wordsBeside && !isLate && (
         <View style={[styles.heading, line, { width: sheetSize }]}>
           <SheetName />

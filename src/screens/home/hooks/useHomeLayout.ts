@@ -1,6 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, gutterFor, MIN_TOUCH_SIZE, space, tabsHeight, TWO_COLUMNS, useTextScale } from '@/theme';
+import {
+  COLUMN,
+  gutterFor,
+  MIN_TOUCH_SIZE,
+  space,
+  tabsHeight,
+  TWO_COLUMNS,
+  useTextScale,
+} from '@/theme';
 
 /** A sheet that would be smaller than `alone` has the words beside it instead of above and below. */
 const LEAST_SHEET = { alone: 220, beside: 104 };

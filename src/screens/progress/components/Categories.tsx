@@ -29,7 +29,9 @@ export function Categories({ data: { things, byCategory } }: { data: PeriodData 
         {shares.map((share) => {
           const categoryId = share.category?.id ?? NO_CATEGORY;
           const selection = { ...things.selection, categoryId };
-          return <CategoryRow key={categoryId} {...share} largest={largest} selection={selection} />;
+          return (
+            <CategoryRow key={categoryId} {...share} largest={largest} selection={selection} />
+          );
         })}
       </ShortList>
     </>

@@ -24,7 +24,6 @@ function Block({ things }: { things: Things }) {
   return <Mosaic of={asBlock(useTiling(things), columns, ratio < 1 ? 8 : 4)} />;
 }
 
-
 function comparisonText({ things, comparison }: PeriodData) {
   const { period } = things.selection;
   if (!comparison || period === 'all') return null;
@@ -66,7 +65,10 @@ export function PeriodCard({ data, selection, onTurn }: Props) {
       arrows={{ previous, next, onTurn }}
     >
       {things.goal || things.selection.period === 'all' ? (
-        <Wall things={things} mark={running ? Math.max(0, running.count - running.lead - 1) : undefined} />
+        <Wall
+          things={things}
+          mark={running ? Math.max(0, running.count - running.lead - 1) : undefined}
+        />
       ) : (
         <Block things={things} />
       )}

@@ -19,7 +19,11 @@ export function PeriodTabs({ value, onChange }: { value: Period; onChange(period
           onPress={() => onChange(period)}
           style={[styles.tab, period === value && styles.chosen]}
         >
-          <Typography kind="label" tone={period === value ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.4}>
+          <Typography
+            kind="label"
+            tone={period === value ? 'onPrimary' : 'text'}
+            maxFontSizeMultiplier={1.4}
+          >
             {t(`progress.periods.${period}`)}
           </Typography>
         </Tappable>

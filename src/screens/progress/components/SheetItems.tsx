@@ -74,7 +74,11 @@ export function SheetItems({ parts }: { parts: Part[] }) {
   return (
     <>
       <Heading title={t('progress.wall.inSheet')} />
-      <ShortList>{data.map((line) => <LineRow key={line.first.id} {...line} />)}</ShortList>
+      <ShortList>
+        {data.map((line) => (
+          <LineRow key={line.first.id} {...line} />
+        ))}
+      </ShortList>
     </>
   );
 }

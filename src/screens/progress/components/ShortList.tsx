@@ -17,7 +17,12 @@ export function ShortList({ children }: { children: ReactNode[] }) {
     <View style={styles.list}>
       {isCut ? children.slice(0, SHOWN_AT_FIRST) : children}
       {isCut && (
-        <Tappable testID="show-more" label={more} onPress={() => setOpened(true)} style={styles.more}>
+        <Tappable
+          testID="show-more"
+          label={more}
+          onPress={() => setOpened(true)}
+          style={styles.more}
+        >
           <Typography kind="label" tone="primary" centered>
             {more}
           </Typography>

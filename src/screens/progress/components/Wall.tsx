@@ -35,21 +35,23 @@ export function Wall({ things, mark }: { things: Things; mark?: number }) {
   const corner = tileCorner(markedTile % SHEET_SIZE, 10);
   return (
     <Mosaic of={wall}>
-      {wall.panels.slice(0, Math.ceil(tiles.length / SHEET_SIZE)).map(({ x, y, count, pattern }) => {
-        const square = { ...whole, number: pattern + 1, unit };
-        const height = down(tileSpan(Math.ceil(count / 10)));
-        const box = { left: across(x), top: down(y), width: across(SHEET_SIDE), height };
-        return (
-          <Pressable
-            key={pattern}
-            testID="sheet"
-            role="button"
-            aria-label={squareName(square)}
-            onPress={() => navigation.push('Sheet', square)}
-            style={({ pressed }) => [styles.button, box, pressed && styles.pressed]}
-          />
-        );
-      })}
+      {wall.panels
+        .slice(0, Math.ceil(tiles.length / SHEET_SIZE))
+        .map(({ x, y, count, pattern }) => {
+          const square = { ...whole, number: pattern + 1, unit };
+          const height = down(tileSpan(Math.ceil(count / 10)));
+          const box = { left: across(x), top: down(y), width: across(SHEET_SIDE), height };
+          return (
+            <Pressable
+              key={pattern}
+              testID="sheet"
+              role="button"
+              aria-label={squareName(square)}
+              onPress={() => navigation.push('Sheet', square)}
+              style={({ pressed }) => [styles.button, box, pressed && styles.pressed]}
+            />
+          );
+        })}
       {marked && (
         <View
           testID="pace-mark"

@@ -12,7 +12,6 @@ import { useToday } from '../../shared/hooks/useLiveState';
 import { Mosaic } from '../../shared/progress/Mosaic';
 import { useTiling } from '../../shared/progress/useThings';
 
-
 export function resultText({ record: { target, endDay }, count, reachedOn }: GoalEnding) {
   if (count < target) return t('goals.ending.short', { count, target });
   if (!reachedOn) return t('goals.ending.beforeTheApp', { target });

@@ -13,7 +13,10 @@ export function SharePictureButton(props: { of: Selection } | { picture: TilePic
       icon="share-outline"
       label={t('progress.picture.open')}
       onPress={() =>
-        navigation.navigate('Picture', 'of' in props ? props.of : { picture: packPicture(props.picture) })
+        navigation.navigate(
+          'Picture',
+          'of' in props ? props.of : { picture: packPicture(props.picture) },
+        )
       }
     />
   );

@@ -30,7 +30,15 @@ interface Props {
 }
 
 /** A selection's name and total, over its tiles. */
-export function ThingsCard({ testID, totalTestID, title, things, arrows, action, children }: Props) {
+export function ThingsCard({
+  testID,
+  totalTestID,
+  title,
+  things,
+  arrows,
+  action,
+  children,
+}: Props) {
   const styles = useStyles();
   const { total, target, unit } = things;
   return (
@@ -44,7 +52,9 @@ export function ThingsCard({ testID, totalTestID, title, things, arrows, action,
             {formatNumber(total)}
           </Figure>
           <Typography kind="label" tone="onHero" maxFontSizeMultiplier={1.5}>
-            {target ? t('progress.ofTarget', { target }) : t('progress.afterTotal', { count: total })}
+            {target
+              ? t('progress.ofTarget', { target })
+              : t('progress.afterTotal', { count: total })}
           </Typography>
         </View>
         {action}
