@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { formatDay } from '@/i18n/format';
-import { screens } from '@/navigation/screens';
+import { STACK_PATHS } from '@/navigation/paths';
 import { everyPath, LIVED_IN_NOW, livedIn } from '../support/livedIn';
 import { renderPhone } from '../support/renderPhone';
 
@@ -11,7 +11,7 @@ test('every screen opens by its link under the app’s scheme', async () => {
   const seed = async (app) => (paths = everyPath(await livedIn(app, { earlierItems: 250 })));
   await renderPhone({ now: LIVED_IN_NOW, seed });
   const routes = paths.map((path) => path.slice(1).split('?')[0]);
-  const listed = Object.values(screens.stack).map(({ path }) => path.replace(':type', 'game'));
+  const listed = Object.values(STACK_PATHS).map((to) => (to.path ?? to).replace(':type', 'game'));
   expect(routes).toEqual(expect.arrayContaining(listed));
 
   const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
