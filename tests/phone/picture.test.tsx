@@ -50,7 +50,7 @@ test('a wall of 42 sheets in every category is a few dozen native paths', async 
   const wall = await screen.findByTestId('wall', {}, { timeout: 20_000 });
   expect(await screen.findAllByTestId('sheet')).toHaveLength(42);
   const { length } = wall.findAll(({ type }) => type === 'RNSVGPath');
-  // One for each fill: four to a category, and the warm tones of things that have none.
+  // One for each fill: two to a category, and the warm tones of things that have none.
   expect(length).toBeGreaterThan(24);
   expect(length).toBeLessThanOrEqual(60);
 });

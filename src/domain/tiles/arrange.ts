@@ -33,6 +33,7 @@ export function asSheets(
     count: Math.min(SHEET_SIZE, places - index * SHEET_SIZE),
     columns: 10,
     pattern: pattern + index,
+    tiny: across > 3,
   }));
   const height = Math.max(...panels.map(({ y, count }) => y + tileSpan(Math.ceil(count / 10))));
   return { width: (across - 1) * SHEET_PITCH + SHEET_SIDE, height, panels };

@@ -17,6 +17,8 @@ export interface TileSpec {
   tones?: Tones;
   /** The colour of tiles still to come, and of what they lie on. Without it they are not drawn. */
   faint?: readonly [tile: string, behind: string];
+  /** One shade for each category, for tiles too small to show two. It halves their paths. */
+  tiny?: boolean;
 }
 
 /** Tiles at a place, in drawing units. */
@@ -85,8 +87,8 @@ export function drawPanels(panels: readonly Panel[]): TilePath[] {
     for (let index = spec.from ?? 0; index < (spec.count ?? colors.length); index++) {
       const row = Math.floor(index / columns);
       const column = index % columns;
-      const [ground, light] =
-        fillsOf(colors[index], tone(row, column) % 2 === 1, tones, faint) ?? [];
+      const second = tone(row, column) % 2 === 1 && !(spec.tiny && colors[index]);
+      const [ground, light] = fillsOf(colors[index], second, tones, faint) ?? [];
       if (!ground || !light) continue;
       const corner = `M${Math.round(x) + column * TILE_PITCH} ${Math.round(y) + row * TILE_PITCH}`;
       grounds.set(ground, (grounds.get(ground) ?? '') + corner + GROUND);

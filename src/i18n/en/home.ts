@@ -9,7 +9,6 @@ export const home = {
   pile: 'A pile',
   firstItem: 'Your first item starts here',
   inARow: '{{count, number}} in a row',
-  shareMet: 'Today’s share is done',
   attackTitle: 'Your attack is on: {{category}}',
   attackDetail: 'Only taps in this category count for it.',
   countForAttack: 'Count my taps for it',

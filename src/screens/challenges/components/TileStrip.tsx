@@ -1,8 +1,12 @@
 import { Tiles } from '@/components/common/Tiles';
-import { useColumn } from '@/components/layout/useColumn';
+import { useColumn, useTwoColumns } from '@/components/layout/useColumn';
 import type { RunTiles } from '../logic/runTiles';
 
-export const useStripColumns = () => (useColumn().innerWidth > 420 ? 30 : 15);
+/** One of two columns is about as wide as a phone. */
+export function useStripColumns() {
+  const isWide = useColumn().innerWidth > 420;
+  return !useTwoColumns() && isWide ? 30 : 15;
+}
 
 /** A low band of tiles across a hero card, however many they are. */
 export function TileStrip(tiles: RunTiles) {

@@ -94,7 +94,7 @@ export function CategoryRow({ category, total, largest, selection }: Props) {
           style={styles.mark}
         >
           <Icon
-            name={doneDay ? 'checkmark-circle' : 'checkmark-circle-outline'}
+            name={doneDay ? 'checkmark-circle' : 'ellipse-outline'}
             size={28}
             tone={doneDay ? 'success' : 'outline'}
           />

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Milestone } from '@/application/progress/achievements';
-import { Card } from '@/components/common/Card';
 import { Heading } from '@/components/common/Heading';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
@@ -9,6 +8,7 @@ import { nextMilestone } from '@/domain/progress/milestones';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
 import { Emblem } from '../../shared/progress/Emblem';
+import { ShortList } from './ShortList';
 
 /** With a `fraction`, it is still to come. */
 function Line({ count, note, fraction }: { count: number; note: string; fraction?: number }) {
@@ -34,27 +34,37 @@ export function Milestones({ total, reached }: { total: number; reached: Milesto
   return (
     <>
       <Heading title={t('progress.milestones')} />
-      <Card style={styles.card}>
-        <Line
-          count={next}
-          note={t('progress.toGo', { count: next - total })}
-          fraction={total / next}
-        />
-        {[...reached].reverse().map(({ count, day }) => (
+      <ShortList>
+        {[
           <Line
-            key={count}
-            count={count}
-            note={day ? formatDay(day) : t('progress.start.before')}
-          />
-        ))}
-      </Card>
+            key={next}
+            count={next}
+            note={t('progress.toGo', { count: next - total })}
+            fraction={total / next}
+          />,
+          ...[...reached]
+            .reverse()
+            .map(({ count, day }) => (
+              <Line
+                key={count}
+                count={count}
+                note={day ? formatDay(day) : t('progress.start.before')}
+              />
+            )),
+        ]}
+      </ShortList>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+  },
   body: { flex: 1, gap: space.xs },
   texts: {
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import type { FontName } from '@/theme/fontFiles';
 export const PICTURE = { width: 1440, height: 1920 } as const;
 
 const MARGIN = 110;
+const LONGEST_FOOTER = 48;
 const TILES = { x: MARGIN, y: 530, side: PICTURE.width - 2 * MARGIN };
 /** A wide character's width as a share of its size. */
 const CHARACTER_WIDTH = 0.6;
@@ -54,6 +55,16 @@ function line(text: string, y: number, largest: number, font: FontName, fill: st
   };
 }
 
+/** A footer too long for one line breaks after its first phrase. */
+function footerLines(footer: string): [text: string, y: number][] {
+  const [first = '', ...rest] = footer.split(' · ');
+  if (footer.length <= LONGEST_FOOTER || rest.length === 0) return [[footer, 1845]];
+  return [
+    [first, 1818],
+    [rest.join(' · '), 1874],
+  ];
+}
+
 export function layOutPicture(words: Words, tiling: Tiling, isWall = false): PictureLayout {
   const { title = '', count, caption, footer } = words;
   const { width, panels } = asSquare(tiling, isWall);
@@ -66,7 +77,9 @@ export function layOutPicture(words: Words, tiling: Tiling, isWall = false): Pic
       line(title, 150, 64, 'Inter_600SemiBold', light.onHeroMuted),
       line(formatNumber(count), 355 - lift, 210, 'Inter_700Bold', light.accent),
       line(caption, 462 - lift, 68, 'Inter_600SemiBold', light.onHero),
-      line(footer, 1845, 48, 'Inter_400Regular', light.onHeroMuted),
+      ...footerLines(footer).map(([text, y]) =>
+        line(text, y, 44, 'Inter_400Regular', light.onHeroMuted),
+      ),
     ].filter(({ text }) => text !== ''),
   };
 }
