@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { destinationPhrases, deviceLocale } from '@/application/spreadsheet/destination';
 import { createCalendar, offsetFromDate } from '@/domain/calendar';
 import { buildCatalog } from '@/domain/catalog';
+import { currencyOf } from '@/domain/money';
 import { piecesOf } from '@/domain/spreadsheet/ids';
 import { includedRows, planImport } from '@/domain/spreadsheet/plan';
 import type { Answers, Destination, Plan } from '@/domain/spreadsheet/plan.types';
@@ -59,6 +60,7 @@ function freshInstall(premium: boolean): Destination {
     today: createCalendar(offsetFromDate).dayOf(Date.now()),
     catalog: buildCatalog(categories, []),
     premium,
+    currency: currencyOf(null),
     memory: { byHeadings: {} },
     items: async () => [],
     importedOn: async () => [],
@@ -123,9 +125,9 @@ async function main() {
   if (plan.list?.counted)
     console.error(t('spreadsheet.result.startingCount', { count: plan.list.count }));
   const items = includedRows(plan.rows).flatMap(({ thing }) => {
-    const { day, name, category, outcome, tags, note } = thing;
-    return piecesOf(thing).map(({ quantity }) =>
-      JSON.stringify({ day, name, quantity, category, outcome, tags, note }),
+    const { day, name, category, outcome, tags, note, waiting, givenTo } = thing;
+    return piecesOf(thing).map(({ quantity, soldFor }) =>
+      JSON.stringify({ day, name, quantity, category, outcome, tags, note, waiting, soldFor, givenTo }),
     );
   });
   console.log(`[\n${items.join(',\n')}\n]`);

@@ -16,6 +16,7 @@ import { letterOf, RefusedSpreadsheet, SPREADSHEET_LIMITS } from '@/domain/sprea
 import { MEGABYTE } from '@/domain/transfer/refusal';
 import type { spreadsheet } from './en/spreadsheet';
 import { formatDay } from './format';
+import { outcomeText } from './money';
 import { causeText } from './phrases';
 
 // The import's screen and the read-sheet command say these alike.
@@ -59,9 +60,10 @@ export function remarkText({ worksheet, number, included, remark, replaced = [] 
   ]);
 }
 
-export function thingText({ name, quantity, day, category, outcome, tags, note }: Thing) {
+export function thingText(thing: Thing) {
+  const { name, quantity, day, category, outcome, waiting, tags, note } = thing;
   const named = name && quantity > 1 ? t('spreadsheet.rows.several', { name, quantity }) : name;
-  const words = [category, outcome !== 'undecided' && t(`outcomes.${outcome}`), ...tags, note];
+  const words = [category, outcome !== 'undecided' && outcomeText(thing), waiting && t('common.waiting'), ...tags, note];
   const detail = joined([day && formatDay(day), ...words.map((text) => text && shortCell(text))]);
   return { title: named ?? thingsText(quantity), detail };
 }

@@ -77,6 +77,32 @@ test('Sort makes a category, and keeps its choices through a detour to Upgrade',
   expect(screen.getByText(/^Lounge · Given to Ruth · Still in the house/)).toBeTruthy();
 });
 
+async function withSales(app) {
+  const sale = (day, amount) => ({ day, outcome: 'sold', soldFor: { amount, currency: 'GBP' } });
+  await addItems(app, [sale('2026-12-31', 1000), sale('2027-01-02', 22_000)]);
+}
+
+test('Progress has the period’s sales, and its picture has them only if chosen', async () => {
+  await renderPhone({ path: 'progress', seed: withSales });
+  await pass(400);
+  expect(screen.getByTestId('period-facts')).toHaveTextContent(/Sold for £220/);
+  await press('share-picture');
+  expect(screen.getByTestId('picture')).not.toHaveAccessibleName(/£/);
+  fireEvent(screen.getByTestId('share-sales'), 'valueChange', true);
+  expect(screen.getByTestId('picture')).toHaveAccessibleName(/Sold for £220/);
+});
+
+test('a goal’s ending has the sales of its dates', async () => {
+  const goal = { id: 'old', target: 5, startDay: '2026-12-01', endDay: '2026-12-31' };
+  async function seed(app) {
+    await withSales(app);
+    await app.write(({ records }) => records.put('goal', [{ ...goal, updatedAt: 1, deleted: false }]));
+  }
+  await renderPhone({ path: 'progress/ending?id=old', seed });
+  await pass(400);
+  expect(screen.getAllByTestId('goal-fact').at(-1)).toHaveTextContent(/selling£10$/);
+});
+
 test('with only kept things there is no "Restore all"', async () => {
   async function seed(app) {
     for (const { id, name } of await addItems(app, [{ name: 'Drum' }, { name: 'Tent' }]))

@@ -103,7 +103,7 @@ export async function applyPlan(app: App, fileName: string, plan: Plan, pause: P
 
   const noons = new Map<Day, number>();
   function writesOf({ thing, replaced = [] }: ThingRow): Write<Item>[] {
-    const { day, name, outcome, note, exported } = thing;
+    const { day, name, outcome, note, waiting, givenTo, exported } = thing;
     if (!day) return [];
     const noon = noons.get(day) ?? Math.min(app.calendar.noonOf(day), now);
     noons.set(day, noon);
@@ -112,6 +112,8 @@ export async function applyPlan(app: App, fileName: string, plan: Plan, pause: P
         name,
         outcome,
         note,
+        ...(waiting && { waiting }),
+        ...(givenTo && { givenTo }),
         deleted: false,
         ...(!exported && { importedAs: thing.fingerprint }),
       },
@@ -132,9 +134,9 @@ export async function applyPlan(app: App, fileName: string, plan: Plan, pause: P
     const writes = new Map<string, Write<Item>>(
       replaced.map(({ id }) => [id, { id, changes: { deleted: true } }]),
     );
-    for (const { id, quantity } of piecesOf({ ...thing, id: first?.id ?? thing.id })) {
-      const update = first && { ...(replaced.some(isErased) ? fresh : changes), quantity };
-      writes.set(id, { id, fresh: { ...fresh, quantity }, changes: update });
+    for (const { id, ...piece } of piecesOf({ ...thing, id: first?.id ?? thing.id })) {
+      const update = first && { ...(replaced.some(isErased) ? fresh : changes), ...piece };
+      writes.set(id, { id, fresh: { ...fresh, ...piece }, changes: update });
     }
     return [...writes.values()];
   }

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { currencyOf } from '@/domain/money';
 import type { Destination } from '@/domain/spreadsheet/plan.types';
 import type { App } from '../app';
 
@@ -14,12 +15,13 @@ export function destinationPhrases(): Destination['phrases'] {
 }
 
 /** This app as it stands now, for planning an import. */
-export function destinationOf({ liveState, store, today }: App): Destination {
+export function destinationOf({ liveState, store, today, region }: App): Destination {
   const { catalog, settings } = liveState.getState();
   return {
     today: today(),
     catalog,
     premium: settings.entitlement.premium,
+    currency: currencyOf(region.country()),
     memory: settings.importMemory,
     items: (ids) => store.read(({ records }) => records.get('item', ids)),
     importedOn: (days) => store.read(({ imports }) => imports.importedOn(days)),

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
-import { Dot } from './Dot';
-import { Icon, type IconName } from './Icon';
+import { cappedAt, MIN_TOUCH_SIZE, radius, space, themed, type, useColors, useInks } from '@/theme';
+import { iconElement, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Typography } from './Typography';
+import { textElement } from './textElement';
 
 interface Props extends Omit<TappableProps, 'children'> {
   /** The words on the chip, when they differ from `label`. */
@@ -18,6 +17,7 @@ interface Props extends Omit<TappableProps, 'children'> {
 /** Give it the role `radio` or `checkbox` when it is a choice; it then shows a tick when chosen. */
 export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Props) {
   const styles = useStyles();
+  const [colors, inks] = [useColors(), useInks()];
   const isChoice = rest.role === 'radio' || rest.role === 'checkbox';
   const [variant, ink] = onHero
     ? ([selected ? styles.heroOn : styles.hero, selected ? 'onAccent' : 'onHero'] as const)
@@ -28,22 +28,17 @@ export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Pr
       style={[styles.chip, variant, style]}
       {...rest}
     >
-      {isChoice && selected ? (
-        <Icon name="checkmark" size={14} tone={ink} />
-      ) : (
-        color && <Dot color={color} />
-      )}
-      {icon && <Icon name={icon} size={14} tone={ink} />}
-      {text !== '' && (
-        <Typography
-          kind="captionStrong"
-          tone={ink}
-          numberOfLines={onHero ? 1 : 0}
-          style={styles.text}
-        >
-          {text ?? rest.label}
-        </Typography>
-      )}
+      {isChoice && selected
+        ? iconElement('checkmark', 14, colors[ink])
+        : color && iconElement('ellipse', 12, color)}
+      {icon && iconElement(icon, 14, colors[ink])}
+      {text !== '' &&
+        textElement({
+          maxFontSizeMultiplier: 2,
+          numberOfLines: onHero ? 1 : 0,
+          style: [styles.text, cappedAt('captionStrong', 2), inks[ink]],
+          children: text ?? rest.label,
+        })}
     </Tappable>
   );
 }
@@ -67,7 +62,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.hero,
     borderWidth: 1,
   },
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { ...type.captionStrong, flexShrink: 1, minWidth: 0 },
   page: { backgroundColor: colors.card, borderColor: colors.outline },
   pageOn: { backgroundColor: colors.primary, borderColor: colors.primary },
   hero: { borderColor: colors.heroLine },

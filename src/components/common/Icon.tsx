@@ -13,7 +13,11 @@ interface Props {
 
 /** An Ionicons glyph. It is decoration: the control around it carries the label. */
 export function Icon({ name, size = 22, tone = 'primary' }: Props) {
-  const color = useColors()[tone];
+  return iconElement(name, size, useColors()[tone]);
+}
+
+/** The same without a component, for parts that a screen has many of. */
+export function iconElement(name: IconName, size: number, color: string) {
   return textElement({
     'aria-hidden': true,
     allowFontScaling: false,

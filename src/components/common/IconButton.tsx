@@ -1,5 +1,5 @@
-import { MIN_TOUCH_SIZE, radius, themed } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { MIN_TOUCH_SIZE, radius, themed, useColors } from '@/theme';
+import { iconElement, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface Props extends Omit<TappableProps, 'children'> {
@@ -12,9 +12,10 @@ const INK = { card: 'primary', primary: 'onPrimary', bare: 'muted' } as const;
 /** A round button with an icon and no words. */
 export function IconButton({ icon, variant = 'card', style, ...rest }: Props) {
   const styles = useStyles();
+  const ink = useColors()[INK[variant]];
   return (
     <Tappable style={[styles.round, styles[variant], style]} {...rest}>
-      <Icon name={icon} size={20} tone={INK[variant]} />
+      {iconElement(icon, 20, ink)}
     </Tappable>
   );
 }

@@ -14,6 +14,10 @@ export const ROLES = [
   'outcome',
   'tags',
   'note',
+  'soldFor',
+  'currency',
+  'givenTo',
+  'waiting',
   'only',
   'none',
 ] as const;
@@ -47,6 +51,7 @@ const SUGGESTIONS: {
   ...(['id', 'name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const).map(
     (role) => ({ role, heading: role }),
   ),
+  ...(['soldFor', 'currency', 'givenTo', 'waiting'] as const).map((role) => ({ role, heading: role })),
   { role: 'date', heading: 'day', holds: 'dates' },
   { role: 'date', heading: 'things', holds: 'dates' },
   { role: 'date', heading: 'tallied', holds: 'dates' },

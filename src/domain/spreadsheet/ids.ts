@@ -15,17 +15,16 @@ const plain = (text: string | null) => (text ? nameKey(text).replace(/\s+/g, ' '
 export const nameHash = (name: string | null) => hashOf(plain(name));
 
 /** `outcome` is the word in the file, so that a different answer about it changes nothing. */
-export const fingerprintOf = (
-  {
-    quantity,
-    name,
-    category,
-    tags,
-    note,
-  }: Pick<Thing, 'quantity' | 'name' | 'category' | 'tags' | 'note'>,
+export function fingerprintOf(
+  thing: Omit<Thing, 'id' | 'exported' | 'fingerprint' | 'day' | 'outcome'>,
   outcome: string,
-) =>
-  hashOf(JSON.stringify([quantity, outcome, ...[name, category, tags.join(';'), note].map(plain)]));
+) {
+  const { quantity, name, category, tags, note, waiting, soldFor, givenTo = null } = thing;
+  const said: unknown[] = [quantity, outcome, ...[name, category, tags.join(';'), note].map(plain)];
+  if (waiting || soldFor || givenTo)
+    said.push(!!waiting, soldFor?.amount, soldFor?.currency, plain(givenTo));
+  return hashOf(JSON.stringify(said));
+}
 
 /**
  * An imported item's id is this and a number. The hash is of its name, or in 1.1.0 its fingerprint.
@@ -34,11 +33,12 @@ export const fingerprintOf = (
 export const stemOf = (day: Day | null, hash: string) =>
   `import-${(day ?? '').replace(/-/g, '')}-${hash}`;
 
-/** A large quantity is stored as several items. */
-export const piecesOf = ({ id, quantity }: Pick<Thing, 'id' | 'quantity'>) =>
+/** A large quantity is stored as several items, of which the first has the price. */
+export const piecesOf = ({ id, quantity, soldFor }: Pick<Thing, 'id' | 'quantity' | 'soldFor'>) =>
   Array.from({ length: Math.ceil(quantity / LIMITS.quantity) }, (_, index) => ({
     id: index ? `${id}-part${index + 1}` : id,
     quantity: Math.min(quantity - index * LIMITS.quantity, LIMITS.quantity),
+    ...(soldFor && index === 0 && { soldFor }),
   }));
 
 /** Returns a function that gives a stem's next id that is not taken. */

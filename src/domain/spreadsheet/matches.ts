@@ -1,4 +1,5 @@
 import { categoryOf, tagsOf } from '../catalog';
+import { shownValue } from '../itemFields';
 import { isErased } from '../items';
 import { isTakenBack } from '../merge/imports';
 import { createNumbering, fingerprintOf, nameHash, stemOf } from './ids';
@@ -48,7 +49,8 @@ export async function matchExported(
     if (!item) return;
     const category = categoryOf(catalog, item.categoryId)?.name ?? phrases.uncategorised;
     const tags = tagsOf(catalog, item.tagIds).map(({ name }) => name);
-    const fingerprint = fingerprintOf({ ...item, category, tags }, item.outcome);
+    const [soldFor, givenTo] = [shownValue(item, 'soldFor'), shownValue(item, 'givenTo')];
+    const fingerprint = fingerprintOf({ ...item, category, tags, soldFor, givenTo }, item.outcome);
     const isEqual = item.day === row.thing.day && fingerprint === row.thing.fingerprint;
     row.remark = item.deleted ? 'deletedHere' : isEqual ? 'alreadyHere' : 'differs';
     if (row.remark === 'alreadyHere') row.thing.exported = false;

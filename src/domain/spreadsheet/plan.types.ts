@@ -74,7 +74,7 @@ export type Remark =
     );
 
 /** What a row says. Its category and tags are names, since some do not exist yet. */
-export interface Thing {
+export interface Thing extends Pick<Item, 'waiting' | 'soldFor' | 'givenTo'> {
   /** Matching gives it one, unless the row is one of the app's own export. */
   id: string;
   exported: boolean;
@@ -151,6 +151,8 @@ export interface Destination {
   today: Day;
   catalog: Catalog;
   premium: boolean;
+  /** For a price that names none. */
+  currency: string;
   memory: ImportMemory;
   items(ids: readonly string[]): Promise<Item[]>;
   /** The items, deleted or not, that were imported for these days. */

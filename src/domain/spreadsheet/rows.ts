@@ -3,11 +3,12 @@ import { LIMITS } from '../limits';
 import { lengthOf } from '../text';
 import { isPart } from './columns';
 import { fingerprintOf } from './ids';
-import type { Remark, Row, Thing } from './plan.types';
+import type { Destination, Remark, Row, Thing } from './plan.types';
 import { readQuantity } from './quantities';
 import type { Spellings } from './spellings';
 import { cellOf, columnsOf, type Line, type Table, textOf } from './table';
 import { createTotalsCheck } from './totals';
+import { readWhereabouts } from './whereabouts';
 import { readOutcome, wordKey } from './words';
 
 /** A larger figure in one row is a mistake, such as a bar code. */
@@ -18,7 +19,7 @@ const MADE_HERE = /^([0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|import-[\w-]{16,8
 const ANY_WITH_HYPHEN = /^\w[\w-]{0,40}-[\w-]{1,40}$/;
 
 /** A name over the limit is shortened, and kept whole in the note. */
-function wordsOf(line: Line) {
+function wordsOf(line: Line, forNote: string[]) {
   const columns = columnsOf(line.table, 'note');
   const notes = columns.map((column, position) => {
     const text = textOf(line, column);
@@ -28,7 +29,7 @@ function wordsOf(line: Line) {
   const whole = cellOf(line, 'name');
   const fits = lengthOf(whole) <= LIMITS.itemName;
   const name = fits ? whole : `${[...whole].slice(0, LIMITS.itemName - 1).join('')}…`;
-  const note = (fits ? notes : [whole, ...notes]).filter(Boolean).join('\n');
+  const note = [fits ? '' : whole, ...notes, ...forNote].filter(Boolean).join('\n');
   const tags = columnsOf(line.table, 'tags')
     .flatMap((column) => textOf(line, column).split(line.table.ownExport ? ';' : /[;,\n]/))
     .flatMap((tag) => tag.trim() || []);
@@ -47,7 +48,8 @@ function partsOf(table: Table) {
 }
 
 /** Returns a function that reads the lines of one sheet, in their order. */
-export function createRowReader(table: Table, spellings: Spellings, today: Day) {
+export function createRowReader(table: Table, spellings: Spellings, destination: Destination) {
+  const { today, currency } = destination;
   const isTotal = createTotalsCheck();
   const parts = partsOf(table);
   const [hasNames, hasTicks] = [columnsOf(table, 'name')[0], columnsOf(table, 'only')[0]];
@@ -62,7 +64,8 @@ export function createRowReader(table: Table, spellings: Spellings, today: Day) 
     const meant = headed ?? meaning;
     const outcome = meant === 'leaveOut' ? 'undecided' : meant;
     const category = cellOf(line, 'category') || part?.category || null;
-    const details = { ...wordsOf(line), day, quantity, category, outcome };
+    const { forNote, ...whereabouts } = readWhereabouts(line, outcome, spellings.decimal, currency);
+    const details = { ...wordsOf(line, forNote), day, quantity, category, ...whereabouts };
     const id = cellOf(line, 'id');
     const exported = MADE_HERE.test(id) || (table.ownExport && ANY_WITH_HYPHEN.test(id));
     return { ...details, id, exported, fingerprint: fingerprintOf(details, headed ?? key) };

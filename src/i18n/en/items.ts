@@ -35,6 +35,7 @@ export const items = {
   hasNote: 'has a note',
   hasPhoto: 'has a photo',
   sales: 'Sold for {{money}}',
+  salesInPicture: 'Show what selling raised',
   salesTitle: 'Raised by selling',
   givenTo: 'Given to {{name}}',
   thingSold: '{{thing}}, sold for {{money}}',

@@ -1,9 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
+import { useState } from 'react';
 import type { Things } from '@/application/progress/selection';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { type Selection, selectionOf } from '@/domain/progress/selection';
 import { unpackPicture } from '@/domain/tiles/pictureLink';
 import { formatDay } from '@/i18n/format';
+import { useSalesText } from '../shared/items/useSalesText';
 import { NoThings } from '../shared/progress/NoThings';
 import { datesText, periodName, squareName } from '../shared/progress/thingsText';
 import { useThings, useTiling } from '../shared/progress/useThings';
@@ -19,13 +22,14 @@ function titleOf(things: Things) {
   return isOwnHundred ? t('progress.picture.sheet', { nth: number }) : squareName(things.selection);
 }
 
-function wordsOf(things: Things) {
+function wordsOf(things: Things, money: string) {
   const { total: count, dates, activeDays, unit, category, selection } = things;
   const footer = [
     selection.categoryId && periodName(things),
     category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) }),
     dates && datesText(dates),
     activeDays > 1 && !things.fromStart && t('progress.activeDays', { count: activeDays }),
+    money && t('items.sales', { money }),
     unit > 1 && t('progress.wall.unit', { count: unit }),
   ];
   return {
@@ -36,13 +40,34 @@ function wordsOf(things: Things) {
   };
 }
 
+function ThingsPicture({ things }: { things: Things }) {
+  const { period, categoryId, number } = things.selection;
+  const tiling = useTiling(things);
+  const category = categoryId ? (things.category?.ids ?? 'uncategorised') : undefined;
+  const sales = useSalesText({ ...things.days, category });
+  const [withSales, setWithSales] = useState(false);
+  const isWall = !categoryId && (period === 'goal' || period === 'all');
+  const words = wordsOf(things, withSales ? sales : '');
+  return (
+    <>
+      {/* A sheet can hold part of a pile, whose price is for all of it. */}
+      {!!sales && !number && (
+        <SwitchRow
+          testID="share-sales"
+          label={t('items.salesInPicture')}
+          value={withSales}
+          onChange={setWithSales}
+        />
+      )}
+      <PicturePreview layout={layOutPicture(words, tiling, isWall)} />
+    </>
+  );
+}
+
 function SelectionPicture({ selection }: { selection: Selection | undefined }) {
   const { data, error, refetch } = useThings(selection);
-  const tiling = useTiling(data);
   if (!data?.total) return <NoThings data={data} error={error} refetch={refetch} />;
-  const { period, categoryId } = data.selection;
-  const isWall = !categoryId && (period === 'goal' || period === 'all');
-  return <PicturePreview layout={layOutPicture(wordsOf(data), tiling, isWall)} />;
+  return <ThingsPicture things={data} />;
 }
 
 /** The picture of a selection, or one that comes whole from `packPicture`. */

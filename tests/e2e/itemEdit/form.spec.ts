@@ -184,17 +184,20 @@ test('delete asks first, and a link to the item then says that it is gone', asyn
 
 test('a category and a tag are made and chosen without leaving', async ({ app, page }) => {
   await app.open(EDIT, { seed: withMug({}, 'full') });
-  for (const [kind, name] of Object.entries({ category: 'Garage', tag: 'Broken' })) {
+  for (const [kind, name] of Object.entries({ category: 'W'.repeat(40), tag: 'Broken' })) {
     await page.getByTestId(`item-new-${kind}`).click();
     await page.getByTestId('label-name').fill(name);
     await page.getByTestId('label-name').press('Enter');
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
+  const overflowOf = (part) => part.evaluate((box) => box.scrollWidth - box.clientWidth);
+  expect(await overflowOf(page.getByRole('radio', { name: 'WWW' }))).toBe(0);
   await page.getByTestId('item-catalog').click();
   await shown(page, 'back').click();
   await save(page);
   await page.getByTestId('tab-items').click();
-  await expect(shown(page, 'item-row')).toHaveAccessibleName(/^Item, Garage, .*, Broken$/);
+  await expect(shown(page, 'item-row')).toHaveAccessibleName(/^Item, W{40}, .*, Broken$/);
+  expect(await overflowOf(shown(page, 'item-row'))).toBe(0);
 });
 
 test('"Let go" brings the name back, each time, and keeps the rest', async ({ app, page }) => {

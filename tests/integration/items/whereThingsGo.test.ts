@@ -261,3 +261,18 @@ test('the waiting count and the sums read as many rows among 10,000 items as amo
   expect(costs[0]).toBeGreaterThan(0);
   expect(costs[1]).toBe(costs[0]);
 }, 60_000);
+
+test('a spreadsheet’s prices and names come in once, and what does not fit stays in the note', async () => {
+  const app = await openImportApp();
+  const file = `Date,Item,Qty,Outcome,Sold for,Given to
+2026-05-01,Stamps,1500,,"£1,200",
+2026-05-02,Clock,1,,,Ruth
+2026-05-03,Bike,1,Sold,a tenner,Sam`;
+  await app.import(file);
+  expect(await total(app)).toEqual({ things: 1502, money: [pounds(120_000)] });
+  expect(await found(app, 'ruth')).toEqual(['Clock']);
+  expect((await app.shown()).at(-1).note).toBe('Sold for: a tenner\nGiven to: Sam');
+  expect((await app.preview(file)).things).toBe(0);
+  await app.import(file.replace('a tenner', '10'));
+  expect(await total(app)).toEqual({ things: 1502, money: [pounds(121_000)] });
+});

@@ -7,6 +7,7 @@ import { goalStatus } from '@/domain/progress/goal';
 import { neighbour, type Selection } from '@/domain/progress/selection';
 import { asBlock, columnsFor } from '@/domain/tiles/arrange';
 import { useLiveState, useToday } from '../../shared/hooks/useLiveState';
+import { useSalesText } from '../../shared/items/useSalesText';
 import { paceText } from '../../shared/progress/goalText';
 import { Mosaic } from '../../shared/progress/Mosaic';
 import { ThingsCard } from '../../shared/progress/ThingsCard';
@@ -53,7 +54,8 @@ export function PeriodCard({ data, selection, onTurn }: Props) {
   const goal = useLiveState(({ tally }) => (things.target ? tally.goal : null));
   const status = goal && goalStatus(goal, today);
   const running = goal && status?.phase === 'running' && { ...goal, lead: status.lead };
-  const facts = [factsOf(data), running && t('progress.wall.marked')].filter(Boolean).join('\n');
+  const money = useSalesText(things.days);
+  const facts = [factsOf(data), money && t('items.sales', { money }), running && t('progress.wall.marked')].filter(Boolean).join('\n');
   const previous = neighbour(selection, -1, history, today);
   const next = neighbour(selection, 1, history, today);
   return (

@@ -6,9 +6,10 @@ import { Typography } from '@/components/common/Typography';
 import { daysBetween } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
+import { useSalesText } from '../../shared/items/useSalesText';
 
 /** A label and its value for each line. A line with nothing to say has no value. */
-function factsOf({ record, count, bestMonth, bestDay, mostFrom, rehomed }: GoalEnding) {
+function factsOf({ record, count, bestMonth, bestDay, mostFrom, rehomed }: GoalEnding, sales: string) {
   const { target, startDay, endDay } = record;
   const things = (sum: number) => t('progress.things', { count: sum });
   const figure = (name: string, sum: number) => t('goals.ending.figure', { name, count: sum });
@@ -23,11 +24,13 @@ function factsOf({ record, count, bestMonth, bestDay, mostFrom, rehomed }: GoalE
       : [t('progress.bestDay'), bestDay && figure(formatDay(bestDay.key, 'short'), bestDay.count)],
     [t('goals.ending.mostFrom'), mostFrom && figure(mostFrom.key, mostFrom.count)],
     [t('goals.ending.rehomed'), rehomed > 0 && things(rehomed)],
+    [t('items.salesTitle'), sales],
   ] as const;
 }
 
 export function EndingFacts({ ending }: { ending: GoalEnding }) {
-  const facts = factsOf(ending).filter(([, value]) => value);
+  const sales = useSalesText({ from: ending.record.startDay, to: ending.record.endDay });
+  const facts = factsOf(ending, sales).filter(([, value]) => value);
   if (facts.length === 0) return null;
   return (
     <Card style={styles.card}>
@@ -52,5 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });
