@@ -127,7 +127,18 @@ async function main() {
   const items = includedRows(plan.rows).flatMap(({ thing }) => {
     const { day, name, category, outcome, tags, note, waiting, givenTo } = thing;
     return piecesOf(thing).map(({ quantity, soldFor }) =>
-      JSON.stringify({ day, name, quantity, category, outcome, tags, note, waiting, soldFor, givenTo }),
+      JSON.stringify({
+        day,
+        name,
+        quantity,
+        category,
+        outcome,
+        tags,
+        note,
+        waiting,
+        soldFor,
+        givenTo,
+      }),
     );
   });
   console.log(`[\n${items.join(',\n')}\n]`);

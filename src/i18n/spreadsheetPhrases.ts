@@ -63,7 +63,13 @@ export function remarkText({ worksheet, number, included, remark, replaced = [] 
 export function thingText(thing: Thing) {
   const { name, quantity, day, category, outcome, waiting, tags, note } = thing;
   const named = name && quantity > 1 ? t('spreadsheet.rows.several', { name, quantity }) : name;
-  const words = [category, outcome !== 'undecided' && outcomeText(thing), waiting && t('common.waiting'), ...tags, note];
+  const words = [
+    category,
+    outcome !== 'undecided' && outcomeText(thing),
+    waiting && t('common.waiting'),
+    ...tags,
+    note,
+  ];
   const detail = joined([day && formatDay(day), ...words.map((text) => text && shortCell(text))]);
   return { title: named ?? thingsText(quantity), detail };
 }

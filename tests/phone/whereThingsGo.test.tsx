@@ -96,7 +96,9 @@ test('a goal’s ending has the sales of its dates', async () => {
   const goal = { id: 'old', target: 5, startDay: '2026-12-01', endDay: '2026-12-31' };
   async function seed(app) {
     await withSales(app);
-    await app.write(({ records }) => records.put('goal', [{ ...goal, updatedAt: 1, deleted: false }]));
+    await app.write(({ records }) =>
+      records.put('goal', [{ ...goal, updatedAt: 1, deleted: false }]),
+    );
   }
   await renderPhone({ path: 'progress/ending?id=old', seed });
   await pass(400);

@@ -51,7 +51,10 @@ const SUGGESTIONS: {
   ...(['id', 'name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const).map(
     (role) => ({ role, heading: role }),
   ),
-  ...(['soldFor', 'currency', 'givenTo', 'waiting'] as const).map((role) => ({ role, heading: role })),
+  ...(['soldFor', 'currency', 'givenTo', 'waiting'] as const).map((role) => ({
+    role,
+    heading: role,
+  })),
   { role: 'date', heading: 'day', holds: 'dates' },
   { role: 'date', heading: 'things', holds: 'dates' },
   { role: 'date', heading: 'tallied', holds: 'dates' },

@@ -107,7 +107,9 @@ export async function planImport(
     ask,
   );
   if (isOpen()) return plan;
-  const readers = new Map(tables.map((table) => [table, createRowReader(table, spellings, destination)]));
+  const readers = new Map(
+    tables.map((table) => [table, createRowReader(table, spellings, destination)]),
+  );
   const rows: Row[] = [];
   await eachInTurn(lines, stage(pause, 0.2, 0.6), (line) =>
     rows.push(...readers.get(line.table)!(line)),

@@ -161,7 +161,7 @@ test('a failed save keeps the form, and Retry saves it as it is by then', async 
   await page.getByTestId('item-name').fill('Plates');
   await app.setStorageFull(false);
   await page.getByTestId('toast-retry').click();
-  await expect(page.getByTestId('total-all')).toHaveText('5');
+  await expect(shown(page, 'item-row')).toContainText('Plates ×5');
   expect(await app.rows('SELECT name FROM items')).toEqual([{ name: 'Plates' }]);
 });
 
@@ -175,7 +175,7 @@ test('delete asks first, and a link to the item then says that it is gone', asyn
   await page.getByTestId('dialog-cancel').click();
   await page.getByTestId('item-delete').click();
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('total-all')).toHaveText('0');
+  await expect(message(page, 'Nothing logged yet')).toBeVisible();
   for (const path of [EDIT, '/items/edit?id=unknown']) {
     await page.goto(path);
     await expect(message(page, 'This item is not here')).toBeVisible();

@@ -65,7 +65,8 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
         renderItem={renderRow}
         keyExtractor={rowKey}
         windowSize={5}
-        onEndReached={readMore}
+        // Always a function: a list that has been without one does not report its next end.
+        onEndReached={() => readMore?.()}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={rows?.length === 0 ? <View>{empty}</View> : null}

@@ -55,7 +55,13 @@ export function PeriodCard({ data, selection, onTurn }: Props) {
   const status = goal && goalStatus(goal, today);
   const running = goal && status?.phase === 'running' && { ...goal, lead: status.lead };
   const money = useSalesText(things.days);
-  const facts = [factsOf(data), money && t('items.sales', { money }), running && t('progress.wall.marked')].filter(Boolean).join('\n');
+  const facts = [
+    factsOf(data),
+    money && t('items.sales', { money }),
+    running && t('progress.wall.marked'),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const previous = neighbour(selection, -1, history, today);
   const next = neighbour(selection, 1, history, today);
   return (

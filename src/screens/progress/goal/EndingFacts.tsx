@@ -9,7 +9,10 @@ import { space } from '@/theme';
 import { useSalesText } from '../../shared/items/useSalesText';
 
 /** A label and its value for each line. A line with nothing to say has no value. */
-function factsOf({ record, count, bestMonth, bestDay, mostFrom, rehomed }: GoalEnding, sales: string) {
+function factsOf(
+  { record, count, bestMonth, bestDay, mostFrom, rehomed }: GoalEnding,
+  sales: string,
+) {
   const { target, startDay, endDay } = record;
   const things = (sum: number) => t('progress.things', { count: sum });
   const figure = (name: string, sum: number) => t('goals.ending.figure', { name, count: sum });
