@@ -52,7 +52,7 @@ test.each(['items/edit?name=Lamp', 'items/edit?id=missing'])(
     const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
     await act(async () => onLink({ url: `declutter://${path}` }));
     expect(screen.queryByDisplayValue('Half typed')).toBeNull();
-    fireEvent.press(screen.getByTestId('back'));
+    fireEvent.press(await screen.findByTestId('back'));
     if (path.includes('name')) fireEvent.press(await screen.findByTestId('dialog-confirm'));
     expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
   },

@@ -32,10 +32,10 @@ test('what waits is marked gone by outcome, by selection and all at once', async
 });
 
 test.each([
-  ['2026-12-24', false],
-  ['2026-12-23', true],
+  ['2027-01-07', false],
+  ['2027-01-06', true],
 ])('taking out what has waited since %s is the small step: %s', async (day, isStep) => {
-  await renderPhone({ seed: bags(day) });
+  await renderPhone({ now: '2027-01-20T10:00', seed: bags(day) });
   await pass(300);
   for (const notNow of screen.queryAllByText('Not now')) await press(notNow);
   expect(screen.getByTestId('small-step')).toBeTruthy();
