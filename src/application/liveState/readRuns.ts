@@ -1,6 +1,7 @@
 import { emptyCounts, type RunCounts, type RunType } from '@/domain/challenges/counts';
 import { RULES } from '@/domain/challenges/rules';
 import { bestOf, closedStatus, mergeDuplicateRuns } from '@/domain/challenges/status';
+import type { Day } from '@/domain/days';
 import type { Run } from '@/domain/records';
 import type { RunKey, RunQueries } from '@/services/types/queries/runs';
 import type { Tables } from '@/services/types/store';
@@ -18,6 +19,9 @@ export const readOpenRuns = async (tables: Tables) =>
 
 export const readClosedRuns = async (tables: Tables, ...page: Parameters<RunQueries['closed']>) =>
   (await readAllCounts(tables, await tables.runs.closed(...page))).map(closedStatus);
+
+export const readRunsClosedOn = async (tables: Tables, day: Day) =>
+  readAllCounts(tables, await tables.runs.closedOn(day));
 
 /** Null unless the run is closed and stands on its own. */
 export async function readClosedRun(tables: Tables, id: string) {

@@ -9,7 +9,7 @@ import type { Settings } from '@/domain/settings';
 import { overlap, type Tables, type Topic } from '@/services/types/store';
 import { readCatalog } from './readCatalog';
 import { readGoal, sumOfStarts } from './readGoals';
-import { readOpenRuns } from './readRuns';
+import { readOpenRuns, readRunsClosedOn } from './readRuns';
 
 export interface Snapshot {
   settings: Settings;
@@ -28,7 +28,7 @@ async function readGoals(tables: Tables, today: Day, starts: Promise<StartingCou
 async function readTally(tables: Tables, today: Day): Promise<Tally> {
   const { records, totals } = tables;
   const readingStarts = records.live('startingCount');
-  const [overall, starts, days, latest, goals, runs] = await Promise.all([
+  const [overall, starts, days, latest, goals, runs, closedToday] = await Promise.all([
     // Tomorrow too: an item logged further east can be dated a day ahead of this device.
     totals.overall(addDays(today, 1)),
     readingStarts,
@@ -36,10 +36,12 @@ async function readTally(tables: Tables, today: Day): Promise<Tally> {
     totals.latestItems(SHEET_SIZE),
     readGoals(tables, today, readingStarts),
     readOpenRuns(tables),
+    readRunsClosedOn(tables, today),
   ]);
   const startingCount = sumOfStarts(starts);
   const total = overall.total + startingCount;
-  return { total, startingCount, streak: overall.streak, days, latest, ...goals, runs };
+  const { streak } = overall;
+  return { total, startingCount, streak, days, latest, ...goals, runs, closedToday };
 }
 
 /** The parts that depend on the changed topics, or all of them when none are named. */

@@ -28,8 +28,10 @@ export const saveGoal = (app: App, goalPlan: GoalPlan, goalId?: string) =>
     const runsToday = isWithin(goalPlan, today);
     if (same && (!runsToday || same === arrangeGoals(goals, today).current)) return;
 
-    // Two devices that set the same goal end up with one.
-    const id = goalId ?? same?.id ?? `goal-${target}-${startDay}-${endDay}`;
+    // Two devices that set the same goal end up with one. A goal that was changed since keeps its id.
+    const shared = `goal-${target}-${startDay}-${endDay}`;
+    const isTaken = goals.some((goal) => goal.id === shared);
+    const id = goalId ?? same?.id ?? (isTaken ? app.newId() : shared);
     const rivals = goals.filter((goal) => runsToday && goal.id !== id && isWithin(goal, today));
     const rivalIds = rivals.map((goal) => goal.id);
     await reviseRecords(tables, 'goal', rivalIds, () => ({ replaced: true }), now);

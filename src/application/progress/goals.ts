@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/days';
 import { categoryOf } from '@/domain/catalog';
 import { monthStart } from '@/domain/insights/periods';
-import { arrangeGoals, type GoalProgress } from '@/domain/progress/goal';
+import { arrangeGoals, type GoalProgress, paceStart } from '@/domain/progress/goal';
 import type { Tables } from '@/services/types/store';
 import { readCatalog } from '../liveState/readCatalog';
 import { readGoal } from '../liveState/readGoals';
@@ -24,7 +24,9 @@ export async function readPastGoals(tables: Tables, today: Day, id?: string) {
     const { record, count } = goal;
     if (count >= record.target) return [{ ...goal, verdict: 'reached' }];
     if (record === current) return [];
-    return [{ ...goal, verdict: record.replaced || today <= record.endDay ? 'replaced' : 'ended' }];
+    const later = begun.slice(0, begun.indexOf(record)).filter((one) => !one.replaced);
+    const replaced = record.replaced || later.some((one) => paceStart(one) <= record.endDay);
+    return [{ ...goal, verdict: replaced ? 'replaced' : 'ended' }];
   });
 }
 

@@ -2,7 +2,9 @@ import { buildCatalog, categoryOf } from '../catalog';
 import { type Day, daysBetween } from '../days';
 import type { Category, Item, Run } from '../records';
 import {
-  addQuantity,
+  addToDay,
+  type DatedQuantity,
+  emptyCounts,
   type RunProgress,
   type ChallengeRules,
   type CurrentTime,
@@ -32,12 +34,13 @@ export function attackPace(itemsLeft: number, today: Day, deadline: Day) {
 }
 
 function attackStatus(
-  { run, count, categoryIds }: RunCounts,
+  { run, count, dayTotals, categoryIds }: RunCounts,
   { today }: CurrentTime,
 ): AttackStatus {
   const target = run.target ?? ATTACK_TARGET.min;
   const itemsLeft = Math.max(0, target - count);
   const pace = run.endDay ? attackPace(itemsLeft, today, run.endDay) : null;
+  const wonToday = itemsLeft === 0 && count - (dayTotals[today] ?? 0) < target;
 
   let state: RunProgress['state'] = 'active';
   if (itemsLeft === 0) state = 'completed';
@@ -51,7 +54,7 @@ function attackStatus(
     live: state === 'active',
     count,
     fraction: Math.min(1, count / target),
-    dayTarget: state === 'active' || !itemsLeft ? { done: count, target, met: !itemsLeft } : null,
+    dayTarget: state === 'active' || wonToday ? { done: count, target, met: wonToday } : null,
     failedOn: (state === 'failed' && run.endDay) || undefined,
     target,
     itemsLeft,
@@ -64,6 +67,9 @@ const isWithinAttack = ({ startedAt, startDay, endDay }: Run, item: Item) =>
   (item.removedAt >= startedAt || (item.day >= startDay && item.createdAt >= startedAt)) &&
   (endDay === null || item.day <= endDay);
 
+const add = (counts: RunCounts, things: DatedQuantity) =>
+  addToDay({ ...counts, count: counts.count + things.quantity }, things);
+
 export const attackRules: ChallengeRules<AttackStatus> = {
   status: attackStatus,
   async readCounts(run, reader) {
@@ -72,14 +78,12 @@ export const attackRules: ChallengeRules<AttackStatus> = {
     const live = among(all);
     // A deleted category still names and counts the attacks that were made on it.
     const category = live ?? among(all.map((one) => ({ ...one, deleted: !one.deleted })));
-    return {
-      run: { ...run, categoryName: category?.name ?? run.categoryName },
-      categoryIds: live?.ids ?? [],
-      count: await reader.attackCount(run, category?.ids ?? [run.categoryId ?? '']),
-    };
+    const named = emptyCounts({ ...run, categoryName: category?.name ?? run.categoryName });
+    const totals = await reader.attackTotals(run, category?.ids ?? [run.categoryId ?? '']);
+    return totals.reduce(add, { ...named, categoryIds: live?.ids ?? [] });
   },
   addItem: (counts, item) =>
     counts.categoryIds.includes(item.categoryId ?? '') && isWithinAttack(counts.run, item)
-      ? addQuantity(counts, item)
+      ? add(counts, item)
       : counts,
 };

@@ -12,7 +12,7 @@ export interface RunCounts {
   superseded: boolean;
   /** A sprint's or an attack's items, by quantity. */
   count: number;
-  /** A game's items on each date since its start. */
+  /** A game's or an attack's items on each date since its start. */
   dayTotals: Partial<Record<Day, number>>;
   /** Every id of an attack's category; empty once the category is gone. */
   categoryIds: string[];
@@ -53,6 +53,8 @@ export interface RunProgress {
   failedOn?: Day;
 }
 
+export type DatedQuantity = Pick<Item, 'day' | 'quantity'>;
+
 /** What rules can ask the database for. A closed run's sums stop at its closing. */
 export interface CountReader {
   /** Tombstones included. */
@@ -62,7 +64,8 @@ export interface CountReader {
   sprintCount(id: string): Promise<number>;
   /** Among the finished and closed sprints that began before a moment; 0 for none. */
   bestSprint(before: number): Promise<number>;
-  attackCount(attack: Run, categoryIds: readonly string[]): Promise<number>;
+  /** An attack's things in each category on each date. */
+  attackTotals(attack: Run, categoryIds: readonly string[]): Promise<DatedQuantity[]>;
   /** Every run of one year's event, earliest first. */
   ofEvent(eventId: string): Promise<Run[]>;
 }
@@ -87,7 +90,7 @@ export const emptyCounts = (run: Run): RunCounts => ({
   best: 0,
 });
 
-export const addQuantity = (counts: RunCounts, { quantity }: Item): RunCounts => ({
+export const addToDay = (counts: RunCounts, { day, quantity }: DatedQuantity): RunCounts => ({
   ...counts,
-  count: counts.count + quantity,
+  dayTotals: { ...counts.dayTotals, [day]: (counts.dayTotals[day] ?? 0) + quantity },
 });

@@ -1,4 +1,5 @@
 import { addDays } from '../days';
+import { addToDay } from './counts';
 import type { RunProgress, ChallengeRules, CurrentTime, RunCounts } from './counts';
 import { GAME_DAYS, gameCalendar, isMet, type GameDay } from './gameCalendar';
 
@@ -70,8 +71,5 @@ export const gameRules: ChallengeRules<GameStatus> = {
     const lastDate = addDays(run.resumes.at(-1)?.date ?? run.startDay, GAME_DAYS - 1);
     return { dayTotals: await reader.gameTotals(run, lastDate) };
   },
-  addItem: (counts, { day, quantity }) => ({
-    ...counts,
-    dayTotals: { ...counts.dayTotals, [day]: (counts.dayTotals[day] ?? 0) + quantity },
-  }),
+  addItem: addToDay,
 };

@@ -1,5 +1,5 @@
 import type { Run } from '../records';
-import { addQuantity, type RunProgress, type ChallengeRules } from './counts';
+import type { RunProgress, ChallengeRules } from './counts';
 
 export const SPRINT_SECONDS = 600;
 
@@ -29,7 +29,7 @@ export const sprintRules: ChallengeRules<SprintStatus> = {
   },
   addItem: (counts, item) =>
     [counts.run.id, ...counts.duplicateIds].includes(item.challengeRunId ?? '')
-      ? addQuantity(counts, item)
+      ? { ...counts, count: counts.count + item.quantity }
       : counts,
   status({ run, count, best }, { now }) {
     const live = now < sprintEnd(run);

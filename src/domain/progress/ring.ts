@@ -1,5 +1,5 @@
 import type { CurrentTime, DayTarget, RunType } from '../challenges/counts';
-import { RULES, RUN_TYPES } from '../challenges/rules';
+import { RUN_TYPES } from '../challenges/rules';
 import { statusOf } from '../challenges/status';
 import type { Day } from '../days';
 import type { Run } from '../records';
@@ -15,19 +15,14 @@ export interface Ring extends DayTarget {
   from?: number;
 }
 
-function runTargets({ runs, latest }: Tally, time: CurrentTime): Ring[] {
-  const inOrder = RUN_TYPES.flatMap((type) => runs.filter(({ run }) => run.type === type));
+function runTargets({ runs, closedToday }: Tally, time: CurrentTime): Ring[] {
+  // The day can turn before the next snapshot.
+  const all = [...runs, ...closedToday.filter(({ run }) => run.closedDay === time.today)];
+  const inOrder = RUN_TYPES.flatMap((type) => all.filter(({ run }) => run.type === type));
   return inOrder.flatMap((counts) => {
-    const { type, run, dayTarget, upcoming } = statusOf(counts, time);
+    const { type, run, dayTarget, live, upcoming } = statusOf(counts, time);
     if (!dayTarget || upcoming) return [];
-    if (type === 'categoryAttack' && dayTarget.met) {
-      // An attack knows no days, so today's items tell whether it was won today.
-      const todays = latest
-        .filter(({ day }) => day === time.today)
-        .reduce(RULES[type].addItem, { ...counts, count: 0 });
-      if (counts.count - todays.count >= dayTarget.target) return [];
-    }
-    return { kind: type, run, ...dayTarget };
+    return live || dayTarget.met ? { kind: type, run, ...dayTarget } : [];
   });
 }
 

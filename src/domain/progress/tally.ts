@@ -25,6 +25,8 @@ export interface Tally {
   endedGoal: GoalProgress | null;
   /** The runs that are not yet closed, earliest start first. */
   runs: RunCounts[];
+  /** What these met today stays met on the ring. */
+  closedToday: RunCounts[];
 }
 
 /** The tally as it will read once this item is stored. */
@@ -40,8 +42,8 @@ export function addToTally(tally: Tally, item: Item, today: Day): Tally {
         }
       : goal;
   return {
+    ...tally,
     total: tally.total + quantity,
-    startingCount: tally.startingCount,
     days: { ...tally.days, [day]: (tally.days[day] ?? 0) + quantity },
     latest: [item, ...tally.latest].sort(newestFirst).slice(0, SHEET_SIZE),
     streak: extendStreak(tally.streak, day),

@@ -1,3 +1,4 @@
+import { LABEL_COLORS } from '@/domain/catalog';
 import { createLabel } from '@/application/catalog/commands';
 import { startAttack } from '@/application/challenges/commands';
 import { addItems } from '../../support/testApp';
@@ -97,6 +98,6 @@ test('a refused name or a failed save is explained, and the typing is kept', asy
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('category-row').nth(2)).toContainText('Library');
   expect(await app.rows(`SELECT name, color FROM categories WHERE id = 'category-books'`)).toEqual([
-    { name: 'Library', color: '#8369C4' },
+    { name: 'Library', color: LABEL_COLORS.iris },
   ]);
 });

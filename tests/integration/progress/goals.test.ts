@@ -113,6 +113,24 @@ test('a replaced goal follows its items, and stays past when its successor is re
   expect([goalOf(app), await past(app)]).toEqual([null, [[2027, 7, 'replaced']]]);
 });
 
+test('choosing a preset again keeps the goal that it was changed into', async () => {
+  const app = await openTestApp();
+  await byPreset(app);
+  await saveGoal(app, { ...YEAR, target: 500 }, goalOf(app).record.id);
+  await byPreset(app);
+  expect([goalOf(app).record.target, await past(app)]).toEqual([2027, [[500, 0, 'replaced']]]);
+});
+
+test('a goal that a planned one took over from is still replaced after its own end', async () => {
+  const app = await openTestApp();
+  await byHand(app);
+  await saveGoal(app, { target: 100, startDay: '2027-06-01', endDay: '2027-06-30' });
+  for (const day of ['2027-07-01', '2028-01-01']) {
+    await app.wakeAt(`${day}T10:00`);
+    expect((await past(app)).join(' ')).toBe('100,0,ended 2027,0,replaced');
+  }
+});
+
 test('two devices that each set goals agree on the one that runs, and keep the rest', async () => {
   const { phone, pad } = await openPair();
   for (const [app, target] of [

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startAttack, tickTask } from '@/application/challenges/commands';
+import { closeRun, joinEvent, startAttack, tickTask } from '@/application/challenges/commands';
 import { saveGoal } from '@/application/progress/commands';
 import { monthTheme } from '@/domain/challenges/themes';
 import { ringFraction, ringOf } from '@/domain/progress/ring';
@@ -34,6 +34,42 @@ test('the ring moves on from each met target, and then stays full', async () => 
   expect(await ring(app)).toEqual(['share', 40, 50, 0.8]);
   await addItems(app, [{ quantity: 11 }]);
   expect(await ring(app)).toEqual(['minimalist30', 51, 1, 1]);
+});
+
+const WINS = {
+  minimalist30: (app) => playGame(app, '2027-01-02', upTo(30)),
+  async categoryAttack(app) {
+    const run = await attackKitchen(app);
+    await addItems(app, [{ quantity: 5, categoryId: KITCHEN }]);
+    return run;
+  },
+  async seasonal(app) {
+    const run = await joinEvent(app);
+    await tickTask(app, run.id, 31);
+    return run;
+  },
+};
+
+test.each(Object.keys(WINS))('a won %s fills the ring all day, Done or not', async (type) => {
+  const app = await openTestApp({ now: '2027-01-31T10:00' });
+  const shown = async () => (await ring(app)).filter((_, index) => index % 3 === 0);
+  const { id } = await WINS[type](app);
+  await app.wakeAt('2027-01-31T13:00');
+  await addItems(app, Array(120).fill({}));
+  expect(await shown()).toEqual([type, 1]);
+  await closeRun(app, id);
+  expect(await shown()).toEqual([type, 1]);
+  await app.wakeAt('2027-02-01T00:00');
+  expect((await shown())[0]).toBe('sheet');
+});
+
+test('a run that is given up, or accepted a day after its win, leaves the ring', async () => {
+  const app = await openTestApp();
+  const won = await WINS.categoryAttack(app);
+  await app.wakeAt('2027-01-07T10:00');
+  await closeRun(app, won.id);
+  await closeRun(app, (await attackKitchen(app)).id);
+  expect(await ring(app)).toEqual(['milestone', 5, 10, 0.5]);
 });
 
 test('a met share is not raised', async () => {

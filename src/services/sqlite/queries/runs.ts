@@ -24,6 +24,8 @@ const SPRINT_COUNT = `${linkedTo('runs.id')} + (
   SELECT coalesce(sum(${linkedTo('twin.id')}), 0) FROM runs twin
   WHERE ${isDuplicate('twin')} AND ${beganWithin('twin', 'runs')})`;
 
+const ASKS_OF_A_DAY = `type <> 'sprint' AND duplicate = 0`;
+
 const FINISHED_BEFORE = `runs.deleted = 0 AND +runs.type = 'sprint' AND runs.duplicate = 0
   AND runs.closedAt >= runs.endsAt AND +runs.startedAt < ?`;
 
@@ -71,6 +73,9 @@ export function runQueries(sql: Sql): RunQueries {
         ],
       ),
 
+    closedOn: (day) =>
+      selectRecords(sql, 'run', `WHERE deleted = 0 AND closedDay = ? AND ${ASKS_OF_A_DAY}`, [day]),
+
     categories: () => selectRecords(sql, 'category', ''),
 
     sprintCount: (id) => count(`SELECT ${SPRINT_COUNT} AS count FROM runs WHERE id = ?`, [id]),
@@ -110,14 +115,15 @@ export function runQueries(sql: Sql): RunQueries {
       return item;
     },
 
-    attackCount(run, categoryIds) {
+    attackTotals(run, categoryIds) {
       const { startedAt, startDay, endDay } = run;
       const [inTime, ...closing] = beforeClosing(run);
       const days = [addDays(startDay, -ZONE_SPAN_DAYS), lastDateOf(run, endDay ?? LAST_DAY)];
-      return count(
-        `SELECT sum(quantity) AS count FROM items
+      return sql.query(
+        `SELECT day, sum(quantity) AS quantity FROM items
          WHERE deleted = 0 AND categoryId ${IN_LIST} AND day BETWEEN ? AND ?
-         AND (removedAt >= ? OR (day >= ? AND createdAt >= ?)) AND ${inTime}`,
+         AND (removedAt >= ? OR (day >= ? AND createdAt >= ?)) AND ${inTime}
+         GROUP BY categoryId, day`,
         [JSON.stringify(categoryIds), ...days, startedAt, startDay, startedAt, ...closing],
       );
     },

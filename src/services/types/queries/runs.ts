@@ -12,6 +12,8 @@ export interface RunQueries extends CountReader {
   open(): Promise<Run[]>;
   /** Closed runs but for duplicates, latest start first. A count of -1 gives them all. */
   closed(after: RunKey | null, count: number, type?: Run['type']): Promise<Run[]>;
+  /** The games, attacks and events that were closed on a day. */
+  closedOn(day: Day): Promise<Run[]>;
   /** The quantity linked to a sprint and to each of its duplicates; those with none are left out. */
   sprintShares(sprint: Run): Promise<{ id: string; count: number }[]>;
   /** A sprint's first items, in the order of logging. */

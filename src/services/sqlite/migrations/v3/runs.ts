@@ -12,5 +12,6 @@ ALTER TABLE runs DROP COLUMN unofficial;
 ALTER TABLE runs ADD COLUMN resumes TEXT NOT NULL DEFAULT '[]';
 ALTER TABLE runs ADD COLUMN closedDay TEXT;
 ALTER TABLE runs ADD COLUMN duplicate INTEGER NOT NULL DEFAULT 0;
+CREATE INDEX runs_by_closing ON runs (closedDay) WHERE deleted = 0;
 CREATE INDEX runs_duplicates ON runs (startedAt) WHERE deleted = 0 AND type = 'sprint' AND duplicate = 1;
 `;
