@@ -8,7 +8,7 @@ import {
   storable,
   type EntryContent,
 } from '@/domain/journal/content';
-import { followEntry } from '@/domain/journal/draft';
+import { editsOnlyPhotos, followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
 import { addsText, withVersion } from '@/domain/journal/versions';
 import { writtenAt } from '@/domain/merge/journal';
@@ -17,13 +17,11 @@ import type { JournalEntry } from '@/domain/records';
 import { lengthOf } from '@/domain/text';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
-import type { DraftStash } from './draftStash';
+import { offerBack, undoDeletion } from './commands';
 import { photoEditing } from './editorPhotos';
-import { offerBack } from './offerBack';
-import { type Removal, removeEntry } from './removeEntry';
 import { authorOf, storeDraft } from './storeDraft';
 import { startVisit } from './versions';
-import type { EditorStart, EditorState, SaveStatus, EntryEditor } from './editor.types';
+import type { EditorHome, EditorStart, EditorState, SaveStatus, EntryEditor } from './editor.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
 const SAVE_MS = 300;
@@ -32,26 +30,26 @@ const SETTLE_MS = 500;
 /** A longer text is split without asking, because iCloud limits the size of a record. */
 const LONGEST_UNSPLIT = 100_000;
 
-/** `report` hears after each save whether the editor is still needed, by a screen or by unsaved edits. */
 export function createEditor(
   app: App,
   { draft, offered = false, otherVersionOf = null }: EditorStart,
-  stash: DraftStash,
-  report: (editor: EntryEditor, isNeeded: boolean) => void,
+  { stash, owners, report }: EditorHome,
 ): EntryEditor {
   const { id } = draft;
   // One job at a time, so that each starts from what the last one stored.
   const enqueue = createQueue();
   let visit = startVisit(draft, draft.written);
   let failure: { error: unknown } | null = null;
-  let removed: Removal | null = null;
+  let removed = false;
   let everStored = !isBlank(draft.base);
   let screens = 0;
   const saveSoon = createAlarm(app.clock, saveNow);
   const typing = createAlarm(app.clock, () => show());
 
   const hasEdits = () =>
-    !offered && !removed && (!sameContent(draft.content, draft.base) || draft.sent !== undefined);
+    !offered &&
+    (!removed || editsOnlyPhotos(draft)) &&
+    (!sameContent(draft.content, draft.base) || draft.sent !== undefined);
 
   function status(): SaveStatus {
     if (offered) return 'offered';
@@ -82,7 +80,7 @@ export function createEditor(
 
   function follow(entry: JournalEntry | undefined) {
     if (entry && !entry.deleted) {
-      [removed, everStored] = [null, true];
+      [removed, everStored] = [false, true];
       const hadText = hasText(draft.base);
       if (offered) {
         [offered, draft] = [false, { ...draft, base: draft.content }];
@@ -98,7 +96,7 @@ export function createEditor(
         ...(hasText(entry) && { emptied: false }),
         ...(elsewhere && { interruption: 'changedElsewhere' }),
       });
-    } else if (!removed && !isBlank(draft.base) && !hasEdits()) {
+    } else if (screens > 0 && !removed && !isBlank(draft.base) && !hasEdits()) {
       offered = true;
       draft = { ...draft, base: blankOn(draft.base.day) };
       show({ interruption: 'deletedElsewhere' });
@@ -106,7 +104,6 @@ export function createEditor(
   }
 
   async function save(splitting = false) {
-    if (removed) await removed.keepPhotos(draft.content.photos);
     if (!hasEdits() && !splitting) return void setAside();
     const before = draft;
     const unasked = !splitting && before.content.text.length > LONGEST_UNSPLIT;
@@ -160,11 +157,6 @@ export function createEditor(
       follow(entry);
     }).catch(() => {});
 
-  function editAndSave(changes: Partial<EntryContent>) {
-    editor.edit(changes);
-    return editor.flush();
-  }
-
   /** Saves, and says in a toast what the screen is no longer there to show. */
   async function close() {
     await editor.flush();
@@ -203,14 +195,18 @@ export function createEditor(
       showKey();
     },
 
-    keep: () => editAndSave({}),
-    ...photoEditing(app.notices, () => draft.content.photos, editAndSave),
+    keep(changes = {}) {
+      editor.edit(changes);
+      return editor.flush();
+    },
+
+    ...photoEditing(app.notices, () => owners.get(id) ?? editor),
 
     async restore(version) {
       // Words that cannot be saved must not be replaced, so a failure here is the caller's.
       await enqueue(() => save());
       visit = startVisit(draft, hasText(version) ? version.text : visit.written);
-      await editAndSave(withVersion(draft.content, version));
+      await editor.keep(withVersion(draft.content, version));
     },
 
     async split() {
@@ -225,8 +221,12 @@ export function createEditor(
         // Words that were cleared on the way to Delete are deleted with the entry, and return with it.
         if (!hasText(draft.content) && visit.written) editor.edit({ text: visit.written });
         await save();
-        removed = await removeEntry(app, draft);
-        return removed.undo;
+        const blank = { ...draft, content: blankOn(draft.base.day) };
+        const { entry, wrote } = await app.write((tables) =>
+          storeDraft(tables, authorOf(app), blank),
+        );
+        removed = true;
+        return entry && wrote ? () => undoDeletion(app, entry) : null;
       }),
 
     attach() {

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { EntryContent } from '@/domain/journal/content';
 import type { Draft } from '@/domain/journal/draft';
 import type { Undo } from '../undo';
+import type { DraftStash } from './draftStash';
 
 export type SaveStatus =
   /** There is nothing to keep. */
@@ -36,13 +37,21 @@ export interface EditorState {
   otherVersionOf: string | null;
 }
 
+/** What the editors of all entries share. */
+export interface EditorHome {
+  stash: DraftStash;
+  owners: ReadonlyMap<string, EntryEditor>;
+  /** Hears after each save whether the editor is still needed, by a screen or by unsaved edits. */
+  report(editor: EntryEditor, isNeeded: boolean): void;
+}
+
 /** The one owner of an open entry. It saves as the entry changes, and outlives its screen if it must. */
 export interface EntryEditor {
   id: string;
   state: StoreApi<EditorState>;
   edit(changes: Partial<EntryContent>): void;
-  /** Makes offered text the user's own, and saves it. */
-  keep(): Promise<void>;
+  /** Makes offered text the user's own, with any changes, and saves at once. */
+  keep(changes?: Partial<EntryContent>): Promise<void>;
   addPhotos(names: readonly string[]): Promise<void>;
   /** Offers Undo, which puts the photo back in its place. */
   removePhoto(name: string): void;

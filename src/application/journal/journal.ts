@@ -33,9 +33,9 @@ export function openJournal(app: App): Journal {
   const editors = new Map<string, EntryEditor>();
   const held: Journal['held'] = createStore(() => ({ drafts: [] }));
   const stash = openDraftStash(app.stash);
-  const start = (from: EditorStart) => createEditor(app, from, stash, track);
+  const start = (from: EditorStart) => createEditor(app, from, { stash, owners: editors, report });
 
-  function track(editor: EntryEditor, isNeeded: boolean) {
+  function report(editor: EntryEditor, isNeeded: boolean) {
     if (isNeeded) editors.set(editor.id, editor);
     else if (editors.get(editor.id) === editor) editors.delete(editor.id);
     const drafts = [...editors.values()].flatMap(({ id, state }) => {
@@ -52,7 +52,7 @@ export function openJournal(app: App): Journal {
     if (ids.length === 0) return;
     const stored = await app.store.read(({ journal }) => journal.editCounts(ids));
     for (const draft of ownerless()) {
-      if (draft.editCount > (stored[draft.id] ?? 0)) track(start({ draft }), true);
+      if (draft.editCount > (stored[draft.id] ?? 0)) report(start({ draft }), true);
       else stash.set(draft.id);
     }
   }

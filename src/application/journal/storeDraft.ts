@@ -1,5 +1,12 @@
-import { blankOn, contentOf, hasText } from '@/domain/journal/content';
-import { applyDraft, type Author, type Draft, newEntry } from '@/domain/journal/draft';
+import { blankOn, contentOf, type EntryContent, hasText } from '@/domain/journal/content';
+import {
+  applyDraft,
+  type Author,
+  type Draft,
+  editsOnlyPhotos,
+  newEntry,
+} from '@/domain/journal/draft';
+import { without } from '@/domain/journal/photos';
 import { continues } from '@/domain/journal/split';
 import { type JournalEntry, revise } from '@/domain/records';
 import type { Tables } from '@/services/types/store';
@@ -36,12 +43,16 @@ async function addParts(
   return parts;
 }
 
-/** An emptied entry goes to Recently deleted with what was written, not with its last letters. */
-async function keepEmptied({ journal }: Tables, { id, content }: Draft, { written }: Visit) {
-  const [remnant] = await journal.versions(id, 0, 1);
-  if (!remnant) return;
-  await journal.dropVersion(remnant.seq);
-  await journal.keepVersion(id, { ...remnant, day: content.day, text: written });
+/** Changes what a deleted entry will come back with. */
+async function amendDeleted(
+  { journal }: Tables,
+  id: string,
+  changes: (kept: EntryContent) => Partial<EntryContent>,
+) {
+  const kept = (await journal.versions(id, 0)).find(({ reason }) => reason === 'deleted');
+  if (!kept) return;
+  await journal.dropVersion(kept.seq);
+  await journal.keepVersion(id, { ...kept, ...changes(kept) });
 }
 
 /**
@@ -56,6 +67,15 @@ export async function storeDraft(
   rest: readonly string[] = [],
 ) {
   const [stored] = await tables.records.get('journal', [draft.id]);
+  await tables.journal.saveEditCount(draft.id, draft.editCount);
+  if (stored?.deleted && rest.length === 0 && editsOnlyPhotos(draft)) {
+    const added = without(draft.content.photos, draft.base.photos);
+    await amendDeleted(tables, draft.id, ({ photos }) => ({
+      photos: [...photos, ...without(added, photos)],
+    }));
+    return { entry: stored, wrote: false };
+  }
+
   const { entry, otherVersion } = applyDraft(draft, stored, author);
   const before = stored && !stored.deleted && contentOf(stored);
   const edited = visit && before && entry;
@@ -73,8 +93,10 @@ export async function storeDraft(
     'journal',
     [entry, otherVersion].flatMap((record) => record ?? []),
   );
-  if (edited && entry.deleted) await keepEmptied(tables, draft, visit);
-  await tables.journal.saveEditCount(draft.id, draft.editCount);
+  // An emptied entry goes to Recently deleted with what was written, not with its last letters.
+  if (edited && entry.deleted) {
+    await amendDeleted(tables, draft.id, () => ({ day: draft.content.day, text: visit.written }));
+  }
 
   const first = entry ?? stored ?? newEntry(draft.id, draft.content, author);
   const parts = rest.length ? await addParts(tables, first, rest, author) : [];

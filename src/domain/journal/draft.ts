@@ -25,6 +25,10 @@ export interface Draft {
   written?: string;
 }
 
+/** Photos can arrive after their entry was left, so an edit of them alone never revives a deleted one. */
+export const editsOnlyPhotos = ({ content, base }: Draft) =>
+  !isBlank(base) && sameContent({ ...content, photos: base.photos }, base);
+
 export interface Author {
   authorId: string;
   now: number;

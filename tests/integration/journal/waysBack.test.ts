@@ -58,6 +58,41 @@ describe.each([
       photos: ['a.jpg', 'b.jpg', 'c.jpg'],
     });
   });
+
+  test('photos from an earlier visit follow an entry that a later visit deleted', async () => {
+    const { app, journal, editor, leave } = await openEditor({ text: TEXT });
+    leave();
+    await settle();
+    const later = await journal.open(editor.id);
+    const leaveAgain = later.attach();
+    await save(app, later, { text: 'Rewritten' });
+    const undo = await later.remove();
+    await editor.addPhotos(['a.jpg']);
+    leaveAgain();
+    await settle();
+    await editor.addPhotos(['b.jpg']);
+    await editor.addPhotos(['c.jpg']);
+    expect(live(app)).toEqual([]);
+    await takeBack(app, editor.id, undo);
+    expect(texts(app)).toEqual(['Rewritten']);
+    expect((await contentNow(app, editor.id)).photos).toEqual(['a.jpg', 'b.jpg', 'c.jpg']);
+  });
+});
+
+test('a photo from an earlier visit leaves the open editor as the entry’s owner', async () => {
+  const { app, journal, editor, leave } = await openEditor({ text: TEXT });
+  leave();
+  await settle();
+  const later = await journal.open(editor.id);
+  later.attach();
+  await editor.addPhotos(['a.jpg']);
+  later.edit({ text: 'Typed just before leaving' });
+  app.lifecycle.emit('left');
+  const { next } = await afterKill(app);
+  expect(await contentNow(next, editor.id)).toMatchObject({
+    text: 'Typed just before leaving',
+    photos: ['a.jpg'],
+  });
 });
 
 test('an entry cleared before midnight and retyped after it keeps its day', async () => {

@@ -30,7 +30,9 @@ export function EntryFooter({ editor, photos }: Props) {
           spoken={problem}
         />
       )}
-      {offered && <Button testID="journal-keep" label={t('journal.keep')} onPress={editor.keep} />}
+      {offered && (
+        <Button testID="journal-keep" label={t('journal.keep')} onPress={() => editor.keep()} />
+      )}
       <View style={styles.line}>
         <SaveLine editor={editor} addingPhotos={photos.preparing} />
         <IconButton
