@@ -91,17 +91,8 @@ const figure = (photo: string, description: string, caption?: string): Part => (
   },
 });
 
-/** Two to a row, and a row is never split between pages. Of an odd number, the first stands alone. */
-function photoRows(figures: readonly Part[]): Part[] {
-  if (figures.length === 0) return [];
-  const count = figures.length % 2 || 2;
-  return [
-    '<div class="photos">',
-    ...figures.slice(0, count),
-    '</div>',
-    ...photoRows(figures.slice(count)),
-  ];
-}
+/** Photos run in lines like words, so a page can end between them and never inside one. */
+const photoLines = (figures: readonly Part[]) => ['<div class="photos">', ...figures, '</div>'];
 
 function entryParts(entry: JournalEntry): Part[] {
   const { day, mood, otherVersionOf, photos = [] } = entry;
@@ -113,14 +104,10 @@ function entryParts(entry: JournalEntry): Part[] {
     mood ? moodMarkup(mood as Mood) : '',
     otherVersionOf ? markup`<p class="mood">${t('journal.otherVersion')}</p>` : '',
     words && markup`<p class="words" dir="auto">${words}</p>`,
-    ...photoRows(photos.map((name, index) => figure(name, describe(index + 1)))),
+    ...photoLines(photos.map((name, index) => figure(name, describe(index + 1)))),
     '</article>',
   ];
 }
-
-/** A short day is printed on one page. A longer one would leave most of a page blank before it. */
-const isShort = (entries: readonly JournalEntry[], named: readonly Item[]) =>
-  entries.length === 1 && entries.every(({ text }) => text.length <= 1000) && named.length <= 4;
 
 function dayTiles(day: Day, { total, colors }: Things) {
   const tiles = tilesMarkup({ colors, columns: DAY_TILES_ACROSS, pattern: Number(day.slice(8)) });
@@ -135,7 +122,7 @@ function thingParts(item: Item): Part[] {
   return [
     markup`<div class="thing"><p dir="auto">${line}</p>`,
     note ? markup`<p class="note" dir="auto">${note}</p>` : '',
-    ...photoRows(photos.map(({ name, title, caption }) => figure(name, title, caption))),
+    ...photoLines(photos.map(({ name, title, caption }) => figure(name, title, caption))),
     '</div>',
   ];
 }
@@ -145,7 +132,7 @@ export const journalPages: JournalPages = {
   cover,
   month: (day) => markup`\n<h2 id="${anchorOf(day)}">${formatDay(day, 'month')}</h2>`,
   day: (day, entries, things, named) => [
-    markup`\n<section class="${isShort(entries, named) ? 'short' : 'long'}"><h3><time datetime="${day}">${dayTitle(day)}</time></h3>`,
+    markup`\n<section><h3><time datetime="${day}">${dayTitle(day)}</time></h3>`,
     ...entries.flatMap(entryParts),
     things.total > 0 ? dayTiles(day, things) : '',
     ...named.flatMap(thingParts),

@@ -44,15 +44,14 @@ article + article { margin-top: 16px; padding-top: 12px; border-top: 1px solid v
 .mood svg { width: 18px; fill: none; stroke: currentColor; stroke-width: 1.5; stroke-linecap: round; stroke-linejoin: round; }
 .words, .note { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
 .words { margin-top: 10px; font-size: 1.125rem; line-height: 1.6; }
-.photos { display: flex; align-items: flex-start; gap: 8px; margin-top: 12px; }
-.photos:empty { display: none; }
-figure { min-width: 0; }
-img { max-width: 100%; max-height: 440px; border-radius: 8px; }
+.photos { margin-right: -8px; orphans: 1; widows: 1; }
+figure { display: inline-block; margin: 8px 8px 0 0; vertical-align: top; }
+img { max-width: 100%; max-height: 236px; border-radius: 8px; }
+@media screen { article figure:only-child img { max-height: 440px; } }
 .missing { padding: 32px 16px; border: 1px dashed; border-radius: 8px; }
 .things { margin-top: 16px; font-weight: 600; }
 .things svg { max-width: 400px; margin-top: 4px; }
 .thing { margin-top: 8px; font-size: 0.875rem; }
-.thing .photos { margin-top: 4px; }
 .thing img { max-height: 150px; }
 .note { color: var(--muted); font-size: 0.9375rem; font-style: italic; }
 .things, .missing, figcaption, footer { color: var(--muted); font-size: 0.8125rem; }
@@ -62,15 +61,15 @@ footer { margin-top: 40px; text-align: center; }
 @media print {
   :root { color-scheme: light; }
   body { max-width: 150mm; padding: 0; background: none; orphans: 3; widows: 3; }
-  .cover { padding: 12vh 0 0; background: none; color: var(--text); }
+  .cover { padding: 12vh 0 0; background: none; color: var(--text); break-after: page; }
   .cover p { color: var(--muted); }
   .cover .total { color: var(--primary); }
   .wall { max-width: 45vh; }
   nav { display: none; }
-  h2 { margin-top: 0; padding-top: 14mm; break-before: page; }
+  h2:first-child { margin-top: 0; }
   h2, h3, .mood:not(:last-child), .things:not(:last-child) { break-after: avoid; }
-  .short, .photos, .things, .thing { break-inside: avoid; }
+  .things, .thing { break-inside: avoid; }
   .words { font-size: 12pt; }
-  img { max-height: 58mm; }
-  .things, footer { break-before: avoid; }
+  img { max-height: 55mm; }
+  footer { break-before: avoid; }
 }`;
