@@ -52,7 +52,6 @@ export const journal = {
       'An entry is kept as it was before each editing visit and each large cut, on this device, for {{days, number}} days.',
     none: 'There are no earlier versions yet.',
     until: '{{day}}, until {{time}}',
-    dated: 'Dated {{day}}',
     readAll: 'Read it all',
     restore: 'Restore this version',
     restored: 'Restored. What it replaced is now an earlier version.',

@@ -5,7 +5,7 @@ import { ModalDialog } from '@/components/common/ModalDialog';
 import type { Day } from '@/domain/days';
 import { checkForm, dayUpTo, type Problem } from '@/domain/forms';
 import { problemText } from '@/i18n/phrases';
-import { DayField } from '../../shared/fields/DayField';
+import { PastDayField } from '../../shared/fields/PastDayField';
 import { useToday } from '../../shared/hooks/useLiveState';
 
 interface Props {
@@ -33,11 +33,10 @@ export function DayDialog({ day, onChoose, onClose }: Props) {
       onClose={onClose}
       confirm={{ label: t('common.done'), onPress: confirm }}
     >
-      <DayField
+      <PastDayField
         testID="journal-day-field"
         label={t('common.date')}
         value={typed}
-        max={today}
         error={problemText(problem)}
         onChange={(value) => {
           setTyped(value);

@@ -2,8 +2,6 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { EntryEditor } from '@/application/journal/editor.types';
-import { BottomSheet } from '@/components/common/BottomSheet';
-import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
@@ -14,7 +12,7 @@ import { useEditorState } from '../hooks/useEditorState';
 import { dayTitle, moodName } from '../logic/phrases';
 import { DayDialog } from './DayDialog';
 import { MoodFace } from './MoodFace';
-import { MoodPicker } from './MoodPicker';
+import { MoodSheet } from './MoodSheet';
 
 /** The date and the mood. Touching either changes it. */
 export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable: boolean }) {
@@ -30,11 +28,6 @@ export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable
   function choose(which: 'day' | 'mood') {
     Keyboard.dismiss();
     gate('journal', () => setChoosing(which));
-  }
-
-  function setMood(value: number | null) {
-    editor.edit({ mood: value });
-    close();
   }
 
   return (
@@ -67,21 +60,12 @@ export function EntryTitle({ editor, writable }: { editor: EntryEditor; writable
         <DayDialog day={day} onChoose={(value) => editor.edit({ day: value })} onClose={close} />
       )}
       {choosing === 'mood' && (
-        <BottomSheet title={t('journal.mood')} onClose={close}>
-          <MoodPicker
-            testID="journal-mood"
-            label={t('journal.mood')}
-            value={mood}
-            onChange={setMood}
-          />
-          {mood !== null && (
-            <Button
-              variant="outline"
-              label={t('journal.clearMood')}
-              onPress={() => setMood(null)}
-            />
-          )}
-        </BottomSheet>
+        <MoodSheet
+          title={t('journal.mood')}
+          value={mood}
+          onChange={(value) => editor.edit({ mood: value })}
+          onClose={close}
+        />
       )}
     </View>
   );

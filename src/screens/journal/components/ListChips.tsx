@@ -6,7 +6,8 @@ import { formatDay } from '@/i18n/format';
 import { useStackNavigation } from '../../routes';
 import { moodName } from '../logic/phrases';
 import { DeletedChip } from './DeletedChip';
-import { MoodDialog } from './MoodDialog';
+import { MoodSheet } from './MoodSheet';
+import { MoodTrend } from './MoodTrend';
 
 interface Props {
   mood: number | null;
@@ -61,7 +62,14 @@ export function ListChips({ mood, upTo, onMood, onNewest, onWrite }: Props) {
       />
       <DeletedChip />
       {choosing && (
-        <MoodDialog filter={mood} onFilter={onMood} onClose={() => setChoosing(false)} />
+        <MoodSheet
+          title={t('journal.moodFilter')}
+          value={mood}
+          onChange={onMood}
+          onClose={() => setChoosing(false)}
+        >
+          <MoodTrend />
+        </MoodSheet>
       )}
     </Chips>
   );

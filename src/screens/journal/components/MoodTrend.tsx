@@ -1,15 +1,25 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import { Heading } from '@/components/common/Heading';
+import { useColumn } from '@/components/layout/useColumn';
 import { useColors } from '@/theme';
+import { useRead } from '../../shared/hooks/useRead';
 import { moodName } from '../logic/phrases';
 
+const MOST_MOODS = 14;
 const HEIGHT = 48;
 const INSET = 5;
 
-/** Two or more moods as a line, oldest first, about a dashed "Okay". */
-export function MoodTrend({ moods, width }: { moods: readonly number[]; width: number }) {
+/** The latest moods as a line, oldest first, about a dashed "Okay". */
+export function MoodTrend() {
   const colors = useColors();
+  const width = useColumn().innerWidth;
+  const { data: moods = [] } = useRead(['journal', 'moods'], ({ journal }) =>
+    journal.moods(MOST_MOODS),
+  );
+  if (moods.length < 2) return null;
+
   const points = moods.map((mood, index) => [
     INSET + (index * (width - 2 * INSET)) / (moods.length - 1),
     INSET + ((5 - mood) * (HEIGHT - 2 * INSET)) / 4,
@@ -22,6 +32,7 @@ export function MoodTrend({ moods, width }: { moods: readonly number[]; width: n
       testID="journal-trend"
       aria-label={t('journal.trendLabel', { moods: moods.map(moodName).join(', ') })}
     >
+      <Heading inCard title={t('journal.trend', { count: moods.length })} />
       <Svg width={width} height={HEIGHT}>
         <Line
           x2={width}

@@ -24,43 +24,32 @@ interface Props {
   addingPhotos: boolean;
 }
 
-function Status({ editor, addingPhotos }: Props) {
+/** Whether the entry is saved, and how near the limit it is. */
+export function SaveLine({ editor, addingPhotos }: Props) {
   const status = useEditorState(editor, (state) =>
     addingPhotos && state.status !== 'failed' ? 'saving' : state.status,
   );
+  const length = useEditorState(editor, (state) => Math.max(COUNT_FROM - 1, state.length));
   const [icon, tone] = MARKS[status];
   return (
-    <View style={styles.status}>
-      <Icon name={icon} size={16} tone={tone} />
-      <Typography testID="journal-status" kind="caption" tone={tone} style={styles.texts}>
-        {t(`journal.status.${status}`)}
-      </Typography>
-    </View>
-  );
-}
-
-function Counter({ editor }: { editor: EntryEditor }) {
-  const length = useEditorState(editor, (state) => Math.max(COUNT_FROM - 1, state.length));
-  if (length < COUNT_FROM) return null;
-  return (
-    <Typography
-      testID="journal-counter"
-      kind="captionStrong"
-      tone={length > limit ? 'danger' : 'muted'}
-      accessibilityLabel={t('journal.counterLabel', { length, limit })}
-      style={styles.counter}
-    >
-      {t('journal.counter', { length, limit })}
-    </Typography>
-  );
-}
-
-/** Whether the entry is saved, and how near the limit it is. */
-export function SaveLine({ editor, addingPhotos }: Props) {
-  return (
     <View style={styles.line}>
-      <Status editor={editor} addingPhotos={addingPhotos} />
-      <Counter editor={editor} />
+      <View style={styles.status}>
+        <Icon name={icon} size={16} tone={tone} />
+        <Typography testID="journal-status" kind="caption" tone={tone} style={styles.texts}>
+          {t(`journal.status.${status}`)}
+        </Typography>
+      </View>
+      {length >= COUNT_FROM && (
+        <Typography
+          testID="journal-counter"
+          kind="captionStrong"
+          tone={length > limit ? 'danger' : 'muted'}
+          accessibilityLabel={t('journal.counterLabel', { length, limit })}
+          style={styles.counter}
+        >
+          {t('journal.counter', { length, limit })}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { hasText } from '@/domain/journal/content';
 import { excerptOf } from '@/domain/journal/search';
 import type { Version } from '@/domain/journal/versions';
 import { DELETED_KEPT_DAYS } from '@/domain/recentlyDeleted';
-import { formatDay, formatTime } from '@/i18n/format';
+import { formatTime } from '@/i18n/format';
 import { dayName } from '@/i18n/phrases';
 import { space } from '@/theme';
 import { useApp } from '../../shared/hooks/useApp';
@@ -21,12 +21,11 @@ import { useCalendar, useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { useEditorState } from '../hooks/useEditorState';
 import { OWN_DIRECTION } from '../logic/direction';
-import { moodName } from '../logic/phrases';
 import { RowPhotos } from './RowPhotos';
 
 function VersionCard({ version, onRestore }: { version: Version; onRestore?(): void }) {
   const calendar = useCalendar();
-  const { keptAt, day, mood, text, photos } = version;
+  const { keptAt, text, photos } = version;
   const keptOn = dayName(calendar.dayOf(keptAt), useToday());
   const opening = excerptOf(text, []).after;
   const [whole, setWhole] = useState(!opening.endsWith('…'));
@@ -34,10 +33,6 @@ function VersionCard({ version, onRestore }: { version: Version; onRestore?(): v
     <Card testID="journal-version" style={styles.card}>
       <Typography kind="label">
         {t('journal.versions.until', { day: keptOn, time: formatTime(keptAt, calendar) })}
-      </Typography>
-      <Typography kind="caption" tone="muted">
-        {t('journal.versions.dated', { day: formatDay(day) })}
-        {mood !== null && ` · ${moodName(mood)}`}
       </Typography>
       {photos.length > 0 && <RowPhotos photos={photos.map((name) => ({ name }))} />}
       {hasText(version) && (
