@@ -29,7 +29,7 @@ function folder(name) {
 const holdPickers = () => addEventListener('cancel', (event) => event.stopPropagation(), true);
 
 /** Quits Firefox, starts it on this profile and opens the app. */
-async function start(profile) {
+async function start(profile, path = '/') {
   if (browser?.connected) await browser.close();
   browser = await launch({
     browser: 'firefox',
@@ -39,6 +39,8 @@ async function start(profile) {
     defaultViewport: { width: 390, height: 844 },
     extraPrefsFirefox: {
       'intl.accept_languages': 'en-US',
+      // As in Safari and in older Firefox.
+      'layout.css.field-sizing.enabled': false,
       'browser.download.folderList': 2,
       'browser.download.dir': downloads,
     },
@@ -46,7 +48,7 @@ async function start(profile) {
   const page = await browser.newPage();
   page.on('pageerror', (error) => errors.push(error.message));
   await page.evaluateOnNewDocument(holdPickers);
-  await page.goto(url);
+  await page.goto(new URL(path, url).href);
   return page;
 }
 
@@ -100,5 +102,34 @@ test('taps outlast a restart, and their backup restores in another profile', asy
   await page.goto(url);
   await expectText(page, 'total-all', '4');
   await page.waitForSelector(`${byId('latest-row')} ::-p-text(Café jug)`);
+  assert.deepEqual(errors, []);
+});
+
+test('a journal entry is as tall as its words, where the browser does not size it', async () => {
+  const page = await start('journal', '/upgrade');
+  assert.equal(await page.evaluate(() => CSS.supports('field-sizing', 'content')), false);
+  await press(page, 'upgrade-buy');
+  await page.waitForSelector(byId('upgrade-buy'), { hidden: true });
+  // Firefox reports a font that leaving the page cut short as an error.
+  await page.waitForFunction(() => document.fonts.status === 'loaded');
+  await page.goto(new URL(`/journal/entry?text=${'A+bus+ticket.+'.repeat(150)}`, url).href);
+  const field = await page.waitForSelector(byId('journal-text'));
+  async function fittedHeight() {
+    await page.waitForFunction((area) => area.scrollHeight === area.clientHeight, {}, field);
+    return field.evaluate((area) => area.clientHeight);
+  }
+
+  const opened = await fittedHeight();
+  await page.setViewport({ width: 320, height: 568 });
+  const narrow = await fittedHeight();
+  assert.ok(narrow > opened);
+  await field.evaluate((area) => area.setSelectionRange(area.value.length, area.value.length));
+  await field.type('\n\nMore');
+  assert.ok((await fittedHeight()) > narrow);
+  const { y, height } = await field.boundingBox();
+  assert.ok(y + height > 0 && y + height < 568, 'The line being written is in view');
+  await field.evaluate((area) => area.select());
+  await field.type('Short');
+  assert.ok((await fittedHeight()) < 100);
   assert.deepEqual(errors, []);
 });

@@ -4,7 +4,7 @@ import type { EntryEditor } from '@/application/journal/editor.types';
 
 /** For a browser without `field-sizing`. The margin holds the page's scroll while the box is measured. */
 function fitHeight(area: HTMLTextAreaElement) {
-  if (CSS.supports('field-sizing', 'content')) return;
+  if (CSS.supports('field-sizing', 'content') || area.offsetWidth === 0) return;
   Object.assign(area.style, { marginBottom: area.style.height, height: '0' });
   Object.assign(area.style, { height: `${area.scrollHeight}px`, marginBottom: '' });
 }
@@ -17,10 +17,15 @@ function follow({ state }: EntryEditor, area: HTMLTextAreaElement) {
   }
   show();
   const stop = state.subscribe((now, before) => now.content !== before.content && show());
-  addEventListener('resize', show);
+  // Lines also break anew when the field's width changes, even while hidden, and when its font arrives.
+  const refit = () => void requestAnimationFrame(() => fitHeight(area));
+  const resizing = new ResizeObserver(refit);
+  resizing.observe(area);
+  document.fonts.addEventListener('loadingdone', refit);
   return () => {
     stop();
-    removeEventListener('resize', show);
+    resizing.disconnect();
+    document.fonts.removeEventListener('loadingdone', refit);
   };
 }
 
