@@ -6,7 +6,6 @@ import {
   isBlank,
   sameContent,
   storable,
-  type EntryContent,
 } from '@/domain/journal/content';
 import { editsOnlyPhotos, followEntry } from '@/domain/journal/draft';
 import { splitText } from '@/domain/journal/split';
