@@ -88,6 +88,7 @@ const ARGUMENTS = {
   changes: fields({ outcome: sortable.outcome }),
   criteria: some('item', (ids) => ({ ids })),
   details: fields({ ...sortable, name: text, quantity: count }, []),
+  categoryId: plain(fc.constantFrom(KITCHEN, 'category-books')),
   done: plain(fc.boolean()),
   draft: fields({ name: text, color: fc.constant('#C8506E') }),
   earlier: fc.constant(({ run }) => run.find(({ type }) => type === 'categoryAttack')),

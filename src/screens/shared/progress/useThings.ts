@@ -34,6 +34,12 @@ export function useTiling(things: Things | null | undefined): Tiling {
 
 /** One of Home's hundreds, with the colours of its filled tiles. */
 export function useSheet(number: number) {
-  const { data } = useThings({ period: 'all', number });
-  return { data, colors: useTiling(data).colors };
+  const today = useToday();
+  const colorOf = useTileColor();
+  // Without the period's figures, so that later taps do not draw a finished sheet again.
+  const { data } = useRead(['sheet', number, today], async (tables) => {
+    const sheet = await readSelection(tables, { period: 'all', number }, today);
+    return { tiles: sheet.tiles, dates: sheet.dates, fromStart: sheet.fromStart };
+  });
+  return { data, colors: data?.tiles.map((categoryId) => colorOf({ categoryId })) ?? [] };
 }
