@@ -1,5 +1,5 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createRest } from '@/domain/rest';
+import { createStore } from 'zustand/vanilla';
+import { createRest, wait } from '@/domain/rest';
 import { planImport } from '@/domain/spreadsheet/plan';
 import type { Answers, Plan } from '@/domain/spreadsheet/plan.types';
 import { withAnswers } from '@/domain/spreadsheet/questions';
@@ -8,7 +8,7 @@ import type { Pause } from '@/domain/spreadsheet/worksheet';
 import type { FileExchange } from '@/services/types/fileExchange';
 import type { PastImport } from '@/services/types/queries/imports';
 import type { App } from '../app';
-import { createTask, type Task, type TaskKind } from '../transfer/task';
+import { createTask, type TaskKind } from '../transfer/task';
 import { applyPlan } from './applyPlan';
 import { destinationOf, deviceLocale } from './destination';
 import { takeBack } from './takeBack';
@@ -27,20 +27,13 @@ export interface Preview {
   plan: Plan;
 }
 
-/** Importing a spreadsheet. No command rejects: each ends in the task's status. */
-export interface Importer {
-  task: Omit<Task<ImportResult>, 'run'>;
-  preview: StoreApi<Preview | null>;
-  /** Opens the file picker and reads the file, without changing anything. */
-  choose(onPicked?: () => void): Promise<void>;
-  answer(changes: Answers): Promise<void>;
-  confirm(): Promise<void>;
-  /** Drops the preview, or the file being read. An import that has begun carries on. */
-  discard(): void;
-  takeBack(past: PastImport): Promise<void>;
-}
+export type Importer = ReturnType<typeof createImporter>;
 
-export function createImporter(app: App, files: FileExchange, locale = deviceLocale): Importer {
+/** Parsing holds the screen, so a file this large first lets it open and say that it is reading. */
+const LARGE_FILE = { bytes: 100_000, waitMs: 400 };
+
+/** Importing a spreadsheet. No command rejects: each ends in the task's status. */
+export function createImporter(app: App, files: FileExchange, locale = deviceLocale) {
   const task = createTask<ImportResult>();
   const preview = createStore<Preview | null>(() => null);
   const show = (next: Preview | null) => preview.setState(() => next, true);
@@ -59,7 +52,8 @@ export function createImporter(app: App, files: FileExchange, locale = deviceLoc
     task,
     preview,
 
-    async choose(onPicked) {
+    /** Opens the file picker and reads the file, without changing anything. */
+    async choose(onPicked?: () => void) {
       if (phase() === 'working') return onPicked?.();
       const picking = files.pick();
       if ((await picking.catch(() => {})) === null) return;
@@ -67,6 +61,7 @@ export function createImporter(app: App, files: FileExchange, locale = deviceLoc
       await run('reading', async (pause) => {
         show(null);
         const file = (await picking)!;
+        if (file.size > LARGE_FILE.bytes) await wait(LARGE_FILE.waitMs);
         const spreadsheet = await readSpreadsheet(file, locale()).finally(() => file.close());
         const plan = await planImport(spreadsheet, {}, destinationOf(app), pause);
         await pause(1);
@@ -75,23 +70,17 @@ export function createImporter(app: App, files: FileExchange, locale = deviceLoc
       });
     },
 
-    async answer(changes) {
+    async answer(changes: Answers) {
       const shown = preview.getState();
       if (!shown) return;
       // What was said about one sheet's cells does not hold for another's.
-      show({
-        ...shown,
-        answers: withAnswers('worksheet' in changes ? {} : shown.answers, changes),
-      });
+      const earlier = 'worksheet' in changes ? {} : shown.answers;
+      show({ ...shown, answers: withAnswers(earlier, changes) });
       await run('reading', async (pause) => {
         // An answer given meanwhile finds the task busy, and is picked up here.
         for (let asked = preview.getState(); asked; asked = preview.getState()) {
-          const plan = await planImport(
-            asked.spreadsheet,
-            asked.answers,
-            destinationOf(app),
-            pause,
-          );
+          const { spreadsheet, answers } = asked;
+          const plan = await planImport(spreadsheet, answers, destinationOf(app), pause);
           if (preview.getState() !== asked) continue;
           show({ ...asked, plan });
           break;
@@ -110,6 +99,7 @@ export function createImporter(app: App, files: FileExchange, locale = deviceLoc
       });
     },
 
+    /** Drops the preview, or the file being read. An import that has begun carries on. */
     discard() {
       const status = task.status.getState();
       if (status.phase === 'working' && status.kind === 'reading') task.stop();
@@ -117,7 +107,7 @@ export function createImporter(app: App, files: FileExchange, locale = deviceLoc
       show(null);
     },
 
-    takeBack: (past) =>
+    takeBack: (past: PastImport) =>
       run('takingBack', async (pause) => {
         const staying = await takeBack(app, past, pause).finally(app.showWrites);
         return { phase: 'takenBack', fileName: past.fileName, staying };

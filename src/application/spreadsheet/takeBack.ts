@@ -1,7 +1,7 @@
 import { erasure } from '@/domain/items';
 import { EARLIER_IMPORT, importsOf, isOnlyImported, isTakenBack } from '@/domain/merge/imports';
 import type { Item, StartingCount } from '@/domain/records';
-import { reversal } from '@/domain/reversal';
+import { isBlankTombstone, reversal } from '@/domain/reversal';
 import type { Pause } from '@/domain/spreadsheet/worksheet';
 import type { ImportBatch, PastImport } from '@/services/types/queries/imports';
 import type { Tables } from '@/services/types/store';
@@ -24,25 +24,17 @@ async function undoBatch(tables: Tables, { kind, log }: ImportBatch, now: number
     await reviseRecords(tables, kind, unused, () => ({ deleted: true }), now);
     return 0;
   }
-  // Stamped just after the record itself, so that this wins over nothing else on any device.
-  const versions = new Map(updated.map((pair) => [pair[0].id, pair]));
-  const revert = (record: Item | StartingCount) =>
-    reversal(kind, [...versions.get(record.id)!, record], now);
-  await reviseRecords(
-    tables,
-    kind,
-    [...versions.keys()],
-    (one) => (isTakenBack(one) ? {} : revert(one)),
-    0,
-  );
+  const updates = new Map(updated.map((pair) => [pair[0].id, pair]));
   let staying = 0;
-  function remove(record: Item | StartingCount) {
-    const changes = withoutImport(record, key);
+  const undo = (record: Item | StartingCount) => {
+    const [update, changes] = [updates.get(record.id), withoutImport(record, key)];
+    if (update && !isBlankTombstone(kind, record)) return { ...reversal(kind, [...update, record], now), ...changes };
     if (!record.deleted && !('deleted' in changes))
       staying += 'count' in record ? record.count : record.quantity;
     return changes;
-  }
-  await reviseRecords(tables, kind, added, remove, 0);
+  };
+  // Stamped just after the record itself, so that this wins over nothing else on any device.
+  await reviseRecords(tables, kind, [...added, ...updates.keys()], undo, 0);
   return staying;
 }
 

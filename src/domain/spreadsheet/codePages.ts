@@ -17,7 +17,7 @@ const CODE_PAGES = {
   gbk: /^zh\b/,
 };
 const WESTERN = 'windows-1252';
-const SAMPLE_CELLS = 20;
+const SAMPLE_BYTES = 4000;
 /** Not worth offering: a control character, or another script in a Latin word. */
 const GARBLED =
   /[\x80-\x9f\ufffd]|[a-z][\u0370-\u0e7f\u3000-\uffff]|[\u0370-\u0e7f\u3000-\uffff][a-z]/;
@@ -30,18 +30,14 @@ export const decodeText = (bytes: Uint8Array, codePage = 'utf-8') =>
 export function readingsOf(bytes: Uint8Array, locale: string) {
   if (!decodeText(bytes).includes('\ufffd')) return [];
   const [own = WESTERN] = Object.entries(CODE_PAGES).find(([, users]) => users.test(locale)) ?? [];
-  const read = (cell: string) =>
+  const read = (cell: Uint8Array) =>
     [own, WESTERN, ...Object.keys(CODE_PAGES), 'macintosh', 'utf-8']
-      .map((value) => ({ value, text: decodeText(isomorphicEncode(cell), value) }))
+      .map((value) => ({ value, text: decodeText(cell, value) }))
       .filter(({ text }, index, all) => all.findIndex((one) => one.text === text) === index)
       .filter(({ value, text }) => value === own || !GARBLED.test(text));
-  const cells = isomorphicDecode(bytes)
-    .split(/[\t\r\n",;]+/)
-    .filter((cell) => /[\x80-\xff]/.test(cell));
-  return (
-    cells
-      .slice(0, SAMPLE_CELLS)
-      .map(read)
-      .sort((a, b) => b.length - a.length)[0] ?? []
-  );
+  const isAccent = (byte: number) => byte > 0x7f;
+  const start = Math.max(0, bytes.findIndex(isAccent) - SAMPLE_BYTES / 2);
+  const cells = isomorphicDecode(bytes.subarray(start, start + SAMPLE_BYTES)).split(/[\t\r\n",;]/);
+  const accented = cells.map(isomorphicEncode).filter((cell) => cell.some(isAccent));
+  return accented.map(read).sort((a, b) => b.length - a.length)[0] ?? [];
 }

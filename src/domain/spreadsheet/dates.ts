@@ -3,12 +3,14 @@ import { withWesternDigits } from '../numbers';
 import { foldForSearch } from '../text';
 import { MONTHS } from './words';
 
-const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const TIME = /(?:^|t|,?\s+(?:at\s+)?)\d{1,2}(?::\d\d|\s*[ap]m).*$/i;
 /** Spreadsheets store a date as the number of days since this one. */
 const SERIAL_START = '1899-12-30';
+/** Stands in for a missing year, since every day of the calendar is in it. */
+const LEAP_YEAR = '2000';
 
 /** A date's numbers as written, with the month apart when it is a name. */
 interface Parts {
@@ -45,15 +47,13 @@ function dayFrom(year = '', month = '', date = ''): Day | null {
   return isDay(day) ? day : null;
 }
 
-/** The day that a cell names under each order. `year` stands in where it has none. */
-export interface Readings extends Record<DateOrder, Day | null> {
-  lacksYear: boolean;
-}
+/** The day that a cell names under each order. */
+export type Readings = Record<DateOrder, Day | null> & { lacksYear: boolean };
 
-export function readDate(cell: string, year: number): Readings {
+export function readDate(cell: string): Readings {
   const { numbers = [], month, dashes } = partsOf(cell) ?? {};
   const lacksYear = numbers.length === (month ? 1 : 2);
-  const [first = '', second, third = `${year}`] = numbers;
+  const [first = '', second, third = LEAP_YEAR] = numbers;
   const always = (day: Day | null) => ({
     dayFirst: day,
     monthFirst: day,
@@ -71,36 +71,6 @@ export function readDate(cell: string, year: number): Readings {
   };
 }
 
-/** Stands in for a missing year, since every day of the calendar is in it. */
-export const LEAP_YEAR = 2000;
-const isReadable = (readings: Readings) => DATE_ORDERS.some((order) => readings[order]);
+export const isReadable = (readings: Readings) => DATE_ORDERS.some((order) => readings[order]);
 
-export const looksLikeDate = (cell: string) => isReadable(readDate(cell, LEAP_YEAR));
-
-/** Asked when the file does not settle the order of day and month. */
-interface OrderQuestion {
-  example: string;
-  /** What the example is under each order. Null when it is no date that way. */
-  choices: { value: DateOrder; day: Day | null; lacksYear: boolean }[];
-}
-
-/** The one order that reads every date of a file, or the question that settles it. */
-export function settleOrder(dates: ReadonlyMap<string, Readings>): DateOrder | OrderQuestion {
-  const readable = [...dates].filter(([, readings]) => isReadable(readings));
-  const fitsAll = DATE_ORDERS.filter((order) => readable.every(([, days]) => days[order]));
-  const orders = fitsAll.length
-    ? fitsAll
-    : DATE_ORDERS.filter((order) => order !== 'yearFirst' || readable.some(needsYearFirst));
-  const [first = 'dayFirst'] = orders;
-  const differing = readable.filter(([, days]) => orders.some((one) => days[one] !== days[first]));
-  const shown = differing.find(([, days]) => orders.every((one) => days[one])) ?? differing[0];
-  if (!shown) return first;
-  const [example, days] = shown;
-  return {
-    example,
-    choices: orders.map((order) => ({ value: order, day: days[order], lacksYear: days.lacksYear })),
-  };
-}
-
-const needsYearFirst = ([, { dayFirst, monthFirst }]: [string, Readings]) =>
-  !dayFirst && !monthFirst;
+export const looksLikeDate = (cell: string) => isReadable(readDate(cell));

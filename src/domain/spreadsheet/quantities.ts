@@ -9,7 +9,7 @@ const PATTERNS = {
   ',': /^(\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,0*)?$/,
 };
 
-const figureOf = (cell: string) =>
+export const figureOf = (cell: string) =>
   withWesternDigits(cell)
     .replace(AROUND, '')
     .replace(/(\d)[\s'’٬](?=\d{3}(\D|$))/g, '$1');
@@ -17,10 +17,6 @@ const figureOf = (cell: string) =>
 /** Null unless the cell is a whole number of zero or more. */
 export function readQuantity(cell: string, decimal: DecimalMark): number | null {
   const figure = figureOf(cell);
-  if (/^\d+([.,]\d+)?e\+?\d\d?$/i.test(figure)) {
-    const value = Number(figure.replace(',', '.'));
-    return Number.isInteger(value) ? value : null;
-  }
   const other = decimal === '.' ? ',' : '.';
   // The file's mark matters only where the cell can be read both ways, as "1.200" can.
   const mark = /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure) || PATTERNS[decimal].test(figure);
@@ -30,17 +26,3 @@ export function readQuantity(cell: string, decimal: DecimalMark): number | null 
 
 export const isQuantity = (cell: string) =>
   readQuantity(cell, '.') !== null || readQuantity(cell, ',') !== null;
-
-/**
- * The decimal mark that a column shows. "1,200" alone is read as in English. "1.200" alone could
- * be either, and is returned as the example to ask about.
- */
-export function settleDecimal(cells: Iterable<string>): DecimalMark | { example: string } {
-  const marked = [...cells].filter((cell) => /[.,]/.test(cell));
-  const find = (pattern: RegExp) => marked.find((cell) => pattern.test(figureOf(cell)));
-  const point = find(/\.(\d\d?|\d{4,})$|,\d{3}[.,]\d|^0\./);
-  const comma = find(/,(\d\d?|\d{4,})$|\.\d{3}[.,]\d|^0,/);
-  if (!point !== !comma) return point ? '.' : ',';
-  const example = find(/^[1-9]\d{0,2}\.\d{3}$/) ?? (comma && find(/^[1-9]\d{0,2},\d{3}$/));
-  return example ? { example } : '.';
-}

@@ -35,18 +35,16 @@ function quoteWhole(text: string, delimiter: string) {
 
 export function readCsv(text: string): Worksheet {
   const dialect = dialectOf(text);
-  const { data, errors, meta } = Papa.parse<string[]>(
-    quoteWhole(text.trimEnd(), dialect.delimiter),
-    {
-      ...dialect,
-      preview: MOST_LINES,
-      transform: (cell) => cell.trim(),
+  const rows: string[][] = [];
+  let filled = 0;
+  Papa.parse<string[]>(quoteWhole(text.trimEnd(), dialect.delimiter), {
+    ...dialect,
+    step({ data, errors }) {
+      if (errors[0]) refuseSpreadsheet({ code: 'openQuote', row: rows.length + 1 });
+      rows.push(data.map((cell) => cell.trim()));
+      if (isFilled(rows.at(-1)!)) filled++;
+      checkLimit('rows', rows.length > MOST_LINES ? Infinity : filled - HEADING_SEARCH_ROWS);
     },
-  );
-  if (errors[0]) refuseSpreadsheet({ code: 'openQuote', row: (errors[0].row ?? 0) + 1 });
-  checkLimit(
-    'rows',
-    meta.truncated ? Infinity : data.filter(isFilled).length - HEADING_SEARCH_ROWS,
-  );
-  return { name: '', rows: data };
+  });
+  return { name: '', rows };
 }

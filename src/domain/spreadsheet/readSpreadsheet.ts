@@ -1,4 +1,5 @@
 import { filetypeinfo } from 'magic-bytes.js';
+import memoizeOne from 'memoize-one';
 import { isManifest } from '../transfer/backupFormat';
 import type { ByteSource } from '../transfer/bytes';
 import { RefusedBackup } from '../transfer/refusal';
@@ -56,10 +57,8 @@ export async function readSpreadsheet(source: ByteSource, locale: string): Promi
   if (!binary && !MARKUP.test(text) && !NEVER_TEXT.some(named)) {
     checkLimit('bytes', source.size);
     const bytes = await source.read(0, source.size);
-    return {
-      readings: readingsOf(bytes, locale),
-      worksheets: (codePage) => withContent([readCsv(decodeText(bytes, codePage))]),
-    };
+    const read = (codePage?: string) => withContent([readCsv(decodeText(bytes, codePage))]);
+    return { readings: readingsOf(bytes, locale), worksheets: memoizeOne(read) };
   }
 
   if (named('zip')) return readArchive(source);
