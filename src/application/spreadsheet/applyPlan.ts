@@ -1,8 +1,7 @@
 import type { Label } from '@/domain/catalog';
-import type { Day } from '@/domain/days';
 import { DEFAULT_DETAILS, isErased, thingsIn } from '@/domain/items';
 import { freshColor, type LabelKind, labelsOf } from '@/domain/labelForm';
-import { importStamp, isTakenBack } from '@/domain/merge/imports';
+import { importsOf, importStamp, isTakenBack } from '@/domain/merge/imports';
 import { isSame } from '@/domain/merge/order';
 import { type Changes, type Item, nextStamp, type RecordOf, revise } from '@/domain/records';
 import { hashOf, piecesOf } from '@/domain/spreadsheet/ids';
@@ -58,17 +57,16 @@ async function writeBatch<K extends 'item' | 'startingCount'>(
   const stored = new Map((await records.get(kind, ids)).map((record) => [record.id, record]));
   const added: RecordOf<K>[] = [];
   const updated: [RecordOf<K>, RecordOf<K>][] = [];
-  for (const { id, fresh, changes = {} } of writes) {
+  for (const { id, fresh, changes } of writes) {
     const here = stored.get(id);
+    // An update counts as bringing the record, which then outlasts the import that added it.
+    const brought = { imports: { ...(here && importsOf(here)), [key]: true } };
     if (here && !isTakenBack(here)) {
-      const revised = revise(here, changes, stamp);
+      const revised = changes && revise<RecordOf<K>>(here, { ...changes, ...brought }, stamp);
       if (revised) updated.push([here, revised]);
     } else if (fresh) {
-      const [updatedAt, imports] = [
-        nextStamp(here?.updatedAt ?? 0, stamp),
-        { ...here?.imports, [key]: true },
-      ];
-      added.push({ ...fresh, id, updatedAt, imports } as RecordOf<K>);
+      const updatedAt = nextStamp(here?.updatedAt ?? 0, stamp);
+      added.push({ ...fresh, ...brought, id, updatedAt } as RecordOf<K>);
     }
   }
   await records.put(kind, [...added, ...updated.map(([, after]) => after)], 'unsent', 'elsewhere');
@@ -101,12 +99,10 @@ export async function applyPlan(app: App, fileName: string, plan: Plan, pause: P
   });
   const run = { importId, key: hashOf(app.newId()), stamp: importStamp(now) };
 
-  const noons = new Map<Day, number>();
   function writesOf({ thing, replaced = [] }: ThingRow): Write<Item>[] {
     const { day, name, outcome, note, waiting, givenTo, exported } = thing;
     if (!day) return [];
-    const noon = noons.get(day) ?? Math.min(app.calendar.noonOf(day), now);
-    noons.set(day, noon);
+    const noon = Math.min(app.calendar.noonOf(day), now);
     const details = {
       ...{
         name,

@@ -28,7 +28,8 @@ async function undoBatch(tables: Tables, { kind, log }: ImportBatch, now: number
   let staying = 0;
   const undo = (record: Item | StartingCount) => {
     const [update, changes] = [updates.get(record.id), withoutImport(record, key)];
-    if (update && !isBlankTombstone(kind, record)) return { ...reversal(kind, [...update, record], now), ...changes };
+    if (update && !isBlankTombstone(kind, record))
+      return { ...reversal(kind, [...update, record], now), ...changes };
     if (!record.deleted && !('deleted' in changes))
       staying += 'count' in record ? record.count : record.quantity;
     return changes;

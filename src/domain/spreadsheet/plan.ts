@@ -47,10 +47,8 @@ function decide(rows: readonly Row[], answers: Answers, ask: Ask) {
 function summarise(plan: Plan) {
   const rows = includedRows(plan.rows);
   const things = rows.map(({ thing }) => thing);
-  checkLimit(
-    'items',
-    things.reduce((sum, one) => sum + Math.ceil(one.quantity / LIMITS.quantity), 0),
-  );
+  const items = things.reduce((sum, one) => sum + Math.ceil(one.quantity / LIMITS.quantity), 0);
+  checkLimit('items', items);
   plan.things = thingsIn(things);
   plan.replaced = thingsIn(rows.flatMap((row) => row.replaced ?? []).filter((one) => !one.deleted));
   const days = [...new Set(things.flatMap(({ day }) => day ?? []))].sort();
@@ -76,9 +74,12 @@ export async function planImport(
     ...{ things: 0, replaced: 0, newLabels: noLabels, inNotes: noLabels, memory: { ...memory } },
   };
   let answers = given;
+  const asked = new Set<string>();
   const ask: Ask = (question) => {
+    const key = `${question.topic} ${question.part}`;
     const answer = answerTo(question, answers) ?? question.answer;
-    plan.questions.push({ ...question, answer });
+    if (!asked.has(key)) plan.questions.push({ ...question, answer });
+    asked.add(key);
     return answer ?? question.suggestion;
   };
   const isOpen = () => plan.questions.some((one) => (one.answer ?? one.suggestion) === undefined);
@@ -101,11 +102,8 @@ export async function planImport(
 
   await pause(0.1);
   const lines = tables.flatMap(linesOf);
-  const spellings = settleSpellings(
-    lines.filter(({ apart }) => !apart),
-    today,
-    ask,
-  );
+  const inTables = lines.filter(({ apart }) => !apart);
+  const spellings = settleSpellings(inTables, today, ask);
   if (isOpen()) return plan;
   const readers = new Map(
     tables.map((table) => [table, createRowReader(table, spellings, destination)]),
@@ -130,10 +128,8 @@ export async function planImport(
   for (const row of matched) if (remarksInFile.get(row)) row.key += ' again';
   decide(matched, answers, ask);
 
-  const { label, ...labels } = createLabelling(
-    destination,
-    tables.some((one) => one.ownExport),
-  );
+  const ownExport = tables.some((table) => table.ownExport);
+  const { label, ...labels } = createLabelling(destination, ownExport);
   await eachInTurn(includedRows(rows), stage(pause, 0.9, 1), (row) => {
     if (!row.thing.day) return;
     label(row.thing);

@@ -69,9 +69,7 @@ export const ASKED_REMARKS = [
 export type Remark =
   | (typeof ASKED_REMARKS)[number]
   | ('badDate' | 'futureDate' | 'badQuantity' | 'hugeQuantity' | 'zero' | 'nothing' | 'longNote')
-  | (
-      'title' | 'headings' | 'extraCells' | 'total' | 'kept' | 'unticked' | 'changed' | 'bareFigure'
-    );
+  | ('title' | 'headings' | 'extraCells' | 'total' | 'kept' | 'changed' | 'bareFigure');
 
 /** What a row says. Its category and tags are names, since some do not exist yet. */
 export interface Thing extends Pick<Item, 'waiting' | 'soldFor' | 'givenTo'> {

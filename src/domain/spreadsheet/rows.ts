@@ -9,7 +9,7 @@ import type { Spellings } from './spellings';
 import { cellOf, columnsOf, type Line, type Table, textOf } from './table';
 import { createTotalsCheck } from './totals';
 import { readWhereabouts } from './whereabouts';
-import { readOutcome, wordKey } from './words';
+import { readOutcome } from './words';
 
 /** A larger figure in one row is a mistake, such as a bar code. */
 export const LARGEST_QUANTITY = 100_000;
@@ -78,7 +78,7 @@ export function createRowReader(table: Table, spellings: Spellings, destination:
   }
 
   function doubtAbout(line: Line, dated: boolean, counted: boolean): Remark | undefined {
-    if (hasTicks && spellings.unticked.has(wordKey(cellOf(line, 'only')))) return 'unticked';
+    if (hasTicks && spellings.unticked.has(cellOf(line, 'only'))) return 'kept';
     if (outcomeOf(line)?.meaning === 'leaveOut') return 'kept';
     if (table.hidden?.has(line.index)) return 'hidden';
     if (cellOf(line, 'name')) return undefined;

@@ -14,14 +14,8 @@ function tableOf(worksheet: Worksheet) {
   const keys = headings.map(wordKey);
   // The text of the app's own export is read exactly.
   const ownExport = CSV_HEADINGS.every((heading) => keys.includes(heading));
-  return {
-    ...worksheet,
-    headingRow,
-    headings,
-    columns,
-    ownExport,
-    doubtful: suggestRoles(columns),
-  };
+  const doubtful = suggestRoles(columns);
+  return { ...worksheet, headingRow, headings, columns, ownExport, doubtful };
 }
 
 export type Table = ReturnType<typeof tableOf>;

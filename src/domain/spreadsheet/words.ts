@@ -100,7 +100,7 @@ export const UNTICKED = oneOf('(?:) false no n 0 not.* todo pending planned keep
 const PERIOD = `${anyOf(`grand sub running overall daily week month year jan feb mar apr may jun jul
   aug sep oct nov dec`)}[a-z]{0,6}`;
 const OF_WHAT = `${anyOf(`${THINGS} ${COUNTED} count qty number of for sofar todate`)}*`;
-const TOTAL = anyOf('totals? subtotals? sum summe gesamt totaal totale');
+const TOTAL = anyOf('totals? subtotals? sum altogether summe gesamt totaal totale');
 /** Says "total", and nothing that could name a thing. */
 export const TOTAL_LABEL = oneOf(
   `(?:${PERIOD}|${OF_WHAT})\\d*${TOTAL}${OF_WHAT}(?:${PERIOD})?\\d*`,

@@ -30,10 +30,8 @@ export const spreadsheet = {
     leftOut_other: '{{count, number}} rows are left out.',
     newCategories: 'New categories: {{list}}.',
     newTags: 'New tags: {{list}}.',
-    categoriesInNotes: 'These cannot be categories, and are kept in the notes: {{list}}.',
-    tagsInNotes: 'These cannot be tags, and are kept in the notes: {{list}}.',
-    tagsPastLimit:
-      'The free plan has {{limit, number}} tags, so these are kept in the notes: {{list}}.',
+    inNotes: 'These do not fit as categories or tags, and are kept in the notes: {{list}}.',
+    tagLimit: 'The free plan has {{limit, number}} tags.',
   },
 
   ask: {
@@ -135,7 +133,6 @@ export const spreadsheet = {
     differs: 'Differs from its item in the app',
     hidden: 'Hidden in the spreadsheet',
     kept: 'Marked as kept or not done',
-    unticked: 'Not one of the marked rows',
     zero: 'The quantity is 0',
     total: 'A row of totals',
     title: 'Above the headings',

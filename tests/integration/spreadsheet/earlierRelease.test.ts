@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { openImportApp } from '../../support/importApp';
+import { openImportApp, withImporter } from '../../support/importApp';
 import { nodeSql } from '../../support/nodeSql';
+import { openTransferApp } from '../../support/transferApp';
 
 // 1.1.0 imported these files into this database. Its first item was then renamed and moved.
 const read = (name) => readFileSync(`tests/fixtures/1.1.0/${name}`);
@@ -23,4 +24,13 @@ test('what 1.1.0 imported can be taken back, but for the edited item', async () 
   const app = await open();
   for (const past of await app.past()) await app.importer.takeBack(past);
   expect([app.total(), await app.shown()]).toMatchObject([2, [{ name: 'Milk jug' }]]);
+});
+
+test('taking back a file that a backup from 1.1.0 has brought since leaves one of each', async () => {
+  const old = await openTransferApp({ sql: nodeSql(read('imported.db')) });
+  const app = withImporter(await openTransferApp());
+  await app.import(files['list.csv']);
+  await app.restore(await old.backUp());
+  await app.takeBack();
+  expect(app.total()).toBe(total);
 });

@@ -34,10 +34,13 @@ test.each([
   expect(reasonsOf(await preview(file, COUNTED))).toEqual({ 4: 'total' });
 });
 
-test('a thing whose quantity happens to be the sum is still a thing', async () => {
-  expect(
-    (await preview('Item,Qty / Cups,2 / Plates,3 / Forks,5 / Total Gym,1', COUNTED)).things,
-  ).toBe(11);
+test.each([
+  ['Item,Qty / Cups,2 / Plates,3 / Forks,5 / Total Gym,1', 11],
+  ['Date,Item,Qty / 2026-02-13,Cup,1 / 2026-02-14,Jug,1 / ,Plates,2', 4],
+  ['Date,Item,Qty / 2026-02-13,Cup,1 / 2026-02-14,Jug,1 / ,Total Recall DVD,1', 3],
+  ['Date,Qty / 2026-02-13,1 / ,1 / ,2', 4],
+])('no row is a total in %s', async (file, things) => {
+  expect((await preview(file, COUNTED)).things).toBe(things);
 });
 
 test.each([

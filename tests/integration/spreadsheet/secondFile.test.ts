@@ -90,6 +90,26 @@ test('an update keeps what was added in the app, and taking it back restores the
   expect(await app.shown()).toMatchObject([{ quantity: 999, note: 'Shredded' }, { quantity: 201 }]);
 });
 
+test.each([
+  ['Date,Items / 2026-10-04,3', 'Date,Items / 2026-10-04,5'],
+  ['Item,Qty / Comics,3', 'Item,Qty / Comics,3 / Fans,2'],
+])('taking back %s spares the other device’s update of it', async (first, second) => {
+  const pair = await openPair();
+  const [phone, pad] = [withImporter(pair.phone), withImporter(pair.pad)];
+  const totals = [];
+  for (const step of [
+    () => phone.import(lines(first), COUNTED),
+    () => pad.import(lines(second)),
+    () => phone.takeBack(),
+    () => pad.takeBack(),
+  ]) {
+    await step();
+    await syncAll(phone, pad);
+    totals.push(`${phone.total()} ${pad.total()}`);
+  }
+  expect(totals).toEqual(['3 3', '5 5', '5 5', '0 0']);
+});
+
 test('an equal row can be added anyway, and the file is then known', async () => {
   const app = await openImportApp();
   const file = lines('Date,Item / 2026-10-01,Comic');
@@ -122,6 +142,8 @@ test('an export that was edited changes its item only when asked to', async () =
   expect(reasonsOf(await app.import(file))).toEqual({ 2: 'differs', 3: 'alreadyHere' });
   await app.import(file, { remarks: { differs: 'include' } });
   expect(await app.shown()).toMatchObject([{ name: 'Irons', quantity: 2 }, { name: 'Fan' }]);
+  await app.takeBack();
+  expect(await app.shown()).toMatchObject([{ name: 'Iron', quantity: 1 }, { name: 'Fan' }]);
 });
 
 test('taking back an export on a new device costs neither device its items', async () => {

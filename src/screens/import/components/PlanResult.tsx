@@ -6,7 +6,7 @@ import { isEnough } from '@/domain/spreadsheet/columns';
 import type { Plan } from '@/domain/spreadsheet/plan.types';
 import { formatDay } from '@/i18n/format';
 import { doubtText, shortCell, thingsText } from '@/i18n/spreadsheetPhrases';
-import { useCatalog, useIsPremium } from '../../shared/hooks/useLiveState';
+import { useIsPremium } from '../../shared/hooks/useLiveState';
 
 const MOST_NAMES = 30;
 
@@ -22,13 +22,15 @@ function spanText([first, last]: NonNullable<Plan['span']>) {
     : t('spreadsheet.result.span', { first: formatDay(first), last: formatDay(last) });
 }
 
-function detailsOf(plan: Plan, atTagLimit: boolean) {
+function detailsOf(plan: Plan, premium: boolean) {
   const { span, list, replaced, newLabels, inNotes } = plan;
   if (plan.waiting) {
     const needsColumn = plan.columns.length > 0 && !isEnough(plan.columns);
     return [t(needsColumn ? 'spreadsheet.result.needsColumn' : 'spreadsheet.result.waiting')];
   }
   const leftOut = plan.rows.filter(({ included }) => !included);
+  const unfitting = [...inNotes.category, ...inNotes.tag];
+  const pastLimit = !premium && inNotes.tag.length > 0;
   return [
     span && spanText(span),
     list?.counted && list.count > 0 && t('spreadsheet.result.startingCount', { count: list.count }),
@@ -36,12 +38,8 @@ function detailsOf(plan: Plan, atTagLimit: boolean) {
     newLabels.category.length > 0 &&
       t('spreadsheet.result.newCategories', listOf(newLabels.category)),
     newLabels.tag.length > 0 && t('spreadsheet.result.newTags', listOf(newLabels.tag)),
-    inNotes.category.length > 0 &&
-      t('spreadsheet.result.categoriesInNotes', listOf(inNotes.category)),
-    inNotes.tag.length > 0 &&
-      (atTagLimit
-        ? t('spreadsheet.result.tagsPastLimit', { ...listOf(inNotes.tag), limit: LIMITS.freeTags })
-        : t('spreadsheet.result.tagsInNotes', listOf(inNotes.tag))),
+    unfitting.length > 0 && t('spreadsheet.result.inNotes', listOf(unfitting)),
+    pastLimit && t('spreadsheet.result.tagLimit', { limit: LIMITS.freeTags }),
     leftOut.length > 0 && t('spreadsheet.result.leftOut', { count: leftOut.length }),
     plan.doubtfulColumns.length > 0 && doubtText(plan),
   ].filter((line) => typeof line === 'string');
@@ -50,7 +48,6 @@ function detailsOf(plan: Plan, atTagLimit: boolean) {
 /** What confirming would add. */
 export function PlanResult({ fileName, plan }: { fileName: string; plan: Plan }) {
   const premium = useIsPremium();
-  const tags = useCatalog().tags.length + plan.newLabels.tag.length;
   return (
     <Card hero testID="import-summary" aria-live="polite">
       <Typography kind="captionStrong" tone="onHeroMuted">
@@ -61,7 +58,7 @@ export function PlanResult({ fileName, plan }: { fileName: string; plan: Plan })
           {plan.things > 0 ? thingsText(plan.things) : t('spreadsheet.result.nothing')}
         </Typography>
       )}
-      {detailsOf(plan, !premium && tags >= LIMITS.freeTags).map((line) => (
+      {detailsOf(plan, premium).map((line) => (
         <Typography key={line} tone="onHero">
           {line}
         </Typography>
