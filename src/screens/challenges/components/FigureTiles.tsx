@@ -3,12 +3,15 @@ import { Card } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
 import { space, useTextScale } from '@/theme';
 
+type Tile = { label: string; value: string } | false | undefined;
+
 /** A line of figures, each over its label. */
-export function FigureTiles({ tiles }: { tiles: { label: string; value: string }[] }) {
+export function FigureTiles({ tiles }: { tiles: Tile[] }) {
   const flexBasis = 80 * useTextScale();
+  const shown = tiles.filter((tile) => !!tile);
   return (
     <View style={styles.line}>
-      {tiles.map(({ label, value }) => (
+      {shown.map(({ label, value }) => (
         <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
           <Typography kind="figure">{value}</Typography>
           <Typography kind="caption" tone="muted" centered>

@@ -53,13 +53,7 @@ export function GameDays({ status }: { status: GameStatus }) {
   const opened = status.days[day - 1];
   return (
     <>
-      <GameGrid
-        marks={status.marks}
-        dayCounts={status.days.map(({ count }) => count)}
-        today={status.live ? status.day : undefined}
-        waitingAt={status.waiting ? status.resumeDay : null}
-        onOpen={setDay}
-      />
+      <GameGrid status={status} onOpen={setDay} />
       {opened && <DayDialog gameDay={opened} onClose={() => setDay(0)} />}
     </>
   );

@@ -5,7 +5,7 @@ import { Figure } from '@/components/common/Figure';
 import { Tappable } from '@/components/common/Tappable';
 import { useInView } from '@/components/layout/inView';
 import { KeyframeView } from '@/components/motion/KeyframeView';
-import { GAME_DAY_NUMBERS, type GameMark } from '@/domain/challenges/game';
+import { GAME_DAY_NUMBERS, type GameMark, type GameStatus } from '@/domain/challenges/game';
 import { motionMs, radius, themed, useTextScale } from '@/theme';
 import { gameDayColor } from '../logic/runTiles';
 
@@ -77,19 +77,12 @@ function Cell(props: CellProps) {
   );
 }
 
-interface Props {
-  marks: readonly GameMark[];
-  dayCounts?: readonly number[];
-  today?: number;
-  waitingAt?: number | null;
-  /** Shows a game that has not been started. */
-  preview?: boolean;
-  onOpen?(day: number): void;
-}
-
-export function GameGrid({ marks, dayCounts, today, waitingAt, preview, onOpen }: Props) {
+/** Without a status, it shows a game that would start today. */
+export function GameGrid({ status, onOpen }: { status?: GameStatus; onOpen?(day: number): void }) {
   const styles = useStyles();
-  const lastPlayed = today ?? waitingAt ?? marks.lastIndexOf('met') + 2;
+  const marks: GameMark[] = status?.marks ?? ['today'];
+  const today = status ? status.live && status.day : 1;
+  const lastPlayed = today || marks.lastIndexOf('met') + 2;
   return (
     <View style={styles.grid}>
       {ROWS.map((days) => (
@@ -99,10 +92,10 @@ export function GameGrid({ marks, dayCounts, today, waitingAt, preview, onOpen }
               key={day}
               day={day}
               mark={marks[day - 1] ?? 'ahead'}
-              count={dayCounts?.[day - 1]}
+              count={status?.days[day - 1]?.count}
               current={day === today}
               quiet={day > lastPlayed}
-              preview={preview}
+              preview={!status}
               onOpen={onOpen}
             />
           ))}

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Menu } from '@/components/common/Menu';
 import type { RunStatus } from '@/domain/challenges/rules';
-import { formatDay } from '@/i18n/format';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { useStackNavigation } from '../../routes';
 import { ButtonRow } from '../../shared/ButtonRow';
 import { useCatalog } from '../../shared/hooks/useLiveState';
@@ -14,6 +14,7 @@ import { useWonTiles } from '../hooks/useWonTiles';
 import { runName } from '../logic/runText';
 import { describeRun, viewOf } from '../views';
 import { JournalRow } from '../../shared/challenges/JournalRow';
+import { FigureTiles } from './FigureTiles';
 import { RunHistory } from './RunHistory';
 import { SummaryHero } from './SummaryHero';
 
@@ -91,18 +92,19 @@ export function RunSummary({ status, children, onDone }: Props) {
         cheer={earlierBest === undefined ? '' : view.cheer(status, earlierBest)}
       />
       {children}
+      <view.Summary status={status} />
+      <JournalRow
+        entryId={`about-${run.id}`}
+        title={t('challenges.summary.write')}
+        detail={t('challenges.summary.writeHint')}
+        entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(status) })}
+      />
       <RunHistory type={type} current={status} />
-      <view.Summary
-        status={status}
-        best={best}
-        journalRow={
-          <JournalRow
-            entryId={`about-${run.id}`}
-            title={t('challenges.summary.write')}
-            detail={t('challenges.summary.writeHint')}
-            entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(status) })}
-          />
-        }
+      <FigureTiles
+        tiles={[
+          view.figure?.(status),
+          best > 0 && { label: t('challenges.summary.best'), value: formatNumber(best) },
+        ]}
       />
     </Screen>
   );

@@ -62,7 +62,7 @@ export function SprintArena({ status }: { status: SprintStatus }) {
   let aim: string = t('challenges.sprint.noBest');
   if (best)
     aim =
-      count > best ? t('challenges.sprint.newBest') : t('challenges.sprint.best', { count: best });
+      count > best ? t('challenges.sprint.newBest') : t('challenges.list.best', { count: best });
   // The captions keep to their lines, so that a tap never moves the button.
   const caption = {
     tone: 'onHeroMuted',

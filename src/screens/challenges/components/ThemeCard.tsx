@@ -31,34 +31,26 @@ export function ThemeCard() {
   const category = categoryOf(useCatalog(), theme.categoryId);
   const isTheme = ({ run }: RunStatus) =>
     run.endDay === deadline && (!category || category.ids.includes(run.categoryId ?? ''));
-  const running = useRunStatuses(type).some((status) => status.live && isTheme(status));
+  const running = useRunStatuses(type).find((status) => status.live && isTheme(status));
   const won = useRecentRuns(type).find((status) => status.state === 'completed' && isTheme(status));
+  const begun = running ?? won;
 
   const title = t(`monthTheme.months.${month}`);
   const face = {
     pattern: Number(deadline.slice(5, 7)) + 2,
     color: category?.color ?? LABEL_COLORS.teal,
   };
-  if (running) {
+  const showAttack = () => navigation.navigate('Challenge', { type });
+  if (begun) {
+    const { live, count, run } = begun;
     return (
       <FaceRow
-        testID="month-theme-running"
+        won={!live}
+        testID={live ? 'month-theme-running' : 'month-theme-done'}
         face={face}
         title={title}
-        detail={t('monthTheme.running')}
-        onPress={() => navigation.navigate('Challenge', { type })}
-      />
-    );
-  }
-  if (won) {
-    return (
-      <FaceRow
-        won
-        testID="month-theme-done"
-        face={face}
-        title={title}
-        detail={t('monthTheme.done', { count: won.count })}
-        onPress={() => navigation.navigate('RunSummary', { id: won.run.id })}
+        detail={live ? t('monthTheme.running') : t('monthTheme.done', { count })}
+        onPress={live ? showAttack : () => navigation.navigate('RunSummary', { id: run.id })}
       />
     );
   }
@@ -69,10 +61,7 @@ export function ThemeCard() {
     : t('monthTheme.planAnywhere', figures);
   const begin = () =>
     category
-      ? start(
-          (app, replacing) => startAttack(app, theme, replacing),
-          () => navigation.navigate('Challenge', { type }),
-        )
+      ? start((app, replacing) => startAttack(app, theme, replacing), showAttack)
       : navigation.navigate('Challenge', { type, plan: 'theme' });
   return (
     <Tappable

@@ -8,7 +8,6 @@ import { formatDay, formatNumber } from '@/i18n/format';
 import { Screen } from '../../shared/Screen';
 import { AttackPlanner } from '../components/AttackPlanner';
 import { AttackPlay } from '../components/AttackPlay';
-import { FigureTiles } from '../components/FigureTiles';
 import { RunMenu } from '../components/RunMenu';
 import { countTiles, patternOfRun } from '../logic/runTiles';
 import { newBestText, pair, runName } from '../logic/runText';
@@ -35,6 +34,7 @@ export const attackView: ChallengeView<'categoryAttack'> = {
       : null,
   ending: ({ state }) =>
     state === 'failed' && { verdict: t('challenges.verdicts.attackFailed'), finished: false },
+  figure: ({ target }) => ({ label: t('challenges.attack.target'), value: formatNumber(target) }),
 
   Screen({ status }) {
     const [planning, setPlanning] = useState(false);
@@ -53,30 +53,18 @@ export const attackView: ChallengeView<'categoryAttack'> = {
     );
   },
 
-  Summary({ status: { run, failedOn: day }, best, journalRow }) {
+  Summary({ status: { run, failedOn: day } }) {
     const navigation = useNavigation();
     const { categoryId } = run;
+    if (!day || !categoryId) return null;
     return (
-      <>
-        {best > 0 && (
-          <FigureTiles
-            tiles={[
-              { label: t('challenges.summary.target'), value: formatNumber(run.target ?? 0) },
-              { label: t('challenges.summary.best'), value: formatNumber(best) },
-            ]}
-          />
-        )}
-        {day && categoryId && (
-          <LinkRow
-            testID="attack-repair"
-            icon="add-circle-outline"
-            title={t('challenges.summary.repair')}
-            detail={t('challenges.summary.repairHint', { date: formatDay(day, 'short') })}
-            onPress={() => navigation.navigate('ItemEdit', { day, categoryId })}
-          />
-        )}
-        {journalRow}
-      </>
+      <LinkRow
+        testID="attack-repair"
+        icon="add-circle-outline"
+        title={t('challenges.summary.repair')}
+        detail={t('challenges.summary.repairHint', { date: formatDay(day, 'short') })}
+        onPress={() => navigation.navigate('ItemEdit', { day, categoryId })}
+      />
     );
   },
 };

@@ -9,7 +9,6 @@ import { addDays } from '@/domain/days';
 import { formatNumber } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { Screen } from '../../shared/Screen';
-import { FigureTiles } from '../components/FigureTiles';
 import { GameDays } from '../components/GameDays';
 import { GameGrid } from '../components/GameGrid';
 import { GamePlay } from '../components/GamePlay';
@@ -26,7 +25,7 @@ function DaysAhead() {
   return (
     <>
       <Heading title={t('challenges.game.days')} aside={dates} />
-      <GameGrid preview marks={['today']} today={1} />
+      <GameGrid />
     </>
   );
 }
@@ -64,6 +63,10 @@ export const gameView: ChallengeView<'minimalist30'> = {
   tiles: ({ run, count }) => countTiles(count, GAME_ITEMS, patternOfRun(run)),
   readItems: gameItems,
   again: () => startGame,
+  figure: ({ marks }) => ({
+    label: t('challenges.summary.daysMet'),
+    value: `${formatNumber(daysMarked(marks, 'met').length)}/${formatNumber(GAME_DAYS)}`,
+  }),
 
   Screen: ({ status }) =>
     status ? (
@@ -92,20 +95,5 @@ export const gameView: ChallengeView<'minimalist30'> = {
       </IntroScreen>
     ),
 
-  Summary({ status, best, journalRow }) {
-    const met = daysMarked(status.marks, 'met');
-    const daysMet = `${formatNumber(met.length)}/${formatNumber(GAME_DAYS)}`;
-    return (
-      <>
-        <FigureTiles
-          tiles={[
-            { label: t('challenges.summary.daysMet'), value: daysMet },
-            ...(best ? [{ label: t('challenges.summary.best'), value: formatNumber(best) }] : []),
-          ]}
-        />
-        {journalRow}
-        <GameDays status={status} />
-      </>
-    );
-  },
+  Summary: GameDays,
 };

@@ -44,10 +44,5 @@ export const seasonView: ChallengeView<'seasonal'> = {
       <EventIntro />
     ),
 
-  Summary: ({ status: { run }, journalRow }) => (
-    <>
-      {journalRow}
-      {run.completedDays.length > 0 && <TaskRecord run={run} />}
-    </>
-  ),
+  Summary: ({ status: { run, count } }) => count > 0 && <TaskRecord run={run} />,
 };

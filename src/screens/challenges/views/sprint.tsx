@@ -9,7 +9,6 @@ import { formatDay, formatNumber } from '@/i18n/format';
 import { useRead } from '../../shared/hooks/useRead';
 import { SprintReminderOffer } from '../../shared/reminders/SprintReminderOffer';
 import { Screen } from '../../shared/Screen';
-import { FigureTiles } from '../components/FigureTiles';
 import { IntroScreen } from '../components/Intro';
 import { RunMenu } from '../components/RunMenu';
 import { SprintArena } from '../components/SprintArena';
@@ -37,6 +36,11 @@ export const sprintView: ChallengeView<'sprint'> = {
   tiles: ({ run, count }) => countTiles(count, 0, patternOfRun(run)),
   readItems: ({ run }, tables) => sprintItems(run, tables, MOST_TILES),
   again: () => startSprint,
+  figure: ({ state, count }) =>
+    state === 'completed' && {
+      label: t('challenges.summary.pace'),
+      value: formatNumber(itemsPerMinute(count)),
+    },
 
   Screen: ({ status }) =>
     status ? (
@@ -60,31 +64,18 @@ export const sprintView: ChallengeView<'sprint'> = {
       </IntroScreen>
     ),
 
-  Summary({ status: { run, count, state }, best, journalRow }) {
+  Summary({ status: { run } }) {
     const navigation = useNavigation();
     const shares = useRead(['runs', 'sprint', run.id], ({ runs }) => runs.sprintShares(run)).data;
-    return (
-      <>
-        {shares?.map((share) => (
-          <LinkRow
-            key={share.id}
-            testID="summary-sort"
-            icon="albums-outline"
-            title={t('challenges.summary.sort', { count: share.count })}
-            detail={t('challenges.summary.sortHint')}
-            onPress={() => navigation.navigate('ItemGroup', { runId: share.id })}
-          />
-        ))}
-        {journalRow}
-        {state === 'completed' && (
-          <FigureTiles
-            tiles={[
-              { label: t('challenges.summary.pace'), value: formatNumber(itemsPerMinute(count)) },
-              { label: t('challenges.summary.best'), value: formatNumber(best) },
-            ]}
-          />
-        )}
-      </>
-    );
+    return shares?.map((share) => (
+      <LinkRow
+        key={share.id}
+        testID="summary-sort"
+        icon="albums-outline"
+        title={t('challenges.summary.sort', { count: share.count })}
+        detail={t('challenges.summary.sortHint')}
+        onPress={() => navigation.navigate('ItemGroup', { runId: share.id })}
+      />
+    ));
   },
 };

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { Catalog } from '@/domain/catalog';
 import type { RunType } from '@/domain/challenges/counts';
 import type { StatusOf } from '@/domain/challenges/rules';
@@ -13,14 +13,6 @@ export interface Face {
   color: string;
 }
 
-export interface SummaryProps<T extends RunType> {
-  status: StatusOf<T>;
-  /** The personal best of its type; 0 for none. */
-  best: number;
-  /** The row that starts a journal entry. */
-  journalRow: ReactNode;
-}
-
 /** How one type of challenge looks and reads. */
 export interface ChallengeView<T extends RunType> {
   /** Four tiles that stand for the type in a list. */
@@ -29,8 +21,10 @@ export interface ChallengeView<T extends RunType> {
   strip?(status: StatusOf<T>): RunTiles;
   /** Its own screen, which offers to start a run while it is given none. */
   Screen: ComponentType<{ status?: StatusOf<T> }>;
-  /** What a summary shows under the result and the comparison. */
-  Summary: ComponentType<SummaryProps<T>>;
+  /** What a summary shows under the result. */
+  Summary: ComponentType<{ status: StatusOf<T> }>;
+  /** The figure that a summary sets beside the personal best. */
+  figure?(status: StatusOf<T>): { label: string; value: string } | false;
   /** One line on a run in play. */
   progressText(status: StatusOf<T>): string;
   /** The words that follow a result, such as "of 465 items". */
