@@ -16,10 +16,10 @@ import type { JournalEntry } from '@/domain/records';
 import { lengthOf } from '@/domain/text';
 import { createAlarm } from '../alarm';
 import type { App } from '../app';
-import { offerBack, undoDeletion } from './commands';
 import { photoEditing } from './editorPhotos';
 import { authorOf, storeDraft } from './storeDraft';
 import { startVisit } from './versions';
+import { offerBack, undoDeletion } from './waysBack';
 import type { EditorHome, EditorStart, EditorState, SaveStatus, EntryEditor } from './editor.types';
 
 /** Counted from the first unsaved key, so that typing without a pause is saved too. */
