@@ -49,7 +49,7 @@ export function JournalScreen({ route: { params }, startsNew }: Props) {
   const { search, mood, upTo, showsCalendar } = view;
   const list = useRef<FlatList>(null);
   const filter = { terms: searchTerms(search), mood, upTo };
-  const { rows, answered, error, refetch, readMore } = useEntries(filter);
+  const { rows, answered, error, refetch, onEndReached } = useEntries(filter);
 
   const narrowed = !!answered && isNarrowed(answered);
   const hasEntries = rows.length > 0 || narrowed || search !== '' || isNarrowed(filter);
@@ -163,8 +163,7 @@ export function JournalScreen({ route: { params }, startsNew }: Props) {
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
-        // Always given. A list reports each length's end once, and must hear of the lengths between.
-        onEndReached={() => readMore?.()}
+        onEndReached={onEndReached}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}

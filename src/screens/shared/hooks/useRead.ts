@@ -75,11 +75,17 @@ export function usePages<Key, Page extends { next: Key | undefined }>(
 
   useCatchUp(queryKey, refetch);
 
-  async function readMore() {
+  /**
+   * A list must always have this. Without it, the list goes on remembering the last length that it
+   * reported, and is silent when that length returns.
+   */
+  async function onEndReached() {
     // A list reports its end once. While its pages are being read again, the first call only waits.
-    const read = isFetching ? await fetchNextPage({ cancelRefetch: false }) : { data };
-    if (read.data?.pages.length === data?.pages.length)
+    const read = isFetching ? await fetchNextPage({ cancelRefetch: false }) : { data, hasNextPage };
+    if (read.hasNextPage && read.data?.pages.length === data?.pages.length)
       await fetchNextPage({ cancelRefetch: false });
   }
-  return { pages: data?.pages, error, refetch, readMore: hasNextPage ? readMore : undefined };
+  /** For a button, which is shown only while there is more. */
+  const readMore = hasNextPage ? onEndReached : undefined;
+  return { pages: data?.pages, error, refetch, onEndReached, readMore };
 }
