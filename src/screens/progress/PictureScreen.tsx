@@ -28,8 +28,9 @@ function wordsOf(things: Things, money: string) {
     selection.categoryId && periodName(things),
     category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) }),
     dates && datesText(dates),
-    activeDays > 1 && !things.fromStart && t('progress.activeDays', { count: activeDays }),
-    money && t('items.sales', { money }),
+    money
+      ? t('items.sales', { money })
+      : activeDays > 1 && !things.fromStart && t('progress.activeDays', { count: activeDays }),
     unit > 1 && t('progress.wall.unit', { count: unit }),
   ];
   return {

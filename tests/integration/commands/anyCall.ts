@@ -55,6 +55,8 @@ export async function makeHistory() {
   await editRecords(app, 'journal', ['gone'], (entry) => removal('journal', entry));
   await startSprint(app);
   await logItem(app, {});
+  const itemIds = (await allRecords(app)).item.flatMap(({ id, deleted }) => (deleted ? [] : id));
+  await editRecords(app, 'item', itemIds.slice(1), () => ({ waiting: true }));
   const records = await allRecords(app);
   const copy = app.sql.database.serialize();
   return { records, open: () => openTestApp({ sql: nodeSql(copy), name: 'copy' }) };
