@@ -18,6 +18,14 @@ export interface TapPresets {
   waiting?: boolean;
 }
 
+/** A moment in this device's storage, whatever its clock says. */
+export interface StorageMark {
+  /** The position of the last item that was stored by then. */
+  lastItem: number;
+  /** The position of the last time that one was deleted or brought back. */
+  lastDeletion: number;
+}
+
 /** Stays on the device: never synced and never in a backup. */
 export interface Settings {
   detailLevel: DetailLevel;
@@ -28,8 +36,7 @@ export interface Settings {
   entitlement: Entitlement;
   /** `day` is when the chips were set, `usedAt` their last change or tap. */
   tapPresets: (TapPresets & { day: Day; usedAt: number }) | null;
-  /** When a backup was last saved, and the position of the last item that was stored by then. */
-  lastBackup: { at: number; lastItem: number } | null;
+  lastBackup: (StorageMark & { at: number }) | null;
   /** The one day on which Home mentions a backup. Null again after the next backup. */
   backupHint: Day | 'dismissed' | null;
   /** A restore has begun and not ended. It is stored with the records, so no crash can part the two. */

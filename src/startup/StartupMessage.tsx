@@ -9,7 +9,7 @@ import { Typography } from '@/components/common/Typography';
 import { causeText } from '@/i18n/phrases';
 import { DownloadError, NoStorageError } from '@/services/types/device';
 import { NewerDatabaseError } from '@/services/types/store';
-import { space, themed, useColors } from '@/theme';
+import { radius, space, themed, useColors } from '@/theme';
 
 // These are in a browser's first bundle, so their buttons are chips, which do not need Paper.
 
@@ -126,6 +126,11 @@ export function StartupError({ error, onRetry }: Failure) {
 }
 
 const useStyles = themed((colors) => ({
-  meter: { width: 240 },
+  meter: {
+    width: 240,
+    padding: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
   page: { flexGrow: 1, justifyContent: 'center', padding: space.xl, backgroundColor: colors.page },
 }));

@@ -13,19 +13,19 @@ export const syncsNowhere = ({ status }: SyncState) =>
 /** A backup made at this moment holds every item that is stored now. */
 export const backupAt = async ({ store }: App, at: number): Promise<LastBackup> => ({
   at,
-  lastItem: await store.read(({ backup }) => backup.lastItemPosition()),
+  ...(await store.read(({ backup }) => backup.mark())),
 });
 
 /** The things that no backup holds, and the time of the last backup or else of the first record. */
 export async function readSinceBackup({ settings, backup, totals }: Tables) {
   const { lastBackup } = await settings.read();
   return lastBackup
-    ? { things: await backup.thingsAfter(lastBackup.lastItem), since: lastBackup.at }
+    ? { things: await backup.thingsSince(lastBackup), since: lastBackup.at }
     : { things: (await totals.overall(LAST_DAY)).total, since: await backup.firstLoggedAt() };
 }
 
 /** The backup is sound whether or not storage takes this note of it. */
-export function noteBackup(app: App, { at, lastItem }: LastBackup) {
-  const lastBackup = { at: Math.min(at, app.clock.now()), lastItem };
+export function noteBackup(app: App, { at, ...mark }: LastBackup) {
+  const lastBackup = { at: Math.min(at, app.clock.now()), ...mark };
   return saveSettings(app, { lastBackup, backupHint: null }).catch(() => {});
 }

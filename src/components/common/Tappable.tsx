@@ -16,6 +16,8 @@ export interface TappableProps extends Pick<PressableProps, 'testID' | 'role' | 
   label: string;
   onPress?(): void;
   onLongPress?(): void;
+  /** For something that can be dragged: a mouse reports the end of a drag as a press too. */
+  ignoresDrags?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;

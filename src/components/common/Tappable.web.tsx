@@ -6,22 +6,24 @@ const LONG_PRESS_MS = 500;
 /** A pointer that travels further than this is dragging. */
 const SLOP = 10;
 
-/** The last press on something that can be held. */
-let press: { x: number; y: number; timer: number; held?: EventTarget } | undefined;
+/** The last press on something that can be held. `spentOn` is what it has held or dragged. */
+let press: { x: number; y: number; timer: number; spentOn?: EventTarget } | undefined;
 const stopHolding = () => clearTimeout(press?.timer);
 
-const longPressHandlers = (onLongPress: () => void) => ({
+const longPressHandlers = (onLongPress: () => void, ignoresDrags?: boolean) => ({
   onPointerDown({ button, clientX: x, clientY: y, currentTarget }: PointerEvent) {
     stopHolding();
     if (button !== 0) return;
     const timer = window.setTimeout(() => {
-      press = { x, y, timer, held: currentTarget };
+      press = { x, y, timer, spentOn: currentTarget };
       onLongPress();
     }, LONG_PRESS_MS);
     press = { x, y, timer };
   },
-  onPointerMove({ clientX, clientY }: PointerEvent) {
-    if (press && Math.hypot(clientX - press.x, clientY - press.y) > SLOP) stopHolding();
+  onPointerMove({ buttons, clientX, clientY, currentTarget }: PointerEvent) {
+    if (!press || !buttons || Math.hypot(clientX - press.x, clientY - press.y) <= SLOP) return;
+    stopHolding();
+    if (ignoresDrags) press.spentOn = currentTarget;
   },
   onPointerUp: stopHolding,
   onPointerLeave: stopHolding,
@@ -29,15 +31,14 @@ const longPressHandlers = (onLongPress: () => void) => ({
 });
 
 /** A key's click has no `detail`. */
-const endsLongPress = (event: MouseEvent) =>
-  event.detail > 0 && press?.held === event.currentTarget;
+const isSpent = (event: MouseEvent) => event.detail > 0 && press?.spentOn === event.currentTarget;
 
 /**
  * The browser's own button, which `public/index.html` dims while pressed. A Pressable would render
  * again for each hover, focus, press and release.
  */
 export function Tappable(props: TappableProps) {
-  const { label, role, onPress, onLongPress, style, testID, ref, ...others } = props;
+  const { label, role, onPress, onLongPress, ignoresDrags, style, testID, ref, ...others } = props;
   const { accessibilityHint, accessibilityActions, onAccessibilityAction, ...attributes } = others;
   return (
     <button
@@ -50,7 +51,7 @@ export function Tappable(props: TappableProps) {
       data-dims
       onClick={(event) => {
         event.stopPropagation();
-        if (!(onLongPress && endsLongPress(event))) onPress?.();
+        if (!(onLongPress && isSpent(event))) onPress?.();
       }}
       {...(onLongPress && longPressHandlers(onLongPress))}
       {...domStyle([styles.reset$raw, style, props.disabled && styles.disabled])}

@@ -61,10 +61,10 @@ export function PlacedFrame(props: Props) {
   const features = use(FeaturesContext);
   const shown = useInView();
   useLayoutEffect(() => inView.setState(shown, true), [shown]);
-  useLayoutEffect(
-    () => tab.setState({ features, controls: { onOpen, onChooseDetails, covered } }),
-    [features, onOpen, onChooseDetails, covered],
-  );
+  useLayoutEffect(() => {
+    tab.setState({ features, controls: { onOpen, onChooseDetails, covered } });
+    return () => tab.setState({ controls: undefined });
+  }, [features, onOpen, onChooseDetails, covered]);
   useEffect(() => {
     const { request } = tab.getState();
     if (!features || !request) return;
@@ -94,6 +94,11 @@ export function EarlyHome({ opensOnHome, waiting, Tabs }: EarlyProps) {
   const { bottom } = useSafeAreaInsets();
   const isBuilt = !!controls || opensOnHome;
   const shown = useStore(inView) && isBuilt && !(waiting && request);
+  const hasNavigator = !waiting;
+  // After Back or a crash, the navigator can start on another tab, with no Home to hide the frame.
+  useEffect(() => {
+    if (hasNavigator && !tab.getState().controls) inView.setState(false, true);
+  }, [hasNavigator]);
   return (
     <>
       <View

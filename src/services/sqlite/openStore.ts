@@ -18,8 +18,11 @@ import { inTransaction, rollBack, type Sql } from './sql';
 
 const WRITES = /^\s*(INSERT|UPDATE|DELETE)/;
 
-/** Where a migration can be cut to report progress: no trigger's body holds these words. */
-const BETWEEN_STATEMENTS = /^(?=CREATE |DROP |ALTER )/m;
+/**
+ * An upgrade's time goes into the statements that pass over all items, so its progress counts those.
+ * A trigger's body is indented, and so is never cut.
+ */
+const BEFORE_EACH_PASS = /^(?=(?:CREATE INDEX|INSERT|UPDATE) [^;]*\bitems\b)/m;
 
 type OnUpgrade = (fraction: number) => void;
 
@@ -37,13 +40,15 @@ async function migrate(sql: Sql, version: number, onUpgrade?: OnUpgrade) {
     '\n',
   );
   if (version === 0) return sql.script(script);
-  const parts = script.split(BETWEEN_STATEMENTS);
-  for (const [done, part] of parts.entries()) {
-    onUpgrade?.(done / parts.length);
-    await sql.script(part);
+  const passes = [
+    ...script.split(BEFORE_EACH_PASS).map((part) => () => sql.script(part)),
+    upgradeStoredRecords,
+    refoldSearch,
+  ];
+  for (const [done, pass] of passes.entries()) {
+    onUpgrade?.(done / passes.length);
+    await pass(sql);
   }
-  await upgradeStoredRecords(sql);
-  await refoldSearch(sql);
 }
 
 /** `onUpgrade` hears, from 0 to 1, how far the upgrade of an earlier release's database is. */

@@ -147,3 +147,17 @@ test('the +1 works before the second bundle arrives, and is the same button afte
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('total-all')).toHaveText('2');
 });
+
+test('Home gives way to the tab that Back reached before the second bundle', async ({
+  page,
+  host,
+}) => {
+  const arrival = new Promise((resolve) => void page.route(/screens-/, resolve));
+  await page.goto(host.url);
+  await page.getByTestId('log-one').waitFor();
+  await page.evaluate(() => history.replaceState(null, '', '/settings'));
+  await (await arrival).continue();
+  await page.getByTestId('backup-save').click({ trial: true });
+  await page.getByTestId('tab-home').click();
+  await page.getByTestId('log-one').click({ trial: true });
+});

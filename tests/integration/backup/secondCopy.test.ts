@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { saveSettings } from '@/application/app';
+import { deleteItems, restoreItems } from '@/application/items/commands';
 import { readSinceBackup, syncsNowhere } from '@/application/transfer/secondCopy';
 import { DAY_MS } from '@/domain/days';
 import { isBackupDue } from '@/domain/transfer/secondCopy';
@@ -48,6 +49,24 @@ test('taking back an import that the backup holds hides nothing that was logged 
   await app.takeBack();
   await addItems(app, [{ quantity: 250 }]);
   expect([app.total(), await thingsSinceBackup(app)]).toEqual([250, 250]);
+});
+
+test('a thing that is brought back counts only if the backup does not hold it', async () => {
+  const app = await openTransferApp();
+  await addItems(app, [
+    { id: 'pile', quantity: 50 },
+    { id: 'held', quantity: 7 },
+  ]);
+  await deleteItems(app, { ids: ['pile'] });
+  await app.backUp();
+  await addItems(app, [{ id: 'new' }]);
+  const ids = ['pile', 'held', 'new'];
+  for (let round = 0; round < 2; round++) {
+    await deleteItems(app, { ids });
+    expect(await thingsSinceBackup(app)).toBe(0);
+    await restoreItems(app, ids);
+    expect(await thingsSinceBackup(app)).toBe(51);
+  }
 });
 
 test('a restored file is the last backup only of a device that was empty', async () => {

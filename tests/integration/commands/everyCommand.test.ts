@@ -68,12 +68,13 @@ test('an action and its Undo leave all records as they were, and a second Undo c
 
 /** These state no fact: they act on whatever has been logged so far, or on what is logged next. */
 const ABOUT_THE_MOMENT = [
-  'carryOn',
+  'carryOn', // With the day after the last one met.
   'countForYesterday',
-  'repaceGoal',
+  'repaceGoal {"keeping":"rate"}', // Sets the end from what is left. Keeping the date is a fact.
   'startSprint',
   'undoSprintTap',
 ];
+const isFact = ({ label }) => !ABOUT_THE_MOMENT.some((call) => label.startsWith(call));
 
 const changedKeys = (before, after) =>
   Object.keys(after).filter((key) => !isDeepStrictEqual(before[key], after[key]));
@@ -126,13 +127,12 @@ async function figuresOf(app) {
 
 test('the same facts entered in any order give the same figures', async () => {
   const history = await makeHistory();
-  const names = NAMES.filter((name) => !ABOUT_THE_MOMENT.includes(name));
   let compared = 0;
   await fc.assert(
-    fc.asyncProperty(anyCalls(names), anyOrderOf(names), async (calls, order) => {
+    fc.asyncProperty(anyCalls(NAMES), anyOrderOf(NAMES), async (calls, order) => {
       const facts = await separateFacts(
         history,
-        calls.map((call) => call(history.records)),
+        calls.map((call) => call(history.records)).filter(isFact),
       );
       const reordered = facts.toSorted((a, b) => order.indexOf(a.name) - order.indexOf(b.name));
       const [first, second] = [await enter(history, facts), await enter(history, reordered)];

@@ -38,6 +38,20 @@ test('an upgrade reports its progress from the start, and other starts report no
   expect(heard).toEqual([]);
 });
 
+test('an upgrade’s progress moves visibly after each pass that writes a row for every item', async () => {
+  const sql = firstReleaseWith(1000);
+  const written = sql.database.prepare('SELECT total_changes()').pluck();
+  const heard = [];
+  await openStore(sql, (fraction) => heard.push({ fraction, rows: written.get() }));
+  const moves = heard
+    .slice(1)
+    .flatMap(({ fraction, rows }, last) =>
+      rows - heard[last].rows >= 1000 ? [fraction - heard[last].fraction] : [],
+    );
+  expect(moves.length).toBeGreaterThanOrEqual(3);
+  expect(Math.min(...moves)).toBeGreaterThan(0.04);
+});
+
 test('a failed write does not take the next one with it', async () => {
   const app = await openTestApp();
   const failing = app.write(async ({ settings }) => {

@@ -27,7 +27,6 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
   const styles = useStyles();
   const row = useRef<Swipeable>(null);
   const endedSideways = useRef(false);
-  // A mouse reports the end of a drag as a press too.
   const [draggedVersion, setDraggedVersion] = useState<number>();
   const dragged = draggedVersion === version;
   useEffect(() => {
@@ -69,8 +68,8 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
       onSwipeableClose={() => setDraggedVersion(undefined)}
     >
       {children({
-        onPress: () => !dragged && presses.onPress(),
-        onLongPress: () => !dragged && presses.onLongPress(),
+        ...presses,
+        ignoresDrags: true,
         accessibilityActions: enabled ? [{ name: 'delete', label: t('common.delete') }] : [],
         onAccessibilityAction: ({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete(),

@@ -52,13 +52,21 @@ export function backupQueries(sql: Sql): BackupQueries {
       await sql.script(`PRAGMA cache_size = ${cache}`);
     },
 
-    lastItemPosition: () => selectJson('json_quote(coalesce(max(seq), 0))', 'FROM items'),
+    mark: () =>
+      selectJson(
+        `json_object('lastItem', coalesce(max(seq), 0),
+          'lastDeletion', (SELECT coalesce(max(position), 0) FROM deletion_log))`,
+        'FROM items',
+      ),
 
-    thingsAfter: (position) =>
+    thingsSince: ({ lastItem, lastDeletion }) =>
       selectJson(
         'json_quote(coalesce(sum(quantity), 0))',
-        'FROM items WHERE seq > ? AND +deleted = 0',
-        [position],
+        `FROM (SELECT quantity FROM items WHERE +deleted = 0 AND seq > ?
+         UNION ALL SELECT quantity FROM items WHERE +deleted = 0 AND seq IN (
+           SELECT seq FROM deletion_log WHERE position > ? AND seq <= ?
+           GROUP BY seq HAVING count(*) % 2 = 1))`,
+        [lastItem, lastDeletion, lastItem],
       ),
 
     itemPositions: () =>

@@ -1,4 +1,5 @@
 import type { Item, RecordKind, RecordOf } from '@/domain/records';
+import type { StorageMark } from '@/domain/settings';
 
 /**
  * A row's position is its place in the order of first storing. No edit changes it, so an export
@@ -17,9 +18,9 @@ export interface BackupQueries {
   ): Promise<{ records: RecordOf<K>[]; last: number }>;
   /** Lets the database keep the ids of this many more records in memory. 0 gives the room back. */
   makeRoomFor(records: number): Promise<void>;
-  lastItemPosition(): Promise<number>;
-  /** The things in the items that follow a position and are not deleted. */
-  thingsAfter(position: number): Promise<number>;
+  mark(): Promise<StorageMark>;
+  /** The things that count now and did not at a mark: those stored or brought back since. */
+  thingsSince(mark: StorageMark): Promise<number>;
   /** The position of every item that is not deleted, oldest first. */
   itemPositions(): Promise<number[]>;
   /** The items at these positions that are not deleted, in the order given. */

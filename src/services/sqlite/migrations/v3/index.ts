@@ -1,9 +1,11 @@
+import { deletions } from './deletions';
 import { imports } from './imports';
 import { items } from './items';
 import { runs } from './runs';
 import { settings } from './settings';
 
 export const v3 = [
+  deletions,
   imports,
   items,
   runs,

@@ -1,7 +1,7 @@
 // The last backup is taken to hold the items stored before the first one that was made after it.
 export const settings = `
 DELETE FROM settings WHERE key = 'missMentioned';
-UPDATE settings SET value = json_object('at', value ->> 'at', 'lastItem', coalesce(
+UPDATE settings SET value = json_object('at', value ->> 'at', 'lastDeletion', 0, 'lastItem', coalesce(
   (SELECT min(seq) - 1 FROM items WHERE createdAt > settings.value ->> 'at'),
   (SELECT max(seq) FROM items), 0))
 WHERE key = 'lastBackup' AND value <> 'null';
