@@ -14,7 +14,7 @@ export interface Writes {
   write<T>(job: Job<T>): Promise<T>;
   /** For writes that come in a stream (taps, keys, batches), which share one refresh. */
   writeInBackground<T>(job: Job<T>): Promise<T>;
-  /** A background write of one statement. It commits while the screen renders, with no further trip. */
+  /** A background write of one statement. It goes first, and commits while the screen renders. */
   writeOnce<T>(job: Job<T>): Promise<T>;
   /** Refreshes at once what background writes have changed. */
   showWrites(): Promise<void>;

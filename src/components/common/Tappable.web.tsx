@@ -53,7 +53,7 @@ export function Tappable(props: TappableProps) {
         event.stopPropagation();
         if (!(onLongPress && isSpent(event))) onPress?.();
       }}
-      {...(onLongPress && longPressHandlers(onLongPress))}
+      {...(onLongPress && longPressHandlers(onLongPress, ignoresDrags))}
       {...domStyle([styles.reset$raw, style, props.disabled && styles.disabled])}
       {...attributes}
     />

@@ -110,7 +110,7 @@ function storeOn(sql: Sql): Store {
   // One connection cannot keep overlapping transactions apart, so all work waits in one line.
   const inLine = createQueue();
   let jobs = 0;
-  function enqueue<T>(topics: typeof noted, work: () => Promise<T>): Promise<T> {
+  function enqueue<T>(topics: typeof noted, work: () => Promise<T>, place?: { urgent: true }) {
     jobs++;
     return inLine(async () => {
       noted = topics;
@@ -119,13 +119,13 @@ function storeOn(sql: Sql): Store {
       } finally {
         jobs--;
       }
-    });
+    }, place);
   }
 
   return {
     hasWaitingJob: () => jobs > 1,
     read: (job, used) => enqueue({ used }, () => job(tables)),
-    writeOnce: (job, changed) => enqueue({ changed }, () => job(tables)),
+    writeOnce: (job, changed) => enqueue({ changed }, () => job(tables), { urgent: true }),
     write: (job, changed) => enqueue({ changed }, () => inTransaction(sql, () => job(tables))),
   };
 }

@@ -62,7 +62,7 @@ export interface Store {
   read<T>(job: Job<T>, used?: Set<Topic>): Promise<T>;
   /** Runs the job as one transaction, and adds the topics that it wrote to `changed`. */
   write<T>(job: Job<T>, changed?: Set<Topic>): Promise<T>;
-  /** For a job that writes with one statement, which commits by itself in one trip to SQLite. */
+  /** For taps: one statement, which goes ahead of the jobs that wait and commits by itself. */
   writeOnce<T>(job: Job<T>, changed?: Set<Topic>): Promise<T>;
   /** For a long job: whether another is waiting behind it. */
   hasWaitingJob(): boolean;

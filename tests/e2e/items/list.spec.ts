@@ -88,6 +88,12 @@ test('only a drag that ends far to the left deletes, and none opens', async ({ a
     for (const { x, y } of points) await page.mouse.move(x, y, { steps: 2 });
     await page.mouse.up();
   });
+  // Nor does the end of a hold count as a press.
+  await rows(page).last().hover();
+  await page.mouse.down();
+  await expect(rows(page).last()).toBeChecked();
+  await page.mouse.up();
+  await expect(rows(page).last()).toBeChecked();
   await expect(page).toHaveURL(/\/items$/);
 });
 

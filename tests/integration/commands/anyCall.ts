@@ -45,7 +45,10 @@ export async function makeHistory() {
   await attackKitchen(app, 40);
   await joinEvent(app);
   await createLabel(app, 'tag', { name: 'Gift', color: '#827870' });
-  await addItems(app, [{ id: 'vase', name: 'Vase', beforePhoto: 'vase.jpg' }, { id: 'tent' }]);
+  await addItems(app, [
+    { id: 'vase', name: 'Vase', beforePhoto: 'vase.jpg', waiting: true },
+    { id: 'tent' },
+  ]);
   await saveKept(app, 'Vase', [true, true, false, true], { id: 'vase', uncount: false });
   await saveKept(app, 'Tent', [true, true, false, true], { id: 'tent', uncount: true });
   await addEntries(app, [

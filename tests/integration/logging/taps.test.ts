@@ -160,3 +160,15 @@ test.each(['[{"id":', 'null', '[null]'])(
     expect(total(await app.restart())).toBe(1);
   },
 );
+
+test('a tap is stored before the reads that were waiting, and is counted once', async () => {
+  const app = await openTestApp();
+  const finish = await new Promise<(value?: unknown) => void>(
+    (started) => void app.store.read(() => new Promise(started)),
+  );
+  const waiting = app.store.read(({ records }) => records.live('item'));
+  logOne(app);
+  finish();
+  expect(await waiting).toHaveLength(1);
+  expect((await app.settled()).tally.total).toBe(1);
+});
