@@ -91,9 +91,9 @@ test('only a drag that ends far to the left deletes, and none opens', async ({ a
   // Nor does the end of a hold count as a press.
   await rows(page).last().hover();
   await page.mouse.down();
-  await expect(rows(page).last()).toBeChecked();
+  await expect(rows(page).last()).toHaveAttribute('aria-checked', 'true');
   await page.mouse.up();
-  await expect(rows(page).last()).toBeChecked();
+  await expect(rows(page).last()).toHaveAttribute('aria-checked', 'true');
   await expect(page).toHaveURL(/\/items$/);
 });
 

@@ -74,7 +74,6 @@ const ABOUT_THE_MOMENT = [
   'startSprint',
   'undoSprintTap',
 ];
-const isFact = ({ label }) => !ABOUT_THE_MOMENT.some((call) => label.startsWith(call));
 
 const changedKeys = (before, after) =>
   Object.keys(after).filter((key) => !isDeepStrictEqual(before[key], after[key]));
@@ -127,6 +126,10 @@ async function figuresOf(app) {
 
 test('the same facts entered in any order give the same figures', async () => {
   const history = await makeHistory();
+  // Stopping the sprint, like starting one, decides which taps are its own.
+  const sprint = history.records['run'].find(({ type }) => type === 'sprint');
+  const isFact = ({ label }) =>
+    !ABOUT_THE_MOMENT.some((call) => label.startsWith(call)) && !label.includes(`"${sprint.id}"`);
   let compared = 0;
   await fc.assert(
     fc.asyncProperty(anyCalls(NAMES), anyOrderOf(NAMES), async (calls, order) => {
