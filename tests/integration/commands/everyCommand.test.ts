@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { closeRun } from '@/application/challenges/commands';
 import { readClosedRun } from '@/application/liveState/readRuns';
 import { undoLog } from '@/application/logging/commands';
 import { readAchievements } from '@/application/progress/achievements';
@@ -30,10 +31,12 @@ test('an action and its Undo leave all records as they were, and a second Undo c
   // Many calls find nothing to do, so each command has several tries.
   const tries = Array(6).fill(NAMES).flat();
   await fc.assert(
-    fc.asyncProperty(anyCalls(tries), fc.infiniteStream(fc.boolean()), async (calls, repeats) => {
+    fc.asyncProperty(anyCalls(tries), fc.infiniteStream(fc.boolean()), async (calls, coin) => {
       const app = await history.open();
       const done = new Set();
-      let { records } = history;
+      // Some commands need a run that is open, and others one that is closed.
+      if (coin.next().value) for (const { id } of history.records['run']) await closeRun(app, id);
+      let records = await allRecords(app);
       for (const call of calls) {
         const { name, label, run } = call(records);
         if (done.has(name)) continue;
@@ -51,7 +54,7 @@ test('an action and its Undo leave all records as they were, and a second Undo c
         undone.add(name);
 
         // Also once the action has been done again, which gives the next a different history.
-        if (repeats.next().value) await run(app);
+        if (coin.next().value) await run(app);
         records = await allRecords(app);
         await undo();
         expect(await allRecords(app), label).toEqual(records);
