@@ -117,7 +117,6 @@ const ARGUMENTS = {
   }),
   logged: optional(fc.boolean().chain((uncount) => one('item', ({ id }) => ({ id, uncount })))),
   name: plain(text),
-  names: plain(fc.constant(['late.jpg'])),
   plan: fields({ categoryId: fc.constant(KITCHEN), target: count, deadline: fc.constant(null) }),
   replacing: optional(one('run')),
   runId: place.map((index) => ({ run }, _, command) => {
