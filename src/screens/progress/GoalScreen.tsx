@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { deleteGoal, saveGoal } from '@/application/progress/commands';
+import { withUndo } from '@/application/undo';
 import { Button } from '@/components/common/Button';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
@@ -44,7 +45,10 @@ function GoalForm({ opened, isNext }: { opened?: Goal; isNext?: boolean }) {
 
   const save = useSave(async () => {
     setTried(true);
-    if (checked.ok) await saveGoal(app, checked.value, stored?.id).then(leave);
+    if (!checked.ok) return;
+    const { undo } = await withUndo(app, (noting) => saveGoal(noting, checked.value, stored?.id));
+    if (undo) app.notices.show({ kind: 'undo', text: t('goals.set'), undo });
+    leave();
   });
 
   const presets = (

@@ -1,4 +1,5 @@
-import { playGame, startAllFour } from '../../support/challenges';
+import { saveGoal } from '@/application/progress/commands';
+import { playGame, startAllFour, upTo } from '../../support/challenges';
 import { expectAccessible } from '../axe';
 import { test } from '../fixtures';
 import { closeRun } from '@/application/challenges/commands';
@@ -24,5 +25,21 @@ test('axe finds nothing serious in the challenges', async ({ app, page }) => {
     await page.getByTestId('back').waitFor();
     await expectAccessible(page);
     await page.getByTestId('back').press('Enter');
+  }
+});
+
+test('nor in a goal’s ending, the next goal’s form or a waiting game', async ({ app, page }) => {
+  await app.open('/challenges/game', {
+    now: '2027-01-10T10:00',
+    async seed(seeded) {
+      await playGame(seeded, '2027-01-01', upTo(7));
+      await saveGoal(seeded, { target: 20, startDay: '2027-01-01', endDay: '2027-01-31' });
+    },
+  });
+  for (const button of ['goal-next', 'goal-save', 'game-pick-up']) {
+    await page.getByTestId(button).waitFor();
+    await expectAccessible(page);
+    await page.getByTestId(button).press('Enter');
+    if (button === 'goal-save') await page.getByText('Goal set').first().waitFor();
   }
 });

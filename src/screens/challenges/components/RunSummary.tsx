@@ -92,13 +92,13 @@ export function RunSummary({ status, children, onDone }: Props) {
         cheer={earlierBest === undefined ? '' : view.cheer(status, earlierBest)}
       />
       {children}
-      <view.Summary status={status} />
       <JournalRow
         entryId={`about-${run.id}`}
         title={t('challenges.summary.write')}
         detail={t('challenges.summary.writeHint')}
         entry={t('challenges.summary.entry', { name: runName(run), ...describeRun(status) })}
       />
+      <view.Summary status={status} />
       <RunHistory type={type} current={status} />
       <FigureTiles
         tiles={[
