@@ -90,7 +90,6 @@ const sortable = {
 /** By a parameter's name. Each gives a function of the stored records and the earlier arguments. */
 const ARGUMENTS = {
   answers: plain(fc.array(fc.boolean(), { minLength: 4, maxLength: 4 })),
-  categoryId: one('category'),
   changes: fields({ outcome: sortable.outcome }),
   criteria: some('item', (ids) => ({ ids })),
   details: fields({ ...sortable, name: text, quantity: count }, []),
