@@ -42,7 +42,10 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
   const sorting = useSorting();
   const criteriaKey = JSON.stringify(criteria);
   const { opened, setOpen } = useOpenedClusters(criteriaKey);
-  const { rows, error, refetch, readMore } = useItemPages(criteria, unfolded ? undefined : opened);
+  const { rows, error, refetch, onEndReached } = useItemPages(
+    criteria,
+    unfolded ? undefined : opened,
+  );
   const list = useRef<FlatList<ListedItem>>(null);
   useScrollToTop(list);
   const scrolledFor = useRef(criteriaKey);
@@ -66,7 +69,7 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
         keyExtractor={rowKey}
         windowSize={5}
         // Always a function: a list that has been without one does not report its next end.
-        onEndReached={() => readMore?.()}
+        onEndReached={() => onEndReached?.()}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={rows?.length === 0 ? <View>{empty}</View> : null}

@@ -11,7 +11,7 @@ export type ListedItem = PageRow & { daySum?: number };
 
 /** The list's rows so far. Clusters are folded but for the `opened` ones, and without that list none is. */
 export function useItemPages(criteria: ItemCriteria, opened?: Span[]) {
-  const { pages, error, refetch, readMore } = usePages(
+  const { pages, error, refetch, onEndReached } = usePages(
     ['items', criteria],
     FIRST_PAGE,
     async ({ items }, after: ItemKey | null, size) => {
@@ -31,5 +31,5 @@ export function useItemPages(criteria: ItemCriteria, opened?: Span[]) {
     readWith.current = opened;
   }, [opened, refetch]);
 
-  return { rows: pages?.flatMap((page) => page.rows), error, refetch, readMore };
+  return { rows: pages?.flatMap((page) => page.rows), error, refetch, onEndReached };
 }
