@@ -104,15 +104,13 @@ export async function applyPlan(app: App, fileName: string, plan: Plan, pause: P
     if (!day) return [];
     const noon = Math.min(app.calendar.noonOf(day), now);
     const details = {
-      ...{
-        name,
-        outcome,
-        note,
-        ...(waiting && { waiting }),
-        ...(givenTo && { givenTo }),
-        deleted: false,
-        ...(!exported && { importedAs: thing.fingerprint }),
-      },
+      name,
+      outcome,
+      note,
+      deleted: false,
+      ...(waiting && { waiting }),
+      ...(givenTo && { givenTo }),
+      ...(!exported && { importedAs: thing.fingerprint }),
       categoryId: categoryId(thing.category),
       tagIds: thing.tags.flatMap((tag) => tagId(tag) ?? []),
     };

@@ -42,19 +42,13 @@ export interface Column {
  */
 const SUGGESTIONS: {
   role: Role;
-  heading?: Meaning;
+  heading?: Meaning | Role;
   holds?: Contents;
   without?: Role;
   guess?: true;
 }[] = [
   { role: 'date', heading: 'dateGone' },
-  ...(['id', 'name', 'quantity', 'date', 'category', 'outcome', 'tags', 'note'] as const).map(
-    (role) => ({ role, heading: role }),
-  ),
-  ...(['soldFor', 'currency', 'givenTo', 'waiting'] as const).map((role) => ({
-    role,
-    heading: role,
-  })),
+  ...(['id', ...ROLES] as const).map((role) => ({ role, heading: role })),
   { role: 'date', heading: 'day', holds: 'dates' },
   { role: 'date', heading: 'things', holds: 'dates' },
   { role: 'date', heading: 'tallied', holds: 'dates' },
