@@ -1,12 +1,20 @@
 import type { Category, Tag } from './records';
 import { nameKey } from './text';
 
+/** A starter category's name in every language. */
+export interface Aliased {
+  aliases?: string[];
+}
+
 /**
  * A category or tag as the user sees it. Records given the same name on two devices are one
  * entry: `ids` lists them all, filters match any of them, and an edit applies to all of them.
  * Nothing is rewritten to merge them, so every device reaches the same result.
  */
-export type Label<R extends Category | Tag = Category | Tag> = R & { ids: string[] };
+export type Label<R extends Category | Tag = Category | Tag> = R & Aliased & { ids: string[] };
+
+/** Every name that means this label. */
+export const namesOf = ({ name, aliases }: Pick<Label, 'name' | 'aliases'>) => aliases ?? [name];
 
 export interface Catalog {
   categories: Label<Category>[];
@@ -44,14 +52,21 @@ export function colorName(color: string): LabelColor {
   return COLOR_NAMES.reduce((best, name) => (distance(name) < distance(best) ? name : best));
 }
 
-function groupByName<R extends Category | Tag>(records: readonly R[]): Label<R>[] {
+function groupByName<R extends Category | Tag>(records: readonly (R & Aliased)[]): Label<R>[] {
   const labels = new Map<string, Label<R>>();
   const live = records.filter((record) => !record.deleted);
+  const starters = new Map(
+    live.flatMap((one) => (one.aliases ?? []).map((alias) => [nameKey(alias), one] as const)),
+  );
   for (const record of live.sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const key = nameKey(record.name);
-    const label = labels.get(key);
-    if (label) label.ids.push(record.id);
-    else labels.set(key, { ...record, ids: [record.id] });
+    const starter = starters.get(nameKey(record.name));
+    const key = nameKey((starter ?? record).name);
+    const label: Label<R> = labels.get(key) ?? { ...record, ids: [] };
+    label.ids.push(record.id);
+    // A "Küche" that the user made is the starter Kitchen, and keeps the name that they gave it.
+    if (starter && record !== starter)
+      Object.assign(label, { name: record.name, aliases: starter.aliases });
+    labels.set(key, label);
   }
   return [...labels.values()];
 }

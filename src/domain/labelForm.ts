@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Catalog, COLOR_NAMES, colorName, type Label, LABEL_COLORS } from './catalog';
+import { type Catalog, COLOR_NAMES, colorName, type Label, LABEL_COLORS, namesOf } from './catalog';
 import { checkForm, rule, textField } from './forms';
 import { LIMITS } from './limits';
 import { nameKey } from './text';
@@ -18,17 +18,19 @@ export function checkLabel(
   catalog: Catalog,
   kind: LabelKind,
   draft: LabelDraft,
-  reservedName: string,
+  reservedNames: readonly string[],
   ownIds: readonly string[] = [],
 ) {
   const taken = labelsOf(catalog, kind)
     .filter(({ ids }) => !ids.some((id) => ownIds.includes(id)))
-    .map(({ name }) => nameKey(name));
+    .flatMap(namesOf)
+    .map(nameKey);
+  const reserved = reservedNames.map(nameKey);
   const name = textField(NAME_LIMIT[kind])
     .superRefine(rule((text) => INVISIBLE.test(text) && { code: 'required' }))
     .superRefine(rule((text) => kind === 'tag' && text.includes(';') && { code: 'semicolon' }))
     .superRefine(
-      rule((text) => nameKey(text) === nameKey(reservedName) && { code: 'reservedName' }),
+      rule((text) => reserved.includes(nameKey(text)) && { code: 'reservedName' }),
     )
     .superRefine(rule((text) => taken.includes(nameKey(text)) && { code: 'duplicateName' }));
   return checkForm(z.object({ name, color: z.string() }), draft);

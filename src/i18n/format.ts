@@ -1,8 +1,9 @@
 import type { Calendar } from '@/domain/calendar';
 import { type Day, utcDateOf } from '@/domain/days';
 
-// Dates and numbers follow the device's locale, whatever language the words are in. The calendar
-// does not: weeks, months and years are counted in the Gregorian one, so they are named in it.
+// Numbers are written as the device writes them, which is how they are typed. Dates are in the
+// app's language and the device's region. Weeks, months and years are counted in the Gregorian
+// calendar, so they are named in it.
 
 let numbers: Intl.NumberFormat | undefined;
 
@@ -36,14 +37,39 @@ export type DayStyle = keyof typeof DAY_STYLES;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-const deviceLocale = () =>
-  cached('locale', () => new Intl.DateTimeFormat()).resolvedOptions().locale;
+let language: string | undefined;
+
+/** With none, as when the app has none of the device's languages, dates are as the device has them. */
+export function formatIn(chosen: string | undefined) {
+  if (chosen !== language) formats.clear();
+  language = chosen;
+}
+
+const deviceOptions = () =>
+  cached('device', () => new Intl.DateTimeFormat(undefined, { hour: 'numeric' })).resolvedOptions();
+
+function dateLocale() {
+  const device = deviceOptions().locale;
+  if (!language || language === device.split('-')[0]) return device;
+  // A browser may name a language alone. A phone has no `Intl.Locale`, and names its region.
+  const full = Intl.Locale ? new Intl.Locale(device).maximize().toString() : device;
+  return language + (/-([A-Z]{2}|\d{3})\b/.exec(full)?.[0] ?? '');
+}
 
 /** Hermes on iOS takes no notice of the `calendar` option, so the calendar goes in the locale. */
 function gregorianFormat(options: Intl.DateTimeFormatOptions) {
-  const [language, keywords] = deviceLocale().split('-u-');
+  const [locale, keywords] = dateLocale().split('-u-');
   const digits = keywords?.match(/\bnu-\w+/) ?? [];
-  return new Intl.DateTimeFormat([language, 'u-ca-gregory', ...digits].join('-'), options);
+  return new Intl.DateTimeFormat([locale, 'u-ca-gregory', ...digits].join('-'), options);
+}
+
+/** The device's choice of a 12 or 24-hour clock holds in any language. */
+function timeFormat() {
+  const { locale, hourCycle } = deviceOptions();
+  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' } as const;
+  return dateLocale() === locale
+    ? new Intl.DateTimeFormat(undefined, options)
+    : new Intl.DateTimeFormat(dateLocale(), { ...options, hourCycle });
 }
 
 function cached(key: string, make: () => Intl.DateTimeFormat) {
@@ -59,11 +85,7 @@ export const formatDay = (day: Day, style: DayStyle = 'full') =>
 
 /** Shifted by hand, because a cached format would keep the time zone that it was made in. */
 export const formatTime = (moment: number, calendar: Calendar) =>
-  cached(
-    'time',
-    () =>
-      new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }),
-  ).format(calendar.localTime(moment));
+  cached('time', timeFormat).format(calendar.localTime(moment));
 
-/** The device's locale as iOS names one, for a picker that would otherwise follow its calendar. */
-export const gregorianLocale = () => `${deviceLocale().replace(/-u-.*/, '')}@calendar=gregorian`;
+/** The locale as iOS names one, for a picker that would otherwise follow the device's calendar. */
+export const gregorianLocale = () => `${dateLocale().replace(/-u-.*/, '')}@calendar=gregorian`;

@@ -1,9 +1,9 @@
 import i18next from 'i18next';
-import { en } from './en';
+import { texts } from './en/texts';
 import { startTranslations } from './start';
 
-/** Adds every screen's text to Home's. */
+/** Adds every screen's English to Home's. */
 export function loadTranslations() {
   if (!i18next.isInitialized) startTranslations();
-  i18next.addResourceBundle('en', 'translation', en);
+  i18next.addResourceBundle('en', 'translation', texts);
 }

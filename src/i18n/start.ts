@@ -1,12 +1,12 @@
 import i18next from 'i18next';
-import type { en } from './en';
 import { firstTexts } from './en/firstTexts';
-import { ordinalEnding } from './en/ordinal';
+import type { texts } from './en/texts';
 import { formatNumber } from './format';
+import './pluralRules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof texts };
     interpolationFormatTypeMap: { ordinal: number };
   }
 }
@@ -15,6 +15,7 @@ declare module 'i18next' {
 export function startTranslations() {
   void i18next.init({
     lng: 'en',
+    fallbackLng: 'en',
     resources: { en: { translation: firstTexts } },
     initAsync: false,
     interpolation: { escapeValue: false },
@@ -22,6 +23,6 @@ export function startTranslations() {
   i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
   i18next.services.formatter?.add(
     'ordinal',
-    (nth: number) => formatNumber(nth) + ordinalEnding(nth),
+    (nth: number) => i18next.t('common.nth', { count: nth, ordinal: true }),
   );
 }

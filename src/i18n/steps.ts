@@ -1,8 +1,7 @@
+import i18next from 'i18next';
 import type { StepBook } from '@/domain/nudges/steps';
 import english from './en/steps.json';
 
-/**
- * Apart from the other words, to keep it out of the web's first bundle. A step is remembered by
- * its place in its list, so add new ones at the end.
- */
-export const stepBook: StepBook = english;
+/** A step is remembered by its place in its list, so add new ones at the end, in every language. */
+export const stepBook = (): StepBook =>
+  i18next.getResource(i18next.language, 'translation', 'steps') ?? english;

@@ -118,3 +118,13 @@ test('on Hermes, a spreadsheet reads alike in each encoding and as a workbook', 
   expect(photo).toEqual({ code: 'photo' });
   expect(totals).toEqual([16, 0, 0]);
 });
+
+test('on Hermes, Polish is right for 1, 2, 5, 12 and 22 things, and so are ordinals', () => {
+  const { polish, french, english } = onHermes.plurals;
+  const [one, few, many] = ['rzecz opuściła', 'rzeczy opuściły', 'rzeczy opuściło'].map(
+    (things) => `${things} Twój dom`,
+  );
+  expect(polish).toEqual([one, few, many, many, few, many, few]);
+  expect(french).toEqual(['1re', '2e', '21e']);
+  expect(english).toEqual(['1st', '2nd', '3rd', '11th', '22nd', '113th']);
+});

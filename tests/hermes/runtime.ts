@@ -5,6 +5,13 @@ globalThis.TextDecoder = TextDecoder;
 // React Native installs this. The workbook library only asks whether its input is one.
 globalThis.Blob ??= class {};
 
+// The command is built without `Intl`. A phone has its number formats, and no plural rules.
+globalThis.Intl ??= {
+  NumberFormat: class {
+    format = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+  },
+};
+
 /** What the 2022 VM lacks and the phones' engine has. `LACKING` lists those that were needed. */
 const STAND_INS = [
   [

@@ -25,6 +25,7 @@ import { openBackup } from '@/domain/transfer/backupReader';
 import { openStore } from '@/services/sqlite/openStore';
 import { fakeDevice } from '../support/fakeDevice';
 import { createMemoryPhotoFiles } from '../support/memoryPhotoFiles';
+import { pluralsAndOrdinals } from './plurals';
 import { importSheets } from './sheets';
 
 const HOUR = 3_600_000;
@@ -136,5 +137,6 @@ export async function runScenario(connect) {
   results.restored = await everything(other);
   results.photo = [...(await otherPhotos.read('shelf.jpg'))];
   results.sheets = await importSheets(await open('laptop'), strToU8(results.csv));
+  results.plurals = await pluralsAndOrdinals();
   return results;
 }

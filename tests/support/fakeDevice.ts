@@ -46,6 +46,7 @@ export function fakeDevice({
   name = `d${++devices}`,
   weekStart = 1,
   country = 'GB',
+  languages = ['en-GB'],
   utcOffset = offsetFromDate,
 } = {}) {
   const listeners = { resumed: new Set<() => void>(), left: new Set<() => void>() };
@@ -67,6 +68,6 @@ export function fakeDevice({
       set: (key, value) => void stashed.set(key, value),
     },
     haptics: { played, play: (kind) => void played.push(kind) },
-    region: { utcOffset, weekStart: () => weekStart, country: () => country },
+    region: { utcOffset, weekStart: () => weekStart, country: () => country, languages: () => languages },
   };
 }

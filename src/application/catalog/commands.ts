@@ -1,7 +1,7 @@
 import { categoryOf } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
-import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind } from '@/domain/labelForm';
-import { common } from '@/i18n/en/common';
+import { checkLabel, hasRoomForTag, type LabelDraft, type LabelKind, labelsOf } from '@/domain/labelForm';
+import { UNCATEGORISED_NAMES } from '@/i18n/categories';
 import type { App } from '../app';
 import { closeOpenRun, readStatuses } from '../challenges/openRuns';
 import { reviseRecords } from '../records';
@@ -21,7 +21,7 @@ export const createLabel = (app: App, kind: LabelKind, draft: LabelDraft) =>
     if (kind === 'tag' && !hasRoomForTag(catalog, entitlement.premium)) {
       return { status: 'tagLimit' };
     }
-    const checked = checkLabel(catalog, kind, draft, common.uncategorised);
+    const checked = checkLabel(catalog, kind, draft, UNCATEGORISED_NAMES);
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
 
     const record = {
@@ -43,9 +43,14 @@ interface LabelIds {
 export const editLabel = (app: App, kind: LabelKind, label: LabelIds, draft: LabelDraft) =>
   app.write(async (tables): Promise<LabelResult> => {
     const { id, ids } = label;
-    const checked = checkLabel(await readCatalog(tables), kind, draft, common.uncategorised, ids);
+    const catalog = await readCatalog(tables);
+    const checked = checkLabel(catalog, kind, draft, UNCATEGORISED_NAMES, ids);
     if (!checked.ok) return { status: 'refused', problem: checked.problems.name };
-    await reviseRecords(tables, kind, ids, () => checked.value, app.clock.now());
+    const { name, color } = checked.value;
+    // A starter category's name may be a translation, and is not stored unless it was changed.
+    const shown = labelsOf(catalog, kind).find((one) => one.ids.includes(id));
+    const changes = shown?.aliases && name === shown.name ? { color } : { name, color };
+    await reviseRecords(tables, kind, ids, () => changes, app.clock.now());
     return { status: 'saved', id };
   });
 

@@ -27,14 +27,14 @@ export interface SmallSteps {
 }
 
 /** The steps shown are kept in the stash, so that opening Home writes nothing to the database. */
-export function openSmallSteps(app: App, book: StepBook): SmallSteps {
-  const textOf = (shown?: ShownStep) => (shown && book[shown.topic]?.steps[shown.index]) ?? '';
+export function openSmallSteps(app: App, currentBook: () => StepBook): SmallSteps {
+  const textOf = (shown?: ShownStep) => (shown && currentBook()[shown.topic]?.steps[shown.index]) ?? '';
   let log: StepLog = readStashed<ShownStep>(app.stash, LOG_KEY).filter(textOf);
   const state: SmallSteps['state'] = createStore(() => ({ text: '', category: null }));
 
   /** The chip leads, and then a running attack. */
   function choiceOn(day: Day) {
-    const live = app.liveState.getState();
+    const [book, live] = [currentBook(), app.liveState.getState()];
     const attack = statusOn(live.tally.runs, 'categoryAttack', day);
     const chipId = day === app.today() ? presetsOn(live, day).categoryId : null;
     const category = categoryOf(

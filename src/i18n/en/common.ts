@@ -26,6 +26,11 @@ export const common = {
   items_other: '{{count, number}} items',
   days_one: '{{count, number}} day',
   days_other: '{{count, number}} days',
+  /** What `{{nth, ordinal}}` becomes. It always counts hundreds, as in "your 4th hundred". */
+  nth_ordinal_one: '{{count, number}}st',
+  nth_ordinal_two: '{{count, number}}nd',
+  nth_ordinal_few: '{{count, number}}rd',
+  nth_ordinal_other: '{{count, number}}th',
   xOfY: '{{x, number}} of {{y, number}}',
   labelled: '{{label}}: {{value}}',
   fewer: 'One fewer',
@@ -66,7 +71,7 @@ export const problems = {
   pastDay: 'That date has passed. Choose today or a later day.',
   endsBeforeStart: 'The end cannot be before the start.',
   duplicateName: 'That name is already in use.',
-  reservedName: '“Uncategorised” is kept for items with no category.',
+  reservedName: 'That name is kept for items with no category.',
   semicolon: 'A tag cannot contain a semicolon (;).',
 } as const;
 

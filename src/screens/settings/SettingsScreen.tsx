@@ -7,6 +7,7 @@ import { useIsPremium } from '../shared/hooks/useLiveState';
 import { StartingCountRow } from '../shared/progress/StartingCountRow';
 import { Screen } from '../shared/Screen';
 import { BackupSection } from './backup/BackupSection';
+import { LanguageRow } from './components/LanguageRow';
 import { LoggingChoices } from './components/LoggingChoices';
 import { ImportSection } from './ImportSection';
 import { RemindersSection } from './reminders/RemindersSection';
@@ -45,6 +46,7 @@ export function SettingsScreen() {
       <BackupSection />
       <ImportSection />
       <Heading title={t('settings.app')} />
+      <LanguageRow />
       <LinkRow
         testID="settings-upgrade"
         icon={premium ? 'sparkles' : 'sparkles-outline'}

@@ -13,9 +13,9 @@ import { openTestApp } from '../../support/testApp';
 
 loadTranslations();
 
-const ALL = Object.values(stepBook).flatMap(({ steps }) => steps);
+const ALL = Object.values(stepBook()).flatMap(({ steps }) => steps);
 const topicOfText = (text) =>
-  Object.keys(stepBook).find((key) => stepBook[key].steps.includes(text));
+  Object.keys(stepBook()).find((key) => stepBook()[key].steps.includes(text));
 
 async function open() {
   const app = await openTestApp();
@@ -96,7 +96,7 @@ test.each([
   ['Bookkeeping', 'new', 'any'],
   ['釣り', 'new', 'any'],
 ])('%s (%s) has the steps of %s', (name, id, topic) => {
-  expect(areaOf(stepBook, { name, ids: [id] })).toBe(topic);
+  expect(areaOf(stepBook(), { name, ids: [id] })).toBe(topic);
 });
 
 test.each(['[{"topic":', '7', '[null,{"topic":"attic","index":1}]'])(

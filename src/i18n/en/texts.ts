@@ -15,10 +15,11 @@ import { premium } from './premium';
 import { progress } from './progress';
 import { settings } from './settings';
 import { spreadsheet } from './spreadsheet';
+import steps from './steps.json';
 import { sync } from './sync';
 import { transfer } from './transfer';
 
-export const en = {
+export const texts = {
   ...firstTexts,
   catalog,
   challenges,
@@ -34,6 +35,7 @@ export const en = {
   premium,
   progress,
   settings,
+  steps,
   sync,
   transfer,
   spreadsheet,

@@ -1,0 +1,17 @@
+import type { Category } from '@/domain/records';
+import { nameStarter } from '@/domain/starters';
+import { LANGUAGES, spoken } from './spoken';
+
+const ALL = Object.values(LANGUAGES);
+
+export const UNCATEGORISED_NAMES = ALL.map(({ uncategorised }) => uncategorised);
+
+/** Stored categories under the names that the user sees. */
+export function translateCategories(stored: readonly Category[]) {
+  const names = {
+    stored: LANGUAGES.en.categories,
+    shown: LANGUAGES[spoken.getState()].categories,
+    all: ALL.map(({ categories }) => categories),
+  };
+  return stored.map((category) => nameStarter(category, names));
+}

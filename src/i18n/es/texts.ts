@@ -1,0 +1,1 @@
+export const texts = { settings: { language: 'Idioma' } };
