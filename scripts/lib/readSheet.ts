@@ -12,6 +12,7 @@ import type { Answers, Destination, Plan } from '@/domain/spreadsheet/plan.types
 import { answering } from '@/domain/spreadsheet/questions';
 import { readSpreadsheet } from '@/domain/spreadsheet/readSpreadsheet';
 import { loadTranslations } from '@/i18n';
+import { translateCategories } from '@/i18n/categories';
 import * as phrases from '@/i18n/spreadsheetPhrases';
 import { basics } from '@/services/sqlite/migrations/v1/basics';
 
@@ -58,7 +59,7 @@ function freshInstall(premium: boolean): Destination {
   );
   return {
     today: createCalendar(offsetFromDate).dayOf(Date.now()),
-    catalog: buildCatalog(categories, []),
+    catalog: buildCatalog(translateCategories(categories), []),
     premium,
     currency: currencyOf(null),
     memory: { byHeadings: {} },

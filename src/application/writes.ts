@@ -18,6 +18,8 @@ export interface Writes {
   writeOnce<T>(job: Job<T>): Promise<T>;
   /** Refreshes at once what background writes have changed. */
   showWrites(): Promise<void>;
+  /** Refreshes what shows a topic as if it had been written, for a change in how it is read. */
+  readAgain(topic: Topic): Promise<void>;
   onChange(listener: (changed: Changed) => void): () => void;
 }
 
@@ -70,6 +72,10 @@ export function createWrites(
     },
     writeInBackground: (job) => commit(job).then(showLater),
     writeOnce: (job) => commit(job, store.writeOnce).then(showLater),
+    readAgain(topic) {
+      unshown.add(topic);
+      return showWrites();
+    },
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

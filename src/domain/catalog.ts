@@ -14,7 +14,7 @@ export interface Aliased {
 export type Label<R extends Category | Tag = Category | Tag> = R & Aliased & { ids: string[] };
 
 /** Every name that means this label. */
-export const namesOf = ({ name, aliases }: Pick<Label, 'name' | 'aliases'>) => aliases ?? [name];
+export const namesOf = ({ name, aliases = [] }: Label) => [name, ...aliases];
 
 export interface Catalog {
   categories: Label<Category>[];

@@ -1,5 +1,5 @@
 import type { Span } from './clusters';
-import { type Catalog, categoryOf, tagsOf } from './catalog';
+import { type Catalog, categoryOf, type Label, tagsOf } from './catalog';
 import type { Day } from './days';
 import type { Outcome } from './outcomes';
 import { foldForSearch, spellingsOf } from './text';
@@ -62,10 +62,10 @@ function wordsOf(search: string, { categories, tags }: Catalog, uncategorised: s
     .filter((spellings) => spellings.length > 0);
   if (words.length === 0) return undefined;
   return words.map((spellings): SearchWord => {
-    const named = (labels: { name: string; ids: string[] }[]) =>
-      labels.flatMap(({ name, ids }) =>
-        spellings.some((text) => foldForSearch(name).includes(text)) ? ids : [],
-      );
+    // A name in another language must be typed in full, since the user does not see it.
+    const isNamed = ({ name, aliases = [] }: Label) =>
+      spellings.some((text) => foldForSearch(name).includes(text) || aliases.map(foldForSearch).includes(text));
+    const named = (labels: Label[]) => labels.filter(isNamed).flatMap(({ ids }) => ids);
     return {
       spellings,
       uncategorised: spellings.some((text) => startsName(uncategorised, text)),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
 import { InViewContext, IsTabContext } from '@/components/layout/inView';
 import { useFocusScope } from '@/components/layout/useFocusScope';
+import { useLanguage } from '@/i18n/useLanguage';
 import { FeaturesContext } from '@/screens/shared/hooks/useApp';
 import { OUT_OF_VIEW } from '@/theme';
 
@@ -26,7 +27,7 @@ export function ScreenLayout({ route, children }: Props) {
   useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
   return (
     <FocusFrame ref={use(IsTabContext) ? undefined : scope}>
-      <InViewContext value={inView}>{ready && children}</InViewContext>
+      <InViewContext key={useLanguage()} value={inView}>{ready && children}</InViewContext>
     </FocusFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { startTransition, use, useEffect } from 'react';
 import { IsTabContext } from '@/components/layout/inView';
+import { useLanguage } from '@/i18n/useLanguage';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { TabName } from '@/screens/routes';
 import { FeaturesContext, useApp } from '@/screens/shared/hooks/useApp';
@@ -27,7 +28,7 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);
   }
-  return <TabStrip selected={state.routeNames[state.index] as TabName} onPress={press} />;
+  return <TabStrip key={useLanguage()} selected={state.routeNames[state.index] as TabName} onPress={press} />;
 }
 
 export function Tabs() {

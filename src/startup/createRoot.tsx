@@ -29,16 +29,16 @@ function Running({ app, Screens }: { app: App; Screens: ComponentType }) {
 
 /** Starts the app, and returns its root component. */
 export function createRoot(setup: Setup) {
-  const { state, retry, saveBackup } = launch(setup);
+  const { state, language, retry, saveBackup } = launch(setup);
   void SplashScreen.preventAutoHideAsync();
   startTranslations();
 
   return function Root() {
     const current = useStore(state);
-    const [hasFonts, setHasFonts] = useState(false);
-    useEffect(() => void loadFonts().then(() => setHasFonts(true)), []);
+    const [canShowText, setCanShowText] = useState(false);
+    useEffect(() => void Promise.all([loadFonts(), language]).then(() => setCanShowText(true)), []);
     // iOS keeps the fallback font for any text that it measures before the real one has loaded.
-    if (!hasFonts) return null;
+    if (!canShowText) return null;
     return (
       <ThemeRoot>
         <ErrorBoundary FallbackComponent={Crashed}>

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/application/app';
+import { followLanguage, speakAsSet } from '@/application/language';
 import { openStore } from '@/services/sqlite/openStore';
 import type { Sql } from '@/services/sqlite/sql';
 import type { Device } from '@/services/types/device';
@@ -23,6 +24,7 @@ type Launch =
 export function launch({ device, connect, restart }: Setup) {
   const state = createStore<Launch>(() => ({ phase: 'opening' }));
   const enter = (next: Launch) => state.setState(next, true);
+  const language = speakAsSet(device);
   let sql: Sql | undefined;
 
   async function open() {
@@ -30,7 +32,9 @@ export function launch({ device, connect, restart }: Setup) {
     try {
       sql ??= await connect(() => enter({ phase: 'openElsewhere' }));
       const store = await openStore(sql, (fraction) => enter({ phase: 'upgrading', fraction }));
+      await language;
       const app = await openApp(store, device);
+      followLanguage(app);
       enter({ phase: 'ready', app, Screens: createScreens(app) });
     } catch (error) {
       enter({ phase: state.getState().phase === 'upgrading' ? 'upgradeFailed' : 'failed', error });
@@ -40,6 +44,7 @@ export function launch({ device, connect, restart }: Setup) {
 
   return {
     state,
+    language,
     saveBackup: async () => sql && rescueBackup(sql, device),
     retry: restart ?? open,
   };

@@ -2,6 +2,7 @@ import { type ComponentType, startTransition, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import type { App } from '@/application/app';
+import { useLanguage } from '@/i18n/useLanguage';
 import { BASE_PATH } from '@/navigation/basePath';
 import { TabStrip } from '@/navigation/TabStrip';
 import { EarlyHome } from '@/screens/home/PlacedFrame.web';
@@ -58,6 +59,7 @@ export function createScreens(app: App) {
     return (
       <View style={styles.fill}>
         <EarlyHome
+          key={useLanguage()}
           opensOnHome={opensOnHome}
           waiting={Navigator ? null : <Downloading failed={failed} onRetry={reloadPastCache} />}
           Tabs={TabStrip}

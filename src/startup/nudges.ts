@@ -7,7 +7,11 @@ import { createNotifier } from '@/services/device/notifier';
 import { createWakeLock } from '@/services/device/wakeLock';
 
 export function startNudges(app: App, navigation: NavigationRef) {
-  const notifier = createNotifier({ daily: t('reminders.daily'), sprint: t('reminders.sprint') });
+  // Read at each use, so that Android's channels are renamed with the language.
+  const notifier = createNotifier({
+    get daily() { return t('reminders.daily'); },
+    get sprint() { return t('reminders.sprint'); },
+  });
   return openNudges(app, notifier, createWakeLock('twoMinutes'), (link) =>
     openReminder(navigation, link),
   );

@@ -47,7 +47,7 @@ export async function importSheets(app, exported) {
     items: (ids) => app.store.read(({ records }) => records.get('item', ids)),
     importedOn: (days) => app.store.read(({ imports }) => imports.importedOn(days)),
     startingCounts: async () => [],
-    phrases: { uncategorised: 'Uncategorised', inNote: (_, names) => names },
+    phrases: { uncategorised: ['Uncategorised'], inNote: (_, names) => names },
   };
   const plan = async (bytes) => planImport(await read(bytes), {}, destination, pause);
   const lists = [];

@@ -3,12 +3,13 @@ import { RULES } from '@/domain/challenges/rules';
 import { bestOf, closedStatus, mergeDuplicateRuns } from '@/domain/challenges/status';
 import type { Day } from '@/domain/days';
 import type { Run } from '@/domain/records';
+import { translateCategories } from '@/i18n/categories';
 import type { RunKey, RunQueries } from '@/services/types/queries/runs';
 import type { Tables } from '@/services/types/store';
 
 export const readCounts = async ({ runs }: Tables, run: Run): Promise<RunCounts> => ({
   ...emptyCounts(run),
-  ...(await RULES[run.type].readCounts(run, runs)),
+  ...(await RULES[run.type].readCounts(run, { ...runs, categories: () => runs.categories().then(translateCategories) })),
 });
 
 const readAllCounts = (tables: Tables, runs: readonly Run[]) =>

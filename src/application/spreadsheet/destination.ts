@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { currencyOf } from '@/domain/money';
 import type { Destination } from '@/domain/spreadsheet/plan.types';
+import { UNCATEGORISED_NAMES } from '@/i18n/categories';
 import type { App } from '../app';
 
 /** Chooses the code page for text that is not Unicode. */
@@ -9,8 +10,8 @@ export const deviceLocale = () => new Intl.DateTimeFormat().resolvedOptions().lo
 export function destinationPhrases(): Destination['phrases'] {
   const labels = { category: t('common.category'), tag: t('spreadsheet.roles.tags') };
   return {
-    uncategorised: t('common.uncategorised'),
-    inNote: (kind, names) => `${labels[kind]}: ${names}`,
+    uncategorised: UNCATEGORISED_NAMES,
+    inNote: (kind, names) => t('common.labelled', { label: labels[kind], value: names }),
   };
 }
 

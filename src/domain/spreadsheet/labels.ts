@@ -1,3 +1,4 @@
+import { namesOf } from '../catalog';
 import { type LabelKind, labelsOf, NAME_LIMIT } from '../labelForm';
 import { LIMITS } from '../limits';
 import { lengthOf, nameKey } from '../text';
@@ -14,12 +15,13 @@ export function createLabelling({ catalog, premium, phrases }: Destination, ownE
     category: MOST_NEW_LABELS,
     tag: premium ? MOST_NEW_LABELS : LIMITS.freeTags - catalog.tags.length,
   };
-  const noCategory = [nameKey(phrases.uncategorised), ...(ownExport ? [] : ['uncategorized'])];
+  const reserved = phrases.uncategorised.map(nameKey);
+  const noCategory = [...reserved, ...(ownExport ? [] : ['uncategorized'])];
 
   /** Gives the label's own spelling, or null when the name goes in the note. */
   function matcher(kind: LabelKind) {
     const byKey = new Map<string, string | null>(
-      labelsOf(catalog, kind).map(({ name }) => [nameKey(name), name]),
+      labelsOf(catalog, kind).flatMap((label) => namesOf(label).map((name) => [nameKey(name), label.name])),
     );
     return (name: string) => {
       const exact = nameKey(name);
@@ -29,7 +31,7 @@ export function createLabelling({ catalog, premium, phrases }: Destination, ownE
         const fits =
           newLabels[kind].length < room[kind] &&
           lengthOf(name) <= NAME_LIMIT[kind] &&
-          key !== noCategory[0];
+          !reserved.includes(key);
         (fits ? newLabels : inNotes)[kind].push(name);
         byKey.set(key, fits ? name : null);
       }

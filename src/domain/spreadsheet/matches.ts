@@ -1,4 +1,4 @@
-import { categoryOf, tagsOf } from '../catalog';
+import { categoryOf, namesOf, tagsOf } from '../catalog';
 import { shownValue } from '../itemFields';
 import { isErased } from '../items';
 import { isTakenBack } from '../merge/imports';
@@ -47,11 +47,14 @@ export async function matchExported(
     for (const copy of copies) copy.thing.exported = false;
     const item = stored.get(id);
     if (!item) return;
-    const category = categoryOf(catalog, item.categoryId)?.name ?? phrases.uncategorised;
+    const category = categoryOf(catalog, item.categoryId);
     const tags = tagsOf(catalog, item.tagIds).map(({ name }) => name);
     const [soldFor, givenTo] = [shownValue(item, 'soldFor'), shownValue(item, 'givenTo')];
-    const fingerprint = fingerprintOf({ ...item, category, tags, soldFor, givenTo }, item.outcome);
-    const isEqual = item.day === row.thing.day && fingerprint === row.thing.fingerprint;
+    const fits = (name: string) =>
+      fingerprintOf({ ...item, category: name, tags, soldFor, givenTo }, item.outcome) === row.thing.fingerprint;
+    // The file may have been exported in any language.
+    const names = category ? namesOf(category) : phrases.uncategorised;
+    const isEqual = item.day === row.thing.day && names.some(fits);
     row.remark = item.deleted ? 'deletedHere' : isEqual ? 'alreadyHere' : 'differs';
     if (row.remark === 'alreadyHere') row.thing.exported = false;
     else row.replaced = [item];

@@ -156,5 +156,5 @@ export interface Destination {
   /** The items, deleted or not, that were imported for these days. */
   importedOn(days: readonly Day[]): Promise<Item[]>;
   startingCounts(): Promise<StartingCount[]>;
-  phrases: { uncategorised: string; inNote(kind: LabelKind, names: string): string };
+  phrases: { uncategorised: string[]; inNote(kind: LabelKind, names: string): string };
 }

@@ -1,7 +1,8 @@
 import type { Outcome } from '../outcomes';
 import { foldForSearch } from '../text';
+import { OTHER_LANGUAGES as ALSO } from './otherLanguages';
 
-// Every word that an import knows in a file. Patterns are matched against a cell's `wordKey`.
+// The words that an import knows in a file. Patterns are matched against a cell's `wordKey`.
 
 /** Lower case letters and digits only, without a remark in brackets: "Qty. (pcs)" is "qty". */
 export const wordKey = (text: string) =>
@@ -14,7 +15,7 @@ const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`;
 const oneOf = (words: string) => new RegExp(`^${anyOf(words)}$`);
 const holding = (words: string) => new RegExp(anyOf(words));
 
-const THINGS = anyOf('items? things? objects? articles? pieces?');
+const THINGS = anyOf(`items? things? objects? articles? pieces? ${ALSO.things}`);
 const GONE = anyOf('removed decluttered cleared gone out letgo purged discarded donated');
 const COUNTED = anyOf(`${GONE} today perday logged`);
 
@@ -23,66 +24,68 @@ export const HEADINGS = {
   id: oneOf('id'),
   dateGone: oneOf(`removedat date(?:${GONE}|sold) (?:${GONE}|sold|removal|donation)(?:date|on)`),
   date: oneOf(`date datum fecha data when timestamp datetime created createdat dateadded dateof.+
-    datelogged (?:entry|log|logged)(?:date|on)`),
+    datelogged (?:entry|log|logged)(?:date|on) ${ALSO.date}`),
   name: oneOf(`name ${THINGS}name nameof${THINGS} what what(?:i|was|is|went|left|did).* product
-    gegenstand artikel objet objeto nom nombre naam`),
-  quantity: oneOf(`quantity quantities qty qnty count tally pcs units howmany.* anzahl menge aantal
-    quantite cantidad quantita (?:number|no|num|#|count|qty|quantity)(?:of)?${THINGS}${COUNTED}?
+    naam ${ALSO.name}`),
+  quantity: oneOf(`quantity quantities qty qnty count tally pcs units howmany.* aantal quantita
+    ${ALSO.quantity} ${anyOf(ALSO.numberOf)}${THINGS}
+    (?:number|no|num|#|count|qty|quantity)(?:of)?${THINGS}${COUNTED}?
     (?:number|no|#|count|qty|quantity)${COUNTED} (?:${THINGS}|daily)(?:count|qty|quantity) dailytotal`),
   category: oneOf(
-    `${THINGS}?(?:category|categories|type|kind) cat group kategorie categorie categoria`,
+    `${THINGS}?(?:category|categories|type|kind) cat group ${ALSO.category}`,
   ),
   outcome: oneOf(`outcome whereto where(?:it|they|did).* wentto goingto destination disposal.* fate
-    disposition method action result status decision how whathappened.*`),
-  tags: oneOf('tags? labels? keywords?'),
-  note: oneOf('notes? comments? remarks? memo why reason story notiz(?:en)? notas?'),
-  soldFor: oneOf('soldfor (?:sale|sold|selling)(?:price|amount) pricesold proceeds'),
-  currency: oneOf('currency'),
-  givenTo: oneOf('(?:given|gave|gifted|donated)to recipient'),
+    disposition method action result status decision how whathappened.* ${ALSO.outcome}`),
+  tags: oneOf(`tags? labels? keywords? ${ALSO.tags}`),
+  note: oneOf(`notes? comments? remarks? memo why reason story ${ALSO.note}`),
+  soldFor: oneOf(`soldfor (?:sale|sold|selling)(?:price|amount) pricesold proceeds ${ALSO.soldFor}`),
+  currency: oneOf(`currency ${ALSO.currency}`),
+  givenTo: oneOf(`(?:given|gave|gifted|donated)to recipient ${ALSO.givenTo}`),
   waiting: oneOf('waiting waitingtogo stillinthehouse'),
-  done: oneOf('done completed? finished ticked tick checked check [✓✔]'),
-  kept: oneOf('keep kept keeping'),
-  day: oneOf('day month'),
+  done: oneOf(`done completed? finished ticked tick checked check [✓✔] ${ALSO.done}`),
+  kept: oneOf(`keep kept keeping ${ALSO.kept}`),
+  day: oneOf(`day month ${ALSO.day}`),
   /** How many things had this outcome. */
-  tallied: oneOf(`${THINGS}?(?:donated|sold|recycled|trashed|thrown(?:away|out))`),
+  tallied: oneOf(`${THINGS}?(?:donated|sold|recycled|trashed|thrown(?:away|out))
+    ${ALSO.donated} ${ALSO.sold} ${ALSO.recycled} ${ALSO.trashed}`),
   things: oneOf(`(?:${THINGS}|stuff)${COUNTED}? ${COUNTED}${THINGS}?`),
   number: oneOf('number num no nr # n'),
   amount: oneOf(`amount total total${THINGS}`),
   value: oneOf('value'),
-  description: oneOf(`${THINGS}?(?:description|details?|desc) title`),
-  place: oneOf('rooms? area location zone space place where from raum zimmer'),
+  description: oneOf(`${THINGS}?(?:description|details?|desc) title ${ALSO.description}`),
+  place: oneOf(`rooms? area location zone space place where from ${ALSO.place}`),
   /** Figures that are never a quantity. */
   other: oneOf(`.*(?:price|value|cost|weight|running|cumulative|sofar|todate|remaining).* goal
-    target year week weekday time minutes size row index`),
+    target year week weekday time minutes size row index ${ALSO.other}`),
 };
 
 export type OutcomeMeaning = Outcome | 'leaveOut';
 
 /** For each meaning: the words that plainly are it, and those that only point to it. */
 const OUTCOME_WORDS: [OutcomeMeaning, certain: RegExp, likely: RegExp][] = [
-  ['undecided', /^(undecided|)$/, holding('^maybe ^unsure ^unknown ^tbd')],
-  ['leaveOut', HEADINGS.kept, holding('^keep ^kept ^todo$ ^not ^no$ ^false ^pending ^planned')],
+  ['undecided', oneOf(`(?:) undecided ${ALSO.undecided}`), holding('^maybe ^unsure ^unknown ^tbd')],
+  ['leaveOut', HEADINGS.kept, holding(`^keep ^kept ^todo$ ^not ^no$ ^false ^pending ^planned ${ALSO.likely.kept}`)],
   [
     'recycled',
-    oneOf('recycled? recycling'),
-    holding('recycl compost scrap shred ewaste bottlebank textilebank'),
+    oneOf(`recycled? recycling ${ALSO.recycled}`),
+    holding(`recycl compost scrap shred ewaste bottlebank textilebank ${ALSO.likely.recycled}`),
   ],
   [
     'sold',
-    oneOf('sold sell sale'),
-    holding('sold sell sale ebay vinted marketplace auction carboot consign'),
+    oneOf(`sold sell sale ${ALSO.sold}`),
+    holding(`sold sell sale ebay vinted marketplace auction carboot consign ${ALSO.likely.sold}`),
   ],
   [
     'donated',
-    oneOf('donated? donation'),
+    oneOf(`donated? donation ${ALSO.donated}`),
     holding(`donat charit thrift goodwill oxfam opshop give gave gift free friend family neighbo
-      shelter library`),
+      shelter library ${ALSO.likely.donated}`),
   ],
   [
     'trashed',
-    oneOf('trash trashed thrownaway thrownout threwaway throwaway'),
+    oneOf(`trash trashed thrownaway thrownout threwaway throwaway ${ALSO.trashed}`),
     holding(`trash ^bin bin$ rubbish garbage thr[oe]w toss dump landfill skip tip$ discard waste
-      junk`),
+      junk ${ALSO.likely.trashed}`),
   ],
 ];
 
@@ -94,13 +97,13 @@ export function readOutcome(cell: string): { outcome: OutcomeMeaning; certain: b
   return { outcome: named ?? likely, certain: !!named };
 }
 
-export const TICKED = oneOf('true yes y x done [✓✔✅☑]\ufe0f?');
-export const UNTICKED = oneOf('(?:) false no n 0 not.* todo pending planned keep kept [☐✗❌]');
+export const TICKED = oneOf(`true yes y x done [✓✔✅☑]\ufe0f? ${ALSO.ticked} ${ALSO.done}`);
+export const UNTICKED = oneOf(`(?:) false no n 0 not.* todo pending planned keep kept [☐✗❌] ${ALSO.unticked}`);
 
 const PERIOD = `${anyOf(`grand sub running overall daily week month year jan feb mar apr may jun jul
   aug sep oct nov dec`)}[a-z]{0,6}`;
-const OF_WHAT = `${anyOf(`${THINGS} ${COUNTED} count qty number of for sofar todate`)}*`;
-const TOTAL = anyOf('totals? subtotals? sum altogether summe gesamt totaal totale');
+const OF_WHAT = `${anyOf(`${THINGS} ${COUNTED} count qty number of for sofar todate ${ALSO.ofTotal}`)}*`;
+const TOTAL = anyOf(`totals? subtotals? sum altogether totaal totale ${ALSO.total}`);
 /** Says "total", and nothing that could name a thing. */
 export const TOTAL_LABEL = oneOf(
   `(?:${PERIOD}|${OF_WHAT})\\d*${TOTAL}${OF_WHAT}(?:${PERIOD})?\\d*`,
@@ -113,16 +116,16 @@ export const PLACEHOLDER = /^([-–—?]+|#?n\/?a|none|null|nan)$/i;
 
 /** A month is one of its names, or the first three letters or more of one. */
 export const MONTHS = [
-  'january januari janvier janeiro enero gennaio',
-  'february februari fevrier fevereiro febrero febbraio',
-  'march marzo mars marco maart mrt mrz',
-  'aprile avril abril',
-  'mayo maio maggio mei',
-  'june junio junho juin giugno',
-  'july julio julho juillet luglio',
-  'augustus aout agosto',
-  'september septembre septiembre settembre setembro',
-  'october oktober octobre octubre ottobre outubro',
-  'november novembre noviembre novembro',
-  'december dezember decembre diciembre dicembre dezembro',
+  'january januari janvier janeiro enero gennaio styczen stycznia',
+  'february februari fevrier fevereiro febrero febbraio luty lutego',
+  'march marzo mars marco maart mrt mrz marzec marca',
+  'aprile avril abril kwiecien kwietnia',
+  'mayo maio maggio mei maja',
+  'june junio junho juin giugno czerwiec czerwca',
+  'july julio julho juillet luglio lipiec lipca',
+  'augustus aout agosto sierpien sierpnia',
+  'september septembre septiembre settembre setembro wrzesien wrzesnia',
+  'october oktober octobre octubre ottobre outubro pazdziernika',
+  'november novembre noviembre novembro listopada',
+  'december dezember decembre diciembre dicembre dezembro grudzien grudnia',
 ].map((names) => names.split(' '));

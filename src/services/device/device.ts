@@ -33,5 +33,6 @@ export const device: Device = {
     // Expo counts from Sunday as 1.
     weekStart: () => ((getCalendars()[0].firstWeekday ?? 2) - 1) as Weekday,
     country: () => getLocales()[0].regionCode,
+    languages: () => getLocales().map(({ languageTag }) => languageTag),
   },
 };

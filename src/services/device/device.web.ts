@@ -39,5 +39,6 @@ export const device: Device = {
     utcOffset: offsetFromDate,
     weekStart: () => weekStartOf(browserLocale()),
     country: () => browserLocale().region ?? null,
+    languages: () => navigator.languages,
   },
 };

@@ -29,6 +29,8 @@ export interface Region {
   weekStart(): Weekday;
   /** ISO 3166 code, such as `NZ`. */
   country(): string | null;
+  /** The user's languages, best first, as tags such as `de-AT`. */
+  languages(): readonly string[];
 }
 
 /** What the app needs from the device before it can show Home. */
