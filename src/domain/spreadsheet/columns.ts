@@ -49,6 +49,8 @@ const SUGGESTIONS: {
 }[] = [
   { role: 'date', heading: 'dateGone' },
   ...(['id', ...ROLES] as const).map((role) => ({ role, heading: role })),
+  { role: 'quantity', heading: 'nombre', holds: 'numbers' },
+  { role: 'name', heading: 'nombre' },
   { role: 'date', heading: 'day', holds: 'dates' },
   { role: 'date', heading: 'things', holds: 'dates' },
   { role: 'date', heading: 'tallied', holds: 'dates' },

@@ -4,12 +4,12 @@
 export const OTHER_LANGUAGES = {
   things: 'dinge? teile? sachen? gegenstande cosas? objetos articulos choses? objets rzeczy przedmiot(?:y|ow)',
   date: 'wann cuando quand kiedy',
-  name: 'gegenstand artikel bezeichnung was objeto articulo nombre que objet nom quoi designation nazwa przedmiot rzecz co',
+  name: 'gegenstand artikel bezeichnung was objeto articulo que objet nom quoi designation nazwa przedmiot rzecz co',
   quantity: 'anzahl menge stuck(?:zahl)? stk cantidad cant unidades uds quantite qte nb combien ilosc liczba ile szt(?:uki?)?',
   /** Followed by a word for things. */
   numberOf: 'anzahl(?:der)? (?:numero|cantidad)de (?:nombre|nb)de? liczba ilosc',
   category: 'kategorie categoria tipo categorie kategoria rodzaj',
-  outcome: 'verbleib wohin ergebnis aktion destino resultado estado devenir resultat statut sort los wynik dokad decyzja przeznaczenie',
+  outcome: 'verbleib wohin ergebnis aktion destino resultado devenir resultat statut sort los wynik dokad decyzja przeznaczenie',
   tags: '(?:schlag|stich)wort(?:er?)? etiquetas? etiquettes? motscles tagi etykiet[ay]',
   note: 'notiz(?:en)? (?:be|an)merkung(?:en)? kommentare? notas? comentarios? observaciones remarques? commentaires? notatk[ai] uwag[ai] komentarz',
   soldFor: 'verkauftfur verkaufspreis erlos vendidopor preciodeventa vendupour prixdevente sprzedan[eo]za cenasprzedazy',

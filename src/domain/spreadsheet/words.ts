@@ -50,6 +50,8 @@ export const HEADINGS = {
     ${ALSO.donated} ${ALSO.sold} ${ALSO.recycled} ${ALSO.trashed}`),
   things: oneOf(`(?:${THINGS}|stuff)${COUNTED}? ${COUNTED}${THINGS}?`),
   number: oneOf('number num no nr # n'),
+  /** A name in Spanish, and a number in French. */
+  nombre: oneOf('nombre'),
   amount: oneOf(`amount total total${THINGS}`),
   value: oneOf('value'),
   description: oneOf(`${THINGS}?(?:description|details?|desc) title ${ALSO.description}`),
