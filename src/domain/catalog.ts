@@ -61,7 +61,7 @@ function groupByName<R extends Category | Tag>(records: readonly (R & Aliased)[]
   for (const record of live.sort((a, b) => (a.id < b.id ? -1 : 1))) {
     const starter = starters.get(nameKey(record.name));
     const key = nameKey((starter ?? record).name);
-    const label: Label<R> = labels.get(key) ?? { ...record, ids: [] };
+    const label = labels.get(key) ?? ({ ...record, ids: [] } as Label<R>);
     label.ids.push(record.id);
     // A "Küche" that the user made is the starter Kitchen, and keeps the name that they gave it.
     if (starter && record !== starter)

@@ -23,6 +23,7 @@ export function causeText(error: unknown): string {
   if (/disk is full|quota|no space|ENOSPC/i.test(message)) return t('common.storageFull');
   // In a browser, SQLite reports a full quota in these words.
   if (/disk I\/O error|unable to open database/i.test(message)) return t('common.storageRefused');
+  if (/needs https/.test(message)) return t('startup.needsHttps');
   return message.replace(/^(Error: )+/, '');
 }
 

@@ -35,6 +35,8 @@ function runOnHermes(recorded) {
     entryPoints: ['tests/hermes/onHermes.ts'],
     bundle: true,
     write: false,
+    // As in Metro, a module's own names must not replace the engine's globals.
+    format: 'iife',
     tsconfig: 'tsconfig.json',
     conditions: ['react-native'],
     // As in Metro, a package's `react-native` field wins over code that needs a browser.

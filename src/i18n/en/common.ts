@@ -24,8 +24,6 @@ export const common = {
   premium: 'Premium',
   items_one: '{{count, number}} item',
   items_other: '{{count, number}} items',
-  days_one: '{{count, number}} day',
-  days_other: '{{count, number}} days',
   /** What `{{nth, ordinal}}` becomes. It always counts hundreds, as in "your 4th hundred". */
   nth_ordinal_one: '{{count, number}}st',
   nth_ordinal_two: '{{count, number}}nd',
@@ -97,6 +95,7 @@ export const startup = {
   noStorageTitle: 'This window cannot keep your records',
   noStorageBody:
     'It may be a private window, or site data may be blocked. Open this address in an ordinary window of an up-to-date browser, and let it store data.',
+  needsHttps: 'Browser storage needs https or a local address.',
   upgradingTitle: 'Updating your records',
   upgradingBody: 'This happens once after an update. A long history takes a little while.',
   notUpgradedTitle: 'Your records could not be updated for this version',

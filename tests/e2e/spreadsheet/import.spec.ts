@@ -12,7 +12,7 @@ const LIST = Buffer.from(
   [
     'My clear-out',
     '',
-    'Date;Item;Stück;Room;Where to',
+    'Date;Item;Kpl;Room;Where to',
     '03/04/2026;Café jug;2;kitchen;Charity shop',
     '05/04/2026;Rug;1;Loft;sold',
     ';Total;3;;',
@@ -34,7 +34,7 @@ test('a list is asked about, corrected, imported, and taken back after a reload'
   await expect(confirm).toBeDisabled();
   await page.getByRole('radio', { name: '3 Apr 2026' }).click();
   await expect(page.getByRole('radio', { name: 'Donated' })).toBeChecked();
-  await page.getByTestId('import-column').filter({ hasText: 'Stück' }).click();
+  await page.getByTestId('import-column').filter({ hasText: 'Kpl' }).click();
   await page.getByRole('radio', { name: 'Quantity' }).click();
   await expect(summary).toContainText('3 thingsFrom 3 Apr 2026 to 5 Apr 2026New categories: Loft.');
   const rows = page.getByTestId('import-row');

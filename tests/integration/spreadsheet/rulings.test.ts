@@ -163,9 +163,9 @@ test('names over their limits are kept whole in the note', async () => {
 
 test('each column can be corrected', async () => {
   const app = await openImportApp();
-  const file = 'Date,Item,Stück,Price,Note\n2026-03-01,Lamp,3,12,Brass';
-  expect(await app.preview(file)).toMatchObject({ things: 1, doubtfulColumns: [{ key: 'Stück' }] });
-  await app.import(file, { roles: { Stück: 'quantity', Price: 'note' } });
+  const file = 'Date,Item,Kpl,Price,Note\n2026-03-01,Lamp,3,12,Brass';
+  expect(await app.preview(file)).toMatchObject({ things: 1, doubtfulColumns: [{ key: 'Kpl' }] });
+  await app.import(file, { roles: { Kpl: 'quantity', Price: 'note' } });
   expect(await app.shown()).toMatchObject([{ quantity: 3, note: 'Price: 12\nNote: Brass' }]);
 });
 
