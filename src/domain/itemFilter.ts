@@ -64,7 +64,9 @@ function wordsOf(search: string, { categories, tags }: Catalog, uncategorised: s
   return words.map((spellings): SearchWord => {
     // A name in another language must be typed in full, since the user does not see it.
     const isNamed = ({ name, aliases = [] }: Label) =>
-      spellings.some((text) => foldForSearch(name).includes(text) || aliases.map(foldForSearch).includes(text));
+      spellings.some(
+        (text) => foldForSearch(name).includes(text) || aliases.map(foldForSearch).includes(text),
+      );
     const named = (labels: Label[]) => labels.filter(isNamed).flatMap(({ ids }) => ids);
     return {
       spellings,

@@ -29,9 +29,7 @@ export function checkLabel(
   const name = textField(NAME_LIMIT[kind])
     .superRefine(rule((text) => INVISIBLE.test(text) && { code: 'required' }))
     .superRefine(rule((text) => kind === 'tag' && text.includes(';') && { code: 'semicolon' }))
-    .superRefine(
-      rule((text) => reserved.includes(nameKey(text)) && { code: 'reservedName' }),
-    )
+    .superRefine(rule((text) => reserved.includes(nameKey(text)) && { code: 'reservedName' }))
     .superRefine(rule((text) => taken.includes(nameKey(text)) && { code: 'duplicateName' }));
   return checkForm(z.object({ name, color: z.string() }), draft);
 }

@@ -5,7 +5,9 @@ import { LANGUAGES, spoken } from './spoken';
 const ALL = Object.values(LANGUAGES);
 
 /** English comes first, since a CSV always has that. */
-export const UNCATEGORISED_NAMES = [...new Set([LANGUAGES.en, ...ALL])].map(({ uncategorised }) => uncategorised);
+export const UNCATEGORISED_NAMES = [...new Set([LANGUAGES.en, ...ALL])].map(
+  ({ uncategorised }) => uncategorised,
+);
 
 /** Stored categories under the names that the user sees. */
 export function translateCategories(stored: readonly Category[]) {

@@ -21,8 +21,7 @@ export function startTranslations() {
     interpolation: { escapeValue: false },
   });
   i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
-  i18next.services.formatter?.add(
-    'ordinal',
-    (nth: number) => i18next.t('common.nth', { count: nth, ordinal: true }),
+  i18next.services.formatter?.add('ordinal', (nth: number) =>
+    i18next.t('common.nth', { count: nth, ordinal: true }),
   );
 }

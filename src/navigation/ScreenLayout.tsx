@@ -27,7 +27,9 @@ export function ScreenLayout({ route, children }: Props) {
   useLayoutEffect(() => inView.setState(focused, true), [inView, focused]);
   return (
     <FocusFrame ref={use(IsTabContext) ? undefined : scope}>
-      <InViewContext key={useLanguage()} value={inView}>{ready && children}</InViewContext>
+      <InViewContext key={useLanguage()} value={inView}>
+        {ready && children}
+      </InViewContext>
     </FocusFrame>
   );
 }

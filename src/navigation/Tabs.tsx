@@ -28,7 +28,13 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);
   }
-  return <TabStrip key={useLanguage()} selected={state.routeNames[state.index] as TabName} onPress={press} />;
+  return (
+    <TabStrip
+      key={useLanguage()}
+      selected={state.routeNames[state.index] as TabName}
+      onPress={press}
+    />
+  );
 }
 
 export function Tabs() {

@@ -9,8 +9,12 @@ import { createWakeLock } from '@/services/device/wakeLock';
 export function startNudges(app: App, navigation: NavigationRef) {
   // Read at each use, so that Android's channels are renamed with the language.
   const notifier = createNotifier({
-    get daily() { return t('reminders.daily'); },
-    get sprint() { return t('reminders.sprint'); },
+    get daily() {
+      return t('reminders.daily');
+    },
+    get sprint() {
+      return t('reminders.sprint');
+    },
   });
   return openNudges(app, notifier, createWakeLock('twoMinutes'), (link) =>
     openReminder(navigation, link),

@@ -68,6 +68,11 @@ export function fakeDevice({
       set: (key, value) => void stashed.set(key, value),
     },
     haptics: { played, play: (kind) => void played.push(kind) },
-    region: { utcOffset, weekStart: () => weekStart, country: () => country, languages: () => languages },
+    region: {
+      utcOffset,
+      weekStart: () => weekStart,
+      country: () => country,
+      languages: () => languages,
+    },
   };
 }

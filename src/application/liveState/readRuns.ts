@@ -9,7 +9,10 @@ import type { Tables } from '@/services/types/store';
 
 export const readCounts = async ({ runs }: Tables, run: Run): Promise<RunCounts> => ({
   ...emptyCounts(run),
-  ...(await RULES[run.type].readCounts(run, { ...runs, categories: () => runs.categories().then(translateCategories) })),
+  ...(await RULES[run.type].readCounts(run, {
+    ...runs,
+    categories: () => runs.categories().then(translateCategories),
+  })),
 });
 
 const readAllCounts = (tables: Tables, runs: readonly Run[]) =>

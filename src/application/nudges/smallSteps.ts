@@ -28,7 +28,8 @@ export interface SmallSteps {
 
 /** The steps shown are kept in the stash, so that opening Home writes nothing to the database. */
 export function openSmallSteps(app: App, currentBook: () => StepBook): SmallSteps {
-  const textOf = (shown?: ShownStep) => (shown && currentBook()[shown.topic]?.steps[shown.index]) ?? '';
+  const textOf = (shown?: ShownStep) =>
+    (shown && currentBook()[shown.topic]?.steps[shown.index]) ?? '';
   let log: StepLog = readStashed<ShownStep>(app.stash, LOG_KEY).filter(textOf);
   const state: SmallSteps['state'] = createStore(() => ({ text: '', category: null }));
 

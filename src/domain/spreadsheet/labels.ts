@@ -21,7 +21,9 @@ export function createLabelling({ catalog, premium, phrases }: Destination, ownE
   /** Gives the label's own spelling, or null when the name goes in the note. */
   function matcher(kind: LabelKind) {
     const byKey = new Map<string, string | null>(
-      labelsOf(catalog, kind).flatMap((label) => namesOf(label).map((name) => [nameKey(name), label.name])),
+      labelsOf(catalog, kind).flatMap((label) =>
+        namesOf(label).map((name) => [nameKey(name), label.name]),
+      ),
     );
     return (name: string) => {
       const exact = nameKey(name);

@@ -51,7 +51,8 @@ export async function matchExported(
     const tags = tagsOf(catalog, item.tagIds).map(({ name }) => name);
     const [soldFor, givenTo] = [shownValue(item, 'soldFor'), shownValue(item, 'givenTo')];
     const fits = (name: string) =>
-      fingerprintOf({ ...item, category: name, tags, soldFor, givenTo }, item.outcome) === row.thing.fingerprint;
+      fingerprintOf({ ...item, category: name, tags, soldFor, givenTo }, item.outcome) ===
+      row.thing.fingerprint;
     // The file may have been exported in any language.
     const names = category ? namesOf(category) : phrases.uncategorised;
     const isEqual = item.day === row.thing.day && names.some(fits);

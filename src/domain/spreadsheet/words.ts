@@ -31,14 +31,14 @@ export const HEADINGS = {
     ${ALSO.quantity} ${anyOf(ALSO.numberOf)}${THINGS}
     (?:number|no|num|#|count|qty|quantity)(?:of)?${THINGS}${COUNTED}?
     (?:number|no|#|count|qty|quantity)${COUNTED} (?:${THINGS}|daily)(?:count|qty|quantity) dailytotal`),
-  category: oneOf(
-    `${THINGS}?(?:category|categories|type|kind) cat group ${ALSO.category}`,
-  ),
+  category: oneOf(`${THINGS}?(?:category|categories|type|kind) cat group ${ALSO.category}`),
   outcome: oneOf(`outcome whereto where(?:it|they|did).* wentto goingto destination disposal.* fate
     disposition method action result status decision how whathappened.* ${ALSO.outcome}`),
   tags: oneOf(`tags? labels? keywords? ${ALSO.tags}`),
   note: oneOf(`notes? comments? remarks? memo why reason story ${ALSO.note}`),
-  soldFor: oneOf(`soldfor (?:sale|sold|selling)(?:price|amount) pricesold proceeds ${ALSO.soldFor}`),
+  soldFor: oneOf(
+    `soldfor (?:sale|sold|selling)(?:price|amount) pricesold proceeds ${ALSO.soldFor}`,
+  ),
   currency: oneOf(`currency ${ALSO.currency}`),
   givenTo: oneOf(`(?:given|gave|gifted|donated)to recipient ${ALSO.givenTo}`),
   waiting: oneOf('waiting waitingtogo stillinthehouse'),
@@ -66,7 +66,11 @@ export type OutcomeMeaning = Outcome | 'leaveOut';
 /** For each meaning: the words that plainly are it, and those that only point to it. */
 const OUTCOME_WORDS: [OutcomeMeaning, certain: RegExp, likely: RegExp][] = [
   ['undecided', oneOf(`(?:) undecided ${ALSO.undecided}`), holding('^maybe ^unsure ^unknown ^tbd')],
-  ['leaveOut', HEADINGS.kept, holding(`^keep ^kept ^todo$ ^not ^no$ ^false ^pending ^planned ${ALSO.likely.kept}`)],
+  [
+    'leaveOut',
+    HEADINGS.kept,
+    holding(`^keep ^kept ^todo$ ^not ^no$ ^false ^pending ^planned ${ALSO.likely.kept}`),
+  ],
   [
     'recycled',
     oneOf(`recycled? recycling ${ALSO.recycled}`),
@@ -100,7 +104,9 @@ export function readOutcome(cell: string): { outcome: OutcomeMeaning; certain: b
 }
 
 export const TICKED = oneOf(`true yes y x done [✓✔✅☑]\ufe0f? ${ALSO.ticked} ${ALSO.done}`);
-export const UNTICKED = oneOf(`(?:) false no n 0 not.* todo pending planned keep kept [☐✗❌] ${ALSO.unticked}`);
+export const UNTICKED = oneOf(
+  `(?:) false no n 0 not.* todo pending planned keep kept [☐✗❌] ${ALSO.unticked}`,
+);
 
 const PERIOD = `${anyOf(`grand sub running overall daily week month year jan feb mar apr may jun jul
   aug sep oct nov dec`)}[a-z]{0,6}`;

@@ -1,1 +1,5 @@
-export const texts = { tabs: { Settings: 'Einstellungen' }, settings: { language: 'Sprache' }, reminders: { sprintTitle: 'Die Zeit ist um' } };
+export const texts = {
+  tabs: { Settings: 'Einstellungen' },
+  settings: { language: 'Sprache' },
+  reminders: { sprintTitle: 'Die Zeit ist um' },
+};

@@ -2,7 +2,14 @@ import type { Language } from '../types';
 
 export const es: Language = {
   name: 'Español',
-  categories: { clothes: 'Ropa', kitchen: 'Cocina', books: 'Libros', kids: 'Niños', paperwork: 'Papeles', storage: 'Trastero' },
+  categories: {
+    clothes: 'Ropa',
+    kitchen: 'Cocina',
+    books: 'Libros',
+    kids: 'Niños',
+    paperwork: 'Papeles',
+    storage: 'Trastero',
+  },
   uncategorised: 'Sin categoría',
   load: () => import('./texts'),
 };

@@ -4,9 +4,15 @@ import { expect, test } from '../fixtures';
 
 test.use({ locale: 'pl-PL' });
 
-test('a Polish browser loads only Polish, counts in it, and changes to German at once', async ({ app, page }) => {
+test('a Polish browser loads only Polish, counts in it, and changes to German at once', async ({
+  app,
+  page,
+}) => {
   const downloads = new Set();
-  page.on('request', (request) => request.url().includes('/texts-') && downloads.add(request.url()));
+  page.on(
+    'request',
+    (request) => request.url().includes('/texts-') && downloads.add(request.url()),
+  );
   await app.open('/', { seed: (seeded) => addItems(seeded, [{ categoryId: 'category-kitchen' }]) });
   await expect(page.locator('html')).toHaveAttribute('lang', 'pl');
   // 1, 2, 5, 12 and 22 things.

@@ -33,7 +33,14 @@ test.each([
   expect(askedBy(plan)).toEqual([]);
   expect(reasonsOf(plan)).toEqual({ 4: 'total' });
   expect(await app.shown()).toMatchObject([
-    { day: '2026-03-03', name: 'A', quantity: 2, category: 'Kitchen', outcome: 'donated', note: 'n' },
+    {
+      day: '2026-03-03',
+      name: 'A',
+      quantity: 2,
+      category: 'Kitchen',
+      outcome: 'donated',
+      note: 'n',
+    },
     { day: '2026-12-04', name: 'B', quantity: 3, category: null, outcome: 'trashed', note: null },
   ]);
 });
@@ -45,7 +52,11 @@ test('a CSV has the same header in every language, and its rows are known again 
   async function exportIn(language) {
     await speak([language]);
     const pieces = [];
-    await writeCsv(app, async (bytes) => void pieces.push(bytes), () => {});
+    await writeCsv(
+      app,
+      async (bytes) => void pieces.push(bytes),
+      () => {},
+    );
     return Buffer.concat(pieces).toString();
   }
   const german = await exportIn('de');

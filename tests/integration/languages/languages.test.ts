@@ -69,15 +69,24 @@ test.each([
   });
   await speak([language]);
   expect(formatDay('2027-01-06', 'dayMonth')).toBe(date);
-  expect(formatTime(Date.UTC(2027, 0, 6, 15), createCalendar(() => 0))).toMatch(time);
+  expect(
+    formatTime(
+      Date.UTC(2027, 0, 6, 15),
+      createCalendar(() => 0),
+    ),
+  ).toMatch(time);
 });
 
 test('a starter category follows the language, through a new colour, until it is renamed', async () => {
   const app = await openIn('de');
-  expect(catalogOf(app).categories.map(({ name }) => name)).toEqual(Object.values(LANGUAGES.de.categories));
+  expect(catalogOf(app).categories.map(({ name }) => name)).toEqual(
+    Object.values(LANGUAGES.de.categories),
+  );
   expect(await app.sql.query('SELECT id FROM categories WHERE unsent')).toEqual([]);
   await editLabel(app, 'category', kitchenOf(app), { name: 'Küche', color: '#36A036' });
-  expect(await app.sql.query('SELECT name FROM categories WHERE unsent')).toEqual([{ name: 'Kitchen' }]);
+  expect(await app.sql.query('SELECT name FROM categories WHERE unsent')).toEqual([
+    { name: 'Kitchen' },
+  ]);
   await choose(app, 'pl');
   expect(kitchenOf(app)).toMatchObject({ name: 'Kuchnia', color: '#36A036' });
   await editLabel(app, 'category', kitchenOf(app), { name: 'Spiżarnia', color: '#36A036' });
@@ -85,17 +94,27 @@ test('a starter category follows the language, through a new colour, until it is
   expect(kitchenOf(app).name).toBe('Spiżarnia');
 });
 
-test.each(['en', 'de', 'fr'])('in %s, "küche" is the kitchen when typed or searched', async (code) => {
-  const app = await openIn(code);
-  const made = await createLabel(app, 'category', { name: 'küche', color: '#36A036' });
-  expect(made.problem).toEqual({ code: 'duplicateName' });
-  expect(criteriaOf({ search: 'küche' }, catalogOf(app)).words[0].categoryIds).toEqual([KITCHEN]);
-  expect(criteriaOf({ search: 'rop' }, catalogOf(app)).words[0].categoryIds).toEqual([]);
-});
+test.each(['en', 'de', 'fr'])(
+  'in %s, "küche" is the kitchen when typed or searched',
+  async (code) => {
+    const app = await openIn(code);
+    const made = await createLabel(app, 'category', { name: 'küche', color: '#36A036' });
+    expect(made.problem).toEqual({ code: 'duplicateName' });
+    expect(criteriaOf({ search: 'küche' }, catalogOf(app)).words[0].categoryIds).toEqual([KITCHEN]);
+    expect(criteriaOf({ search: 'rop' }, catalogOf(app)).words[0].categoryIds).toEqual([]);
+  },
+);
 
 test('a Küche that an earlier release stored beside Kitchen is one category with it', async () => {
   const app = await openIn('fr');
-  const own = { id: 'a', name: 'Küche', color: '#36A036', sortOrder: 9, updatedAt: 1, deleted: false };
+  const own = {
+    id: 'a',
+    name: 'Küche',
+    color: '#36A036',
+    sortOrder: 9,
+    updatedAt: 1,
+    deleted: false,
+  };
   await app.write(({ records }) => records.put('category', [own]));
   expect(kitchenOf(app)).toMatchObject({ name: 'Küche', ids: ['a', KITCHEN] });
   await startAttack(app, { categoryId: KITCHEN, target: 20, deadline: null });
@@ -106,7 +125,12 @@ test('a Küche that an earlier release stored beside Kitchen is one category wit
 test('a running attack and the waiting reminders change language at once', async () => {
   const app = await openIn('en');
   const schedule = vi.fn();
-  const notifier = { schedule, permission: async () => 'granted', clearShown: async () => {}, onTap() {} };
+  const notifier = {
+    schedule,
+    permission: async () => 'granted',
+    clearShown: async () => {},
+    onTap() {},
+  };
   const { reminders } = openNudges(app, notifier, { hold() {}, release() {} }, () => {});
   await startAttack(app, { categoryId: KITCHEN, target: 20, deadline: null });
   await startSprint(app);

@@ -59,6 +59,8 @@ export function faultsOf(language, english, translation) {
   return [...new Set([...sources.keys(), ...messages.keys()])].flatMap((key) => {
     if (!messages.has(key)) return `${key} is missing`;
     if (!sources.has(key)) return `${key} is extra`;
-    return messageFaults(language, sources.get(key), messages.get(key)).map((one) => `${key} ${one}`);
+    return messageFaults(language, sources.get(key), messages.get(key)).map(
+      (one) => `${key} ${one}`,
+    );
   });
 }

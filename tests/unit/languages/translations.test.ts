@@ -40,7 +40,8 @@ test('no name means two starter categories', () => {
 });
 
 test('the English prompts are those of app.json', () => {
-  for (const prompt of Object.values(promptsOf('en').ios)) expect(read('app.json')).toContain(prompt);
+  for (const prompt of Object.values(promptsOf('en').ios))
+    expect(read('app.json')).toContain(prompt);
 });
 
 test('every English key is named in the code, in full or by a template', () => {
@@ -58,7 +59,12 @@ test('every English key is named in the code, in full or by a template', () => {
 });
 
 test('the check names each kind of fault', () => {
-  const source = { hi: 'Hi {{name}}', n_one: 'One', n_other: '{{count, number}}', list: ['a', 'b'] };
+  const source = {
+    hi: 'Hi {{name}}',
+    n_one: 'One',
+    n_other: '{{count, number}}',
+    list: ['a', 'b'],
+  };
   const polish = { hi: 'Hej {{imie}}', n_one: '1', n_two: '', n_many: '5', list: ['a'], more: 'x' };
   expect(faultsOf('pl', source, polish)).toEqual([
     'hi lacks {{name}}',
