@@ -15,6 +15,8 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
+const NAMES = Object.keys(ICONS) as TabName[];
+
 interface TabProps {
   name: TabName;
   selected: boolean;
@@ -25,7 +27,8 @@ function TabButton({ name, selected, onPress }: TabProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   // Labels grow with the user's text size only as far as five of them fit side by side.
-  const fontSize = Math.min(11.5 * useTextScale(), Math.min(width, COLUMN) / 30);
+  const letters = Math.max(11, ...NAMES.map((one) => t(`tabs.${one}`).length));
+  const fontSize = Math.min(11.5 * useTextScale(), Math.min(width, COLUMN) / (2.73 * letters));
   return (
     <Tappable
       role="tab"
@@ -58,7 +61,7 @@ export function TabStrip({
   return (
     <View role="navigation" style={[styles.strip, { height }]}>
       <View role="tablist" style={styles.tabs}>
-        {(Object.keys(ICONS) as TabName[]).map((name) => (
+        {NAMES.map((name) => (
           <TabButton key={name} name={name} selected={name === selected} onPress={onPress} />
         ))}
       </View>
