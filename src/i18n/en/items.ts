@@ -40,6 +40,9 @@ export const items = {
   givenTo: 'Given to {{name}}',
   thingSold: '{{thing}}, sold for {{money}}',
   thingGiven: '{{thing}}, given to {{name}}',
+  atLeast_one: 'At least {{count, number}} thing',
+  atLeast_other: 'At least {{count, number}} things',
+  addUp: 'Add them all up',
   waiting: {
     count_one: '{{count, number}} waiting to go',
     count_other: '{{count, number}} waiting to go',
