@@ -4,5 +4,16 @@
 /** JavaScript that a browser loads before Home paints, in thousands of bytes. */
 export const FIRST_BUNDLE_KB = 800;
 
-/** Components rendered, from a lived-in Home. `npm run bench -- renders` counts every screen. */
-export const RENDERS = { tap: 40, itemEdit: 394, progress: 323, sheet: 289 };
+/** Components rendered on a phone, from a lived-in Home. `npm run bench -- renders` counts every screen. */
+export const RENDERS = {
+  /** It also brings the toast, and here gives a count another digit. */
+  firstTap: 103,
+  /** The third folds three rows of Latest into one, which brings older rows back. */
+  foldingTap: 58,
+  /** The dearest of the other ten in a bout of twelve. */
+  tap: 40,
+  itemEdit: 394,
+  progress: 321,
+  allTime: 569,
+  sheet: 278,
+};

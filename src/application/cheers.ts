@@ -2,25 +2,20 @@ import { cheerFor, isStillEarned } from '@/domain/progress/cheers';
 import type { Tally } from '@/domain/progress/tally';
 import type { App } from './app';
 
-const CHEER_MS = 3000;
-
 /**
  * Celebrates what has been achieved since `before`, and says whether there was anything. Only the
  * user's own logging and editing call this, so history that arrives in bulk starts nothing.
  */
-export function celebrate({ liveState, notices, clock, haptics }: App, before: Tally): boolean {
+export function celebrate({ liveState, notices, haptics }: App, before: Tally): boolean {
   const cheer = cheerFor(before, liveState.getState().tally);
   if (!cheer) return false;
   haptics.play('success');
   notices.state.setState({ cheer });
 
-  const stopWatching = liveState.subscribe(({ tally }) => isStillEarned(cheer, tally) || end());
-  const cancelTimer = clock.after(CHEER_MS, end);
-  function end() {
-    stopWatching();
-    cancelTimer();
-    if (notices.state.getState().cheer === cheer) notices.state.setState({ cheer: null });
-  }
+  const stopWatching = liveState.subscribe(({ tally }) => {
+    if (notices.state.getState().cheer !== cheer) stopWatching();
+    else if (!isStillEarned(cheer, tally)) notices.state.setState({ cheer: null });
+  });
   return true;
 }
 

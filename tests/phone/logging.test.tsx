@@ -39,11 +39,16 @@ test('the sheet has a tile for each thing, over the end of a row, an Undo and th
   }
 });
 
-test('a finished sheet is cheered with the days that it took', async () => {
+test('a finished sheet is cheered with the days that it took, for three seconds', async () => {
   await renderPhone({ seed: (app) => addItems(app, [{ day: '2026-12-21', quantity: 199 }]) });
   press('log-one');
   await pass(100);
   expect(screen.getByTestId('sheet-done')).toHaveTextContent(/2nd hundred, done.*In 17 days/);
+  press('log-one');
+  await pass(100);
+  expect(screen.getByTestId('sheet-done')).toBeTruthy();
+  await pass(3000);
+  expect(screen.queryByTestId('sheet-done')).toBeNull();
 });
 
 test('a choice in the sheet reaches a tap that follows at once', async () => {

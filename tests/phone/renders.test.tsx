@@ -14,18 +14,25 @@ const IN_OTHER_TABS = ['ItemsScreen', 'ListRow', 'ChallengesScreen', 'TotalCard'
 
 test('a tap, Item Edit, Progress and a sheet keep to their budgets', async () => {
   const { itemId } = await renderLivedIn();
-  // The first tap also brings the toast.
-  await commitsOfTap();
-  const nextTap = await commitsOfTap();
+  // Enough to meet a target and to finish a row of tiles.
+  const taps = [];
+  while (taps.length < 12) taps.push((await commitsOfTap()).flat());
+  const [firstTap, second, foldingTap, ...later] = taps;
   await pass(7000);
   const work = {
-    tap: nextTap,
+    firstTap,
+    foldingTap,
+    tap: later.reduce((most, one) => (one.length > most.length ? one : most), second),
     progress: await commitsOfVisit('/progress'),
+    allTime: await commitsOfVisit('/progress?period=all'),
     sheet: await commitsOfVisit('/progress/sheet?number=1'),
     itemEdit: await commitsOfVisit(`/items/edit?id=${itemId}`),
   };
   const lastPart = {
+    firstTap: 'LoggedToast',
+    foldingTap: 'ClusterRow',
     tap: 'RowCard',
+    allTime: 'Milestones',
     progress: 'CategoryRow',
     sheet: 'LineRow',
     itemEdit: 'TextField',

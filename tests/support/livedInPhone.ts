@@ -1,12 +1,14 @@
 import { commitsOf } from './countRenders';
 import { jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { LIVED_IN_NOW, livedIn } from './livedIn';
 import { pass, renderPhone } from './renderPhone';
 
 /** Opens Home on a lived-in database and lets it come to rest. Resolves to the seeded ids. */
 export async function renderLivedIn() {
+  // Jest's own window is as wide as a tablet.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   let ids;
   const seed = async (app) => (ids = await livedIn(app, { sprinting: false }));
   await renderPhone({ now: LIVED_IN_NOW, seed });

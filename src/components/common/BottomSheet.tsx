@@ -57,7 +57,12 @@ export function BottomSheet({ title, onClose, action, footer, children }: Props)
             style={[column.style, styles.panel, { paddingBottom: bottom + space.lg }]}
           >
             <View style={styles.header}>
-              <Typography kind="title" role="heading" style={styles.title}>
+              <Typography
+                kind="title"
+                role="heading"
+                maxFontSizeMultiplier={1.3}
+                style={styles.title}
+              >
                 {title}
               </Typography>
               {action ?? (

@@ -1,16 +1,14 @@
+import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { drawTiles, type TilePath, type TileSpec } from '@/domain/tiles/drawTiles';
 import { useColors } from '@/theme';
 
-function Layer({ fill, d }: TilePath) {
-  return <Path d={d} fill={fill} />;
-}
+const Layer = memo(Path);
 
-/** For use inside an `Svg`. A path that did not change is not drawn again. */
-export function TilePaths({ paths }: { paths: readonly TilePath[] }) {
-  return paths.map((path, index) => <Layer key={index} {...path} />);
-}
+/** The children of an `Svg`. A colour's path is drawn again only when it has gained or lost a tile. */
+export const pathElements = (paths: readonly TilePath[]) =>
+  paths.map((path) => <Layer key={path.fill} {...path} />);
 
 interface Props extends TileSpec {
   /** Tiles still to come are drawn for a hero card, instead of a plain one. */
@@ -26,7 +24,7 @@ export function Tiles({ onHero, style, ...spec }: Props) {
   return (
     <View aria-hidden style={[{ aspectRatio: width / height }, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <TilePaths paths={paths} />
+        {pathElements(paths)}
       </Svg>
     </View>
   );

@@ -17,8 +17,9 @@ const MOST_ACROSS = 6;
 /** A block wider than this changes its pattern every few rows, like a quilt. */
 const WIDEST_IN_ONE_PATTERN = 18;
 
-const sheetsAcross = (places: number) =>
-  Math.min(MOST_ACROSS, Math.ceil(Math.sqrt(places / SHEET_SIZE)));
+/** For a wall about `ratio` times as wide as tall. */
+export const sheetsAcross = (places: number, ratio = 1) =>
+  Math.min(MOST_ACROSS, Math.ceil(Math.sqrt((places * ratio) / SHEET_SIZE)));
 
 /** Sheets of 10 by 10, each in the next pattern. The last ends with the last place. */
 export function asSheets(
@@ -33,7 +34,7 @@ export function asSheets(
     count: Math.min(SHEET_SIZE, places - index * SHEET_SIZE),
     columns: 10,
     pattern: pattern + index,
-    tiny: across > 3,
+    tiny: across > 2,
   }));
   const height = Math.max(...panels.map(({ y, count }) => y + tileSpan(Math.ceil(count / 10))));
   return { width: (across - 1) * SHEET_PITCH + SHEET_SIDE, height, panels };

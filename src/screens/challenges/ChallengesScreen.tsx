@@ -10,7 +10,7 @@ import { isInPlay } from '@/domain/challenges/status';
 import { ButtonRow } from '../shared/ButtonRow';
 import { Screen } from '../shared/Screen';
 import { EventCard } from './components/EventCard';
-import { FaceRow } from './components/FaceRow';
+import { FaceCard } from './components/FaceRow';
 import { RunningCard } from './components/RunningCard';
 import { ThemeCard } from './components/ThemeCard';
 import { useBest, useEdition } from './hooks/useRecords';
@@ -23,7 +23,7 @@ function StartRow({ type }: { type: Exclude<RunType, 'seasonal'> }) {
   const navigation = useNavigation();
   const best = useBest(type);
   return (
-    <FaceRow
+    <FaceCard
       testID={`start-${type}`}
       face={VIEWS[type].face}
       title={t(`challenges.names.${type}`)}
@@ -48,12 +48,41 @@ export function ChallengesScreen() {
   const free = RUN_TYPES.filter((type) => !running.some((one) => one.type === type));
   const joined = statuses.some(({ run }) => run.eventId === edition.id);
 
+  // Evens out a tablet's columns. A phone's order is the same either way.
+  const isBusy = running.length > free.length;
+  const thisMonth = (
+    <>
+      <Heading title={t('challenges.list.thisMonth')} />
+      {phase === 'open' && !joined && (
+        <EventCard edition={edition}>
+          <ButtonRow
+            buttons={[
+              {
+                variant: 'accent',
+                testID: 'season-join',
+                label: t('challenges.season.join'),
+                onPress: () => join(joinEvent, showEvent),
+              },
+              {
+                variant: 'heroOutline',
+                testID: 'season-about',
+                label: t('challenges.season.about'),
+                onPress: showEvent,
+              },
+            ]}
+          />
+        </EventCard>
+      )}
+      <ThemeCard />
+    </>
+  );
+
   const anyTime = (
     <>
       <Heading title={t('challenges.list.anyTime')} />
       {free.map((type) => type !== 'seasonal' && <StartRow key={type} type={type} />)}
       {phase !== 'open' && free.includes('seasonal') && (
-        <FaceRow
+        <FaceCard
           testID="start-seasonal"
           face={VIEWS.seasonal.face}
           title={t('challenges.names.seasonal')}
@@ -73,34 +102,19 @@ export function ChallengesScreen() {
 
   return (
     <Screen wide title={t('tabs.Challenges')}>
-      <Columns beside={anyTime}>
+      <Columns
+        beside={
+          <>
+            {isBusy && thisMonth}
+            {anyTime}
+          </>
+        }
+      >
         {running.length > 0 && <Heading title={t('challenges.list.running')} />}
         {running.map((status) => (
           <RunningCard key={status.run.id} status={status} />
         ))}
-
-        <Heading title={t('challenges.list.thisMonth')} />
-        {phase === 'open' && !joined && (
-          <EventCard edition={edition}>
-            <ButtonRow
-              buttons={[
-                {
-                  variant: 'accent',
-                  testID: 'season-join',
-                  label: t('challenges.season.join'),
-                  onPress: () => join(joinEvent, showEvent),
-                },
-                {
-                  variant: 'heroOutline',
-                  testID: 'season-about',
-                  label: t('challenges.season.about'),
-                  onPress: showEvent,
-                },
-              ]}
-            />
-          </EventCard>
-        )}
-        <ThemeCard />
+        {!isBusy && thisMonth}
       </Columns>
     </Screen>
   );

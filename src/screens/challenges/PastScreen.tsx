@@ -12,7 +12,7 @@ import { useRead } from '../shared/hooks/useRead';
 import { goalName } from '../shared/progress/goalText';
 import { Screen } from '../shared/Screen';
 import { FaceRow } from './components/FaceRow';
-import { FigureTiles } from './components/FigureTiles';
+import { FigureTiles } from '@/components/common/FigureTiles';
 import { useBest, usePastRuns } from './hooks/useRecords';
 import { pair, runName } from './logic/runText';
 import { describeRun, viewOf } from './views';

@@ -61,20 +61,18 @@ export function HomeFrame({ toasts, cheer, shelf, children, ...hero }: Props) {
         <View style={twoColumns ? styles.columns : styles.rest}>
           <Hero layout={layout} {...hero} />
           <View style={[styles.rest, twoColumns && styles.fill]}>{children}</View>
+          <View style={[styles.cheer, { top: layout.sentenceTop, width: heroWidth }]}>{cheer}</View>
         </View>
         {shelf}
       </ScrollView>
       <View
         style={[
           styles.over,
-          { top },
+          { top: top + layout.toastsTop },
           twoColumns && { left: margin + heroWidth, right: margin - GAP },
         ]}
       >
         {toasts}
-      </View>
-      <View style={[styles.over, { top: top + totalsHeight - 14, left: margin, width: heroWidth }]}>
-        {cheer}
       </View>
     </View>
   );
@@ -91,5 +89,6 @@ const useStyles = themed((colors) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
   rest: { gap: space.sm },
   fill: { flex: 1 },
+  cheer: { position: 'absolute', left: 0, height: 2 * MIN_TOUCH_SIZE, pointerEvents: 'none' },
   over: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 }));

@@ -39,7 +39,7 @@ export function HomeScreen() {
         {hasFeatures && <TopCard />}
         {hasFeatures && <LatestItems />}
       </PlacedFrame>
-      {choosing && <PresetsSheet onClose={() => setChoosing(false)} />}
+      {choosing && <PresetsSheet logTestID="log-one" onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -44,7 +44,7 @@ function PeriodView({ selection, onTurn }: { selection: Selection; onTurn(to: Se
         <>
           <Categories data={data} />
           {(period === 'all' || data.things.fromStart > 0) && <StartingCountRow />}
-          {period === 'all' && <Achievements />}
+          {(period === 'all' || hasRoom) && <Achievements />}
         </>
       }
     >

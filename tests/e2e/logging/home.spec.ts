@@ -74,7 +74,9 @@ for (const [width, height] of [
       expect(Math.max(...gaps), id).toBeGreaterThanOrEqual(THUMB_SLIP);
     }
     await app.tap(10);
-    await expect(page.getByTestId('milestone')).toContainText('10 things');
+    const cheer = await page.getByTestId('milestone').getByText('10 things').boundingBox();
+    // Clear of the hero's first line, where "Count for yesterday" stands.
+    expect(cheer.y).toBeGreaterThan((await page.getByTestId('mosaic').boundingBox()).y + 44);
     await app.tap();
     await expectTotals(page, 11, 11, 11);
     expect(await button.boundingBox()).toEqual(box);
@@ -238,7 +240,10 @@ test('a delete can be undone on Home after another tap', async ({ app, page }) =
   await page.getByTestId('dialog-confirm').click();
   await expectTotals(page, 0, 0, 0);
   await app.tap();
-  await page.getByTestId('toast-undo-earlier').click();
+  const counts = await page.getByTestId('total-today').boundingBox();
+  const undo = page.getByTestId('toast-undo-earlier');
+  expect((await undo.boundingBox()).y).toBeGreaterThan(counts.y + counts.height);
+  await undo.click();
   await expectTotals(page, 5, 5, 5);
 });
 

@@ -17,11 +17,15 @@ test('a tap finishes a sheet, which joins the wall and opens with its items', as
   app,
   page,
 }) => {
+  const screens = new Promise((resolve) => void page.route(/screens-/, resolve, { times: 1 }));
   await app.open('/', { seed: (a) => addItems(a, HISTORY) });
   await expect(page.getByTestId('mosaic')).toContainText('Your 2nd hundred');
   const button = await page.getByTestId('log-one').boundingBox();
   await app.tap();
   await expect(page.getByTestId('sheet-name')).toHaveText('2nd hundred, done');
+  // The celebration waits for its banner, however long that takes to load.
+  await page.clock.fastForward(4000);
+  await (await screens).continue();
   await expect(page.locator('body > [aria-live]')).toHaveText('2nd hundred, done');
   expect(await page.getByTestId('log-one').boundingBox()).toEqual(button);
   await app.tap();

@@ -11,7 +11,7 @@ import { formatDay, formatNumber } from '@/i18n/format';
 import { useCatalog } from '../../shared/hooks/useLiveState';
 import { useSpokenCount } from '../hooks/useSpokenCount';
 import { countTiles, patternOfRun, withColumns } from '../logic/runTiles';
-import { FigureTiles } from './FigureTiles';
+import { FigureTiles } from '@/components/common/FigureTiles';
 import { PlayHero } from './PlayHero';
 
 const figures = ({ count, run }: Pick<RunCounts, 'count' | 'run'>) =>

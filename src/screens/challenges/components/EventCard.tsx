@@ -9,17 +9,17 @@ import { eventStyle } from '../../shared/challenges/eventStyle';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { countTiles } from '../logic/runTiles';
 import { dateRange, taskText } from '../logic/runText';
-import { TileStrip, useStripColumns } from './TileStrip';
+import { TileStrip, useBandLength } from './TileStrip';
 
 /** An event in its own colours: its dates and, once it has begun, today's task. */
 export function EventCard({ edition, children }: { edition: Edition; children?: ReactNode }) {
   const day = daysBetween(edition.firstDate, useToday()) + 1;
   const range = dateRange(edition.firstDate, edition.lastDate);
   const { ground, tones, pattern } = eventStyle(edition.id);
-  const columns = useStripColumns();
+  const band = useBandLength();
   return (
     <Card hero style={{ backgroundColor: ground }}>
-      <TileStrip {...countTiles(columns, 0, pattern)} tones={tones} />
+      <TileStrip {...countTiles(band, 0, pattern)} tones={tones} />
       <Typography kind="title" tone="onHero">
         {eventText(edition.id)?.title}
       </Typography>

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { TappableCard } from '@/components/common/Card';
 import { LinkRow } from '@/components/common/LinkRow';
 import { Tiles } from '@/components/common/Tiles';
+import { Typography } from '@/components/common/Typography';
+import { useTwoColumns } from '@/components/layout/useColumn';
 import { space } from '@/theme';
 import type { Face } from '../views/types';
 
@@ -26,6 +29,24 @@ export function FaceRow({ face: { color, pattern }, won, ...row }: Props) {
   );
 }
 
+/** The same, but under a band of its tiles on a tablet. */
+export function FaceCard(props: Omit<Props, 'won'>) {
+  const { face, title, detail, ...press } = props;
+  if (!useTwoColumns()) return <FaceRow {...props} />;
+  const colors = Array.from({ length: 24 }, () => face.color);
+  return (
+    <TappableCard {...press} label={`${title}. ${detail}`} style={styles.card}>
+      <Tiles colors={colors} columns={8} pattern={face.pattern} style={styles.band} />
+      <Typography kind="label">{title}</Typography>
+      <Typography kind="caption" tone="muted">
+        {detail}
+      </Typography>
+    </TappableCard>
+  );
+}
+
 const styles = StyleSheet.create({
+  card: { gap: 0 },
+  band: { marginBottom: space.md },
   face: { width: 44, marginVertical: space.xs, borderRadius: 8, overflow: 'hidden' },
 });

@@ -14,7 +14,7 @@ import { useWonTiles } from '../hooks/useWonTiles';
 import { runName } from '../logic/runText';
 import { describeRun, viewOf } from '../views';
 import { JournalRow } from '../../shared/challenges/JournalRow';
-import { FigureTiles } from './FigureTiles';
+import { FigureTiles } from '@/components/common/FigureTiles';
 import { RunHistory } from './RunHistory';
 import { SummaryHero } from './SummaryHero';
 

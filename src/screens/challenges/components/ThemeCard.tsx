@@ -16,7 +16,7 @@ import { useStartRun } from '../hooks/useRunActions';
 import { useRunStatuses } from '../hooks/useRunStatuses';
 import { countTiles } from '../logic/runTiles';
 import { FaceRow } from './FaceRow';
-import { TileStrip, useStripColumns } from './TileStrip';
+import { TileStrip, useBandLength } from './TileStrip';
 
 const type = 'categoryAttack';
 
@@ -25,7 +25,7 @@ export function ThemeCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const start = useStartRun(type);
-  const columns = useStripColumns();
+  const band = useBandLength();
   const theme = monthTheme(useToday());
   const { month, target, deadline } = theme;
   const category = categoryOf(useCatalog(), theme.categoryId);
@@ -70,7 +70,7 @@ export function ThemeCard() {
       onPress={begin}
     >
       <Card hero style={styles.card}>
-        <TileStrip {...countTiles(columns, 0, face.pattern, face.color)} />
+        <TileStrip {...countTiles(band, 0, face.pattern, face.color)} />
         <Typography kind="title" tone="onHero">
           {title}
         </Typography>

@@ -1,17 +1,20 @@
 import { Tiles } from '@/components/common/Tiles';
 import { useColumn, useTwoColumns } from '@/components/layout/useColumn';
-import type { RunTiles } from '../logic/runTiles';
+import { type RunTiles, withColumns } from '../logic/runTiles';
 
-/** One of two columns is about as wide as a phone. */
-export function useStripColumns() {
-  const isWide = useColumn().innerWidth > 420;
-  return !useTwoColumns() && isWide ? 30 : 15;
+const useRowLength = () => (useColumn().innerWidth > 420 ? 30 : 15);
+
+/** How many tiles make a full band. */
+export function useBandLength() {
+  const row = useRowLength();
+  return useTwoColumns() ? 40 : row;
 }
 
-/** A low band of tiles across a hero card, however many they are. */
+/** A band of tiles across a hero card, however many they are. It is low, except on a tablet. */
 export function TileStrip(tiles: RunTiles) {
   const count = tiles.count ?? tiles.colors.length;
-  const usual = useStripColumns();
+  const usual = useRowLength();
+  if (useTwoColumns()) return <Tiles onHero {...withColumns(tiles)} />;
   const rows = Math.max(1, Math.round(Math.sqrt(count / 7.5) * (15 / usual)));
   return <Tiles onHero {...tiles} columns={Math.max(usual, Math.ceil(count / rows))} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 import type { LiveState } from '@/application/liveState/liveState';
-import { Tiles } from '@/components/common/Tiles';
+import { pathElements, Tiles } from '@/components/common/Tiles';
 import { KeyframeView } from '@/components/motion/KeyframeView';
 import type { KeyframeHandle } from '@/components/motion/types';
 import { categoryOf } from '@/domain/catalog';
@@ -40,13 +40,10 @@ const sheetOf = memoizeOne(({ tally, catalog }: LiveState) => {
 const useSheet = <T,>(select: (sheet: ReturnType<typeof sheetOf>) => T) =>
   useDeferredLiveState(useShallow((state: LiveState) => select(sheetOf(state))));
 
-/** The tiles that have landed in a stretch of places. */
-function Landed({ from, to, pattern }: { from: number; to: number; pattern: number }) {
-  const own = useSheet(({ colors, newest }) => colors.slice(from, Math.min(to, newest)));
-  const colors = [...Array<TileColor>(from), ...own];
-  return drawPanels([{ colors, columns: COLUMNS, pattern, from }]).map((path, index) => (
-    <Path key={index} {...path} />
-  ));
+/** All but the newest. Tiles of one colour share two paths, and a tap draws only those again. */
+function Landed({ pattern }: { pattern: number }) {
+  const colors = useSheet((sheet) => sheet.colors.slice(0, sheet.newest));
+  return pathElements(drawPanels([{ colors, columns: COLUMNS, pattern }]));
 }
 
 function NewestMotif() {
@@ -92,18 +89,18 @@ function NewestTile({ size, source }: Props) {
   );
 }
 
-/** Full rows share their paths. Each place in the open row has its own, so a tap draws one tile. */
 export function GrowingSheet({ size, source }: Props) {
   const pattern = useSheet((sheet) => sheet.pattern);
-  const rowStart = useSheet(({ newest }) => newest - (newest % COLUMNS));
   return (
     <View aria-hidden testID="sheet-tiles" style={{ width: size, height: size }}>
       <Tiles onHero colors={NONE} count={SHEET_SIZE} columns={COLUMNS} pattern={pattern} />
-      <Svg width={size} height={size} viewBox={`0 0 ${SPAN} ${SPAN}`} style={StyleSheet.absoluteFill}>
-        <Landed from={0} to={rowStart} pattern={pattern} />
-        {Array.from({ length: COLUMNS - 1 }, (_, at) => (
-          <Landed key={at} from={rowStart + at} to={rowStart + at + 1} pattern={pattern} />
-        ))}
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${SPAN} ${SPAN}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <Landed pattern={pattern} />
       </Svg>
       <NewestTile size={size} source={source} />
     </View>

@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1, marginRight: 'auto' },
   sentence: { alignSelf: 'stretch', paddingHorizontal: space.md },
   beside: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, justifyContent: 'center' },
+  words: { flex: 1 },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
 });

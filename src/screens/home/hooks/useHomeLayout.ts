@@ -42,6 +42,7 @@ export function useHomeLayout() {
   const wordsBeside = alone < LEAST_SHEET.alone;
   const beside = Math.max(LEAST_SHEET.beside, Math.min(widest * 0.55, overRing - padding));
   const sheetSize = Math.floor(wordsBeside ? beside : alone);
+  const sheetEnd = sheetSize + (wordsBeside ? padding : lineHeight);
 
   return {
     twoColumns,
@@ -58,5 +59,9 @@ export function useHomeLayout() {
     hasShelf: twoColumns && overRing - 2 * lineHeight - sheetSize > content / 5,
     /** Beside the sheet there is room for the sentence, but not for the sheet's name too. */
     cramped: wordsBeside && sheetSize < 140 * scale,
+    /** From the hero's top to the sentence, whose place a celebration takes. */
+    sentenceTop: sheetEnd - (wordsBeside ? MIN_TOUCH_SIZE : 0),
+    /** An earlier toast lies over the sheet's last rows, clear of the counts and the +1. */
+    toastsTop: twoColumns ? 0 : totalsHeight + sheetEnd - toastRoom,
   };
 }

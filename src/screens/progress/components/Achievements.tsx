@@ -1,12 +1,11 @@
 import { t } from 'i18next';
-import { View } from 'react-native';
 import { readAchievements } from '@/application/progress/achievements';
-import { CountTile, TILE_ROW, TileFigure } from '@/components/common/CountTile';
+import { FigureTiles } from '@/components/common/FigureTiles';
 import { Heading } from '@/components/common/Heading';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Typography } from '@/components/common/Typography';
 import { currentStreak, streakLength } from '@/domain/progress/streak';
-import { formatDay } from '@/i18n/format';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { useLiveState } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
 import { Milestones } from './Milestones';
@@ -24,17 +23,25 @@ export function Achievements() {
   return (
     <>
       <Heading title={t('progress.bests')} />
-      <View style={TILE_ROW}>
-        <CountTile label={t('progress.currentStreak')}>
-          <TileFigure testID="streak-current" value={current} />
-        </CountTile>
-        <CountTile label={t('progress.bestStreak')}>
-          <TileFigure testID="streak-best" value={streak ? streakLength(streak) : 0} />
-        </CountTile>
-        <CountTile label={t('progress.bestDay')} note={day ? formatDay(day.day) : undefined}>
-          <TileFigure testID="best-day" value={day?.total ?? 0} />
-        </CountTile>
-      </View>
+      <FigureTiles
+        tiles={[
+          {
+            testID: 'streak-current',
+            label: t('progress.currentStreak'),
+            value: formatNumber(current),
+          },
+          {
+            testID: 'streak-best',
+            label: t('progress.bestStreak'),
+            value: formatNumber(streak ? streakLength(streak) : 0),
+          },
+          !!day && {
+            testID: 'best-day',
+            label: `${t('progress.bestDay')}\n${formatDay(day.day)}`,
+            value: formatNumber(day.total),
+          },
+        ]}
+      />
       {current === 0 && (
         <Typography kind="caption" tone="muted" centered>
           {t('progress.noStreak')}

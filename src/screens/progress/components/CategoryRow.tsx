@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { markCategoryDone } from '@/application/catalog/commands';
-import { Icon } from '@/components/common/Icon';
+import { iconElement } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
+import { pathElements } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { Confetti } from '@/components/motion/Confetti';
 import type { CategoryShare } from '@/domain/insights/shares';
@@ -34,7 +35,7 @@ export function CategoryRow({ category, total, largest, selection }: Props) {
   const undoable = useUndoable();
   const thisYear = useToday().slice(0, 4);
   const [cheering, setCheering] = useState(false);
-  const { uncategorised } = useColors();
+  const { uncategorised, success, outline } = useColors();
   const name = category?.name ?? t('common.uncategorised');
   const color = category?.color ?? uncategorised;
   const doneDay = category?.doneDay;
@@ -79,9 +80,7 @@ export function CategoryRow({ category, total, largest, selection }: Props) {
           viewBox={`0 0 ${width} ${height}`}
           preserveAspectRatio="xMinYMid"
         >
-          {paths.map((path, index) => (
-            <Path key={index} {...path} />
-          ))}
+          {pathElements(paths)}
         </Svg>
       </Tappable>
       {category && (
@@ -93,11 +92,9 @@ export function CategoryRow({ category, total, largest, selection }: Props) {
           onPress={() => toggle(category.id)}
           style={styles.mark}
         >
-          <Icon
-            name={doneDay ? 'checkmark-circle' : 'ellipse-outline'}
-            size={28}
-            tone={doneDay ? 'success' : 'outline'}
-          />
+          {doneDay
+            ? iconElement('checkmark-circle', 28, success)
+            : iconElement('ellipse-outline', 28, outline)}
         </Tappable>
       )}
       {cheering && !!doneDay && <Confetti />}

@@ -4,6 +4,7 @@ import type { Milestone } from '@/application/progress/achievements';
 import { Heading } from '@/components/common/Heading';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
+import { useTwoColumns } from '@/components/layout/useColumn';
 import { nextMilestone } from '@/domain/progress/milestones';
 import { formatDay } from '@/i18n/format';
 import { space } from '@/theme';
@@ -34,7 +35,7 @@ export function Milestones({ total, reached }: { total: number; reached: Milesto
   return (
     <>
       <Heading title={t('progress.milestones')} />
-      <ShortList>
+      <ShortList atFirst={useTwoColumns() ? 6 : 3}>
         {[
           <Line
             key={next}

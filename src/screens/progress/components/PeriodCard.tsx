@@ -1,8 +1,9 @@
 import { t } from 'i18next';
+import { useWindowDimensions } from 'react-native';
 import type { PeriodData } from '@/application/progress/period';
 import type { Things } from '@/application/progress/selection';
 import { Typography } from '@/components/common/Typography';
-import { useTwoColumns } from '@/components/layout/useColumn';
+import { useColumn, useTwoColumns } from '@/components/layout/useColumn';
 import { goalStatus } from '@/domain/progress/goal';
 import { neighbour, type Selection } from '@/domain/progress/selection';
 import { asBlock, columnsFor } from '@/domain/tiles/arrange';
@@ -18,11 +19,21 @@ import { Wall } from './Wall';
 
 const FEWEST_COLUMNS = 8;
 
-/** Low enough on a phone to leave the first categories in view. */
-function Block({ things }: { things: Things }) {
-  const ratio = useTwoColumns() ? 0.8 : 1.5;
+/** The header, the tabs, the card's own words and the goal's row. */
+const AROUND_HEIGHT = 420;
+
+/** The tiles' width over their height. They fill a tablet's column, and leave a phone's categories in view. */
+function useTilesRatio() {
+  const { height } = useWindowDimensions();
+  const width = useColumn(true).innerWidth / 2;
+  return useTwoColumns() ? width / Math.max(width / 1.5, height - AROUND_HEIGHT) : 1.5;
+}
+
+function Block({ things, ratio }: { things: Things; ratio: number }) {
   const columns = Math.max(FEWEST_COLUMNS, columnsFor(things.tiles.length, ratio));
-  return <Mosaic of={asBlock(useTiling(things), columns, ratio < 1 ? 8 : 4)} />;
+  return (
+    <Mosaic of={asBlock(useTiling(things), columns, ratio < 1 ? Math.floor(columns / ratio) : 4)} />
+  );
 }
 
 function comparisonText({ things, comparison }: PeriodData) {
@@ -51,6 +62,7 @@ interface Props {
 export function PeriodCard({ data, selection, onTurn }: Props) {
   const { things, history } = data;
   const today = useToday();
+  const ratio = useTilesRatio();
   const goal = useLiveState(({ tally }) => (things.target ? tally.goal : null));
   const status = goal && goalStatus(goal, today);
   const running = goal && status?.phase === 'running' && { ...goal, lead: status.lead };
@@ -75,10 +87,11 @@ export function PeriodCard({ data, selection, onTurn }: Props) {
       {things.goal || things.selection.period === 'all' ? (
         <Wall
           things={things}
+          ratio={Math.min(1, ratio)}
           mark={running ? Math.max(0, running.count - running.lead - 1) : undefined}
         />
       ) : (
-        <Block things={things} />
+        <Block things={things} ratio={ratio} />
       )}
       {goal && status && (
         <Typography testID="goal-pace" kind="label" tone="onHero">

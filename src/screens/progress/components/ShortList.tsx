@@ -5,17 +5,15 @@ import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
 import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
 
-const SHOWN_AT_FIRST = 8;
-
 /** One card of rows, of which the later ones are drawn only when asked for. */
-export function ShortList({ children }: { children: ReactNode[] }) {
+export function ShortList({ atFirst = 8, children }: { atFirst?: number; children: ReactNode[] }) {
   const styles = useStyles();
   const [opened, setOpened] = useState(false);
-  const isCut = !opened && children.length > SHOWN_AT_FIRST + 1;
-  const more = t('progress.showMore', { count: children.length - SHOWN_AT_FIRST });
+  const isCut = !opened && children.length > atFirst + 1;
+  const more = t('progress.showMore', { count: children.length - atFirst });
   return (
     <View style={styles.list}>
-      {isCut ? children.slice(0, SHOWN_AT_FIRST) : children}
+      {isCut ? children.slice(0, atFirst) : children}
       {isCut && (
         <Tappable
           testID="show-more"

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import type { Things } from '@/application/progress/selection';
 import type { Selection } from '@/domain/progress/selection';
 import { currentSheet, SHEET_SIZE } from '@/domain/progress/sheets';
-import { asSheets, SHEET_SIDE } from '@/domain/tiles/arrange';
+import { asSheets, SHEET_SIDE, sheetsAcross } from '@/domain/tiles/arrange';
 import { tileCorner, tileSpan } from '@/domain/tiles/drawTiles';
 import { TILE_SIZE } from '@/domain/tiles/motifs';
 import { radius, themed } from '@/theme';
@@ -14,8 +14,16 @@ import { useTiling } from '../../shared/progress/useThings';
 
 const MARK = 16;
 
-/** Things as squares of a hundred tiles, each of which opens. `mark` circles the thing at that place. */
-export function Wall({ things, mark }: { things: Things; mark?: number }) {
+interface Props {
+  things: Things;
+  /** Circles the thing at this place. */
+  mark?: number;
+  /** Its width over its height, roughly. */
+  ratio?: number;
+}
+
+/** Things as squares of a hundred tiles, each of which opens. */
+export function Wall({ things, mark, ratio }: Props) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { unit, target, total, tiles, goal } = things;
@@ -23,7 +31,7 @@ export function Wall({ things, mark }: { things: Things; mark?: number }) {
   const places = target
     ? Math.max(tiles.length, Math.ceil(target / unit))
     : currentSheet(tiles.length).number * SHEET_SIZE;
-  const wall = asSheets(tiling, places);
+  const wall = asSheets(tiling, places, sheetsAcross(places, ratio));
   const across = (length: number) => `${(100 * length) / wall.width}%` as const;
   const down = (length: number) => `${(100 * length) / wall.height}%` as const;
 

@@ -6,7 +6,7 @@ import { handOver } from '@/application/transfer/handOver';
 import { Stopped } from '@/application/transfer/task';
 import { announce } from '@/components/announce';
 import { Button } from '@/components/common/Button';
-import { TilePaths } from '@/components/common/Tiles';
+import { pathElements } from '@/components/common/Tiles';
 import { Typography } from '@/components/common/Typography';
 import { useColumn } from '@/components/layout/useColumn';
 import { causeText } from '@/i18n/phrases';
@@ -80,9 +80,7 @@ export function PicturePreview({ layout }: { layout: PictureLayout }) {
                 {text}
               </Text>
             ))}
-            <G transform={`translate(${x} ${y}) scale(${scale})`}>
-              <TilePaths paths={paths} />
-            </G>
+            <G transform={`translate(${x} ${y}) scale(${scale})`}>{pathElements(paths)}</G>
           </Svg>
         </View>
       </View>

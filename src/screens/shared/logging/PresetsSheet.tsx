@@ -24,11 +24,13 @@ const choiceOf = ({ id, name, color }: Label) => ({ value: id, label: name, colo
 interface Props {
   /** For a screen whose +1 has a category of its own. */
   withoutCategory?: boolean;
+  /** Of its own +1. */
+  logTestID?: string;
   onClose(): void;
 }
 
 /** The details for the next taps. A choice holds at once, and logging from here saves the tap on Done. */
-export function PresetsSheet({ withoutCategory, onClose }: Props) {
+export function PresetsSheet({ withoutCategory, logTestID, onClose }: Props) {
   const app = useApp();
   const attempt = useAttempt({ overlap: true });
   const { categories, tags } = useCatalog();
@@ -76,11 +78,11 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
             variant={withoutCategory ? 'primary' : 'outline'}
             label={t('common.done')}
             onPress={close}
-            style={styles.button}
+            style={styles.done}
           />
           {!withoutCategory && (
             <Button
-              testID="log-one"
+              testID={logTestID}
               variant="accent"
               label={t('logging.logOne')}
               onPress={logAndClose}
@@ -117,5 +119,6 @@ export function PresetsSheet({ withoutCategory, onClose }: Props) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: space.md },
+  done: { flexGrow: 1 },
   button: { flexGrow: 1, flexShrink: 1 },
 });

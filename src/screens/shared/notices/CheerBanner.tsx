@@ -17,7 +17,9 @@ import { useDeferredStoreValue } from '../hooks/useLiveState';
 import { Emblem } from '../progress/Emblem';
 import { useSheet } from '../progress/useThings';
 
-const ARRIVE = { translateY: [-40, 0], opacity: [0, 1] };
+const ARRIVE = { scale: [0.7, 1], opacity: [0, 1] };
+const SHOWN_MS = 3000;
+const WORDS = { tone: 'onAccent', maxFontSizeMultiplier: 1.3 } as const;
 
 /** The greatest news first. */
 const newsOf = ({ goal, milestone, sheet }: Cheer) =>
@@ -43,10 +45,10 @@ function FinishedSheet({ nth }: { nth: number }) {
         style={styles.sheet}
       />
       <View testID="sheet-done" style={styles.text}>
-        <Typography testID="milestone" kind="label" tone="onAccent">
+        <Typography testID="milestone" kind="label" {...WORDS}>
           {t('home.sheetDone', { nth })}
         </Typography>
-        <Typography kind="caption" tone="onAccent">
+        <Typography kind="caption" {...WORDS}>
           {days ? t('progress.sheetTook', { count: days }) : t('progress.sheetJoins')}
         </Typography>
       </View>
@@ -67,6 +69,12 @@ function Celebration({ cheer, top, narrow }: Props & { cheer: Cheer }) {
   const news = newsOf(cheer);
   const spoken = news.join('. ');
   useEffect(() => announce(spoken), [spoken]);
+  const { clock, notices } = useApp();
+  // Its time starts here, since a browser takes taps before it has loaded this banner.
+  useEffect(
+    () => clock.after(SHOWN_MS, () => notices.state.setState({ cheer: null })),
+    [clock, notices, cheer],
+  );
   return (
     <View style={[styles.stage, { top }, narrow && styles.narrow]}>
       <Confetti />
@@ -80,7 +88,7 @@ function Celebration({ cheer, top, narrow }: Props & { cheer: Cheer }) {
             ) : (
               <Icon name="trophy" size={26} tone="onAccent" />
             )}
-            <Typography testID="milestone" kind="label" tone="onAccent" style={styles.text}>
+            <Typography testID="milestone" kind="label" {...WORDS} style={styles.text}>
               {news[0]}
             </Typography>
           </>
@@ -120,12 +128,11 @@ const useStyles = themed((colors) => ({
     gap: space.md,
     width: '94%',
     maxWidth: 420,
-    minHeight: 52,
-    paddingVertical: space.xs,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: space.md,
     borderRadius: radius.bar,
     backgroundColor: colors.accent,
   },
-  sheet: { width: 44, padding: 2, borderRadius: 4, backgroundColor: colors.hero },
+  sheet: { width: 36, padding: 2, borderRadius: 4, backgroundColor: colors.hero },
   text: { flexShrink: 1 },
 }));

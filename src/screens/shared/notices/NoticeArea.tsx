@@ -15,7 +15,7 @@ const listOf = ({ notices }: { notices: Notice[] }) =>
 
 /**
  * The newest toast, at the foot of the screen. The Undo of a delete that a later toast has
- * displaced moves over the header for the rest of its time, clear of the +1.
+ * displaced moves to the top of the area for the rest of its time, clear of the +1.
  */
 export function NoticeArea({ lift = 0 }: { lift?: number }) {
   const { notices, taps } = useApp();

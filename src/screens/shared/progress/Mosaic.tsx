@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
+import { pathElements } from '@/components/common/Tiles';
 import type { Arrangement } from '@/domain/tiles/arrange';
 import { drawPanels } from '@/domain/tiles/drawTiles';
 import { space, useColors } from '@/theme';
@@ -12,9 +13,7 @@ export function Mosaic({ of, children }: { of: Arrangement; children?: ReactNode
   return (
     <View style={[styles.mosaic, { aspectRatio: of.width / of.height }]}>
       <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${of.width} ${of.height}`}>
-        {paths.map((path, index) => (
-          <Path key={index} {...path} />
-        ))}
+        {pathElements(paths)}
       </Svg>
       {children}
     </View>

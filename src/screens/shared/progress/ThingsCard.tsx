@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { Things } from '@/application/progress/selection';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
-import { Icon } from '@/components/common/Icon';
+import { iconElement } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Typography } from '@/components/common/Typography';
 import type { Selection } from '@/domain/progress/selection';
 import { formatNumber } from '@/i18n/format';
-import { MIN_TOUCH_SIZE, radius, space, themed } from '@/theme';
+import { MIN_TOUCH_SIZE, radius, space, themed, useColors } from '@/theme';
 
 const ARROWS = [
   ['previous', 'chevron-back'],
@@ -40,6 +40,7 @@ export function ThingsCard({
   children,
 }: Props) {
   const styles = useStyles();
+  const { onHero } = useColors();
   const { total, target, unit } = things;
   return (
     <Card hero testID={testID} style={styles.card}>
@@ -70,7 +71,7 @@ export function ThingsCard({
                 onPress={() => to && arrows.onTurn(to)}
                 style={styles.arrow}
               >
-                <Icon name={icon} size={20} tone="onHero" />
+                {iconElement(icon, 20, onHero)}
               </Tappable>
             );
           })}

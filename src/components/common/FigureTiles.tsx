@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/common/Card';
-import { Typography } from '@/components/common/Typography';
+import { Card } from './Card';
+import { Typography } from './Typography';
 import { space, useTextScale } from '@/theme';
 
-type Tile = { label: string; value: string } | false | undefined;
+type Tile = { label: string; value: string; testID?: string } | false | undefined;
 
 /** A line of figures, each over its label. */
 export function FigureTiles({ tiles }: { tiles: Tile[] }) {
@@ -11,9 +11,11 @@ export function FigureTiles({ tiles }: { tiles: Tile[] }) {
   const shown = tiles.filter((tile) => !!tile);
   return (
     <View style={styles.line}>
-      {shown.map(({ label, value }) => (
+      {shown.map(({ label, value, testID }) => (
         <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
-          <Typography kind="figure">{value}</Typography>
+          <Typography testID={testID} kind="figure">
+            {value}
+          </Typography>
           <Typography kind="caption" tone="muted" centered>
             {label}
           </Typography>
