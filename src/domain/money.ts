@@ -46,16 +46,17 @@ export function writeMoney(money: Money, style: 'currency' | 'decimal', locale?:
 }
 
 /** What a sign means where it is not the expected currency's own. */
-const SIGNS: Record<string, string> = {
-  $: 'USD',
-  US$: 'USD',
-  '£': 'GBP',
-  '€': 'EUR',
-  '¥': 'JPY',
-  '₹': 'INR',
-  '₩': 'KRW',
-  ZŁ: 'PLN',
-};
+const SIGNS = Object.entries({
+  USD: ['$', 'US$', '$US'],
+  GBP: ['£'],
+  EUR: ['€', 'EURO', 'EUROS'],
+  CHF: ['FR', 'SFR'],
+  PLN: ['ZŁ', 'ZL'],
+  JPY: ['¥', '円'],
+  INR: ['₹', 'RS'],
+  KRW: ['₩'],
+  KWD: ['KD', 'دك'],
+});
 
 const signIn = (text: string) =>
   withWesternDigits(text)
@@ -65,18 +66,31 @@ const signIn = (text: string) =>
 function currencyNamed(sign: string, expected: string, locale?: string) {
   if (!sign) return expected;
   const own = signIn(writeMoney({ amount: 0, currency: expected }, 'currency', locale));
-  if (sign === own || (sign in SIGNS && own.includes(sign))) return expected;
-  return isCurrency(sign) ? sign : SIGNS[sign];
+  const [usual] = SIGNS.find(([, signs]) => signs.includes(sign)) ?? [];
+  if (sign === own || (usual && own.includes(sign))) return expected;
+  return isCurrency(sign) ? sign : usual;
 }
 
-/** A number, with any sign before or after it. */
-const SIGNED = /^(\D*[^\d\s.,](?:\.\s)?|)\s*([.,٫]?\d(?:.*\d)?)(\D*)$/;
+/** A price tag's "20.–" as 20, and "3€50" as 3,50€. */
+const plainly = (typed: string) =>
+  withWesternDigits(typed)
+    .trim()
+    .replace(/(\d)[.,][-–—]+(\D*)$/, '$1$2')
+    .replace(/(\d)\s?€\s?(\d\d)$/, '$1,$2€');
+
+/** A number, with any sign before or after it. The point is the sign's in "Fr.20", but not in "£.20". */
+const SIGNED = /^(\D*[a-zł\u0400-\u064a]\.|\D*[^\d\s.,٫]|)\s*([.,٫]?\d(?:.*\d)?)(\D*)$/i;
 const WITH_FRACTION = /^(.*)([.,٫])(\d+)$/;
 
+const groupsBy = (mark: string, locale?: string) =>
+  writeMoney({ amount: 1e6, currency: 'JPY' }, 'decimal', locale).includes(mark);
+
 function amountOf(number: string, decimals: number, locale?: string) {
-  const whole = parseWholeNumber(number, locale);
+  const [, before, mark = '', written] = WITH_FRACTION.exec(number) ?? [];
+  // In dinars "12.500" can be either, and is thousands only where they are written so.
+  const isFraction = written?.length === decimals && !groupsBy(mark, locale);
+  const whole = isFraction ? null : parseWholeNumber(number, locale);
   if (whole !== null) return whole * 10 ** decimals;
-  const [, before, mark, written] = WITH_FRACTION.exec(number) ?? [];
   if (!written) return null;
   const fraction = written.replace(/^00?$/, '');
   const units = parseWholeNumber(before || '0', mark === ',' ? 'de' : 'en');
@@ -89,7 +103,7 @@ function amountOf(number: string, decimals: number, locale?: string) {
  * mark can start the cents, and the locale settles "1,200". Nothing is ever rounded.
  */
 export function parseMoney(typed: string, expected: string, locale?: string): Money | null {
-  const [, before = '', number, after = ''] = SIGNED.exec(withWesternDigits(typed).trim()) ?? [];
+  const [, before = '', number, after = ''] = SIGNED.exec(plainly(typed)) ?? [];
   const currency = number && currencyNamed(signIn(before + after), expected, locale);
   if (!currency) return null;
   const amount = amountOf(number, decimalsOf(currency), locale);

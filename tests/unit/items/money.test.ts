@@ -20,14 +20,36 @@ test.each([
   ['chf 4', 'en', 'GBP', 400, 'CHF'],
   ['1200.00', 'ja', 'JPY', 1200, 'JPY'],
   ['١٢٫٣٤٥', 'ar-KW', 'KWD', 12_345, 'KWD'],
+  ['١٢.٥٠٠', 'ar-KW', 'KWD', 12_500, 'KWD'],
+  ['د.ك.5', 'ar-KW', 'KWD', 5000, 'KWD'],
+  ['KD 1.250', 'en-KW', 'KWD', 1250, 'KWD'],
+  ['1,250', 'en-KW', 'KWD', 1_250_000, 'KWD'],
+  ['kr.20', 'da', 'DKK', 2000, 'DKK'],
+  ['1.200,– Euro', 'de', 'EUR', 120_000, 'EUR'],
+  ['3€50', 'fr', 'EUR', 350, 'EUR'],
+  ['5zl', 'pl', 'PLN', 500, 'PLN'],
+  ["Fr.1'200.-", 'de-CH', 'CHF', 120_000, 'CHF'],
+  ['１，２００円', 'ja', 'JPY', 1200, 'JPY'],
   ['0', 'en', 'GBP', 0, 'GBP'],
 ])('"%s" in %s, where %s is expected, is %i of %s', (typed, locale, expected, amount, currency) => {
   expect(parseMoney(typed, expected, locale)).toEqual({ amount, currency });
 });
 
-test.each(['-5', '5k', '50p', '1.234', '1,2,3', '1e3', 'a lot', '£', '£5 €', '1000000000'])(
-  '"%s" is refused, and not rounded or guessed at',
-  (typed) => expect(parseMoney(typed, 'GBP', 'en-GB')).toBeNull(),
+test.each([
+  '-5',
+  '5-',
+  '5,-50',
+  '5k',
+  '50p',
+  '1.234',
+  '1,2,3',
+  '1e3',
+  'a lot',
+  '£',
+  '£5 €',
+  '1000000000',
+])('"%s" is refused, and not rounded or guessed at', (typed) =>
+  expect(parseMoney(typed, 'GBP', 'en-GB')).toBeNull(),
 );
 
 test('any amount reads back exactly, as a form, a screen or a file writes it', () => {
@@ -46,6 +68,14 @@ test('any amount reads back exactly, as a form, a screen or a file writes it', (
 
 test('the currency is the country’s', () => {
   expect(['GB', 'DE', 'PL', '419'].map(currencyOf)).toEqual(['GBP', 'EUR', 'PLN', 'USD']);
+});
+
+test('a price keeps its currency when it is edited in another country', () => {
+  const item = { ...DEFAULT_DETAILS, day: '2027-01-06', soldFor: { amount: 900, currency: 'JPY' } };
+  const soldFor = { ...draftOf(item).soldFor, text: '1200' };
+  expect(checkItem({ soldFor }, item.day, 'sold').value).toEqual({
+    soldFor: { amount: 1200, currency: 'JPY' },
+  });
 });
 
 test('a form clears the new fields, and does not check one that the outcome hides', () => {
