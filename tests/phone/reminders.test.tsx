@@ -200,3 +200,14 @@ test('on Android the status decides, and data comes back from text', async () =>
   phone.tap(phone.waiting.get('a'));
   expect(tapped.mock.calls).toEqual([[data]]);
 });
+
+test('a reminder names the bags from the day that Home does, until they are gone', async () => {
+  const bags = { quantity: 9, waiting: true, day: '2026-12-25' };
+  await withReminders({ path: 'items' }, (app) => addItems(app, [bags]));
+  await pass();
+  expect(contentOf('daily-2027-01-07').body).not.toMatch(/waiting to go/);
+  expect(contentOf('daily-2027-01-08').body).toBe('Take out the 9 things that are waiting to go');
+  fireEvent.press(screen.getByTestId('waiting-gone'));
+  await pass();
+  expect(contentOf('daily-2027-01-08').body).not.toMatch(/waiting to go/);
+});

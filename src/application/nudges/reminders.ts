@@ -1,5 +1,7 @@
+import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type DailyReminder, planReminders } from '@/domain/nudges/reminderPlan';
+import { isTimeToTakeOut } from '@/domain/nudges/steps';
 import { createQueue } from '@/domain/queue';
 import type { Settings } from '@/domain/settings';
 import type { Notifier } from '@/services/types/notifier';
@@ -40,12 +42,18 @@ export function startReminders(app: App, notifier: Notifier, steps: SmallSteps):
     saveSettings(app, Object.fromEntries(kinds.map((kind) => [kind, true])));
 
   async function handOver() {
+    const { dailyReminder } = app.liveState.getState().settings;
+    const waiting = dailyReminder && (await app.store.read(({ items }) => items.waiting()));
     const { settings, tally } = app.liveState.getState();
     const now = app.clock.now();
     const past = handedOver.filter(({ at }) => at <= now).slice(-PAST_KEPT);
     const reminded = past.map(({ day }) => day);
     const plan = planReminders({ now, calendar: app.calendar, settings, tally, reminded });
-    const notifications = notificationsFor(plan, tally.runs, steps.textOn);
+    const notifications = notificationsFor(plan, tally.runs, (day) =>
+      waiting && isTimeToTakeOut(waiting.since, day)
+        ? t('items.waiting.step', { count: waiting.things })
+        : steps.textOn(day),
+    );
     const wanted = JSON.stringify(notifications);
     if (wanted === held) return;
 

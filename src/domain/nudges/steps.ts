@@ -38,6 +38,9 @@ const REST_DAYS = 120;
 /** Days away use up steps too, as far as a reminder can have named them. */
 export const LOOK_AHEAD_DAYS = 14;
 
+/** Once things have stood in the house for two weeks, taking them out is the day's step. */
+export const isTimeToTakeOut = (since: Day, day: Day) => daysBetween(since, day) >= 14;
+
 const STARTER_AREAS: Partial<Record<string, StepArea>> = {
   'category-clothes': 'wardrobe',
   'category-kitchen': 'kitchen',
