@@ -57,3 +57,12 @@ test.each(['items/edit?name=Lamp', 'items/edit?id=missing'])(
     expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
   },
 );
+
+test('a form whose item is slow to read has Back', async () => {
+  const { sql } = await renderPhone({ path: 'items' });
+  await screen.findByTestId('item-search');
+  sql.before = () => new Promise(() => {});
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
+  await act(async () => onLink({ url: 'declutter://items/edit?id=lamp' }));
+  expect(await screen.findByTestId('back')).toBeOnTheScreen();
+});

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { causeText } from '@/i18n/phrases';
 import { space, useColors } from '@/theme';
+import { useAfter } from '../useAfter';
 import { Button } from './Button';
 import { EmptyMessage } from './EmptyMessage';
 
@@ -12,11 +12,7 @@ const SPINNER_DELAY_MS = 300;
 /** Stands where data is not there yet: a spinner, or the failure and a way to try again. */
 export function LoadingView({ error, onRetry }: { error?: unknown; onRetry?(): void }) {
   const colors = useColors();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useAfter(SPINNER_DELAY_MS);
 
   if (error) {
     return (

@@ -5,8 +5,8 @@ import { editItem } from '@/application/items/commands';
 import { logItem } from '@/application/logging/commands';
 import { Button } from '@/components/common/Button';
 import { pick } from '@/domain/fieldStamps';
-import { TEXT_FIELDS } from '@/domain/itemFields';
-import { checkItem, type ItemDraft } from '@/domain/itemForm';
+import { type ItemDetails, TEXT_FIELDS } from '@/domain/itemFields';
+import { checkItem, draftOf } from '@/domain/itemForm';
 import type { Item } from '@/domain/records';
 import { useApp } from '../../shared/hooks/useApp';
 import { useLeaveGuard } from '../../shared/hooks/useLeaveGuard';
@@ -22,7 +22,7 @@ import { ItemLinks } from './ItemLinks';
 
 interface Props {
   /** What the fields hold until they are edited. */
-  base: ItemDraft;
+  base: ItemDetails;
   /** The stored item. Without it, Save logs a new one. */
   item?: Item;
 }
@@ -30,7 +30,7 @@ interface Props {
 export function ItemForm({ base, item }: Props) {
   const app = useApp();
   const today = useToday();
-  const { draft, edits, change, resumed } = useItemDraft(base);
+  const { draft, edits, change, resumed } = useItemDraft(draftOf(base));
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leave = useLeaveGuard(preparingPhoto || Object.keys(edits).length > 0);
   const { shown, showAll } = useShownFields(draft, resumed);

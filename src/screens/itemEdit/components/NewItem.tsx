@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { categoryOf } from '@/domain/catalog';
 import { isDay } from '@/domain/days';
-import { draftOf } from '@/domain/itemForm';
 import { DEFAULT_DETAILS } from '@/domain/items';
 import { useApp } from '../../shared/hooks/useApp';
 import { detailsFromChips } from '../../shared/items/detailsFromChips';
@@ -17,5 +16,5 @@ export function NewItem({ prefill }: { prefill: ItemEditParams }) {
     return { ...chips, categoryId: category?.id ?? chips.categoryId };
   });
   const day = isDay(prefill.day) ? prefill.day : start.day;
-  return <ItemForm base={draftOf({ ...DEFAULT_DETAILS, ...start, day })} />;
+  return <ItemForm base={{ ...DEFAULT_DETAILS, ...start, day }} />;
 }

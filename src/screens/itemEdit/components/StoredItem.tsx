@@ -3,12 +3,22 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { EmptyMessage } from '@/components/common/EmptyMessage';
 import { LoadingView } from '@/components/common/LoadingView';
-import { draftOf } from '@/domain/itemForm';
+import { useAfter } from '@/components/useAfter';
 import type { Item } from '@/domain/records';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
 import { UNCACHED, useRead } from '../../shared/hooks/useRead';
 import { Screen } from '../../shared/Screen';
 import { ItemForm } from './ItemForm';
+
+/** The form brings its own frame, so another is built only for a read that takes longer than this. */
+const FRAME_DELAY_MS = 150;
+
+const Unread = () =>
+  useAfter(FRAME_DELAY_MS) && (
+    <Screen title={t('items.edit.title')}>
+      <LoadingView />
+    </Screen>
+  );
 
 export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
   const { data, error, refetch } = useRead(
@@ -24,9 +34,8 @@ export function StoredItem({ id, shown }: { id: string; shown?: Item }) {
   // A stored copy that equals the row's renders nothing again.
   const item = replaceEqualDeep(shown, known);
 
-  if (item) return <ItemForm item={item} base={draftOf(item)} />;
-  // The form brings its own frame, so none is built for the moment that the read takes.
-  if (!data && !error) return <LoadingView />;
+  if (item) return <ItemForm item={item} base={item} />;
+  if (!data && !error) return <Unread />;
   return (
     <Screen title={t('items.edit.title')}>
       {data ? (

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import type { Catalog } from '@/domain/catalog';
 import type { Item } from '@/domain/records';
 import { formatTime } from '@/i18n/format';
@@ -14,7 +16,10 @@ interface Props {
   actions: RowActions;
 }
 
-export function ListRow({ item, catalog, selected, actions }: Props) {
+/** Each search or filter reads its own copies of the items, so these are compared by value. */
+const isSame = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
+
+export const ListRow = memo(function ListRow({ item, catalog, selected, actions }: Props) {
   const when = formatTime(item.removedAt, useCalendar());
   const selecting = selected !== undefined;
   const itself = { ids: [item.id] };
@@ -32,4 +37,4 @@ export function ListRow({ item, catalog, selected, actions }: Props) {
       )}
     </SwipeToDelete>
   );
-}
+}, isSame);
