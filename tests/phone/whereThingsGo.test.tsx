@@ -114,3 +114,13 @@ test('with only kept things there is no "Restore all"', async () => {
   expect(await screen.findAllByTestId('deleted-row')).toHaveLength(2);
   expect(screen.queryByTestId('restore-all')).toBeNull();
 });
+
+test('a search with thousands of matches is added up when asked', async () => {
+  const stamp = { name: 'Stamp', outcome: 'sold', soldFor: { amount: 10, currency: 'GBP' } };
+  await renderPhone({ path: 'items', seed: (app) => addItems(app, Array(2050).fill(stamp)) });
+  fireEvent.changeText(await screen.findByTestId('item-search'), 'stamp');
+  await pass(500);
+  expect(screen.getByTestId('list-total')).toHaveTextContent('At least 2,000 things');
+  await press(screen.getByText('Add them all up'));
+  expect(screen.getByTestId('list-total')).toHaveTextContent('2,050 things · Sold for £205');
+});

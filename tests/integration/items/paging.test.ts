@@ -70,7 +70,8 @@ async function readAll(app, filter, pageSize = 50) {
     sums.push(...Object.entries(page.daySums));
     [after, more] = [page.rows.at(-1)?.key, page.more];
   }
-  return { items, sums, total: await app.store.read((tables) => tables.items.sum(criteria)) };
+  const { things } = await app.store.read((tables) => tables.items.total(criteria));
+  return { items, sums, total: things };
 }
 
 test('paging gives what a naive filter gives, in order, with each day summed once', async () => {
@@ -189,7 +190,7 @@ test('any part of any text finds its item, also after a rename', async () => {
   );
 });
 
-const word = (text, labels) => ({ text, categoryIds: [], tagIds: [], ...labels });
+const word = (text, labels) => ({ spellings: [text], categoryIds: [], tagIds: [], ...labels });
 
 test('a search for a word that no item has reads no items', async () => {
   const app = await openTestApp();

@@ -73,7 +73,21 @@ test.each([
 });
 
 test('the count for a tag or a category reads no items', async () => {
-  const countOf = (criteria) => rowsTested(apps[1], ({ items }) => items.sum(criteria));
+  const countOf = (criteria) =>
+    rowsTested(apps[1], async ({ items }) => (await items.total(criteria)).things);
+  const in2021 = { from: '2021-01-01', to: '2021-12-31' };
+  expect(await countOf({ tagIds: ['common'], ...in2021 })).toEqual({ rows: 0, result: 1200 });
   expect(await countOf({ tagIds: ['common'] })).toEqual({ rows: 0, result: 6105 });
   expect(await countOf({ category: ['category-books'] })).toEqual({ rows: 0, result: 5 });
+});
+
+test('a search’s total stops at its limit, and says so', async () => {
+  const totalOf = (app, search) =>
+    rowsTested(app, ({ items }) =>
+      items.total(criteriaOf({ search }, app.liveState.getState().catalog), 200),
+    );
+  const long = await totalOf(apps[1], 'spare');
+  expect(long.result).toEqual({ things: 200, money: [], isPartial: true });
+  expect(long.rows).toBe((await totalOf(apps[0], 'spare')).rows);
+  expect((await totalOf(apps[1], 'baby')).result).toEqual({ things: 100, money: [] });
 });

@@ -24,8 +24,12 @@ test('what 1.0.0 stored is found by the new rules', async () => {
 
   const app = await openTestApp({ sql });
   const criteria = criteriaOf({ search: 'grandmas tshirt 한' }, app.liveState.getState().catalog);
-  expect(await app.store.read(({ items }) => items.sum(criteria))).toBe(2100);
-  expect(await app.store.read(({ items }) => items.sum({ tagIds: ['gift'] }))).toBe(2100);
+  expect(await app.store.read(({ items }) => items.total(criteria))).toMatchObject({
+    things: 2100,
+  });
+  expect(await app.store.read(({ items }) => items.total({ tagIds: ['gift'] }))).toMatchObject({
+    things: 2100,
+  });
   expect(await sql.query('SELECT search FROM journal')).toEqual([
     { search: 'grandmas tshirt 한글' },
   ]);

@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { deleteKept, letGo, saveKept } from '@/application/decide/commands';
 import { readKept } from '@/application/decide/kept';
 import { eraseDeleted, isKept, readAllDeleted } from '@/application/deleted/recentlyDeleted';
-import { deleteItems, editItem, markGone, restoreItems } from '@/application/items/commands';
+import {
+  deleteItems,
+  editItem,
+  markGone,
+  restoreItems,
+  sortItems,
+} from '@/application/items/commands';
 import { logOne, setPresets } from '@/application/logging/commands';
 import { withUndo } from '@/application/undo';
 import { addDays } from '@/domain/days';
@@ -58,6 +64,20 @@ test('taps wait in the house, and go by outcome with no count or date changed', 
   expect(await waiting(app)).toBeNull();
   expect((await app.settled()).tally.total).toBe(tally.total);
   expect((await total(app, { to: '2026-12-02' })).things).toBe(11);
+});
+
+test('a price or a name counts only with its outcome, and Undo brings it back', async () => {
+  const app = await openTestApp();
+  await addItems(app, [{ ...LATHE, tagIds: ['shed'] }, CLOCK]);
+  const shown = async () => [
+    (await total(app, { tagIds: ['shed'] })).money,
+    await found(app, 'ruth'),
+  ];
+  const trash = (one) => sortItems(one, ['lathe', 'clock'], { outcome: 'trashed' });
+  const { undo } = await withUndo(app, trash);
+  expect(await shown()).toEqual([[], []]);
+  await undo();
+  expect(await shown()).toEqual([[pounds(22_000)], ['Mantel clock']]);
 });
 
 test('the CSV has eight columns until an item uses another', async () => {

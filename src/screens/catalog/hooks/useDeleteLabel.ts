@@ -14,8 +14,8 @@ export function useDeleteLabel(kind: LabelKind) {
   const attempt = useAttempt();
 
   async function consequences({ ids }: Label) {
-    const count = await app.store.read(({ items }) =>
-      items.sum(kind === 'category' ? { category: ids } : { tagIds: ids }),
+    const { things: count } = await app.store.read(({ items }) =>
+      items.total(kind === 'category' ? { category: ids } : { tagIds: ids }),
     );
     const items = count ? t(`catalog.${kind}.inUse`, { count }) : t('catalog.unused');
     const attacked = currentRuns(app).some(

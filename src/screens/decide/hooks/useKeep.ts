@@ -20,7 +20,7 @@ export function useKeep(itemId: string | undefined, edits = NO_EDITS) {
   const confirm = useConfirm();
   return async (name: string, answers: boolean[]) => {
     const ids = itemId ? [itemId] : [];
-    const count = await app.store.read(({ items }) => items.sum({ ids }));
+    const { things: count } = await app.store.read(({ items }) => items.total({ ids }));
     const uncount =
       count > 0 &&
       (await confirm({

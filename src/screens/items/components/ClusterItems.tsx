@@ -18,7 +18,7 @@ export function ClusterItems({ first, last }: { first: number; last: number }) {
   const remove = useDeleteItems();
   const leave = () => navigation.isFocused() && navigation.goBack();
   const sorting = useSorting(leave);
-  const count = useRead(['itemSum', criteria], ({ items }) => items.sum(criteria)).data;
+  const count = useRead(['itemTotal', criteria], ({ items }) => items.total(criteria)).data?.things;
   return (
     <>
       <ListScreen

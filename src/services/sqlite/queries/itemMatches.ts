@@ -1,5 +1,5 @@
 import type { ItemKey } from '@/domain/clusters';
-import { type ItemCriteria, narrows, type SearchWord } from '@/domain/itemFilter';
+import type { ItemCriteria, SearchWord } from '@/domain/itemFilter';
 import { IS_WAITING } from '../migrations/v3/items';
 import { type Clause, isIn, joined, wrapped } from './clauses';
 import { categoryClauses, type Walk } from './itemWalks';
@@ -75,14 +75,4 @@ export function matchingSeqs(
     return wrapped(`SELECT seq FROM (SELECT DISTINCT seq FROM ${from} WHERE `, where, ` ${limit})`);
   });
   return joined(branches, ' UNION ALL ');
-}
-
-/** A query for the `total` of one tag or category, which triggers keep. Null for other criteria. */
-export function keptSum({ tagIds, category, ...rest }: ItemCriteria): Clause | null {
-  const totalIn = (table: string, where: Clause) =>
-    wrapped(`SELECT sum(total) AS total FROM ${table} WHERE `, where, '');
-  if (narrows(rest)) return null;
-  if (!tagIds) return totalIn('category_totals', anyOf(categoryClauses(category)));
-  // An item can have two of a merged tag's ids, and would be counted twice.
-  return tagIds.length === 1 && !category ? totalIn('tag_totals', isIn('tagId', tagIds)) : null;
 }

@@ -1,5 +1,6 @@
 import { addDays, LAST_DAY } from '@/domain/days';
 import { type DayRange, type ItemCriteria, narrows } from '@/domain/itemFilter';
+import type { Money } from '@/domain/money';
 import type { Outcome } from '@/domain/outcomes';
 import type { ItemTotalQueries } from '../../types/queries/items';
 import { IS_WAITING, saleAmount, saleCurrency } from '../migrations/v3/items';
@@ -18,27 +19,31 @@ function inMonths({ from, to }: DayRange) {
 }
 
 export function itemTotalQueries(sql: Sql): ItemTotalQueries {
-  const fromItems = async (criteria: ItemCriteria) =>
-    wrapped(
-      `SELECT ${saleCurrency('items')} AS currency, quantity AS things, ${saleAmount('items')} AS amount
+  async function fromItems(criteria: ItemCriteria, most?: number) {
+    const page = most ? { after: null, count: most } : undefined;
+    return wrapped(
+      `SELECT ${saleCurrency('items')}, quantity, ${saleAmount('items')}, ${Number(!!page)}
        FROM items WHERE seq IN (`,
-      matchingSeqs(await chooseWalks(sql, criteria), criteria),
+      matchingSeqs(await chooseWalks(sql, criteria), criteria, page),
       ')',
     );
+  }
 
   /** Queries whose rows add up to the total. Whole months come from the sums that triggers keep. */
-  async function partsOf(criteria: ItemCriteria) {
-    const { from, to, outcome, category, waiting, ...others } = criteria;
-    if (narrows(others)) return [await fromItems(criteria)];
+  async function partsOf(criteria: ItemCriteria, most?: number) {
+    const { from, to, outcome, category, waiting, tagIds = [''], ...others } = criteria;
+    // An item can have two of a merged tag's ids, and the sums would count it twice.
+    if (narrows(others) || tagIds.length !== 1) return [await fromItems(criteria, most)];
     const { after, before, ends } = inMonths({ from, to });
     const where: Clause[] = [
+      ['tagId = ?', ...tagIds],
       ['waiting IN (1, ?) AND month > ? AND month < ?', Number(!!waiting), after, before],
     ];
     if (outcome) where.push(['outcome = ?', outcome]);
     if (category) where.push(anyOf(categoryClauses(category)));
     const parts = [
       wrapped(
-        'SELECT currency, things, amount FROM item_totals WHERE ',
+        'SELECT currency, things, amount, 0 FROM item_totals WHERE ',
         joined(where, ' AND '),
         '',
       ),
@@ -48,14 +53,17 @@ export function itemTotalQueries(sql: Sql): ItemTotalQueries {
   }
 
   return {
-    async total(criteria) {
-      const [parts, ...params] = joined(await partsOf(criteria), ' UNION ALL ');
-      const rows = await sql.query<{ currency: string; things: number; amount: number }>(
-        `SELECT currency, sum(things) AS things, sum(amount) AS amount FROM (${parts})
-         GROUP BY currency ORDER BY currency`,
+    async total(criteria, most) {
+      const [parts, ...params] = joined(await partsOf(criteria, most), ' UNION ALL ');
+      const rows = await sql.query<Money & { things: number; limited: number }>(
+        `WITH parts (currency, things, amount, limited) AS (${parts})
+         SELECT currency, sum(things) AS things, sum(amount) AS amount, sum(limited) AS limited
+         FROM parts GROUP BY currency ORDER BY currency`,
         params,
       );
+      const itemsRead = rows.reduce((sum, { limited }) => sum + limited, 0);
       return {
+        ...(itemsRead >= (most ?? Infinity) && { isPartial: true }),
         things: rows.reduce((sum, { things }) => sum + things, 0),
         money: rows.flatMap(({ amount, currency }) => (currency ? { amount, currency } : [])),
       };
@@ -63,7 +71,8 @@ export function itemTotalQueries(sql: Sql): ItemTotalQueries {
 
     async waiting() {
       const outcomes = await sql.query<{ outcome: Outcome; things: number }>(
-        'SELECT outcome, sum(things) AS things FROM item_totals WHERE waiting = 1 GROUP BY outcome',
+        `SELECT outcome, sum(things) AS things FROM item_totals
+         WHERE tagId = '' AND waiting = 1 GROUP BY outcome`,
       );
       if (outcomes.length === 0) return null;
       const [oldest] = await sql.query<{ day: string }>(

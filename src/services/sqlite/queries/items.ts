@@ -8,14 +8,12 @@ import { HAS_RECIPIENT } from '../migrations/v3/items';
 import type { Sql } from '../sql';
 import type { Clause } from './clauses';
 import { OUTLINE, type Outline, readClusters } from './itemClusters';
-import { keptSum, loggedIs, matchingSeqs, NEWEST_FIRST } from './itemMatches';
+import { loggedIs, matchingSeqs, NEWEST_FIRST } from './itemMatches';
 import { deletedItemQueries } from './itemsDeleted';
 import { itemTotalQueries } from './itemTotals';
 import { chooseWalks, type Walk } from './itemWalks';
 import { recordJson } from './records';
 import { totalQueries } from './totals';
-
-type Total = { total: number | null };
 
 /** How many of the latest gifts are read for their names. */
 const GIFTS_READ = 500;
@@ -26,9 +24,9 @@ export function itemQueries(sql: Sql): ItemQueries {
     return sql.query<Row>(`SELECT ${columns} FROM items WHERE seq IN (${seqs})`, params);
   }
 
-  async function sum(criteria: ItemCriteria, walks?: Walk[]) {
-    const [row] = await select<Total>('sum(quantity) AS total', criteria, walks);
-    return row?.total ?? 0;
+  async function sum(criteria: ItemCriteria, walks: Walk[]) {
+    const [row] = await select<{ sum: number | null }>('sum(quantity) AS sum', criteria, walks);
+    return row?.sum ?? 0;
   }
 
   async function sumOfDay(
@@ -66,13 +64,6 @@ export function itemQueries(sql: Sql): ItemQueries {
          ) GROUP BY name COLLATE NOCASE ORDER BY max(updatedAt) DESC`,
       );
       return rows.map(({ name }) => name);
-    },
-
-    async sum(criteria) {
-      const [kept, ...params] = keptSum(criteria) ?? [];
-      if (!kept) return sum(criteria);
-      const [row] = await sql.query<Total>(kept, params);
-      return row?.total ?? 0;
     },
 
     async refs(criteria) {

@@ -57,9 +57,12 @@ export interface Waiting {
   outcomes: { outcome: Outcome; things: number }[];
 }
 
+/** How many things match, and what they sold for in each currency. */
+type ItemTotal = { things: number; money: Money[]; isPartial?: boolean };
+
 export interface ItemTotalQueries {
-  /** How many things match, and what they sold for in each currency. A word or tag reads its matches. */
-  total(criteria: ItemCriteria): Promise<{ things: number; money: Money[] }>;
+  /** A search has no kept sums and reads its matches. It stops once it has read `most`. */
+  total(criteria: ItemCriteria, most?: number): Promise<ItemTotal>;
   waiting(): Promise<Waiting | null>;
 }
 
@@ -81,6 +84,4 @@ export interface ItemQueries extends DeletedItemQueries, ItemTotalQueries {
   latest(count: number): Promise<FoldedItem[]>;
   /** Every match. Only for criteria that keep it small, such as a day or a sprint. */
   refs(criteria: ItemCriteria): Promise<ItemRef[]>;
-  /** The sum of quantity over every match. */
-  sum(criteria: ItemCriteria): Promise<number>;
 }
