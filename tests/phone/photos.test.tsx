@@ -97,7 +97,7 @@ test.each([
   expect([inCache('original.heic').exists, inCache('small.jpg').exists]).toEqual([false, false]);
 
   fireEvent.press(screen.getByTestId('item-save'));
-  await screen.findByTestId('log-one');
+  await screen.findByTestId('item-search');
   const [{ beforePhoto }] = await sql.query('SELECT beforePhoto FROM items');
   expect(await files.list()).toEqual([beforePhoto]);
   expect(await files.read(beforePhoto)).toEqual(JPEG);
