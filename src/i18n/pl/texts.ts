@@ -1,21 +1,43 @@
+import { catalog } from './catalog';
+import { challenges } from './challenges';
+import { decide } from './decide';
+import events from './events.json';
+import { firstTexts } from './firstTexts';
+import { goals } from './goals';
+import { monthTheme } from './monthTheme';
+import { insights } from './insights';
+import { items } from './items';
+import { journal } from './journal';
+import { journalExport } from './journalExport';
+import { reminders } from './nudges';
+import { photos } from './photos';
+import { premium } from './premium';
+import { progress } from './progress';
+import { settings } from './settings';
+import { spreadsheet } from './spreadsheet';
+import steps from './steps.json';
+import { sync } from './sync';
+import { transfer } from './transfer';
+
 export const texts = {
-  settings: { language: 'Język' },
-  common: {
-    items_one: '{{count, number}} rzecz',
-    items_few: '{{count, number}} rzeczy',
-    items_many: '{{count, number}} rzeczy',
-    items_other: '{{count, number}} rzeczy',
-  },
-  journalExport: {
-    entries_one: '{{count, number}} wpis',
-    entries_few: '{{count, number}} wpisy',
-    entries_many: '{{count, number}} wpisów',
-    entries_other: '{{count, number}} wpisu',
-  },
-  insights: {
-    gone_one: 'rzecz opuściła Twój dom',
-    gone_few: 'rzeczy opuściły Twój dom',
-    gone_many: 'rzeczy opuściło Twój dom',
-    gone_other: 'rzeczy opuściło Twój dom',
-  },
+  ...firstTexts,
+  catalog,
+  challenges,
+  decide,
+  goals,
+  monthTheme,
+  events,
+  insights,
+  items,
+  photos,
+  reminders,
+  journal,
+  premium,
+  progress,
+  settings,
+  steps,
+  sync,
+  transfer,
+  spreadsheet,
+  journalExport,
 };

@@ -1,0 +1,58 @@
+export const sync = {
+  heading: 'iCloud',
+  toggle: 'Synchronizacja iCloud',
+  unavailable: 'Brak iCloud na tym urządzeniu',
+  unavailableDetail:
+    'Wszystko jest zapisane tutaj. Na inne urządzenie przeniesiesz to kopią zapasową.',
+  off: 'Synchronizacja wyłączona',
+  offDetail: 'Zmiany zostają na tym urządzeniu, dopóki jej nie włączysz.',
+  signedOut: 'Brak synchronizacji – zaloguj się do iCloud w Ustawieniach',
+  offline: 'Oczekiwanie na iCloud',
+  syncing: 'Synchronizowanie…',
+  synced: 'Zsynchronizowano',
+  lastSynced: 'Ostatnia synchronizacja: {{day}}, {{time}}',
+  pending_one: '{{count, number}} zmiana czeka',
+  pending_few: '{{count, number}} zmiany czekają',
+  pending_many: '{{count, number}} zmian czeka',
+  pending_other: '{{count, number}} zmian czeka',
+  full: 'Brak miejsca w iCloud',
+  fullDetail: 'Zwolnij miejsce w iCloud, a synchronizacja ruszy dalej.',
+  failed: 'Synchronizacja się nie udała',
+  keptHere_one: '{{count, number}} zmiana czeka bezpiecznie na tym urządzeniu.',
+  keptHere_few: '{{count, number}} zmiany czekają bezpiecznie na tym urządzeniu.',
+  keptHere_many: '{{count, number}} zmian czeka bezpiecznie na tym urządzeniu.',
+  keptHere_other: '{{count, number}} zmian czeka bezpiecznie na tym urządzeniu.',
+  retry: 'Spróbuj ponownie',
+  causes: {
+    unreachable: 'Brak połączenia z iCloud. Synchronizacja sama ponowi próbę.',
+    account: 'Sprawdź swoje konto iCloud w Ustawieniach.',
+    photo: 'Nie udało się skopiować zdjęcia. Synchronizacja sama ponowi próbę.',
+    other: 'Usługa iCloud odrzuciła żądanie ({{code}}).',
+  },
+  paused: 'Synchronizacja wstrzymana',
+  resume: 'Wznów synchronizację',
+  resumeConfirm: 'Wyślij i synchronizuj',
+  resumeCancel: 'Nie wznawiaj',
+  otherAccount: {
+    detail: 'To urządzenie jest zalogowane na inne konto iCloud.',
+    title: 'Synchronizować z tym kontem iCloud?',
+    body: 'Wszystko z tego urządzenia, także dziennik i zdjęcia, trafi na obecnie zalogowane konto i połączy się z jego zawartością.',
+  },
+  erased: {
+    detail: 'Dane aplikacji usunięto z iCloud. Wszystko nadal jest na tym urządzeniu.',
+    title: 'Wysłać ponownie do iCloud?',
+    body: 'Wszystko z tego urządzenia, także dziennik i zdjęcia, ponownie trafi do iCloud.',
+  },
+  newer_one:
+    '{{count, number}} rekord wymaga nowszej wersji aplikacji. Zaktualizuj ją, aby go zobaczyć.',
+  newer_few:
+    '{{count, number}} rekordy wymagają nowszej wersji aplikacji. Zaktualizuj ją, aby je zobaczyć.',
+  newer_many:
+    '{{count, number}} rekordów wymaga nowszej wersji aplikacji. Zaktualizuj ją, aby je zobaczyć.',
+  newer_other:
+    '{{count, number}} rekordów wymaga nowszej wersji aplikacji. Zaktualizuj ją, aby je zobaczyć.',
+  invalid_one: 'Odłożono na bok {{count, number}} uszkodzony rekord z iCloud.',
+  invalid_few: 'Odłożono na bok {{count, number}} uszkodzone rekordy z iCloud.',
+  invalid_many: 'Odłożono na bok {{count, number}} uszkodzonych rekordów z iCloud.',
+  invalid_other: 'Odłożono na bok {{count, number}} uszkodzonych rekordów z iCloud.',
+} as const;
