@@ -1,0 +1,28 @@
+export const insights = {
+  allTime: 'Depuis le début',
+  gone_one: 'objet a quitté la maison',
+  gone: 'objets ont quitté la maison',
+  goneNone: 'Touchez +1 à l’accueil et vos totaux grandiront ici.',
+  byOutcome: 'Destinations',
+  journal: 'Journal',
+  byWeek: 'Objets par semaine',
+  range: '{{from}} – {{to}}',
+  weekOf: 'Semaine du {{day}}',
+  byCategory: 'Par catégorie',
+  noCategories: 'Notez un objet et sa catégorie apparaîtra ici.',
+  share: '{{name}} : {{items}}, {{share}}',
+  percent: '{{value, number}} %',
+  underOnePercent: '<1 %',
+  calendar: 'Calendrier',
+  todayIs: 'Aujourd’hui, {{day}}',
+  fewer: 'Moins',
+  more: 'Plus',
+  earlier: {
+    weeks: 'Semaines précédentes',
+    month: 'Mois précédent',
+  },
+  later: {
+    weeks: 'Semaines suivantes',
+    month: 'Mois suivant',
+  },
+} as const;

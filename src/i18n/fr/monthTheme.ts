@@ -1,0 +1,23 @@
+export const monthTheme = {
+  plan_one: '{{category}} : {{count, number}} objet d’ici le {{date}}',
+  plan: '{{category}} : {{count, number}} objets d’ici le {{date}}',
+  planAnywhere_one: '{{count, number}} objet d’ici le {{date}}, dans la catégorie de votre choix',
+  planAnywhere: '{{count, number}} objets d’ici le {{date}}, dans la catégorie de votre choix',
+  running: 'En cours',
+  done_one: 'Terminé, avec {{count, number}} objet',
+  done: 'Terminé, avec {{count, number}} objets',
+  months: {
+    january: 'En janvier, les cartons',
+    february: 'En février, la cuisine',
+    march: 'En mars, la penderie',
+    april: 'En avril, les jouets',
+    may: 'En mai, les papiers',
+    june: 'En juin, cave et grenier',
+    july: 'En juillet, les livres',
+    august: 'En août, ce qui est trop petit',
+    september: 'En septembre, le jamais porté',
+    october: 'En octobre, les étagères',
+    november: 'En novembre, les placards',
+    december: 'En décembre, le bureau',
+  },
+} as const;

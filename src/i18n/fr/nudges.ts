@@ -1,0 +1,60 @@
+export const nudges = {
+  welcome: 'Quel plaisir de vous revoir',
+  stillGone: 'Ce qui est parti reste acquis. Un objet suffit pour aujourd’hui.',
+  begunAgain: 'Vous avez repris.',
+  gameWaits: 'Votre jeu vous attend',
+  daysStayMet: 'Les jours réussis restent acquis.',
+  openGame: 'Ouvrir',
+  oneIsPlenty: 'Un objet suffit pour aujourd’hui.',
+  repace: 'Ajuster le rythme',
+  notNow: 'Plus tard',
+  step: 'Un petit pas',
+  stepIn: 'Un petit pas · {{category}}',
+  task: '{{event}} · jour {{day, number}}',
+  taskDone: 'Fini pour aujourd’hui',
+  tick: 'Cocher',
+  shuffle: 'Un autre pas',
+  twoMinutes: 'Deux minutes',
+  stopTimer: 'Arrêter le minuteur',
+  timerStarted: 'C’est parti pour deux minutes',
+  timerCount_one: 'Deux minutes · {{count, number}} objet',
+  timerCount: 'Deux minutes · {{count, number}} objets',
+  timeUp_one: 'Terminé : {{count, number}} objet en deux minutes.',
+  timeUp: 'Terminé : {{count, number}} objets en deux minutes.',
+  timeUpEmpty: 'Terminé. Jeter un œil, ça compte aussi.',
+  stepSwitch: 'Un petit pas à l’accueil',
+  stepSwitchDetail: 'Chaque jour, une idée de deux minutes',
+} as const;
+
+export const reminders = {
+  heading: 'Rappels',
+  daily: 'Rappel quotidien',
+  dailyDetail: 'Jamais quand c’est déjà fait. Il s’espace si vous en ignorez trois.',
+  time: 'Heure',
+  mayBeLate:
+    'Android peut l’afficher jusqu’à une heure plus tard, voire plus en économie de batterie.',
+  sprint: 'À la fin d’un sprint',
+  sprintDetail: 'Une notification si l’appli est fermée',
+  notInBrowser:
+    'Pas de rappels dans un navigateur. L’appli pour téléphone peut en envoyer un par jour.',
+  refused:
+    'Les notifications de l’appli sont désactivées, donc les rappels aussi. Vous pouvez les autoriser dans les réglages du téléphone.',
+  openSettings: 'Ouvrir les réglages',
+  failed:
+    'Votre téléphone n’a pas accepté les rappels. L’appli réessaiera à la prochaine ouverture.',
+  offerTitle: 'Envie d’un rappel quotidien ?',
+  offerBody:
+    'Un par jour, et jamais quand c’est déjà fait. Vous saurez aussi quand un sprint se termine, même appli fermée.',
+  accept: 'Activer le rappel',
+  decline: 'Non merci',
+  accepted_android:
+    'Rappel prévu à {{time}} ou un peu après. Vous pouvez le changer dans Réglages.',
+  accepted: 'Rappel prévu à {{time}}. Vous pouvez le changer dans Réglages.',
+  gameTitle_one: 'Jour {{day, number}} : encore {{count, number}} objet',
+  gameTitle: 'Jour {{day, number}} : encore {{count, number}} objets',
+  waitingTitle: 'Votre jeu vous attend au jour {{day, number}}',
+  lastTitle: 'Revenez quand vous voulez',
+  lastBody: '{{step}} C’est le dernier rappel avant votre retour.',
+  sprintTitle: 'Temps écoulé',
+  sprintBody: 'Vos dix minutes sont passées. Découvrez le résultat du sprint.',
+} as const;
