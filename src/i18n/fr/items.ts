@@ -9,7 +9,7 @@ export const items = {
     'La recherche porte sur les noms, notes, catégories, étiquettes et destinataires. Essayez d’autres mots, ou moins de filtres.',
   hasNote: 'avec une note',
   hasPhoto: 'avec une photo',
-  sales: 'Ventes : {{money}}',
+  sales: 'Vente : {{money}}',
   salesInPicture: 'Afficher le montant des ventes',
   salesTitle: 'Montant des ventes',
   givenTo: 'Destinataire : {{name}}',
