@@ -1,0 +1,121 @@
+export const common = {
+  appName: 'Decluttering Tracker',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  menu: 'Más acciones',
+  save: 'Guardar',
+  done: 'Listo',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  dismiss: 'Ocultar',
+  loading: 'Cargando',
+  clearSearch: 'Borrar la búsqueda',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  date: 'Fecha',
+  chooseDate: 'Elegir fecha',
+  item: 'Cosa',
+  category: 'Categoría',
+  outcome: 'Destino',
+  uncategorised: 'Sin categoría',
+  waiting: 'Aún en casa',
+  premium: 'Premium',
+  items_one: '{{count, number}} cosa',
+  items: '{{count, number}} cosas',
+  nth_ordinal_other: '{{count, number}}.ª',
+  xOfY: '{{x, number}} de {{y, number}}',
+  labelled: '{{label}}: {{value}}',
+  fewer: 'Una menos',
+  more: 'Una más',
+  storageFull: 'Este dispositivo está lleno. Libera espacio y reinténtalo.',
+  storageRefused:
+    'No se pudo guardar en este dispositivo. Si está lleno, libera espacio y reinténtalo.',
+  readFailed: 'No se pudo cargar',
+  discardTitle: '¿Descartar los cambios?',
+  discardBody: 'Lo que cambiaste aquí no está guardado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+} as const;
+
+export const tabs = {
+  Home: 'Inicio',
+  Items: 'Cosas',
+  Challenges: 'Retos',
+  Insights: 'Resumen',
+  Settings: 'Ajustes',
+} as const;
+
+export const outcomes = {
+  donated: 'Donado',
+  sold: 'Vendido',
+  recycled: 'Reciclado',
+  trashed: 'Desechado',
+  undecided: 'Sin decidir',
+} as const;
+
+export const problems = {
+  wholeNumber: 'Escribe un número entero entre {{min, number}} y {{max, number}}.',
+  tooLong: 'Tiene {{length, number}} caracteres. El límite es {{limit, number}}.',
+  required: 'Completa este campo para seguir.',
+  notMoney: 'Escribe una cantidad de dinero, como 12 o 3,50.',
+  notADay: 'Elige una fecha.',
+  futureDay: 'Esa fecha aún no ha llegado. Elige hoy o un día anterior.',
+  pastDay: 'Esa fecha ya pasó. Elige hoy o un día posterior.',
+  endsBeforeStart: 'El final no puede ser anterior al inicio.',
+  duplicateName: 'Ese nombre ya está en uso.',
+  reservedName: 'Ese nombre se reserva para las cosas sin categoría.',
+  semicolon: 'Una etiqueta no puede llevar punto y coma (;).',
+} as const;
+
+export const notices = {
+  logged_one: 'Anotada',
+  logged: '{{count, number}} anotadas',
+  addDetails: 'Detallar',
+  deleted_one: 'Cosa eliminada',
+  deleted: '{{count, number}} cosas eliminadas',
+  notSaved: 'No se guardó. {{cause}}',
+  tapsNotSaved_one: 'Hay {{count, number}} toque aún sin guardar ni contar. {{cause}}',
+  tapsNotSaved: 'Hay {{count, number}} toques aún sin guardar ni contar. {{cause}}',
+  milestone: '{{count, number}} cosas fuera de casa',
+} as const;
+
+export const startup = {
+  elsewhereTitle: 'Abierta en otra pestaña',
+  elsewhereBody: 'La app está abierta en otra pestaña o ventana. Ciérrala allí y seguirá aquí.',
+  newerTitle: 'Actualiza la app para abrir tus datos',
+  newerBody:
+    'Tus datos se guardaron con una versión más reciente de la app y siguen intactos. Instala la última versión para abrirlos.',
+  noStorageTitle: 'Esta ventana no puede guardar tus datos',
+  noStorageBody:
+    'Puede que sea una ventana privada o que los datos de sitios estén bloqueados. Abre esta dirección en una ventana normal de un navegador actualizado y permite que guarde datos.',
+  needsHttps: 'Para guardar datos, el navegador necesita https o una dirección local.',
+  upgradingTitle: 'Actualizando tus datos',
+  upgradingBody: 'Solo ocurre una vez tras actualizar. Con un historial largo tarda un poco.',
+  notUpgradedTitle: 'No se pudieron actualizar tus datos para esta versión',
+  saveBackup: 'Guardar una copia',
+  savingBackup: 'Creando tu copia…',
+  errorTitle: 'Algo salió mal',
+  errorBody: 'Todo lo que guardaste sigue en este dispositivo.',
+  downloadFailed: 'Una parte de la app no se descargó. Revisa tu conexión y reinténtalo.',
+  tryAgain: 'Reintentar',
+} as const;
+
+export const logging = {
+  plusOne: '+1',
+  logOne: 'Anotar una cosa',
+  logOneHint: 'Mantén presionado para añadir detalles antes',
+  withDetails: 'Anotar una cosa con detalles',
+  announce: '{{count, number}} hoy',
+  announceBout: '{{count, number}} hoy, {{inARow, number}} seguidas',
+  details: 'Detalles',
+  detailsSet: 'Detalles de tus próximos toques: {{value}}',
+  nextTaps: 'Para tus próximos toques',
+  nextTapsHint: 'Se aplica a cada +1 de hoy, y mientras sigas sin parar.',
+  clear: 'Borrar',
+  tag: 'Etiqueta',
+  none: 'Ninguna',
+  deleteItem: 'Eliminar: {{name}}',
+  quantity: '×{{count, number}}',
+} as const;

@@ -1,0 +1,23 @@
+export const monthTheme = {
+  months: {
+    january: 'En enero, las cajas',
+    february: 'En febrero, la cocina',
+    march: 'En marzo, el armario',
+    april: 'En abril, los juguetes',
+    may: 'En mayo, los papeles',
+    june: 'En junio, lo arrinconado',
+    july: 'En julio, los libros',
+    august: 'En agosto, lo que quedó pequeño',
+    september: 'En septiembre, la ropa sin estrenar',
+    october: 'En octubre, los estantes',
+    november: 'En noviembre, las alacenas',
+    december: 'En diciembre, el escritorio',
+  },
+  plan_one: '{{category}}: {{count, number}} cosa para el {{date}}',
+  plan: '{{category}}: {{count, number}} cosas para el {{date}}',
+  planAnywhere_one: '{{count, number}} cosa para el {{date}}, de la categoría que elijas',
+  planAnywhere: '{{count, number}} cosas para el {{date}}, de la categoría que elijas',
+  running: 'En marcha',
+  done_one: 'Hecho, con {{count, number}} cosa',
+  done: 'Hecho, con {{count, number}} cosas',
+} as const;

@@ -1,0 +1,48 @@
+export const sync = {
+  heading: 'iCloud',
+  toggle: 'Sincronizar con iCloud',
+  unavailable: 'Este dispositivo no tiene iCloud',
+  unavailableDetail:
+    'Todo se guarda aquí. Usa una copia de seguridad para pasarlo a otro dispositivo.',
+  off: 'Sincronización desactivada',
+  offDetail: 'Los cambios se quedan en este dispositivo hasta que la actives.',
+  signedOut: 'Sin sincronizar: inicia sesión en iCloud desde Ajustes',
+  offline: 'Esperando a iCloud',
+  syncing: 'Sincronizando…',
+  synced: 'Sincronizado',
+  lastSynced: 'Última sincronización: {{day}}, {{time}}',
+  pending_one: '{{count, number}} cambio pendiente',
+  pending: '{{count, number}} cambios pendientes',
+  full: 'iCloud está lleno',
+  fullDetail: 'Libera espacio en iCloud y la sincronización seguirá.',
+  failed: 'No se pudo sincronizar',
+  keptHere_one: 'Hay {{count, number}} cambio pendiente, a salvo en este dispositivo.',
+  keptHere: 'Hay {{count, number}} cambios pendientes, a salvo en este dispositivo.',
+  retry: 'Reintentar',
+  causes: {
+    unreachable: 'No hay conexión con iCloud. Se reintentará automáticamente.',
+    account: 'Revisa tu cuenta de iCloud en Ajustes.',
+    photo: 'No se pudo copiar una foto. Se reintentará automáticamente.',
+    other: 'iCloud rechazó la solicitud ({{code}}).',
+  },
+  paused: 'Sincronización en pausa',
+  resume: 'Reanudar',
+  resumeConfirm: 'Subir y sincronizar',
+  resumeCancel: 'Seguir en pausa',
+  otherAccount: {
+    detail: 'Este dispositivo usa otra cuenta de iCloud.',
+    title: '¿Sincronizar con esta cuenta de iCloud?',
+    body: 'Todo lo de este dispositivo, incluidos el diario y las fotos, se subirá a la cuenta actual y se unirá a lo que ya contiene.',
+  },
+  erased: {
+    detail: 'Los datos de esta app se eliminaron de iCloud. Todo sigue en este dispositivo.',
+    title: '¿Volver a subirlo a iCloud?',
+    body: 'Todo lo de este dispositivo, incluidos el diario y las fotos, se subirá de nuevo a iCloud.',
+  },
+  newer_one:
+    '{{count, number}} registro necesita una versión más reciente de la app. Actualízala para verlo.',
+  newer:
+    '{{count, number}} registros necesitan una versión más reciente de la app. Actualízala para verlos.',
+  invalid_one: 'Se apartó {{count, number}} registro dañado de iCloud.',
+  invalid: 'Se apartaron {{count, number}} registros dañados de iCloud.',
+} as const;
