@@ -65,7 +65,7 @@ export const challenges = {
     thisMonth: 'Este mes',
     anyTime: 'Cuando quieras',
     bests: 'Tus récords',
-    began: 'Inicio: {{date}}',
+    began: 'Empezó el {{date}}',
     earlier: 'Ver anteriores',
     best: 'Tu récord es {{count, number}}',
     pitch: {

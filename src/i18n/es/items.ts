@@ -45,7 +45,7 @@ export const items = {
   waiting: {
     count_one: '{{count, number}} por salir',
     count: '{{count, number}} por salir',
-    since: 'Desde: {{day}}',
+    since: 'Desde el {{day}}',
     all: 'Todas',
     mark: 'Ya salió',
     markCount_one: 'Ya salió {{count, number}}',
