@@ -1,0 +1,23 @@
+export const monthTheme = {
+  months: {
+    january: 'Im Januar sind die Kisten dran',
+    february: 'Im Februar ist die Küche dran',
+    march: 'Im März ist die Kleidung dran',
+    april: 'Im April ist das Spielzeug dran',
+    may: 'Im Mai ist der Papierkram dran',
+    june: 'Im Juni sind Keller und Dachboden dran',
+    july: 'Im Juli sind die Bücher dran',
+    august: 'Im August geht, was zu klein ist',
+    september: 'Im September geht Ungetragenes',
+    october: 'Im Oktober sind die Regale dran',
+    november: 'Im November sind die Schränke dran',
+    december: 'Im Dezember ist der Schreibtisch dran',
+  },
+  plan_one: '{{category}}: {{count, number}} Ding bis {{date}}',
+  plan_other: '{{category}}: {{count, number}} Dinge bis {{date}}',
+  planAnywhere_one: '{{count, number}} Ding bis {{date}}, aus einer Kategorie deiner Wahl',
+  planAnywhere_other: '{{count, number}} Dinge bis {{date}}, aus einer Kategorie deiner Wahl',
+  running: 'Läuft',
+  done_one: 'Geschafft, mit {{count, number}} Ding',
+  done_other: 'Geschafft, mit {{count, number}} Dingen',
+} as const;

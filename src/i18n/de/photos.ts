@@ -1,0 +1,38 @@
+export const photos = {
+  title: 'Fotos',
+  beforePhoto: {
+    caption: 'Vorher',
+    name: 'Vorher-Foto',
+    take: 'Vorher-Foto aufnehmen',
+    choose: 'Vorher-Foto aus der Galerie wählen',
+    view: 'Vorher-Foto ansehen',
+    remove: 'Vorher-Foto entfernen',
+  },
+  afterPhoto: {
+    caption: 'Nachher',
+    name: 'Nachher-Foto',
+    take: 'Nachher-Foto aufnehmen',
+    choose: 'Nachher-Foto aus der Galerie wählen',
+    view: 'Nachher-Foto ansehen',
+    remove: 'Nachher-Foto entfernen',
+  },
+  camera: 'Kamera',
+  library: 'Galerie',
+  shutter: 'Foto aufnehmen',
+  preparing: 'Foto wird vorbereitet',
+  missing: 'Noch nicht auf diesem Gerät',
+  previous: 'Voriges Foto',
+  next: 'Nächstes Foto',
+  unshowable: 'Dieses Foto lässt sich nicht anzeigen',
+  readOnly: 'Deine Fotos bleiben hier. Zum Ändern brauchst du Premium.',
+  unreadable: 'Die Datei ließ sich nicht als Foto lesen. Versuche eine andere, etwa JPEG oder PNG.',
+  tooMany: 'Es war nicht für alle Fotos Platz. Die ersten wurden hinzugefügt.',
+  cameraFailed:
+    'Die Kamera konnte kein Foto machen. Versuche es erneut oder wähle eins aus der Galerie.',
+  deniedTitle: 'Kein Zugriff auf die Kamera',
+  deniedWhy: 'Die Kamera dient nur für Fotos zu deinen Dingen und deinem Tagebuch.',
+  deniedPhone: 'Erlaube den Zugriff in den Einstellungen oder wähle ein Foto aus der Galerie.',
+  deniedBrowser:
+    'Hat dieses Gerät eine Kamera, erlaube sie in den Website-Einstellungen neben der Adresse. Oder wähle ein Foto aus der Galerie.',
+  openSettings: 'Einstellungen öffnen',
+} as const;

@@ -1,0 +1,48 @@
+export const sync = {
+  heading: 'iCloud',
+  toggle: 'iCloud-Sync',
+  unavailable: 'Keine iCloud auf diesem Gerät',
+  unavailableDetail:
+    'Alles wird hier gespeichert. Mit einem Backup bringst du es auf ein anderes Gerät.',
+  off: 'Sync ist aus',
+  offDetail: 'Änderungen bleiben auf diesem Gerät, bis du ihn einschaltest.',
+  signedOut: 'Sync aus – melde dich in den Einstellungen bei iCloud an',
+  offline: 'Warten auf iCloud',
+  syncing: 'Sync läuft …',
+  synced: 'Synchronisiert',
+  lastSynced: 'Letzter Sync: {{day}}, {{time}}',
+  pending_one: '{{count, number}} Änderung steht aus',
+  pending_other: '{{count, number}} Änderungen stehen aus',
+  full: 'iCloud ist voll',
+  fullDetail: 'Schaffe Platz in iCloud, dann geht der Sync weiter.',
+  failed: 'Sync fehlgeschlagen',
+  keptHere_one: '{{count, number}} Änderung steht aus und ist auf diesem Gerät sicher.',
+  keptHere_other: '{{count, number}} Änderungen stehen aus und sind auf diesem Gerät sicher.',
+  retry: 'Erneut versuchen',
+  causes: {
+    unreachable: 'iCloud ist nicht erreichbar. Die App versucht es von selbst wieder.',
+    account: 'Prüfe dein iCloud-Konto in den Einstellungen.',
+    photo: 'Ein Foto ließ sich nicht kopieren. Die App versucht es von selbst wieder.',
+    other: 'iCloud hat die Anfrage abgelehnt ({{code}}).',
+  },
+  paused: 'Sync pausiert',
+  resume: 'Sync fortsetzen',
+  resumeConfirm: 'Hochladen und fortsetzen',
+  resumeCancel: 'Weiter pausieren',
+  otherAccount: {
+    detail: 'Dieses Gerät ist bei einem anderen iCloud-Konto angemeldet.',
+    title: 'Mit diesem iCloud-Konto synchronisieren?',
+    body: 'Alles auf diesem Gerät, auch Tagebuch und Fotos, wird in das jetzt angemeldete Konto geladen und mit dessen Inhalt zusammengeführt.',
+  },
+  erased: {
+    detail: 'Die Daten dieser App wurden aus iCloud gelöscht. Auf diesem Gerät ist noch alles da.',
+    title: 'Erneut in iCloud hochladen?',
+    body: 'Alles auf diesem Gerät, auch Tagebuch und Fotos, wird erneut in iCloud hochgeladen.',
+  },
+  newer_one:
+    '{{count, number}} Datensatz braucht eine neuere App-Version. Nach dem Update siehst du ihn.',
+  newer_other:
+    '{{count, number}} Datensätze brauchen eine neuere App-Version. Nach dem Update siehst du sie.',
+  invalid_one: '{{count, number}} beschädigter Datensatz in iCloud wurde beiseitegelegt.',
+  invalid_other: '{{count, number}} beschädigte Datensätze in iCloud wurden beiseitegelegt.',
+} as const;
