@@ -148,6 +148,19 @@ test('the toast about a missed day goes when the game is carried on', async () =
   expect(screen.queryByText(/slipped by/)).toBeNull();
 });
 
+test('the toast about a missed day waits for a tap’s Undo to run out', async () => {
+  await renderPhone({
+    now: '2027-01-05T23:59:58',
+    seed: (app) => playGame(app, '2027-01-04', [1]),
+  });
+  await press('log-one');
+  await pass(4000);
+  expect(screen.getByTestId('waiting-game')).toBeOnTheScreen();
+  expect(screen.getByTestId('toast-undo')).toBeOnTheScreen();
+  await pass(2500);
+  expect(screen.getByText(/slipped by/)).toBeOnTheScreen();
+});
+
 test('the first of two sprints is compared with nothing', async () => {
   async function seed(app) {
     await finishSprint(app, '2027-01-04T10:00', 25);

@@ -99,7 +99,12 @@ test('a key in the name renders no chip, among 200 categories and 300 tags', asy
 
 test('times on screen follow a move to a zone with the same date', async () => {
   let hours = 0;
-  const region = { utcOffset: () => hours * 3_600_000, weekStart: () => 1, country: () => 'GB' };
+  const region = {
+    utcOffset: () => hours * 3_600_000,
+    weekStart: () => 1,
+    country: () => 'GB',
+    languages: () => ['en-GB'],
+  };
   await renderPhone({ now: '2027-01-06T10:00Z', region });
   tap();
   expect(await screen.findByTestId('latest-row')).toHaveTextContent(/10:00/);

@@ -15,7 +15,6 @@ export async function gameItems({ days }: GameStatus, { runs }: Tables): Promise
   return days.flatMap(({ day, dates, count }) =>
     squaresOf(
       items.filter((item) => dates.includes(item.day)),
-      0,
       Math.min(day, count),
     ).map(({ categoryId }) => ({ categoryId, quantity: 1 })),
   );

@@ -33,7 +33,7 @@ async function readThings(
   const total = await totals.between(from, to);
   const count = Math.min(total, tiles);
   const items = count > 0 ? await totals.squaresFrom(from, 0, count) : [];
-  const colors = squaresOf(items, 0, count).map(
+  const colors = squaresOf(items, count).map(
     ({ categoryId }) => categoryOf(catalog, categoryId)?.color ?? null,
   );
   return { total, colors };

@@ -8,17 +8,16 @@ export function currentSheet(total: number) {
   return { number, filled: total - (number - 1) * SHEET_SIZE };
 }
 
-/** One square for each unit of quantity, after skipping `skip` of them, and `count` at most. */
+/** One square for each unit of quantity, and `count` at most. */
 export function squaresOf<T extends Pick<Item, 'quantity'>>(
   items: readonly T[],
-  skip: number,
   count: number,
 ): T[] {
   const squares: T[] = [];
   let position = 0;
   for (const item of items) {
     position += item.quantity;
-    while (squares.length < Math.min(count, position - skip)) squares.push(item);
+    while (squares.length < Math.min(count, position)) squares.push(item);
   }
   return squares;
 }

@@ -21,6 +21,8 @@ const IDLE_SCREENS: readonly string[] = [
   ...(['Progress', 'Journal', 'Kept', 'About', 'Challenge'] satisfies (keyof Routes)[]),
 ];
 
+const isOfTap = ({ kind }: Notice) => kind === 'logged';
+
 /** After a break, Home's greeting speaks of the game, and more kindly. */
 function mentionMiss(app: App, alreadyInView: boolean) {
   if (alreadyInView || isBackAfterBreak(app.liveState.getState())) return;
@@ -62,7 +64,9 @@ export function watchChallenges(
     const timeUp = status?.type === 'sprint' && onOwnScreen;
     if (!timeUp && (tapping || isSprinting(app) || sync.isCatchingUp())) return false;
     // The toast's Undo would lie under a thumb that is still tapping.
-    if (timeUp) app.notices.dismiss(({ kind }) => kind === 'logged');
+    if (timeUp) app.notices.dismiss(isOfTap);
+    // A mention would take that Undo's place before its time is over.
+    if (status?.waiting && app.notices.state.getState().notices.some(isOfTap)) return false;
 
     if (status?.waiting) mentionMiss(app, onOwnScreen || route.name === 'Challenges');
     else if (status && endedInAbsence(app, status)) return false;

@@ -34,7 +34,7 @@ test('a full sheet stays on show until the next item', () => {
 
 test('an item fills as many squares as its quantity', () => {
   const [a, b, c] = [{ quantity: 3 }, { quantity: 1 }, { quantity: 999 }];
-  expect(squaresOf([a, b, c], 2, 4)).toEqual([a, b, c, c]);
+  expect(squaresOf([a, b, c], 6)).toEqual([a, a, a, b, c, c]);
 });
 
 test('sheets have the right ordinal', () => {

@@ -14,6 +14,6 @@ export function useWonTiles(status: RunStatus): RunTiles {
     async (tables) => readItems?.(status, tables) ?? [],
   );
   const plain = tiles(status);
-  const won = squaresOf(data, 0, plain.colors.length).map(colorOf);
+  const won = squaresOf(data, plain.colors.length).map(colorOf);
   return { ...plain, colors: plain.colors.map((color, index) => won[index] ?? color) };
 }

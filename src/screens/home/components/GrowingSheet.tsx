@@ -24,7 +24,7 @@ const FLIGHT = { scale: [0.6, 0.9, 1, 1, 0.9, 1.25 / ZOOM], rotate: [-70, 0] };
 /** The sheet being filled. Tiles from before the latest items have no category. */
 const sheetOf = memoizeOne(({ tally, catalog }: LiveState) => {
   const { number, filled } = currentSheet(tally.total);
-  const newestFirst = squaresOf(tally.latest, 0, filled);
+  const newestFirst = squaresOf(tally.latest, filled);
   const colors = Array.from(
     { length: filled },
     (_, index) => categoryOf(catalog, newestFirst[filled - 1 - index]?.categoryId)?.color ?? null,
