@@ -55,7 +55,7 @@ export const journal = {
   versions: {
     title: 'Wcześniejsze wersje',
     about:
-      'Wersja wpisu sprzed każdej edycji i każdego większego skrótu zostaje na tym urządzeniu przez {{days, number}} dni.',
+      'Wersja wpisu sprzed każdej edycji i usunięcia dłuższego fragmentu zostaje na tym urządzeniu przez {{days, number}} dni.',
     none: 'Nie ma jeszcze wcześniejszych wersji.',
     until: '{{day}}, do {{time}}',
     readAll: 'Czytaj całość',
