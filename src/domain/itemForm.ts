@@ -21,21 +21,24 @@ type TypedField = FieldOfType<'text' | 'count'>;
 const TYPED_FIELDS: TypedField[] = [...TEXT_FIELDS, 'quantity'];
 
 /** `currency` is the one that the text is in unless it names another. It is empty until there is text. */
-const typedMoney = z.object({ text: z.string().trim(), currency: z.string() });
+type TypedMoney = { text: string; currency: string };
 
-const moneyField = typedMoney
-  .transform(({ text, currency }) => (text ? parseMoney(text, currency) : undefined))
-  .superRefine(rule((money) => money === null && { code: 'notMoney' }));
+// A function, like every rule here, so that opening a form does not load zod.
+const moneyField = () =>
+  z
+    .object({ text: z.string().trim(), currency: z.string() })
+    .transform(({ text, currency }) => (text ? parseMoney(text, currency) : undefined))
+    .superRefine(rule((money) => money === null && { code: 'notMoney' }));
 
 /** An item's details as they stand in a form. */
 export type ItemDraft = Omit<ItemDetails, TypedField | 'soldFor'> &
-  Record<TypedField, string> & { soldFor: z.input<typeof typedMoney> };
+  Record<TypedField, string> & { soldFor: TypedMoney };
 
 function ruleOf(field: ItemField, today: Day): z.ZodType {
   const { type, blank, limit = Infinity } = ITEM_FIELDS[field];
   if (type === 'text') return textField(limit).transform((text) => text || blank);
   if (type === 'count') return quantityField;
-  if (type === 'money') return moneyField;
+  if (type === 'money') return moneyField();
   if (type === 'flag') return z.boolean().transform((on) => on || blank);
   return type === 'day' ? dayUpTo(today) : itemSchema.shape[field];
 }
