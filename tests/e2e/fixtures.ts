@@ -60,7 +60,12 @@ export const test = base.extend({
           await replaceDatabase(page, site, seeded.sql.database.serialize());
         }
         await page.goto(path);
-        await page.getByRole('main').waitFor();
+        // Home's frame comes ahead of its toasts and Latest, so it is whole once Latest is there.
+        const other = page.getByRole('main').filter({ hasNot: page.getByTestId('total-all') });
+        await other
+          .or(page.getByRole('heading', { level: 2 }))
+          .first()
+          .waitFor();
       },
       async tap(times = 1) {
         for (let count = 0; count < times; count++) await page.getByTestId('log-one').click();
