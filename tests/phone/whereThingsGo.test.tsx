@@ -65,6 +65,7 @@ test('Sort makes a category, and keeps its choices through a detour to Upgrade',
   await press('selection-sort');
   await press(choice('Donated'));
   fireEvent.changeText(screen.getByTestId('sort-givenTo'), 'Ruth ');
+  fireEvent.changeText(screen.getByTestId('sort-givenTo'), ' Ruth ');
   fireEvent(screen.getByTestId('sort-waiting'), 'valueChange', true);
   await press('item-new-category');
   fireEvent.changeText(screen.getByTestId('label-name'), 'Lounge');

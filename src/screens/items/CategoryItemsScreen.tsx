@@ -13,7 +13,6 @@ import { periodName } from '../shared/progress/thingsText';
 import { useThings, useTiling } from '../shared/progress/useThings';
 import { Screen } from '../shared/Screen';
 import { ListScreen } from './components/ListScreen';
-import { useSelection } from './hooks/useSelection';
 
 const FEWEST_COLUMNS = 12;
 
@@ -23,7 +22,6 @@ function CategoryItems({ things }: { things: Things }) {
     category: category?.ids ?? 'uncategorised',
     ...(things.selection.period !== 'all' && days),
   };
-  const selection = useSelection(criteria);
   const block = asBlock(useTiling(things), Math.max(FEWEST_COLUMNS, columnsFor(tiles.length, 3)));
   const done =
     category?.doneDay && t('progress.categories.doneOn', { date: formatDay(category.doneDay) });
@@ -32,7 +30,6 @@ function CategoryItems({ things }: { things: Things }) {
       title={category?.name ?? t('common.uncategorised')}
       hasItems={total > 0}
       criteria={criteria}
-      selection={selection}
       header={
         <ThingsCard
           testID="category-tiles"

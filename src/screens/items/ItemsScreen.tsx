@@ -10,21 +10,13 @@ import { FilterBar } from './components/FilterBar';
 import { ListScreen } from './components/ListScreen';
 import { ListTotal } from './components/ListTotal';
 import { WaitingCard } from './components/WaitingCard';
-import { useSelection } from './hooks/useSelection';
 
 export function ItemsScreen() {
   const navigation = useNavigation();
   const hasItems = useLiveState(({ tally }) => tally.total > tally.startingCount);
   const [filter, setFilter] = useState<ItemFilter>({});
   const criteria = criteriaOf(filter, useCatalog(), t('common.uncategorised'));
-  const selection = useSelection(criteria);
   const narrowed = narrows(criteria);
-
-  function changeFilter(next: ItemFilter) {
-    setFilter(next);
-    // Nothing that a filter hides may stay selected, where it could be deleted unseen.
-    if (selection.selected) selection.start([]);
-  }
 
   const noMatch = narrowed && (
     <EmptyMessage
@@ -32,11 +24,7 @@ export function ItemsScreen() {
       title={t('items.noMatchTitle')}
       body={t('items.noMatchBody')}
     >
-      <Button
-        variant="outline"
-        label={t('items.filters.clearAll')}
-        onPress={() => changeFilter({})}
-      />
+      <Button variant="outline" label={t('items.filters.clearAll')} onPress={() => setFilter({})} />
     </EmptyMessage>
   );
   const nothingYet = (
@@ -54,10 +42,9 @@ export function ItemsScreen() {
       hasItems={hasItems}
       link={<DeletedLink />}
       criteria={criteria}
-      selection={selection}
       header={
         <>
-          <FilterBar filter={filter} onChange={changeFilter} />
+          <FilterBar filter={filter} onChange={setFilter} />
           {narrowed ? (
             <ListTotal key={JSON.stringify(criteria)} criteria={criteria} />
           ) : (

@@ -5,7 +5,6 @@ import type { ItemCriteria } from '@/domain/itemFilter';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
 import { useRead } from '../../shared/hooks/useRead';
 import { useDeleteItems } from '../../shared/items/useDeleteItems';
-import { useSelection } from '../hooks/useSelection';
 import { useSorting } from '../hooks/useSorting';
 import { ClusterActions } from './ClusterActions';
 import { ListScreen } from './ListScreen';
@@ -14,7 +13,6 @@ import { ListScreen } from './ListScreen';
 export function ClusterItems({ first, last }: { first: number; last: number }) {
   const navigation = useNavigation();
   const criteria: ItemCriteria = { stored: [first, last] };
-  const selection = useSelection(criteria);
   const remove = useDeleteItems();
   const leave = () => navigation.isFocused() && navigation.goBack();
   const sorting = useSorting(leave);
@@ -26,7 +24,6 @@ export function ClusterItems({ first, last }: { first: number; last: number }) {
         title={count ? t('items.cluster.things', { count }) : t('tabs.Items')}
         hasItems={!!count}
         criteria={criteria}
-        selection={selection}
         empty={
           <EmptyMessage icon="cube-outline" title={t('items.group.emptyCluster')}>
             <ItemsLink />

@@ -5,17 +5,17 @@ import { IconButton } from '@/components/common/IconButton';
 import type { Day } from '@/domain/days';
 import { dayName } from '@/i18n/phrases';
 import { MIN_TOUCH_SIZE, space } from '@/theme';
+import { useToday } from '../../shared/hooks/useLiveState';
 
 interface Props {
   day: Day;
-  today: Day;
   sum: number;
   /** Given while the list is in its selecting mode. */
   onSelect?(): void;
 }
 
-export function DayHeading({ day, today, sum, onSelect }: Props) {
-  const name = dayName(day, today);
+export function DayHeading({ day, sum, onSelect }: Props) {
+  const name = dayName(day, useToday());
   return (
     <View testID="day-heading" style={styles.line}>
       <View style={styles.texts}>

@@ -6,21 +6,18 @@ import type { Day } from '@/domain/days';
 import { formatDay } from '@/i18n/format';
 import { useToday } from '../../shared/hooks/useLiveState';
 import { useRead } from '../../shared/hooks/useRead';
-import { useSelection } from '../hooks/useSelection';
 import { ListScreen } from './ListScreen';
 
 export function DayItems({ day }: { day: Day }) {
   const navigation = useNavigation();
   const today = useToday();
   const criteria = { from: day, to: day };
-  const selection = useSelection(criteria);
   const total = useRead(['dayTotal', day], ({ totals }) => totals.between(day, day)).data;
   return (
     <ListScreen
       title={formatDay(day)}
       hasItems={!!total}
       criteria={criteria}
-      selection={selection}
       empty={<EmptyMessage icon="calendar-outline" title={t('items.group.emptyDay')} />}
       footer={
         day <= today && (

@@ -68,8 +68,7 @@ export function ItemList({ criteria, selection, header, empty, unfolded }: Props
         renderItem={renderRow}
         keyExtractor={rowKey}
         windowSize={5}
-        // Always a function: a list that has been without one does not report its next end.
-        onEndReached={() => onEndReached?.()}
+        onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={rows?.length === 0 ? <View>{empty}</View> : null}

@@ -1,6 +1,5 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../shared/hooks/useLiveState';
 import type { ListedItem } from '../hooks/useItemPages';
 import { DayHeading } from './DayHeading';
 import { CLUSTER_INDENT, ListCluster } from './ListCluster';
@@ -11,27 +10,16 @@ interface Props extends Omit<ComponentProps<typeof ListCluster>, 'cluster' | 'it
 }
 
 /** One place in the list: an item or a cluster, under its day's heading when it is the day's first. */
-export function ListEntry(props: Props) {
-  const { row, criteria, catalog, selected, actions, onOpen, onSort } = props;
-  const today = useToday();
+export function ListEntry({ row, criteria, catalog, selected, actions, onOpen, onSort }: Props) {
   const { item, cluster, daySum } = row;
   const open = !!row.opened;
   const selectDay = () => actions.toggle({ ...criteria, from: item.day, to: item.day });
   return (
     <View>
       {!!daySum && (
-        <DayHeading
-          day={item.day}
-          today={today}
-          sum={daySum}
-          onSelect={selected ? selectDay : undefined}
-        />
+        <DayHeading day={item.day} sum={daySum} onSelect={selected ? selectDay : undefined} />
       )}
-      {cluster && (
-        <ListCluster
-          {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }}
-        />
-      )}
+      {cluster && <ListCluster {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }} />}
       {(open || !cluster) && (
         <View style={open && styles.inCluster}>
           <ListRow

@@ -78,7 +78,7 @@ export function SortDialog({ items, onSort, onClose }: Props) {
           testID="sort-givenTo"
           value={choices.givenTo ?? ''}
           error={problemText(problems.givenTo)}
-          onChange={(name) => choose('givenTo', name.trimStart())}
+          onChange={(name) => choose('givenTo', name.trim() && name)}
         />
       )}
       <SwitchRow

@@ -8,7 +8,6 @@ import type { Outcome } from '@/domain/outcomes';
 import { formatNumber } from '@/i18n/format';
 import { ItemsLink } from '../../shared/catalog/ItemsLink';
 import { useMarkGone, useWaiting } from '../../shared/items/useWaiting';
-import { useSelection } from '../hooks/useSelection';
 import { ListScreen } from './ListScreen';
 
 /** What is still in the house, all together or one outcome at a time. */
@@ -21,13 +20,11 @@ export function WaitingItems() {
     : [];
   const group = groups.find(({ outcome }) => outcome === chosen) ?? groups[0];
   const criteria: ItemCriteria = { waiting: true, outcome: group?.outcome };
-  const selection = useSelection(criteria);
   return (
     <ListScreen
       title={t('common.waiting')}
       hasItems={!!waiting}
       criteria={criteria}
-      selection={selection}
       header={
         group && (
           <Choices
@@ -37,10 +34,7 @@ export function WaitingItems() {
               label: `${t(outcome ? `outcomes.${outcome}` : 'items.waiting.all')} · ${formatNumber(things)}`,
             }))}
             value={group.outcome}
-            onChange={(outcome) => {
-              setChosen(outcome);
-              selection.stop();
-            }}
+            onChange={setChosen}
           />
         )
       }
