@@ -19,7 +19,11 @@ export function ListEntry({ row, criteria, catalog, selected, actions, onOpen, o
       {!!daySum && (
         <DayHeading day={item.day} sum={daySum} onSelect={selected ? selectDay : undefined} />
       )}
-      {cluster && <ListCluster {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }} />}
+      {cluster && (
+        <ListCluster
+          {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }}
+        />
+      )}
       {(open || !cluster) && (
         <View style={open && styles.inCluster}>
           <ListRow
