@@ -78,10 +78,12 @@ function cached(key: string, make: () => Intl.DateTimeFormat) {
   return format;
 }
 
-export const formatDay = (day: Day, style: DayStyle = 'full') =>
-  cached(style, () => gregorianFormat({ ...DAY_STYLES[style], timeZone: 'UTC' })).format(
-    utcDateOf(day),
-  );
+export function formatDay(day: Day, style: DayStyle = 'full') {
+  const format = cached(style, () => gregorianFormat({ ...DAY_STYLES[style], timeZone: 'UTC' }));
+  const text = format.format(utcDateOf(day));
+  // French writes the first of a month, and no other day, as an ordinal. `Intl` does not know that.
+  return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+}
 
 /** Shifted by hand, because a cached format would keep the time zone that it was made in. */
 export const formatTime = (moment: number, calendar: Calendar) =>

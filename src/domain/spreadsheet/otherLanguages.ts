@@ -19,7 +19,8 @@ export const OTHER_LANGUAGES = {
     'verkauftfur verkaufspreis erlos vendidopor preciodeventa vendupour prixdevente sprzedan[eo]za cenasprzedazy',
   currency: 'wahrung moneda devise waluta',
   givenTo:
-    '(?:verschenkt|gespendet)an empfanger (?:donado|regalado|entregado)a destinatario donnea destinataire komu odbiorca',
+    '(?:verschenkt|gespendet|abgegeben)an empfanger (?:donado|regalado|entregado)a destinatario donnea destinataire komu odbiorca',
+  waiting: 'nochimhaus (?:aun|todavia)encasa encorealamaison jeszczewdomu',
   done: 'erledigt hecho fait zrobione gotowe',
   day: 'monat dia mes jour mois dzien miesiac',
   description: 'beschreibung descripcion libelle opis',

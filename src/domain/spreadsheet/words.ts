@@ -41,7 +41,7 @@ export const HEADINGS = {
   ),
   currency: oneOf(`currency ${ALSO.currency}`),
   givenTo: oneOf(`(?:given|gave|gifted|donated)to recipient ${ALSO.givenTo}`),
-  waiting: oneOf('waiting waitingtogo stillinthehouse'),
+  waiting: oneOf(`waiting waitingtogo stillinthehouse ${ALSO.waiting}`),
   done: oneOf(`done completed? finished ticked tick checked check [✓✔] ${ALSO.done}`),
   kept: oneOf(`keep kept keeping ${ALSO.kept}`),
   day: oneOf(`day month ${ALSO.day}`),

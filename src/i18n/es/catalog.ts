@@ -7,7 +7,7 @@ export const catalog = {
   remove: 'Eliminar {{name}}',
   deleteTitle: '¿Eliminar “{{name}}”?',
   deleted: 'Se eliminó “{{name}}”',
-  unused: 'Ninguna cosa la usa.',
+  unused: 'No está en uso.',
   endsAttack: 'Tienes un ataque en marcha en esta categoría, y se abandonará.',
   freeTags: '{{count, number}} de {{limit, number}} etiquetas gratis',
   overFreeTags: 'Más etiquetas, con Premium',
@@ -44,7 +44,7 @@ export const catalog = {
     leaf: 'Hoja',
     plum: 'Ciruela',
     lilac: 'Lila',
-    blush: 'Rubor',
+    blush: 'Rosa pálido',
     heather: 'Brezo',
   },
 } as const;

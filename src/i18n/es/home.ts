@@ -10,7 +10,7 @@ export const home = {
   inARow_one: '{{count, number}} seguida',
   inARow: '{{count, number}} seguidas',
   attackTitle: 'Ataque en marcha: {{category}}',
-  attackDetail: 'Solo le suman los toques de esta categoría.',
+  attackDetail: 'Solo cuentan los toques de esta categoría.',
   countForAttack: 'Sumarle mis toques',
   countForYesterday: 'Contar para ayer',
   countingForYesterday: 'Contando para ayer',

@@ -1,7 +1,7 @@
 export const items = {
   edit: {
     newTitle: 'Anotar una cosa',
-    title: 'Editar cosa',
+    title: 'Editar detalles',
     name: 'Nombre (opcional)',
     nameExample: '¿Qué era?',
     quantity: 'Cantidad',

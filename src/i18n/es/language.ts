@@ -8,7 +8,7 @@ export const es: Language = {
     books: 'Libros',
     kids: 'Niños',
     paperwork: 'Papeles',
-    storage: 'Trastero',
+    storage: 'Almacenaje',
   },
   uncategorised: 'Sin categoría',
   load: () => import('./texts'),

@@ -15,7 +15,7 @@ export const nudges = {
   tick: 'Ya la hice',
   shuffle: 'Otro paso',
   twoMinutes: 'Dos minutos',
-  stopTimer: 'Detener el tiempo',
+  stopTimer: 'Parar el reloj',
   timerStarted: 'Empiezan los dos minutos',
   timerCount_one: 'Dos minutos · {{count, number}} cosa',
   timerCount: 'Dos minutos · {{count, number}} cosas',

@@ -9,7 +9,7 @@ export const premium = {
   askingPrice: 'Consultando el precio en la tienda…',
   buy: 'Comprar Premium',
   restore: 'Restaurar compras',
-  giveBack: 'Volver a la versión gratis',
+  giveBack: 'Volver a la versión gratuita',
   unlocked: 'Premium activado',
   freeHere: 'Aquí no hay tienda, así que no se cobra nada.',
   see: 'Ver Premium',

@@ -31,7 +31,7 @@ export const settings = {
   privacyFiles: 'Una copia de seguridad o un archivo CSV solo va adonde tú lo envíes.',
   disclaimer: 'Aviso',
   disclaimerBody:
-    'Esta app sigue principios generales de organización. No está vinculada a ningún método de marca ni cuenta con el respaldo de sus autores.',
+    'Esta app sigue principios generales de organización. No está vinculada a ningún método comercial ni cuenta con el respaldo de sus autores.',
   disclaimerAdvice:
     'Sus sugerencias son solo un empujoncito: qué se queda y qué se va lo decides siempre tú. Infórmate antes de deshacerte de papeles que quizá debas conservar.',
 } as const;

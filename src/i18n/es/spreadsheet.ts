@@ -31,7 +31,7 @@ export const spreadsheet = {
     newCategories: 'Categorías nuevas: {{list}}.',
     newTags: 'Etiquetas nuevas: {{list}}.',
     inNotes: 'Esto no cabe como categoría o etiqueta y se guarda en las notas: {{list}}.',
-    tagLimit: 'La versión gratis tiene {{limit, number}} etiquetas.',
+    tagLimit: 'La versión gratuita tiene {{limit, number}} etiquetas.',
   },
   ask: {
     codePage: '¿Cuál está bien escrito?',

@@ -32,12 +32,12 @@ export const sync = {
   otherAccount: {
     detail: 'Este dispositivo usa otra cuenta de iCloud.',
     title: '¿Sincronizar con esta cuenta de iCloud?',
-    body: 'Todo lo de este dispositivo, incluidos el diario y las fotos, se subirá a la cuenta actual y se unirá a lo que ya contiene.',
+    body: 'Todo lo que la app guarda en este dispositivo, incluidos el diario y las fotos, se subirá a la cuenta actual y se unirá a lo que ya contiene.',
   },
   erased: {
     detail: 'Los datos de esta app se eliminaron de iCloud. Todo sigue en este dispositivo.',
     title: '¿Volver a subirlo a iCloud?',
-    body: 'Todo lo de este dispositivo, incluidos el diario y las fotos, se subirá de nuevo a iCloud.',
+    body: 'Todo lo que la app guarda en este dispositivo, incluidos el diario y las fotos, se subirá de nuevo a iCloud.',
   },
   newer_one:
     '{{count, number}} registro necesita una versión más reciente de la app. Actualízala para verlo.',

@@ -106,7 +106,7 @@ export const transfer = {
     made: 'Creada el {{day}}, {{time}}. Contiene:',
     merge: 'Se añade a lo que tienes aquí. Tus cambios más recientes se conservan.',
     rivalRun:
-      'Contiene un reto sin terminar del mismo tipo que uno que tienes en marcha. El más antiguo sigue en su lugar; tus cosas se quedan.',
+      'Contiene un reto sin terminar del mismo tipo que uno que tienes en marcha. Solo sigue el más antiguo de los dos; tus cosas se quedan.',
     fromFuture_one:
       '{{count, number}} registro tiene fecha futura, así que se conserva la versión de este dispositivo. Si su reloj va atrasado, corrígelo primero.',
     fromFuture:

@@ -99,7 +99,7 @@ export const challenges = {
     lastMinute: 'Encore une minute',
     timeUp: 'Temps écoulé',
     rules: {
-      stays: 'L’écran reste allumé, et le bouton est assez grand pour le trouver sans regarder.',
+      stays: 'L’écran reste allumé, et le bouton est si grand qu’on le trouve sans regarder.',
       buzz: 'Votre téléphone vibre à une minute de la fin, puis à la fin.',
       sort: 'Les détails peuvent attendre. Vous classerez tout d’un coup ensuite.',
     },
@@ -186,7 +186,7 @@ export const challenges = {
     join: 'Participer',
     dates: '{{range}} · jour {{day, number}}',
     todayTask: 'Aujourd’hui : {{task}}',
-    next: 'Le {{date}} commence « {{title}} ».',
+    next: 'Rendez-vous le {{date}} pour « {{title}} ».',
     about: 'Voir les tâches',
     finish: 'Terminer ici',
     ahead: 'Les tâches à venir',

@@ -32,7 +32,7 @@ export const common = {
   more: 'Un de plus',
   storageFull: 'Le stockage de cet appareil est plein. Libérez de la place, puis réessayez.',
   storageRefused:
-    'Impossible d’écrire dans le stockage de cet appareil. S’il est plein, libérez de la place, puis réessayez.',
+    'Impossible d’enregistrer sur cet appareil. S’il est plein, libérez de la place, puis réessayez.',
   readFailed: 'Chargement impossible',
   discardTitle: 'Abandonner vos modifications ?',
   discardBody: 'Ce que vous avez changé ici n’est pas enregistré.',

@@ -2,7 +2,7 @@ export const insights = {
   allTime: 'Depuis le début',
   gone_one: 'objet a quitté la maison',
   gone: 'objets ont quitté la maison',
-  goneNone: 'Touchez +1 à l’accueil et vos totaux grandiront ici.',
+  goneNone: 'Touchez +1 dans Accueil et vos totaux grandiront ici.',
   byOutcome: 'Destinations',
   journal: 'Journal',
   byWeek: 'Objets par semaine',

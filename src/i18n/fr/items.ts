@@ -2,7 +2,7 @@ export const items = {
   seeAll: 'Voir tous les objets',
   search: 'Rechercher',
   emptyTitle: 'Rien de noté pour l’instant',
-  emptyBody: 'Touchez +1 à l’accueil dès qu’un objet part. Vous pourrez le classer ici plus tard.',
+  emptyBody: 'Touchez +1 dans Accueil dès qu’un objet part. Vous pourrez le classer ici plus tard.',
   emptyAction: 'Aller à l’accueil',
   noMatchTitle: 'Aucun objet trouvé',
   noMatchBody:

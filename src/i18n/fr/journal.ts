@@ -4,7 +4,7 @@ export const journal = {
   search: 'Rechercher',
   emptyTitle: 'Une place pour tout le reste',
   emptyBody:
-    'Certains objets sont plus durs à quitter que d’autres. Écrivez une ligne sur votre journée.',
+    'Il y a des objets dont on se sépare moins facilement. Écrivez une ligne sur votre journée.',
   writeFirst: 'Écrire une première page',
   noMatchTitle: 'Aucune page trouvée',
   noMatchBody: 'Essayez moins de mots, une autre humeur ou un jour plus récent.',
@@ -78,7 +78,7 @@ export const journal = {
   prompts: [
     'De quoi a-t-il été le plus dur de vous séparer aujourd’hui ?',
     'Quel objet avez-vous gardé, et pourquoi mérite-t-il sa place ?',
-    'Quel coin de la maison a changé d’air ?',
+    'Quel coin de la maison a changé d’allure ?',
     'Qu’avez-vous retrouvé que vous aviez oublié ?',
     'À qui l’un de vos dons pourrait-il faire plaisir ?',
     'Que gardiez-vous pour une vie qui n’est plus la vôtre ?',
@@ -115,7 +115,7 @@ export const journal = {
   versions: {
     title: 'Versions précédentes',
     about:
-      'Avant chaque séance d’écriture et chaque grande coupe, une copie de la page est gardée {{days, number}} jours sur cet appareil.',
+      'Avant chaque séance d’écriture et chaque grosse suppression, une copie de la page est gardée {{days, number}} jours sur cet appareil.',
     none: 'Pas encore de version précédente.',
     until: '{{day}}, jusqu’à {{time}}',
     readAll: 'Tout lire',

@@ -1,6 +1,6 @@
 export const nudges = {
   welcome: 'Quel plaisir de vous revoir',
-  stillGone: 'Ce qui est parti reste acquis. Un objet suffit pour aujourd’hui.',
+  stillGone: 'Le chemin parcouru reste acquis. Un objet suffit pour aujourd’hui.',
   begunAgain: 'Vous avez repris.',
   gameWaits: 'Votre jeu vous attend',
   daysStayMet: 'Les jours réussis restent acquis.',
@@ -13,7 +13,7 @@ export const nudges = {
   task: '{{event}} · jour {{day, number}}',
   taskDone: 'Fini pour aujourd’hui',
   tick: 'Cocher',
-  shuffle: 'Un autre pas',
+  shuffle: 'Autre petit pas',
   twoMinutes: 'Deux minutes',
   stopTimer: 'Arrêter le minuteur',
   timerStarted: 'C’est parti pour deux minutes',
@@ -22,7 +22,7 @@ export const nudges = {
   timeUp_one: 'Terminé : {{count, number}} objet en deux minutes.',
   timeUp: 'Terminé : {{count, number}} objets en deux minutes.',
   timeUpEmpty: 'Terminé. Jeter un œil, ça compte aussi.',
-  stepSwitch: 'Un petit pas à l’accueil',
+  stepSwitch: 'Un petit pas dans Accueil',
   stepSwitchDetail: 'Chaque jour, une idée de deux minutes',
 } as const;
 

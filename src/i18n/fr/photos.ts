@@ -1,6 +1,6 @@
 export const photos = {
   title: 'Photos',
-  camera: 'Appareil',
+  camera: 'Caméra',
   library: 'Galerie',
   shutter: 'Prendre la photo',
   preparing: 'Préparation de la photo',

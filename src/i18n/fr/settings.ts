@@ -26,7 +26,7 @@ export const settings = {
   privacyFiles: 'Une sauvegarde ou un fichier CSV ne va que là où vous l’envoyez.',
   disclaimer: 'Avertissement',
   disclaimerBody:
-    'Cette appli suit des principes généraux de rangement. Elle n’est liée à aucune méthode de marque, ni approuvée par les auteurs d’une telle méthode.',
+    'Cette appli suit des principes généraux de rangement. Elle n’est liée à aucune méthode déposée, ni approuvée par les auteurs d’une telle méthode.',
   disclaimerAdvice:
     'Ses suggestions ne sont qu’un coup de pouce : vous décidez toujours de ce qui reste et de ce qui part. Avant de jeter des papiers, vérifiez s’il faut les conserver.',
   levels: {
@@ -37,6 +37,6 @@ export const settings = {
   levelHints: {
     simple: 'Pour chaque objet : une quantité et une date.',
     standard: 'Pour chaque objet : nom, quantité, catégorie, destination et date.',
-    full: 'Avec, en plus, des étiquettes, une note et, avec Premium, des photos.',
+    full: 'En plus : des étiquettes, une note et, avec Premium, des photos.',
   },
 } as const;

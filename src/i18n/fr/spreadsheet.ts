@@ -103,7 +103,7 @@ export const spreadsheet = {
     givenTo: 'Donné à',
     waiting: 'Encore à la maison',
     only: 'Seulement les lignes où…',
-    none: 'Non importée',
+    none: 'Ne pas importer',
   },
   rows: {
     toCheck: 'Lignes à vérifier',
@@ -114,7 +114,7 @@ export const spreadsheet = {
     row: 'Ligne {{row}}',
     rowOfSheet: '{{worksheet}}, ligne {{row}}',
     several: '{{name}} × {{quantity, number}}',
-    leftOut: 'Hors import',
+    leftOut: 'Non importé',
     updates_one: 'Remplace {{count, number}} objet',
     updates: 'Remplace {{count, number}} objets',
   },

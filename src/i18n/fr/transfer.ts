@@ -110,7 +110,7 @@ export const transfer = {
     made: 'Créée le {{day}} à {{time}}. Elle contient :',
     merge: 'Elle s’ajoute à ce que vous avez ici. Vos modifications plus récentes sont conservées.',
     rivalRun:
-      'Elle contient un défi inachevé du même type qu’un défi en cours. Le plus ancien continue à sa place ; vos objets restent.',
+      'Elle contient un défi inachevé du même type qu’un défi en cours. Seul le plus ancien des deux continue ; vos objets restent.',
     fromFuture_one:
       '{{count, number}} élément y est daté dans le futur : la version de cet appareil est conservée. Si son horloge retarde, réglez-la d’abord.',
     fromFuture:
