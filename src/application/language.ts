@@ -19,12 +19,14 @@ export const speakAsSet = (device: Device) =>
 /** Resolves to false, with nothing changed, if the language cannot be downloaded. */
 export async function chooseLanguage(app: App, choice: LanguageCode | null) {
   const before = app.stash.get(KEY);
-  app.stash.set(KEY, choice && JSON.stringify([choice]));
+  const chosen = choice && JSON.stringify([choice]);
+  app.stash.set(KEY, chosen);
   try {
     await speak(preferred(choice, app));
     return true;
   } catch {
-    app.stash.set(KEY, before);
+    // The user may have chosen again while the download hung.
+    if (app.stash.get(KEY) === chosen) app.stash.set(KEY, before);
     return false;
   }
 }

@@ -12,6 +12,6 @@ export function nameStarter(
   { stored, shown, all }: { stored: StarterNames; shown: StarterNames; all: StarterNames[] },
 ): Category & Aliased {
   const starter = category.id.split('category-')[1] as Starter;
-  if (category.name !== stored[starter]) return category;
+  if (category.renamed || category.name !== stored[starter]) return category;
   return { ...category, name: shown[starter], aliases: all.map((names) => names[starter]) };
 }

@@ -55,7 +55,8 @@ export const editLabel = (app: App, kind: LabelKind, label: LabelIds, draft: Lab
     const { name, color } = checked.value;
     // A starter category's name may be a translation, and is not stored unless it was changed.
     const shown = labelsOf(catalog, kind).find((one) => one.ids.includes(id));
-    const changes = shown?.aliases && name === shown.name ? { color } : { name, color };
+    const naming = kind === 'category' ? { name, renamed: true } : { name };
+    const changes = name === shown?.name ? { color } : { ...naming, color };
     await reviseRecords(tables, kind, ids, () => changes, app.clock.now());
     return { status: 'saved', id };
   });

@@ -10,6 +10,8 @@ export const categorySchema = tracked.extend({
   sortOrder: z.int(),
   /** The day on which the user marked it done. */
   doneDay: day.optional(),
+  /** The user chose its name, so it is never translated, even if it is a starter's stored one. */
+  renamed: z.boolean().optional(),
 });
 
 export const tagSchema = tracked.extend({

@@ -17,8 +17,8 @@ export const catalog = {
     edit: 'Kategorie bearbeiten',
     example: 'Keller, Schuhe, Hobbys …',
     none: 'Eine Kategorie ist ein Raum oder eine Art von Dingen. Lege eine für jeden Bereich an, den du ausmisten willst.',
-    inUse_one: '{{count, number}} Posten zählt weiter und wandert zu „Ohne Kategorie“.',
-    inUse_other: '{{count, number}} Posten zählen weiter und wandern zu „Ohne Kategorie“.',
+    inUse_one: '{{count, number}} Ding zählt weiter und wandert zu „Ohne Kategorie“.',
+    inUse_other: '{{count, number}} Dinge zählen weiter und wandern zu „Ohne Kategorie“.',
   },
   tag: {
     heading: 'Labels',
@@ -26,8 +26,8 @@ export const catalog = {
     edit: 'Label bearbeiten',
     example: 'Geschenk, Zu klein, Kaputt …',
     none: 'Labels gelten über Kategorien hinweg, und ein Ding kann mehrere haben.',
-    inUse_one: '{{count, number}} Posten verliert dieses Label und zählt weiter.',
-    inUse_other: '{{count, number}} Posten verlieren dieses Label und zählen weiter.',
+    inUse_one: '{{count, number}} Ding verliert dieses Label und zählt weiter.',
+    inUse_other: '{{count, number}} Dinge verlieren dieses Label und zählen weiter.',
   },
   colours: {
     clay: 'Terrakotta',

@@ -68,7 +68,7 @@ export const challenges = {
     earlier: 'Frühere zeigen',
     best: 'Dein Rekord: {{count, number}}',
     pitch: {
-      sprint: 'Wie viel geht in zehn Minuten?',
+      sprint: 'Was schaffst du in zehn Minuten?',
       minimalist30: 'Heute ein Ding, dreißig an Tag 30',
       categoryAttack: 'Eine Kategorie, ein Ziel',
     },
@@ -105,7 +105,7 @@ export const challenges = {
     rules: {
       today: 'Heute ist Tag 1, und was du heute schon erfasst hast, zählt.',
       fresh: 'Jeder Tag beginnt bei null. Ein Überschuss wird nicht übertragen.',
-      miss: 'Rutscht ein Tag durch, wartet das Spiel. Mach weiter, wo du warst, egal wann.',
+      miss: 'Verpasst du einen Tag, wartet das Spiel. Mach weiter, wo du warst, egal wann.',
     },
     unofficial: 'Inoffiziell',
     days: 'Deine 30 Tage',
@@ -126,8 +126,8 @@ export const challenges = {
     kept_other: 'Du hast {{count, number}} Tage geschafft, und das bleibt so.',
     fromHere: 'Ab hier ist das Spiel inoffiziell.',
     slippedNotice:
-      'Ein Tag deines 30-Tage-Spiels ist durchgerutscht. Unter „Challenges“ geht es weiter.',
-    repair: 'Nur vergessen zu erfassen',
+      'Ein Tag deines 30-Tage-Spiels ist offen geblieben. Unter „Challenges“ geht es weiter.',
+    repair: 'Vergessenes nachtragen',
     repairHint: 'Tag {{day, number}} steht bei {{count, number}} von {{day, number}}.',
     stopTitle: 'Das Spiel hier beenden?',
     stopBody: 'Alles Erfasste zählt weiter, und du kannst später weitermachen.',
@@ -165,7 +165,7 @@ export const challenges = {
     tiles_other: '{{count, number}} Kacheln',
     stages: {
       first: 'Fang mit dem Leichtesten an, das du siehst.',
-      early: 'Es läuft. Doppeltes geht am schnellsten.',
+      early: 'Es läuft. Mit Doppeltem geht es am schnellsten.',
       half: 'Die Hälfte ist geschafft. Schau hinten ins Regal.',
       last: 'Fast geschafft. Jetzt kommt der Endspurt.',
     },

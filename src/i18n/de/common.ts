@@ -74,7 +74,7 @@ export const notices = {
   logged_other: '{{count, number}} erfasst',
   addDetails: 'Ergänzen',
   deleted_one: 'Gelöscht',
-  deleted_other: '{{count, number}} Posten gelöscht',
+  deleted_other: '{{count, number}} Dinge gelöscht',
   notSaved: 'Nicht gespeichert. {{cause}}',
   tapsNotSaved_one: '{{count, number}} Eingabe ist noch nicht gespeichert oder gezählt. {{cause}}',
   tapsNotSaved_other:
@@ -116,7 +116,7 @@ export const logging = {
   details: 'Details',
   detailsSet: 'Details für deine nächsten +1: {{value}}',
   nextTaps: 'Für deine nächsten +1',
-  nextTapsHint: 'Gilt heute für jedes +1 und solange du weitermachst.',
+  nextTapsHint: 'Gilt heute für jedes +1, und danach bis zu deiner nächsten Pause.',
   clear: 'Leeren',
   tag: 'Label',
   none: 'Ohne',

@@ -13,7 +13,7 @@ export const decide = {
   reasons: {
     used: {
       keep: 'Du hast es im letzten Jahr benutzt.',
-      letGo: 'Du hast es ein Jahr nicht benutzt.',
+      letGo: 'Du hast es seit einem Jahr nicht benutzt.',
     },
     buyAgain: { keep: 'Du würdest es wieder kaufen.', letGo: 'Du würdest es nicht wieder kaufen.' },
     duplicate: { keep: 'Du hast es nur einmal.', letGo: 'Du hast noch eins.' },

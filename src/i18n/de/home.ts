@@ -6,7 +6,7 @@ export const home = {
   wall: 'Wand',
   openWall: 'Deine Kachelwand öffnen',
   pile: 'Stapel',
-  firstItem: 'Hier startet dein erstes Ding',
+  firstItem: 'Hier landet dein erstes Ding',
   inARow: '{{count, number}} in Folge',
   attackTitle: 'Deine Attacke läuft: {{category}}',
   attackDetail: 'Dafür zählt nur ein +1 in dieser Kategorie.',
@@ -19,7 +19,7 @@ export const home = {
   dayEnd: {
     title: 'Mein Tag endet um',
     midnight: 'Mitternacht',
-    hint: 'Was du vorher erfasst, zählt für den Vortag. Dein Verlauf bleibt, wie er ist.',
+    hint: 'Was du vor dieser Uhrzeit erfasst, zählt für den Vortag. Dein Verlauf bleibt, wie er ist.',
   },
   latest: 'Zuletzt',
   noLatest: 'Hier erscheint, was du loslässt.',

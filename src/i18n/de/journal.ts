@@ -56,7 +56,7 @@ export const journal = {
   mood: 'Stimmung',
   addMood: 'Stimmung wählen',
   moodFilter: 'Nach Stimmung filtern',
-  moods: { level1: 'Mies', level2: 'Mau', level3: 'Okay', level4: 'Gut', level5: 'Super' },
+  moods: { level1: 'Schwer', level2: 'Mau', level3: 'Okay', level4: 'Gut', level5: 'Super' },
   clearMood: 'Stimmung entfernen',
   clearMoodHint: 'Zum Entfernen erneut tippen',
   trend_one: 'Letzter Eintrag',
@@ -72,8 +72,8 @@ export const journal = {
   thingsThatDay_other: '{{count, number}} Dinge an diesem Tag',
   allThings: 'Ganzen Tag ansehen',
   status: {
-    blank: 'Speichert von selbst',
-    offered: 'Noch nicht behalten',
+    blank: 'Speichert automatisch',
+    offered: 'Nur ein Vorschlag',
     saving: 'Speichert …',
     saved: 'Gespeichert',
     failed: 'Nicht gespeichert',
@@ -102,7 +102,7 @@ export const journal = {
   changedElsewhere: 'Dieser Eintrag wurde woanders geändert. Du siehst den neuesten Text.',
   deletedElsewhere: 'Dieser Eintrag wurde woanders gelöscht. Du kannst ihn trotzdem behalten.',
   keptOtherVersion:
-    'Dieser Eintrag wurde auch woanders geändert. Jener Text steht als andere Fassung im Tagebuch.',
+    'Dieser Eintrag wurde auch woanders geändert. Der Text von dort steht als andere Fassung im Tagebuch.',
   otherVersionBody:
     'Andere Fassung: Ein Eintrag wurde an zwei Stellen zugleich geändert, daher bleiben beide Texte.',
   keepBoth: 'Als eigenen Eintrag behalten',

@@ -29,9 +29,10 @@ export const nudges = {
 export const reminders = {
   heading: 'Erinnerungen',
   daily: 'Tägliche Erinnerung',
-  dailyDetail: 'Nie, wenn der Tag schon geschafft ist. Nach drei unbeachteten wird sie seltener.',
+  dailyDetail:
+    'Nie, wenn der Tag schon geschafft ist. Bleibt sie dreimal unbeachtet, kommt sie seltener.',
   time: 'Uhrzeit',
-  mayBeLate: 'Android zeigt sie bis zu eine Stunde später, im Energiesparmodus auch danach.',
+  mayBeLate: 'Android zeigt sie bis zu eine Stunde später, im Energiesparmodus auch noch später.',
   sprint: 'Wenn ein Sprint endet',
   sprintDetail: 'Mitteilung, falls die App geschlossen ist',
   notInBrowser:
@@ -43,7 +44,7 @@ export const reminders = {
     'Dein Handy hat die Erinnerungen nicht angenommen. Die App versucht es beim nächsten Öffnen erneut.',
   offerTitle: 'Hilft dir eine tägliche Erinnerung?',
   offerBody:
-    'Eine pro Tag, und nie, wenn er schon geschafft ist. Du erfährst auch, wenn ein Sprint bei geschlossener App endet.',
+    'Einmal täglich, und nie, wenn der Tag schon geschafft ist. Du erfährst auch, wenn ein Sprint bei geschlossener App endet.',
   accept: 'Erinnere mich',
   decline: 'Nein, danke',
   accepted_android:

@@ -1,6 +1,6 @@
 export const premium = {
   title: 'Upgrade',
-  headline: 'Premium, einmal für immer',
+  headline: 'Einmal kaufen, immer Premium',
   pitch: 'Ein Kauf, kein Abo. Erfassen und Challenges bleiben gratis.',
   owned: 'Premium gehört dir',
   ownedBody: 'Alles hier ist freigeschaltet. Danke!',

@@ -51,8 +51,8 @@ export const spreadsheet = {
     hidden_other: '{{count, number}} Zeilen sind in der Tabelle ausgeblendet',
     bareDate_one: '{{count, number}} Zeile hat ein Datum, aber keine Anzahl',
     bareDate_other: '{{count, number}} Zeilen haben ein Datum, aber keine Anzahl',
-    differs_one: '{{count, number}} Zeile würde ihren Posten in der App ändern',
-    differs_other: '{{count, number}} Zeilen würden ihre Posten in der App ändern',
+    differs_one: '{{count, number}} Zeile würde ein Ding in der App ändern',
+    differs_other: '{{count, number}} Zeilen würden Dinge in der App ändern',
     deletedHere_one: '{{count, number}} Zeile wurde in der App gelöscht',
     deletedHere_other: '{{count, number}} Zeilen wurden in der App gelöscht',
     alreadyHere_one: '{{count, number}} Zeile ist schon in der App',
@@ -126,7 +126,7 @@ export const spreadsheet = {
     bareDate: 'Ein Datum ohne Namen und Anzahl',
     bareFigure: 'Eine Zahl ohne Namen und Datum. Ist es eine Summe?',
     changed: 'Seit dem Import geändert',
-    differs: 'Weicht vom Posten in der App ab',
+    differs: 'Weicht vom Stand in der App ab',
     hidden: 'In der Tabelle ausgeblendet',
     kept: 'Als behalten oder unerledigt markiert',
     zero: 'Die Anzahl ist 0',
@@ -178,7 +178,7 @@ export const spreadsheet = {
     rows: 'Die Datei hat über {{limit, number}} Zeilen. Teile sie auf und importiere jeden Teil.',
     workbookRows:
       'Die Arbeitsmappe hat über {{limit, number}} Zeilen. Speichere sie als CSV oder teile sie auf.',
-    items: 'Die Datei ergäbe über {{limit, number}} Posten. Prüfe die Stückzahlen.',
+    items: 'Die Datei ergäbe über {{limit, number}} Dinge. Prüfe die Stückzahlen.',
     startingCount:
       'Die Zeilen ohne Datum ergeben zusammen über {{limit, number}}. Prüfe ihre Stückzahlen.',
   },

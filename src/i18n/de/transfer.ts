@@ -15,7 +15,7 @@ export const transfer = {
     exporting: 'Gestoppt. Es wurde keine Datei erstellt.',
     saving: 'Gestoppt. Es wurde keine Datei erstellt.',
     checking: 'Gestoppt. Nichts wurde geändert.',
-    restoring: 'Mittendrin gestoppt. Stelle dieselbe Datei für den Rest erneut wieder her.',
+    restoring: 'Mittendrin gestoppt. Für den Rest stelle dieselbe Datei noch einmal wieder her.',
     reading: 'Gestoppt. Nichts wurde geändert.',
     importing:
       'Mittendrin gestoppt. Importiere dieselbe Datei noch einmal oder nimm den Import zurück.',
@@ -37,7 +37,7 @@ export const transfer = {
     saving: 'Deine Daten sind unverändert.',
     checking: 'Nichts wurde geändert.',
     restoring:
-      'Was schon wiederhergestellt ist, bleibt. Stelle dieselbe Datei für den Rest erneut wieder her.',
+      'Was schon wiederhergestellt ist, bleibt. Für den Rest stelle dieselbe Datei noch einmal wieder her.',
     reading: 'Nichts wurde geändert.',
     importing:
       'Was schon da ist, bleibt. Importiere dieselbe Datei noch einmal oder nimm den Import zurück.',
@@ -93,9 +93,9 @@ export const transfer = {
   browser: {
     refused: 'Dieser Browser könnte deine Daten löschen',
     install:
-      'Er sichert nicht zu, sie zu behalten, wenn der Speicher knapp wird oder die App ungenutzt bleibt. Installieren hilft: Wähle im Browsermenü „App installieren“ oder „Zum Home-Bildschirm“. Ist die App dann leer, stelle dort ein Backup wieder her.',
+      'Das kann passieren, wenn der Speicher knapp wird oder die App ungenutzt bleibt. Installieren hilft: Wähle im Browsermenü „App installieren“ oder „Zum Home-Bildschirm“. Ist die App dann leer, stelle dort ein Backup wieder her.',
     refusedInstalled:
-      'Er sichert nicht zu, sie zu behalten, wenn der Speicher knapp wird. Speichere ab und zu ein Backup.',
+      'Das kann passieren, wenn der Speicher knapp wird. Speichere ab und zu ein Backup.',
     saved: 'Offline verfügbar',
     notYet: 'Noch nicht offline verfügbar',
     notYetDetail: 'Lass die App einen Moment mit Verbindung geöffnet.',
@@ -114,9 +114,9 @@ export const transfer = {
     fromFuture_other:
       '{{count, number}} Datensätze darin sind in die Zukunft datiert, daher bleibt der Stand dieses Geräts. Falls seine Uhr nachgeht, stelle sie zuerst richtig.',
     unknown_one:
-      '{{count, number}} Datensatz braucht eine neuere App-Version und wird ausgelassen. Behalte die Datei und stelle sie nach dem Update erneut wieder her.',
+      '{{count, number}} Datensatz braucht eine neuere App-Version und wird ausgelassen. Behalte die Datei und stelle sie nach dem Update noch einmal wieder her.',
     unknown_other:
-      '{{count, number}} Datensätze brauchen eine neuere App-Version und werden ausgelassen. Behalte die Datei und stelle sie nach dem Update erneut wieder her.',
+      '{{count, number}} Datensätze brauchen eine neuere App-Version und werden ausgelassen. Behalte die Datei und stelle sie nach dem Update noch einmal wieder her.',
     lostPhotos_one:
       '{{count, number}} Foto fehlt oder ist beschädigt und wird ausgelassen. Alles andere lässt sich wiederherstellen.',
     lostPhotos_other:
@@ -130,8 +130,8 @@ export const transfer = {
     confirm: 'Wiederherstellen',
   },
   holds: {
-    item_one: '{{count, number}} Posten',
-    item_other: '{{count, number}} Posten',
+    item_one: '{{count, number}} Ding',
+    item_other: '{{count, number}} Dinge',
     photo_one: '{{count, number}} Foto',
     photo_other: '{{count, number}} Fotos',
     journal_one: '{{count, number}} Tagebucheintrag',
@@ -150,7 +150,7 @@ export const transfer = {
     goal_other: '{{count, number}} Ziele',
   },
   kinds: {
-    item: 'Posten',
+    item: 'Ding',
     journal: 'Tagebucheintrag',
     run: 'Challenge',
     category: 'Kategorie',

@@ -20,7 +20,7 @@ export const summary = {
     newBest: 'Rekord pobity o {{count, number}}',
     level: 'Rekord wyrównany',
     sprint: 'Dobrze spędzone dziesięć minut',
-    emptySprint: 'Rozejrzeć się to też początek',
+    emptySprint: 'Rozeznanie to też początek',
     game: 'Trzydzieści dni, każdy zaliczony',
     unofficial: 'Udało się dojść do końca',
     attack: 'Cel osiągnięty',

@@ -145,7 +145,7 @@ export const challenges = {
     logged: 'Zapisano: {{count, number}}, cel: {{day, number}}.',
     seeItems: 'Zobacz rzeczy z tego dnia',
     addItems: 'Dodaj rzeczy do tego dnia',
-    addItemsHint: 'Gdy czegoś ubyło bez zapisania',
+    addItemsHint: 'Gdy rzeczy już nie ma, a brakuje zapisu',
     waiting: 'Dzień {{day, number}} czeka',
     kept_one: 'Masz {{count, number}} zaliczony dzień i to nie przepadnie.',
     kept_few: 'Masz {{count, number}} zaliczone dni i to nie przepadnie.',

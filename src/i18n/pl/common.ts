@@ -88,10 +88,10 @@ export const notices = {
   tapsNotSaved_many: 'Jeszcze nie zapisano ani nie policzono {{count, number}} stuknięć. {{cause}}',
   tapsNotSaved_other:
     'Jeszcze nie zapisano ani nie policzono {{count, number}} stuknięć. {{cause}}',
-  milestone_one: '{{count, number}} rzecz za drzwiami',
-  milestone_few: '{{count, number}} rzeczy za drzwiami',
-  milestone_many: '{{count, number}} rzeczy za drzwiami',
-  milestone_other: '{{count, number}} rzeczy za drzwiami',
+  milestone_one: '{{count, number}} rzecz mniej w domu',
+  milestone_few: '{{count, number}} rzeczy mniej w domu',
+  milestone_many: '{{count, number}} rzeczy mniej w domu',
+  milestone_other: '{{count, number}} rzeczy mniej w domu',
 } as const;
 
 export const startup = {

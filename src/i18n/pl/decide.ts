@@ -6,7 +6,7 @@ export const decide = {
   no: 'Nie',
   questions: {
     used: 'Było w użyciu przez ostatni rok?',
-    buyAgain: 'Warto by to kupić ponownie?',
+    buyAgain: 'Warto byłoby kupić to ponownie?',
     duplicate: 'Masz drugą taką rzecz?',
     fits: 'Pasuje do Twojej przestrzeni?',
   },
@@ -16,7 +16,7 @@ export const decide = {
       letGo: 'Od roku leży nieużywane.',
     },
     buyAgain: {
-      keep: 'Warto by to kupić ponownie.',
+      keep: 'Warto byłoby kupić to ponownie.',
       letGo: 'Nie warto kupować tego ponownie.',
     },
     duplicate: {

@@ -38,7 +38,7 @@ export const goals = {
     day: '{{count, number}} dziennie, od {{date}}',
     week: '{{count, number}} tygodniowo, od {{date}}',
   },
-  share: 'Porcja na dziś: {{done, number}} z {{share, number}}',
+  share: 'Plan na dziś: {{done, number}} z {{share, number}}',
   perDay: 'Od jutra wystarczy po {{count, number}} dziennie',
   lastDay: 'Jeszcze {{count, number}} dziś i cel osiągnięty',
   repace: {

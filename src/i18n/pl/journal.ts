@@ -144,6 +144,6 @@ export const journal = {
     'Który prezent został tylko dlatego, że był prezentem?',
     'Co w tym pokoju znaczy „w sam raz”?',
     'Jaki drobiazg możesz uporządkować jutro?',
-    'Co chcesz powiedzieć sobie z pierwszego dnia porządków?',
+    'Jaka rada przydałaby Ci się pierwszego dnia porządków?',
   ],
 } as const;

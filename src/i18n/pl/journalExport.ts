@@ -1,7 +1,7 @@
 export const journalExport = {
   title: 'Eksport dziennika',
   about:
-    'Jeden plik na pamiątkę lub na prezent. Otworzy się w każdej przeglądarce, bez sieci, a wydrukuje jako książeczka.',
+    'Jeden plik na pamiątkę lub na prezent. Otworzy się w każdej przeglądarce, także bez sieci. Można go wydrukować jako książeczkę.',
   ownTitle: 'Tytuł',
   withThings: 'Nazwane rzeczy z każdego dnia',
   withThingsDetail: 'Z notatkami i zdjęciami',

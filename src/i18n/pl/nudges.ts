@@ -1,7 +1,7 @@
 export const nudges = {
   welcome: 'Dobrze Cię widzieć',
-  stillGone: 'To, czego ubyło, nie wróciło. Na dziś wystarczy jedna rzecz.',
-  begunAgain: 'Znów jesteś w drodze.',
+  stillGone: 'Twoje postępy nie przepadły. Na dziś wystarczy jedna rzecz.',
+  begunAgain: 'Znów działasz.',
   gameWaits: 'Twoja gra czeka',
   daysStayMet: 'Zaliczone dni nie przepadają.',
   openGame: 'Otwórz',
@@ -25,7 +25,7 @@ export const nudges = {
   timeUp_few: 'Koniec czasu: {{count, number}} rzeczy w dwie minuty.',
   timeUp_many: 'Koniec czasu: {{count, number}} rzeczy w dwie minuty.',
   timeUp_other: 'Koniec czasu: {{count, number}} rzeczy w dwie minuty.',
-  timeUpEmpty: 'Koniec czasu. Rozejrzenie się też się liczy.',
+  timeUpEmpty: 'Koniec czasu. Samo rozeznanie też się liczy.',
   stepSwitch: 'Mały krok na ekranie Start',
   stepSwitchDetail: 'Codziennie pomysł na dwie minuty',
 } as const;

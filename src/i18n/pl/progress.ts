@@ -16,10 +16,10 @@ export const progress = {
   afterTotal_many: 'rzeczy',
   afterTotal_other: 'rzeczy',
   ofTarget: 'z {{target, number}}',
-  activeDays_one: 'W {{count, number}} dniu',
-  activeDays_few: 'W {{count, number}} dniach',
-  activeDays_many: 'W {{count, number}} dniach',
-  activeDays_other: 'W {{count, number}} dniach',
+  activeDays_one: '{{count, number}} aktywny dzień',
+  activeDays_few: '{{count, number}} aktywne dni',
+  activeDays_many: '{{count, number}} aktywnych dni',
+  activeDays_other: '{{count, number}} aktywnych dni',
   compared: {
     month: {
       more: 'O {{count, number}} więcej niż miesiąc wcześniej',

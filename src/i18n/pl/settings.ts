@@ -32,7 +32,7 @@ export const settings = {
     'To, co zapisujesz, zostaje na tym urządzeniu, a przy włączonej synchronizacji także w Twoim iCloud. Aplikacja łączy się tylko z iCloud i sklepem z aplikacjami. Zdjęcia są zapisywane bez lokalizacji.',
   privacyPhoneBackup:
     'Kopia zapasowa telefonu może obejmować Twoje zapisy. Na Androidzie tylko wtedy, gdy jest zaszyfrowana blokadą ekranu, a zdjęcia przechodzą jedynie przy bezpośrednim przenoszeniu na nowy telefon.',
-  privacyFiles: 'Kopia zapasowa lub plik CSV trafia tylko tam, dokąd je wyślesz.',
+  privacyFiles: 'Kopia zapasowa lub plik CSV trafia tylko tam, gdzie zechcesz.',
   disclaimer: 'Zastrzeżenie',
   disclaimerBody:
     'Aplikacja opiera się na ogólnych zasadach porządkowania. Nie jest związana z żadną markową metodą ani polecana przez jej autorów.',

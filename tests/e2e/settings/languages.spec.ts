@@ -1,8 +1,14 @@
 import { texts as german } from '@/i18n/de/texts';
+import { settings as english } from '@/i18n/en/settings';
 import { addItems } from '../../support/testApp';
 import { expect, test } from '../fixtures';
 
 test.use({ locale: 'pl-PL' });
+
+async function choose(page, language) {
+  await page.getByTestId('settings-language').press('Enter');
+  await page.getByTestId(`language-${language}`).press('Enter');
+}
 
 test('a Polish browser loads only Polish, counts in it, and changes to German at once', async ({
   app,
@@ -32,8 +38,7 @@ test('a Polish browser loads only Polish, counts in it, and changes to German at
   expect(downloads.size).toBe(1);
 
   await page.getByTestId('tab-settings').press('Enter');
-  await page.getByTestId('settings-language').press('Enter');
-  await page.getByTestId('language-de').press('Enter');
+  await choose(page, 'de');
   await expect(page.getByTestId('settings-language')).toContainText('SpracheDeutsch');
   await expect(page.getByTestId('tab-settings')).toContainText(german.tabs.Settings);
   await page.getByTestId('tab-home').press('Enter');
@@ -41,4 +46,38 @@ test('a Polish browser loads only Polish, counts in it, and changes to German at
   await expect(page.getByRole('main').getByText(/Küche/).first()).toBeVisible();
   await page.reload();
   await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+});
+
+test('while a language does not download, the app works in English and says so', async ({
+  app,
+  page,
+}) => {
+  await page.route('**/texts-*', (route) => route.abort());
+  await app.open();
+  await app.tap();
+  await expect(page.getByTestId('total-all')).toHaveText('1');
+  await page.getByTestId('tab-settings').press('Enter');
+  await choose(page, 'de');
+  await expect(page.getByText(english.languageFailed).first()).toBeVisible();
+
+  await page.unroute('**/texts-*');
+  await choose(page, 'de');
+  await expect(page.getByTestId('settings-language')).toContainText('SpracheDeutsch');
+});
+
+test.describe('once installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('it starts in Polish with the server stopped, and changes to German', async ({
+    page,
+    host,
+  }) => {
+    await page.goto(`${host.url}/`);
+    await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+    host.stop();
+    await page.goto(`${host.url}/settings`);
+    await expect(page.getByTestId('settings-language')).toContainText('Język');
+    await choose(page, 'de');
+    await expect(page.getByTestId('settings-language')).toContainText('SpracheDeutsch');
+  });
 });

@@ -6,6 +6,17 @@ import { askedBy, openImportApp, reasonsOf } from '../../support/importApp';
 
 afterEach(() => speak([]));
 
+async function exportIn(app, language) {
+  await speak([language]);
+  const pieces = [];
+  await writeCsv(
+    app,
+    async (bytes) => void pieces.push(bytes),
+    () => {},
+  );
+  return Buffer.concat(pieces).toString();
+}
+
 test.each([
   `Datum;Gegenstand;Stück;Kategorie;Verbleib;Bemerkung
   3. März 2026;A;2;Küche;Gespendet;n
@@ -49,17 +60,36 @@ test('a CSV has the same header in every language, and its rows are known again 
   const app = await openImportApp();
   await logItem(app, { name: 'Jug', categoryId: 'category-kitchen' });
   await logItem(app, { name: 'Lid' });
-  async function exportIn(language) {
-    await speak([language]);
-    const pieces = [];
-    await writeCsv(
-      app,
-      async (bytes) => void pieces.push(bytes),
-      () => {},
-    );
-    return Buffer.concat(pieces).toString();
-  }
-  const german = await exportIn('de');
-  expect(german).toBe((await exportIn('en')).replace('Kitchen', 'Küche'));
+  const german = await exportIn(app, 'de');
+  expect(german).toBe((await exportIn(app, 'en')).replace('Kitchen', 'Küche'));
   expect(reasonsOf(await app.preview(german))).toEqual({ 2: 'alreadyHere', 3: 'alreadyHere' });
+});
+
+test('a CSV from a German device arrives whole on an English one, with no new category', async () => {
+  const german = await openImportApp();
+  const jug = {
+    name: 'Großer Krug',
+    quantity: 2,
+    outcome: 'donated',
+    note: 'Für „Oma“; 3,50',
+  } as const;
+  await logItem(german, { ...jug, categoryId: 'category-kitchen' });
+  await logItem(german, {
+    name: 'Rad',
+    outcome: 'sold',
+    soldFor: { amount: 123450, currency: 'EUR' },
+  });
+  const expected = await exportIn(german, 'en');
+  const file = await exportIn(german, 'de');
+
+  await speak(['en']);
+  const english = await openImportApp();
+  expect(askedBy(await english.import(file))).toEqual([]);
+  expect(await english.shown()).toMatchObject([
+    { ...jug, category: 'Kitchen' },
+    { category: null },
+  ]);
+  expect(english.liveState.getState().catalog.categories).toHaveLength(6);
+  expect(expected).toContain('1234.50');
+  expect(await exportIn(english, 'en')).toBe(expected);
 });

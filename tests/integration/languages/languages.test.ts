@@ -12,6 +12,7 @@ import { loadTranslations } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/format';
 import { LANGUAGES, speak, spoken } from '@/i18n/spoken';
 import { fakeDevice } from '../../support/fakeDevice';
+import { openPair, syncAll } from '../../support/sync/syncedApp';
 import { openTestApp } from '../../support/testApp';
 
 loadTranslations();
@@ -140,3 +141,40 @@ test('a running attack and the waiting reminders change language at once', async
   expect(titles).toEqual(['Time’s up', t('reminders.sprintTitle')]);
   expect(app.liveState.getState().tally.runs.map(({ run }) => run.categoryName)).toContain('Küche');
 });
+
+test('a download that fails late leaves a later choice alone', async () => {
+  const app = await openIn('de');
+  let fail;
+  vi.spyOn(LANGUAGES.fr, 'load').mockReturnValue(new Promise((_, reject) => (fail = reject)));
+  const french = chooseLanguage(app, 'fr');
+  await choose(app, 'pl');
+  fail(new Error('offline'));
+  await french;
+  expect([chosenLanguage(app), spoken.getState()]).toEqual(['pl', 'pl']);
+});
+
+test.each(['Kochnische', 'Kitchen'])(
+  'a German and a Polish device share one kitchen, also once it is renamed %s',
+  async (name) => {
+    const { phone, pad } = await openPair();
+    // One program speaks one language, so the devices take turns.
+    async function pickUp(app, language) {
+      await speak([language]);
+      await syncAll(phone, pad);
+      await app.readAgain('category');
+      expect(catalogOf(app).categories).toHaveLength(6);
+      return kitchenOf(app);
+    }
+    const color = '#36A036';
+    await editLabel(pad, 'category', await pickUp(pad, 'pl'), { name: 'Kuchnia', color });
+    await logItem(pad, { categoryId: KITCHEN, quantity: 2 });
+
+    expect(await pickUp(phone, 'de')).toMatchObject({ name: 'Küche', color });
+    await logItem(phone, { categoryId: KITCHEN });
+    await editLabel(phone, 'category', kitchenOf(phone), { name, color });
+    expect(kitchenOf(phone).name).toBe(name);
+
+    expect(await pickUp(pad, 'pl')).toMatchObject({ name, color, ids: [KITCHEN] });
+    expect(pad.total()).toBe(3);
+  },
+);

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { nameKey } from '@/domain/text';
 import { texts as english } from '@/i18n/en/texts';
@@ -7,9 +7,8 @@ import { faultsOf, messagesOf } from './faults';
 
 const read = (path) => readFileSync(path, 'utf8');
 const promptsOf = (code) => JSON.parse(read(`src/i18n/${code}/permissions.json`));
-const FINISHED = LANGUAGE_CODES.filter((code) => !existsSync(`src/i18n/${code}/UNFINISHED`));
 
-describe.each(FINISHED)('%s', (code) => {
+describe.each(LANGUAGE_CODES)('%s', (code) => {
   const load = async () => (await LANGUAGES[code].load?.())?.texts ?? english;
 
   test('has every key, list entry, plural form and placeholder, and no others', async () => {

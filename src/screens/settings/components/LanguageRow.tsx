@@ -8,7 +8,7 @@ import { ChoiceRow } from './ChoiceRow';
 
 export function LanguageRow() {
   const app = useApp();
-  const attempt = useAttempt();
+  const attempt = useAttempt({ overlap: true });
   const [chosen, setChosen] = useState(() => chosenLanguage(app));
   const { name } = LANGUAGES[firstKnown(app.region.languages()) ?? 'en'];
 
