@@ -25,3 +25,13 @@ test('a search, a form and Save render only what is new', async () => {
   const save = () => fireEvent.press(screen.getByTestId('item-save'));
   expect(await timesRendered('ItemRow', save)).toBe(1);
 });
+
+test('the next page comes although a change cancels its read', async () => {
+  const seed = (app) => addItems(app, Array(40).fill({ name: 'Mug', waiting: true }));
+  await renderPhone({ path: 'items', seed });
+  await pass(400);
+  fireEvent.press(screen.getByTestId('waiting-gone'));
+  fireEvent(screen.getByTestId('item-list'), 'endReached');
+  await pass(400);
+  expect(screen.getByTestId('item-list').props.data).toHaveLength(40);
+});

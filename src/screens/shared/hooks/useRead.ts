@@ -80,10 +80,11 @@ export function usePages<Key, Page extends { next: Key | undefined }>(
    * reported, and is silent when that length returns.
    */
   async function onEndReached() {
-    // A list reports its end once. While its pages are being read again, the first call only waits.
-    const read = isFetching ? await fetchNextPage({ cancelRefetch: false }) : { data, hasNextPage };
-    if (read.hasNextPage && read.data?.pages.length === data?.pages.length)
-      await fetchNextPage({ cancelRefetch: false });
+    // A list reports its end once, and a change can hold up the next page's read or cancel it.
+    for (let wanted = hasNextPage || isFetching; wanted;) {
+      const read = await fetchNextPage({ cancelRefetch: false });
+      wanted = read.hasNextPage && !read.isError && read.data?.pages.length === data?.pages.length;
+    }
   }
   /** For a button, which is shown only while there is more. */
   const readMore = hasNextPage ? onEndReached : undefined;
