@@ -192,7 +192,7 @@ export const challenges = {
     },
     dayOf: 'Día {{x, number}} de {{y, number}}',
     lateDays: 'Para ponerte al día',
-    doneOf: 'Hechas: {{x, number}} de {{y, number}}',
+    doneOf: 'Hechas: {{x, number}} de {{y, number}}',
     itemsToday_one: '{{count, number}} cosa hoy',
     itemsToday: '{{count, number}} cosas hoy',
     waiting: 'tarea pendiente',

@@ -19,7 +19,7 @@ export const items = {
     delete: 'Eliminar esta cosa',
     deleteTitle: '¿Eliminar esta cosa?',
     deleteBody_one: 'Se restará de tus totales y quedará en la Papelera.',
-    deleteBody: 'Las {{count, number}} se restarán de tus totales y quedarán en la Papelera.',
+    deleteBody: 'Las {{count, number}} cosas se restarán de tus totales y quedarán en la Papelera.',
     goneTitle: 'Esta cosa no está aquí',
     goneBody: 'Se eliminó o aún no ha llegado a este dispositivo.',
   },

@@ -143,7 +143,7 @@ export const challenges = {
     marks: {
       met: 'réussi',
       missed: 'manqué',
-      today: 'aujourd’hui',
+      today: 'ce jour',
       ahead: 'à venir',
     },
   },
@@ -195,7 +195,7 @@ export const challenges = {
     completed: 'Vous avez terminé « {{title}} ». Rendez-vous l’an prochain.',
     dayOf: 'Jour {{x, number}} sur {{y, number}}',
     lateDays: 'Rattrapage',
-    doneOf: 'Fait : {{x, number}} sur {{y, number}}',
+    doneOf: 'Tâches : {{x, number}} sur {{y, number}}',
     itemsToday_one: '{{count, number}} objet aujourd’hui',
     itemsToday: '{{count, number}} objets aujourd’hui',
     waiting: 'tâche en attente',
@@ -236,7 +236,7 @@ export const challenges = {
     sortHint: 'Une catégorie et une destination d’un coup',
     repair: 'Ajouter des objets oubliés',
     repairHint: 'Les objets datés jusqu’au {{date}} comptent encore',
-    write: 'Raconter ce défi',
+    write: 'Écrire quelques mots',
     writeHint: 'Une page de journal, avec le résultat déjà inscrit',
     entry: '{{name}} : {{result}}. {{verdict}}.',
     cheers: {

@@ -12,7 +12,7 @@ export const decide = {
   uncounted_one: 'Retiré de votre total',
   uncounted: '{{count, number}} objets retirés de votre total',
   kept: 'Objets gardés',
-  keptOn: 'Gardé : {{day}}',
+  keptOn: 'Gardé le {{day}}',
   unnamed: 'Un objet gardé',
   keptDeleted: 'Décision supprimée',
   emptyTitle: 'Rien pour l’instant',

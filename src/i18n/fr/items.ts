@@ -38,7 +38,8 @@ export const items = {
     delete: 'Supprimer l’objet',
     deleteTitle: 'Supprimer cet objet ?',
     deleteBody_one: 'Il quittera vos totaux et attendra dans la corbeille.',
-    deleteBody: 'Les {{count, number}} quitteront vos totaux et attendront dans la corbeille.',
+    deleteBody:
+      'Les {{count, number}} objets quitteront vos totaux et attendront dans la corbeille.',
     goneTitle: 'Cet objet est introuvable',
     goneBody: 'Il a été supprimé, ou n’est pas encore arrivé sur cet appareil.',
   },

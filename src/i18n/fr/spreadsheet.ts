@@ -25,7 +25,7 @@ export const spreadsheet = {
     waiting: 'Répondez ci-dessous pour voir ce qui sera ajouté.',
     needsColumn: 'Indiquez ci-dessous la colonne du nom, de la quantité ou de la date.',
     nothing: 'Rien à ajouter',
-    day: 'Date : {{day}}',
+    day: 'Le {{day}}',
     span: 'Du {{first}} au {{last}}',
     startingCount_one: '{{count, number}} objet rejoint votre total de départ.',
     startingCount: '{{count, number}} objets rejoignent votre total de départ.',
