@@ -44,7 +44,7 @@ export const tabs = {
   Items: 'Dinge',
   Challenges: 'Challenges',
   Insights: 'Statistik',
-  Settings: 'Einstellungen',
+  Settings: 'Optionen',
 } as const;
 
 export const outcomes = {
@@ -115,7 +115,7 @@ export const logging = {
   announceBout: '{{count, number}} heute, {{inARow, number}} in Folge',
   details: 'Details',
   detailsSet: 'Details für deine nächsten +1: {{value}}',
-  nextTaps: 'Für deine nächsten +1',
+  nextTaps: 'Deine nächsten +1',
   nextTapsHint: 'Gilt heute für jedes +1, und danach bis zu deiner nächsten Pause.',
   clear: 'Leeren',
   tag: 'Label',

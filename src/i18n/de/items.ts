@@ -17,7 +17,7 @@ export const items = {
     decideDetail: 'Vier Fragen helfen dir weiter',
     decideLocked: 'Entscheidungshilfe mit Premium',
     delete: 'Löschen',
-    deleteTitle: 'Dieses Ding löschen?',
+    deleteTitle: 'Wirklich löschen?',
     deleteBody_one: 'Es wird von deinen Summen abgezogen und wartet in „Zuletzt gelöscht“.',
     deleteBody_other:
       'Alle {{count, number}} werden von deinen Summen abgezogen und warten in „Zuletzt gelöscht“.',

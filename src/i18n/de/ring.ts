@@ -2,7 +2,7 @@ export const ring = {
   open: {
     sprint_one: '{{count, number}} Ding in diesem Sprint',
     sprint_other: '{{count, number}} Dinge in diesem Sprint',
-    minimalist30: 'Noch {{count, number}} für Tag {{day, number}}',
+    minimalist30: 'Noch {{count, number}} für Tag\u00a0{{day, number}}',
     categoryAttack: '{{category}}: noch {{count, number}}',
     seasonal: 'Die Tagesaufgabe wartet',
     share: 'Noch {{count, number}} bis zum Tagesziel',

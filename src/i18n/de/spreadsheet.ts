@@ -155,7 +155,7 @@ export const spreadsheet = {
     onlyHeadings: 'Die Datei hat Überschriften, aber keine Zeilen darunter.',
     photo: 'Das ist ein Foto, keine Tabelle. Wähle eine CSV- oder Excel-Datei (.xlsx).',
     backup:
-      'Das ist ein Backup, keine Tabelle. Wähle in den Einstellungen „Backup wiederherstellen“.',
+      'Das ist ein Backup, keine Tabelle. Wähle unter „Optionen“ den Punkt „Backup wiederherstellen“.',
     oldWorkbook:
       'Das ist eine ältere Office-Datei (.xls oder .doc), oder sie hat ein Passwort. Speichere sie ohne Passwort als .xlsx oder CSV.',
     otherSpreadsheet:

@@ -76,7 +76,7 @@ export const notices = {
   logged_few: 'Zapisano {{count, number}}',
   logged_many: 'Zapisano {{count, number}}',
   logged_other: 'Zapisano {{count, number}}',
-  addDetails: 'Dodaj szczegóły',
+  addDetails: 'Uzupełnij',
   deleted_one: 'Usunięto rzecz',
   deleted_few: 'Usunięto {{count, number}} rzeczy',
   deleted_many: 'Usunięto {{count, number}} rzeczy',

@@ -17,7 +17,7 @@ export const items = {
     decideDetail: 'Cztery pytania pomogą zdecydować',
     decideLocked: 'Pomoc w decyzji jest w Premium',
     delete: 'Usuń rzecz',
-    deleteTitle: 'Usunąć tę rzecz?',
+    deleteTitle: 'Na pewno usunąć?',
     deleteBody_one: 'Zniknie z wyników i poczeka w Ostatnio usuniętych.',
     deleteBody_few: '{{count, number}} rzeczy znikną z wyników i poczekają w Ostatnio usuniętych.',
     deleteBody_many: '{{count, number}} rzeczy zniknie z wyników i poczeka w Ostatnio usuniętych.',

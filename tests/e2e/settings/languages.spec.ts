@@ -3,7 +3,7 @@ import { settings as english } from '@/i18n/en/settings';
 import { addItems } from '../../support/testApp';
 import { expect, test } from '../fixtures';
 
-test.use({ locale: 'pl-PL' });
+test.use({ locale: 'pl-PL', viewport: { width: 320, height: 568 } });
 
 async function choose(page, language) {
   await page.getByTestId('settings-language').press('Enter');
@@ -79,5 +79,8 @@ test.describe('once installed', () => {
     await expect(page.getByTestId('settings-language')).toContainText('Język');
     await choose(page, 'de');
     await expect(page.getByTestId('settings-language')).toContainText('SpracheDeutsch');
+    await page.getByTestId('tab-home').press('Enter');
+    const lastWord = page.getByText(german.home.totals.all, { exact: true }).last();
+    await expect(lastWord).toBeInViewport({ ratio: 1 });
   });
 });

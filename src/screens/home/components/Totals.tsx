@@ -22,12 +22,14 @@ const TOTALS = [
 const SIZE = { lead: 30, count: 20, label: 13 };
 const MOST_SHRUNK = 0.86;
 const GAP = { least: 12, most: 24 };
-/** The width of a digit and of an average letter, as parts of the font size. */
-const [DIGIT, LETTER] = [0.64, 0.5];
+/** The width of a digit and of a letter, as parts of the font size. */
+const [DIGIT, LETTER] = [0.64, 0.62];
 
 const sum = (values: number[]) => values.reduce((all, one) => all + one);
 /** In digits. A separator is half of one. */
 const lengthOf = (count: number) => (String(count).length + formatNumber(count).length) / 2;
+/** In letters. A narrow one, or a space, is half of one. */
+const lettersIn = (text: string) => (text.length + text.replace(/[fijlrt ’]/g, '').length) / 2;
 
 function Count({ select }: { select(state: LiveState): number }) {
   return formatNumber(useLiveState(select));
@@ -39,7 +41,9 @@ export function Totals({ width, large }: { width: number; large: boolean }) {
   const lengths = useDeferredLiveState(
     useShallow((state: LiveState) => TOTALS.map(({ select }) => lengthOf(select(state)))),
   );
-  const labels = TOTALS.map(({ name }) => t(`home.totals.${name}`).length * SIZE.label * LETTER);
+  const labels = TOTALS.map(
+    ({ name }) => lettersIn(t(`home.totals.${name}`)) * SIZE.label * LETTER,
+  );
   const inLine =
     sum(labels) + sum(lengths.map((one, at) => one * DIGIT * (at ? SIZE.count : SIZE.lead) + 5));
   const stacked = sum(
