@@ -80,8 +80,9 @@ test('deep in an opened cluster few rows are drawn, and an edit keeps the place'
   await expect.poll(() => rows.count()).toBeLessThanOrEqual(80);
 
   const row = rows.nth(Math.floor((await rows.count()) / 2));
-  await row.scrollIntoViewIfNeeded();
   const handle = await row.elementHandle();
+  // The click would itself scroll a row that is only partly in view.
+  await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const { y } = await handle.boundingBox();
   await handle.click();
   await page.getByTestId('item-name').fill('Lamp');
