@@ -8,8 +8,8 @@ import { taskTitleAndText } from '@/application/nudges/notifications';
 import { announce } from '@/components/announce';
 import { IconButton } from '@/components/common/IconButton';
 import { useDoubleTapGuard } from '@/components/layout/DoubleTapGuard';
-import { daysBetween } from '@/domain/days';
 import { type EventTask, taskOn } from '@/domain/nudges/asks';
+import { isTimeToTakeOut } from '@/domain/nudges/steps';
 import { useApp, useFeatures } from '../../shared/hooks/useApp';
 import { useAttempt } from '../../shared/hooks/useAttempt';
 import {
@@ -103,9 +103,6 @@ function Task({ task }: { task: EventTask }) {
   );
 }
 
-/** Once things have stood in the house for this long, taking them out is the day's step. */
-const WAITING_DAYS = 14;
-
 function TakeOut({ count }: { count: number }) {
   const navigation = useNavigation();
   const markGone = useMarkGone();
@@ -135,7 +132,7 @@ export function SmallStepCard({ next }: Ranked) {
   const today = useToday();
   const waiting = useWaiting();
   if (!shown) return next;
-  if (waiting && daysBetween(waiting.since, today) >= WAITING_DAYS && (!task || task.done))
+  if (waiting && isTimeToTakeOut(waiting.since, today) && (!task || task.done))
     return <TakeOut count={waiting.things} />;
   return task ? <Task task={task} /> : <Step />;
 }
