@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { logOne } from '@/application/logging/commands';
 import { readSinceBackup } from '@/application/transfer/secondCopy';
+import { openImportApp } from '../../support/importApp';
 import { LIVED_IN_NOW } from '../../support/livedIn';
 import { nodeSql } from '../../support/nodeSql';
 import { fakeICloud } from '../../support/sync/fakeICloud';
@@ -47,6 +48,14 @@ describe.each(RELEASES)('what release %s wrote', (release) => {
     expect((await app.settled()).tally.total).toBe(total + 1);
   });
 
+  test('once open, its database has the tables, indexes and triggers of a new one', async () => {
+    const schemaOf = async (sql) => {
+      await openTransferApp({ sql, now: LIVED_IN_NOW });
+      return sql.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
+    };
+    expect(await schemaOf(nodeSql(read('declutter.db')))).toEqual(await schemaOf(nodeSql()));
+  });
+
   const inICloud = JSON.parse(read('icloud.json').toString());
 
   test('its records in iCloud arrive whole, and none is written again', async () => {
@@ -84,6 +93,31 @@ describe.each(RELEASES)('what release %s wrote', (release) => {
     for (const [name, bytes] of Object.entries(photos)) {
       expect(Buffer.from(await app.photos.read(name)).toString('base64')).toBe(bytes);
     }
+  });
+});
+
+describe('the database of 1.2.0', () => {
+  const open = () =>
+    openImportApp({ sql: nodeSql(readFileSync('tests/fixtures/1.2.0/declutter.db')), now: LIVED_IN_NOW });
+
+  test('keeps its sales and what is waiting to go', async () => {
+    const { store } = await open();
+    expect((await store.read(({ items }) => items.total({ from: '2027-01-01' }))).money).toEqual([
+      { amount: 350, currency: 'EUR' },
+      { amount: 120_050, currency: 'GBP' },
+    ]);
+    expect(await store.read(({ items }) => items.waiting())).toMatchObject({ things: 2, since: '2027-01-12' });
+  });
+
+  test('knows the rows that it imported, and can take them back', async () => {
+    const app = await open();
+    const total = app.total();
+    const plan = await app.preview('Date,Name,Quantity,Shelf\n2026-12-20,Lamp,1,Top\n2026-12-21,Jars,5,Low');
+    expect(plan.things).toBe(0);
+    expect(plan.rows.filter(({ remark }) => remark === 'alreadyHere')).toHaveLength(2);
+    for (const past of await app.past()) await app.importer.takeBack(past);
+    // Those six things, and an undated list of three.
+    expect(app.total()).toBe(total - 9);
   });
 });
 
