@@ -98,7 +98,10 @@ describe.each(RELEASES)('what release %s wrote', (release) => {
 
 describe('the database of 1.2.0', () => {
   const open = () =>
-    openImportApp({ sql: nodeSql(readFileSync('tests/fixtures/1.2.0/declutter.db')), now: LIVED_IN_NOW });
+    openImportApp({
+      sql: nodeSql(readFileSync('tests/fixtures/1.2.0/declutter.db')),
+      now: LIVED_IN_NOW,
+    });
 
   test('keeps its sales and what is waiting to go', async () => {
     const { store } = await open();
@@ -106,13 +109,18 @@ describe('the database of 1.2.0', () => {
       { amount: 350, currency: 'EUR' },
       { amount: 120_050, currency: 'GBP' },
     ]);
-    expect(await store.read(({ items }) => items.waiting())).toMatchObject({ things: 2, since: '2027-01-12' });
+    expect(await store.read(({ items }) => items.waiting())).toMatchObject({
+      things: 2,
+      since: '2027-01-12',
+    });
   });
 
   test('knows the rows that it imported, and can take them back', async () => {
     const app = await open();
     const total = app.total();
-    const plan = await app.preview('Date,Name,Quantity,Shelf\n2026-12-20,Lamp,1,Top\n2026-12-21,Jars,5,Low');
+    const plan = await app.preview(
+      'Date,Name,Quantity,Shelf\n2026-12-20,Lamp,1,Top\n2026-12-21,Jars,5,Low',
+    );
     expect(plan.things).toBe(0);
     expect(plan.rows.filter(({ remark }) => remark === 'alreadyHere')).toHaveLength(2);
     for (const past of await app.past()) await app.importer.takeBack(past);
