@@ -30,6 +30,8 @@ export interface Notices {
   }>;
   show(content: NoticeContent): void;
   dismiss(which: (notice: Notice) => boolean): void;
+  /** While nothing can draw toasts. Their time starts when the returned function is called. */
+  hold(): () => void;
 }
 
 /** Toasts and celebrations. They live here so that they outlast a change of screen. */
@@ -41,6 +43,7 @@ export function createNotices(clock: Clock): Notices {
     bout: null,
   }));
   let nextKey = 0;
+  let held = false;
   let cancelLate: (() => void) | undefined;
 
   const dismiss: Notices['dismiss'] = (which) => {
@@ -58,16 +61,27 @@ export function createNotices(clock: Clock): Notices {
     cancelLate = clock.after(LATE_TAP_MS, () => state.setState({ justExpired: false }));
   }
 
+  function startTime({ kind, key }: Notice) {
+    if (kind !== 'failed') clock.after(NOTICE_MS, () => expire(key));
+  }
+
   return {
     state,
     dismiss,
     show(content) {
-      const key = nextKey++;
+      const notice = { ...content, key: nextKey++ };
       const others = state
         .getState()
         .notices.filter(({ kind }) => kind === 'undo' || kind !== content.kind);
-      state.setState({ notices: [...others, { ...content, key }] });
-      if (content.kind !== 'failed') clock.after(NOTICE_MS, () => expire(key));
+      state.setState({ notices: [...others, notice] });
+      if (!held) startTime(notice);
+    },
+    hold() {
+      held = true;
+      return () => {
+        held = false;
+        state.getState().notices.forEach(startTime);
+      };
     },
   };
 }

@@ -47,6 +47,7 @@ export function createScreens(app: App) {
   const loaded = new Promise((due) => setTimeout(due, opensOnHome ? DOWNLOAD_DELAY_MS : 0))
     .then(load)
     .then((rest) => rest.createScreens(app, 0));
+  const releaseToasts = app.notices.hold();
 
   return function Screens() {
     const [Navigator, setNavigator] = useState<ComponentType>();
@@ -56,6 +57,9 @@ export function createScreens(app: App) {
       () => void loaded.then((made) => startTransition(() => setNavigator(() => made))),
       [],
     );
+    useEffect(() => {
+      if (Navigator) releaseToasts();
+    }, [Navigator]);
     return (
       <View style={styles.fill}>
         <EarlyHome
