@@ -43,6 +43,8 @@ export function Tappable(props: TappableProps) {
   return (
     <button
       type="button"
+      // Without one, a closing Modal gives its opener -1, and Tab never reaches it again.
+      tabIndex={0}
       ref={ref as Ref<HTMLButtonElement>}
       role={role ?? 'button'}
       aria-label={label}

@@ -18,11 +18,14 @@ export function useFocusScope(preferred?: string) {
     if (!frame) return;
     if (byKeyboard && !frame.contains(document.activeElement)) {
       frame.setAttribute('tabindex', '-1');
+      frame.style.setProperty('outline', 'none');
       ((preferred && frame.querySelector<HTMLElement>(preferred)) || frame).focus();
     }
-    return () => {
-      if (byKeyboard && document.activeElement === document.body) opener?.focus();
-    };
+    // Home comes back into view one render after what covered it has gone.
+    return () =>
+      queueMicrotask(() => {
+        if (byKeyboard && document.activeElement === document.body) opener?.focus();
+      });
   }, [opener, preferred]);
   return scope;
 }

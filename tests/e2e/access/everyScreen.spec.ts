@@ -126,6 +126,11 @@ test('an item can be logged, sorted and reached by keyboard alone', async ({ app
   await tabTo(page.getByTestId('log-one'), 'Space');
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('total-today')).toHaveText('2');
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByTestId('tap-details')).toBeFocused();
+  await tabTo(page.getByTestId('add-pile'), 'Enter');
+  await tabTo(page.getByTestId('back'), 'Enter');
+  await expect(page.getByTestId('add-pile')).toBeFocused();
   await tabTo(page.getByTestId('tab-insights'), 'Enter');
   await expect(page.getByTestId('outcome-total-sold')).toHaveText('2');
 });

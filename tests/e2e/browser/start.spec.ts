@@ -132,16 +132,21 @@ test('a screen asked for before the second bundle arrives opens once it has', as
   await expect(page.getByTestId('pile-save')).toBeVisible();
 });
 
-test('the +1 works before the second bundle arrives, and is the same button afterwards', async ({
+test('the +1 works before the second bundle, and keeps its Undo and its focus afterwards', async ({
   page,
   host,
 }) => {
+  await page.clock.install();
   const arrival = new Promise((resolve) => void page.route(/screens-/, resolve));
   await page.goto(host.url);
   await page.getByTestId('log-one').click();
   await expect(page.getByTestId('total-all')).toHaveText('1');
   const button = await page.getByTestId('log-one').elementHandle();
+  await page.clock.fastForward(6000);
   await (await arrival).continue();
+  await expect(page.getByTestId('toast-undo')).toBeVisible();
+  await page.clock.fastForward(6000);
+  await expect(page.getByTestId('toast-undo')).toBeHidden();
   await expect(page.getByTestId('latest-row')).toBeVisible();
   expect(await button.evaluate((same) => same === document.activeElement)).toBe(true);
   await page.keyboard.press('Enter');

@@ -130,6 +130,18 @@ test('each tap restarts the toast, which is for the newest item', async () => {
   expect(notices(app)).toEqual([]);
 });
 
+test('a toast that nothing could draw yet gets its whole time afterwards', async () => {
+  const app = await openTestApp();
+  const release = app.notices.hold();
+  logOne(app);
+  await app.clock.advance(20_000);
+  release();
+  await app.clock.advance(4999);
+  expect(notices(app)).toMatchObject([{ kind: 'logged' }]);
+  await app.clock.advance(1);
+  expect(notices(app)).toEqual([]);
+});
+
 test('the tenth tap gets the larger celebration', async () => {
   const app = await openTestApp();
   for (let tap = 0; tap < 9; tap++) logOne(app);
