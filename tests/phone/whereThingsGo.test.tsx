@@ -125,3 +125,8 @@ test('a search with thousands of matches is added up when asked', async () => {
   await press(screen.getByText('Add them all up'));
   expect(screen.getByTestId('list-total')).toHaveTextContent('2,050 things · Sold for £205');
 });
+
+test('Insights says how much of its total is still in the house', async () => {
+  await renderPhone({ path: 'insights', seed: bags('2027-01-02') });
+  expect(await screen.findByText('14 of them are still on their way out')).toBeOnTheScreen();
+});

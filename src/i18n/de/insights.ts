@@ -2,6 +2,8 @@ export const insights = {
   allTime: 'Insgesamt',
   gone_one: 'Ding hat dein Zuhause verlassen',
   gone_other: 'Dinge haben dein Zuhause verlassen',
+  goneSoon_one: '{{count, number}} davon ist noch auf dem Weg hinaus',
+  goneSoon_other: '{{count, number}} davon sind noch auf dem Weg hinaus',
   goneNone: 'Tippe unter „Start“ auf +1, dann wachsen hier deine Zahlen.',
   byOutcome: 'Wohin es ging',
   journal: 'Tagebuch',

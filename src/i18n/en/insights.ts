@@ -2,6 +2,8 @@ export const insights = {
   allTime: 'All time',
   gone_one: 'thing has left your home',
   gone_other: 'things have left your home',
+  goneSoon_one: '{{count, number}} of them is still on its way out',
+  goneSoon_other: '{{count, number}} of them are still on their way out',
   goneNone: 'Tap +1 on Home and your totals will grow here.',
   byOutcome: 'Where it went',
   journal: 'Journal',

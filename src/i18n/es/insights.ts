@@ -2,6 +2,8 @@ export const insights = {
   allTime: 'Desde el principio',
   gone_one: 'cosa ha salido de tu casa',
   gone: 'cosas han salido de tu casa',
+  goneSoon_one: 'Incluye {{count, number}} que aún está por salir',
+  goneSoon: 'Incluye {{count, number}} que aún están por salir',
   goneNone: 'Toca +1 en Inicio y tus totales crecerán aquí.',
   byOutcome: 'Adónde fueron',
   journal: 'Diario',

@@ -2,6 +2,8 @@ export const insights = {
   allTime: 'Depuis le début',
   gone_one: 'objet a quitté la maison',
   gone: 'objets ont quitté la maison',
+  goneSoon_one: 'Dont {{count, number}} encore sur le départ',
+  goneSoon: 'Dont {{count, number}} encore sur le départ',
   goneNone: 'Touchez +1 dans Accueil et vos totaux grandiront ici.',
   byOutcome: 'Destinations',
   journal: 'Journal',
