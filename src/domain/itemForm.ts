@@ -1,7 +1,5 @@
-import memoizeOne from 'memoize-one';
-import * as z from 'zod';
 import type { Day } from './days';
-import { type Checked, checkForm, dayUpTo, quantityField, rule, textField } from './forms';
+import { type Checked, checkForm } from './forms';
 import {
   goesWith,
   ITEM_FIELD_NAMES,
@@ -11,9 +9,9 @@ import {
   type ItemDetails,
   type ItemField,
 } from './itemFields';
+import { rulesOf } from './itemRules';
 import { DEFAULT_DETAILS } from './items';
-import { parseMoney, writeMoney } from './money';
-import { itemSchema } from './schemas/item';
+import { writeMoney } from './money';
 import { DETAIL_LEVELS, type DetailLevel } from './settings';
 
 /** These stand in a form as typed. */
@@ -23,25 +21,9 @@ const TYPED_FIELDS: TypedField[] = [...TEXT_FIELDS, 'quantity'];
 /** `currency` is the one that the text is in unless it names another. It is empty until there is text. */
 type TypedMoney = { text: string; currency: string };
 
-// A function, like every rule here, so that opening a form does not load zod.
-const moneyField = () =>
-  z
-    .object({ text: z.string().trim(), currency: z.string() })
-    .transform(({ text, currency }) => (text ? parseMoney(text, currency) : undefined))
-    .superRefine(rule((money) => money === null && { code: 'notMoney' }));
-
 /** An item's details as they stand in a form. */
 export type ItemDraft = Omit<ItemDetails, TypedField | 'soldFor'> &
   Record<TypedField, string> & { soldFor: TypedMoney };
-
-function ruleOf(field: ItemField, today: Day): z.ZodType {
-  const { type, blank, limit = Infinity } = ITEM_FIELDS[field];
-  if (type === 'text') return textField(limit).transform((text) => text || blank);
-  if (type === 'count') return quantityField;
-  if (type === 'money') return moneyField();
-  if (type === 'flag') return z.boolean().transform((on) => on || blank);
-  return type === 'day' ? dayUpTo(today) : itemSchema.shape[field];
-}
 
 export const draftOf = (item: ItemDetails) =>
   ({
@@ -78,11 +60,6 @@ export function filledFields(draft: ItemDraft) {
   return ITEM_FIELD_NAMES.filter((field) => field in filled);
 }
 
-/** Building one takes far longer than a check, and a form is checked at every key. */
-const formOf = memoizeOne((today: Day, ...fields: ItemField[]) =>
-  z.object(Object.fromEntries(fields.map((field) => [field, ruleOf(field, today)]))).partial(),
-);
-
 /**
  * Checks only the fields that are given. So an item dated ahead of this device, by travel, can be
  * edited for as long as its date is left alone. Those that the item's `outcome` hides are left out.
@@ -95,5 +72,5 @@ export function checkItem(
   const given = ITEM_FIELD_NAMES.filter(
     (field) => field in fields && (!outcome || goesWith(outcome, field)),
   );
-  return given.length > 0 ? checkForm(formOf(today, ...given), fields) : { ok: true, value: {} };
+  return given.length > 0 ? checkForm(rulesOf(today, ...given), fields) : { ok: true, value: {} };
 }

@@ -2,4 +2,4 @@ export type { ColorName, Colors } from './colors';
 export * from './metrics';
 export * from './motion';
 export * from './type';
-export { themed, useColors, useInks } from './useColors';
+export { inkOf, themed, useColors } from './useColors';

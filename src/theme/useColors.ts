@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorName, type Colors, light } from './colors';
+import { type Colors, light } from './colors';
 
 export const ColorsContext = createContext(light);
 
@@ -23,8 +23,10 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colo
   };
 }
 
-/** Each colour as a text style, so that a line of text makes no style of its own. */
-export const useInks = themed((colors) => {
-  const inks = Object.entries(colors).map(([name, color]) => [name, { color }]);
-  return Object.fromEntries(inks) as Record<ColorName, { color: string }>;
-});
+const inks = new Map<string, { color: string }>();
+
+/** A colour as a text style, made once, so that a line of text makes no style of its own. */
+export function inkOf(color: string) {
+  if (!inks.has(color)) inks.set(color, StyleSheet.create({ ink: { color } }).ink);
+  return inks.get(color);
+}

@@ -1,12 +1,7 @@
 import { categoryOf } from '@/domain/catalog';
 import type { Problem } from '@/domain/forms';
-import {
-  checkLabel,
-  hasRoomForTag,
-  type LabelDraft,
-  type LabelKind,
-  labelsOf,
-} from '@/domain/labelForm';
+import { hasRoomForTag, type LabelDraft, type LabelKind, labelsOf } from '@/domain/labelForm';
+import { checkLabel } from '@/domain/labelRules';
 import { UNCATEGORISED_NAMES } from '@/i18n/categories';
 import type { App } from '../app';
 import { closeOpenRun, readStatuses } from '../challenges/openRuns';

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motionMs, radius, space, themed } from '@/theme';
 import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
@@ -44,7 +45,7 @@ export function BottomSheet({ title, onClose, action, footer, children }: Props)
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top }]}>
+      <AboveKeyboard style={[styles.stage, { paddingTop: top }]}>
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
@@ -80,7 +81,7 @@ export function BottomSheet({ title, onClose, action, footer, children }: Props)
             {footer}
           </View>
         </KeyframeView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -12,7 +12,6 @@ const VARIANTS = {
   heroOutline: { line: 'heroLine', ink: 'onHero' },
   plain: { ink: 'primary' },
   danger: { line: 'danger', ink: 'danger' },
-  toast: { ink: 'onToast' },
 } satisfies Record<string, Look>;
 
 interface Look {

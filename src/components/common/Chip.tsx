@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { cappedAt, MIN_TOUCH_SIZE, radius, space, themed, type, useColors, useInks } from '@/theme';
+import { cappedAt, inkOf, MIN_TOUCH_SIZE, radius, space, themed, type, useColors } from '@/theme';
 import { iconElement, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { textElement } from './textElement';
@@ -17,7 +17,7 @@ interface Props extends Omit<TappableProps, 'children'> {
 /** Give it the role `radio` or `checkbox` when it is a choice; it then shows a tick when chosen. */
 export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Props) {
   const styles = useStyles();
-  const [colors, inks] = [useColors(), useInks()];
+  const colors = useColors();
   const isChoice = rest.role === 'radio' || rest.role === 'checkbox';
   const [variant, ink] = onHero
     ? ([selected ? styles.heroOn : styles.hero, selected ? 'onAccent' : 'onHero'] as const)
@@ -36,7 +36,7 @@ export function Chip({ text, selected, color, icon, onHero, style, ...rest }: Pr
         textElement({
           maxFontSizeMultiplier: 2,
           numberOfLines: onHero ? 1 : 0,
-          style: [styles.text, cappedAt('captionStrong', 2), inks[ink]],
+          style: [styles.text, cappedAt('captionStrong', 2), inkOf(colors[ink])],
           children: text ?? rest.label,
         })}
     </Tappable>

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/theme';
 import { useDoubleTapGuard } from '../layout/DoubleTapGuard';
@@ -42,7 +43,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={styles.fill}>
           <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
             <View ref={scope} style={styles.frame}>
@@ -79,7 +80,7 @@ export function ModalDialog({ title, onClose, closeLabel, confirm, children }: P
             </View>
           </Dialog>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { cappedAt, type ColorName, type, type TypeName, useInks } from '@/theme';
+import { cappedAt, type ColorName, inkOf, type, type TypeName, useColors } from '@/theme';
 import { textElement, type TextProps } from './textElement';
 
 interface Props extends TextProps {
@@ -17,11 +17,11 @@ export function Typography({
   maxFontSizeMultiplier = 2,
   ...rest
 }: Props) {
-  const inks = useInks();
+  const ink = inkOf(useColors()[tone]);
   const capped = cappedAt(kind, maxFontSizeMultiplier ?? 2);
   return textElement({
     maxFontSizeMultiplier,
-    style: [styles[kind], centered && styles.centered, capped, inks[tone], style],
+    style: [styles[kind], centered && styles.centered, capped, ink, style],
     ...rest,
   });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, radius, space, useTextScale } from '@/theme';
-import { Button } from '../common/Button';
+import { Tappable } from '../common/Tappable';
 import { Typography } from '../common/Typography';
 import { useDoubleTapGuard } from './DoubleTapGuard';
 
@@ -19,7 +19,13 @@ export function ToastButton(props: { label: string; onPress(): void; testID?: st
     guard();
     props.onPress();
   }
-  return <Button {...props} variant="toast" onPress={press} style={{ paddingHorizontal }} />;
+  return (
+    <Tappable {...props} onPress={press} style={[styles.button, { paddingHorizontal }]}>
+      <Typography kind="label" tone="onToast" centered>
+        {props.label}
+      </Typography>
+    </Tappable>
+  );
 }
 
 /** Shown for as long as it is rendered. Its children are its buttons. */
@@ -63,6 +69,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
   long: { flexBasis: 150 },
   actions: {
     columnGap: space.xs,

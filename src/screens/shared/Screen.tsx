@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
+import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
@@ -52,7 +53,7 @@ export function Screen(props: Props) {
   };
   return (
     <View role="main" style={[styles.page, paper && styles.paper, safe]}>
-      <KeyboardAvoidingView behavior="padding" enabled={inView} style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={styles.fill}>
           <View style={[column.style, styles.header]}>
             {pushed && (
@@ -91,7 +92,7 @@ export function Screen(props: Props) {
           {inView && <NoticeArea lift={props.toastLift} />}
         </View>
         {footer && <View style={[column.style, styles.footer]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <CheerBanner top={insets.top} narrow={pushed} />
     </View>
   );

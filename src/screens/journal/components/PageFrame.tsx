@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
+import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumn } from '@/components/layout/useColumn';
 import { MIN_TOUCH_SIZE, space, themed } from '@/theme';
@@ -26,7 +27,7 @@ export function PageFrame({ scrollRef, ...props }: Props) {
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom };
   return (
     <View role="region" aria-label={title} style={[styles.pane, safe]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.pane}>
+      <AboveKeyboard style={styles.pane}>
         <View style={[column.style, styles.header]}>{props.actions}</View>
         <FormScrollView
           ref={scrollRef}
@@ -36,7 +37,7 @@ export function PageFrame({ scrollRef, ...props }: Props) {
           {props.children}
         </FormScrollView>
         <View style={[column.style, styles.footer]}>{props.footer}</View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }
