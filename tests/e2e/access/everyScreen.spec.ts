@@ -4,6 +4,7 @@ import { expect, test } from '../fixtures';
 
 test.describe.configure({ timeout: 300_000 });
 
+const SMALL = { width: 320, height: 568 };
 const NO_IDS = { sprintId: 'none', itemId: 'none', entryId: 'none' };
 
 /** Opens every screen in turn, and gathers what `inspect` finds wrong with each. */
@@ -30,6 +31,13 @@ const settled = (page) =>
     }
   });
 
+/** The page hears of a new size or colour scheme in its next frame, and is idle once it has rendered that. */
+const drawn = (page) =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  });
+
 /** Runs in the page: text that is cut off by its own box or runs past the side of the window. */
 function clippedText() {
   const texts = [...document.querySelectorAll('#root [dir="auto"]')].filter(
@@ -51,37 +59,35 @@ const hiddenTabStops = () =>
     .filter((node) => node.checkVisibility() && !node.closest('[inert]'))
     .map((node) => `hidden tab stop: ${node.outerHTML.slice(0, 80)}`);
 
-for (const [colorScheme, full] of [
-  ['light', true],
-  ['dark', true],
-  ['light', false],
-]) {
-  test(`axe finds nothing serious: ${colorScheme}, ${full ? 'full' : 'empty'}`, async ({
+for (const full of [true, false]) {
+  const data = full ? 'full' : 'empty';
+
+  // Opening a screen costs as much as checking it, so each visit makes all the checks that it can.
+  test(`axe finds nothing serious, and no text is clipped at 320x568: ${data}`, async ({
     app,
     page,
+    viewport,
   }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    const inspect = async () => [
-      ...(await seriousFaults(page)),
-      ...(await page.evaluate(hiddenTabStops)),
-    ];
+    async function inspect() {
+      const faults = await page.evaluate(hiddenTabStops);
+      for (const colorScheme of full ? ['dark', 'light'] : ['light']) {
+        await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+        await drawn(page);
+        faults.push(...(await seriousFaults(page)).map((fault) => `${colorScheme}: ${fault}`));
+      }
+      await page.setViewportSize(SMALL);
+      await drawn(page);
+      faults.push(...(await page.evaluate(clippedText)));
+      await page.setViewportSize(viewport);
+      return faults;
+    }
     expect(await faultsOn(app, page, { full }, inspect)).toEqual([]);
   });
-}
 
-for (const [textScale, full] of [
-  [1, true],
-  [2, true],
-  [2, false],
-]) {
-  test(`no text is clipped at 320x568: text ${textScale}x, ${full ? 'full' : 'empty'}`, async ({
-    app,
-    page,
-    context,
-  }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
+  test(`no doubled text is clipped at 320x568: ${data}`, async ({ app, page, context }) => {
+    await page.setViewportSize(SMALL);
     const cdp = await context.newCDPSession(page);
-    await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    await cdp.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
     expect(await faultsOn(app, page, { full }, () => page.evaluate(clippedText))).toEqual([]);
   });
 }
