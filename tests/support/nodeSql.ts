@@ -8,6 +8,8 @@ export function nodeSql(source: string | Buffer = ':memory:') {
   const database = new Database(source);
   // Each of better-sqlite3's numbers is a float, where the app's driver binds whole ones as integers.
   const bind = (value) => (Number.isInteger(value) ? BigInt(value) : value);
+  // Kept by their text, as in the app. Preparing a write compiles all of its table's triggers.
+  const prepared = new Map();
   const sql = {
     database,
     before: undefined as undefined | ((statement: string) => unknown),
@@ -17,7 +19,8 @@ export function nodeSql(source: string | Buffer = ':memory:') {
     },
     async query(source, params = []) {
       await sql.before?.(source);
-      const statement = database.prepare(source);
+      if (!prepared.has(source)) prepared.set(source, database.prepare(source));
+      const statement = prepared.get(source);
       // Outside a transaction, a write is its own commit.
       if (!statement.readonly && !database.inTransaction) await sql.before?.('COMMIT');
       if (statement.reader) return statement.all(params.map(bind));

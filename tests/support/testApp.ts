@@ -4,8 +4,17 @@ import { openStore } from '@/services/sqlite/openStore';
 import { fakeDevice, settle } from './fakeDevice';
 import { nodeSql } from './nodeSql';
 
+/** Made once, since the migrations take ten times as long as the rest of opening an app. */
+let emptyDatabase;
+async function migrated() {
+  const sql = nodeSql();
+  await openStore(sql);
+  return sql.database.serialize();
+}
+
 /** A whole app on its own SQLite and a fake device. Options go to `fakeDevice`. */
-export async function openTestApp({ sql = nodeSql(), device = undefined, ...options } = {}) {
+export async function openTestApp({ sql = undefined, device = undefined, ...options } = {}) {
+  sql ??= nodeSql(await (emptyDatabase ??= migrated()));
   device ??= fakeDevice(options);
   const app = await openApp(await openStore(sql), device);
   return Object.assign(app, {
