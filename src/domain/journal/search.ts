@@ -52,8 +52,9 @@ export function excerptOf(source: string, [first]: readonly string[]): Excerpt {
   const folded = first ? foldForSearch(text) : '';
   const term = first && spellingIn(folded, first);
   const at = term ? folded.indexOf(term) : -1;
-  const [start, end] =
-    term ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)] : [0, 0];
+  const [start, end] = term
+    ? [unfoldedIndex(text, at), unfoldedIndex(text, at + term.length)]
+    : [0, 0];
   const paragraph = text.slice(text.lastIndexOf('\n', start) + 1, start);
   const lead = paragraph.slice(whole(paragraph, Math.max(0, paragraph.length - LEAD)));
   const fromWord = lead === paragraph ? lead : lead.slice(lead.indexOf(' ') + 1);

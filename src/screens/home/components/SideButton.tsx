@@ -29,7 +29,10 @@ export function SideButton({ icon, lines, filled, color, layout, ...button }: Pr
   const wanted = Math.min(TEXT.usual * useTextScale(), TEXT.largest, below / lines.length / 1.3);
   const wrapping = lines.length < 3 && lines.length - 1;
   const sizeOf = (line: string) =>
-    Math.max(TEXT.least, Math.min(wanted, (width - space.sm) / (Math.max(line.length, 7) * LETTER)));
+    Math.max(
+      TEXT.least,
+      Math.min(wanted, (width - space.sm) / (Math.max(line.length, 7) * LETTER)),
+    );
   return (
     <Tappable
       style={[styles.button, { marginTop: below, width, height: DISC + below }]}
@@ -65,6 +68,12 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.heroTrack,
   },
   filled: { backgroundColor: colors.onHero },
-  line: { flexShrink: 0, maxWidth: '96%', textAlign: 'center', fontFamily: type.caption.fontFamily, letterSpacing: 0 },
+  line: {
+    flexShrink: 0,
+    maxWidth: '96%',
+    textAlign: 'center',
+    fontFamily: type.caption.fontFamily,
+    letterSpacing: 0,
+  },
   first: { fontFamily: type.label.fontFamily },
 }));

@@ -37,7 +37,11 @@ export const journalQueries = (sql: Sql): JournalQueries => ({
     if (after) {
       conditions.push(['(day, createdAt, seq) < (?, ?, ?)', after.day, after.createdAt, after.seq]);
     }
-    for (const term of new Set(terms)) conditions.push(['EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search, value))', JSON.stringify(spellingsOf(term))]);
+    for (const term of new Set(terms))
+      conditions.push([
+        'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search, value))',
+        JSON.stringify(spellingsOf(term)),
+      ]);
     const [where, ...params] = joined(conditions, ' AND ');
     const rows = await sql.query<ListedRow>(
       `SELECT id, day, createdAt, seq, mood, otherVersionOf,
