@@ -73,7 +73,6 @@ export function ListCluster(props: Props) {
     <>
       <SwipeToDelete
         enabled={!selected}
-        version={item.updatedAt}
         onDelete={() => actions.remove(members)}
         onPress={selected ? toggle : fold}
         onLongPress={toggle}

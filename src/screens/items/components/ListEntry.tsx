@@ -14,8 +14,11 @@ export function ListEntry({ row, criteria, catalog, selected, actions, onOpen, o
   const { item, cluster, daySum } = row;
   const open = !!row.opened;
   const selectDay = () => actions.toggle({ ...criteria, from: item.day, to: item.day });
+  const own = (
+    <ListRow item={item} catalog={catalog} actions={actions} selected={selected?.has(item.id)} />
+  );
   return (
-    <View>
+    <>
       {!!daySum && (
         <DayHeading day={item.day} sum={daySum} onSelect={selected ? selectDay : undefined} />
       )}
@@ -24,17 +27,8 @@ export function ListEntry({ row, criteria, catalog, selected, actions, onOpen, o
           {...{ cluster, item, open, criteria, catalog, selected, actions, onOpen, onSort }}
         />
       )}
-      {(open || !cluster) && (
-        <View style={open && styles.inCluster}>
-          <ListRow
-            item={item}
-            catalog={catalog}
-            actions={actions}
-            selected={selected?.has(item.id)}
-          />
-        </View>
-      )}
-    </View>
+      {open ? <View style={styles.inCluster}>{own}</View> : !cluster && own}
+    </>
   );
 }
 

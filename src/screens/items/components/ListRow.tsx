@@ -27,7 +27,6 @@ export const ListRow = memo(function ListRow({ item, catalog, selected, actions 
   return (
     <SwipeToDelete
       enabled={!selecting}
-      version={item.updatedAt}
       onDelete={() => actions.remove(itself)}
       onPress={selecting ? toggle : () => actions.open(item)}
       onLongPress={toggle}

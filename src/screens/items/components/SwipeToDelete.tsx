@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '@/components/common/Icon';
@@ -13,59 +13,34 @@ const SLOP = 10;
 
 interface Props {
   enabled: boolean;
-  /** Changes when its item is stored again, as by an Undo that a hidden list sees only afterwards. */
-  version: number;
-  /** Resolves to whether it was deleted. */
-  onDelete(): Promise<boolean>;
+  onDelete(): void;
   onPress(): void;
   onLongPress(): void;
   children(controls: RowControls): ReactNode;
 }
 
-/** A row that a swipe to the left deletes, and so does a screen reader's action. */
-export function SwipeToDelete({ enabled, version, onDelete, children, ...presses }: Props) {
+/**
+ * A row that a swipe to the left deletes, and so does a screen reader's action. It has none of the
+ * library's panels, which every row would measure. So it never stays open: it goes, or springs back.
+ */
+export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props) {
   const styles = useStyles();
-  const row = useRef<Swipeable>(null);
-  const endedSideways = useRef(false);
-  const [draggedVersion, setDraggedVersion] = useState<number>();
-  const dragged = draggedVersion === version;
-  useEffect(() => {
-    if (draggedVersion !== undefined && !dragged) row.current?.close();
-  }, [draggedVersion, dragged]);
-
-  function started() {
-    // A drag that the system takes over never reports an end.
-    endedSideways.current = false;
-    setDraggedVersion(version);
-  }
-
-  async function opened() {
-    if (!endedSideways.current || !(await onDelete())) row.current?.close();
-  }
-
+  const [dragged, setDragged] = useState(false);
   return (
     <Swipeable
-      ref={row}
       enabled={enabled}
       activeOffsetX={-SLOP}
       failOffsetX={SLOP}
       failOffsetY={[-SLOP, SLOP]}
-      rightThreshold={SWIPE_DISTANCE}
+      overshootRight
       useNativeAnimations={Platform.OS !== 'web'}
-      containerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={[styles.behind, dragged && styles.shown]}>
-          {dragged && <Icon name="trash-outline" tone="card" />}
-        </View>
-      )}
-      onSwipeableOpenStartDrag={started}
+      containerStyle={[styles.row, dragged && styles.dragged]}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
       onEnded={({ nativeEvent: { translationX, translationY } }) => {
         const needed = Math.max(SWIPE_DISTANCE, Math.abs(Number(translationY)));
-        endedSideways.current = -Number(translationX) > needed;
+        if (-Number(translationX) > needed) onDelete();
       }}
-      // The library says that it will open just before it reports where the drag ended.
-      onSwipeableWillOpen={() => queueMicrotask(opened)}
-      onSwipeableClose={() => setDraggedVersion(undefined)}
+      onSwipeableClose={() => setDragged(false)}
     >
       {children({
         ...presses,
@@ -74,6 +49,11 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
         onAccessibilityAction: ({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete(),
       })}
+      {dragged && (
+        <View style={styles.bin}>
+          <Icon name="trash-outline" tone="card" />
+        </View>
+      )}
     </Swipeable>
   );
 }
@@ -81,12 +61,14 @@ export function SwipeToDelete({ enabled, version, onDelete, children, ...presses
 const useStyles = themed((colors) => ({
   // Visible, so that the keyboard's focus ring is not cut off.
   row: { marginBottom: space.sm, overflow: 'visible' },
-  behind: {
-    flex: 1,
-    alignItems: 'flex-end',
+  dragged: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.danger },
+  // It follows the row in, and is whole once letting go would delete.
+  bin: {
+    position: 'absolute',
+    left: '100%',
+    width: SWIPE_DISTANCE,
+    height: '100%',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingRight: space.xl,
-    borderRadius: radius.row,
   },
-  shown: { backgroundColor: colors.danger },
 }));

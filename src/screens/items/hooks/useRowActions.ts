@@ -16,12 +16,7 @@ export function useRowActions(toggle: Selection['toggle']) {
     open: (item: Item) => navigation.navigate('ItemEdit', { id: item.id, shown: item }),
     toggle: (criteria: ItemCriteria) =>
       attempt(async () => toggle(await store.read(({ items }) => items.refs(criteria)))),
-    /** Resolves to whether they were deleted. */
-    async remove(criteria: ItemCriteria) {
-      let done = false;
-      await remove(criteria, () => (done = true));
-      return done;
-    },
+    remove,
   };
 }
 
