@@ -80,8 +80,8 @@ export const progress = {
   picture: {
     title: 'Dein Bild',
     open: 'Bild zum Senden erstellen',
-    caption_one: 'Ding hat mein Zuhause verlassen',
-    caption_other: 'Dinge haben mein Zuhause verlassen',
+    caption_one: 'Ding habe ich losgelassen',
+    caption_other: 'Dinge habe ich losgelassen',
     sheet: 'Mein {{nth, ordinal}} Hunderter',
     private: 'Nur was du hier siehst: keine Namen von Dingen, keine Notizen oder Fotos.',
     save: 'Speichern oder senden',

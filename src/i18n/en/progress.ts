@@ -82,8 +82,8 @@ export const progress = {
   picture: {
     title: 'Your picture',
     open: 'Make a picture to send',
-    caption_one: 'thing has left my home',
-    caption_other: 'things have left my home',
+    caption_one: 'thing I have let go',
+    caption_other: 'things I have let go',
     sheet: 'My {{nth, ordinal}} hundred',
     private: 'Just what you see here: no item names, notes or photos.',
     save: 'Save or send',

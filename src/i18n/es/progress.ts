@@ -84,8 +84,8 @@ export const progress = {
   picture: {
     title: 'Tu imagen',
     open: 'Crear una imagen para enviar',
-    caption_one: 'cosa ha salido de mi casa',
-    caption: 'cosas han salido de mi casa',
+    caption_one: 'cosa que dejé ir',
+    caption: 'cosas que dejé ir',
     sheet: 'Mi {{nth, ordinal}} centena',
     private: 'Solo lo que ves aquí: sin nombres de cosas, notas ni fotos.',
     save: 'Guardar o enviar',

@@ -88,8 +88,8 @@ export const progress = {
   picture: {
     title: 'Votre image',
     open: 'Créer une image à envoyer',
-    caption_one: 'objet a quitté ma maison',
-    caption: 'objets ont quitté ma maison',
+    caption_one: 'objet que j’ai laissé partir',
+    caption: 'objets que j’ai laissés partir',
     sheet: 'Ma {{nth, ordinal}} centaine',
     private: 'Seulement ce que vous voyez ici : ni noms d’objets, ni notes, ni photos.',
     save: 'Enregistrer ou envoyer',

@@ -70,7 +70,7 @@ test('a starting count and a one-tap goal fill the wall, and its picture downloa
   await expect(page.getByTestId('pace-mark')).toBeVisible();
   await page.getByTestId('share-picture').click();
   await expect(page.getByTestId('picture')).toHaveAccessibleName(
-    '2,027 in 2027 608 things have left my home 1 Jan to 10 Apr 2027',
+    '2,027 in 2027 608 things I have let go 1 Jan to 10 Apr 2027',
   );
   const downloading = page.waitForEvent('download');
   await page.getByTestId('share-save').click();

@@ -133,7 +133,7 @@ test('a slow check does not undo a purchase made while it ran', async () => {
   const app = await openTestApp();
   let answer;
   const currentEntitlement = () => new Promise((resolve) => (answer = resolve));
-  const premium = createPremium(app, { ...createLocalBilling(app.stash), currentEntitlement });
+  const premium = createPremium(app, { ...createLocalBilling(app), currentEntitlement });
   const checking = premium.check();
   await premium.buy();
   answer('notOwned');
@@ -145,13 +145,19 @@ describe('where there is no store', () => {
   test('an empty ledger leaves a stored entitlement alone at launch', async () => {
     const app = await openTestApp();
     await setPremium(app);
-    await createPremium(app, createLocalBilling(app.stash)).check();
+    await createPremium(app, createLocalBilling(app)).check();
     expect(await isPremium(app)).toBe(true);
+  });
+
+  test('its price of nothing is in the device’s currency', async () => {
+    const region = { country: () => 'DE' };
+    const { text } = await createLocalBilling({ ...(await openTestApp()), region }).getPrice();
+    expect(text).toMatch(/^(€0|0\s€)$/);
   });
 
   test('it denies, grants and takes back on command', async () => {
     const app = await openTestApp();
-    const billing = createLocalBilling(app.stash);
+    const billing = createLocalBilling(app);
     const premium = createPremium(app, billing);
     expect(await premium.restore()).toBe('notOwned');
     billing.decline(true);
