@@ -4,12 +4,9 @@ import { photosInUse } from '@/domain/recordPhotos';
 import { checkCarried } from './newerRelease';
 
 const STAMPS = ['updatedAt', 'changedAt'];
+const CLOSING = ['closedAt', 'closedDay', 'duplicate'];
 /** Fields that are one decision, so that an edit of one is an edit of all. */
-const DECISIONS = [
-  ['day', 'removedAt'],
-  ['startDay', 'endDay'],
-  ['closedAt', 'closedDay', 'duplicate'],
-];
+const DECISIONS = [['day', 'removedAt'], ['startDay', 'endDay'], CLOSING];
 /** These join what each device did, and have checks of their own. */
 const JOINED = [
   'deleted',
@@ -84,7 +81,10 @@ function checkFields(key, record, versions, bases) {
   for (const field of Object.keys(Object.assign({}, record, ...versions))) {
     if (STAMPS.includes(field) || JOINED.includes(field)) continue;
     const agree = (a, b) => isDeepStrictEqual(decisionOf(a, field), decisionOf(b, field));
-    const edits = versions.filter((one) => !bases.get(one) || !agree(one, bases.get(one)));
+    // Carrying a game on decides that it is open, also where it had not been closed.
+    const carriesOn = (a, b) => CLOSING.includes(field) && !isDeepStrictEqual(a.resumes, b.resumes);
+    const isEdit = (one, base) => !base || !agree(one, base) || carriesOn(one, base);
+    const edits = versions.filter((one) => isEdit(one, bases.get(one)));
     const stamp = Math.max(...edits.map(({ updatedAt }) => updatedAt));
     const latest = edits.filter(({ updatedAt }) => updatedAt === stamp);
     // Erasing gives up every field, so what comes back is as some device still had it.
