@@ -7,13 +7,13 @@ export const FIRST_BUNDLE_KB = 800;
 /** Components rendered on a phone, from a lived-in Home. `npm run bench -- renders` counts every screen. */
 export const RENDERS = {
   /** It also brings the toast, and here gives a count another digit. */
-  firstTap: 103,
+  firstTap: 99,
   /** The third folds three rows of Latest into one, which brings older rows back. */
   foldingTap: 58,
   /** The dearest of the other ten in a bout of twelve. */
   tap: 40,
-  itemEdit: 394,
+  itemEdit: 391,
   progress: 321,
-  allTime: 569,
+  allTime: 567,
   sheet: 278,
 };

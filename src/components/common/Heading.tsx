@@ -12,21 +12,24 @@ interface Props {
 
 /** Spaced capitals over a section. */
 export function Heading({ title, aside, inCard }: Props) {
+  const above = !inCard && styles.section;
+  const heading = (
+    <Typography
+      kind="overline"
+      tone="muted"
+      style={aside ? styles.title : above}
+      {...(!inCard && { role: 'heading', 'aria-level': 2 })}
+    >
+      {title}
+    </Typography>
+  );
+  if (!aside) return heading;
   return (
-    <View style={[styles.line, !inCard && styles.section]}>
-      <Typography
-        kind="overline"
-        tone="muted"
-        style={styles.title}
-        {...(!inCard && { role: 'heading', 'aria-level': 2 })}
-      >
-        {title}
+    <View style={[styles.line, above]}>
+      {heading}
+      <Typography kind="caption" tone="muted" style={styles.title}>
+        {aside}
       </Typography>
-      {aside !== undefined && (
-        <Typography kind="caption" tone="muted" style={styles.title}>
-          {aside}
-        </Typography>
-      )}
     </View>
   );
 }
