@@ -10,12 +10,9 @@ if (quick) process.env.SYNC_SEEDS ??= '10';
 const withHermes = !quick && (process.platform !== 'linux' || process.arch === 'x64');
 
 const QUICK_CHECKS = {
-  Install() {
-    installPackages();
-    installNodeSqlite();
-  },
-  'Format, lint and types': () =>
-    runTools({
+  Install: installPackages,
+  async 'Format, lint and types'() {
+    const checks = runTools({
       prettier: ['--check', '--cache', '--cache-location', '.cache/prettier', '.'],
       // A cached result would miss a circle or a broken import that another file has caused.
       eslint: [
@@ -25,7 +22,11 @@ const QUICK_CHECKS = {
         '.',
       ],
       typescript: ['--incremental', '--tsBuildInfoFile', '.cache/types'],
-    }),
+    });
+    // It compiles on one core while those run.
+    installNodeSqlite();
+    await checks;
+  },
   'Rules and commands': () =>
     runTool('vitest', ['run', ...(withHermes ? [] : ['--exclude', 'tests/hermes'])]),
 };
@@ -36,7 +37,7 @@ const SLOW_CHECKS = {
     await buildWeb();
     await buildWeb('.cache/sub-path', '/apps/declutter');
     await buildPhones();
-    if (withHermes) await compilePhones();
+    if (withHermes) compilePhones();
     runTool('vitest', ['run', '--config', 'vitest.bundle.config.mjs']);
   },
   Chromium() {

@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { makeInstallable } from './installable.mjs';
-import { root, runExpo, whenChanged } from './project.mjs';
+import { root, run, runExpo, whenChanged } from './project.mjs';
 
 const SOURCES = [
   'src',
@@ -26,10 +26,6 @@ const expoExport = (folder, args, { project = '.', basePath = '' } = {}) =>
     env: { EXPO_OFFLINE: '1', BASE_PATH: basePath },
     stdio: ['ignore', 2, 2],
   });
-
-/** Exports to `folder`, unless what is there was built from the inputs as they are now. */
-const exportTo = (folder, inputs, ...how) =>
-  whenChanged(inputs, `${folder}/.sources`, () => expoExport(folder, ...how));
 
 /**
  * Has Chromium compile a bundle on another thread as it arrives, instead of a function
@@ -56,13 +52,25 @@ export function buildWeb(folder = 'dist', basePath = '') {
   return whenChanged(SOURCES, `${folder}/.sources`, build, basePath + HINT);
 }
 
-const PHONES = ['--platform', 'ios', '--platform', 'android'];
+const PHONES = '.cache/native';
+const HERMES_BUILDS = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
 
 /** As JavaScript, which tests can search. */
-export const buildPhones = () => exportTo('.cache/native', SOURCES, [...PHONES, '--no-bytecode']);
+export const buildPhones = () =>
+  whenChanged(SOURCES, `${PHONES}/.sources`, () =>
+    expoExport(PHONES, ['--platform', 'ios', '--platform', 'android', '--no-bytecode']),
+  );
 
-/** As Hermes bytecode, which proves that the engine accepts all of it. */
-export const compilePhones = () => exportTo('.cache/hermes', SOURCES, PHONES);
+/** With React Native's own Hermes compiler, which proves that the engine accepts all of them. */
+export function compilePhones() {
+  const tools = join(root, 'node_modules/hermes-compiler/hermesc', HERMES_BUILDS[process.platform]);
+  for (const platform of ['ios', 'android']) {
+    const folder = join(root, PHONES, '_expo/static/js', platform);
+    const bundles = readdirSync(folder).map((name) => join(folder, name));
+    const options = ['-w', '-O0', '-emit-binary', '-out', `.cache/${platform}.hbc`];
+    run(join(tools, 'hermesc'), [...options, ...bundles]);
+  }
+}
 
 /** The minimal counter that the benchmark measures against. It is built as the app is. */
 export function buildFloor() {
