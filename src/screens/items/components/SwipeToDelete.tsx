@@ -35,6 +35,7 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
       overshootRight
       useNativeAnimations={Platform.OS !== 'web'}
       containerStyle={[styles.row, dragged && styles.dragged]}
+      childrenContainerStyle={dragged && styles.backing}
       onSwipeableOpenStartDrag={() => setDragged(true)}
       onEnded={({ nativeEvent: { translationX, translationY } }) => {
         const needed = Math.max(SWIPE_DISTANCE, Math.abs(Number(translationY)));
@@ -62,6 +63,8 @@ const useStyles = themed((colors) => ({
   // Visible, so that the keyboard's focus ring is not cut off.
   row: { marginBottom: space.sm, overflow: 'visible' },
   dragged: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.danger },
+  // A pressed row is dimmed, and the red would show through it.
+  backing: { borderRadius: radius.row, backgroundColor: colors.card },
   // It follows the row in, and is whole once letting go would delete.
   bin: {
     position: 'absolute',
