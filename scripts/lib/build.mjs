@@ -1,4 +1,5 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { makeInstallable } from './installable.mjs';
 import { root, run, runExpo, whenChanged } from './project.mjs';
@@ -63,7 +64,12 @@ export const buildPhones = () =>
 
 /** With React Native's own Hermes compiler, which proves that the engine accepts all of them. */
 export function compilePhones() {
-  const tools = join(root, 'node_modules/hermes-compiler/hermesc', HERMES_BUILDS[process.platform]);
+  const { resolve } = createRequire(join(root, 'node_modules/react-native/package.json'));
+  const tools = join(
+    resolve('hermes-compiler/package.json'),
+    '../hermesc',
+    HERMES_BUILDS[process.platform],
+  );
   for (const platform of ['ios', 'android']) {
     const folder = join(root, PHONES, '_expo/static/js', platform);
     const bundles = readdirSync(folder).map((name) => join(folder, name));

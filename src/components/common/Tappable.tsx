@@ -9,9 +9,13 @@ import {
 } from 'react-native';
 
 type Aria = Extract<keyof PressableProps, `aria-${string}`>;
-type PhoneOnly = 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction';
+type PhoneOnly =
+  'accessible' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction';
 
-export interface TappableProps extends Pick<PressableProps, 'testID' | 'role' | Aria | PhoneOnly> {
+export interface TappableProps extends Pick<
+  PressableProps,
+  'testID' | 'role' | 'tabIndex' | Aria | PhoneOnly
+> {
   /** What a screen reader says. */
   label: string;
   onPress?(): void;

@@ -6,15 +6,16 @@ const LONG_PRESS_MS = 500;
 /** A pointer that travels further than this is dragging. */
 const SLOP = 10;
 
-/** The last press on something that can be held. `spentOn` is what it has held or dragged. */
+/** The last press on something that can be held or dragged. `spentOn` is what it did that to. */
 let press: { x: number; y: number; timer: number; spentOn?: EventTarget } | undefined;
 const stopHolding = () => clearTimeout(press?.timer);
 
-const longPressHandlers = (onLongPress: () => void, ignoresDrags?: boolean) => ({
+const pointerHandlers = (onLongPress?: () => void, ignoresDrags?: boolean) => ({
   onPointerDown({ button, clientX: x, clientY: y, currentTarget }: PointerEvent) {
     stopHolding();
     if (button !== 0) return;
     const timer = window.setTimeout(() => {
+      if (!onLongPress) return;
       press = { x, y, timer, spentOn: currentTarget };
       onLongPress();
     }, LONG_PRESS_MS);
@@ -39,7 +40,14 @@ const isSpent = (event: MouseEvent) => event.detail > 0 && press?.spentOn === ev
  */
 export function Tappable(props: TappableProps) {
   const { label, role, onPress, onLongPress, ignoresDrags, style, testID, ref, ...others } = props;
-  const { accessibilityHint, accessibilityActions, onAccessibilityAction, ...attributes } = others;
+  const {
+    accessible,
+    accessibilityHint,
+    accessibilityActions,
+    onAccessibilityAction,
+    ...attributes
+  } = others;
+  const followsPointer = !!onLongPress || ignoresDrags;
   return (
     <button
       type="button"
@@ -53,9 +61,9 @@ export function Tappable(props: TappableProps) {
       data-dims
       onClick={(event) => {
         event.stopPropagation();
-        if (!(onLongPress && isSpent(event))) onPress?.();
+        if (!(followsPointer && isSpent(event))) onPress?.();
       }}
-      {...(onLongPress && longPressHandlers(onLongPress, ignoresDrags))}
+      {...(followsPointer && pointerHandlers(onLongPress, ignoresDrags))}
       {...domStyle([styles.reset$raw, style, props.disabled && styles.disabled])}
       {...attributes}
     />

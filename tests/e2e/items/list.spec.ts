@@ -176,6 +176,41 @@ test('a swiped row is back in place after an Undo that the hidden list did not s
   await expect.poll(() => rows(page).first().boundingBox()).toEqual(place);
 });
 
+test('a row caught again on its way back still shows its bin', async ({ app, page }) => {
+  await app.open('/items', { seed });
+  const { x, y } = await rows(page).first().boundingBox();
+  async function pull(distance) {
+    await page.mouse.move(260, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(260 - distance, y + 20, { steps: 3 });
+  }
+  await pull(75);
+  await page.mouse.up();
+  await pull(45);
+  // The first pull's spring has ended once the second alone holds the row.
+  await expect.poll(async () => (await rows(page).first().boundingBox()).x).toBe(x - 30);
+  await expect(page.getByTestId('swipe-bin')).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByTestId('swipe-bin')).toHaveCount(0);
+});
+
+test('a drag that begins on a cluster’s Sort or arrow presses neither', async ({ app, page }) => {
+  await app.open('/items', { seed: (seeded) => addItems(seeded, [{}, {}, {}]) });
+  const sort = page.getByTestId('run-sort');
+  const place = await sort.boundingBox();
+  for (const x of [place.x + 20, place.x + place.width + 20]) {
+    await page.mouse.move(x, place.y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x - 60, place.y + 20, { steps: 4 });
+    await page.mouse.up();
+    await expect.poll(() => sort.boundingBox()).toEqual(place);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(rows(page)).toHaveCount(0);
+  }
+  await page.mouse.click(place.x + place.width + 20, place.y + 20);
+  await expect(rows(page)).toHaveCount(3);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 

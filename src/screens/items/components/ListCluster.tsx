@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { Tappable } from '@/components/common/Tappable';
 import { type Cluster, spans } from '@/domain/clusters';
 import { type Catalog, categoryOf } from '@/domain/catalog';
 import type { ItemCriteria } from '@/domain/itemFilter';
@@ -44,14 +45,10 @@ export function ListCluster(props: Props) {
   const fold = () => onOpen(cluster, !open);
   const toggle = () => actions.toggle(members);
   const chevron = open ? 'chevron-up' : 'chevron-down';
+  const foldLabel = t(open ? 'items.cluster.close' : 'items.cluster.open');
 
   const trailing = selected ? (
-    <IconButton
-      variant="bare"
-      icon={chevron}
-      label={t(open ? 'items.cluster.close' : 'items.cluster.open')}
-      onPress={fold}
-    />
+    <IconButton variant="bare" icon={chevron} label={foldLabel} onPress={fold} />
   ) : (
     <>
       {offersSort && !open && (
@@ -59,13 +56,22 @@ export function ListCluster(props: Props) {
           testID="run-sort"
           text={t('items.select.sort')}
           label={t('items.select.sortTitle', { count: cluster.count })}
+          ignoresDrags
           onPress={() => onSort(members)}
         />
       )}
       {/* It does what the row does, so a screen reader and the Tab key pass it by. */}
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={fold} style={styles.chevron}>
+      <Tappable
+        label={foldLabel}
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        ignoresDrags
+        onPress={fold}
+        style={styles.chevron}
+      >
         <Icon name={chevron} size={20} tone="muted" />
-      </Pressable>
+      </Tappable>
     </>
   );
 

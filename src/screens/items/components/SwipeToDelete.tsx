@@ -25,7 +25,8 @@ interface Props {
  */
 export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props) {
   const styles = useStyles();
-  const [dragged, setDragged] = useState(false);
+  const [phase, setPhase] = useState<'still' | 'dragged' | 'returning' | 'going'>('still');
+  const moving = phase !== 'still';
   return (
     <Swipeable
       enabled={enabled}
@@ -34,14 +35,18 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
       failOffsetY={[-SLOP, SLOP]}
       overshootRight
       useNativeAnimations={Platform.OS !== 'web'}
-      containerStyle={[styles.row, dragged && styles.dragged]}
-      childrenContainerStyle={dragged && styles.backing}
-      onSwipeableOpenStartDrag={() => setDragged(true)}
+      containerStyle={[styles.row, moving && styles.moving]}
+      childrenContainerStyle={[moving && styles.backing, phase === 'going' && styles.going]}
+      onSwipeableOpenStartDrag={() => setPhase('dragged')}
+      onSwipeableWillClose={() => setPhase('returning')}
       onEnded={({ nativeEvent: { translationX, translationY } }) => {
         const needed = Math.max(SWIPE_DISTANCE, Math.abs(Number(translationY)));
-        if (-Number(translationX) > needed) onDelete();
+        if (-Number(translationX) <= needed) return;
+        setPhase('going');
+        onDelete();
       }}
-      onSwipeableClose={() => setDragged(false)}
+      // The next drag can begin before the row is back.
+      onSwipeableClose={() => setPhase((now) => (now === 'dragged' ? now : 'still'))}
     >
       {children({
         ...presses,
@@ -50,8 +55,8 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
         onAccessibilityAction: ({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete(),
       })}
-      {dragged && (
-        <View style={styles.bin}>
+      {moving && (
+        <View testID="swipe-bin" style={styles.bin}>
           <Icon name="trash-outline" tone="card" />
         </View>
       )}
@@ -62,9 +67,10 @@ export function SwipeToDelete({ enabled, onDelete, children, ...presses }: Props
 const useStyles = themed((colors) => ({
   // Visible, so that the keyboard's focus ring is not cut off.
   row: { marginBottom: space.sm, overflow: 'visible' },
-  dragged: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.danger },
+  moving: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.danger },
   // A pressed row is dimmed, and the red would show through it.
   backing: { borderRadius: radius.row, backgroundColor: colors.card },
+  going: { opacity: 0 },
   // It follows the row in, and is whole once letting go would delete.
   bin: {
     position: 'absolute',
