@@ -90,11 +90,12 @@ export async function joinEvent(app: App, replacing?: string): Promise<Run | nul
 const readStatus = async (app: App, tables: Tables, runId: string) =>
   (await readStatuses(app, tables)).find(({ run }) => run.id === runId);
 
-/** Gives a run up, or accepts its ending. One that has finished keeps its finish. */
+/** Gives a run up, or accepts its ending, and returns how it stood. One that has finished keeps its finish. */
 export const closeRun = (app: App, runId: string) =>
   app.write(async (tables) => {
     const open = await readStatus(app, tables, runId);
     if (open) await closeOpenRun(app, tables, open);
+    return open;
   });
 
 /** Opens a closed run again. A game that has missed a day takes today as its next one. */

@@ -96,9 +96,10 @@ test('after three weeks away, carrying on is the main action', async ({ app, pag
   await page.getByTestId('log-one').click({ delay: 700 });
   await expect(page.getByTestId('run-figures')).toHaveText('1 of 4 today');
 
-  await app.setTime('2027-01-26T08:00');
   await page.getByTestId('challenge-menu').click();
   await page.getByTestId('challenge-stop').click();
+  // The day is missed while the question is open.
+  await app.setTime('2027-01-26T08:00');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('summary-count')).toHaveText('7');
   await expect(page.getByTestId('game-pick-up')).toContainText('Carry on with day 4');

@@ -64,17 +64,17 @@ function stopQuestion(run: Run) {
 }
 
 /** The action that closes a run. It asks first, unless the run is already won. */
-export function useStopRun({ run, state, count }: RunStatus) {
+export function useStopRun({ run, state }: RunStatus) {
   const navigation = useNavigation();
   const confirmed = useConfirmedWrite();
   const won = state === 'completed';
   const question = { ...stopQuestion(run), cancel: t('challenges.giveUp.cancel'), danger: true };
-  const sumsUp = state !== 'active' && count > 0;
   return {
     label: won ? t('challenges.season.finish') : question.confirm,
     onPress: () =>
       confirmed(won ? null : question, async (app) => {
-        await closeRun(app, run.id);
+        const ended = await closeRun(app, run.id);
+        const sumsUp = ended && ended.state !== 'active' && ended.count > 0;
         if (sumsUp) navigation.navigate('RunSummary', { id: run.id });
       }),
   };
