@@ -77,6 +77,14 @@ export const test = base.extend({
         await page.getByTestId('tap-details-done').press('Enter');
         await page.getByTestId('tap-details-done').waitFor({ state: 'detached' });
       },
+      /** react-native-web's Modal listens for Escape only from the frame after it has taken its role. */
+      async escapeDialog() {
+        await page.getByRole('dialog').evaluate(async () => {
+          await new Promise(requestAnimationFrame);
+          await new Promise((resolve) => requestIdleCallback(resolve));
+        });
+        await page.keyboard.press('Escape');
+      },
       setTime: (time) => page.clock.setSystemTime(new Date(time)),
       setStorageFull: (full) => page.evaluate((value) => (window.storageFull = value), full),
       /** Closes the app and queries its database. */

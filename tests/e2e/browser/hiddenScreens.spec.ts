@@ -66,7 +66,7 @@ test('by keyboard, the focus enters a screen or dialog and returns to what opene
 
   await page.getByTestId('item-new-category').press('Enter');
   await expect(page.getByTestId('label-name')).toBeFocused();
-  await page.keyboard.press('Escape');
+  await app.escapeDialog();
   await expect(page.getByTestId('item-new-category')).toBeFocused();
   await page.getByTestId('back').press('Enter');
   await expect(row).toBeFocused();

@@ -60,7 +60,7 @@ test('a rotated 4000x3000 photo with GPS data is kept upright, at 1600 px, witho
 
   await page.getByTestId('beforePhoto-view').click();
   await expect(page.getByRole('dialog', { name: 'Before photo' })).toBeVisible();
-  await page.keyboard.press('Escape');
+  await app.escapeDialog();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   const [row] = await app.rows('SELECT beforePhoto, afterPhoto FROM items');
   expect(row.beforePhoto).toMatch(/^[0-9a-f-]{36}\.jpg$/);
