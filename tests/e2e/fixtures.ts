@@ -21,6 +21,13 @@ function makeStorageBreakable() {
   };
 }
 
+/** The page hears of a change in its next frame, and is idle once it has rendered that. */
+export const drawn = (page) =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  });
+
 export const test = base.extend({
   /** The production build, as a plain static server gives it. */
   site: [
@@ -79,10 +86,8 @@ export const test = base.extend({
       },
       /** react-native-web's Modal listens for Escape only from the frame after it has taken its role. */
       async escapeDialog() {
-        await page.getByRole('dialog').evaluate(async () => {
-          await new Promise(requestAnimationFrame);
-          await new Promise((resolve) => requestIdleCallback(resolve));
-        });
+        await page.getByRole('dialog').waitFor();
+        await drawn(page);
         await page.keyboard.press('Escape');
       },
       setTime: (time) => page.clock.setSystemTime(new Date(time)),

@@ -1,6 +1,6 @@
 import { everyPath, LIVED_IN_NOW, livedIn } from '../../support/livedIn';
 import { seriousFaults } from '../axe';
-import { expect, test } from '../fixtures';
+import { drawn, expect, test } from '../fixtures';
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -29,13 +29,6 @@ const settled = (page) =>
       size = document.querySelectorAll('*').length;
       await new Promise((resolve) => setTimeout(resolve, 300));
     }
-  });
-
-/** The page hears of a new size or colour scheme in its next frame, and is idle once it has rendered that. */
-const drawn = (page) =>
-  page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve));
   });
 
 /** Runs in the page: text that is cut off by its own box or runs past the side of the window. */
